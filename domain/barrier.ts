@@ -1,0 +1,138 @@
+import { z } from 'zod';
+import { security } from './emergency';
+import { hubName, id, instant, name } from './fields';
+import { nightSetup } from './night';
+import { outputList, outputSetup } from './outputs';
+import { intent } from './policy/intent';
+import { lock, position, readingKind } from './vocabulary';
+
+export const barrierType = z.enum([
+  'barrier',
+  'bollard',
+  'gate',
+  'door',
+  'turnstile',
+]);
+export type BarrierType = z.infer<typeof barrierType>;
+
+export const barrierState = z.enum([
+  'open',
+  'closed',
+  'locked',
+  'emergency_locked',
+  'fault',
+  'offline',
+]);
+export type BarrierState = z.infer<typeof barrierState>;
+
+export const barrierMode = z.enum(['convoy', 'night', 'manual_exit']);
+export type BarrierMode = z.infer<typeof barrierMode>;
+
+/** `silent`: the socket is gone or unheard, but not yet for long enough to be offline. */
+export const link = z.enum(['connected', 'silent', 'offline']);
+export type Link = z.infer<typeof link>;
+
+/** What the barrier's panic input locks. With none, it locks that barrier. */
+export const panicTarget = z.union(
+  [
+    z.strictObject({ barrierId: id }),
+    z.strictObject({ groupId: id }),
+    z.strictObject({ site: z.literal(true) }),
+  ],
+  'Name one barrier, one group or the site',
+);
+export type PanicTarget = z.infer<typeof panicTarget>;
+
+export const DEFAULT_HOLD_SECONDS = 20;
+
+export function isEscapeRouteByDefault(type: BarrierType): boolean {
+  return type === 'door' || type === 'turnstile';
+}
+
+const required = {
+  controllerId: id,
+  channel: hubName,
+  name,
+  type: barrierType,
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+};
+const holdSeconds = z.number().int().min(1).max(3600);
+
+export const barrierInput = z.object({
+  ...required,
+  scheduleId: id.nullish(),
+  holdSeconds: holdSeconds.optional(),
+  escapeRoute: z.boolean().optional(),
+  panicTarget: panicTarget.nullish(),
+  night: nightSetup.nullish(),
+  outputs: outputList.optional(),
+});
+export type BarrierInput = z.infer<typeof barrierInput>;
+
+const barrierSetup = z.object({
+  id,
+  ...required,
+  scheduleId: id.nullable(),
+  holdSeconds,
+  escapeRoute: z.boolean(),
+  panicTarget: panicTarget.nullable(),
+  night: nightSetup,
+  outputs: outputList,
+});
+export type BarrierSetup = z.infer<typeof barrierSetup>;
+
+/** `on` is the hub's report: null until it has made one. */
+const relayReport = {
+  on: z.boolean().nullable(),
+  /** The report has disagreed with the policy for 10 s. */
+  mismatch: z.boolean(),
+};
+
+export const barrier = barrierSetup.extend({
+  groupIds: z.array(id),
+  state: barrierState,
+  modes: z.array(barrierMode),
+  /** The last one reported, also while offline. */
+  position,
+  /** False when the hub has no limit switch and only assumes the position. */
+  sensed: z.boolean(),
+  lock,
+  /** The hub's last status agrees with `lock`. */
+  lockConfirmed: z.boolean(),
+  /** The lock that the hub last reported. */
+  lockOnSite: lock.nullable(),
+  link,
+  /** Null while connected, and for a controller that was never seen. */
+  lastSeen: instant.nullable(),
+  /** Null where there is no loop. */
+  loopOccupied: z.boolean().nullable(),
+  exitWaitingSince: instant.nullable(),
+  fire: z.boolean(),
+  fault: z.string().nullable(),
+  /** Set while an emergency lock covers the barrier, for every role. */
+  emergency: security.extend({ drill: z.boolean(), since: instant }).nullable(),
+  intent,
+  nightRelay: z.object(relayReport),
+  outputs: z.array(z.object({ ...outputSetup.shape, ...relayReport })),
+});
+export type Barrier = z.infer<typeof barrier>;
+
+export function stateOf(
+  facts: Pick<Barrier, 'link' | 'lock' | 'position' | 'fault'>,
+): BarrierState {
+  if (facts.link === 'offline') return 'offline';
+  if (facts.lock === 'emergency') return 'emergency_locked';
+  if (facts.fault !== null || facts.position === 'unknown') return 'fault';
+  if (facts.lock === 'locked') return 'locked';
+  return facts.position === 'closed' ? 'closed' : 'open';
+}
+
+export const sensorReading = z.object({
+  id,
+  barrierId: id,
+  kind: readingKind,
+  value: z.number(),
+  at: instant,
+});
+export type SensorReading = z.infer<typeof sensorReading>;

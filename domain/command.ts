@@ -1,0 +1,127 @@
+import { z } from 'zod';
+import { hubName, id, instant, line, note } from './fields';
+import { direction } from './vocabulary';
+
+export const commandAction = z.enum([
+  'open',
+  'close',
+  'lock',
+  'unlock',
+  'emergency_lock',
+  'emergency_release',
+  'emergency_passage',
+  'convoy_on',
+  'convoy_off',
+  'output_on',
+  'output_off',
+  'resume',
+]);
+export type CommandAction = z.infer<typeof commandAction>;
+
+export const commandStatus = z.enum(['pending', 'done', 'failed', 'timeout']);
+export type CommandStatus = z.infer<typeof commandStatus>;
+
+/** The reasons that this backend and this hub give. Another maker's hub may send its own. */
+export const COMMAND_REASONS = [
+  'controller_offline',
+  'emergency_lock',
+  'barrier_locked',
+  'busy',
+  'superseded',
+  'no_answer',
+  'no_loop',
+  'unknown_output',
+  'duration_out_of_range',
+  'unknown_channel',
+  'loop_occupied',
+  'position_unknown',
+  'fire_input',
+  'device_fault',
+  'not_supported',
+  'expired',
+  'refused',
+] as const;
+export type CommandReason = (typeof COMMAND_REASONS)[number];
+
+const TIMED_ACTIONS: readonly CommandAction[] = [
+  'open',
+  'convoy_on',
+  'output_on',
+];
+
+export const commandInput = z
+  .object({
+    action: commandAction,
+    barrierId: id.nullish(),
+    groupId: id.nullish(),
+    site: z.boolean().nullish(),
+    outputName: hubName.nullish(),
+    durationSeconds: z.number().int().min(1).max(86_400).nullish(),
+    direction: direction.nullish(),
+    note: note.nullish(),
+    drill: z.boolean().nullish(),
+    confirmName: line(200).nullish(),
+  })
+  .superRefine((input, context) => {
+    const refuse = (field: keyof typeof input, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    const { action } = input;
+    if (
+      [input.barrierId, input.groupId, input.site].filter(Boolean).length !== 1
+    ) {
+      refuse('barrierId', 'Name one barrier, one group or the site');
+    }
+    if (
+      (action === 'output_on' || action === 'output_off') &&
+      !input.outputName
+    ) {
+      refuse('outputName', 'Name the output');
+    }
+    if (input.durationSeconds && !TIMED_ACTIONS.includes(action)) {
+      refuse('durationSeconds', 'This command takes no duration');
+    }
+    if (action === 'emergency_passage' && !input.barrierId) {
+      refuse('barrierId', 'A passage is for one barrier');
+    }
+    if (action === 'emergency_passage' && !input.note) {
+      refuse('note', 'Say who is let through');
+    }
+  });
+export type CommandInput = z.infer<typeof commandInput>;
+
+export const commandResult = z.object({
+  barrierId: id,
+  status: commandStatus,
+  reason: z.string().nullable(),
+});
+export type CommandResult = z.infer<typeof commandResult>;
+
+export const command = z.object({
+  id,
+  action: commandAction,
+  barrierId: id.nullable(),
+  groupId: id.nullable(),
+  site: z.boolean(),
+  outputName: z.string().nullable(),
+  durationSeconds: z.number().nullable(),
+  direction: direction.nullable(),
+  note: z.string().nullable(),
+  /** Null when a panic input sent it. */
+  userId: id.nullable(),
+  emergencyId: id.nullable(),
+  status: commandStatus,
+  reason: z.string().nullable(),
+  createdAt: instant,
+  results: z.array(commandResult),
+});
+export type Command = z.infer<typeof command>;
+
+export function outcomeOf(
+  results: readonly CommandResult[],
+): Pick<Command, 'status' | 'reason'> {
+  for (const status of ['pending', 'failed', 'timeout'] as const) {
+    const first = results.find(result => result.status === status);
+    if (first) return { status, reason: first.reason };
+  }
+  return { status: 'done', reason: null };
+}

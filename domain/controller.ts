@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { id, instant, name } from './fields';
+
+export const controllerInput = z.object({ name });
+export type ControllerInput = z.infer<typeof controllerInput>;
+
+export const controller = z.object({
+  id,
+  name: z.string(),
+  model: z.string().nullable(),
+  serial: z.string().nullable(),
+  firmware: z.string().nullable(),
+  lastSeen: instant.nullable(),
+  online: z.boolean(),
+  /** What the hub announced when it last connected. */
+  channels: z.array(
+    z.object({ channel: z.string(), outputs: z.array(z.string()) }),
+  ),
+});
+export type Controller = z.infer<typeof controller>;
+
+export const controllerWithKey = controller.extend({ key: z.string() });
+export type ControllerWithKey = z.infer<typeof controllerWithKey>;

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { id, instant, note } from './fields';
+
+export const unsecuredCause = z.enum([
+  'offline',
+  'no_answer',
+  'fire_input',
+  'fault',
+  'forced_open',
+  'passage',
+  'vehicle_on_loop',
+  'still_closing',
+  /** The hub confirmed the lock but has no position sensor. It raises no alert. */
+  'position_not_sensed',
+  /** After a release: the hub has not yet reported that it let go. */
+  'still_locked_on_site',
+]);
+export type UnsecuredCause = z.infer<typeof unsecuredCause>;
+
+export const security = z.object({
+  secured: z.boolean(),
+  why: unsecuredCause.nullable(),
+});
+export type Security = z.infer<typeof security>;
+
+export const emergency = z.object({
+  id,
+  name: z.string(),
+  barrierId: id.nullable(),
+  groupId: id.nullable(),
+  site: z.boolean(),
+  drill: z.boolean(),
+  note: z.string().nullable(),
+  startedAt: instant,
+  /** Null when a panic input started it. */
+  userId: id.nullable(),
+  /** The user's name, or that of the barrier whose panic input it was. */
+  startedBy: z.string(),
+  releasedAt: instant.nullable(),
+  releasedBy: z.string().nullable(),
+  /** Live while the lock stands; afterwards, as they were at its release. */
+  members: z.array(security.extend({ barrierId: id, name: z.string() })),
+});
+export type Emergency = z.infer<typeof emergency>;
+
+export const timelineEntry = z.object({
+  at: instant,
+  kind: z.enum([
+    'locked',
+    'asked_again',
+    'made_real',
+    'secured',
+    'unsecured',
+    'forced_open',
+    'passage',
+    'note',
+    'released',
+  ]),
+  by: z.string().nullable(),
+  barrierName: z.string().nullable(),
+  why: unsecuredCause.nullable(),
+  note: z.string().nullable(),
+});
+export type TimelineEntry = z.infer<typeof timelineEntry>;
+
+export const emergencyRecord = emergency.extend({
+  timeline: z.array(timelineEntry),
+});
+export type EmergencyRecord = z.infer<typeof emergencyRecord>;
+
+export const emergencyNoteInput = z.object({
+  note: note.min(1, 'Write a note'),
+});
+
+/** What a release would do to one member, by the policy as it now stands. */
+export const releaseEffect = z.object({
+  barrierId: id,
+  name: z.string(),
+  effect: z.enum([
+    'reopens',
+    'normal',
+    'stays_locked',
+    'stays_emergency_locked',
+  ]),
+  /** The name of the other emergency lock that keeps it shut. */
+  keptBy: z.string().nullable(),
+});
+export type ReleaseEffect = z.infer<typeof releaseEffect>;
+
+export function namesMatch(typed: string, actual: string): boolean {
+  const key = (text: string): string =>
+    text.normalize().trim().toLowerCase().toUpperCase();
+  return key(typed) === key(actual);
+}

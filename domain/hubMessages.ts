@@ -1,0 +1,157 @@
+import { z } from 'zod';
+import { commandAction } from './command';
+import { hubName, id, instant, line } from './fields';
+import {
+  direction,
+  lock,
+  movementMethod,
+  movementResult,
+  position,
+  readingKind,
+  reasonCode,
+} from './vocabulary';
+
+export const HUB_PROTOCOL = 1;
+/** A hub acts on a decision only this soon after the physical read. */
+export const DECISION_WINDOW_MS = 5000;
+
+const channel = hubName;
+const about = { id, channel };
+
+/** Whatever a device sent is kept in a storable form, so that a garbled read is denied and not dropped. */
+const deviceText = z
+  .union([z.string(), z.number()])
+  .transform(value =>
+    String(value)
+      .replace(/\p{Cc}/gu, ' ')
+      .slice(0, 256),
+  )
+  .nullish()
+  .catch(null);
+
+export const hubStatus = z.object({
+  type: z.literal('status'),
+  channel,
+  position,
+  lock,
+  /** False when the position is only assumed. Absent counts as true. */
+  sensed: z.boolean().nullish(),
+  /** Absent where there is no loop; true while the loop cannot be read. */
+  loopOccupied: z.boolean().nullish(),
+  exitWaiting: z.boolean().nullish(),
+  fire: z.boolean().nullish(),
+  fault: deviceText,
+  outputs: z.record(hubName, z.boolean()).nullish(),
+});
+export type HubStatus = z.infer<typeof hubStatus>;
+
+/** A time that cannot be read counts as none: the event is then filed when it arrived. */
+const event = {
+  type: z.literal('event'),
+  ...about,
+  at: instant.nullable().catch(null),
+};
+
+export const fromHub = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('hello'),
+    protocol: z.literal(HUB_PROTOCOL),
+    model: line(100),
+    serial: line(100),
+    firmware: line(100),
+    channels: z
+      .array(
+        z.object({ channel, outputs: z.array(hubName).max(64).default([]) }),
+      )
+      .max(2000),
+  }),
+  z.object({ type: z.literal('ping') }),
+  hubStatus,
+  z.object({
+    type: z.literal('ack'),
+    ...about,
+    ok: z.boolean(),
+    reason: deviceText,
+    /** When the hub obeyed, for an acknowledgement that waited in its outbox. */
+    at: instant.nullish().catch(null),
+  }),
+  z.object({
+    type: z.literal('read'),
+    ...about,
+    method: movementMethod,
+    direction,
+    value: deviceText,
+    vehicleClass: deviceText,
+  }),
+  z.discriminatedUnion('kind', [
+    z.object({
+      ...event,
+      kind: z.literal('movement'),
+      method: movementMethod,
+      direction,
+      result: movementResult,
+      reasonCode,
+      value: deviceText,
+    }),
+    z.object({ ...event, kind: z.enum(['forced_open', 'panic']) }),
+  ]),
+  z.object({
+    type: z.literal('reading'),
+    channel,
+    kind: readingKind,
+    value: z.number(),
+  }),
+]);
+export type FromHub = z.infer<typeof fromHub>;
+export type FromHubOf<Type extends FromHub['type']> = Extract<
+  FromHub,
+  { type: Type }
+>;
+
+export const hubPolicy = z.object({
+  lock,
+  holdOpenUntil: instant.nullable(),
+  holdSeconds: z.number(),
+  convoy: z.boolean(),
+  convoyUntil: instant.nullable(),
+  exit: z.enum(['free', 'manual', 'credential']),
+  escapeRoute: z.boolean(),
+  /** `until` is when an output that is on goes off, link or no link. Includes `night`. */
+  outputs: z.record(
+    z.string(),
+    z.object({ on: z.boolean(), until: instant.nullable() }),
+  ),
+});
+export type HubPolicy = z.infer<typeof hubPolicy>;
+
+export const toHub = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('welcome'), now: instant }),
+  z.object({ type: z.literal('pong'), now: instant }),
+  z.object({
+    type: z.literal('policy'),
+    channel,
+    policy: hubPolicy.nullable(),
+  }),
+  z.object({
+    type: z.literal('command'),
+    ...about,
+    action: commandAction,
+    expiresAt: instant,
+    direction: direction.nullish(),
+    outputName: z.string().nullish(),
+    /** Present exactly when the command is a pulse. */
+    pulseMs: z.number().nullish(),
+  }),
+  z.object({
+    type: z.literal('decision'),
+    ...about,
+    granted: z.boolean(),
+    reasonCode: z.string(),
+  }),
+  z.object({ type: z.literal('stored'), ...about }),
+]);
+export type ToHub = z.infer<typeof toHub>;
+export type ToHubOf<Type extends ToHub['type']> = Extract<
+  ToHub,
+  { type: Type }
+>;

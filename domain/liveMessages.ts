@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { alert } from './alert';
+import { barrier, sensorReading } from './barrier';
+import { command } from './command';
+import { emergency } from './emergency';
+import { id, instant } from './fields';
+import { movement } from './movement';
+
+/** The close code for a token that is wrong or no longer valid. */
+export const LIVE_UNAUTHORIZED = 4401;
+
+export const liveAuth = z.object({
+  type: z.literal('auth'),
+  token: z.string().max(200),
+});
+
+/** A list that has no live message of its own: clients fetch it again. */
+export const changedSubject = z.enum([
+  'groups',
+  'schedules',
+  'controllers',
+  'settings',
+  'permissions',
+  'users',
+  'recipients',
+]);
+export type ChangedSubject = z.infer<typeof changedSubject>;
+
+export const liveMessage = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('snapshot'),
+    /** The backend's time, so that countdowns do not depend on the device's clock. */
+    now: instant,
+    barriers: z.array(barrier),
+    /** The locks that stand; empty for roles that may not read their records. */
+    emergencies: z.array(emergency),
+  }),
+  z.object({ type: z.literal('ping') }),
+  z.object({ type: z.literal('barrier'), barrier }),
+  z.object({ type: z.literal('barrier_removed'), id }),
+  z.object({ type: z.literal('command'), command }),
+  z.object({ type: z.literal('movement'), movement }),
+  z.object({ type: z.literal('alert'), alert }),
+  z.object({ type: z.literal('reading'), reading: sensorReading }),
+  z.object({ type: z.literal('emergency'), emergency }),
+  z.object({ type: z.literal('changed'), subject: changedSubject }),
+]);
+export type LiveMessage = z.infer<typeof liveMessage>;
+export type LiveMessageOf<Type extends LiveMessage['type']> = Extract<
+  LiveMessage,
+  { type: Type }
+>;

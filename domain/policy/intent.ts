@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { instant } from '../fields';
+import { scheduleMode } from '../schedule';
+
+/** `by` and `note` are null for roles that may not read history. */
+const marked = z.object({
+  by: z.string().nullable(),
+  note: z.string().nullable(),
+  since: instant.nullable(),
+});
+const timed = marked.extend({ until: instant.nullable() });
+
+export const switchIntent = timed.extend({
+  on: z.boolean(),
+  cause: z.enum([
+    'none',
+    'user',
+    'timer',
+    'clock',
+    'sunset',
+    'sunrise',
+    'night',
+    'emergency',
+    'lock',
+  ]),
+});
+export type SwitchIntent = z.infer<typeof switchIntent>;
+
+/** What the backend wants of a barrier, why, and until when. It says nothing of what the hub did. */
+export const intent = z.object({
+  /** The ordinary lock, also while an emergency lock lies over it. */
+  locked: marked.nullable(),
+  hold: timed.extend({ cause: z.enum(['operator', 'schedule']) }).nullable(),
+  convoy: timed.nullable(),
+  windowSuspended: timed.nullable(),
+  scheduleMode,
+  scheduleChangesAt: instant.nullable(),
+  night: switchIntent,
+  manualExit: switchIntent,
+  outputs: z.record(z.string(), switchIntent),
+});
+export type Intent = z.infer<typeof intent>;

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { name, timezone } from './fields';
+
+export const settingsInput = z.object({
+  siteName: name,
+  timezone,
+  country: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/, 'Use a country code like DE'),
+  retentionDays: z.number().int().min(1).max(3650),
+  requireOneTimeCodes: z.boolean(),
+});
+export type SettingsInput = z.infer<typeof settingsInput>;
+
+export const settings = settingsInput.extend({
+  /** False until an admin has saved the settings once. */
+  setUp: z.boolean(),
+  mapsKey: z.string().nullable(),
+});
+export type Settings = z.infer<typeof settings>;
