@@ -1,0 +1,102 @@
+import type { Generated } from 'kysely';
+import type { ActivityKind } from '../../../domain/activity';
+import type { HolderKind } from '../../../domain/permission';
+import type {
+  Direction,
+  MovementMethod,
+  MovementResult,
+  ReasonCode,
+} from '../../../domain/vocabulary';
+
+/**
+ * What many movements have in common: a barrier under one name, a method and an outcome.
+ * Any mix of those filters is a set of lanes, so one index serves them all.
+ */
+export interface LaneRow {
+  id: number;
+  barrierId: string;
+  barrierName: string;
+  method: MovementMethod;
+  result: MovementResult;
+  reasonCode: ReasonCode;
+}
+
+/** A permission under one name. Renaming adds a row, so old movements read as they did. */
+export interface HolderRow {
+  id: number;
+  permissionId: string;
+  name: string;
+  /** The folded name, after a leading space. */
+  words: string;
+}
+
+export interface MovementTable {
+  seq: Generated<number>;
+  id: string;
+  at: number;
+  lane: number;
+  holder: number | null;
+  /** The match key of what was read, known or not. Null for PINs and QR codes. */
+  credentialKey: string | null;
+  plate: string | null;
+  reading: string | null;
+  vehicleClass: string | null;
+  direction: Direction;
+  /** `receivedAt` less `at`: mostly zero, which takes no space. */
+  delay: number;
+  flagged: number;
+  undelivered: number;
+  userId: string | null;
+  userName: string | null;
+  note: string | null;
+  /** Packed. They name groups, locks and users, never a holder or a credential. */
+  checks: string;
+}
+
+export interface PermissionRow {
+  id: string;
+  holder: number;
+  holderName: string;
+  holderKind: HolderKind;
+  validFrom: number;
+  validTo: number | null;
+  revokedAt: number | null;
+  /** The earlier of `revokedAt` and `validTo`: retention counts from here. */
+  endsAt: number | null;
+  vehicleClass: string | null;
+  anyOfClass: number;
+  credentials: string;
+  targets: string;
+  weeklyWindows: string;
+  /** The folded name after a leading space, which also orders the list; then what else a search looks in. */
+  words: string;
+  plates: string;
+  otherValues: string;
+}
+
+export interface ActivityTable {
+  seq: Generated<number>;
+  at: number;
+  kind: ActivityKind;
+  action: string;
+  userId: string | null;
+  userName: string | null;
+  barrierId: string | null;
+  /** Null with a `barrierId` means that barrier. */
+  subject: string | null;
+  subjectId: string | null;
+  name: string | null;
+  /** JSON of the entry's remaining fields, without the empty ones. */
+  detail: string | null;
+}
+
+export interface HistoryTables {
+  lanes: LaneRow;
+  holders: HolderRow;
+  /** A holder's folded name from each of its words on. */
+  holderPhrases: { phrase: string; holder: number };
+  movements: MovementTable;
+  permissions: PermissionRow;
+  credentialKeys: { key: string; permissionId: string };
+  activity: ActivityTable;
+}

@@ -1,0 +1,123 @@
+import type {
+  ActivityEntry,
+  ActivityKind,
+  FieldChange,
+} from '../../../domain/activity';
+import type { Command, CommandResult } from '../../../domain/command';
+import type { Actor } from '../../actor';
+import { type Change, insert } from '../../database/change';
+import type { Foundation } from '../../foundation';
+import { changedFields } from './changedFields';
+
+interface Named {
+  id: string;
+  name: string;
+}
+
+type Detail = Partial<
+  Pick<
+    ActivityEntry,
+    'status' | 'reason' | 'outputName' | 'durationSeconds' | 'note' | 'changes'
+  >
+>;
+
+export interface ActivityRecord extends Detail {
+  kind: ActivityKind;
+  action: string;
+  at?: number;
+  by?: { id: string | null; name: string | null } | null;
+  barrier?: Named;
+  subject?: string;
+  subjectId?: string;
+  name?: string;
+}
+
+export interface Edit extends Named {
+  subject: string;
+  before?: object;
+  after?: object;
+}
+
+/** Each method returns the changes to commit together with what they describe. */
+export interface Activity {
+  record(entry: ActivityRecord): Change[];
+  /** Created without `before`, deleted without `after`. An edit that changes nothing leaves no entry. */
+  edit(actor: Pick<Actor, 'id' | 'name'> | null, edit: Edit): Change[];
+  commandResult(outcome: {
+    command: Command;
+    by: string | null;
+    barrier: Named;
+    result: CommandResult;
+  }): Change[];
+}
+
+export function createActivity({ clock }: Pick<Foundation, 'clock'>): Activity {
+  function record({
+    kind,
+    action,
+    at,
+    by,
+    barrier,
+    subject,
+    subjectId,
+    name,
+    ...detail
+  }: ActivityRecord): Change[] {
+    const filled = JSON.stringify({
+      status: detail.status ?? undefined,
+      reason: detail.reason ?? undefined,
+      outputName: detail.outputName ?? undefined,
+      durationSeconds: detail.durationSeconds ?? undefined,
+      note: detail.note ?? undefined,
+      changes: detail.changes,
+    });
+    return [
+      insert('activity', {
+        at: at ?? clock.now(),
+        kind,
+        action,
+        userId: by?.id ?? null,
+        userName: by?.name ?? null,
+        barrierId: barrier?.id ?? null,
+        subject: subject ?? null,
+        subjectId: subjectId ?? null,
+        name: name ?? barrier?.name ?? null,
+        detail: filled === '{}' ? null : filled,
+      }),
+    ];
+  }
+
+  return {
+    record,
+
+    edit(actor, { subject, id, name, before, after }) {
+      const entry = {
+        kind: 'edit',
+        by: actor,
+        subject,
+        subjectId: id,
+        name,
+        barrier: subject === 'barrier' ? { id, name } : undefined,
+      } as const;
+      if (!before || !after)
+        return record({ ...entry, action: after ? 'created' : 'deleted' });
+      const changes: FieldChange[] = changedFields(before, after);
+      return changes.length > 0
+        ? record({ ...entry, action: 'changed', changes })
+        : [];
+    },
+
+    commandResult: ({ command, by, barrier, result }) =>
+      record({
+        kind: 'command',
+        action: command.action,
+        by: { id: command.userId, name: by },
+        barrier,
+        status: result.status,
+        reason: result.reason,
+        outputName: command.outputName,
+        durationSeconds: command.durationSeconds,
+        note: command.note,
+      }),
+  };
+}
