@@ -1,21 +1,46 @@
 import { z } from 'zod';
-import { clockTime } from './fields';
+import { clockTime, id } from './fields';
 
-const edge = z.union([clockTime, z.enum(['sunset', 'sunrise'])]).nullable();
-const offset = z.number().int().min(-240).max(240).default(0);
+const edge = z
+  .union(
+    [clockTime, z.enum(['sunset', 'sunrise'])],
+    'Use a time like 22:00, sunset or sunrise',
+  )
+  .nullable();
+
+const OFFSET_RULE = 'Use whole minutes from -240 to 240';
+const offset = z
+  .number(OFFSET_RULE)
+  .int(OFFSET_RULE)
+  .min(-240, OFFSET_RULE)
+  .max(240, OFFSET_RULE)
+  .default(0);
 
 /** With `from` and `to` both null, night is switched by hand only. */
-export const nightSetup = z.object({
-  from: edge,
-  to: edge,
-  fromOffsetMinutes: offset,
-  toOffsetMinutes: offset,
-  suspendsOpenWindows: z.boolean().default(true),
-  manualExit: z.boolean().default(false),
-});
+export const nightSetup = z
+  .object({
+    from: edge,
+    to: edge,
+    fromOffsetMinutes: offset,
+    toOffsetMinutes: offset,
+    suspendsOpenWindows: z.boolean().default(true),
+    manualExit: z.boolean().default(false),
+  })
+  .superRefine(({ from, to }, context) => {
+    if ((from === null) !== (to === null)) {
+      context.addIssue({
+        code: 'custom',
+        path: [from === null ? 'from' : 'to'],
+        message: 'Night needs both a start and an end',
+      });
+    }
+  });
 export type NightSetup = z.infer<typeof nightSetup>;
 
 export const NIGHT_BY_HAND: NightSetup = nightSetup.parse({
   from: null,
   to: null,
 });
+
+export const groupNightInput = z.object({ groupId: id, night: nightSetup });
+export type GroupNightInput = z.infer<typeof groupNightInput>;

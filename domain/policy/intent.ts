@@ -9,20 +9,30 @@ const marked = z.object({
   since: instant.nullable(),
 });
 const timed = marked.extend({ until: instant.nullable() });
+export type TimedIntent = z.infer<typeof timed>;
 
+export const switchCause = z.enum([
+  'none',
+  'user',
+  'resume',
+  'timer',
+  'clock',
+  'sunset',
+  'sunrise',
+  'night',
+  'emergency',
+  'lock',
+]);
+export type SwitchCause = z.infer<typeof switchCause>;
+
+/** `until` is when `on` next changes by itself. */
 export const switchIntent = timed.extend({
   on: z.boolean(),
-  cause: z.enum([
-    'none',
-    'user',
-    'timer',
-    'clock',
-    'sunset',
-    'sunrise',
-    'night',
-    'emergency',
-    'lock',
-  ]),
+  cause: switchCause,
+  /** A user's choice stands in the way of an automatic rule, and `resume` would end it. */
+  overriding: z.boolean(),
+  /** When the user's choice ends, which need not change `on`. */
+  overrideUntil: instant.nullable(),
 });
 export type SwitchIntent = z.infer<typeof switchIntent>;
 

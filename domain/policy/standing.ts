@@ -4,14 +4,26 @@ export interface Mark {
   since: number;
 }
 
+/** A switch set by hand. It is kept after its end, to explain what followed. */
+export interface Override extends Mark {
+  on: boolean;
+  until: number | null;
+  /** The user chose the duration, so a change of the automatic rule does not end it. */
+  timed?: boolean;
+  /** A user ended it, not its time. */
+  resumed?: boolean;
+  /** Set against an emergency lock's forcing, so it counts only under that lock. */
+  underEmergency?: boolean;
+}
+
 /** What users have set on a barrier by hand. It is stored; everything else is derived. */
 export interface Standing {
   lock: Mark | null;
   hold: (Mark & { until: number }) | null;
   convoy: (Mark & { until: number | null }) | null;
-  windowSuspended: (Mark & { until: number }) | null;
+  windowSuspended: (Mark & { until: number | null }) | null;
   /** By output name, the reserved ones included. */
-  overrides: Record<string, Mark & { on: boolean; until: number | null }>;
+  overrides: Record<string, Override>;
 }
 
 export const NOTHING_STANDING: Standing = {
@@ -21,3 +33,10 @@ export const NOTHING_STANDING: Standing = {
   windowSuspended: null,
   overrides: {},
 };
+
+export function stillRunning<Timed extends { until: number | null }>(
+  timed: Timed | null | undefined,
+  time: number,
+): Timed | null {
+  return timed && time < (timed.until ?? Infinity) ? timed : null;
+}

@@ -1,0 +1,245 @@
+import type { BarrierSetup } from '../barrier';
+import type { CommandAction } from '../command';
+import { MANUAL_EXIT, NIGHT, type OutputSetup } from '../outputs';
+import { DAY, SECOND } from '../time';
+import { lockIn, type Circumstances } from './circumstances';
+import { scheduleTimeline } from './scheduleTimeline';
+import {
+  stillRunning,
+  type Mark,
+  type Override,
+  type Standing,
+} from './standing';
+import { nextFlip, switchesOf, switchNamed } from './switches';
+import { earliest } from './timeline';
+
+export interface Order {
+  action: CommandAction;
+  outputName: string | null;
+  durationSeconds: number | null;
+  by: string | null;
+  note: string | null;
+}
+
+export type PolicyRefusal =
+  | 'emergency_lock'
+  | 'barrier_locked'
+  | 'unknown_output'
+  | 'duration_out_of_range';
+
+function outputOf(
+  setup: BarrierSetup,
+  name: string | null,
+): OutputSetup | undefined {
+  return setup.outputs.find(output => output.name === name);
+}
+
+function isSwitchable(setup: BarrierSetup, name: string): boolean {
+  return (
+    name === NIGHT ||
+    name === MANUAL_EXIT ||
+    outputOf(setup, name)?.kind === 'latch'
+  );
+}
+
+export function refusalOf(
+  circumstances: Circumstances,
+  { action, outputName, durationSeconds }: Order,
+): PolicyRefusal | null {
+  const { setup } = circumstances;
+  const output = outputOf(setup, outputName);
+  const namesOutput = ['output_on', 'output_off', 'resume'].includes(action);
+  if (namesOutput && outputName !== null) {
+    if (!output && !isSwitchable(setup, outputName)) return 'unknown_output';
+  }
+  const switchedOn = action === 'output_on' ? output : undefined;
+  const opens =
+    action === 'open' || action === 'convoy_on' || switchedOn?.movesBarrier;
+  const lock = lockIn(circumstances);
+  if (lock === 'emergency' && (opens || switchedOn?.inEmergency === 'off')) {
+    return 'emergency_lock';
+  }
+  if (lock === 'locked' && opens) return 'barrier_locked';
+  if (switchedOn && durationSeconds !== null) {
+    const longest = switchedOn.kind === 'pulse' ? 0 : switchedOn.maxOnSeconds;
+    if (durationSeconds > (longest ?? Infinity)) return 'duration_out_of_range';
+  }
+  return null;
+}
+
+/** A rule takes over again at its next change, within a day; an output also has its longest on-time. */
+function endOf(
+  circumstances: Circumstances,
+  name: string,
+  override: Override,
+  now: number,
+): number | null {
+  const { on, since, until, timed, underEmergency } = override;
+  const longest = on ? outputOf(circumstances.setup, name)?.maxOnSeconds : null;
+  const limit = longest ? since + longest * SECOND : null;
+  if (timed) return earliest(until, limit);
+  const rule = underEmergency ? null : switchNamed(circumstances, name)?.rule;
+  return rule ? earliest(nextFlip(rule, now), since + DAY, limit) : limit;
+}
+
+function withOverrides(
+  standing: Standing,
+  edit: (override: Override, name: string) => Override | null,
+): Standing {
+  const before = Object.entries(standing.overrides);
+  const after = before.map(([name, each]) => [name, edit(each, name)] as const);
+  if (after.every(([name, each]) => each === standing.overrides[name])) {
+    return standing;
+  }
+  const overrides: Standing['overrides'] = {};
+  for (const [name, each] of after) if (each) overrides[name] = each;
+  return { ...standing, overrides };
+}
+
+/** Night switched by hand is a change of the rule for all that follows night. */
+function afterNightChange(
+  circumstances: Circumstances,
+  standing: Standing,
+  now: number,
+): Standing {
+  const next = { ...circumstances, standing };
+  const flipped =
+    switchesOf(circumstances).night.course(now).on !==
+    switchesOf(next).night.course(now).on;
+  return withOverrides(standing, (override, name) => {
+    const yields =
+      name !== NIGHT &&
+      !override.timed &&
+      !override.underEmergency &&
+      stillRunning(override, now) &&
+      switchNamed(next, name)?.rule;
+    if (!yields) return override;
+    const until = flipped ? now : endOf(next, name, override, now);
+    return until === override.until ? override : { ...override, until };
+  });
+}
+
+function switched(
+  circumstances: Circumstances,
+  name: string,
+  wish: Override,
+): Standing {
+  const { setup, standing, emergencySince } = circumstances;
+  if (!isSwitchable(setup, name)) return standing;
+  const forced =
+    emergencySince !== null && outputOf(setup, name)?.inEmergency === 'on';
+  const override = forced ? { ...wish, underEmergency: true } : wish;
+  const until = endOf(circumstances, name, override, wish.since);
+  const next = {
+    ...standing,
+    overrides: { ...standing.overrides, [name]: { ...override, until } },
+  };
+  return name === NIGHT
+    ? afterNightChange(circumstances, next, wish.since)
+    : next;
+}
+
+function resumed(
+  circumstances: Circumstances,
+  only: string | null,
+  now: number,
+): Standing {
+  const next = withOverrides(circumstances.standing, (override, name) =>
+    (only ?? name) === name && stillRunning(override, now)
+      ? { ...override, until: now, resumed: true }
+      : override,
+  );
+  if (only === NIGHT) return afterNightChange(circumstances, next, now);
+  return only === null && next.windowSuspended
+    ? { ...next, windowSuspended: null }
+    : next;
+}
+
+function closed(circumstances: Circumstances, mark: Mark): Standing {
+  const { setup, standing, schedules } = circumstances;
+  const schedule = scheduleTimeline(schedules)(mark.since);
+  // A Close in the small hours must not cancel the day that follows the night.
+  const cutByNight =
+    setup.night.suspendsOpenWindows &&
+    switchesOf(circumstances).night.course(mark.since).on;
+  if (schedule.value === 'permanently_open' && !cutByNight) {
+    const windowSuspended = { ...mark, until: schedule.until };
+    return { ...standing, hold: null, windowSuspended };
+  }
+  return standing.hold ? { ...standing, hold: null } : standing;
+}
+
+/** What a lock has stopped does not start again by itself. */
+function stopped({ setup, standing }: Circumstances): Standing {
+  const next = withOverrides(standing, (override, name) =>
+    override.on && outputOf(setup, name)?.movesBarrier ? null : override,
+  );
+  return next.hold || next.convoy
+    ? { ...next, hold: null, convoy: null }
+    : next;
+}
+
+/** The standing state once an order is acknowledged; the same object if it changes nothing. */
+export function standingAfter(
+  circumstances: Circumstances,
+  { action, outputName, durationSeconds, by, note }: Order,
+  now: number,
+): Standing {
+  const { standing } = circumstances;
+  const mark = { by, note, since: now };
+  const until =
+    durationSeconds === null ? null : now + durationSeconds * SECOND;
+  switch (action) {
+    case 'open':
+      return until === null
+        ? standing
+        : { ...standing, hold: { ...mark, until } };
+    case 'close':
+      return closed(circumstances, mark);
+    case 'lock':
+      return { ...stopped(circumstances), lock: mark };
+    case 'unlock':
+      return standing.lock ? { ...standing, lock: null } : standing;
+    case 'emergency_release':
+      return stopped(circumstances);
+    case 'convoy_on':
+      return { ...standing, convoy: { ...mark, until } };
+    case 'convoy_off':
+      return standing.convoy ? { ...standing, convoy: null } : standing;
+    case 'output_on':
+    case 'output_off':
+      return switched(circumstances, outputName ?? '', {
+        ...mark,
+        on: action === 'output_on',
+        until,
+        timed: until !== null,
+      });
+    case 'resume':
+      return resumed(circumstances, outputName, now);
+    case 'emergency_lock':
+    case 'emergency_passage':
+      return standing;
+  }
+}
+
+/**
+ * The standing state under an edited set-up. Without this, a switch once set by
+ * hand would outlast a rule added later, or return with a re-added output.
+ */
+export function standingAfterEdit(
+  edited: Circumstances,
+  now: number,
+): Standing {
+  const retime = (standing: Standing, night: boolean): Standing =>
+    withOverrides(standing, (override, name) => {
+      if (!isSwitchable(edited.setup, name)) return null;
+      if ((name === NIGHT) !== night || !stillRunning(override, now)) {
+        return override;
+      }
+      const until = endOf({ ...edited, standing }, name, override, now);
+      if (until === override.until) return override;
+      return { ...override, until: until && Math.max(until, now) };
+    });
+  // Night first, since the others may follow it.
+  return retime(retime(edited.standing, true), false);
+}

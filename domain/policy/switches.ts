@@ -1,0 +1,167 @@
+import { MANUAL_EXIT, NIGHT, type OutputSetup } from '../outputs';
+import { SECOND } from '../time';
+import type { Circumstances } from './circumstances';
+import type { SwitchCause } from './intent';
+import { isSunEdge, nightTimeline } from './nightTimeline';
+import { stillRunning, type Override } from './standing';
+import { earliest } from './timeline';
+
+/** A switch's state for as long as its reason stays the same. */
+export interface Phase {
+  on: boolean;
+  cause: SwitchCause;
+  since: number | null;
+  ends: number | null;
+  override?: Override;
+}
+
+export type Course = (time: number) => Phase;
+
+export interface Switch {
+  /** What it does by itself; null where only users switch it. */
+  rule: Course | null;
+  course: Course;
+}
+
+function offFor(cause: SwitchCause, since: number | null): Course {
+  const phase = { on: false, cause, since, ends: null };
+  return () => phase;
+}
+
+const IDLE = offFor('none', null);
+
+/** When the switch next goes from on to off, or from off to on. */
+export function nextFlip(course: Course, time: number): number | null {
+  let phase = course(time);
+  const { on } = phase;
+  while (phase.ends !== null) {
+    const { ends } = phase;
+    phase = course(ends);
+    if (phase.on !== on) return ends;
+  }
+  return null;
+}
+
+function byHand(rule: Course | null, override: Override | undefined): Switch {
+  const automatic = rule ?? IDLE;
+  if (!override) return { rule, course: automatic };
+  const { on, since, until } = override;
+  const course: Course = time => {
+    if (stillRunning(override, time)) {
+      return { on, cause: 'user', since, ends: until, override };
+    }
+    const phase = automatic(time);
+    const ruleChangedSince = (phase.since ?? -Infinity) >= (until ?? 0);
+    return phase.on === on || ruleChangedSince
+      ? phase
+      : {
+          ...phase,
+          cause: override.resumed ? 'resume' : 'timer',
+          since: until,
+        };
+  };
+  return { rule, course };
+}
+
+function limited(course: Course, maxOnSeconds: number | null): Course {
+  if (maxOnSeconds === null) return course;
+  return time => {
+    const phase = course(time);
+    if (!phase.on) return phase;
+    const limit =
+      phase.since === null ? null : phase.since + maxOnSeconds * SECOND;
+    return limit !== null && time < limit
+      ? { ...phase, ends: earliest(phase.ends, limit) }
+      : { on: false, cause: 'timer', since: limit, ends: phase.ends };
+  };
+}
+
+function following(night: Course): Course {
+  return time => {
+    const { on, since, ends } = night(time);
+    return { on, cause: 'night', since, ends };
+  };
+}
+
+function nightSwitch({ setup, standing, timezone }: Circumstances): Switch {
+  const timeline = nightTimeline(setup.night, setup, timezone);
+  const rule: Course | null =
+    timeline &&
+    (time => {
+      const { value: on, since, until: ends } = timeline(time);
+      const edge = on ? setup.night.from : setup.night.to;
+      return { on, cause: isSunEdge(edge) ? edge : 'clock', since, ends };
+    });
+  return byHand(rule, standing.overrides[NIGHT]);
+}
+
+/** A user can silence it, or sound it again; a newer emergency lock forces it anew. */
+function forcedOn(
+  output: OutputSetup,
+  since: number,
+  override: Override | undefined,
+): Switch {
+  const rule = limited(
+    () => ({ on: true, cause: 'emergency', since, ends: null }),
+    output.maxOnSeconds,
+  );
+  const answered =
+    override?.underEmergency && !override.resumed && override.since >= since;
+  return { rule, course: answered ? byHand(null, override).course : rule };
+}
+
+function outputSwitch(
+  { standing, emergencySince }: Circumstances,
+  output: OutputSetup,
+  night: Course,
+): Switch {
+  const override = standing.overrides[output.name];
+  if (emergencySince !== null && output.inEmergency === 'on') {
+    return forcedOn(output, emergencySince, override);
+  }
+  const { rule, course } = byHand(
+    output.followsNight ? limited(following(night), output.maxOnSeconds) : null,
+    override?.underEmergency ? undefined : override,
+  );
+  const forcedOff = output.movesBarrier || output.inEmergency === 'off';
+  if (emergencySince !== null && forcedOff) {
+    return { rule, course: offFor('emergency', emergencySince) };
+  }
+  if (standing.lock && output.movesBarrier) {
+    return { rule, course: offFor('lock', standing.lock.since) };
+  }
+  return { rule, course: output.kind === 'pulse' ? IDLE : course };
+}
+
+export interface Switches {
+  night: Switch;
+  manualExit: Switch;
+  outputs: Map<string, Switch>;
+}
+
+export function switchesOf(circumstances: Circumstances): Switches {
+  const { setup, standing } = circumstances;
+  const night = nightSwitch(circumstances);
+  return {
+    night,
+    manualExit: byHand(
+      setup.night.manualExit ? following(night.course) : null,
+      standing.overrides[MANUAL_EXIT],
+    ),
+    outputs: new Map(
+      setup.outputs.map(output => [
+        output.name,
+        outputSwitch(circumstances, output, night.course),
+      ]),
+    ),
+  };
+}
+
+export function switchNamed(
+  circumstances: Circumstances,
+  name: string,
+): Switch | undefined {
+  const { night, manualExit, outputs } = switchesOf(circumstances);
+  if (name === NIGHT) return night;
+  return name === MANUAL_EXIT ? manualExit : outputs.get(name);
+}
