@@ -1,4 +1,3 @@
-import type { Generated } from 'kysely';
 import type { ActivityKind } from '../../../domain/activity';
 import type { HolderKind } from '../../../domain/permission';
 import type {
@@ -30,8 +29,8 @@ export interface HolderRow {
   words: string;
 }
 
-export interface MovementTable {
-  seq: Generated<number>;
+export interface MovementRow {
+  seq: number;
   id: string;
   at: number;
   lane: number;
@@ -74,8 +73,8 @@ export interface PermissionRow {
   otherValues: string;
 }
 
-export interface ActivityTable {
-  seq: Generated<number>;
+export interface ActivityRow {
+  seq: number;
   at: number;
   kind: ActivityKind;
   action: string;
@@ -95,8 +94,8 @@ export interface HistoryTables {
   holders: HolderRow;
   /** A holder's folded name from each of its words on. */
   holderPhrases: { phrase: string; holder: number };
-  movements: MovementTable;
+  movements: MovementRow;
   permissions: PermissionRow;
   credentialKeys: { key: string; permissionId: string };
-  activity: ActivityTable;
+  activity: ActivityRow;
 }

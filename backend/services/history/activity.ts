@@ -1,11 +1,8 @@
-import type {
-  ActivityEntry,
-  ActivityKind,
-  FieldChange,
-} from '../../../domain/activity';
+import type { ActivityEntry, ActivityKind } from '../../../domain/activity';
 import type { Command, CommandResult } from '../../../domain/command';
 import type { Actor } from '../../actor';
 import { type Change, insert } from '../../database/change';
+import { highest } from '../../database/queries/streams';
 import type { Foundation } from '../../foundation';
 import { changedFields } from './changedFields';
 
@@ -43,6 +40,12 @@ export interface Activity {
   record(entry: ActivityRecord): Change[];
   /** Created without `before`, deleted without `after`. An edit that changes nothing leaves no entry. */
   edit(actor: Pick<Actor, 'id' | 'name'> | null, edit: Edit): Change[];
+  signIn(attempt: {
+    userId: string;
+    name: string;
+    ok: boolean;
+    address: string;
+  }): Change[];
   commandResult(outcome: {
     command: Command;
     by: string | null;
@@ -51,7 +54,12 @@ export interface Activity {
   }): Change[];
 }
 
-export function createActivity({ clock }: Pick<Foundation, 'clock'>): Activity {
+export async function createActivity({
+  db,
+  clock,
+}: Foundation): Promise<Activity> {
+  let seq = await highest(db, 'activity', 'seq');
+
   function record({
     kind,
     action,
@@ -73,6 +81,7 @@ export function createActivity({ clock }: Pick<Foundation, 'clock'>): Activity {
     });
     return [
       insert('activity', {
+        seq: ++seq,
         at: at ?? clock.now(),
         kind,
         action,
@@ -101,11 +110,19 @@ export function createActivity({ clock }: Pick<Foundation, 'clock'>): Activity {
       } as const;
       if (!before || !after)
         return record({ ...entry, action: after ? 'created' : 'deleted' });
-      const changes: FieldChange[] = changedFields(before, after);
+      const changes = changedFields(before, after);
       return changes.length > 0
         ? record({ ...entry, action: 'changed', changes })
         : [];
     },
+
+    signIn: ({ userId, name, ok, address }) =>
+      record({
+        kind: 'sign_in',
+        action: ok ? 'signed_in' : 'sign_in_refused',
+        by: { id: userId, name },
+        note: address,
+      }),
 
     commandResult: ({ command, by, barrier, result }) =>
       record({

@@ -1,0 +1,218 @@
+import { sql } from 'kysely';
+import type { Database } from '..';
+import type { SearchTerms } from '../../../domain/access/search';
+import { MINUTE } from '../../../domain/time';
+import {
+  ALWAYS,
+  type Fragment,
+  isAmong,
+  listOf,
+  NEWEST_FIRST,
+  newestFirst,
+  newestOfStreams,
+  type Position,
+  rowsOf,
+  startsWith,
+  type Stretch,
+  through,
+  within,
+} from './streams';
+
+export interface MovementSearch {
+  /** Null for every lane. */
+  lanes: number[] | null;
+  terms: SearchTerms | null;
+  permissionId: string | null;
+}
+
+const BY_TIME = { table: 'movements', index: 'movementsByTime' } as const;
+const BY_LANE = {
+  table: 'movements',
+  index: 'movementsByLane',
+  column: 'lane',
+} as const;
+const BY_HOLDER = {
+  table: 'movements',
+  index: 'movementsByHolder',
+  column: 'holder',
+} as const;
+const BY_PLATE = { table: 'movements', index: 'movementsByPlate' } as const;
+
+/** How many streams are merged without first trying the newest rows. */
+const FEW_STREAMS = 500;
+/** How many rows that first try looks at, for each row wanted. */
+const GLANCE = 40;
+/** A text with fewer movements is read whole from its index. One with more is common enough to be met soon. */
+const FEW_ROWS = 15_000;
+
+function inLanes(db: Database, lanes: number[] | null): Fragment {
+  return lanes ? isAmong(db, sql`entry.lane`, lanes) : ALWAYS;
+}
+
+function hasPlate({ plate }: SearchTerms): Fragment {
+  return plate
+    ? sql`(entry.plate is not null and ${startsWith(sql`entry."credentialKey"`, `plate:${plate}`)})`
+    : sql`false`;
+}
+
+function hasName({ words }: SearchTerms): Fragment {
+  return words
+    ? sql`(select words like ${`% ${words}%`} from holders where holders.id = entry.holder)`
+    : sql`false`;
+}
+
+function hasText(terms: SearchTerms | null): Fragment {
+  return terms ? sql`(${hasPlate(terms)} or ${hasName(terms)})` : ALWAYS;
+}
+
+function holdersNamed({ words }: SearchTerms): Fragment {
+  return sql`select holder as value from "holderPhrases" where ${startsWith(sql`phrase`, words)}`;
+}
+
+function byTime(
+  db: Database,
+  where: Fragment,
+  stretch: Stretch,
+): Promise<Position[]> {
+  return rowsOf(
+    db,
+    sql`select entry.at, entry.seq from ${through(db, BY_TIME)}
+    where ${within(stretch)} and ${where} ${NEWEST_FIRST} limit ${stretch.limit}`,
+  );
+}
+
+async function isFew(
+  db: Database,
+  rows: Fragment,
+  most: number,
+): Promise<boolean> {
+  return (await rowsOf(db, sql`${rows} limit 1 offset ${most}`)).length === 0;
+}
+
+/** The page, if the newest rows alone fill it or are all there is. */
+async function glance(
+  db: Database,
+  { lanes, terms }: MovementSearch,
+  stretch: Stretch,
+): Promise<Position[] | null> {
+  const [edge] = await rowsOf<Position>(
+    db,
+    sql`select entry.at from ${through(db, BY_TIME)}
+    where ${within(stretch)} ${NEWEST_FIRST} limit 1 offset ${stretch.limit * GLANCE}`,
+  );
+  const found = await byTime(
+    db,
+    sql`${inLanes(db, lanes)} and ${hasText(terms)}`,
+    { ...stretch, from: edge?.at ?? stretch.from },
+  );
+  return !edge || found.length === stretch.limit ? found : null;
+}
+
+/** Tests the lanes' rows, newest first, in growing spans of time: a lane without a match is not read to its end. */
+async function walk(
+  db: Database,
+  lanes: number[] | null,
+  where: Fragment,
+  stretch: Stretch,
+): Promise<Position[]> {
+  if (!lanes) return byTime(db, where, stretch);
+  const source = { ...BY_LANE, streams: listOf(db, lanes) };
+  const [newest] = await newestOfStreams(db, source, { ...stretch, limit: 1 });
+  const found: Position[] = [];
+  let before = newest ? { at: newest.at, seq: newest.seq + 1 } : null;
+  for (
+    let span = 30 * MINUTE;
+    before && found.length < stretch.limit;
+    span *= 4
+  ) {
+    const from = Math.max(stretch.from, before.at - span);
+    found.push(
+      ...(await newestOfStreams(
+        db,
+        { ...source, where },
+        { from, before, limit: stretch.limit - found.length },
+      )),
+    );
+    before = from > stretch.from ? { at: from, seq: 0 } : null;
+  }
+  return found;
+}
+
+async function byPlate(
+  db: Database,
+  lanes: number[] | null,
+  terms: SearchTerms,
+  stretch: Stretch,
+): Promise<Position[]> {
+  if (!terms.plate) return [];
+  const rows = sql`select entry.at, entry.seq, entry.lane from ${through(db, BY_PLATE)} where ${hasPlate(terms)}`;
+  if (!(await isFew(db, rows, FEW_ROWS)))
+    return walk(db, lanes, hasPlate(terms), stretch);
+  // The limit keeps PostgreSQL from reading by time in the hope of meeting the plate early.
+  return rowsOf(
+    db,
+    sql`select entry.at, entry.seq from (${rows} limit ${2 * FEW_ROWS}) as entry
+    where ${within(stretch)} and ${inLanes(db, lanes)} ${NEWEST_FIRST} limit ${stretch.limit}`,
+  );
+}
+
+async function byName(
+  db: Database,
+  lanes: number[] | null,
+  terms: SearchTerms,
+  stretch: Stretch,
+): Promise<Position[]> {
+  if (!terms.words) return [];
+  const holders = holdersNamed(terms);
+  const rows = sql`select 1 from (${holders}) as stream cross join ${through(db, BY_HOLDER)} where entry.holder = stream.value`;
+  const merges =
+    (!lanes && (await isFew(db, holders, FEW_STREAMS))) ||
+    (await isFew(db, rows, FEW_ROWS));
+  if (!merges) return walk(db, lanes, hasName(terms), stretch);
+  const streams = sql`select distinct value from (${holders}) as named`;
+  return newestOfStreams(
+    db,
+    { ...BY_HOLDER, streams, where: inLanes(db, lanes) },
+    stretch,
+  );
+}
+
+/** Finds a page's rows, by the index that reads the fewest for this mix of filters. */
+export async function findMovements(
+  db: Database,
+  search: MovementSearch,
+  stretch: Stretch,
+): Promise<Position[]> {
+  const { lanes, terms, permissionId } = search;
+  if (lanes?.length === 0) return [];
+  if (permissionId) {
+    const streams = sql`select id as value from holders where "permissionId" = ${permissionId}`;
+    return newestOfStreams(
+      db,
+      {
+        ...BY_HOLDER,
+        streams,
+        where: sql`${inLanes(db, lanes)} and ${hasText(terms)}`,
+      },
+      stretch,
+    );
+  }
+  if (!terms) {
+    if (!lanes) return byTime(db, ALWAYS, stretch);
+    const glanced =
+      lanes.length > FEW_STREAMS ? await glance(db, search, stretch) : null;
+    return (
+      glanced ??
+      newestOfStreams(db, { ...BY_LANE, streams: listOf(db, lanes) }, stretch)
+    );
+  }
+  const glanced = await glance(db, search, stretch);
+  if (glanced) return glanced;
+  const found = await Promise.all([
+    byPlate(db, lanes, terms, stretch),
+    byName(db, lanes, terms, stretch),
+  ]);
+  return [...new Map(found.flat().map(row => [row.seq, row])).values()]
+    .sort(newestFirst)
+    .slice(0, stretch.limit);
+}

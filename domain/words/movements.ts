@@ -1,0 +1,104 @@
+import type {
+  Direction,
+  Language,
+  MovementMethod,
+  MovementResult,
+  ReasonCode,
+} from '../vocabulary';
+
+interface MovementWords {
+  method: Record<MovementMethod, string>;
+  direction: Record<Direction, string>;
+  result: Record<MovementResult, string>;
+  /** As they read after "Denied:" or "Granted:". */
+  reason: Record<ReasonCode, string>;
+  undelivered: string;
+  flagged: string;
+}
+
+export const MOVEMENT_WORDS: Record<Language, MovementWords> = {
+  en: {
+    method: {
+      cloud: 'App',
+      rfid: 'RFID',
+      anpr: 'Plate',
+      pin: 'PIN',
+      keyswitch: 'Key switch',
+      phone: 'Phone call',
+      sms: 'SMS',
+      vehicle_ai: 'Vehicle type',
+      qr: 'QR code',
+      remote: 'Remote control',
+      loop: 'Loop',
+    },
+    direction: { in: 'In', out: 'Out', none: 'No direction' },
+    result: { granted: 'Granted', denied: 'Denied' },
+    reason: {
+      emergency_lock: 'emergency lock',
+      too_many_attempts: 'too many attempts',
+      unknown_credential: 'unknown credential',
+      revoked: 'revoked',
+      outside_validity: 'outside validity',
+      outside_weekly_window: 'outside weekly window',
+      barrier_not_covered: 'barrier not covered',
+      wrong_vehicle_class: 'wrong vehicle class',
+      barrier_locked: 'barrier locked',
+      exit_needs_credential: 'exit needs credential',
+      controller_offline: 'controller offline',
+      device_fault: 'device fault',
+      valid_permission: 'valid permission',
+      opened_by_operator: 'opened by operator',
+      emergency_passage: 'emergency passage',
+      free_exit: 'free exit',
+      escape_route: 'escape route',
+      fire_input: 'fire input',
+      key_switch: 'key switch',
+      convoy: 'convoy',
+      held_open: 'held open',
+    },
+    undelivered: 'granted, but not carried out',
+    flagged: 'time of arrival',
+  },
+  de: {
+    method: {
+      cloud: 'App',
+      rfid: 'RFID',
+      anpr: 'Kennzeichen',
+      pin: 'PIN',
+      keyswitch: 'Schlüsselschalter',
+      phone: 'Anruf',
+      sms: 'SMS',
+      vehicle_ai: 'Fahrzeugtyp',
+      qr: 'QR-Code',
+      remote: 'Handsender',
+      loop: 'Schleife',
+    },
+    direction: { in: 'Hinein', out: 'Hinaus', none: 'Ohne Richtung' },
+    result: { granted: 'Gewährt', denied: 'Abgewiesen' },
+    reason: {
+      emergency_lock: 'Notsperre',
+      too_many_attempts: 'zu viele Versuche',
+      unknown_credential: 'unbekanntes Zugangsmittel',
+      revoked: 'widerrufen',
+      outside_validity: 'außerhalb der Gültigkeit',
+      outside_weekly_window: 'außerhalb des Wochenfensters',
+      barrier_not_covered: 'Zugang nicht enthalten',
+      wrong_vehicle_class: 'falsche Fahrzeugklasse',
+      barrier_locked: 'Zugang gesperrt',
+      exit_needs_credential: 'Ausfahrt nur mit Berechtigung',
+      controller_offline: 'Steuerung offline',
+      device_fault: 'Gerätestörung',
+      valid_permission: 'gültige Berechtigung',
+      opened_by_operator: 'von der Leitstelle geöffnet',
+      emergency_passage: 'Notdurchlass',
+      free_exit: 'freie Ausfahrt',
+      escape_route: 'Fluchtweg',
+      fire_input: 'Brandmeldung',
+      key_switch: 'Schlüsselschalter',
+      convoy: 'Konvoi',
+      held_open: 'offen gehalten',
+    },
+    undelivered: 'gewährt, aber nicht ausgeführt',
+    flagged: 'Zeit des Eingangs',
+  },
+};
