@@ -1,0 +1,23 @@
+import {
+  AccessibilityInfo,
+  I18nManager,
+  Platform,
+  Settings,
+} from 'react-native';
+
+/** Asks the system, because the Intl polyfill knows only the locales that the app ships. */
+export function deviceLocale(): string {
+  const locale =
+    Platform.OS === 'ios'
+      ? (Settings.get('AppleLanguages') as string[] | undefined)?.[0]
+      : I18nManager.getConstants().localeIdentifier;
+  return locale?.replace('_', '-') ?? 'en';
+}
+
+export function pageOrigin(): string | null {
+  return null;
+}
+
+export function announce(text: string): void {
+  AccessibilityInfo.announceForAccessibility(text);
+}

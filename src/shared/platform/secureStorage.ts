@@ -1,0 +1,17 @@
+import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
+import type { SecureStorage } from './types';
+
+// The library's default asks for a fingerprint at every read, which a gloved hand cannot give.
+const options = { service: 'barrier-access', accessControl: 'none' } as const;
+
+export const secureStorage: SecureStorage = {
+  async get(key) {
+    return (await getItem(key, options))?.value ?? null;
+  },
+  async set(key, value) {
+    await setItem(key, value, options);
+  },
+  async remove(key) {
+    await deleteItem(key, options);
+  },
+};

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { Image, Platform } from 'react-native';
+import Sound from 'react-native-sound';
+
+const alarm = require('../../../assets/alarm.wav') as number;
+const chime = require('../../../assets/chime.wav') as number;
+
+const FOREVER = -1;
+
+/** Plays a bundled tone, and returns how to stop it. */
+function play(asset: number, repeats: number): () => void {
+  let stopped = false;
+  // 'Playback' sounds through an iPhone's silent switch.
+  Sound.setCategory('Playback', Platform.OS === 'ios');
+  const sound = new Sound(Image.resolveAssetSource(asset).uri, '', error => {
+    if (error || stopped) {
+      sound.release();
+    } else {
+      sound.setNumberOfLoops(repeats).play(() => sound.release());
+    }
+  });
+  return () => {
+    stopped = true;
+    sound.stop(() => sound.release());
+  };
+}
+
+export function useAlarm(sounding: boolean): void {
+  useEffect(() => (sounding ? play(alarm, FOREVER) : undefined), [sounding]);
+}
+
+export function playChime(): void {
+  play(chime, 0);
+}
+
+/** Only a browser can refuse to play. */
+export function useSoundBlocked(): boolean {
+  return false;
+}

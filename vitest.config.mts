@@ -1,0 +1,25 @@
+import { defineConfig } from 'vitest/config';
+
+const limits = { testTimeout: 30_000, hookTimeout: 60_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          ...limits,
+          name: 'node',
+          include: ['__tests__/**/*.test.ts'],
+          exclude: ['__tests__/peers/**'],
+        },
+      },
+      {
+        test: {
+          ...limits,
+          name: 'peers',
+          include: ['__tests__/peers/**/*.test.ts'],
+        },
+      },
+    ],
+  },
+});
