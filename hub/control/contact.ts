@@ -1,0 +1,109 @@
+import type { Relay } from '../wiring';
+import type { Pacer } from './pacer';
+
+export const RETRY_MS = 2000;
+/** Rest after a pulse, so that the operator counts two pulses as two. */
+const GAP_MS = 100;
+
+/** One relay, kept in the state that is wanted of it. A state is written again if need be; a pulse never is. */
+export class Contact {
+  /** Resolves once the last pulse is over. */
+  rested: Promise<void> = Promise.resolve();
+  /** Null: leave the relay as it is found. */
+  private wanted: boolean | null = null;
+  /** The last confirmed write; `unsure` after one that failed. */
+  private written: boolean | 'unsure' | null = null;
+  private writes = 0;
+  private pulsing = false;
+  private retryAt = 0;
+
+  constructor(
+    private readonly relay: Relay,
+    private readonly pacer: Pacer,
+  ) {}
+
+  get reachable(): boolean {
+    return this.relay.trouble.value === null;
+  }
+
+  get latches(): boolean {
+    return this.relay.set !== undefined;
+  }
+
+  get latched(): boolean {
+    return this.wanted === true;
+  }
+
+  /** As the device reports it, or else as last written. */
+  get on(): boolean | null {
+    if (this.relay.state) return this.relay.state.value;
+    return this.written === 'unsure' ? null : this.written;
+  }
+
+  keep(on: boolean): void {
+    if (on !== this.wanted) this.retryAt = 0;
+    this.wanted = on;
+    this.review();
+  }
+
+  review(): void {
+    // A device that was away may have restarted.
+    if (!this.reachable && !this.relay.state && this.written !== null)
+      this.written = 'unsure';
+    const { wanted } = this;
+    if (wanted === null || this.pulsing || this.writes > 0 || !this.reachable)
+      return;
+    if (!this.is(wanted) && this.pacer.passed(this.retryAt)) this.write(wanted);
+  }
+
+  /** Like `keep`, but tells whether the relay is now known to be in that state. */
+  async set(on: boolean): Promise<boolean> {
+    this.wanted = on;
+    if (this.writes === 0 && this.is(on)) return true;
+    return this.reachable && this.write(on);
+  }
+
+  /** Resolves when the contact is made, not when the pulse ends. */
+  async pulse(ms: number): Promise<boolean> {
+    if (this.pulsing || !this.reachable || this.pacer.stopped) return false;
+    this.pulsing = true;
+    const made = this.relay.pulse
+      ? succeeds(this.relay.pulse(ms))
+      : this.write(true);
+    this.rested = made.then(async () => {
+      await this.pacer.wait(ms);
+      if (!this.relay.pulse) await this.write(false);
+      await this.pacer.wait(GAP_MS);
+      this.pulsing = false;
+      this.pacer.changed();
+    });
+    return made;
+  }
+
+  get busy(): boolean {
+    return this.pulsing;
+  }
+
+  private is(on: boolean): boolean {
+    return !this.latches || (this.on === on && (this.written ?? on) === on);
+  }
+
+  private async write(on: boolean): Promise<boolean> {
+    // Stopping may still end a pulse, but starts nothing.
+    if (!this.relay.set || (on && this.pacer.stopped)) return false;
+    this.writes += 1;
+    this.retryAt = this.pacer.now + RETRY_MS;
+    const confirmed = await succeeds(this.relay.set(on));
+    this.writes -= 1;
+    this.written = confirmed ? on : 'unsure';
+    this.pacer.changed();
+    return confirmed;
+  }
+}
+
+function succeeds(write: Promise<void>): Promise<boolean> {
+  return write.then(
+    () => true,
+    () => false,
+  );
+}

@@ -1,0 +1,103 @@
+import type { HubPolicy } from '../../domain/hubMessages';
+import { fromIso } from '../../domain/time';
+import type { Lock } from '../../domain/vocabulary';
+import type { Memory } from '../memory';
+import type { Pacer } from './pacer';
+
+/**
+ * A channel's policy, as it applies now. Its times become monotonic deadlines when it arrives, so they
+ * end with or without a link. A policy read from disk has no deadlines: all that is timed in it is over.
+ */
+export class Orders {
+  /** Null on a channel that is no barrier. */
+  policy: HubPolicy | null;
+  /** False until a backend has said anything about this channel. */
+  known: boolean;
+  private offset: number | null = null;
+  /** When the hold was barred by a Close, or when that Close was known to be stored. */
+  private barredSince: number | null = null;
+  private readonly key: string;
+
+  constructor(
+    channel: string,
+    private readonly memory: Memory,
+    private readonly pacer: Pacer,
+    private readonly closeUnstored: () => boolean,
+  ) {
+    this.key = `policy/${channel}`;
+    const kept = memory.recall<HubPolicy | null>(this.key);
+    this.policy = kept ?? null;
+    this.known = kept !== undefined;
+    if (closeUnstored()) this.barHold();
+  }
+
+  get lock(): Lock {
+    return this.policy?.lock ?? 'none';
+  }
+
+  get lockReason(): 'emergency_lock' | 'barrier_locked' | null {
+    if (this.lock === 'none') return null;
+    return this.lock === 'emergency' ? 'emergency_lock' : 'barrier_locked';
+  }
+
+  get held(): boolean {
+    const until = this.policy?.holdOpenUntil;
+    return Boolean(
+      until &&
+      this.lock === 'none' &&
+      this.barredSince === null &&
+      this.runs(until),
+    );
+  }
+
+  get convoy(): boolean {
+    return Boolean(
+      this.policy?.convoy &&
+      this.lock === 'none' &&
+      this.runs(this.policy.convoyUntil),
+    );
+  }
+
+  outputOn(name: string): boolean {
+    const output = this.policy?.outputs[name];
+    return Boolean(output?.on && this.runs(output.until));
+  }
+
+  /** `closing`: a Close is being carried out, and has no acknowledgement yet. */
+  take(policy: HubPolicy | null, backendNow: number, closing: boolean): void {
+    if (!this.known || JSON.stringify(policy) !== JSON.stringify(this.policy)) {
+      this.memory.keep(this.key, policy);
+    }
+    this.policy = policy;
+    this.known = true;
+    this.offset = backendNow - this.pacer.now;
+    if (!closing && !this.closeUnstored()) this.barredSince = null;
+  }
+
+  barHold(): void {
+    this.barredSince = this.pacer.now;
+  }
+
+  /** The policy that follows a stored Close may still be on its way. It is here once a later ping is answered. */
+  closeStored(): void {
+    if (this.barredSince !== null) this.barHold();
+  }
+
+  answered(sentAt: number): void {
+    if (
+      this.barredSince !== null &&
+      sentAt > this.barredSince &&
+      !this.closeUnstored()
+    ) {
+      this.barredSince = null;
+      this.pacer.changed();
+    }
+  }
+
+  private runs(until: string | null): boolean {
+    if (until === null) return true;
+    return (
+      this.offset !== null && !this.pacer.passed(fromIso(until) - this.offset)
+    );
+  }
+}

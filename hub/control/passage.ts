@@ -1,0 +1,52 @@
+import type { Direction, Position } from '../../domain/vocabulary';
+import type { Loop } from './loop';
+import type { Pacer } from './pacer';
+
+export const CLEAR_MS = 2000;
+export const CONVOY_CLEAR_MS = 5000;
+
+/** `escape` and `emergency` run whatever the locks; `convoy` is the one opening that Convoy on makes. */
+export type PassageKind =
+  'ordinary' | 'operator' | 'convoy' | 'escape' | 'emergency';
+
+/** One admission: it lasts until its vehicle has passed, or its time is up. */
+export class Passage {
+  private passed = false;
+  private stoodOpen = false;
+  private closedAgain = false;
+
+  constructor(
+    readonly kind: PassageKind,
+    readonly direction: Direction,
+    private readonly until: number,
+  ) {}
+
+  get outranksLock(): boolean {
+    return this.kind === 'escape' || this.kind === 'emergency';
+  }
+
+  get awaitsVehicle(): boolean {
+    return !this.passed;
+  }
+
+  vehicleCame(): void {
+    this.passed = true;
+  }
+
+  isOver(
+    position: Position,
+    loop: Loop,
+    convoy: boolean,
+    pacer: Pacer,
+  ): boolean {
+    this.stoodOpen ||= position === 'open';
+    this.closedAgain ||= this.stoodOpen && position === 'closed';
+    if (this.closedAgain) return true;
+    const spent = this.passed || pacer.passed(this.until);
+    return (
+      spent &&
+      position !== 'opening' &&
+      loop.clearFor(convoy ? CONVOY_CLEAR_MS : CLEAR_MS)
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import { v7 } from 'uuid';
+import type { FromHubOf } from '../../domain/hubMessages';
+import { toIso } from '../../domain/time';
+import type { MovementResult, ReasonCode } from '../../domain/vocabulary';
+import type { Link } from '../link/link';
+import type { Outbox } from '../link/outbox';
+import type { Presented } from '../wiring';
+
+export type MovementEvent = Extract<FromHubOf<'event'>, { kind: 'movement' }>;
+/** Who tried to pass and when, before it is known how that ended. */
+export type Attempt = Omit<MovementEvent, 'result' | 'reasonCode'>;
+
+/** Writes one channel's events into the outbox. */
+export class Reporter {
+  constructor(
+    private readonly channel: string,
+    private readonly link: Link,
+    private readonly outbox: Outbox,
+  ) {}
+
+  attempt({ method, direction, value, ageMs = 0 }: Presented): Attempt {
+    // Events lie on disk, where no PIN or QR secret may.
+    const secret = method === 'pin' || method === 'qr';
+    return {
+      ...this.event(ageMs),
+      kind: 'movement',
+      method,
+      direction,
+      value: secret ? null : value,
+    };
+  }
+
+  ended(
+    attempt: Attempt,
+    result: MovementResult,
+    reasonCode: ReasonCode,
+  ): void {
+    this.outbox.add({ ...attempt, result, reasonCode });
+  }
+
+  alarm(kind: 'forced_open' | 'panic'): void {
+    this.outbox.add({ ...this.event(0), kind });
+  }
+
+  private event(
+    ageMs: number,
+  ): Pick<Attempt, 'type' | 'id' | 'channel' | 'at'> {
+    const now = this.link.now();
+    return {
+      type: 'event',
+      id: v7(),
+      channel: this.channel,
+      at: now === null ? null : toIso(now - ageMs),
+    };
+  }
+}

@@ -1,0 +1,96 @@
+import type { Position } from '../../domain/vocabulary';
+import { isPassive, type Wiring } from '../wiring';
+import type { Pacer } from './pacer';
+
+export type End = 'open' | 'closed';
+
+const TOWARDS = { open: 'opening', closed: 'closing' } as const;
+
+/** Where the barrier is: from its controller, from limit switches, or assumed from what the hub drove. */
+export class Travel {
+  position: Position = 'unknown';
+  /** Where the hub last drove it, until it arrives, turns back or is overdue. */
+  heading: End | null = null;
+  /** An end that it was driven to and did not reach. */
+  missed: End | null = null;
+  fault: string | null = null;
+  private drivenAt = -Infinity;
+  /** The end at which a switch last saw it, and when it left there. */
+  private lastEnd: End | null = null;
+  private leftAt: number | null = null;
+
+  constructor(
+    private readonly wiring: Wiring,
+    private readonly pacer: Pacer,
+    private assumed: End,
+  ) {
+    this.review();
+  }
+
+  get sensed(): boolean {
+    return Boolean(this.wiring.position ?? this.wiring.inputs.closed);
+  }
+
+  drove(end: End): void {
+    if (!isPassive(this.wiring.type) && (this.sensed || end !== this.assumed)) {
+      this.heading = end;
+      this.drivenAt = this.pacer.now;
+    }
+    this.assumed = end;
+    this.missed = null;
+    this.pacer.changed();
+  }
+
+  review(): void {
+    if (this.heading && this.pacer.passed(this.drivenAt + this.wiring.travelMs))
+      this.giveUp();
+    this.fault = null;
+    const before = this.position;
+    this.position = this.read();
+    if (this.position === this.heading) this.heading = null;
+    if (this.position === this.missed) this.missed = null;
+    const atAnEnd = this.position === 'open' || this.position === 'closed';
+    if (this.heading && atAnEnd && this.position !== before) this.giveUp();
+  }
+
+  private giveUp(): void {
+    if (this.sensed) this.missed = this.heading;
+    this.heading = null;
+  }
+
+  private read(): Position {
+    const { position, inputs } = this.wiring;
+    if (position) return position.value ?? 'unknown';
+    const closed = inputs.closed?.value;
+    const opened = inputs.opened?.value;
+    if (closed === null || opened === null)
+      return this.lost('A limit switch cannot be read');
+    if (closed && opened) return this.lost('Both limit switches are made');
+    if (closed || opened) {
+      this.lastEnd = closed ? 'closed' : 'open';
+      this.leftAt = null;
+      return this.lastEnd;
+    }
+    if (!this.sensed)
+      return this.heading ? TOWARDS[this.heading] : this.assumed;
+    return isPassive(this.wiring.type) ? 'open' : this.between();
+  }
+
+  private between(): Position {
+    this.leftAt ??= this.pacer.now;
+    if (this.heading) return TOWARDS[this.heading];
+    const overdue =
+      this.missed !== null ||
+      this.pacer.passed(this.leftAt + this.wiring.travelMs);
+    if (!this.wiring.inputs.opened)
+      return this.lastEnd && !overdue ? 'opening' : 'open';
+    if (overdue) return this.lost('Stopped between open and closed');
+    if (!this.lastEnd) return 'unknown';
+    return this.lastEnd === 'closed' ? 'opening' : 'closing';
+  }
+
+  private lost(fault: string): Position {
+    this.fault = fault;
+    return 'unknown';
+  }
+}

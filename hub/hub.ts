@@ -1,0 +1,186 @@
+import type { Clock } from '../domain/clock';
+import type { CommandAction } from '../domain/command';
+import {
+  HUB_PROTOCOL,
+  type FromHubOf,
+  type ToHub,
+  type ToHubOf,
+} from '../domain/hubMessages';
+import { fromIso, toIso } from '../domain/time';
+import { Channel } from './control/channel';
+import type { Dial } from './link/dial';
+import { Link } from './link/link';
+import { Outbox } from './link/outbox';
+import type { Log } from './log';
+import { Memory } from './memory';
+import type { Store } from './store';
+import type { Presented, Wiring } from './wiring';
+
+const MOVING: readonly CommandAction[] = [
+  'open',
+  'close',
+  'convoy_on',
+  'emergency_passage',
+];
+
+export type Identity = Pick<
+  FromHubOf<'hello'>,
+  'model' | 'serial' | 'firmware'
+>;
+
+export interface HubOptions {
+  identity: Identity;
+  wirings: ReadonlyMap<string, Wiring>;
+  clock: Clock;
+  store: Store;
+  dial: Dial;
+  log: Log;
+}
+
+/** One run of the hub: it controls its channels from the moment it is made, and dials the backend. */
+export class Hub {
+  private readonly channels = new Map<string, Channel>();
+  private readonly memory: Memory;
+  private readonly link: Link;
+  private readonly outbox: Outbox;
+  /** Commands already taken, with when each expires. */
+  private readonly taken = new Map<string, number>();
+  private flushing = false;
+  private stopped = false;
+
+  constructor({ identity, wirings, clock, store, dial, log }: HubOptions) {
+    this.memory = new Memory(store, log, () => this.flushSoon());
+    const channels = [...wirings].map(([channel, { outputs }]) => ({
+      channel,
+      outputs: [...outputs.keys()],
+    }));
+    this.link = new Link({
+      dial,
+      clock,
+      log,
+      hello: { type: 'hello', protocol: HUB_PROTOCOL, ...identity, channels },
+      onQueued: () => this.flushSoon(),
+      onOpened: () => {
+        this.outbox.requeue(true);
+        for (const channel of this.channels.values()) channel.reportAfresh();
+      },
+      onAnswered: sentAt => {
+        this.outbox.requeue(false);
+        for (const channel of this.channels.values())
+          channel.orders.answered(sentAt);
+      },
+      onMessage: message => this.receive(message),
+    });
+    this.outbox = new Outbox(this.memory, this.link, clock);
+    const around = {
+      clock,
+      memory: this.memory,
+      link: this.link,
+      outbox: this.outbox,
+    };
+    for (const [name, wiring] of wirings)
+      this.channels.set(name, new Channel(name, wiring, around));
+    this.link.start();
+  }
+
+  get connected(): boolean {
+    return this.link.isUp;
+  }
+
+  /** How many reports the backend has not yet stored. */
+  get unreported(): number {
+    return this.outbox.size;
+  }
+
+  /** The backend's time; null before the first connection. */
+  now(): number | null {
+    return this.link.now();
+  }
+
+  /** Resolves to whether the barrier was opened for it. */
+  async present(channel: string, read: Presented): Promise<boolean> {
+    return (await this.channels.get(channel)?.reads.present(read)) ?? false;
+  }
+
+  async stop(): Promise<void> {
+    this.flush();
+    this.link.stop();
+    await Promise.all(
+      [...this.channels.values()].map(channel => channel.stop()),
+    );
+    await new Promise(resolve => process.nextTick(resolve));
+    this.flush();
+    this.stopped = true;
+  }
+
+  private receive(message: Exclude<ToHub, { now: string }>): void {
+    const channel = this.channels.get(message.channel);
+    const now = this.link.now() ?? Infinity;
+    switch (message.type) {
+      case 'policy':
+        channel?.takePolicy(message.policy, now);
+        break;
+      case 'command':
+        this.obey(message, channel, now);
+        break;
+      case 'decision':
+        channel?.reads.decided(message);
+        break;
+      case 'stored':
+        if (this.outbox.hasClose(message.channel))
+          channel?.orders.closeStored();
+        this.outbox.remove(message);
+        break;
+    }
+  }
+
+  private async obey(
+    command: ToHubOf<'command'>,
+    channel: Channel | undefined,
+    now: number,
+  ): Promise<void> {
+    const expiresAt = fromIso(command.expiresAt);
+    const key = `${command.id}/${command.channel}`;
+    for (const [old, expiry] of this.taken) {
+      if (expiry > now) break;
+      this.taken.delete(old);
+    }
+    if (now >= expiresAt || this.taken.has(key)) return;
+    this.taken.set(key, expiresAt);
+
+    const reason = channel
+      ? await channel.obey(command, expiresAt - now)
+      : 'unknown_channel';
+    const { id, action } = command;
+    const ack = {
+      type: 'ack',
+      id,
+      channel: command.channel,
+      ok: !reason,
+      reason,
+      at: toIso(this.link.now()),
+    } as const;
+    if (ack.ok && MOVING.includes(action))
+      this.outbox.add(ack, action === 'close');
+    else this.link.send(ack);
+  }
+
+  /** After all that one event sets off, so that it makes one commit and one frame. */
+  private flushSoon(): void {
+    if (this.flushing) return;
+    this.flushing = true;
+    queueMicrotask(() =>
+      process.nextTick(() => {
+        this.flushing = false;
+        this.flush();
+      }),
+    );
+  }
+
+  /** Disk first: the backend hears of a lock only once a power cut cannot undo it. */
+  private flush(): void {
+    if (this.stopped) return;
+    this.memory.save();
+    this.link.flush();
+  }
+}
