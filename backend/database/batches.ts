@@ -1,0 +1,137 @@
+import type { Change } from './change';
+import type { Connection } from './drivers/driver';
+
+type RowChange = Extract<Change, { row: unknown }>;
+type QueryChange = Extract<Change, { kind: 'query' }>;
+
+/** Rows of one table that the same statement can write. */
+export interface Batch {
+  kind: RowChange['kind'];
+  table: string;
+  columns: readonly string[];
+  key: readonly string[];
+  rows: unknown[][];
+}
+
+interface OpenBatch extends Batch {
+  /** PostgreSQL refuses a statement that meets the same row twice. */
+  byKey: Map<string, unknown[]>;
+}
+
+const NO_KEY: readonly string[] = [];
+
+function same(a: readonly string[], b: readonly string[]): boolean {
+  return a.length === b.length && a.every((name, index) => name === b[index]);
+}
+
+function append(batch: OpenBatch, row: RowChange['row']): void {
+  const { kind, columns, key } = batch;
+  const values = columns.map(column => row[column]);
+  if (kind !== 'insert') {
+    const identity = key.map(column => row[column]).join('\0');
+    const earlier = batch.byKey.get(identity);
+    if (earlier) {
+      columns.forEach((column, index) => {
+        const adds = kind === 'add' && !key.includes(column);
+        earlier[index] = adds
+          ? Number(earlier[index]) + Number(values[index])
+          : values[index];
+      });
+      return;
+    }
+    batch.byKey.set(identity, values);
+  }
+  batch.rows.push(values);
+}
+
+/** Gathers rows into batches. Each table's rows keep their order, and none moves across a query. */
+export function batchesOf(changes: Iterable<Change>): (Batch | QueryChange)[] {
+  const steps: (Batch | QueryChange)[] = [];
+  const open = new Map<string, OpenBatch>();
+  for (const change of changes) {
+    if (change.kind === 'afterwards') continue;
+    if (change.kind === 'query') {
+      steps.push(change);
+      open.clear();
+      continue;
+    }
+    const { kind, table, row } = change;
+    const key = change.kind === 'insert' ? NO_KEY : change.key;
+    const columns = Object.keys(row).filter(
+      column => row[column] !== undefined,
+    );
+    let batch = open.get(table);
+    if (
+      batch?.kind !== kind ||
+      !same(batch.columns, columns) ||
+      !same(batch.key, key)
+    ) {
+      batch = { kind, table, columns, key, rows: [], byKey: new Map() };
+      open.set(table, batch);
+      steps.push(batch);
+    }
+    append(batch, row);
+  }
+  return steps;
+}
+
+export function quoted(name: string): string {
+  return `"${name.replaceAll('"', '""')}"`;
+}
+
+function onConflict({ kind, table, columns, key }: Batch): string {
+  if (kind === 'insert') return '';
+  const updates = columns
+    .filter(column => !key.includes(column))
+    .map(quoted)
+    .map(
+      column =>
+        `${column} = ${kind === 'add' ? `${quoted(table)}.${column} + ` : ''}excluded.${column}`,
+    );
+  const action =
+    updates.length > 0 ? `update set ${updates.join()}` : 'nothing';
+  return ` on conflict (${key.map(quoted).join()}) do ${action}`;
+}
+
+const statements = new Map<string, string>();
+
+function statementFor(batch: Batch, count: number, numbered: boolean): string {
+  const { kind, table, columns, key } = batch;
+  const shape = [kind, table, columns, key, count, numbered].join(' ');
+  let sql = statements.get(shape);
+  if (!sql) {
+    let position = 0;
+    const tuples = Array.from(
+      { length: count },
+      () =>
+        `(${columns.map(() => (numbered ? `$${++position}` : '?')).join()})`,
+    );
+    sql = `insert into ${quoted(table)} (${columns.map(quoted).join()}) values ${tuples.join()}${onConflict(batch)}`;
+    statements.set(shape, sql);
+  }
+  return sql;
+}
+
+const MOST_ROWS = 256;
+
+/** Statements take a power of two of rows, so that a few prepared ones serve every count. */
+export async function writeBatch(
+  connection: Connection,
+  batch: Batch,
+): Promise<void> {
+  const { rows } = batch;
+  for (let start = 0; start < rows.length;) {
+    const count = Math.min(
+      MOST_ROWS,
+      2 ** Math.floor(Math.log2(rows.length - start)),
+    );
+    const parameters: unknown[] = [];
+    for (const values of rows.slice(start, start + count))
+      parameters.push(...values);
+    await connection.execute(
+      statementFor(batch, count, connection.kind === 'postgres'),
+      parameters,
+    );
+    start += count;
+  }
+}

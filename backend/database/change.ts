@@ -1,0 +1,56 @@
+import type { Insertable, Kysely } from 'kysely';
+import type { Tables } from './tables';
+
+type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
+type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
+type AnyRow = Readonly<Record<string, unknown>>;
+
+/**
+ * One step of a commit. Services return changes, so that a caller can commit several subjects at once.
+ * Rows are data and not queries, so that the writer can send many of them in one statement.
+ */
+export type Change =
+  | { kind: 'insert'; table: keyof Tables; row: AnyRow }
+  | {
+      kind: 'put' | 'add';
+      table: keyof Tables;
+      key: readonly string[];
+      row: AnyRow;
+    }
+  | { kind: 'query'; run: (db: Kysely<Tables>) => Promise<unknown> }
+  | { kind: 'afterwards'; run: () => void };
+
+export function insert<Table extends keyof Tables>(
+  table: Table,
+  row: Row<Table>,
+): Change {
+  return { kind: 'insert', table, row };
+}
+
+/** Inserts the row, or replaces the given columns of the one with the same key. */
+export function put<Table extends keyof Tables>(
+  table: Table,
+  key: readonly Column<Table>[],
+  row: Row<Table>,
+): Change {
+  return { kind: 'put', table, key, row };
+}
+
+/** Inserts the row, or adds its other columns, all numbers, to the one with the same key. */
+export function add<Table extends keyof Tables>(
+  table: Table,
+  key: readonly Column<Table>[],
+  row: Row<Table>,
+): Change {
+  return { kind: 'add', table, key, row };
+}
+
+/** Any other statement. It sees every earlier change, and may run again if a neighbour fails. */
+export function query(run: (db: Kysely<Tables>) => Promise<unknown>): Change {
+  return { kind: 'query', run };
+}
+
+/** Runs once the commit is durable, in order: where memory is updated and the feed is told. */
+export function afterwards(run: () => void): Change {
+  return { kind: 'afterwards', run };
+}

@@ -1,0 +1,122 @@
+import {
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type Driver as KyselyDriver,
+  type QueryResult,
+} from 'kysely';
+
+export type DatabaseKind = 'sqlite' | 'postgres';
+
+export type Execute = (
+  sql: string,
+  parameters?: readonly unknown[],
+) => Promise<QueryResult<unknown>>;
+
+export interface Connection {
+  kind: DatabaseKind;
+  execute: Execute;
+  close(): Promise<void>;
+}
+
+/** What differs between the two databases. `execute` is the one connection that writes. */
+export interface Driver extends Connection {
+  read: Execute;
+  longRead: Execute;
+}
+
+/** A connection that leaves a running backend undisturbed. */
+export interface Upkeep extends Connection {
+  /** From here on every read sees the same moment. */
+  beginSnapshot(): Promise<unknown>;
+  /** The rows of a query, in bounded memory. */
+  scan(sql: string): Iterable<object> | AsyncIterable<object>;
+}
+
+const DIALECTS = {
+  sqlite: [SqliteAdapter, SqliteQueryCompiler, SqliteIntrospector],
+  postgres: [PostgresAdapter, PostgresQueryCompiler, PostgresIntrospector],
+} as const;
+
+function unsupported(): never {
+  throw new Error('Write through db.commit, and read long lists page by page');
+}
+
+/** Kysely as a query builder only: connections and transactions stay with their owner. */
+export function kyselyOver<Schema>(
+  kind: DatabaseKind,
+  execute: Execute,
+): Kysely<Schema> {
+  const [Adapter, Compiler, Introspector] = DIALECTS[kind];
+  const connection: DatabaseConnection = {
+    executeQuery: <Row>({
+      sql,
+      parameters,
+    }: {
+      sql: string;
+      parameters: readonly unknown[];
+    }) => execute(sql, parameters) as Promise<QueryResult<Row>>,
+    streamQuery: unsupported,
+  };
+  const nothing = async (): Promise<void> => {};
+  const driver: KyselyDriver = {
+    init: nothing,
+    acquireConnection: async () => connection,
+    releaseConnection: nothing,
+    destroy: nothing,
+    beginTransaction: unsupported,
+    commitTransaction: unsupported,
+    rollbackTransaction: unsupported,
+  };
+  return new Kysely({
+    dialect: {
+      createAdapter: () => new Adapter(),
+      createQueryCompiler: () => new Compiler(),
+      createIntrospector: db => new Introspector(db),
+      createDriver: () => driver,
+    },
+  });
+}
+
+export async function inTransaction(
+  execute: Execute,
+  work: () => Promise<void>,
+): Promise<void> {
+  await execute('begin');
+  try {
+    await work();
+    await execute('commit');
+  } catch (error) {
+    // A full disk or a lost connection has ended the transaction already.
+    await execute('rollback').catch(() => {});
+    throw error;
+  }
+}
+
+/** Whether the storage failed, and not the statement: a full or broken disk, or a lost server. */
+export function isOutage(error: unknown): boolean {
+  const code = (error as { code?: unknown } | null)?.code;
+  return (
+    typeof code === 'string' &&
+    /^(SQLITE_(FULL|IOERR|CANTOPEN|READONLY)|(08|53|58)\w{3}$|57P|ECONN)/.test(
+      code,
+    )
+  );
+}
+
+export async function tableNames({
+  kind,
+  execute,
+}: Connection): Promise<string[]> {
+  const { rows } = await execute(
+    kind === 'sqlite'
+      ? "select name from sqlite_schema where type = 'table' and name not like 'sqlite%'"
+      : 'select tablename as name from pg_tables where schemaname = current_schema()',
+  );
+  return (rows as { name: string }[]).map(row => row.name).sort();
+}

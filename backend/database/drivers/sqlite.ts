@@ -1,0 +1,109 @@
+import { closeSync, existsSync, openSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { makePrivateFolder, OWNER_ONLY } from '../../files';
+import { StartupError } from '../../startupError';
+import type { Connection, Driver, Upkeep } from './driver';
+import { createReadThread } from './sqliteReadThread';
+
+const CACHED_STATEMENTS = 500;
+
+function sqliteFile(dataDir: string): string {
+  return path.join(dataDir, 'barrier-access.sqlite');
+}
+
+/** SQLite gives its journal files the mode of the database. */
+function createPrivately(file: string): string {
+  // Closing any descriptor of a file drops this process's locks on it, so an existing one is left alone.
+  if (!existsSync(file)) closeSync(openSync(file, 'a', OWNER_ONLY));
+  return file;
+}
+
+function connectionTo(database: Sqlite.Database): Connection {
+  const statements = new Map<string, Sqlite.Statement>();
+
+  function prepare(sql: string): Sqlite.Statement {
+    if (statements.size >= CACHED_STATEMENTS) statements.clear();
+    const statement = database.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  }
+
+  return {
+    kind: 'sqlite',
+    async execute(sql, parameters = []) {
+      const statement = statements.get(sql) ?? prepare(sql);
+      if (statement.reader) return { rows: statement.all(parameters) };
+      return {
+        rows: [],
+        numAffectedRows: BigInt(statement.run(parameters).changes),
+      };
+    },
+    close: async () => void database.close(),
+  };
+}
+
+export function besideSqlite(dataDir: string): Upkeep {
+  const file = sqliteFile(dataDir);
+  if (!existsSync(file))
+    throw new StartupError(`DATA_DIR: There is no database in ${dataDir}`);
+  const database = new Sqlite(file);
+  database.pragma('synchronous = FULL');
+  const connection = connectionTo(database);
+  return {
+    ...connection,
+    beginSnapshot: () => connection.execute('begin'),
+    scan: sql => database.prepare<[], object>(sql).iterate(),
+  };
+}
+
+/** The operating system releases this lock when the process ends, however it ends. */
+function lockFolder(dataDir: string): Sqlite.Database {
+  const lock = new Sqlite(createPrivately(path.join(dataDir, 'backend.lock')), {
+    timeout: 0,
+  });
+  try {
+    lock.pragma('journal_mode = MEMORY');
+    return lock.exec('begin exclusive');
+  } catch (error) {
+    lock.close();
+    if (error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY') {
+      throw new StartupError(
+        `DATA_DIR: Another backend is running on ${dataDir}`,
+      );
+    }
+    throw error;
+  }
+}
+
+export function openSqlite(dataDir: string): Driver {
+  makePrivateFolder(dataDir);
+  const lock = lockFolder(dataDir);
+  const file = createPrivately(sqliteFile(dataDir));
+
+  const database = new Sqlite(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  // A checkpoint writes each hot index page once, so fewer and larger ones cost less.
+  database.pragma('wal_autocheckpoint = 4000');
+  database.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
+  // Erased personal data must not linger in free pages.
+  database.pragma('secure_delete = ON');
+
+  const writer = connectionTo(database);
+  const reader = connectionTo(new Sqlite(file, { readonly: true }));
+  const thread = createReadThread(file);
+
+  return {
+    kind: 'sqlite',
+    execute: writer.execute,
+    read: reader.execute,
+    longRead: thread.execute,
+    async close() {
+      await thread.close();
+      await reader.close();
+      await writer.close();
+      lock.close();
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import type { Kysely } from 'kysely';
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import { messageOf, StartupError } from '../startupError';
+import type { Change } from './change';
+import {
+  kyselyOver,
+  type Connection,
+  type DatabaseKind,
+  type Driver,
+  type Upkeep,
+} from './drivers/driver';
+import {
+  besidePostgres,
+  openPostgres,
+  type Succession,
+} from './drivers/postgres';
+import { besideSqlite, openSqlite } from './drivers/sqlite';
+import { appliedMigrations, migrate, refuseNewer } from './migrate';
+import type { Tables } from './tables';
+import { createWriter } from './writer';
+
+export interface Database {
+  kind: DatabaseKind;
+  /** Short, indexed reads of committed rows. On SQLite they block the event loop. */
+  read: Kysely<Tables>;
+  /** Reads that may take long. They never hold up a barrier. */
+  longRead: Kysely<Tables>;
+  /** Commits all or nothing, durably and in call order, grouped with other commits of the same tick. */
+  commit(changes: readonly Change[]): Promise<void>;
+  close(): Promise<void>;
+}
+
+type Location = Pick<Config, 'dataDir' | 'databaseUrl'>;
+
+/** Takes the database for this process alone, and runs `prepare` before anything else can use it. */
+export async function takeDatabase(
+  { dataDir, databaseUrl }: Location,
+  succession: Succession,
+  prepare: (connection: Connection) => Promise<void>,
+): Promise<Driver> {
+  if (databaseUrl) return openPostgres(databaseUrl, succession, prepare);
+  let driver: Driver | undefined;
+  try {
+    driver = openSqlite(dataDir);
+    await prepare(driver);
+    return driver;
+  } catch (error) {
+    await driver?.close();
+    throw error instanceof StartupError
+      ? error
+      : new StartupError(
+          `DATA_DIR: Cannot use ${dataDir}: ${messageOf(error)}`,
+        );
+  }
+}
+
+export async function connectBeside({
+  dataDir,
+  databaseUrl,
+}: Location): Promise<Upkeep> {
+  const connection = databaseUrl
+    ? await besidePostgres(databaseUrl)
+    : besideSqlite(dataDir);
+  try {
+    const applied = await appliedMigrations(connection);
+    if (applied.length === 0)
+      throw new StartupError(
+        'The database is empty. Check DATA_DIR and DATABASE_URL',
+      );
+    refuseNewer(applied);
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+export async function openDatabase(
+  location: Location,
+  log: Logger,
+  succession: Succession = {},
+): Promise<Database> {
+  const driver = await takeDatabase(location, succession, migrate);
+  const writer = createWriter(driver, log);
+  return {
+    kind: driver.kind,
+    read: kyselyOver(driver.kind, driver.read),
+    longRead: kyselyOver(driver.kind, driver.longRead),
+    commit: writer.commit,
+    async close() {
+      await writer.close();
+      await driver.close();
+    },
+  };
+}

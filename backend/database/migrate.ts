@@ -1,0 +1,77 @@
+import type { Kysely } from 'kysely';
+import { StartupError } from '../startupError';
+import {
+  inTransaction,
+  kyselyOver,
+  tableNames,
+  type Connection,
+} from './drivers/driver';
+import * as accounts from './migrations/0001-accounts';
+import * as site from './migrations/0002-site';
+import * as history from './migrations/0003-history';
+import * as alerts from './migrations/0004-alerts';
+
+export type Migrations = Readonly<
+  Record<string, { up(db: Kysely<unknown>): Promise<void> }>
+>;
+
+/** In the order that they run. */
+export const MIGRATIONS: Migrations = {
+  '0001-accounts': accounts,
+  '0002-site': site,
+  '0003-history': history,
+  '0004-alerts': alerts,
+};
+
+export async function appliedMigrations(
+  connection: Connection,
+): Promise<string[]> {
+  if (!(await tableNames(connection)).includes('migrations')) return [];
+  const { rows } = await connection.execute(
+    'select name from migrations order by name',
+  );
+  return (rows as { name: string }[]).map(row => row.name);
+}
+
+export function refuseNewer(
+  applied: readonly string[],
+  known = MIGRATIONS,
+): void {
+  const unknown = applied.find(name => !Object.hasOwn(known, name));
+  if (unknown) {
+    throw new StartupError(
+      `This data is from a newer release of barrier-access (it has ${unknown}). Install that release`,
+    );
+  }
+}
+
+/** Runs the missing migrations inside the caller's transaction. */
+export async function applyMigrations(
+  connection: Connection,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  await connection.execute(
+    'create table if not exists migrations (name text primary key)',
+  );
+  const applied = await appliedMigrations(connection);
+  refuseNewer(applied, migrations);
+  const db = kyselyOver<{ migrations: { name: string } }>(
+    connection.kind,
+    connection.execute,
+  );
+  for (const [name, migration] of Object.entries(migrations)) {
+    if (applied.includes(name)) continue;
+    await migration.up(db as Kysely<unknown>);
+    await db.insertInto('migrations').values({ name }).execute();
+  }
+}
+
+/** All or nothing. Kysely's own migrator leaves a failed migration half applied on SQLite. */
+export function migrate(
+  connection: Connection,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  return inTransaction(connection.execute, () =>
+    applyMigrations(connection, migrations),
+  );
+}

@@ -1,0 +1,7 @@
+import type { AccountTables } from './accounts';
+import type { AlertTables } from './alerts';
+import type { HistoryTables } from './history';
+import type { SiteTables } from './site';
+
+/** Both databases store times as epoch milliseconds, flags as 0 or 1, and JSON as text. */
+export type Tables = AccountTables & SiteTables & HistoryTables & AlertTables;

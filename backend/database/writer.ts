@@ -1,0 +1,93 @@
+import { setImmediate as nextTick } from 'node:timers/promises';
+import type { Logger } from 'pino';
+import { batchesOf, writeBatch } from './batches';
+import type { Change } from './change';
+import {
+  inTransaction,
+  isOutage,
+  kyselyOver,
+  type Connection,
+} from './drivers/driver';
+import type { Tables } from './tables';
+
+export interface Writer {
+  commit(changes: readonly Change[]): Promise<void>;
+  /** Waits for the commits under way, and refuses any later one. */
+  close(): Promise<void>;
+}
+
+interface Commit {
+  changes: readonly Change[];
+  resolve(): void;
+  reject(error: unknown): void;
+}
+
+/** Commits that arrive together share a transaction, and so one wait for the disk. */
+export function createWriter(connection: Connection, log: Logger): Writer {
+  const db = kyselyOver<Tables>(connection.kind, connection.execute);
+  const queue: Commit[] = [];
+  let draining: Promise<void> | undefined;
+  let closed = false;
+
+  async function write(commits: Commit[]): Promise<void> {
+    const steps = batchesOf(commits.flatMap(commit => commit.changes));
+    if (steps.length === 0) return;
+    await inTransaction(connection.execute, async () => {
+      for (const step of steps) {
+        await (step.kind === 'query'
+          ? step.run(db)
+          : writeBatch(connection, step));
+      }
+    });
+  }
+
+  function finish(commit: Commit): void {
+    for (const change of commit.changes) {
+      if (change.kind !== 'afterwards') continue;
+      try {
+        change.run();
+      } catch (error) {
+        log.error({ err: error }, 'A step after a commit failed');
+      }
+    }
+    commit.resolve();
+  }
+
+  /** A failed group is halved until the commit at fault stands alone. */
+  async function settle(commits: Commit[]): Promise<void> {
+    try {
+      await write(commits);
+    } catch (error) {
+      if (commits.length === 1 || isOutage(error)) {
+        for (const commit of commits) commit.reject(error);
+      } else {
+        const half = commits.length >> 1;
+        await settle(commits.slice(0, half));
+        await settle(commits.slice(half));
+      }
+      return;
+    }
+    commits.forEach(finish);
+  }
+
+  async function drain(): Promise<void> {
+    do {
+      await nextTick();
+      await settle(queue.splice(0));
+    } while (queue.length > 0);
+    draining = undefined;
+  }
+
+  return {
+    commit: changes =>
+      new Promise((resolve, reject) => {
+        if (closed) throw new Error('The database is closed');
+        queue.push({ changes, resolve, reject });
+        draining ??= drain();
+      }),
+    async close() {
+      while (draining) await draining;
+      closed = true;
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import cors from '@fastify/cors';
+import websocket from '@fastify/websocket';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { Foundation } from '../foundation';
+import { links } from '../links';
+import { ROUTES } from '../routes';
+import type { Services } from '../services';
+import type { KeyPair } from '../tls/certificates';
+import { guardRoutes } from './access';
+import { webConsole } from './console';
+import { answerErrors, sendError } from './errors';
+import { BODY_BYTES, FRAME_BYTES, REQUEST_TIMEOUT_MS } from './limits';
+import { describeRoutes } from './openapi';
+import { limitRates } from './rates';
+
+export interface AppOptions {
+  foundation: Foundation;
+  services: Services;
+  keyPair: KeyPair;
+  /** The built web console. Without it only the API is served. */
+  consoleDir?: string;
+}
+
+/** Many clients name the content type on every request, also on those with no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : parse(request, body, done),
+  );
+}
+
+export async function buildApp({
+  foundation,
+  services,
+  keyPair,
+  consoleDir,
+}: AppOptions): Promise<FastifyInstance> {
+  const { config, log } = foundation;
+  const app: FastifyInstance = fastify({
+    https: { cert: keyPair.cert, key: keyPair.key },
+    loggerInstance: log as FastifyBaseLogger,
+    // URLs hold plates and names, so requests are not logged and need no logger of their own.
+    disableRequestLogging: true,
+    childLoggerFactory: logger => logger,
+    bodyLimit: BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.trustProxy,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  acceptEmptyJson(app);
+  answerErrors(app);
+
+  // First, because its hooks are what close the socket of a refused upgrade.
+  await app.register(websocket, { options: { maxPayload: FRAME_BYTES } });
+  // Tokens travel in a header and never in a cookie, so any origin may ask.
+  await app.register(cors, {
+    origin: '*',
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['Content-Disposition', 'Retry-After'],
+    maxAge: 7200,
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply
+      .header('cache-control', 'no-store')
+      .header('x-content-type-options', 'nosniff');
+    done();
+  });
+  guardRoutes(app, services.sessions);
+  await limitRates(app);
+  await describeRoutes(app);
+
+  for (const routes of ROUTES) app.register(routes, { services });
+  app.register(links, { services, foundation });
+  if (consoleDir)
+    app.register(webConsole, {
+      folder: consoleDir,
+      withMap: Boolean(config.mapsKey),
+    });
+  return app;
+}

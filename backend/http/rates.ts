@@ -1,0 +1,102 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '../refusal';
+import { RATES } from './limits';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** An export or a report, which has a lower rate than other requests. */
+    costly?: boolean;
+  }
+}
+
+type Limiter = ReturnType<FastifyInstance['createRateLimit']>;
+
+async function count(
+  limiter: Limiter,
+  reply: FastifyReply,
+  code: string,
+  what: string,
+): Promise<void> {
+  const limit = await limiter(reply.request);
+  if (limit.isAllowed || !limit.isExceeded) return;
+  reply.header('retry-after', limit.ttlInSeconds);
+  throw new Refusal(
+    429,
+    code,
+    `Too many ${what}. Try again in ${limit.ttlInSeconds} s`,
+  );
+}
+
+function isEmergencyLock({ routeOptions, body }: FastifyRequest): boolean {
+  return (
+    routeOptions.url === '/commands' &&
+    (body as { action?: unknown } | undefined)?.action === 'emergency_lock'
+  );
+}
+
+/** Rates are counted for each user, so one runaway script stops nobody else. */
+export async function limitRates(
+  app: FastifyInstance,
+  rates = RATES,
+): Promise<void> {
+  await app.register(rateLimit, { global: false });
+  const keyGenerator = (request: FastifyRequest): string => request.actor.id;
+  const ordinary = app.createRateLimit({ ...rates.requests, keyGenerator });
+  const costly = app.createRateLimit({ ...rates.costly, keyGenerator });
+
+  app.addHook('preHandler', async (request, reply) => {
+    if (!request.actor || isEmergencyLock(request)) return;
+    await count(
+      request.routeOptions.config.costly ? costly : ordinary,
+      reply,
+      'rate_limited',
+      'requests',
+    );
+  });
+}
+
+export type Guess = <Result>(
+  reply: FastifyReply,
+  check: () => Promise<Result>,
+) => Promise<Result>;
+
+/** These answers follow a right password, so they are no guesses. */
+const NOT_WRONG = new Set([
+  'code_required',
+  'enrolment_required',
+  'codes_required',
+]);
+
+/**
+ * Throttles checks of a password or a code. Every count includes the address, so that nobody can lock an
+ * operator out from elsewhere. A guess counts before it is checked, so parallel ones gain nothing.
+ */
+export function limitGuesses(
+  app: FastifyInstance,
+  accountOf: (request: FastifyRequest) => string,
+): Guess {
+  const limiters = [
+    app.createRateLimit(RATES.guessesFromAddress),
+    app.createRateLimit({
+      ...RATES.guessesAtAccount,
+      keyGenerator: request => `${request.ip} ${accountOf(request)}`,
+    }),
+  ];
+
+  return async (reply, check) => {
+    for (const limiter of limiters)
+      await count(limiter, reply, 'too_many_attempts', 'wrong attempts');
+    let wrong = false;
+    try {
+      return await check();
+    } catch (error) {
+      wrong = error instanceof Refusal && !NOT_WRONG.has(error.code);
+      throw error;
+    } finally {
+      if (!wrong)
+        for (const limiter of limiters)
+          await limiter(reply.request, { refund: true });
+    }
+  };
+}

@@ -1,0 +1,28 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+
+const HEALTHY = { product: 'barrier-access', status: 'ok', database: 'ok' };
+const health = z.object({
+  product: z.string(),
+  status: z.string(),
+  database: z.string(),
+});
+
+export const healthRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services }) => {
+  app.get(
+    '/health',
+    { config: { access: 'public' }, schema: { response: { 200: health } } },
+    async () => {
+      if (await services.health.databaseWorks()) return HEALTHY;
+      throw new Refusal(
+        503,
+        'database_unavailable',
+        'The database cannot be written',
+      );
+    },
+  );
+};

@@ -1,0 +1,31 @@
+import { alertRoutes } from './alerts';
+import { authRoutes } from './auth';
+import { barrierRoutes } from './barriers';
+import { commandRoutes } from './commands';
+import { controllerRoutes } from './controllers';
+import { emergencyRoutes } from './emergencies';
+import { groupRoutes } from './groups';
+import { healthRoutes } from './health';
+import { privacyRoutes } from './privacy';
+import { recipientRoutes } from './recipients';
+import { scheduleRoutes } from './schedules';
+import { settingsRoutes } from './settings';
+import { statsRoutes } from './stats';
+import { userRoutes } from './users';
+
+export const ROUTES = [
+  alertRoutes,
+  authRoutes,
+  barrierRoutes,
+  commandRoutes,
+  controllerRoutes,
+  emergencyRoutes,
+  groupRoutes,
+  healthRoutes,
+  privacyRoutes,
+  recipientRoutes,
+  scheduleRoutes,
+  settingsRoutes,
+  statsRoutes,
+  userRoutes,
+];

@@ -1,0 +1,24 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { settings, settingsInput } from '../../domain/settings';
+import type { Services } from '../services';
+
+export const settingsRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services }) => {
+  const response = { 200: settings };
+
+  app.get(
+    '/settings',
+    { config: { access: 'readSite' }, schema: { response } },
+    async () => services.settings.current(),
+  );
+
+  app.put(
+    '/settings',
+    {
+      config: { access: 'administer' },
+      schema: { body: settingsInput.partial(), response },
+    },
+    ({ actor, body }) => services.settings.update(actor, body),
+  );
+};

@@ -1,0 +1,56 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { idParams, pageOf } from '../../domain/fields';
+import { user, userChanges, userInput } from '../../domain/user';
+import type { Services } from '../services';
+
+export const userRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
+  app,
+  { services: { users } },
+) => {
+  const config = { access: 'administer' } as const;
+  const removal = {
+    config,
+    schema: { params: idParams, response: { 204: z.undefined() } },
+  };
+
+  app.get(
+    '/users',
+    { config, schema: { response: { 200: pageOf(user) } } },
+    async () => ({ items: await users.list(), next: null }),
+  );
+
+  app.get(
+    '/users/:id',
+    { config, schema: { params: idParams, response: { 200: user } } },
+    ({ params }) => users.get(params.id),
+  );
+
+  app.post(
+    '/users',
+    { config, schema: { body: userInput, response: { 201: user } } },
+    ({ actor, body }, reply) => {
+      reply.code(201);
+      return users.create(actor, body);
+    },
+  );
+
+  app.put(
+    '/users/:id',
+    {
+      config,
+      schema: { params: idParams, body: userChanges, response: { 200: user } },
+    },
+    ({ actor, params, body }) => users.update(actor, params.id, body),
+  );
+
+  app.delete('/users/:id', removal, async ({ actor, params }, reply) => {
+    await users.remove(actor, params.id);
+    reply.code(204);
+  });
+
+  app.delete('/users/:id/codes', removal, async ({ actor, params }, reply) => {
+    await users.resetCodes(actor, params.id);
+    reply.code(204);
+  });
+};

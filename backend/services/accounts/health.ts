@@ -1,0 +1,28 @@
+import { SECOND } from '../../../domain/time';
+import { touchInstance } from '../../database/queries/accounts';
+import type { Foundation } from '../../foundation';
+
+export interface Health {
+  databaseWorks(): Promise<boolean>;
+}
+
+/** Anyone may ask, so an answer is shared for a moment. */
+const FRESH_MS = SECOND;
+
+export function createHealth({ db, clock }: Foundation): Health {
+  let latest: { at: number; works: Promise<boolean> } | undefined;
+  return {
+    databaseWorks() {
+      const at = clock.monotonic();
+      if (!latest || at - latest.at >= FRESH_MS) {
+        // A write, because a full disk still answers reads.
+        const works = db.commit([touchInstance(clock.now())]).then(
+          () => true,
+          () => false,
+        );
+        latest = { at, works };
+      }
+      return latest.works;
+    },
+  };
+}

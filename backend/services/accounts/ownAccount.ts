@@ -1,0 +1,101 @@
+import type { CodeEnrolment, PasswordChange, User } from '../../../domain/user';
+import type { Actor } from '../../actor';
+import type { Change } from '../../database/change';
+import { readUser, updateUser } from '../../database/queries/accounts';
+import type { UserRow } from '../../database/tables/accounts';
+import { found, invalid, Refusal } from '../../refusal';
+import type { AccountsContext } from './context';
+import { offerCodes, spendCode, WRONG_CODE } from './oneTimeCodes';
+import { hashPassword, passwordFits } from './passwords';
+import type { SiteSettings } from './settings';
+import { describeUser, NO_CODES, recordUserEdit } from './userRecords';
+
+/** What users change for themselves. Each step asks for proof, since a console may be left signed in. */
+export interface OwnAccount {
+  /** Ends every session but the one that asks. */
+  changePassword(
+    actor: Actor,
+    token: string,
+    change: PasswordChange,
+  ): Promise<void>;
+  offerCodes(actor: Actor, password: string): Promise<CodeEnrolment>;
+  confirmCodes(actor: Actor, code: string): Promise<User>;
+  removeCodes(actor: Actor, password: string): Promise<User>;
+}
+
+async function requirePassword(
+  user: UserRow,
+  field: string,
+  password: string,
+): Promise<void> {
+  if (!(await passwordFits(user.passwordHash, password)))
+    throw invalid(field, 'That is not your password');
+}
+
+export function createOwnAccount(
+  context: AccountsContext,
+  settings: SiteSettings,
+): OwnAccount {
+  const { db, sessions, instanceId, inTurn } = context;
+
+  function withUser<Result>(
+    actor: Actor,
+    work: (user: UserRow) => Promise<Result>,
+  ): Promise<Result> {
+    return inTurn(async () =>
+      work(found(await readUser(db.read, 'id', actor.id), 'user')),
+    );
+  }
+
+  async function save(
+    actor: Actor,
+    before: UserRow,
+    columns: Partial<UserRow>,
+    more: Change[] = [],
+  ): Promise<User> {
+    const after = { ...before, ...columns };
+    await db.commit([
+      updateUser(before.id, columns),
+      ...more,
+      ...recordUserEdit(context, actor, { before, after }),
+    ]);
+    return describeUser(after, instanceId);
+  }
+
+  return {
+    changePassword: (actor, token, { currentPassword, password }) =>
+      withUser(actor, async user => {
+        await requirePassword(user, 'currentPassword', currentPassword);
+        const columns = {
+          passwordHash: await hashPassword(password),
+          offeredCodeSecret: null,
+        };
+        await save(actor, user, columns, sessions.endAllOf(user.id, token));
+      }),
+
+    offerCodes: (actor, password) =>
+      withUser(actor, async user => {
+        await requirePassword(user, 'password', password);
+        return offerCodes(context, user, settings.current().siteName);
+      }),
+
+    confirmCodes: (actor, code) =>
+      withUser(actor, async user => {
+        const spent = spendCode(context, user, 'offeredCodeSecret', code);
+        if (!spent) throw invalid('code', WRONG_CODE);
+        return save(actor, user, spent);
+      }),
+
+    removeCodes: (actor, password) =>
+      withUser(actor, async user => {
+        await requirePassword(user, 'password', password);
+        if (settings.current().requireOneTimeCodes)
+          throw new Refusal(
+            409,
+            'codes_required',
+            'This site requires one-time codes',
+          );
+        return save(actor, user, NO_CODES);
+      }),
+  };
+}

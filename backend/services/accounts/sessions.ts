@@ -1,0 +1,162 @@
+import { DAY, HOUR, SECOND } from '../../../domain/time';
+import { displayName } from '../../../domain/user';
+import type { Actor } from '../../actor';
+import { afterwards, insert, type Change } from '../../database/change';
+import {
+  countSessions,
+  deleteSession,
+  deleteSessionsOf,
+  readSessions,
+  readUser,
+  readUsers,
+  touchSession,
+} from '../../database/queries/accounts';
+import type { SessionRow, UserRow } from '../../database/tables/accounts';
+import type { Foundation } from '../../foundation';
+import { found } from '../../refusal';
+
+const LIFETIME_MS = 30 * DAY;
+/** A request must not cost a write, so a restart may shorten a token's life by this much. */
+const STORE_USE_EVERY_MS = HOUR;
+const RECHECK_EVERY_MS = 5 * SECOND;
+const MOST_PER_USER = 200;
+
+interface Session extends SessionRow {
+  actor: Actor;
+  storedAt: number;
+}
+
+export interface Sessions {
+  /** Counts as a use of the token. */
+  authenticate(token: string): Actor | null;
+  onEnded(listener: () => void): void;
+  /** A token with no password asked, for callers inside this process. */
+  issue(userId: string): Promise<string>;
+  begin(user: UserRow): { token: string; changes: Change[] };
+  end(token: string): Promise<void>;
+  endAllOf(userId: string, keptToken?: string): Change[];
+  rename(user: UserRow): Change;
+  stop(): void;
+}
+
+export function actorOf(user: UserRow): Actor {
+  return { id: user.id, name: displayName(user), role: user.role };
+}
+
+export async function createSessions({
+  db,
+  clock,
+  secrets,
+  log,
+}: Foundation): Promise<Sessions> {
+  const sessions = new Map<string, Session>();
+  const listeners: (() => void)[] = [];
+
+  const users = new Map(
+    (await readUsers(db.read)).map(user => [user.id, user]),
+  );
+  for (const row of await readSessions(db.read)) {
+    const user = users.get(row.userId);
+    if (user) remember(row, user);
+  }
+
+  function remember(row: SessionRow, user: UserRow): void {
+    sessions.set(row.tokenHash, {
+      ...row,
+      actor: actorOf(user),
+      storedAt: row.usedAt,
+    });
+  }
+
+  function forget(hashes: readonly string[]): void {
+    if (hashes.length === 0) return;
+    for (const hash of hashes) sessions.delete(hash);
+    for (const listener of listeners) listener();
+  }
+
+  function ending(hashes: readonly string[]): Change[] {
+    return [...hashes.map(deleteSession), afterwards(() => forget(hashes))];
+  }
+
+  function sessionsOf(userId: string): Session[] {
+    return [...sessions.values()].filter(session => session.userId === userId);
+  }
+
+  function expired(session: Session): boolean {
+    return clock.now() - session.usedAt >= LIFETIME_MS;
+  }
+
+  function report(error: unknown): void {
+    log.warn({ err: error }, 'Sessions could not be checked or stored');
+  }
+
+  /** `reset-password` ends sessions from another process. */
+  async function recheck(): Promise<void> {
+    if ((await countSessions(db.read)) === sessions.size) return;
+    const known = [...sessions.keys()];
+    const stored = new Set(
+      (await readSessions(db.read)).map(row => row.tokenHash),
+    );
+    forget(known.filter(hash => !stored.has(hash)));
+  }
+
+  function begin(user: UserRow): { token: string; changes: Change[] } {
+    const token = secrets.newToken();
+    const row = {
+      tokenHash: secrets.digest(token),
+      userId: user.id,
+      usedAt: clock.now(),
+    };
+    const surplus = sessionsOf(user.id)
+      .sort((a, b) => b.usedAt - a.usedAt)
+      .filter((session, rank) => expired(session) || rank + 1 >= MOST_PER_USER);
+    return {
+      token,
+      changes: [
+        ...ending(surplus.map(session => session.tokenHash)),
+        insert('sessions', row),
+        afterwards(() => remember(row, user)),
+      ],
+    };
+  }
+
+  return {
+    authenticate(token) {
+      const session = sessions.get(secrets.digest(token));
+      if (!session || expired(session)) return null;
+      session.usedAt = clock.now();
+      if (session.usedAt - session.storedAt >= STORE_USE_EVERY_MS) {
+        session.storedAt = session.usedAt;
+        db.commit([touchSession(session)]).catch(report);
+      }
+      return session.actor;
+    },
+    onEnded: listener => void listeners.push(listener),
+    begin,
+    async issue(userId) {
+      const { token, changes } = begin(
+        found(await readUser(db.read, 'id', userId), 'user'),
+      );
+      await db.commit(changes);
+      return token;
+    },
+    end: token => db.commit(ending([secrets.digest(token)])),
+    endAllOf(userId, keptToken) {
+      const kept = keptToken && secrets.digest(keptToken);
+      const ended = (): string[] =>
+        sessionsOf(userId)
+          .map(session => session.tokenHash)
+          .filter(hash => hash !== kept);
+      return [
+        deleteSessionsOf(userId, kept),
+        afterwards(() => forget(ended())),
+      ];
+    },
+    rename: user =>
+      afterwards(() => {
+        for (const session of sessionsOf(user.id))
+          session.actor = actorOf(user);
+      }),
+    stop: clock.every(RECHECK_EVERY_MS, () => recheck().catch(report)),
+  };
+}

@@ -1,0 +1,76 @@
+import type { Settings, SettingsInput } from '../../../domain/settings';
+import type { Actor } from '../../actor';
+import { afterwards, put } from '../../database/change';
+import { readSettings } from '../../database/queries/accounts';
+import type { AccountsContext } from './context';
+
+/** In force until an admin has saved the settings once. */
+const DEFAULTS: SettingsInput = {
+  siteName: 'Site',
+  timezone: 'Europe/Berlin',
+  country: 'DE',
+  retentionDays: 90,
+  requireOneTimeCodes: false,
+};
+
+export interface SiteSettings {
+  current(): Settings;
+  onChange(listener: (settings: Settings) => void): void;
+  update(
+    actor: Actor | null,
+    changes: Partial<SettingsInput>,
+  ): Promise<Settings>;
+}
+
+export async function createSettings({
+  db,
+  config,
+  feed,
+  activity,
+  instanceId,
+  inTurn,
+}: AccountsContext): Promise<SiteSettings> {
+  const listeners: ((settings: Settings) => void)[] = [];
+  const mapsKey = config.mapsKey ?? null;
+  const row = await readSettings(db.read);
+  let saved: SettingsInput = row
+    ? {
+        siteName: row.siteName,
+        timezone: row.timezone,
+        country: row.country,
+        retentionDays: row.retentionDays,
+        requireOneTimeCodes: row.requireOneTimeCodes === 1,
+      }
+    : DEFAULTS;
+  let current: Settings = { ...saved, setUp: Boolean(row), mapsKey };
+
+  return {
+    current: () => current,
+    onChange: listener => void listeners.push(listener),
+    update: (actor, changes) =>
+      inTurn(async () => {
+        const after = { ...saved, ...changes };
+        await db.commit([
+          put('settings', ['instanceId'], {
+            instanceId,
+            ...after,
+            requireOneTimeCodes: Number(after.requireOneTimeCodes),
+          }),
+          ...activity.edit(actor, {
+            subject: 'settings',
+            id: instanceId,
+            name: after.siteName,
+            before: saved,
+            after,
+          }),
+          afterwards(() => {
+            saved = after;
+            current = { ...after, setUp: true, mapsKey };
+            feed.publish({ type: 'changed', subject: 'settings' });
+            for (const listener of listeners) listener(current);
+          }),
+        ]);
+        return current;
+      }),
+  };
+}

@@ -1,0 +1,54 @@
+import { displayName, type User } from '../../../domain/user';
+import type { Actor } from '../../actor';
+import { afterwards, type Change } from '../../database/change';
+import type { UserRow } from '../../database/tables/accounts';
+import type { AccountsContext } from './context';
+
+export const NO_CODES = {
+  codeSecret: null,
+  offeredCodeSecret: null,
+  lastCodeStep: 0,
+} as const;
+
+export function describeUser(row: UserRow, instanceId: string): User {
+  const { id, email, name, role } = row;
+  return {
+    id,
+    instanceId,
+    email,
+    name,
+    role,
+    active: row.active === 1,
+    hasOneTimeCodes: row.codeSecret !== null,
+  };
+}
+
+/** The activity entry and the live message for an edit. They tell that a password changed, and no more. */
+export function recordUserEdit(
+  { activity, feed }: Pick<AccountsContext, 'activity' | 'feed'>,
+  actor: Actor | null,
+  edit:
+    | { before: UserRow; after?: UserRow }
+    | { before?: undefined; after: UserRow },
+): Change[] {
+  const { before, after } = edit;
+  const user = edit.before ? (after ?? edit.before) : edit.after;
+  const logged = (row: UserRow): object => ({
+    email: row.email,
+    name: row.name,
+    role: row.role,
+    active: row.active === 1,
+    hasOneTimeCodes: row.codeSecret !== null,
+    password: row.passwordHash === before?.passwordHash ? 'old' : 'new',
+  });
+  return [
+    ...activity.edit(actor, {
+      subject: 'user',
+      id: user.id,
+      name: displayName(user),
+      before: before && logged(before),
+      after: after && logged(after),
+    }),
+    afterwards(() => feed.publish({ type: 'changed', subject: 'users' })),
+  ];
+}

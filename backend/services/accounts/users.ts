@@ -1,0 +1,137 @@
+import { v7 } from 'uuid';
+import type { User, UserChanges, UserInput } from '../../../domain/user';
+import type { Actor } from '../../actor';
+import { insert } from '../../database/change';
+import {
+  deleteUser,
+  readUser,
+  readUsers,
+  updateUser,
+} from '../../database/queries/accounts';
+import type { UserRow } from '../../database/tables/accounts';
+import { found, Refusal } from '../../refusal';
+import type { AccountsContext } from './context';
+import { hashPassword } from './passwords';
+import { describeUser, NO_CODES, recordUserEdit } from './userRecords';
+
+export interface Users {
+  list(): Promise<User[]>;
+  get(id: string): Promise<User>;
+  create(actor: Actor | null, input: UserInput): Promise<User>;
+  update(actor: Actor, id: string, changes: UserChanges): Promise<User>;
+  remove(actor: Actor, id: string): Promise<void>;
+  /** For a lost phone. If the instance requires codes, the user enrols again at the next sign-in. */
+  resetCodes(actor: Actor, id: string): Promise<void>;
+}
+
+function administers(user: UserRow): boolean {
+  return user.role === 'admin' && user.active === 1;
+}
+
+export function createUsers(context: AccountsContext): Users {
+  const { db, sessions, instanceId, inTurn } = context;
+
+  async function load(id: string): Promise<UserRow> {
+    return found(await readUser(db.read, 'id', id), 'user');
+  }
+
+  async function requireOwnEmail({ id, email }: UserRow): Promise<void> {
+    const holder = await readUser(db.read, 'email', email);
+    if (!holder || holder.id === id) return;
+    const message = 'Another user has this email address';
+    throw new Refusal(409, 'email_in_use', message, {
+      fields: { email: message },
+    });
+  }
+
+  async function requireAnotherAdmin(leaving: UserRow): Promise<void> {
+    if (!administers(leaving)) return;
+    const users = await readUsers(db.read);
+    if (users.some(user => user.id !== leaving.id && administers(user))) return;
+    throw new Refusal(
+      409,
+      'last_admin',
+      'This is the last active admin. Make another user an admin first',
+    );
+  }
+
+  return {
+    list: async () =>
+      (await readUsers(db.read)).map(row => describeUser(row, instanceId)),
+    get: async id => describeUser(await load(id), instanceId),
+
+    async create(actor, { email, name, role, password, active = true }) {
+      const passwordHash = await hashPassword(password);
+      const after: UserRow = {
+        id: v7(),
+        email,
+        name: name || null,
+        role,
+        active: Number(active),
+        passwordHash,
+        ...NO_CODES,
+      };
+      return inTurn(async () => {
+        await requireOwnEmail(after);
+        await db.commit([
+          insert('users', after),
+          ...recordUserEdit(context, actor, { after }),
+        ]);
+        return describeUser(after, instanceId);
+      });
+    },
+
+    async update(actor, id, changes) {
+      const passwordHash =
+        changes.password && (await hashPassword(changes.password));
+      return inTurn(async () => {
+        const before = await load(id);
+        const after: UserRow = {
+          ...before,
+          email: changes.email ?? before.email,
+          name: changes.name === undefined ? before.name : changes.name || null,
+          role: changes.role ?? before.role,
+          active: Number(changes.active ?? before.active),
+          ...(passwordHash && { passwordHash, offeredCodeSecret: null }),
+        };
+        await requireOwnEmail(after);
+        if (!administers(after)) await requireAnotherAdmin(before);
+        const endsSessions =
+          !after.active ||
+          after.role !== before.role ||
+          passwordHash !== undefined;
+        await db.commit([
+          updateUser(id, after),
+          ...(endsSessions ? sessions.endAllOf(id) : [sessions.rename(after)]),
+          ...recordUserEdit(context, actor, { before, after }),
+        ]);
+        return describeUser(after, instanceId);
+      });
+    },
+
+    remove: (actor, id) =>
+      inTurn(async () => {
+        const before = await load(id);
+        await requireAnotherAdmin(before);
+        await db.commit([
+          deleteUser(id),
+          ...sessions.endAllOf(id),
+          ...recordUserEdit(context, actor, { before }),
+        ]);
+      }),
+
+    resetCodes: (actor, id) =>
+      inTurn(async () => {
+        const before = await load(id);
+        await db.commit([
+          updateUser(id, NO_CODES),
+          // The lost phone may be signed in too.
+          ...(id === actor.id ? [] : sessions.endAllOf(id)),
+          ...recordUserEdit(context, actor, {
+            before,
+            after: { ...before, ...NO_CODES },
+          }),
+        ]);
+      }),
+  };
+}

@@ -1,0 +1,89 @@
+import { createWriteStream, existsSync, renameSync, rmSync } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { constants, createGzip } from 'node:zlib';
+import type { Config } from '../config';
+import { connectBeside } from '../database';
+import { quoted } from '../database/batches';
+import {
+  kyselyOver,
+  tableNames,
+  type Upkeep,
+} from '../database/drivers/driver';
+import { appliedMigrations } from '../database/migrate';
+import { OWNER_ONLY } from '../files';
+import { fittingKey } from '../secretKey';
+import { messageOf, StartupError } from '../startupError';
+import { storedCa } from '../tls/certificates';
+import type { BackupHeader, BackupMarker } from './backupFormat';
+
+const CHUNK_LENGTH = 64 * 1024;
+
+function lineOf(value: BackupHeader | BackupMarker | unknown[]): string {
+  return `${JSON.stringify(value)}\n`;
+}
+
+/** Writes one consistent moment of the instance, which may be running. Returns the number of rows. */
+export async function writeBackup(
+  config: Config,
+  file: string,
+): Promise<number> {
+  if (existsSync(file))
+    throw new StartupError(`${file} exists already. Choose another name`);
+  const connection = await connectBeside(config);
+  const draft = `${file}.${process.pid}.tmp`;
+  let rows = 0;
+
+  async function* content(
+    source: Upkeep,
+    header: BackupHeader,
+  ): AsyncGenerator<string> {
+    let chunk = lineOf(header);
+    for (const table of await tableNames(source)) {
+      if (table === 'migrations') continue;
+      const rowsBefore = rows;
+      for await (const row of source.scan(`select * from ${quoted(table)}`)) {
+        if (rows++ === rowsBefore)
+          chunk += lineOf({ table, columns: Object.keys(row) });
+        chunk += lineOf(Object.values(row));
+        if (chunk.length < CHUNK_LENGTH) continue;
+        yield chunk;
+        chunk = '';
+      }
+    }
+    yield chunk + lineOf({ rows });
+  }
+
+  try {
+    await connection.beginSnapshot();
+    const secretKey = await fittingKey(
+      config,
+      kyselyOver(connection.kind, connection.execute),
+    );
+    if (!secretKey)
+      throw new StartupError(
+        'The database is empty. Check DATA_DIR and DATABASE_URL',
+      );
+    const migrations = await appliedMigrations(connection);
+    await pipeline(
+      content(connection, {
+        format: 'barrier-access back-up',
+        migrations,
+        secretKey,
+        ca: storedCa(config),
+      }),
+      createGzip({ level: constants.Z_BEST_SPEED }),
+      createWriteStream(draft, { mode: OWNER_ONLY, flush: true }),
+    );
+    renameSync(draft, file);
+    return rows;
+  } catch (error) {
+    rmSync(draft, { force: true });
+    throw error instanceof StartupError
+      ? error
+      : new StartupError(
+          `No back-up was written to ${file}: ${messageOf(error)}`,
+        );
+  } finally {
+    await connection.close();
+  }
+}

@@ -1,0 +1,125 @@
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import type { Config } from '../config';
+import { takeDatabase } from '../database';
+import { writeBatch, type Batch } from '../database/batches';
+import { inTransaction, type Connection } from '../database/drivers/driver';
+import {
+  appliedMigrations,
+  applyMigrations,
+  MIGRATIONS,
+  refuseNewer,
+} from '../database/migrate';
+import { writePrivateFile } from '../files';
+import { configuredKey, secretKeyFile } from '../secretKey';
+import { messageOf, StartupError } from '../startupError';
+import { storeCa, storedCa } from '../tls/certificates';
+import { backupHeader, backupMarker, type BackupHeader } from './backupFormat';
+
+const ROWS_AT_ONCE = 2048;
+
+async function* valuesIn(file: string): AsyncGenerator<unknown, void> {
+  // An error on the way reaches the reader through the last stream.
+  const input = pipeline(createReadStream(file), createGunzip(), () => {});
+  try {
+    for await (const line of createInterface({ input })) yield JSON.parse(line);
+  } catch (error) {
+    throw new StartupError(
+      `${file} is not a whole back-up, so nothing was restored: ${messageOf(error)}`,
+    );
+  } finally {
+    input.destroy();
+  }
+}
+
+async function loadRows(
+  connection: Connection,
+  values: AsyncIterable<unknown>,
+): Promise<number> {
+  let batch: Batch | undefined;
+  let rows = 0;
+  let promised: number | undefined;
+  for await (const value of values) {
+    if (batch && Array.isArray(value)) {
+      rows += 1;
+      if (batch.rows.push(value) === ROWS_AT_ONCE)
+        await writeBatch(connection, { ...batch, rows: batch.rows.splice(0) });
+      continue;
+    }
+    if (batch) await writeBatch(connection, batch);
+    const marker = backupMarker.parse(value);
+    if ('rows' in marker) promised = marker.rows;
+    batch =
+      'rows' in marker
+        ? undefined
+        : { kind: 'insert', ...marker, key: [], rows: [] };
+  }
+  if (rows !== promised)
+    throw new StartupError('The back-up is cut short, so nothing was restored');
+  return rows;
+}
+
+async function fill(
+  connection: Connection,
+  config: Config,
+  header: BackupHeader,
+  values: AsyncIterable<unknown>,
+): Promise<number> {
+  if ((await appliedMigrations(connection)).length > 0) {
+    throw new StartupError(
+      'This instance is not empty. Restore into a new DATA_DIR, or a new PostgreSQL database',
+    );
+  }
+  const key = configuredKey(config);
+  if (key !== undefined && key !== header.secretKey) {
+    throw new StartupError(
+      `SECRET_KEY: The back-up brings its own key. Unset this one, or move ${secretKeyFile(config)} away`,
+    );
+  }
+
+  // The rows fit the tables as they were then. Later migrations follow.
+  const ofThen = Object.entries(MIGRATIONS).filter(([name]) =>
+    header.migrations.includes(name),
+  );
+  await applyMigrations(connection, Object.fromEntries(ofThen));
+  const rows = await loadRows(connection, values);
+  await applyMigrations(connection);
+  if (connection.kind === 'postgres') await connection.execute('analyze');
+
+  if (key === undefined)
+    writePrivateFile(secretKeyFile(config), `${header.secretKey}\n`);
+  if (header.ca && !storedCa(config)) storeCa(config, header.ca);
+  return rows;
+}
+
+/** Restores all or nothing, into an empty instance on either database. Returns the number of rows. */
+export async function restoreBackup(
+  config: Config,
+  file: string,
+): Promise<number> {
+  const values = valuesIn(file);
+  try {
+    const header = backupHeader.safeParse((await values.next()).value).data;
+    if (!header)
+      throw new StartupError(`${file} is not a back-up of barrier-access`);
+    refuseNewer(header.migrations);
+
+    let rows = 0;
+    function onStandby(): never {
+      throw new StartupError(
+        'DATABASE_URL: A backend is running on this database. Restore into a new one',
+      );
+    }
+    const driver = await takeDatabase(config, { onStandby }, connection =>
+      inTransaction(connection.execute, async () => {
+        rows = await fill(connection, config, header, values);
+      }),
+    );
+    await driver.close();
+    return rows;
+  } finally {
+    await values.return();
+  }
+}
