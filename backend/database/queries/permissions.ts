@@ -108,3 +108,14 @@ export function deletePermissions(ids: readonly string[]): Change[] {
     ),
   ];
 }
+
+export function holderById(
+  db: Database,
+  id: number,
+): Promise<HolderRow | undefined> {
+  return db.read
+    .selectFrom('holders')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+}

@@ -1,0 +1,194 @@
+import type { Movement, MovementExportQuery } from '../../domain/movement';
+import type { Settings } from '../../domain/settings';
+import { offsetAt, siteDateOf } from '../../domain/siteTime';
+import type { Language } from '../../domain/vocabulary';
+import { MOVEMENT_WORDS } from '../../domain/words/movements';
+import type { CsvRow } from './csv';
+import type { PdfReport } from './pdf';
+
+export const CSV_HEAD: CsvRow = [
+  'site_time',
+  'barrier',
+  'direction',
+  'method',
+  'result',
+  'reason',
+  'holder',
+  'plate',
+  'reading',
+  'operator',
+  'note',
+  'remark',
+  'reason_code',
+  'at',
+  'received_at',
+  'id',
+];
+
+const PDF_WORDS = {
+  en: {
+    title: 'Movement history',
+    columns: [
+      'Time',
+      'Barrier',
+      'Direction',
+      'Method',
+      'Holder or plate',
+      'Result',
+      'Reason',
+    ],
+    count: (count: number, zone: string): string =>
+      `Movements: ${count}, newest first. Times are in ${zone}.`,
+    kept: (date: string): string => `History is kept since ${date}.`,
+    made: (by: string, at: string): string => `Exported by ${by}, ${at}.`,
+    filter: 'Filter',
+    from: 'from',
+    to: 'to',
+    holder: 'one holder',
+  },
+  de: {
+    title: 'Bewegungsverlauf',
+    columns: [
+      'Zeit',
+      'Zugang',
+      'Richtung',
+      'Methode',
+      'Inhaber oder Kennzeichen',
+      'Ergebnis',
+      'Grund',
+    ],
+    count: (count: number, zone: string): string =>
+      `Bewegungen: ${count}, neueste zuerst. Zeiten in ${zone}.`,
+    kept: (date: string): string => `Der Verlauf reicht zurück bis ${date}.`,
+    made: (by: string, at: string): string => `Exportiert von ${by}, ${at}.`,
+    filter: 'Filter',
+    from: 'von',
+    to: 'bis',
+    holder: 'ein Inhaber',
+  },
+} satisfies Record<Language, unknown>;
+const COLUMN_WIDTHS = [13.5, 16, 10, 12, 22, 9, 26];
+
+/** In the form that spreadsheets take for a date and time. */
+function wallTime(time: number, zone: string): string {
+  return new Date(time + offsetAt(time, zone))
+    .toISOString()
+    .slice(0, 19)
+    .replace('T', ' ');
+}
+
+function joined(
+  parts: readonly (string | null | undefined | false)[],
+  separator = ' · ',
+): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+function remarkOn({ undelivered, flagged }: Movement, lang: Language): string {
+  const words = MOVEMENT_WORDS[lang];
+  return joined([undelivered && words.undelivered, flagged && words.flagged]);
+}
+
+export function movementCsvRow(
+  movement: Movement,
+  zone: string,
+  lang: Language,
+): CsvRow {
+  const {
+    barrierName,
+    direction,
+    method,
+    result,
+    reasonCode,
+    holderName,
+    plate,
+    reading,
+    userName,
+    note,
+    at,
+    receivedAt,
+    id,
+  } = movement;
+  return [
+    wallTime(Date.parse(at), zone),
+    barrierName,
+    direction,
+    method,
+    result,
+    MOVEMENT_WORDS[lang].reason[reasonCode],
+    holderName,
+    plate,
+    reading,
+    userName,
+    note,
+    remarkOn(movement, lang),
+    reasonCode,
+    at,
+    receivedAt,
+    id,
+  ];
+}
+
+export interface ReportContext {
+  settings: Settings;
+  query: MovementExportQuery;
+  /** The names of the group and barrier filtered by. */
+  places: string[];
+  keptSince: number;
+  by: string;
+  at: number;
+}
+
+export function movementReport(
+  movements: readonly Movement[],
+  context: ReportContext,
+): PdfReport {
+  const {
+    query,
+    settings: { siteName, timezone },
+  } = context;
+  const [words, page] = [MOVEMENT_WORDS[query.lang], PDF_WORDS[query.lang]];
+  const shown = (end: string): string =>
+    end.includes('T') ? wallTime(Date.parse(end), timezone) : end;
+  const filter = joined([
+    query.from && `${page.from} ${shown(query.from)}`,
+    query.to && `${page.to} ${shown(query.to)}`,
+    ...context.places,
+    query.method && words.method[query.method],
+    query.result && words.result[query.result],
+    query.reasonCode && words.reason[query.reasonCode],
+    query.permissionId && page.holder,
+    query.q && `"${query.q}"`,
+  ]);
+  return {
+    title: `${page.title}: ${siteName}`,
+    landscape: true,
+    lines: [
+      ...(filter ? [`${page.filter}: ${filter}`] : []),
+      `${page.count(movements.length, timezone)} ${page.kept(siteDateOf(context.keptSince, timezone))}`,
+      page.made(context.by, wallTime(context.at, timezone)),
+    ],
+    tables: [
+      {
+        columns: page.columns.map((title, index) => ({
+          title,
+          width: COLUMN_WIDTHS[index] ?? 1,
+        })),
+        rows: movements.map(each => [
+          wallTime(Date.parse(each.at), timezone),
+          each.barrierName,
+          each.direction === 'none' ? '' : words.direction[each.direction],
+          words.method[each.method],
+          joined([each.holderName, each.plate, each.userName]) ||
+            (each.reading ?? ''),
+          words.result[each.result],
+          joined([
+            words.reason[each.reasonCode],
+            each.note,
+            remarkOn(each, query.lang),
+          ]),
+        ]),
+      },
+    ],
+  };
+}

@@ -1,0 +1,21 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { activityEntry, activityQuery } from '../../domain/activity';
+import { pageOf } from '../../domain/fields';
+import type { Services } from '../services';
+
+export const activityRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services: { activityLog } }) => {
+  app.get(
+    '/activity',
+    {
+      config: { access: 'readHistory' },
+      schema: {
+        summary: 'List the activity that the role may read, newest first',
+        querystring: activityQuery,
+        response: { 200: pageOf(activityEntry) },
+      },
+    },
+    ({ actor, query }) => activityLog.list(actor.role, query),
+  );
+};

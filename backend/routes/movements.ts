@@ -1,0 +1,57 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { idParams } from '../../domain/fields';
+import {
+  movementDetail,
+  movementExportQuery,
+  movementPage,
+  movementQuery,
+} from '../../domain/movement';
+import { sendFile } from '../export/download';
+import type { Services } from '../services';
+
+export const movementRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services: { movements } }) => {
+  const config = { access: 'readHistory' } as const;
+
+  app.get(
+    '/movements',
+    {
+      config,
+      schema: {
+        summary: 'List movements, newest first',
+        querystring: movementQuery,
+        response: { 200: movementPage },
+      },
+    },
+    ({ actor, query }) => movements.list(actor.role, query),
+  );
+
+  app.get(
+    '/movements/export',
+    {
+      config: { ...config, costly: true },
+      schema: {
+        summary: 'Export movements as CSV or PDF',
+        querystring: movementExportQuery,
+      },
+    },
+    async ({ actor, query }, reply) => {
+      const { name, body } = await movements.export(actor, query);
+      return sendFile(reply, name, query.format, body);
+    },
+  );
+
+  app.get(
+    '/movements/:id',
+    {
+      config,
+      schema: {
+        summary: 'Read a movement, with every check of its decision',
+        params: idParams,
+        response: { 200: movementDetail },
+      },
+    },
+    ({ actor, params }) => movements.get(actor.role, params.id),
+  );
+};

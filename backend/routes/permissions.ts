@@ -1,0 +1,99 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { idParams, pageOf } from '../../domain/fields';
+import { accessAnswer, accessQuestion } from '../../domain/movement';
+import {
+  permission,
+  permissionInput,
+  permissionPatch,
+  permissionQuery,
+} from '../../domain/permission';
+import type { Services } from '../services';
+
+export const permissionRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services: { permissions, access } }) => {
+  const reading = { access: 'readPermissions' } as const;
+  const editing = { access: 'administer' } as const;
+
+  app.get(
+    '/permissions',
+    {
+      config: reading,
+      schema: {
+        summary: 'List permissions, by holder',
+        querystring: permissionQuery,
+        response: { 200: pageOf(permission) },
+      },
+    },
+    ({ actor, query }) => permissions.list(actor.role, query),
+  );
+
+  app.get(
+    '/permissions/:id',
+    {
+      config: reading,
+      schema: {
+        summary: 'Read a permission',
+        params: idParams,
+        response: { 200: permission },
+      },
+    },
+    ({ actor, params }) => permissions.get(actor.role, params.id),
+  );
+
+  app.post(
+    '/permissions/check',
+    {
+      config: reading,
+      schema: {
+        summary: 'Ask whether a credential would get in, recording no movement',
+        body: accessQuestion,
+        response: { 200: accessAnswer },
+      },
+    },
+    ({ body }) => access.tryOut(body),
+  );
+
+  app.post(
+    '/permissions',
+    {
+      config: editing,
+      schema: {
+        summary: 'Create a permission',
+        body: permissionInput,
+        response: { 201: permission },
+      },
+    },
+    async ({ actor, body }, reply) =>
+      reply.code(201).send(await permissions.create(actor, body)),
+  );
+
+  app.put(
+    '/permissions/:id',
+    {
+      config: editing,
+      schema: {
+        summary: 'Change or revoke a permission',
+        params: idParams,
+        body: permissionPatch,
+        response: { 200: permission },
+      },
+    },
+    ({ actor, params, body }) => permissions.update(actor, params.id, body),
+  );
+
+  app.delete(
+    '/permissions/:id',
+    {
+      config: editing,
+      schema: {
+        summary: 'Delete a permission; its movements stay',
+        params: idParams,
+      },
+    },
+    async ({ actor, params }, reply) => {
+      await permissions.remove(actor, params.id);
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,92 @@
+import type { Database } from '../../database';
+import { afterwards, type Change, put } from '../../database/change';
+import type { LaneRow } from '../../database/tables/history';
+
+export type LaneFacts = Omit<LaneRow, 'id'>;
+
+export interface LaneFilter extends Partial<
+  Pick<LaneRow, 'method' | 'result' | 'reasonCode'>
+> {
+  barrierIds?: ReadonlySet<string>;
+}
+
+function keyOf(lane: LaneFacts): string {
+  return `${lane.barrierId} ${lane.method} ${lane.result} ${lane.reasonCode} ${lane.barrierName}`;
+}
+
+export class Lanes {
+  private readonly byId = new Map<number, LaneRow>();
+  private readonly byKey = new Map<string, LaneRow>();
+  private readonly unsaved = new Set<number>();
+  private lastId = 0;
+
+  static async load(db: Database): Promise<Lanes> {
+    const lanes = new Lanes();
+    for (const lane of await db.read.selectFrom('lanes').selectAll().execute())
+      lanes.remember(lane);
+    return lanes;
+  }
+
+  get(id: number): LaneRow {
+    const lane = this.byId.get(id);
+    if (!lane)
+      throw new Error(`A movement is in lane ${id}, which is not stored`);
+    return lane;
+  }
+
+  /** The lane, and what to commit with a movement in it. A new one goes with every commit until one succeeds. */
+  enter(facts: LaneFacts): { lane: LaneRow; changes: Change[] } {
+    let lane = this.byKey.get(keyOf(facts));
+    if (!lane) {
+      const { barrierId, barrierName, method, result, reasonCode } = facts;
+      lane = {
+        id: this.lastId + 1,
+        barrierId,
+        barrierName,
+        method,
+        result,
+        reasonCode,
+      };
+      this.remember(lane);
+      this.unsaved.add(lane.id);
+    }
+    const { id } = lane;
+    return {
+      lane,
+      changes: this.unsaved.has(id)
+        ? [
+            put('lanes', ['id'], lane),
+            afterwards(() => this.unsaved.delete(id)),
+          ]
+        : [],
+    };
+  }
+
+  /** Null when the filter leaves out no lane. */
+  matching({
+    barrierIds,
+    method,
+    result,
+    reasonCode,
+  }: LaneFilter): number[] | null {
+    if (!barrierIds && !method && !result && !reasonCode) return null;
+    const ids: number[] = [];
+    for (const lane of this.byId.values()) {
+      if (
+        (!method || lane.method === method) &&
+        (!result || lane.result === result) &&
+        (!reasonCode || lane.reasonCode === reasonCode) &&
+        (!barrierIds || barrierIds.has(lane.barrierId))
+      ) {
+        ids.push(lane.id);
+      }
+    }
+    return ids.length === this.byId.size ? null : ids;
+  }
+
+  private remember(lane: LaneRow): void {
+    this.byId.set(lane.id, lane);
+    this.byKey.set(keyOf(lane), lane);
+    this.lastId = Math.max(this.lastId, lane.id);
+  }
+}

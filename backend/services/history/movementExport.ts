@@ -1,0 +1,147 @@
+import type { Readable } from 'node:stream';
+import {
+  MAX_PDF_MOVEMENTS,
+  type Movement,
+  type MovementExportQuery,
+  movementFor,
+} from '../../../domain/movement';
+import { siteDateOf } from '../../../domain/siteTime';
+import { DAY, HOUR, MAX_RANGE_DAYS } from '../../../domain/time';
+import type { Actor } from '../../actor';
+import type { Position } from '../../database/queries/streams';
+import { type CsvRow, csvStream } from '../../export/csv';
+import {
+  CSV_HEAD,
+  movementCsvRow,
+  movementReport,
+} from '../../export/movements';
+import { renderPdf } from '../../export/pdf';
+import type { Foundation } from '../../foundation';
+import { invalid } from '../../refusal';
+import type { MovementReader } from './movementReader';
+import type { HistoryNeeds } from './needs';
+import { type Range, rangeOf } from './paging';
+
+/** Few enough that turning them into text never holds up a barrier. */
+const BATCH_ROWS = 1000;
+/** The range may hold a day of 25 hours. */
+const LONGEST_RANGE = MAX_RANGE_DAYS * DAY + HOUR;
+
+export interface MovementFile {
+  name: string;
+  body: Buffer | Readable;
+}
+
+export class MovementExport {
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly needs: HistoryNeeds,
+    private readonly reader: MovementReader,
+  ) {}
+
+  async create(
+    actor: Actor,
+    query: MovementExportQuery,
+  ): Promise<MovementFile> {
+    const { timezone } = this.needs.settings.current();
+    const range = await this.allowedRange(query, timezone);
+    const body =
+      query.format === 'csv'
+        ? csvStream(this.csvRows(actor, query, range), query.lang)
+        : await this.pdf(actor, query, range);
+    await this.foundation.db.commit(
+      this.needs.activity.record({
+        kind: 'export',
+        action: query.format,
+        by: actor,
+        subject: 'movements',
+        note:
+          query.from || query.to
+            ? `${query.from ?? ''} – ${query.to ?? ''}`.trim()
+            : null,
+      }),
+    );
+    // A line about retention inside a CSV would break its table.
+    return {
+      name: `movements-kept-since-${siteDateOf(this.reader.keptSince(), timezone)}`,
+      body,
+    };
+  }
+
+  /** An open-ended range is as long as the movements in it. */
+  private async allowedRange(
+    query: MovementExportQuery,
+    zone: string,
+  ): Promise<Range> {
+    const range = rangeOf(query, zone);
+    const earliest =
+      (query.to ? range.until : this.foundation.clock.now()) - LONGEST_RANGE;
+    const tooLong = query.from
+      ? range.from < earliest
+      : (await this.reader.find(query, { from: 0, until: earliest }, 1))
+          .length > 0;
+    if (tooLong)
+      throw invalid(
+        'from',
+        `Choose at most ${MAX_RANGE_DAYS} days`,
+        'range_too_long',
+      );
+    return range;
+  }
+
+  private async load(actor: Actor, positions: Position[]): Promise<Movement[]> {
+    const movements = await this.reader.bySeq(positions.map(({ seq }) => seq));
+    return movements.map(each => movementFor(actor.role, each));
+  }
+
+  private async *csvRows(
+    actor: Actor,
+    query: MovementExportQuery,
+    range: Range,
+  ): AsyncGenerator<CsvRow[]> {
+    const { timezone } = this.needs.settings.current();
+    yield [CSV_HEAD];
+    let after: Position | undefined;
+    do {
+      const positions = await this.reader.find(query, range, BATCH_ROWS, after);
+      yield (await this.load(actor, positions)).map(each =>
+        movementCsvRow(each, timezone, query.lang),
+      );
+      after = positions[BATCH_ROWS - 1];
+    } while (after);
+  }
+
+  private async pdf(
+    actor: Actor,
+    query: MovementExportQuery,
+    range: Range,
+  ): Promise<Buffer> {
+    const positions = await this.reader.find(
+      query,
+      range,
+      MAX_PDF_MOVEMENTS + 1,
+    );
+    if (positions.length > MAX_PDF_MOVEMENTS) {
+      throw invalid(
+        'format',
+        `A PDF holds at most ${MAX_PDF_MOVEMENTS} movements. Export CSV, or narrow the filter`,
+        'pdf_too_long',
+      );
+    }
+    const { site, settings } = this.needs;
+    const places = [
+      query.groupId && site.group(query.groupId)?.name,
+      query.barrierId && site.barrier(query.barrierId)?.name,
+    ];
+    return renderPdf(
+      movementReport(await this.load(actor, positions), {
+        settings: settings.current(),
+        query,
+        places: places.filter(name => typeof name === 'string'),
+        keptSince: this.reader.keptSince(),
+        by: actor.name,
+        at: this.foundation.clock.now(),
+      }),
+    );
+  }
+}
