@@ -1,0 +1,126 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { commandInput, type CommandInput } from '../../../../domain/command';
+import { namesMatch } from '../../../../domain/emergency';
+import { SECOND } from '../../../../domain/time';
+import { useProblemWords } from '../../../shared/api';
+import { Confirmation, Input, Notice } from '../../../shared/components';
+import { useSiteTime } from '../../../shared/hooks';
+import { useCommandGate } from '../hooks/useCommandGate';
+import { useCommandSubject } from '../hooks/useCommandSubject';
+import type { CommandFlowState, CommandRequest } from '../types';
+import { CommandChoices } from './CommandChoices';
+
+function preselected({ input, durations }: CommandRequest): CommandInput {
+  return { ...input, durationSeconds: input.durationSeconds ?? durations?.[0] };
+}
+
+function Question({
+  request,
+  flow,
+}: {
+  request: CommandRequest;
+  flow: CommandFlowState;
+}): ReactElement {
+  const { t } = useTranslation('commands');
+  const problemWords = useProblemWords();
+  const { duration } = useSiteTime();
+  const [input, setInput] = useState(() => preselected(request));
+  const [problem, setProblem] = useState<string>();
+  const [typed, setTyped] = useState<string | null>(null);
+  const sent = useRef(false);
+  const { action } = input;
+  const { typedName } = request;
+  const gate = useCommandGate(input.barrierId, action);
+  const subject = useCommandSubject(input);
+
+  const note =
+    request.note ?? (action === 'emergency_passage' ? 'required' : 'optional');
+  const naming = typedName !== undefined && typed !== null;
+  const ready = gate.allowed && (!naming || namesMatch(typed, typedName));
+  const change = (part: Partial<CommandInput>): void => {
+    setInput({ ...input, ...part });
+    setProblem(undefined);
+  };
+
+  const confirm = (): void => {
+    if (!ready || sent.current) return;
+    const checked = commandInput.safeParse({
+      ...input,
+      note: input.note?.trim() || null,
+      confirmName: typed ?? input.confirmName,
+    });
+    if (!checked.success) {
+      setProblem(problemWords(checked.error.issues[0]?.message ?? ''));
+    } else if (note === 'required' && !checked.data.note) {
+      setProblem(t('note.missing'));
+    } else if (typedName !== undefined && !naming) {
+      setTyped('');
+    } else {
+      sent.current = true;
+      void flow.send({ ...request, input: checked.data });
+    }
+  };
+
+  const held = action === 'open' && input.durationSeconds;
+  const effect = held
+    ? t('heldOpen', { duration: duration(held * SECOND) })
+    : t(`action.${action}.text`, {
+        context: input.barrierId ? undefined : 'many',
+      });
+  return (
+    <Confirmation
+      visible
+      title={request.title ?? t(`action.${action}.question`, subject)}
+      message={
+        naming ? t('typeName', { name: typedName }) : (request.text ?? effect)
+      }
+      confirmLabel={
+        typedName !== undefined && !naming
+          ? t('continue')
+          : (request.confirmLabel ?? t(`action.${action}.word`))
+      }
+      danger={request.danger ?? action.startsWith('emergency')}
+      disabled={!ready}
+      onConfirm={confirm}
+      onCancel={flow.cancel}
+    >
+      {naming ? (
+        <Input
+          label={t('nameToConfirm')}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={confirm}
+          error={problem}
+          autoFocus
+          autoCorrect={false}
+          autoCapitalize="none"
+        />
+      ) : (
+        <>
+          {request.extra}
+          <CommandChoices request={request} input={input} onChange={change} />
+          {note !== 'none' && (
+            <Input
+              label={t(`note.${note}`)}
+              value={input.note ?? ''}
+              onChangeText={text => change({ note: text })}
+              onSubmitEditing={confirm}
+              error={problem}
+              maxLength={500}
+            />
+          )}
+        </>
+      )}
+      {gate.reason !== null && <Notice tone="warn">{gate.reason}</Notice>}
+    </Confirmation>
+  );
+}
+
+export function CommandDialog({
+  flow,
+}: {
+  flow: CommandFlowState;
+}): ReactElement | null {
+  return flow.asking && <Question request={flow.asking} flow={flow} />;
+}

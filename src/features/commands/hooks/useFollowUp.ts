@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { MINUTE } from '../../../../domain/time';
+import { useSite } from '../../../store/site';
+import type { CommandRun } from '../types';
+import { followUp, isUnderWay, type FollowUp } from '../utils/followUp';
+
+/** Follows a barrier after its command was acknowledged, up to the first step that ends the move. */
+export function useFollowUp({ input, status }: CommandRun): FollowUp | null {
+  const [reached, setReached] = useState<FollowUp | null>(null);
+  const step = useSite(site => {
+    const barrier = site.barriers.get(input.barrierId ?? '');
+    if (status !== 'done' || !barrier) return null;
+    const now = followUp(input.action, barrier);
+    return isUnderWay(now) && site.link !== 'live' ? 'trouble' : now;
+  });
+  if (reached === null && step && step !== 'trouble' && !isUnderWay(step)) {
+    setReached(step);
+  }
+
+  const [overdue, setOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setOverdue(true), MINUTE);
+    return () => clearTimeout(timer);
+  }, []);
+  return reached ?? (overdue && step ? 'trouble' : step);
+}
