@@ -1,6 +1,9 @@
 import { z } from 'zod';
-import { id, instant } from './fields';
-import { severity } from './vocabulary';
+import { unsecuredCause } from './emergency';
+import { id, instant, pageQuery } from './fields';
+import { can, type Role } from './roles';
+import { MINUTE } from './time';
+import { position, severity, type Severity } from './vocabulary';
 
 export const alertCode = z.enum([
   'emergency_lock',
@@ -18,14 +21,85 @@ export const alertCode = z.enum([
 ]);
 export type AlertCode = z.infer<typeof alertCode>;
 
+export const ALERT_RULES: Record<
+  AlertCode,
+  { severity: Severity; clearsWhen: 'cause_ends' | 'acknowledged' }
+> = {
+  emergency_lock: { severity: 'critical', clearsWhen: 'cause_ends' },
+  not_secured: { severity: 'critical', clearsWhen: 'cause_ends' },
+  fault: { severity: 'critical', clearsWhen: 'cause_ends' },
+  fire_input: { severity: 'critical', clearsWhen: 'cause_ends' },
+  forced_open: { severity: 'critical', clearsWhen: 'acknowledged' },
+  panic: { severity: 'critical', clearsWhen: 'acknowledged' },
+  controller_offline: { severity: 'warning', clearsWhen: 'cause_ends' },
+  loop_stuck: { severity: 'warning', clearsWhen: 'cause_ends' },
+  output_mismatch: { severity: 'warning', clearsWhen: 'cause_ends' },
+  keypad_blocked: { severity: 'warning', clearsWhen: 'cause_ends' },
+  emergency_released: { severity: 'info', clearsWhen: 'acknowledged' },
+  test: { severity: 'info', clearsWhen: 'acknowledged' },
+};
+
+export const SEVERITIES_WORST_FIRST = ['critical', 'warning', 'info'] as const;
+
+/** The same code on the same barrier sends no second message within this time. */
+export const SUPPRESSION_MS = 15 * MINUTE;
+
+/** What was known when the alert was raised. None of it is about a person. */
+export const alertFacts = z.object({
+  fault: z.string().optional(),
+  why: unsecuredCause.optional(),
+  lastPosition: position.optional(),
+  outputs: z.array(z.string()).optional(),
+});
+export type AlertFacts = z.infer<typeof alertFacts>;
+
+export const alertState = z.enum(['active', 'acknowledged', 'cleared']);
+export type AlertState = z.infer<typeof alertState>;
+
 export const alert = z.object({
   id,
   barrierId: id.nullable(),
+  emergencyId: id.nullable(),
+  /** The barrier, the locked target or the site, as it was named then. */
+  name: z.string(),
   severity,
   code: alertCode,
+  /** In English. The app words it in the user's language from the other fields. */
   message: z.string(),
+  facts: alertFacts,
+  drill: z.boolean(),
+  /** No message went out, because one for the same cause just had. */
+  suppressed: z.boolean(),
+  /** Who locked or released. */
+  by: z.string().nullable(),
+  note: z.string().nullable(),
   at: instant,
-  state: z.enum(['active', 'acknowledged', 'cleared']),
+  state: alertState,
   ackBy: id.nullable(),
+  ackByName: z.string().nullable(),
+  ackAt: instant.nullable(),
+  clearedAt: instant.nullable(),
 });
 export type Alert = z.infer<typeof alert>;
+
+export const alertQuery = pageQuery.extend({
+  state: alertState.optional(),
+  /** The archive holds the cleared alerts; all others still stand. */
+  archived: z.stringbool().optional(),
+  barrierId: id.optional(),
+});
+export type AlertQuery = z.infer<typeof alertQuery>;
+
+/** Counts the alerts that nobody has acknowledged. */
+export const alertSummary = z.object({
+  active: z.number(),
+  worst: severity.nullable(),
+});
+export type AlertSummary = z.infer<typeof alertSummary>;
+
+/** Takes out who did what, for roles that may not read history. */
+export function alertFor(role: Role, whole: Alert): Alert {
+  return can(role, 'readHistory')
+    ? whole
+    : { ...whole, by: null, note: null, ackByName: null };
+}

@@ -1,0 +1,82 @@
+import type { Kysely } from 'kysely';
+import type { AlertQuery } from '../../../domain/alert';
+import { query, type Change } from '../change';
+import type { Tables } from '../tables';
+import type { AlertRow } from '../tables/alerts';
+
+type Db = Kysely<Tables>;
+
+export function standingAlerts(db: Db): Promise<AlertRow[]> {
+  return db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('clearedAt', 'is', null)
+    .execute();
+}
+
+export function alertsAnnouncedSince(
+  db: Db,
+  time: number,
+): Promise<AlertRow[]> {
+  return db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('at', '>', time)
+    .where('suppressed', '=', 0)
+    .orderBy('at')
+    .execute();
+}
+
+export function alertById(db: Db, id: string): Promise<AlertRow | undefined> {
+  return db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+/** Newest first, since ids grow with time, and one row more than the page holds. */
+export function alertPage(
+  db: Db,
+  { state, archived, barrierId, cursor, limit }: AlertQuery,
+): Promise<AlertRow[]> {
+  let select = db.selectFrom('alerts').selectAll();
+  if (state) select = select.where('state', '=', state);
+  if (archived !== undefined)
+    select = select.where('clearedAt', archived ? 'is not' : 'is', null);
+  if (barrierId) select = select.where('barrierId', '=', barrierId);
+  if (cursor) select = select.where('id', '<', cursor);
+  return select
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+}
+
+export function updateStandingAlert(
+  id: string,
+  values: Partial<AlertRow>,
+): Change {
+  return query(db =>
+    db
+      .updateTable('alerts')
+      .set(values)
+      .where('id', '=', id)
+      .where('clearedAt', 'is', null)
+      .execute(),
+  );
+}
+
+export function clearAlerts(
+  column: 'id' | 'emergencyId',
+  values: readonly string[],
+  clearedAt: number,
+): Change {
+  return query(db =>
+    db
+      .updateTable('alerts')
+      .set({ state: 'cleared', clearedAt })
+      .where('clearedAt', 'is', null)
+      .where(column, 'in', values)
+      .execute(),
+  );
+}

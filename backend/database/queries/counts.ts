@@ -1,0 +1,37 @@
+import { sql, type Kysely } from 'kysely';
+import type { Span } from '../../../domain/siteTime';
+import {
+  movementMethod,
+  type MovementMethod,
+} from '../../../domain/vocabulary';
+import type { Tables } from '../tables';
+
+export type SpanCounts = Record<
+  'start' | 'granted' | 'denied' | 'faults' | MovementMethod,
+  number
+>;
+
+const SUMS = sql.join(
+  ['granted', 'denied', 'faults', ...movementMethod.options].map(
+    column => sql`sum(${sql.ref(column)}) as ${sql.id(column)}`,
+  ),
+);
+
+/** Adds up a scope's quarter hours for each span that has any, in one statement and so from one moment. */
+export async function countsIn(
+  db: Kysely<Tables>,
+  scope: string,
+  spans: readonly Span[],
+): Promise<SpanCounts[]> {
+  // Numbers as text: a year of hours would be 17,000 parameters.
+  const bounds = sql.raw(
+    spans.map(({ start, end }) => `(${start},${end})`).join(),
+  );
+  // `cross join` keeps SQLite from turning the loops inside out.
+  const { rows } = await sql<SpanCounts>`
+    with spans(start, finish) as (values ${bounds})
+    select start, ${SUMS} from spans cross join counts
+    where scope = ${scope} and at >= start and at < finish
+    group by start`.execute(db);
+  return rows;
+}

@@ -1,0 +1,78 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns';
+import type { Alert } from '../../domain/alert';
+import type { Controller } from '../../domain/controller';
+import type { Channel, Recipient } from '../../domain/recipient';
+import type { Settings } from '../../domain/settings';
+import type { Language } from '../../domain/vocabulary';
+import {
+  ALERT_WORDS,
+  alertDetail,
+  alertTitle,
+} from '../../domain/words/alerts';
+import type { Wording } from './carrier';
+
+export interface Mention {
+  alert: Alert;
+  controller: Controller | undefined;
+}
+
+/** Alerts of one code that share a message. */
+export type Mentions = readonly [Mention, ...Mention[]];
+
+const MOST_LISTED: Record<Channel, number> = { email: 50, sms: 3 };
+
+/** The most urgent words come first, because a gateway may cut a text after one SMS. */
+export function compose(
+  mentions: Mentions,
+  {
+    channel,
+    isServiceProvider,
+    language,
+  }: Pick<Recipient, 'channel' | 'isServiceProvider' | 'language'>,
+  { siteName, timezone }: Settings,
+): Wording {
+  const words = ALERT_WORDS[language];
+  const [{ alert: first }] = mentions;
+  const listed = mentions.slice(0, MOST_LISTED[channel]);
+  const title = `${alertTitle(first, language)} - ${siteName}`;
+  const others = (count: number): string =>
+    count > 0 ? words.more(count) : '';
+
+  const lines = [
+    title,
+    ...listed.map(({ alert }) => alertDetail(alert, language)),
+    others(mentions.length - listed.length),
+    format(first.at, 'yyyy-MM-dd HH:mm:ss xxx', { in: tz(timezone) }),
+    ...(isServiceProvider
+      ? new Set(
+          listed.map(({ controller }) =>
+            describeController(controller, language),
+          ),
+        )
+      : [
+          first.by && `${words.by}: ${first.by}`,
+          first.note && `${words.note}: ${first.note}`,
+        ]),
+  ];
+  return {
+    subject:
+      `[${words.severity[first.severity]}] ${title}: ${first.name} ${others(mentions.length - 1)}`.trim(),
+    text: lines.filter(Boolean).join('\n'),
+  };
+}
+
+function describeController(
+  controller: Controller | undefined,
+  language: Language,
+): string {
+  if (!controller) return '';
+  const words = ALERT_WORDS[language];
+  const { name, model, serial, firmware } = controller;
+  const facts = [
+    model,
+    serial && `${words.serial} ${serial}`,
+    firmware && `${words.firmware} ${firmware}`,
+  ];
+  return [`${words.controller} ${name}`, ...facts].filter(Boolean).join(', ');
+}

@@ -1,0 +1,182 @@
+import { v7 } from 'uuid';
+import type { Cancel } from '../../domain/clock';
+import type { Delivery } from '../../domain/recipient';
+import { SECOND, toIso } from '../../domain/time';
+import { afterwards, insert, query, type Change } from '../database/change';
+import type { OutboxRow } from '../database/tables/alerts';
+import type { Foundation } from '../foundation';
+import { Undeliverable, type Wording } from './carrier';
+
+const LONGEST_PAUSE_MS = 15 * SECOND;
+
+export interface Addressees {
+  /** Undefined while the recipient's channel is not configured. */
+  senderFor(
+    recipientId: string,
+  ): ((message: Wording) => Promise<void>) | undefined;
+  delivered(recipientId: string, result: Delivery): Change[];
+}
+
+/** One recipient's messages, sent one at a time so that an all-clear never overtakes its lock. */
+interface Lane {
+  waiting: OutboxRow[];
+  sending: boolean;
+  failures: number;
+  cancelPause?: Cancel;
+}
+
+/** Keeps each message until a server has taken it. Recipients never wait for each other. */
+export class Outbox {
+  private readonly lanes = new Map<string, Lane>();
+  private stopped = false;
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly addressees: Addressees,
+  ) {}
+
+  async start(): Promise<void> {
+    const stored = await this.foundation.db.read
+      .selectFrom('outbox')
+      .selectAll()
+      .orderBy('id')
+      .execute();
+    for (const message of stored) this.queue(message);
+  }
+
+  /** A message that is on its way stays stored, and is sent again at the next start. */
+  stop(): void {
+    this.stopped = true;
+    for (const lane of this.lanes.values()) lane.cancelPause?.();
+  }
+
+  post(recipientId: string, wording: Wording, urgent: boolean): Change[] {
+    const row = {
+      id: v7(),
+      recipientId,
+      urgent: Number(urgent),
+      ...wording,
+      createdAt: this.foundation.clock.now(),
+    };
+    return [insert('outbox', row), afterwards(() => this.queue(row))];
+  }
+
+  waitingFor(recipientId: string): number {
+    return this.lanes.get(recipientId)?.waiting.length ?? 0;
+  }
+
+  discard(recipientId: string): Change[] {
+    return [
+      query(db =>
+        db
+          .deleteFrom('outbox')
+          .where('recipientId', '=', recipientId)
+          .execute(),
+      ),
+      afterwards(() => this.lanes.get(recipientId)?.waiting.splice(0)),
+    ];
+  }
+
+  discardBefore(time: number): Change[] {
+    return [
+      query(db =>
+        db.deleteFrom('outbox').where('createdAt', '<', time).execute(),
+      ),
+      afterwards(() => {
+        for (const lane of this.lanes.values())
+          lane.waiting = lane.waiting.filter(each => each.createdAt >= time);
+      }),
+    ];
+  }
+
+  /** One attempt, whose result is returned and not stored. */
+  async attempt(send: () => Promise<void>): Promise<Delivery> {
+    const at = (): string => toIso(this.foundation.clock.now());
+    try {
+      await send();
+      return { status: 'sent', at: at(), error: null };
+    } catch (error) {
+      const status = error instanceof Undeliverable ? 'failed' : 'retrying';
+      return {
+        status,
+        at: at(),
+        error: (error instanceof Error ? error.message : String(error)).slice(
+          0,
+          300,
+        ),
+      };
+    }
+  }
+
+  /** Sends what waits for a recipient now, also if a retry was due later. */
+  wake(recipientId: string): void {
+    const lane = this.lanes.get(recipientId);
+    if (!lane || lane.sending || this.stopped) return;
+    lane.cancelPause?.();
+    lane.sending = true;
+    void this.drain(recipientId, lane);
+  }
+
+  private queue(message: OutboxRow): void {
+    const lane = this.lanes.get(message.recipientId) ?? {
+      waiting: [],
+      sending: false,
+      failures: 0,
+    };
+    this.lanes.set(message.recipientId, lane);
+    lane.waiting.push(message);
+    this.wake(message.recipientId);
+  }
+
+  private async drain(recipientId: string, lane: Lane): Promise<void> {
+    const { clock, log } = this.foundation;
+    for (;;) {
+      const message = lane.waiting.find(each => each.urgent) ?? lane.waiting[0];
+      const send = this.addressees.senderFor(recipientId);
+      if (!message || !send || this.stopped) break;
+
+      const result = await this.attempt(() => send(message));
+      if (this.stopped) break;
+      // The server's answer may quote the address, so it is kept for admins and not logged.
+      if (result.status !== 'sent')
+        log.warn(
+          { recipientId, status: result.status },
+          'An alert message was not delivered',
+        );
+      await this.record(lane, message, result);
+
+      if (result.status === 'retrying') {
+        const pause = Math.min(SECOND * 2 ** lane.failures++, LONGEST_PAUSE_MS);
+        if (!this.stopped)
+          lane.cancelPause = clock.after(pause, () => this.wake(recipientId));
+        break;
+      }
+      lane.failures = 0;
+    }
+    lane.sending = false;
+  }
+
+  private async record(
+    lane: Lane,
+    message: OutboxRow,
+    result: Delivery,
+  ): Promise<void> {
+    const changes = this.addressees.delivered(message.recipientId, result);
+    if (result.status !== 'retrying') {
+      lane.waiting = lane.waiting.filter(each => each !== message);
+      changes.push(
+        query(db =>
+          db.deleteFrom('outbox').where('id', '=', message.id).execute(),
+        ),
+      );
+    }
+    await this.foundation.db
+      .commit(changes)
+      .catch((err: unknown) =>
+        this.foundation.log.error(
+          { err },
+          'The result of a delivery was not stored',
+        ),
+      );
+  }
+}

@@ -1,0 +1,52 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { alert, alertFor, alertQuery, alertSummary } from '../../domain/alert';
+import { idParams, pageOf } from '../../domain/fields';
+import type { Services } from '../services';
+
+const config = { access: 'handleAlerts' } as const;
+
+export const alertRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services: { alerts } }) => {
+  app.get(
+    '/alerts',
+    {
+      config,
+      schema: {
+        summary: 'List alerts, newest first',
+        querystring: alertQuery,
+        response: { 200: pageOf(alert) },
+      },
+    },
+    async ({ actor, query }) => {
+      const { items, next } = await alerts.list(query);
+      return { items: items.map(each => alertFor(actor.role, each)), next };
+    },
+  );
+
+  app.get(
+    '/alerts/summary',
+    {
+      config,
+      schema: {
+        summary: 'Count the alerts that nobody has acknowledged',
+        response: { 200: alertSummary },
+      },
+    },
+    () => alerts.summary(),
+  );
+
+  app.post(
+    '/alerts/:id/ack',
+    {
+      config,
+      schema: {
+        summary: 'Acknowledge an alert',
+        params: idParams,
+        response: { 200: alert },
+      },
+    },
+    async ({ actor, params }) =>
+      alertFor(actor.role, await alerts.acknowledge(actor, params.id)),
+  );
+};

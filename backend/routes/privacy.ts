@@ -1,0 +1,67 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import {
+  personExport,
+  personPreview,
+  personQuery,
+  retentionImpact,
+  retentionQuery,
+} from '../../domain/privacy';
+import type { Services } from '../services';
+
+const config = { access: 'administer', costly: true } as const;
+
+export const privacyRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services: { people, retention } }) => {
+  app.get(
+    '/privacy/retention',
+    {
+      config,
+      schema: {
+        summary: 'Count what a retention period would delete',
+        querystring: retentionQuery,
+        response: { 200: retentionImpact },
+      },
+    },
+    ({ query }) => retention.impact(query.days),
+  );
+
+  app.post(
+    '/privacy/preview',
+    {
+      config,
+      schema: {
+        summary: 'Count what is held about a holder or a credential',
+        body: personQuery,
+        response: { 200: personPreview },
+      },
+    },
+    ({ body }) => people.preview(body),
+  );
+
+  app.post(
+    '/privacy/export',
+    {
+      config,
+      schema: {
+        summary: 'Export what is held about a holder or a credential',
+        body: personQuery,
+        response: { 200: personExport },
+      },
+    },
+    ({ actor, body }) => people.export(actor, body),
+  );
+
+  app.post(
+    '/privacy/erase',
+    {
+      config,
+      schema: {
+        summary: 'Erase a holder or a credential, leaving anonymous movements',
+        body: personQuery,
+        response: { 200: personPreview },
+      },
+    },
+    ({ actor, body }) => people.erase(actor, body),
+  );
+};

@@ -1,0 +1,95 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { idParams, pageOf } from '../../domain/fields';
+import {
+  recipient,
+  recipientChanges,
+  recipientInput,
+} from '../../domain/recipient';
+import type { Services } from '../services';
+
+const config = { access: 'administer' } as const;
+
+export const recipientRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services: { recipients } }) => {
+  app.get(
+    '/recipients',
+    {
+      config,
+      schema: {
+        summary: 'List alert recipients',
+        response: { 200: pageOf(recipient) },
+      },
+    },
+    () => ({ items: recipients.list(), next: null }),
+  );
+
+  app.get(
+    '/recipients/:id',
+    {
+      config,
+      schema: {
+        summary: 'Read a recipient',
+        params: idParams,
+        response: { 200: recipient },
+      },
+    },
+    ({ params }) => recipients.get(params.id),
+  );
+
+  app.post(
+    '/recipients',
+    {
+      config,
+      schema: {
+        summary: 'Add a recipient',
+        body: recipientInput,
+        response: { 201: recipient },
+      },
+    },
+    async ({ actor, body }, reply) =>
+      reply.code(201).send(await recipients.create(actor, body)),
+  );
+
+  app.put(
+    '/recipients/:id',
+    {
+      config,
+      schema: {
+        summary: 'Change a recipient',
+        params: idParams,
+        body: recipientChanges,
+        response: { 200: recipient },
+      },
+    },
+    ({ actor, params, body }) => recipients.update(actor, params.id, body),
+  );
+
+  app.delete(
+    '/recipients/:id',
+    {
+      config,
+      schema: {
+        summary: 'Remove a recipient and the messages that wait for it',
+        params: idParams,
+      },
+    },
+    async ({ actor, params }, reply) => {
+      await recipients.remove(actor, params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/recipients/:id/test',
+    {
+      config: { ...config, costly: true },
+      schema: {
+        summary: 'Send a test message; the result is in lastDelivery',
+        params: idParams,
+        response: { 200: recipient },
+      },
+    },
+    ({ params }) => recipients.sendTest(params.id),
+  );
+};

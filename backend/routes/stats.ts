@@ -1,0 +1,43 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { stats, statsExportQuery, statsQuery } from '../../domain/stats';
+import { sendFile } from '../export/download';
+import type { Services } from '../services';
+
+const config = { access: 'readHistory' } as const;
+
+export const statsRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services }) => {
+  app.get(
+    '/stats',
+    {
+      config,
+      schema: {
+        summary: 'Count movements and faults by day or hour',
+        querystring: statsQuery,
+        response: { 200: stats },
+      },
+    },
+    ({ query }) => services.stats.read(query),
+  );
+
+  app.get(
+    '/stats/export',
+    {
+      config: { ...config, costly: true },
+      schema: {
+        summary: 'Export the statistics as CSV or PDF',
+        querystring: statsExportQuery,
+      },
+    },
+    async ({ actor, query }, reply) => {
+      const file = await services.stats.export(actor, query);
+      return sendFile(
+        reply,
+        `statistics-${query.from}-to-${query.to}`,
+        query.format,
+        file,
+      );
+    },
+  );
+};

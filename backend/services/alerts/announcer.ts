@@ -1,0 +1,73 @@
+import { ALERT_RULES, type AlertCode } from '../../../domain/alert';
+import type { Change } from '../../database/change';
+import type { AlertRow } from '../../database/tables/alerts';
+import { compose, type Mention } from '../../delivery/compose';
+import type { Outbox } from '../../delivery/outbox';
+import type { SiteSettings } from '../accounts/settings';
+import type { Site } from '../site';
+import type { AddressBook } from './addressBook';
+import { alertOf } from './finding';
+
+/** Turns alerts into messages. */
+export class Announcer {
+  constructor(
+    private readonly site: Site,
+    private readonly settings: SiteSettings,
+    private readonly book: AddressBook,
+    private readonly outbox: Outbox,
+  ) {}
+
+  audienceOf(code: AlertCode): string[] {
+    return this.book
+      .all()
+      .filter(
+        each =>
+          each.configured &&
+          each.severities.includes(ALERT_RULES[code].severity),
+      )
+      .map(each => each.id);
+  }
+
+  /** Alerts of one kind that are raised together share a message; each offline controller has its own. */
+  announce(rows: readonly AlertRow[]): Change[] {
+    const bundles = new Map<
+      string,
+      { told: string[]; mentions: [Mention, ...Mention[]] }
+    >();
+    for (const row of rows) {
+      const barrier = row.barrierId
+        ? this.site.barrier(row.barrierId)
+        : undefined;
+      const mention = {
+        alert: alertOf(row),
+        controller: barrier && this.site.controller(barrier.controllerId),
+      };
+      const key =
+        row.code === 'controller_offline'
+          ? `${barrier?.controllerId}`
+          : `${row.code} ${row.drill}`;
+      const bundle = bundles.get(key);
+      if (bundle) bundle.mentions.push(mention);
+      else
+        bundles.set(key, {
+          told: JSON.parse(row.told) as string[],
+          mentions: [mention],
+        });
+    }
+
+    return [...bundles.values()].flatMap(({ told, mentions }) => {
+      const { severity, code } = mentions[0].alert;
+      const urgent = severity === 'critical' || code === 'emergency_released';
+      return this.book
+        .all()
+        .filter(each => told.includes(each.id))
+        .flatMap(each =>
+          this.outbox.post(
+            each.id,
+            compose(mentions, each, this.settings.current()),
+            urgent,
+          ),
+        );
+    });
+  }
+}

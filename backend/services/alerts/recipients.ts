@@ -1,0 +1,184 @@
+import { v7 } from 'uuid';
+import {
+  recipientInput,
+  type Delivery,
+  type Recipient,
+  type RecipientChanges,
+  type RecipientInput,
+} from '../../../domain/recipient';
+import type { Actor } from '../../actor';
+import type { Change } from '../../database/change';
+import { compose } from '../../delivery/compose';
+import type { Outbox } from '../../delivery/outbox';
+import type { Foundation } from '../../foundation';
+import { found, invalid, Refusal } from '../../refusal';
+import type { SiteSettings } from '../accounts/settings';
+import type { Activity } from '../history/activity';
+import { oneAtATime } from '../oneAtATime';
+import type { AddressBook, Entry, Setup } from './addressBook';
+import { alertOf, rowOf, type Finding } from './finding';
+import type { Ledger } from './ledger';
+
+interface Needs {
+  book: AddressBook;
+  outbox: Outbox;
+  ledger: Ledger;
+  activity: Activity;
+  settings: SiteSettings;
+}
+
+export class Recipients {
+  /** Edits run one after another, so that each checks for duplicates against the last. */
+  private readonly inTurn = oneAtATime();
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly needs: Needs,
+  ) {}
+
+  list(): Recipient[] {
+    return this.needs.book.all().map(entry => this.get(entry.id));
+  }
+
+  get(id: string): Recipient {
+    return {
+      ...found(this.needs.book.get(id), 'recipient'),
+      waiting: this.needs.outbox.waitingFor(id),
+    };
+  }
+
+  create(actor: Actor, input: RecipientInput): Promise<Recipient> {
+    return this.inTurn(() => this.save(actor, undefined, input));
+  }
+
+  update(
+    actor: Actor,
+    id: string,
+    changes: RecipientChanges,
+  ): Promise<Recipient> {
+    return this.inTurn(() => {
+      const before = this.get(id);
+      const merged = recipientInput.safeParse({ ...before, ...changes });
+      if (!merged.success)
+        throw invalid(
+          'address',
+          merged.error.issues.map(issue => issue.message).join(', '),
+        );
+      return this.save(actor, before, merged.data);
+    });
+  }
+
+  remove(actor: Actor, id: string): Promise<void> {
+    const { book, outbox } = this.needs;
+    return this.inTurn(() => {
+      const before = this.get(id);
+      return this.foundation.db.commit([
+        ...book.remove(id),
+        ...outbox.discard(id),
+        ...this.logEdit(actor, before, before),
+      ]);
+    });
+  }
+
+  /** Tries once and waits for the answer, so that the admin sees at once whether the channel works. */
+  async sendTest(id: string): Promise<Recipient> {
+    const { book, outbox, ledger, settings } = this.needs;
+    const recipient = this.get(id);
+    const send = book.senderFor(id);
+    if (!send) {
+      const setting = recipient.channel === 'email' ? 'SMTP_URL' : 'SMS_URL';
+      throw new Refusal(
+        409,
+        'channel_not_configured',
+        `Set ${setting} on the backend first`,
+      );
+    }
+
+    const finding: Finding = {
+      code: 'test',
+      name: settings.current().siteName,
+    };
+    const alert = alertOf(rowOf(finding, v7(), this.foundation.clock.now()));
+    const tried = await outbox.attempt(() =>
+      send(
+        compose(
+          [{ alert, controller: undefined }],
+          recipient,
+          settings.current(),
+        ),
+      ),
+    );
+    const result: Delivery = {
+      ...tried,
+      status: tried.status === 'sent' ? 'sent' : 'failed',
+    };
+    await this.foundation.db.commit([
+      ...ledger.open([finding], []),
+      ...book.delivered(id, result),
+    ]);
+    outbox.wake(id);
+    return this.get(id);
+  }
+
+  expireMessages(before: number): Change[] {
+    return this.needs.outbox.discardBefore(before);
+  }
+
+  private async save(
+    actor: Actor,
+    before: Entry | undefined,
+    input: RecipientInput,
+  ): Promise<Recipient> {
+    const { book, outbox } = this.needs;
+    const after: Setup = {
+      ...input,
+      id: before?.id ?? v7(),
+      isServiceProvider: input.isServiceProvider ?? false,
+      language: input.language ?? 'en',
+      lastDelivery:
+        before?.address === input.address ? before.lastDelivery : null,
+    };
+    if (
+      book
+        .all()
+        .some(other => other.id !== after.id && other.address === after.address)
+    ) {
+      const message = 'This address is already a recipient';
+      throw new Refusal(409, 'recipient_exists', message, {
+        fields: { address: message },
+      });
+    }
+
+    await this.foundation.db.commit([
+      ...book.save(after),
+      ...this.logEdit(actor, after, before, after),
+    ]);
+    outbox.wake(after.id);
+    return this.get(after.id);
+  }
+
+  private logEdit(
+    actor: Actor,
+    { id, address }: Setup,
+    before?: Setup,
+    after?: Setup,
+  ): Change[] {
+    const edit = {
+      id,
+      name: address,
+      before: before && editable(before),
+      after: after && editable(after),
+    };
+    return this.needs.activity.edit(actor, { subject: 'recipient', ...edit });
+  }
+}
+
+function editable({
+  channel,
+  address,
+  severities,
+  isServiceProvider,
+  language,
+}: Setup): RecipientInput {
+  return { channel, address, severities, isServiceProvider, language };
+}

@@ -1,0 +1,183 @@
+import type { Selectable } from 'kysely';
+import {
+  isSecret,
+  matchKey,
+  platesMatch,
+  type CredentialMethod,
+} from '../../../domain/access/credentials';
+import { foldWords } from '../../../domain/access/search';
+import type { Permission } from '../../../domain/permission';
+import type { PersonQuery } from '../../../domain/privacy';
+import {
+  deletedPermissions,
+  editsOf,
+  holdersOf,
+  holdersWithWords,
+  movementsOfHolder,
+  movementsWithKey,
+  permissionExists,
+  permissionsWithKey,
+  type MovementTrace,
+} from '../../database/queries/people';
+import type { ActivityTable } from '../../database/tables/history';
+import type { Foundation } from '../../foundation';
+import { callerNumber } from '../history/credentialFinder';
+import { keyOf } from '../history/storedPermission';
+import type { PrivacyNeeds } from './needs';
+
+/** A permission, or what is left of a deleted one. */
+export interface Holding {
+  id: string;
+  holderName: string;
+  permission: Permission | null;
+  /** One for each name that it has had. */
+  holders: number[];
+  edits: Selectable<ActivityTable>[];
+}
+
+/** Everything held about a name or a credential. */
+export interface Dossier {
+  included: Holding[];
+  spared: Holding[];
+  /** Oldest first. */
+  movements: MovementTrace[];
+}
+
+interface Credential {
+  method: CredentialMethod;
+  value: string;
+}
+
+export class DossierFinder {
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly needs: PrivacyNeeds,
+  ) {}
+
+  async find({ by, value, except = [] }: PersonQuery): Promise<Dossier> {
+    const credential = by === 'name' ? null : this.asSaved(by, value);
+    const holdings = credential
+      ? await this.holding(credential)
+      : await this.named(value);
+    const included = holdings.filter(each => !except.includes(each.id));
+    const spared = holdings.filter(each => except.includes(each.id));
+    const sparedHolders = new Set<number | null>(
+      spared.flatMap(each => each.holders),
+    );
+
+    const traces = await Promise.all([
+      ...included
+        .flatMap(each => each.holders)
+        .map(holder => movementsOfHolder(this.foundation.db.longRead, holder)),
+      // Reads of their credentials from before the permission was made.
+      ...included
+        .flatMap(credentialsOf)
+        .map(async each =>
+          (await this.readsOf(each)).filter(read => read.holder === null),
+        ),
+      credential
+        ? (await this.readsOf(credential)).filter(
+            read => !sparedHolders.has(read.holder),
+          )
+        : [],
+    ]);
+    const movements = [
+      ...new Map(traces.flat().map(trace => [trace.seq, trace])).values(),
+    ];
+    return {
+      included,
+      spared,
+      movements: movements.sort((a, b) => a.at - b.at),
+    };
+  }
+
+  private asSaved(method: CredentialMethod, value: string): Credential {
+    return {
+      method,
+      value:
+        method === 'phone'
+          ? callerNumber(value, this.needs.settings.current().country)
+          : value,
+    };
+  }
+
+  /** The whole name must match: erasing "Ann" must not reach "Anna". */
+  private async named(name: string): Promise<Holding[]> {
+    const { longRead } = this.foundation.db;
+    const words = foldWords(name);
+    // Folding leaves nothing of a name that has no letters.
+    const matches = (other: string | null): boolean =>
+      other !== null && (words ? foldWords(other) === words : other === name);
+    const holders = (await holdersWithWords(longRead, ` ${words}`)).filter(
+      holder => matches(holder.name),
+    );
+    const deleted = (await deletedPermissions(longRead)).filter(entry =>
+      matches(entry.name),
+    );
+    const ids = new Set([
+      ...holders.map(holder => holder.permissionId),
+      ...deleted.flatMap(entry => entry.subjectId ?? []),
+    ]);
+    return Promise.all([...ids].map(id => this.load(id)));
+  }
+
+  private async holding({ method, value }: Credential): Promise<Holding[]> {
+    const { db, secrets } = this.foundation;
+    const ids = await permissionsWithKey(
+      db.longRead,
+      keyOf(secrets, method, value),
+    );
+    const holdings = await Promise.all(ids.map(id => this.load(id)));
+    if (method !== 'plate') return holdings;
+    return holdings.filter(each =>
+      credentialsOf(each).some(
+        held => held.method === 'plate' && platesMatch(held.value, value),
+      ),
+    );
+  }
+
+  private async readsOf({
+    method,
+    value,
+  }: Credential): Promise<MovementTrace[]> {
+    if (isSecret(method)) return [];
+    const reads = await movementsWithKey(
+      this.foundation.db.longRead,
+      matchKey(method, value),
+      method === 'plate',
+    );
+    // Two vehicles' plates can share a key.
+    return reads.filter(
+      ({ plate }) => method !== 'plate' || platesMatch(plate ?? '', value),
+    );
+  }
+
+  private async load(id: string): Promise<Holding> {
+    const { read, longRead } = this.foundation.db;
+    const permission = (await permissionExists(read, id))
+      ? await this.needs.permissions.get('admin', id)
+      : null;
+    const holders = await holdersOf(longRead, id);
+    const edits = await editsOf(longRead, id);
+    const holderName =
+      permission?.holderName ??
+      holders.at(-1)?.name ??
+      edits.at(-1)?.name ??
+      '';
+    return {
+      id,
+      holderName,
+      permission,
+      holders: holders.map(holder => holder.id),
+      edits,
+    };
+  }
+}
+
+function credentialsOf({ permission }: Holding): Credential[] {
+  return (
+    permission?.credentials.flatMap(({ method, value }) =>
+      value === null ? [] : [{ method, value }],
+    ) ?? []
+  );
+}

@@ -1,0 +1,134 @@
+import { isSecret } from '../../../domain/access/credentials';
+import type { ActivityEntry } from '../../../domain/activity';
+import type { Movement } from '../../../domain/movement';
+import type { Permission } from '../../../domain/permission';
+import type {
+  PersonExport,
+  PersonPreview,
+  PersonQuery,
+} from '../../../domain/privacy';
+import { toIso } from '../../../domain/time';
+import type { Actor } from '../../actor';
+import {
+  anonymiseMovements,
+  deleteActivity,
+} from '../../database/queries/people';
+import type { Foundation } from '../../foundation';
+import { DossierFinder, type Dossier } from './dossier';
+import { batchesOf, type PrivacyNeeds } from './needs';
+
+/** Answers a person's request to see or erase their data. The log says that it was done, never for whom. */
+export class People {
+  private readonly finder: DossierFinder;
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly needs: PrivacyNeeds,
+  ) {
+    this.finder = new DossierFinder(foundation, needs);
+  }
+
+  async preview(query: PersonQuery): Promise<PersonPreview> {
+    return previewOf(await this.finder.find(query));
+  }
+
+  async export(actor: Actor, query: PersonQuery): Promise<PersonExport> {
+    const { db, clock } = this.foundation;
+    const { settings, activity } = this.needs;
+    const dossier = await this.finder.find(query);
+    const movements: Movement[] = [];
+    for (const batch of batchesOf(dossier.movements)) {
+      movements.push(
+        ...(await this.needs.movements.bySeq(batch.map(trace => trace.seq))),
+      );
+    }
+    await db.commit(
+      activity.record({
+        kind: 'export',
+        action: 'json',
+        by: actor,
+        subject: 'person',
+      }),
+    );
+
+    return {
+      siteName: settings.current().siteName,
+      exportedAt: toIso(clock.now()),
+      retentionDays: settings.current().retentionDays,
+      permissions: dossier.included.flatMap(({ permission }) =>
+        permission ? [withoutSecrets(permission)] : [],
+      ),
+      movements: movements.sort((a, b) => a.at.localeCompare(b.at)),
+      activity: dossier.included
+        .flatMap(each => each.edits)
+        .map(({ at, action, name, detail }) => {
+          const { changes = [] } = JSON.parse(
+            detail ?? '{}',
+          ) as Partial<ActivityEntry>;
+          return { at: toIso(at), action, name, changes };
+        }),
+    };
+  }
+
+  /** The permissions go last: an erasure that is interrupted can then be found and run again. */
+  async erase(actor: Actor, query: PersonQuery): Promise<PersonPreview> {
+    const { db } = this.foundation;
+    const { permissions, movements, activity } = this.needs;
+    const dossier = await this.finder.find(query);
+    const { included } = dossier;
+
+    for (const batch of batchesOf(dossier.movements)) {
+      await db.commit([
+        anonymiseMovements(
+          'seq',
+          batch.map(trace => trace.seq),
+        ),
+      ]);
+    }
+    await db.commit([
+      // Whoever passed in the meantime.
+      ...batchesOf(included.flatMap(each => each.holders)).map(holders =>
+        anonymiseMovements('holder', holders),
+      ),
+      ...batchesOf(included.flatMap(each => each.edits)).map(edits =>
+        deleteActivity(edits.map(edit => edit.seq)),
+      ),
+      ...permissions.forget(included.map(each => each.id)),
+      ...movements.forgetUnusedHolders(),
+      ...activity.record({
+        kind: 'edit',
+        action: 'erased',
+        by: actor,
+        subject: 'person',
+      }),
+    ]);
+    return previewOf(dossier);
+  }
+}
+
+function previewOf({ included, spared, movements }: Dossier): PersonPreview {
+  return {
+    permissions: [...included, ...spared]
+      .sort((a, b) => a.id.localeCompare(b.id))
+      .map(each => ({
+        id: each.id,
+        holderName: each.holderName,
+        status: each.permission?.status ?? null,
+        validFrom: each.permission?.validFrom ?? null,
+        included: included.includes(each),
+      })),
+    movements: movements.length,
+    firstMovementAt: toIso(movements[0]?.at ?? null),
+    lastMovementAt: toIso(movements.at(-1)?.at ?? null),
+    activity: included.reduce((sum, each) => sum + each.edits.length, 0),
+  };
+}
+
+function withoutSecrets(permission: Permission): Permission {
+  return {
+    ...permission,
+    credentials: permission.credentials.map(each =>
+      isSecret(each.method) ? { ...each, value: null } : each,
+    ),
+  };
+}

@@ -1,0 +1,126 @@
+import type { Cancel } from '../../../domain/clock';
+import { recordKind, type RetentionImpact } from '../../../domain/privacy';
+import { DAY, HOUR, MINUTE, toIso } from '../../../domain/time';
+import { query } from '../../database/change';
+import {
+  countEnded,
+  deleteEnded,
+  endedPermissions,
+  PARTS,
+  RECORDS,
+  type Ageing,
+} from '../../database/queries/retention';
+import type { Foundation } from '../../foundation';
+import { oneAtATime } from '../oneAtATime';
+import { BATCH, type PrivacyNeeds } from './needs';
+
+/** The others are also held elsewhere, so their services delete them. */
+const DELETED_HERE = [
+  RECORDS.activity,
+  RECORDS.commands,
+  RECORDS.readings,
+  RECORDS.alerts,
+  RECORDS.emergencies,
+  ...PARTS,
+  RECORDS.movements,
+];
+
+/** Deletes every record that ended longer ago than the retention period. */
+export class Retention {
+  private readonly inTurn = oneAtATime();
+  private timers: Cancel[] = [];
+  private stopped = false;
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly needs: PrivacyNeeds,
+  ) {}
+
+  start(): void {
+    const { clock, log } = this.foundation;
+    const { settings } = this.needs;
+    const purge = (): void =>
+      void this.purge().catch((err: unknown) =>
+        log.error({ err }, 'Old records could not be deleted'),
+      );
+    // Not at once: a machine with no battery for its clock first has to learn the date.
+    this.timers = [clock.after(MINUTE, purge), clock.every(HOUR, purge)];
+
+    let days = settings.current().retentionDays;
+    settings.onChange(({ retentionDays }) => {
+      if (retentionDays < days) purge();
+      days = retentionDays;
+    });
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    for (const cancel of this.timers) cancel();
+    await this.inTurn(() => Promise.resolve());
+  }
+
+  async impact(days: number): Promise<RetentionImpact> {
+    const before = this.cutoff(days);
+    const counts = await Promise.all(
+      recordKind.options.map(
+        async kind =>
+          [
+            kind,
+            await countEnded(
+              this.foundation.db.longRead,
+              RECORDS[kind],
+              before,
+            ),
+          ] as const,
+      ),
+    );
+    return {
+      before: toIso(before),
+      total: counts.reduce((sum, [, count]) => sum + count, 0),
+      records: Object.fromEntries(counts) as RetentionImpact['records'],
+    };
+  }
+
+  purge(): Promise<void> {
+    const { db } = this.foundation;
+    const { recipients, movements } = this.needs;
+    return this.inTurn(async () => {
+      await this.inBatches(() => this.deletePermissions());
+      for (const ageing of DELETED_HERE)
+        await this.inBatches(() => this.deleteRows(ageing));
+      if (!this.stopped)
+        await db.commit([
+          ...recipients.expireMessages(this.cutoff()),
+          ...movements.forgetUnusedHolders(),
+        ]);
+    });
+  }
+
+  /** Read anew for each batch, so that lengthening the period stops a purge that is under way. */
+  private cutoff(days = this.needs.settings.current().retentionDays): number {
+    return this.foundation.clock.now() - days * DAY;
+  }
+
+  private async inBatches(deleteSome: () => Promise<number>): Promise<void> {
+    let deleted = BATCH;
+    while (deleted === BATCH && !this.stopped) deleted = await deleteSome();
+  }
+
+  private async deleteRows(ageing: Ageing): Promise<number> {
+    let deleted = 0;
+    await this.foundation.db.commit([
+      query(
+        async db =>
+          (deleted = await deleteEnded(db, ageing, this.cutoff(), BATCH)),
+      ),
+    ]);
+    return deleted;
+  }
+
+  private async deletePermissions(): Promise<number> {
+    const { db } = this.foundation;
+    const ids = await endedPermissions(db.read, this.cutoff(), BATCH);
+    if (ids.length > 0) await db.commit(this.needs.permissions.forget(ids));
+    return ids.length;
+  }
+}

@@ -1,0 +1,54 @@
+import { MINUTE } from '../../../domain/time';
+import {
+  movementMethod,
+  type MovementMethod,
+  type MovementResult,
+} from '../../../domain/vocabulary';
+import { add, type Change } from '../../database/change';
+import type { CountRow } from '../../database/tables/alerts';
+
+/** Every zone's offset is a multiple of this, so a count never straddles a local hour. */
+export const QUARTER = 15 * MINUTE;
+
+/** The site has rows of its own, so that its year is 35,000 rows however many barriers it has. */
+export const WHOLE_SITE = 'site';
+
+type Amounts = Omit<CountRow, 'scope' | 'at'>;
+interface Place {
+  barrierId: string;
+  at: number;
+}
+
+export const NOTHING_COUNTED = Object.fromEntries(
+  ['granted', 'denied', 'faults', ...movementMethod.options].map(column => [
+    column,
+    0,
+  ]),
+) as Amounts;
+
+function count({ barrierId, at }: Place, amounts: Partial<Amounts>): Change[] {
+  const quarter = at - (at % QUARTER);
+  return [barrierId, WHOLE_SITE].map(scope =>
+    add('counts', ['scope', 'at'], {
+      scope,
+      at: quarter,
+      ...NOTHING_COUNTED,
+      ...amounts,
+    }),
+  );
+}
+
+export function countMovement(
+  movement: Place & { method: MovementMethod; result: MovementResult },
+): Change[] {
+  return count(movement, { [movement.method]: 1, [movement.result]: 1 });
+}
+
+/** A grant that the hub did not carry out counts as denied. */
+export function countUndelivered(movement: Place): Change[] {
+  return count(movement, { granted: -1, denied: 1 });
+}
+
+export function countFault(fault: Place): Change[] {
+  return count(fault, { faults: 1 });
+}

@@ -1,0 +1,94 @@
+import {
+  outcomesOf,
+  problemWithRange,
+  type Stats,
+  type StatsExportQuery,
+  type StatsQuery,
+} from '../../../domain/stats';
+import { movementMethod } from '../../../domain/vocabulary';
+import type { Actor } from '../../actor';
+import { countsIn, type SpanCounts } from '../../database/queries/counts';
+import type { Foundation } from '../../foundation';
+import { found, invalid } from '../../refusal';
+import type { SiteSettings } from '../accounts/settings';
+import type { Activity } from '../history/activity';
+import type { Site } from '../site';
+import { WHOLE_SITE } from './counting';
+import { statsCsv, statsPdf } from './report';
+import { siteIso, spansOf } from './spans';
+
+export interface Statistics {
+  read(query: StatsQuery): Promise<Stats>;
+  export(actor: Actor, query: StatsExportQuery): Promise<string | Buffer>;
+}
+
+export async function createStats(
+  { db }: Foundation,
+  {
+    settings,
+    site,
+    activity,
+  }: { settings: SiteSettings; site: Site; activity: Activity },
+): Promise<{ stats: Statistics }> {
+  const barrierName = (id: string | undefined): string | undefined =>
+    id && found(site.barrier(id), 'barrier').name;
+
+  async function read(query: StatsQuery): Promise<Stats> {
+    const problem = problemWithRange(query);
+    if (problem) throw invalid('to', problem.message, problem.code);
+    const scope = query.barrierId
+      ? found(site.barrier(query.barrierId), 'barrier').id
+      : WHOLE_SITE;
+
+    const { timezone } = settings.current();
+    const spans = spansOf(query, timezone);
+    const rows = await countsIn(db.longRead, scope, spans);
+    const byStart = new Map(rows.map(row => [row.start, row]));
+    const total = (column: keyof SpanCounts): number =>
+      rows.reduce((sum, row) => sum + row[column], 0);
+
+    return {
+      from: query.from,
+      to: query.to,
+      timezone,
+      ...outcomesOf(total('granted'), total('denied')),
+      faults: total('faults'),
+      byMethod: Object.fromEntries(
+        movementMethod.options.map(method => [method, total(method)]),
+      ) as Stats['byMethod'],
+      buckets: spans.map(({ start }) => {
+        const row = byStart.get(start);
+        return {
+          start: siteIso(start, timezone),
+          ...outcomesOf(row?.granted ?? 0, row?.denied ?? 0),
+        };
+      }),
+    };
+  }
+
+  async function exportFile(
+    actor: Actor,
+    { format, lang, ...range }: StatsExportQuery,
+  ): Promise<string | Buffer> {
+    const stats = await read({ ...range, by: 'day' });
+    await db.commit(
+      activity.record({
+        kind: 'export',
+        action: format,
+        by: actor,
+        subject: 'statistics',
+      }),
+    );
+    if (format === 'csv') return statsCsv(stats, lang);
+    return statsPdf(
+      stats,
+      {
+        siteName: settings.current().siteName,
+        barrierName: barrierName(range.barrierId),
+      },
+      lang,
+    );
+  }
+
+  return { stats: { read, export: exportFile } };
+}

@@ -1,0 +1,158 @@
+import type { Alert, AlertCode } from '../alert';
+import type { UnsecuredCause } from '../emergency';
+import type { Language, Position, Severity } from '../vocabulary';
+
+interface AlertWords {
+  severity: Record<Severity, string>;
+  title: Record<AlertCode, string>;
+  /** Follows the name of the barrier, the locked target or the site. */
+  detail: Record<AlertCode, string>;
+  lastSeen: Record<Position, string>;
+  drill: string;
+  by: string;
+  note: string;
+  controller: string;
+  serial: string;
+  firmware: string;
+  more: (count: number) => string;
+}
+
+export const ALERT_WORDS: Record<Language, AlertWords> = {
+  en: {
+    severity: { critical: 'Critical', warning: 'Warning', info: 'Info' },
+    title: {
+      emergency_lock: 'Emergency lock',
+      not_secured: 'Not secured',
+      fault: 'Fault',
+      fire_input: 'Fire input',
+      forced_open: 'Forced open',
+      panic: 'Panic input',
+      controller_offline: 'Controller offline',
+      loop_stuck: 'Loop stuck',
+      output_mismatch: 'Output not switched',
+      keypad_blocked: 'Keypad blocked',
+      emergency_released: 'All clear',
+      test: 'Test alert',
+    },
+    detail: {
+      emergency_lock: 'access is denied until the lock is released',
+      not_secured: 'not confirmed shut under the emergency lock',
+      fault: 'position unknown',
+      fire_input: 'the fire input is active and overrides every lock',
+      forced_open: 'opened while locked',
+      panic: 'the panic input was triggered',
+      controller_offline: 'no contact for over 60 seconds',
+      loop_stuck: 'the loop has been occupied for 10 minutes',
+      output_mismatch: 'relay not in the requested state',
+      keypad_blocked: 'too many wrong PINs',
+      emergency_released: 'this emergency lock was released',
+      test: 'this is only a test',
+    },
+    lastSeen: {
+      open: 'last seen open',
+      closed: 'last seen closed',
+      opening: 'last seen opening',
+      closing: 'last seen closing',
+      unknown: 'last position unknown',
+    },
+    drill: 'DRILL',
+    by: 'By',
+    note: 'Note',
+    controller: 'Controller',
+    serial: 'serial',
+    firmware: 'firmware',
+    more: count => `and ${count} more`,
+  },
+  de: {
+    severity: { critical: 'Kritisch', warning: 'Warnung', info: 'Info' },
+    title: {
+      emergency_lock: 'Notsperre',
+      not_secured: 'Nicht gesichert',
+      fault: 'Störung',
+      fire_input: 'Brandmeldeeingang',
+      forced_open: 'Trotz Sperre geöffnet',
+      panic: 'Panikeingang',
+      controller_offline: 'Steuerung offline',
+      loop_stuck: 'Schleife dauerbelegt',
+      output_mismatch: 'Ausgang nicht geschaltet',
+      keypad_blocked: 'Tastenfeld gesperrt',
+      emergency_released: 'Entwarnung',
+      test: 'Testalarm',
+    },
+    detail: {
+      emergency_lock: 'kein Zutritt, bis die Sperre aufgehoben wird',
+      not_secured: 'trotz Notsperre nicht als geschlossen bestätigt',
+      fault: 'Position unbekannt',
+      fire_input: 'der Brandmeldeeingang ist aktiv und geht jeder Sperre vor',
+      forced_open: 'wurde geöffnet, obwohl eine Sperre gilt',
+      panic: 'der Panikeingang wurde ausgelöst',
+      controller_offline: 'seit über 60 Sekunden kein Kontakt',
+      loop_stuck: 'die Schleife ist seit 10 Minuten belegt',
+      output_mismatch: 'Relais nicht im verlangten Zustand',
+      keypad_blocked: 'zu viele falsche PINs',
+      emergency_released: 'diese Notsperre wurde aufgehoben',
+      test: 'dies ist nur ein Test',
+    },
+    lastSeen: {
+      open: 'zuletzt offen',
+      closed: 'zuletzt geschlossen',
+      opening: 'zuletzt beim Öffnen',
+      closing: 'zuletzt beim Schließen',
+      unknown: 'letzte Position unbekannt',
+    },
+    drill: 'ÜBUNG',
+    by: 'Von',
+    note: 'Notiz',
+    controller: 'Steuerung',
+    serial: 'Seriennummer',
+    firmware: 'Firmware',
+    more: count => `und ${count} weitere`,
+  },
+};
+
+export type Wordable = Pick<Alert, 'code' | 'name' | 'facts' | 'drill'>;
+
+export function alertTitle(
+  { code, drill }: Wordable,
+  language: Language,
+): string {
+  const words = ALERT_WORDS[language];
+  return drill ? `${words.drill}: ${words.title[code]}` : words.title[code];
+}
+
+export function alertDetail(
+  { code, name, facts }: Wordable,
+  language: Language,
+): string {
+  const words = ALERT_WORDS[language];
+  const particular =
+    (facts.why && UNSECURED_WORDS[language][facts.why]) ??
+    (facts.lastPosition && words.lastSeen[facts.lastPosition]) ??
+    facts.outputs?.join(', ');
+  const detail = facts.fault || words.detail[code];
+  return particular
+    ? `${name}: ${detail} (${particular})`
+    : `${name}: ${detail}`;
+}
+
+const UNSECURED_WORDS: Record<
+  Language,
+  Partial<Record<UnsecuredCause, string>>
+> = {
+  en: {
+    offline: 'controller offline',
+    no_answer: 'no answer',
+    fault: 'fault',
+    forced_open: 'forced open',
+    vehicle_on_loop: 'vehicle on the loop',
+    still_closing: 'still closing',
+  },
+  de: {
+    offline: 'Steuerung offline',
+    no_answer: 'keine Antwort',
+    fault: 'Störung',
+    forced_open: 'trotz Sperre geöffnet',
+    vehicle_on_loop: 'Fahrzeug auf der Schleife',
+    still_closing: 'schließt noch',
+  },
+};
