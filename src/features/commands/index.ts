@@ -8,9 +8,4 @@ export { useCommandFlow } from './hooks/useCommandFlow';
 export { useCommandGate, type CommandGate } from './hooks/useCommandGate';
 export type { CommandFlowState, CommandRequest, CommandRun } from './types';
 export { commandReasonText } from './utils/commandWords';
-export {
-  stateLook,
-  stateWord,
-  typeWord,
-  unsecuredText,
-} from './utils/stateLook';
+export { stateLook, stateWord, typeWord } from './utils/stateLook';

@@ -4,7 +4,6 @@ import type {
   BarrierState,
   BarrierType,
 } from '../../../../domain/barrier';
-import type { UnsecuredCause } from '../../../../domain/emergency';
 import type { IconName } from '../../../shared/components';
 import { stateColor } from '../../../shared/constants/theme';
 
@@ -54,8 +53,4 @@ export function stateWord(
 
 export function typeWord(t: TFunction, type: BarrierType): string {
   return t(`common:barrierType.${type}`);
-}
-
-export function unsecuredText(t: TFunction, why: UnsecuredCause): string {
-  return t(`commands:unsecured.${why}`);
 }

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Barrier } from '../../../../domain/barrier';
+import { IconRow, SectionLabel } from '../../../shared/components';
+import { useCan, useControllers, useSiteTime } from '../../../shared/hooks';
+
+export function SetupLinks({ barrier }: { barrier: Barrier }): ReactElement {
+  const { t } = useTranslation('barrier');
+  const navigation = useNavigation();
+  const administers = useCan('administer');
+  const { moment } = useSiteTime();
+  const controller = useControllers().find(
+    ({ id }) => id === barrier.controllerId,
+  );
+  const { scheduleMode, scheduleChangesAt } = barrier.intent;
+  const until = scheduleChangesAt && { time: moment(scheduleChangesAt) };
+  return (
+    <>
+      <SectionLabel>{t('setup.title')}</SectionLabel>
+      <IconRow
+        icon="calendar-clock"
+        title={t(`schedule.${scheduleMode}`)}
+        detail={until ? t('schedule.until', until) : t('schedule.always')}
+      />
+      {barrier.escapeRoute && (
+        <IconRow
+          icon="exit-run"
+          title={t('setup.escapeRoute')}
+          detail={t('setup.escapeRouteDetail')}
+        />
+      )}
+      {controller && (
+        <IconRow
+          icon="router-wireless"
+          title={controller.name}
+          detail={t('setup.channel', { channel: barrier.channel })}
+          onPress={() =>
+            navigation.navigate('Controller', { id: controller.id })
+          }
+        />
+      )}
+      {administers && (
+        <IconRow
+          icon="pencil-outline"
+          title={t('setup.edit')}
+          onPress={() => navigation.navigate('BarrierForm', { id: barrier.id })}
+        />
+      )}
+    </>
+  );
+}

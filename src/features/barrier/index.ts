@@ -1,0 +1,1 @@
+export { BarrierDetail } from './components/BarrierDetail';

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type {
+  Controller,
+  ControllerWithKey,
+} from '../../../../domain/controller';
+import { useApiMutation } from '../../../shared/api';
+import { Button, Confirmation } from '../../../shared/components';
+import { KeyHandover } from './KeyHandover';
+
+export function ReplaceKey({
+  controller,
+}: {
+  controller: Controller;
+}): ReactElement {
+  const { t } = useTranslation('devices');
+  const [asking, setAsking] = useState(false);
+  const replacement = useApiMutation(
+    api => api.post<ControllerWithKey>(`/controllers/${controller.id}/key`),
+    { invalidates: ['controllers'], onSuccess: () => setAsking(false) },
+  );
+  if (replacement.data) return <KeyHandover hubKey={replacement.data.key} />;
+  return (
+    <>
+      <Button
+        kind="outline"
+        icon="key-change"
+        label={t('key.replace')}
+        onPress={() => setAsking(true)}
+      />
+      <Confirmation
+        danger
+        visible={asking}
+        title={t('key.replaceQuestion', { name: controller.name })}
+        message={t('key.replaceEffect')}
+        confirmLabel={t('key.replace')}
+        busy={replacement.isPending}
+        error={replacement.error}
+        onConfirm={() => replacement.mutate()}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,153 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  barrierType,
+  isEscapeRouteByDefault,
+  type Barrier,
+} from '../../../../domain/barrier';
+import { useApi } from '../../../shared/api';
+import { DeleteButton, type Option } from '../../../shared/components';
+import {
+  ChoiceField,
+  FormScreen,
+  LoadedForm,
+  NumberField,
+  SwitchField,
+  TextField,
+  useZodForm,
+} from '../../../shared/forms';
+import { useControllers, useSchedules } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { typeWord } from '../../commands';
+import {
+  ChannelField,
+  PanicField,
+  PlaceField,
+} from '../components/BarrierFields';
+import { barrierForm, inputOf, valuesOf } from '../utils/barrierForm';
+
+interface FormProps {
+  title: string;
+  barrier: Barrier | undefined;
+  controllerId: string;
+}
+
+function BarrierForm({
+  title,
+  barrier,
+  controllerId,
+}: FormProps): ReactElement {
+  const { t } = useTranslation('devices');
+  const api = useApi();
+  const form = useZodForm(barrierForm, valuesOf(barrier, controllerId));
+  const { control } = form;
+  const controllers = useControllers();
+  const schedules = useSchedules();
+  const byName = ({ id, name }: { id: string; name: string }): Option => ({
+    value: id,
+    label: name,
+  });
+
+  // Choosing a door or turnstile marks it as an escape route; an existing mark is never taken away.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: 'type',
+        exact: true,
+        formState: { values: true },
+        callback: ({ values: { type }, name }) => {
+          if (name !== 'type') return;
+          const escape = isEscapeRouteByDefault(type) || barrier?.escapeRoute;
+          form.setValue('escapeRoute', escape ?? false, { shouldDirty: true });
+        },
+      }),
+    [form, barrier?.escapeRoute],
+  );
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={barrier?.name}
+      form={form}
+      invalidates={['barriers']}
+      onSave={values =>
+        barrier
+          ? api.put(`/barriers/${barrier.id}`, inputOf(values))
+          : api.post('/barriers', inputOf(values))
+      }
+    >
+      <TextField control={control} name="name" label={t('name')} />
+      <ChoiceField
+        control={control}
+        name="type"
+        look="menu"
+        label={t('barrier.type')}
+        options={barrierType.options.map(value => ({
+          value,
+          label: typeWord(t, value),
+        }))}
+      />
+      <ChoiceField
+        control={control}
+        name="controllerId"
+        look="menu"
+        label={t('controller.title')}
+        options={controllers.map(byName)}
+      />
+      <ChannelField form={form} />
+      <PlaceField form={form} barrierId={barrier?.id} />
+      <ChoiceField
+        control={control}
+        name="scheduleId"
+        look="menu"
+        label={t('schedule')}
+        noneLabel={t('barrier.noSchedule')}
+        options={schedules.map(byName)}
+      />
+      <NumberField
+        control={control}
+        name="holdSeconds"
+        label={t('barrier.hold')}
+        hint={t('barrier.holdHint')}
+      />
+      <SwitchField
+        control={control}
+        name="escapeRoute"
+        label={t('barrier.escapeRoute')}
+        hint={t('barrier.escapeRouteHint')}
+      />
+      <PanicField form={form} barrierId={barrier?.id} />
+      {barrier && (
+        <DeleteButton
+          label={t('barrier.delete')}
+          question={t('deleteQuestion', { name: barrier.name })}
+          message={t('barrier.deleteEffect')}
+          path={`/barriers/${barrier.id}`}
+          invalidates={['groups']}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function BarrierFormScreen({
+  route,
+}: ScreenProps<'BarrierForm'>): ReactElement {
+  const { t } = useTranslation('devices');
+  const { id, controllerId = '' } = route.params ?? {};
+  const title = t(id ? 'barrier.edit' : 'barrier.add');
+  return (
+    <LoadedForm<Barrier>
+      title={title}
+      path={id && `/barriers/${encodeURIComponent(id)}`}
+    >
+      {barrier => (
+        <BarrierForm
+          title={title}
+          barrier={barrier}
+          controllerId={controllerId}
+        />
+      )}
+    </LoadedForm>
+  );
+}

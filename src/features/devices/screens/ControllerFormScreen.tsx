@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  controllerInput,
+  type Controller,
+  type ControllerWithKey,
+} from '../../../../domain/controller';
+import { useApi } from '../../../shared/api';
+import { Button, Screen } from '../../../shared/components';
+import {
+  FormScreen,
+  LoadedForm,
+  TextField,
+  useZodForm,
+} from '../../../shared/forms';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { KeyHandover } from '../components/KeyHandover';
+
+interface FormProps {
+  title: string;
+  controller: Controller | undefined;
+  onCreated: (controller: ControllerWithKey) => void;
+}
+
+function NameForm({ title, controller, onCreated }: FormProps): ReactElement {
+  const { t } = useTranslation('devices');
+  const api = useApi();
+  const form = useZodForm(controllerInput, { name: controller?.name ?? '' });
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      invalidates={['controllers']}
+      onSave={values =>
+        controller
+          ? api.put<ControllerWithKey>(`/controllers/${controller.id}`, values)
+          : api.post<ControllerWithKey>('/controllers', values)
+      }
+      onSaved={controller ? undefined : onCreated}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('name')}
+        hint={t('controller.nameHint')}
+      />
+    </FormScreen>
+  );
+}
+
+export function ControllerFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'ControllerForm'>): ReactElement {
+  const { t } = useTranslation('devices');
+  const id = route.params?.id;
+  const [created, setCreated] = useState<ControllerWithKey | null>(null);
+
+  if (created) {
+    const proceed = (): void => {
+      navigation.goBack();
+      navigation.navigate('Controller', { id: created.id });
+    };
+    return (
+      <Screen
+        title={created.name}
+        subtitle={t('controller.added')}
+        width="narrow"
+        footer={<Button label={t('key.kept')} onPress={proceed} />}
+      >
+        <KeyHandover hubKey={created.key} />
+      </Screen>
+    );
+  }
+  const title = t(id ? 'controller.rename' : 'controller.add');
+  return (
+    <LoadedForm<Controller>
+      title={title}
+      path={id && `/controllers/${encodeURIComponent(id)}`}
+    >
+      {controller => (
+        <NameForm
+          title={title}
+          controller={controller}
+          onCreated={setCreated}
+        />
+      )}
+    </LoadedForm>
+  );
+}

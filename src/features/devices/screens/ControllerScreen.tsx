@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Controller } from '../../../../domain/controller';
+import { useApiQuery } from '../../../shared/api';
+import {
+  Column,
+  DeleteButton,
+  IconButton,
+  IconText,
+  Loaded,
+  Row,
+  Screen,
+  SectionLabel,
+  StatusCard,
+  Text,
+} from '../../../shared/components';
+import { useCan, useSiteTime } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { ControllerBarriers } from '../components/ControllerBarriers';
+import { ReplaceKey } from '../components/ReplaceKey';
+import { presenceOf } from '../utils/controllerWords';
+
+const IDENTITY = ['model', 'serial', 'firmware'] as const;
+
+function Status({ controller }: { controller: Controller }): ReactElement {
+  const { t } = useTranslation('devices');
+  const { moment } = useSiteTime();
+  const tone = controller.online ? 'ok' : 'warn';
+  return (
+    <StatusCard tone={tone}>
+      <IconText
+        icon={controller.online ? 'lan-connect' : 'lan-disconnect'}
+        tone={tone}
+      >
+        {presenceOf(t, controller, moment)}
+      </IconText>
+      {IDENTITY.map(field => (
+        <Row key={field} spread>
+          <Text tone="soft">{t(`controller.${field}`)}</Text>
+          <Text selectable style={styles.value}>
+            {controller[field] ?? t('controller.unreported')}
+          </Text>
+        </Row>
+      ))}
+    </StatusCard>
+  );
+}
+
+export function ControllerScreen({
+  navigation,
+  route: {
+    params: { id },
+  },
+}: ScreenProps<'Controller'>): ReactElement {
+  const { t } = useTranslation('devices');
+  const administers = useCan('administer');
+  const path = `/controllers/${encodeURIComponent(id)}`;
+  const query = useApiQuery<Controller>(path);
+  return (
+    <Screen
+      title={query.data?.name ?? t('controller.title')}
+      subtitle={t('controller.title')}
+      width="narrow"
+      actions={
+        administers && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('controller.rename')}
+            onPress={() => navigation.navigate('ControllerForm', { id })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {controller => (
+          <>
+            <Status controller={controller} />
+            <ControllerBarriers controller={controller} />
+            {administers && (
+              <Column>
+                <SectionLabel>{t('controller.upkeep')}</SectionLabel>
+                <ReplaceKey key={id} controller={controller} />
+                <DeleteButton
+                  label={t('controller.delete')}
+                  question={t('deleteQuestion', { name: controller.name })}
+                  message={t('controller.deleteEffect')}
+                  path={path}
+                  invalidates={['controllers']}
+                />
+              </Column>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,111 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, Touchable } from '../../../shared/components';
+import { palette, space } from '../../../shared/constants/theme';
+import { useBarrier } from '../../../store/site';
+import { STATE_TONES, StateDisc, stateWord, typeWord } from '../../commands';
+import { signsOf, spokenName } from '../utils/signs';
+import { SignDots } from './SignDots';
+
+export const DISC = 36;
+
+interface Props {
+  id: string;
+  height: number;
+  /** Room for the type, groups and controller in columns of their own. */
+  roomy: boolean;
+  selected: boolean;
+  /** Of groups and controllers, by id. */
+  names: ReadonlyMap<string, string>;
+  onSelect: (id: string) => void;
+}
+
+function Cell({ text, wide }: { text: string; wide?: boolean }): ReactElement {
+  return (
+    <Text
+      variant="small"
+      tone="soft"
+      numberOfLines={1}
+      style={wide ? columns.wide : columns.narrow}
+    >
+      {text}
+    </Text>
+  );
+}
+
+export const BarrierRow = memo(function TableRow({
+  id,
+  height,
+  roomy,
+  selected,
+  names,
+  onSelect,
+}: Props): ReactElement | null {
+  const { t } = useTranslation('map');
+  const barrier = useBarrier(id);
+  if (!barrier) return null;
+  const type = typeWord(t, barrier.type);
+  const groups = barrier.groupIds
+    .flatMap(groupId => names.get(groupId) ?? [])
+    .join(', ');
+  return (
+    <Touchable
+      wash
+      aria-label={spokenName(t, barrier)}
+      aria-expanded={selected}
+      onPress={() => onSelect(id)}
+      style={[columns.row, styles.row, { height }, selected && styles.selected]}
+    >
+      <StateDisc barrier={barrier} size={DISC} />
+      <View style={columns.wide}>
+        <Text variant="strong" numberOfLines={1}>
+          {barrier.name}
+        </Text>
+        {!roomy && (
+          <Text variant="small" tone="soft" numberOfLines={1}>
+            {groups ? `${type} · ${groups}` : type}
+          </Text>
+        )}
+      </View>
+      <View style={roomy ? [columns.wide, styles.state] : styles.stacked}>
+        <Text
+          variant="small"
+          tone={STATE_TONES[barrier.state]}
+          numberOfLines={1}
+          style={styles.word}
+        >
+          {stateWord(t, barrier)}
+        </Text>
+        <SignDots signs={signsOf(barrier)} />
+      </View>
+      {roomy && (
+        <>
+          <Cell text={type} />
+          <Cell wide text={groups} />
+          <Cell wide text={names.get(barrier.controllerId) ?? ''} />
+        </>
+      )}
+    </Touchable>
+  );
+});
+
+/** Shared with the table's heading. */
+export const columns = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+  },
+  wide: { flex: 3 },
+  narrow: { flex: 2 },
+});
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1, borderColor: palette.line },
+  selected: { backgroundColor: palette.glowWash },
+  state: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { alignItems: 'flex-end', gap: 2, maxWidth: '40%' },
+  word: { fontWeight: '600', flexShrink: 1 },
+});

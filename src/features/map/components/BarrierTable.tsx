@@ -1,0 +1,96 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from '../../../shared/components';
+import { palette, radii, space } from '../../../shared/constants/theme';
+import { useControllers, useGroups } from '../../../shared/hooks';
+import type { Listed } from '../utils/filters';
+import { BarrierRow, columns, DISC } from './BarrierRow';
+
+const ROW_HEIGHT = 60;
+const HEADINGS = [
+  ['barrier', columns.wide],
+  ['state', columns.wide],
+  ['type', columns.narrow],
+  ['groups', columns.wide],
+  ['controller', columns.wide],
+] as const;
+
+interface Props {
+  barriers: readonly Listed[];
+  roomy: boolean;
+  selectedId: string | undefined;
+  onSelect: (id: string) => void;
+}
+
+/** Each row reads its own barrier, so one change renders one row. */
+export const BarrierTable = memo(function Table({
+  barriers,
+  roomy,
+  selectedId,
+  onSelect,
+}: Props): ReactElement {
+  const { t } = useTranslation('map');
+  const height = Math.round(
+    ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale),
+  );
+  const groups = useGroups();
+  const controllers = useControllers();
+  const names = useMemo(
+    () => new Map([...groups, ...controllers].map(one => [one.id, one.name])),
+    [groups, controllers],
+  );
+
+  return (
+    <View style={styles.table}>
+      {roomy && (
+        <View aria-hidden style={[columns.row, styles.headings]}>
+          {HEADINGS.map(([key, style]) => (
+            <Text key={key} variant="label" tone="soft" style={style}>
+              {t(`column.${key}`)}
+            </Text>
+          ))}
+        </View>
+      )}
+      <FlatList
+        data={barriers}
+        keyExtractor={({ id }) => id}
+        getItemLayout={(_, index) => ({
+          index,
+          length: height,
+          offset: index * height,
+        })}
+        initialNumToRender={14}
+        maxToRenderPerBatch={6}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item: { id } }) => (
+          <BarrierRow
+            id={id}
+            height={height}
+            roomy={roomy}
+            selected={id === selectedId}
+            names={names}
+            onSelect={onSelect}
+          />
+        )}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  table: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: palette.cardLine,
+    backgroundColor: palette.card,
+  },
+  headings: {
+    paddingLeft: DISC + 24,
+    paddingVertical: space.sm + 2,
+    backgroundColor: palette.header,
+  },
+});

@@ -1,0 +1,72 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Text } from '../../../shared/components';
+import { palette, radii, stateColor } from '../../../shared/constants/theme';
+import { useSite } from '../../../store/site';
+import { StateDisc } from '../../commands';
+import { clusterState } from '../utils/clusterState';
+import type { Mark } from '../utils/marks';
+import { MarkFace } from './MarkFace';
+
+interface Props {
+  mark: Mark;
+  onPress?: (mark: Mark) => void;
+}
+
+/** Several barriers as one mark, in the colour and with the icon of the worst state among them. */
+export const ClusterPin = memo(function Cluster({
+  mark,
+  onPress,
+}: Props): ReactElement {
+  const { t } = useTranslation('map');
+  const { worst, count, emergency, waiting } = useSite(
+    useShallow(({ barriers }) =>
+      clusterState(mark.members.map(({ id }) => barriers.get(id))),
+    ),
+  );
+  const total = mark.members.length;
+  const state = t(`common:barrierState.${worst}`);
+  return (
+    <MarkFace
+      spoken={t('cluster', { total, some: count, state })}
+      signs={waiting ? ['waiting'] : []}
+      onPress={onPress && (() => onPress(mark))}
+    >
+      <View
+        style={[
+          styles.ring,
+          { borderColor: stateColor[worst] },
+          emergency && styles.halo,
+        ]}
+      >
+        <Text variant={total > 99 ? 'caption' : 'strong'} figures>
+          {total}
+        </Text>
+      </View>
+      {worst !== 'closed' && (
+        <View style={styles.worst}>
+          <StateDisc
+            barrier={{ state: worst, type: 'barrier', lock: 'none' }}
+            size={22}
+          />
+        </View>
+      )}
+    </MarkFace>
+  );
+});
+
+const styles = StyleSheet.create({
+  ring: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: 4,
+    backgroundColor: palette.sheet,
+  },
+  halo: { boxShadow: `0 0 0 6px ${palette.dangerHalo}` },
+  worst: { position: 'absolute', right: -4, bottom: -4 },
+});

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { barrierType } from '../../../../domain/barrier';
+import {
+  Chip,
+  ChipRow,
+  FilterChip,
+  Row,
+  SearchInput,
+} from '../../../shared/components';
+import { palette, space } from '../../../shared/constants/theme';
+import { useGroups, useSiteName } from '../../../shared/hooks';
+import { useSite } from '../../../store/site';
+import { typeWord } from '../../commands';
+import { MenuButton } from '../../menu';
+import type { Filters } from '../utils/filters';
+
+const LINK_COLORS = {
+  live: palette.ok,
+  connecting: palette.neutral,
+  down: palette.warn,
+};
+
+function LinkChip(): ReactElement {
+  const { t } = useTranslation('map');
+  const link = useSite(site => site.link);
+  const site = useSiteName();
+  return <Chip dot={LINK_COLORS[link]} label={t(`link.${link}`, { site })} />;
+}
+
+interface Props {
+  filters: Filters;
+  onChange: (filters: Filters) => void;
+  onSubmit: () => void;
+}
+
+export function FilterBar({
+  filters,
+  onChange,
+  onSubmit,
+}: Props): ReactElement {
+  const { t } = useTranslation('map');
+  const groups = useGroups();
+  return (
+    <View style={styles.bar}>
+      <Row>
+        <View style={styles.search}>
+          <SearchInput
+            floating
+            label={t('find')}
+            value={filters.query}
+            onChangeText={query => onChange({ ...filters, query })}
+            onSubmitEditing={onSubmit}
+          />
+        </View>
+        <MenuButton />
+      </Row>
+      <ChipRow>
+        {groups.length > 0 && (
+          <FilterChip
+            label={t('filter.group')}
+            allLabel={t('filter.allGroups')}
+            options={groups.map(({ id, name }) => ({ value: id, label: name }))}
+            value={filters.groupId}
+            onChange={groupId => onChange({ ...filters, groupId })}
+          />
+        )}
+        <FilterChip
+          label={t('filter.type')}
+          allLabel={t('filter.allTypes')}
+          options={barrierType.options.map(value => ({
+            value,
+            label: typeWord(t, value),
+          }))}
+          value={filters.type}
+          onChange={type => onChange({ ...filters, type })}
+        />
+        <LinkChip />
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { maxWidth: 460, gap: space.xs, pointerEvents: 'box-none' },
+  search: { flex: 1 },
+});

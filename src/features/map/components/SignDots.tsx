@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../shared/components';
+import { palette, radii } from '../../../shared/constants/theme';
+import { SIGN_ICONS, type Sign } from '../utils/signs';
+
+export function SignDots({ signs }: { signs: readonly Sign[] }): ReactElement {
+  return (
+    <View style={styles.dots}>
+      {signs.map(sign => (
+        <View
+          key={sign}
+          style={[styles.dot, sign === 'waiting' && styles.waiting]}
+        >
+          <Icon
+            name={SIGN_ICONS[sign]}
+            size={13}
+            color={sign === 'waiting' ? palette.onBright : palette.glow}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dots: { flexDirection: 'row' },
+  dot: {
+    width: 20,
+    height: 20,
+    marginRight: -2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: palette.glowLine,
+    backgroundColor: palette.sheet,
+  },
+  waiting: { borderColor: palette.sheet, backgroundColor: palette.warn },
+});

@@ -1,0 +1,95 @@
+import {
+  memo,
+  useImperativeHandle,
+  useMemo,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  useSiteCamera,
+  type Framing,
+  type SiteCameraControl,
+} from '../hooks/useSiteCamera';
+import { useSize } from '../hooks/useSize';
+import type { MapFailure } from '../types';
+import { marksInView, marksOf } from '../utils/framing';
+import type { Mark } from '../utils/marks';
+import { BarrierPin } from './BarrierPin';
+import { ClusterPin } from './ClusterPin';
+import { Ground } from './Ground';
+
+interface Props extends Omit<Framing, 'marksAt' | 'size'> {
+  ref: Ref<SiteCameraControl>;
+  apiKey: string | null;
+  onSelect: (id: string) => void;
+  onPressGround: () => void;
+  onFailure: (failure: MapFailure) => void;
+}
+
+export const SiteCanvas = memo(function Canvas({
+  ref,
+  apiKey,
+  places,
+  filters,
+  selectedId,
+  insets,
+  cramped,
+  onSelect,
+  onPressGround,
+  onFailure,
+}: Props): ReactElement {
+  const [size, onLayout] = useSize();
+  const marksAt = useMemo(() => marksOf(places), [places]);
+  const [camera, control] = useSiteCamera(
+    useMemo(
+      () => ({ places, filters, marksAt, selectedId, size, insets, cramped }),
+      [places, filters, marksAt, selectedId, size, insets, cramped],
+    ),
+  );
+  useImperativeHandle(ref, () => control, [control]);
+
+  const soleId = ({ members }: Mark): string | undefined =>
+    members.length === 1 ? members[0]?.id : undefined;
+  const renderMark = (mark: Mark): ReactElement => {
+    const id = soleId(mark);
+    return id ? (
+      <BarrierPin
+        id={id}
+        labelled={mark.labelled}
+        selected={id === selectedId}
+        onSelect={onSelect}
+      />
+    ) : (
+      <ClusterPin mark={mark} onPress={control.openCluster} />
+    );
+  };
+  const pressMark = (mark: Mark): void => {
+    const id = soleId(mark);
+    if (id) onSelect(id);
+    else control.openCluster(mark);
+  };
+
+  return (
+    <View testID="site-canvas" style={styles.canvas} onLayout={onLayout}>
+      {camera && size && (
+        <Ground
+          apiKey={apiKey}
+          camera={camera}
+          size={size}
+          marks={marksInView(marksAt(camera.zoom), camera, size)}
+          renderMark={renderMark}
+          onMove={control.moveByHand}
+          onPress={onPressGround}
+          onPressMark={pressMark}
+          onFailure={onFailure}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Behind the controls, though after them in the keyboard's order.
+  canvas: { position: 'absolute', inset: 0, zIndex: 0 },
+});

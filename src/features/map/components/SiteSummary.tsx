@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import type { BarrierState } from '../../../../domain/barrier';
+import { Text } from '../../../shared/components';
+import { useSite } from '../../../store/site';
+import type { Listed } from '../utils/filters';
+
+const TROUBLE: BarrierState[] = ['emergency_locked', 'fault', 'offline'];
+
+/** A long list hides its few troubled rows, so their number stands above it. */
+export function SiteSummary({
+  barriers,
+}: {
+  barriers: readonly Listed[];
+}): ReactElement {
+  const { t } = useTranslation('map');
+  const counts = useSite(
+    useShallow(site => {
+      const states = barriers.map(({ id }) => site.barriers.get(id)?.state);
+      return TROUBLE.map(bad => states.filter(state => state === bad).length);
+    }),
+  );
+  const troubles = TROUBLE.flatMap((state, index) =>
+    counts[index] ? t(`summary.${state}`, { count: counts[index] }) : [],
+  );
+  return (
+    <Text variant="small" tone="soft" figures>
+      {[t('summary.all', { count: barriers.length }), ...troubles].join(' · ')}
+    </Text>
+  );
+}

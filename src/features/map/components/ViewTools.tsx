@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RoundButton } from '../../../shared/components';
+import { space } from '../../../shared/constants/theme';
+import { useCan, useIsWide } from '../../../shared/hooks';
+import type { SiteCameraControl } from '../hooks/useSiteCamera';
+import type { SiteView } from '../hooks/useSiteView';
+
+interface Props {
+  view: SiteView;
+  camera: RefObject<SiteCameraControl | null>;
+}
+
+/** The round buttons at the right: a column over the map, a row over the list. */
+export function ViewTools({ view, camera }: Props): ReactElement {
+  const { t } = useTranslation('map');
+  const navigation = useNavigation();
+  const readsHistory = useCan('readHistory');
+  const wide = useIsWide();
+  const onMap = view.side === 'map';
+  return (
+    <View style={[styles.tools, !onMap && styles.across]}>
+      {view.failure === null && (
+        <RoundButton
+          icon={onMap ? 'format-list-bulleted' : 'map-outline'}
+          label={t(onMap ? 'showList' : 'showMap')}
+          onPress={view.toggle}
+        />
+      )}
+      {onMap && (
+        <RoundButton
+          icon="fit-to-screen-outline"
+          label={t('fit')}
+          onPress={() => camera.current?.fit()}
+        />
+      )}
+      {readsHistory && (
+        <RoundButton
+          icon="history"
+          label={t('history')}
+          onPress={() => navigation.navigate('History')}
+        />
+      )}
+      {onMap && wide && (
+        <View style={styles.zoom}>
+          <RoundButton
+            icon="plus"
+            label={t('zoomIn')}
+            onPress={() => camera.current?.zoomBy(1)}
+          />
+          <RoundButton
+            icon="minus"
+            label={t('zoomOut')}
+            onPress={() => camera.current?.zoomBy(-1)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { gap: 10, pointerEvents: 'box-none' },
+  across: { flexDirection: 'row-reverse' },
+  zoom: { gap: 10, marginTop: space.md },
+});

@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PANEL_WIDTH, space } from '../../../shared/constants/theme';
+import { useCan, useIsWide } from '../../../shared/hooks';
+import type { Insets } from '../utils/camera';
+
+/** The share of a phone's height that the detail sheet takes. */
+export const SHEET_SHARE = 0.66;
+export const MOVEMENTS_WIDTH = 340;
+/** From a pin's centre to beyond its label, plus the controls along that edge. */
+const CLEARANCE = { top: 156, right: 104, bottom: 136, left: 56 };
+const ROOMY_FROM = 640;
+const MOVEMENTS_FROM = 900;
+
+export interface MapLayout {
+  /** What the docked detail panel takes from the right. */
+  panelWidth: number;
+  /** The width left for the map or the list. */
+  width: number;
+  /** The tools fit beside the search. */
+  roomy: boolean;
+  /** A sheet covers the lower part, and with it the tools. */
+  covered: boolean;
+  showsMovements: boolean;
+  bottom: number;
+  insets: Insets;
+}
+
+export function useMapLayout(selected: boolean, height: number): MapLayout {
+  const window = useWindowDimensions();
+  const wide = useIsWide();
+  const safe = useSafeAreaInsets();
+  const readsHistory = useCan('readHistory');
+  return useMemo(() => {
+    const panelWidth = selected && wide ? PANEL_WIDTH + space.md : 0;
+    const width = window.width - panelWidth;
+    const covered = selected && !wide;
+    const showsMovements = readsHistory && width >= MOVEMENTS_FROM;
+    const left = showsMovements ? MOVEMENTS_WIDTH + space.xl : 0;
+    return {
+      panelWidth,
+      width,
+      roomy: width >= ROOMY_FROM,
+      covered,
+      showsMovements,
+      bottom: safe.bottom,
+      insets: {
+        top: CLEARANCE.top,
+        left: CLEARANCE.left + left,
+        right: covered ? CLEARANCE.left : CLEARANCE.right + panelWidth,
+        bottom: covered
+          ? height * SHEET_SHARE + CLEARANCE.left
+          : CLEARANCE.bottom + safe.bottom,
+      },
+    };
+  }, [selected, wide, window.width, height, readsHistory, safe.bottom]);
+}

@@ -1,0 +1,5 @@
+import { useSettings } from '../../../shared/hooks';
+
+export function useMapsKey(): string | null {
+  return useSettings()?.mapsKey ?? null;
+}

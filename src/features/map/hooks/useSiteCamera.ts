@@ -1,0 +1,94 @@
+import { useEffect, useMemo, useRef } from 'react';
+import {
+  clearCentre,
+  fitting,
+  placing,
+  zoomedAt,
+  type Camera,
+  type Insets,
+} from '../utils/camera';
+import type { Filters } from '../utils/filters';
+import { revealing, type MarksAt } from '../utils/framing';
+import { SPREAD_ZOOM, type Mark, type Place } from '../utils/marks';
+import { project, type Size } from '../utils/projection';
+import { useCamera } from './useCamera';
+
+export interface Framing {
+  places: readonly Place[];
+  filters: Filters;
+  marksAt: MarksAt;
+  selectedId: string | undefined;
+  size: Size | null;
+  insets: Insets;
+  /** A sheet leaves too little room for the whole site: only the selected pin is kept in view. */
+  cramped: boolean;
+}
+
+export interface SiteCameraControl {
+  fit: () => void;
+  zoomBy: (steps: number) => void;
+  moveByHand: (camera: Camera) => void;
+  openCluster: (mark: Mark) => void;
+}
+
+/** Keeps the whole site in view until the user moves it, and the selected pin clear of its sheet. */
+export function useSiteCamera(
+  framing: Framing,
+): [Camera | null, SiteCameraControl] {
+  const [camera, { destination, jumpTo, flyTo }] = useCamera();
+  const byHand = useRef(false);
+  const latest = useRef(framing);
+
+  useEffect(() => {
+    // What a new search or filter finds may lie outside the view.
+    if (latest.current.filters !== framing.filters) byHand.current = false;
+    latest.current = framing;
+    const { places, marksAt, selectedId, size, insets, cramped } = framing;
+    if (!size) return;
+    const present = destination();
+    const base =
+      present && (byHand.current || cramped)
+        ? present
+        : fitting(places.map(project), size, insets);
+    flyTo(
+      selectedId ? revealing(selectedId, marksAt, base, size, insets) : base,
+    );
+  }, [framing, destination, flyTo]);
+
+  const control = useMemo((): SiteCameraControl => {
+    const fly = (
+      manual: boolean,
+      choose: (from: Camera, size: Size, insets: Insets) => Camera,
+    ): void => {
+      const { size, insets } = latest.current;
+      const from = destination();
+      byHand.current = manual;
+      if (from && size) flyTo(choose(from, size, insets));
+    };
+    return {
+      fit: () =>
+        fly(false, (_, size, insets) =>
+          fitting(latest.current.places.map(project), size, insets),
+        ),
+      zoomBy: steps =>
+        fly(true, (from, size, insets) =>
+          zoomedAt(clearCentre(size, insets), steps, from, size),
+        ),
+      moveByHand: next => {
+        byHand.current = true;
+        jumpTo(next);
+      },
+      openCluster: mark =>
+        fly(true, (from, size, insets) => {
+          const points = mark.members.map(project);
+          const around = fitting(points, size, insets, SPREAD_ZOOM);
+          const centre = clearCentre(size, insets);
+          return around.zoom > from.zoom + 1
+            ? around
+            : placing(mark, centre, from.zoom + 1, size);
+        }),
+    };
+  }, [destination, jumpTo, flyTo]);
+
+  return [camera, control];
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useSession } from '../../../shared/hooks';
+import { usePreference } from '../../../store/preferences';
+import type { MapFailure } from '../types';
+
+type Side = 'map' | 'list';
+
+export interface SiteView {
+  side: Side;
+  toggle: () => void;
+  /** While Google's map has failed there is only the list. */
+  failure: MapFailure | null;
+  fail: (failure: MapFailure) => void;
+  retry: () => void;
+}
+
+export function useSiteView(): SiteView {
+  const { kind } = useSession().instance;
+  const [chosen, choose] = usePreference<Side>(
+    `siteView.${kind}`,
+    kind === 'cloud' ? 'map' : 'list',
+  );
+  const [failure, fail] = useState<MapFailure | null>(null);
+  return {
+    side: failure ? 'list' : chosen,
+    toggle: () => choose(chosen === 'map' ? 'list' : 'map'),
+    failure,
+    fail,
+    retry: () => fail(null),
+  };
+}

@@ -1,0 +1,196 @@
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Notice } from '../../../shared/components';
+import { palette, space, TOUCH } from '../../../shared/constants/theme';
+import { useGroups } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { AlertBell } from '../../alerts';
+import { BarrierDetail } from '../../barrier';
+import { EmergencyButton } from '../../emergency';
+import { LiveMovementsPanel } from '../../history';
+import { ExitWaitingNotices } from '../../modes';
+import { BarrierTable } from '../components/BarrierTable';
+import { FilterBar } from '../components/FilterBar';
+import { NothingToShow } from '../components/NothingToShow';
+import { SiteCanvas } from '../components/SiteCanvas';
+import { SiteSummary } from '../components/SiteSummary';
+import { ViewTools } from '../components/ViewTools';
+import { useListedBarriers } from '../hooks/useListedBarriers';
+import {
+  MOVEMENTS_WIDTH,
+  SHEET_SHARE,
+  useMapLayout,
+} from '../hooks/useMapLayout';
+import { useMapsKey } from '../hooks/useMapsKey';
+import type { SiteCameraControl } from '../hooks/useSiteCamera';
+import { useSiteView } from '../hooks/useSiteView';
+import { useSize } from '../hooks/useSize';
+import { filtered, NO_FILTERS } from '../utils/filters';
+
+export function SiteMapScreen({
+  navigation,
+  route,
+}: ScreenProps<'SiteMap'>): ReactElement {
+  const { t } = useTranslation('map');
+  const view = useSiteView();
+  const apiKey = useMapsKey();
+  const camera = useRef<SiteCameraControl>(null);
+  const [size, onLayout] = useSize();
+  const listed = useListedBarriers();
+  const groups = useGroups();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  // The chip of a deleted group reads as unset, so it must not go on filtering.
+  if (filters.groupId && !groups.some(({ id }) => id === filters.groupId)) {
+    setFilters({ ...filters, groupId: undefined });
+  }
+  const applied = useDeferredValue(filters);
+  const shown = useMemo(() => filtered(listed, applied), [listed, applied]);
+
+  const selectedId = listed.find(
+    ({ id }) => id === route.params?.barrierId,
+  )?.id;
+  const select = useCallback(
+    (barrierId?: string) => {
+      Keyboard.dismiss();
+      navigation.setParams({ barrierId });
+    },
+    [navigation],
+  );
+  const deselect = useCallback(() => select(), [select]);
+  const layout = useMapLayout(selectedId !== undefined, size?.height ?? 0);
+  const onMap = view.side === 'map';
+  const empty = shown.length === 0;
+
+  return (
+    <View style={styles.screen} onLayout={onLayout}>
+      <View
+        style={[
+          styles.controls,
+          { marginRight: layout.panelWidth },
+          // Google's logo and terms keep the lowest edge.
+          { paddingBottom: layout.bottom + (onMap ? space.xl : space.md) },
+        ]}
+      >
+        <FilterBar
+          filters={filters}
+          onChange={setFilters}
+          onSubmit={() => select(filtered(listed, filters)[0]?.id)}
+        />
+        {!(onMap && layout.covered) && (
+          <View style={layout.roomy ? styles.toolsBeside : styles.toolsBelow}>
+            <ViewTools view={view} camera={camera} />
+          </View>
+        )}
+        <View style={styles.body}>
+          {!onMap && !empty && (
+            <View style={[styles.summary, !layout.roomy && styles.besideTools]}>
+              <SiteSummary barriers={shown} />
+            </View>
+          )}
+          {view.failure && (
+            <Notice
+              tone="warn"
+              icon="map-marker-off"
+              action={{ label: t('retry'), onPress: view.retry }}
+            >
+              {t(`failure.${view.failure}`)}
+            </Notice>
+          )}
+          {!layout.covered && (
+            <View style={[styles.notices, onMap && styles.noticesOnMap]}>
+              <ExitWaitingNotices />
+              {onMap && !empty && layout.showsMovements && (
+                <LiveMovementsPanel />
+              )}
+            </View>
+          )}
+          {empty && (
+            <NothingToShow onClearFilters={() => setFilters(NO_FILTERS)} />
+          )}
+          {!onMap && !empty && (
+            <BarrierTable
+              barriers={shown}
+              roomy={layout.roomy}
+              selectedId={selectedId}
+              onSelect={select}
+            />
+          )}
+        </View>
+        <View style={[styles.corners, layout.covered && styles.hidden]}>
+          <View>
+            <AlertBell />
+          </View>
+          <EmergencyButton />
+        </View>
+      </View>
+      {onMap && !empty && (
+        <SiteCanvas
+          ref={camera}
+          apiKey={apiKey}
+          places={shown}
+          filters={applied}
+          selectedId={selectedId}
+          insets={layout.insets}
+          cramped={selectedId !== undefined && !layout.roomy}
+          onSelect={select}
+          onPressGround={deselect}
+          onFailure={view.fail}
+        />
+      )}
+      {selectedId && (
+        <View style={styles.sheet}>
+          <BarrierDetail
+            barrierId={selectedId}
+            heightShare={SHEET_SHARE}
+            onClose={deselect}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const through = { pointerEvents: 'box-none' } as const;
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.plan },
+  controls: { ...through, flex: 1, zIndex: 1, padding: space.md },
+  toolsBeside: {
+    ...through,
+    position: 'absolute',
+    zIndex: 1,
+    top: space.md + 3,
+    right: space.md,
+  },
+  toolsBelow: {
+    ...through,
+    position: 'absolute',
+    zIndex: 1,
+    top: 120,
+    right: space.md,
+  },
+  body: { ...through, flex: 1, gap: space.xs, marginVertical: space.sm },
+  summary: { justifyContent: 'center' },
+  besideTools: { minHeight: TOUCH, marginRight: 2 * TOUCH + space.lg },
+  notices: { ...through, gap: space.sm },
+  noticesOnMap: {
+    flexShrink: 1,
+    maxWidth: MOVEMENTS_WIDTH,
+    marginRight: TOUCH + space.md,
+    overflow: 'hidden',
+  },
+  corners: {
+    ...through,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  hidden: { display: 'none' },
+  sheet: { ...through, position: 'absolute', inset: 0, zIndex: 2 },
+});

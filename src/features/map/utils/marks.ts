@@ -1,0 +1,136 @@
+import Supercluster from 'supercluster';
+import { Occupancy, type Box } from './occupancy';
+import {
+  project,
+  worldPixels,
+  TILE,
+  type Coordinates,
+  type Point,
+} from './projection';
+
+export interface Place extends Coordinates {
+  id: string;
+  name: string;
+}
+
+/** One barrier's pin, or a cluster when it has several members. */
+export interface Mark extends Point {
+  key: string;
+  members: readonly Place[];
+  /** False where its name would cover a neighbour. */
+  labelled: boolean;
+}
+
+/** From this zoom on there are no clusters, so that every barrier can be reached. */
+export const SPREAD_ZOOM = 20;
+export const LABEL_WIDTH = 124;
+const CLUSTER_RADIUS = 52;
+/** Lanes of one entrance are shown side by side as soon as a site fills the view. */
+const LANES = { zoom: 14, most: 4 };
+const CELL = { width: 108, height: 68 };
+const PIN = 44;
+const LABEL = { top: 20, height: 18, perLetter: 6.6, padding: 12 };
+
+function markOf(members: readonly Place[], point: Point): Mark {
+  const key = `${members[0]?.id} ${members.length}`;
+  return { key, members, ...point, labelled: false };
+}
+
+function clustered(places: readonly Place[], zoom: number): Mark[] {
+  // One level with a scaled radius clusters at a fractional zoom.
+  const level = Math.floor(zoom);
+  const index = new Supercluster<{ place: Place }>({
+    minZoom: level,
+    maxZoom: level,
+    extent: TILE,
+    radius: CLUSTER_RADIUS / 2 ** (zoom - level),
+  }).load(
+    places.map(place => ({
+      type: 'Feature',
+      properties: { place },
+      geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
+    })),
+  );
+  const marks = index.getClusters([-180, -90, 180, 90], level).map(feature => {
+    const [lng = 0, lat = 0] = feature.geometry.coordinates;
+    const members =
+      'place' in feature.properties
+        ? [feature.properties.place as Place]
+        : index
+            .getLeaves(feature.properties.cluster_id, Infinity)
+            .map(leaf => leaf.properties.place);
+    return markOf(members, project({ lat, lng }));
+  });
+  // The keyboard reaches pins in the order of the list.
+  const order = new Map<Place | undefined, number>(
+    places.map((place, position) => [place, position]),
+  );
+  const rank = (mark: Mark): number => order.get(mark.members[0]) ?? 0;
+  return marks.sort((a, b) => rank(a) - rank(b));
+}
+
+/** A cluster's members in rows around it, north to south and west to east. */
+function spread(cluster: Mark, scale: number): Mark[] {
+  const count = cluster.members.length;
+  const columns = Math.round(Math.sqrt(count));
+  const rows = Math.ceil(count / columns);
+  const fromNorth = [...cluster.members].sort((a, b) => b.lat - a.lat);
+  return Array.from({ length: rows }, (_, row) =>
+    fromNorth
+      .slice(row * columns, (row + 1) * columns)
+      .sort((a, b) => a.lng - b.lng)
+      .map((place, column, { length }) =>
+        markOf([place], {
+          x: cluster.x + ((column - (length - 1) / 2) * CELL.width) / scale,
+          y: cluster.y + ((row - (rows - 1) / 2) * CELL.height) / scale,
+        }),
+      ),
+  ).flat();
+}
+
+function pinBox(mark: Mark, scale: number): Box {
+  const left = mark.x * scale - PIN / 2;
+  const top = mark.y * scale - PIN / 2;
+  return { left, top, right: left + PIN, bottom: top + PIN };
+}
+
+function labelBox(mark: Mark, scale: number): Box {
+  const letters = mark.members[0]?.name.length ?? 0;
+  const width = Math.min(
+    LABEL_WIDTH,
+    letters * LABEL.perLetter + LABEL.padding,
+  );
+  const left = mark.x * scale - width / 2;
+  const top = mark.y * scale + LABEL.top;
+  return { left, top, right: left + width, bottom: top + LABEL.height };
+}
+
+/** The pins and clusters that show these places at a zoom. Barrier state plays no part in it. */
+export function layOut(places: readonly Place[], zoom: number): Mark[] {
+  const scale = worldPixels(zoom);
+  const clusters = clustered(places, Math.min(zoom, SPREAD_ZOOM));
+  const taken = new Occupancy<Mark>();
+  for (const mark of clusters) taken.take(pinBox(mark, scale), mark);
+
+  const marks = clusters.flatMap(mark => {
+    const count = mark.members.length;
+    const must = zoom >= SPREAD_ZOOM;
+    const may = zoom >= LANES.zoom && count <= LANES.most;
+    if (count === 1 || !(must || may)) return mark;
+    const pins = spread(mark, scale);
+    const boxes = pins.map(pin => pinBox(pin, scale));
+    if (!must && !boxes.every(box => taken.isFree(box, mark))) return mark;
+    for (const box of boxes) taken.take(box, mark);
+    return pins;
+  });
+
+  const drawn = new Occupancy<Mark>();
+  for (const mark of marks) drawn.take(pinBox(mark, scale), mark);
+  for (const mark of marks) {
+    if (mark.members.length > 1) continue;
+    const box = labelBox(mark, scale);
+    mark.labelled = drawn.isFree(box, mark);
+    if (mark.labelled) drawn.take(box, mark);
+  }
+  return marks;
+}

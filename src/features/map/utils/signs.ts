@@ -1,0 +1,32 @@
+import type { TFunction } from 'i18next';
+import type { Barrier, BarrierMode } from '../../../../domain/barrier';
+import type { IconName } from '../../../shared/components';
+import { stateWord } from '../../commands';
+
+/** What a pin shows beside its state. */
+export type Sign = BarrierMode | 'waiting';
+
+export const SIGN_ICONS: Record<Sign, IconName> = {
+  waiting: 'car',
+  night: 'weather-night',
+  convoy: 'truck-fast',
+  manual_exit: 'hand-back-right',
+};
+
+export function signsOf(barrier: Barrier): Sign[] {
+  return barrier.exitWaitingSince
+    ? ['waiting', ...barrier.modes]
+    : barrier.modes;
+}
+
+/** Everything that a pin or row shows by colour and icon, in words. */
+export function spokenName(t: TFunction, barrier: Barrier): string {
+  const lockUnsaid =
+    barrier.lock !== 'none' && !barrier.state.endsWith('locked');
+  return [
+    barrier.name,
+    stateWord(t, barrier),
+    ...(lockUnsaid ? [t(`map:lock.${barrier.lock}`)] : []),
+    ...signsOf(barrier).map(sign => t(`map:sign.${sign}`)),
+  ].join(', ');
+}
