@@ -1,0 +1,93 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createQueryClient } from '../shared/api/queryClient';
+import { SessionContext } from '../shared/api/session';
+import type { Session } from '../shared/api/session';
+import { navigationTheme } from '../shared/constants/libraryThemes';
+import type { Routes } from '../shared/types/navigation';
+import { useInstances } from '../store/instances';
+import { AppFrame } from './AppFrame';
+import { linkingFor, stateOfUrl } from './linking';
+import { screensFor } from './screens';
+import { startUrl } from './startUp';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+// A native modal would cover the strips, so forms only slide in like one.
+const MODAL: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
+
+function signedOutState(): InitialState {
+  const { lastUsedId: instanceId } = useInstances.getState();
+  const signIn = instanceId ? [{ name: 'SignIn', params: { instanceId } }] : [];
+  return { routes: [{ name: 'Instances' }, ...signIn] };
+}
+
+/** Lives for one session, or for the time between two. */
+export function Navigator({
+  session,
+}: {
+  session: Session | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [{ screens, linking, initialState, queryClient, linked }] = useState(
+    () => {
+      const entries = screensFor(session?.user.role);
+      const options = linkingFor(entries);
+      const wanted = stateOfUrl(startUrl.current, options);
+      return {
+        screens: entries,
+        linking: options,
+        linked: wanted !== undefined,
+        initialState:
+          wanted ??
+          (session ? { routes: [{ name: 'SiteMap' }] } : signedOutState()),
+        queryClient: session?.queryClient ?? createQueryClient(),
+      };
+    },
+  );
+
+  // A link to a signed-in screen waits for the sign-in.
+  useEffect(() => {
+    if (linked || session) startUrl.current = null;
+  }, [linked, session]);
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={queryClient}>
+        <NavigationContainer
+          theme={navigationTheme}
+          linking={linking}
+          initialState={initialState}
+          documentTitle={{
+            formatter: options =>
+              [options?.title, session?.instance.name ?? t('appName')]
+                .filter(Boolean)
+                .join(' · '),
+          }}
+        >
+          <AppFrame signedIn={session !== null}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              {screens.map(({ name, component, modal }) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={component as ComponentType<object>}
+                  options={modal ? MODAL : undefined}
+                  getId={({ params }) =>
+                    params && 'id' in params ? params.id : undefined
+                  }
+                />
+              ))}
+            </Stack.Navigator>
+          </AppFrame>
+        </NavigationContainer>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Badge,
+  Column,
+  DockingSheet,
+  IconRow,
+  SectionLabel,
+} from '../../../shared/components';
+import { displayName } from '../../../../domain/user';
+import { useSession, useSiteName } from '../../../shared/hooks';
+import { MENU } from '../utils/entries';
+
+export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('menu');
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const siteName = useSiteName();
+  // The stack holds only the screens that this role may open.
+  const available = useNavigationState(state => state.routeNames);
+
+  return (
+    <DockingSheet
+      modal
+      visible
+      heightShare={0.92}
+      title={siteName}
+      subtitle={displayName(user)}
+      badge={<Badge tone="glow" label={t(`role.${user.role}`)} />}
+      onClose={onClose}
+    >
+      {Object.entries(MENU).map(([section, entries]) => (
+        <Column key={section} gap={2}>
+          <SectionLabel>{t(`section.${section}`)}</SectionLabel>
+          {entries
+            .filter(({ route }) => available.includes(route))
+            .map(({ route, icon }) => (
+              <IconRow
+                key={route}
+                icon={icon}
+                title={t(`${route}.title`)}
+                detail={t(`${route}.detail`)}
+                right={null}
+                onPress={() => {
+                  onClose();
+                  navigation.navigate(route);
+                }}
+              />
+            ))}
+        </Column>
+      ))}
+    </DockingSheet>
+  );
+}

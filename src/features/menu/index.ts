@@ -1,0 +1,1 @@
+export { MenuButton } from './components/MenuButton';

@@ -1,0 +1,2 @@
+import type { ScreenEntry } from '../../shared/types/navigation';
+export const permissionsScreens: ScreenEntry[] = [];

@@ -1,0 +1,108 @@
+import axios, { isAxiosError } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
+import { errorBody } from '../../../domain/fields';
+import { SECOND } from '../../../domain/time';
+import { saveDownload } from '../platform/files';
+import type { Download } from '../platform/types';
+import { ApiError } from './errors';
+
+export type Params = Record<
+  string,
+  string | number | boolean | null | undefined
+>;
+
+export interface ApiClient {
+  baseUrl: string;
+  get<Answer>(path: string, params?: Params): Promise<Answer>;
+  post<Answer>(path: string, body?: unknown): Promise<Answer>;
+  put<Answer>(path: string, body: unknown): Promise<Answer>;
+  delete(path: string): Promise<void>;
+  /** Hands the answer to the share sheet, or to the browser's downloads. */
+  save(
+    path: string,
+    params: Params | undefined,
+    file: Omit<Download, 'url' | 'token'>,
+  ): Promise<void>;
+}
+
+interface ClientOptions {
+  baseUrl: string;
+  token?: string;
+  /** Ends every request of this client, under way or yet to come. */
+  signal?: AbortSignal;
+  timeoutMs?: number;
+  onUnauthorized?: () => void;
+}
+
+const refusalBody = errorBody.loose();
+
+/** The address and the token are fixed together, so a token can never reach another instance. */
+export function createClient({
+  baseUrl,
+  token = '',
+  signal,
+  timeoutMs = 10 * SECOND,
+  onUnauthorized,
+}: ClientOptions): ApiClient {
+  const http = axios.create({
+    baseURL: baseUrl,
+    allowAbsoluteUrls: false,
+    timeout: timeoutMs,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    signal,
+  });
+
+  function refusal(status: number, answer: unknown): ApiError {
+    if (status === 401) onUnauthorized?.();
+    const body = refusalBody.safeParse(answer).data;
+    return new ApiError(
+      status,
+      body ?? { code: 'unexpected_answer', message: `HTTP ${status}` },
+    );
+  }
+
+  async function send<Answer>(request: AxiosRequestConfig): Promise<Answer> {
+    try {
+      return (await http.request<Answer>(request)).data;
+    } catch (error) {
+      if (!isAxiosError(error) || !error.response) throw noAnswer(error);
+      throw refusal(error.response.status, error.response.data);
+    }
+  }
+
+  return {
+    baseUrl,
+    get: (url, params) => send({ url, params }),
+    post: (url, data = {}) => send({ method: 'POST', url, data }),
+    put: (url, data) => send({ method: 'PUT', url, data }),
+    delete: url => send({ method: 'DELETE', url }),
+    save: async (url, params, file) => {
+      const refused = await saveDownload({
+        ...file,
+        token,
+        url: http.getUri({ url, params }),
+      }).catch((error: unknown) => {
+        throw noAnswer(error);
+      });
+      if (refused) throw refusal(refused.status, jsonOrNull(refused.body));
+    },
+  };
+}
+
+function noAnswer(error: unknown): ApiError {
+  const timedOut =
+    isAxiosError(error) &&
+    (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT');
+  return new ApiError(0, {
+    code: timedOut ? 'no_answer' : 'unreachable',
+    message: String(error),
+  });
+}
+
+function jsonOrNull(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}

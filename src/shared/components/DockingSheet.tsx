@@ -1,0 +1,245 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  PanResponder,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  glowShadow,
+  palette,
+  PANEL_WIDTH,
+  radii,
+  space,
+} from '../constants/theme';
+import { useDismissKey } from '../hooks/dismissKey';
+import { useIsCovered, useIsWide } from '../hooks/layout';
+import { Row } from './Layout';
+import { Overlay } from './Overlay';
+import { IconButton } from './RoundButton';
+import { Text } from './Text';
+
+/** How far a drag must go to close the sheet, or to raise it. */
+const DRAG_STEP = 60;
+const SLIDE_IN = 40;
+const FULL_SHARE = 0.94;
+const useNativeDriver = Platform.OS !== 'web';
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  badge?: ReactNode;
+  /** With a scrim, over the whole window. Otherwise it lies over its parent, which stays usable. */
+  modal?: boolean;
+  footer?: ReactNode;
+  scroll?: boolean;
+  /** On a phone: the most that it takes of the height until it is dragged up. */
+  heightShare?: number;
+  onHeight?: (height: number) => void;
+  children?: ReactNode;
+}
+
+/** A bottom sheet on a phone, and a side panel on anything wider. */
+export function DockingSheet(props: Props): ReactElement | null {
+  if (!props.visible) return null;
+  return props.modal ? (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <Panel {...props} />
+    </Overlay>
+  ) : (
+    <Panel {...props} />
+  );
+}
+
+function Panel({
+  onClose,
+  title,
+  subtitle,
+  badge,
+  modal = false,
+  footer,
+  scroll = true,
+  heightShare = modal ? 0.85 : 0.65,
+  onHeight,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const covered = useIsCovered();
+  const insets = useSafeAreaInsets();
+  const { offset, raised, handlers } = useDrag(onClose);
+  useDismissKey(!modal && !covered, onClose);
+
+  const share = raised ? FULL_SHARE : heightShare;
+  const placement = wide
+    ? [
+        styles.side,
+        {
+          marginTop: modal ? insets.top : 0,
+          marginBottom: insets.bottom,
+          transform: [{ translateX: offset }],
+        },
+      ]
+    : [
+        styles.bottom,
+        {
+          maxHeight: `${share * 100}%` as const,
+          paddingBottom: insets.bottom,
+          transform: [{ translateY: offset }],
+        },
+      ];
+
+  return (
+    <View
+      style={[
+        modal ? styles.fill : styles.over,
+        styles.stage,
+        wide && styles.stageWide,
+      ]}
+    >
+      <Animated.View
+        role={modal ? undefined : 'dialog'}
+        aria-label={modal ? undefined : title}
+        onLayout={event => onHeight?.(event.nativeEvent.layout.height)}
+        style={[styles.panel, placement]}
+      >
+        <View
+          style={[styles.head, wide && styles.headWide]}
+          {...(wide ? null : handlers)}
+        >
+          {!wide && <View style={styles.handle} />}
+          <Row gap="xs">
+            <View style={styles.fill}>
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="title"
+                numberOfLines={2}
+              >
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="small" tone="soft">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {badge}
+            <IconButton
+              icon="close"
+              tone="soft"
+              label={t('dismiss')}
+              onPress={onClose}
+            />
+          </Row>
+        </View>
+        {scroll ? (
+          <ScrollView
+            style={wide ? styles.fill : styles.shrink}
+            contentContainerStyle={styles.body}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[wide ? styles.fill : styles.shrink, styles.body]}>
+            {children}
+          </View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </View>
+  );
+}
+
+interface Drag {
+  offset: Animated.Value;
+  raised: boolean;
+  handlers: ReturnType<typeof PanResponder.create>['panHandlers'];
+}
+
+function useDrag(onClose: () => void): Drag {
+  const [offset] = useState(() => new Animated.Value(SLIDE_IN));
+  const [raised, setRaised] = useState(false);
+  const latest = useRef({ onClose, raised });
+  useEffect(() => {
+    latest.current = { onClose, raised };
+  });
+
+  const { settle, handlers } = useMemo(() => {
+    const rest = (): void =>
+      Animated.timing(offset, {
+        toValue: 0,
+        duration: 140,
+        useNativeDriver,
+      }).start();
+    const { panHandlers } = PanResponder.create({
+      onMoveShouldSetPanResponder: (_, { dy }) => Math.abs(dy) > space.sm,
+      onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(dy, 0)),
+      onPanResponderTerminate: rest,
+      onPanResponderRelease: (_, { dy }) => {
+        if (dy > DRAG_STEP && !latest.current.raised) latest.current.onClose();
+        else if (Math.abs(dy) > DRAG_STEP) setRaised(dy < 0);
+        rest();
+      },
+    });
+    return { settle: rest, handlers: panHandlers };
+  }, [offset]);
+  useEffect(settle, [settle]);
+
+  return { offset, raised, handlers };
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexGrow: 0, flexShrink: 1 },
+  over: { ...StyleSheet.absoluteFill },
+  stage: {
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  stageWide: { alignItems: 'flex-end', padding: space.md },
+  panel: {
+    backgroundColor: palette.sheet,
+    borderColor: palette.glow,
+    ...glowShadow,
+  },
+  side: {
+    flex: 1,
+    width: PANEL_WIDTH,
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  bottom: {
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+  },
+  head: {
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    paddingBottom: space.sm,
+  },
+  headWide: { paddingTop: space.md },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.round,
+    backgroundColor: palette.handle,
+  },
+  body: { gap: space.sm, padding: space.md, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.md, paddingTop: space.sm },
+});

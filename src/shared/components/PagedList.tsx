@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import type { PagedQuery } from '../api/queries';
+import { useErrorWords } from '../api/words';
+import { space } from '../constants/theme';
+import { Notice } from './Notice';
+import { ErrorState, LoadingState } from './States';
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  /** In place of the query's own, such as with live rows put in front. */
+  items?: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: ReactElement;
+  header?: ReactElement | null;
+  /** Shown after the last page. */
+  footer?: ReactElement | null;
+}
+
+export function PagedList<Item extends { id: string }>({
+  query,
+  items = query.items,
+  renderItem,
+  empty,
+  header,
+  footer,
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const errorWords = useErrorWords();
+  const retry = (): void =>
+    void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+
+  function whenEmpty(): ReactElement {
+    if (query.isError)
+      return <ErrorState error={query.error} onRetry={retry} />;
+    return query.isPending ? <LoadingState /> : empty;
+  }
+
+  function atEnd(): ReactElement | null | undefined {
+    if (query.isError && items.length > 0) {
+      return (
+        <Notice tone="warn" action={{ label: t('retry'), onPress: retry }}>
+          {errorWords(query.error)}
+        </Notice>
+      );
+    }
+    return query.hasNextPage ? <LoadingState /> : footer;
+  }
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      contentContainerStyle={styles.list}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={15}
+      ListHeaderComponent={header}
+      ListEmptyComponent={whenEmpty()}
+      ListFooterComponent={atEnd()}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
+          void query.fetchNextPage();
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: space.sm, paddingBottom: space.lg },
+});

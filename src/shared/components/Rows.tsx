@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+
+const ROWS_AT_ONCE = 30;
+
+/** A site can have a thousand members, so rows come a screenful at a time. */
+export function Rows<Item>({
+  items,
+  row,
+}: {
+  items: readonly Item[];
+  row(item: Item): ReactElement;
+}): ReactElement {
+  const { t } = useTranslation('emergency');
+  const [shown, setShown] = useState(ROWS_AT_ONCE);
+  return (
+    <>
+      {items.slice(0, shown).map(row)}
+      {items.length > shown && (
+        <Button
+          kind="quiet"
+          label={t('showMore', { count: items.length - shown })}
+          onPress={() => setShown(shown + ROWS_AT_ONCE)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette, space } from '../constants/theme';
+import { KeyboardSpace } from './KeyboardSpace';
+import { Row } from './Layout';
+import { IconButton } from './RoundButton';
+import { Text } from './Text';
+
+const WIDTHS = { narrow: 600, normal: 820, wide: 1200 };
+
+export interface ScreenFrameProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  width?: keyof typeof WIDTHS;
+  /** Stays in view below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Lies over the content, as a sheet does. */
+  overlay?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  scroll = true,
+  width = 'normal',
+  footer,
+  overlay,
+  children,
+}: ScreenFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const [canGoBack] = useState(() => navigation.canGoBack());
+  const column = [styles.column, { maxWidth: WIDTHS[width] }];
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardSpace>
+      <View style={styles.header}>
+        <Row gap="xs" style={[column, styles.bar]}>
+          {canGoBack && (
+            <IconButton
+              icon="arrow-left"
+              label={t('back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <View style={[styles.fill, !canGoBack && styles.alone]}>
+            <Text
+              role="heading"
+              aria-level={1}
+              variant="heading"
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" tone="glow" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions}
+        </Row>
+      </View>
+      <View style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              column,
+              styles.content,
+              { paddingBottom: space.lg + (footer ? 0 : bottom) },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View
+            style={[
+              column,
+              styles.content,
+              styles.fixed,
+              { paddingBottom: footer ? 0 : bottom },
+            ]}
+          >
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: bottom }]}>
+            <View style={[column, styles.footerContent]}>{footer}</View>
+          </View>
+        ) : null}
+        {overlay}
+      </View>
+    </KeyboardSpace>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: {
+    backgroundColor: palette.header,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.raised,
+  },
+  bar: { minHeight: 64, paddingHorizontal: space.xs },
+  alone: { paddingLeft: 12 },
+  title: { fontSize: 20, lineHeight: 26 },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
+  },
+  fixed: { flex: 1, gap: space.sm },
+  footer: { borderTopWidth: 1, borderTopColor: palette.line },
+  footerContent: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+  },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { space, toneColor, typeScale } from '../constants/theme';
+import type { Tone } from '../constants/theme';
+import { Icon } from '../platform/Icon';
+import type { IconName } from '../platform/Icon';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typeScale;
+  tone?: Tone;
+  color?: string;
+  center?: boolean;
+  /** Digits of equal width, for times and counts that change in place. */
+  figures?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'plain',
+  color,
+  center,
+  figures,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[
+        typeScale[variant],
+        { color: color ?? toneColor[tone] },
+        center && styles.center,
+        figures && styles.figures,
+        style,
+      ]}
+    />
+  );
+}
+
+interface IconTextProps {
+  icon: IconName;
+  tone?: Tone;
+  children: ReactNode;
+}
+
+export function IconText({
+  icon,
+  tone = 'soft',
+  children,
+}: IconTextProps): ReactElement {
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} color={toneColor[tone]} />
+      </View>
+      <Text variant="small" tone={tone} style={styles.words}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  figures: { fontVariant: ['tabular-nums'] },
+  line: { flexDirection: 'row', gap: space.xs + 2, flexShrink: 1 },
+  icon: { height: typeScale.small.lineHeight, justifyContent: 'center' },
+  words: { flexShrink: 1 },
+});

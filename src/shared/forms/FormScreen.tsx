@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useInvalidate } from '../api/queries';
+import { useErrorWords, useProblemWords } from '../api/words';
+import { Button } from '../components/Button';
+import { Confirmation } from '../components/Confirmation';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { IconText } from '../components/Text';
+import { FormContext } from './formContext';
+import type { FormHost } from './formContext';
+import { problemsIn, showServerProblems } from './problems';
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface Props<Values extends FieldValues, Output, Result> {
+  title: string;
+  subtitle?: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  onSave: (values: Output) => Promise<Result> | Result;
+  /** By default the screen is left. */
+  onSaved?: (result: Result) => void;
+  invalidates?: string[];
+  saveLabel?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormScreen<Values extends FieldValues, Output, Result>({
+  title,
+  subtitle,
+  form,
+  onSave,
+  onSaved,
+  invalidates = [],
+  saveLabel,
+  actions,
+  children,
+}: Props<Values, Output, Result>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const invalidate = useInvalidate();
+  const errorWords = useErrorWords();
+  const problemWords = useProblemWords();
+  const { errors, isDirty, isSubmitting } = useFormState({
+    control: form.control,
+  });
+  const guard = useLeaveGuard(isDirty);
+  const [failure, setFailure] = useState<unknown>(null);
+  const [shownFields] = useState(() => new Set<string>());
+  const saving = useRef(false);
+
+  async function save(values: Output): Promise<void> {
+    try {
+      const result = await onSave(values);
+      invalidate(...invalidates);
+      guard.allow();
+      if (onSaved) onSaved(result);
+      else if (navigation.isFocused()) navigation.goBack();
+    } catch (error) {
+      if (!showServerProblems(form, error)) setFailure(error);
+    }
+  }
+
+  function submit(): void {
+    // Enter in a field reaches this even while the button is busy.
+    if (saving.current) return;
+    saving.current = true;
+    setFailure(null);
+    void form
+      .handleSubmit(save)()
+      .finally(() => {
+        saving.current = false;
+      });
+  }
+
+  const host: FormHost = { shownFields, submit, allowLeaving: guard.allow };
+  const problems = problemsIn(errors);
+  const homeless = problems.find(
+    ({ path }) =>
+      ![...shownFields].some(name => `${path}.`.startsWith(`${name}.`)),
+  );
+
+  return (
+    <FormContext value={host}>
+      <Screen
+        title={title}
+        subtitle={subtitle}
+        actions={actions}
+        width="narrow"
+        footer={
+          <>
+            {failure ? (
+              <Notice tone="danger">{errorWords(failure)}</Notice>
+            ) : null}
+            {problems.length > 0 && (
+              <IconText icon="alert-circle" tone="danger">
+                {homeless ? problemWords(homeless.message) : t('checkFields')}
+              </IconText>
+            )}
+            <Button
+              label={saveLabel ?? t('save')}
+              busy={isSubmitting}
+              onPress={submit}
+            />
+          </>
+        }
+      >
+        {children}
+      </Screen>
+      <Confirmation
+        danger
+        visible={guard.asking}
+        title={t('unsaved.title')}
+        message={t('unsaved.message')}
+        confirmLabel={t('unsaved.discard')}
+        cancelLabel={t('unsaved.keep')}
+        onConfirm={guard.leave}
+        onCancel={guard.stay}
+      />
+    </FormContext>
+  );
+}

@@ -1,0 +1,170 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { clockTime, siteDate } from '../../../domain/fields';
+import { clockTimeOf, instantOf, siteDateOf } from '../../../domain/siteTime';
+import { toIso } from '../../../domain/time';
+import { FieldFrame, fieldStyles } from '../components/FieldFrame';
+import type { FieldWords } from '../components/FieldFrame';
+import { Row } from '../components/Layout';
+import { IconButton } from '../components/RoundButton';
+import { useSiteTime } from '../hooks/time';
+import { CalendarInput } from '../platform/CalendarInput';
+import { useField } from './useField';
+import type { FieldProps } from './useField';
+
+interface BoxProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  invalid?: boolean;
+}
+
+function CalendarBox({
+  mode,
+  invalid,
+  ...input
+}: BoxProps & { mode: 'date' | 'time' }): ReactElement {
+  const { calendarDate } = useSiteTime();
+  const isDate = mode === 'date' && siteDate.safeParse(input.value).success;
+  return (
+    <View style={[fieldStyles.box, invalid && fieldStyles.invalid]}>
+      <CalendarInput
+        {...input}
+        mode={mode}
+        invalid={invalid}
+        display={isDate ? calendarDate(input.value) : undefined}
+        style={fieldStyles.value}
+      />
+    </View>
+  );
+}
+
+type InputProps = FieldWords & Pick<BoxProps, 'value' | 'onChange'>;
+
+export function DateInput({ hint, error, ...input }: InputProps): ReactElement {
+  return (
+    <FieldFrame label={input.label} hint={hint} error={error}>
+      <CalendarBox {...input} mode="date" invalid={Boolean(error)} />
+    </FieldFrame>
+  );
+}
+
+export function TimeInput({ hint, error, ...input }: InputProps): ReactElement {
+  return (
+    <FieldFrame label={input.label} hint={hint} error={error}>
+      <CalendarBox {...input} mode="time" invalid={Boolean(error)} />
+    </FieldFrame>
+  );
+}
+
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...words
+}: FieldProps<Values, Output>): ReactElement {
+  const { value, onChange, error } = useField({ control, name });
+  return (
+    <DateInput
+      {...words}
+      value={(value as string | null) ?? ''}
+      onChange={onChange}
+      error={error}
+    />
+  );
+}
+
+export function TimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...words
+}: FieldProps<Values, Output>): ReactElement {
+  const { value, onChange, error } = useField({ control, name });
+  return (
+    <TimeInput
+      {...words}
+      value={(value as string | null) ?? ''}
+      onChange={onChange}
+      error={error}
+    />
+  );
+}
+
+/** Stands for a half-entered moment. No schema accepts it, so it cannot be saved as "none". */
+const INCOMPLETE = 'incomplete';
+
+/** Holds an instant, and shows it on the site's clock wherever the device is. */
+export function DateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  clearable,
+}: FieldProps<Values, Output> & { clearable?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { zone } = useSiteTime();
+  const field = useField({ control, name });
+  const value = (field.value as string | null | undefined) ?? null;
+  const [typed, setTyped] = useState<{
+    date: string;
+    time: string;
+    stored: string | null;
+  }>();
+
+  const at = Date.parse(value ?? '');
+  const stored = Number.isNaN(at)
+    ? { date: '', time: '' }
+    : { date: siteDateOf(at, zone), time: clockTimeOf(at, zone) };
+  const { date, time } = typed?.stored === value ? typed : stored;
+
+  function enter(nextDate: string, nextTime: string): void {
+    const complete =
+      siteDate.safeParse(nextDate).success &&
+      clockTime.safeParse(nextTime).success;
+    const unfinished = nextDate || nextTime ? INCOMPLETE : null;
+    const next = complete
+      ? toIso(instantOf(nextDate, nextTime, zone))
+      : unfinished;
+    setTyped({ date: nextDate, time: nextTime, stored: next });
+    field.onChange(next);
+  }
+
+  const error =
+    field.error && Number.isNaN(at) ? t('invalid.dateTime') : field.error;
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <Row>
+        <View style={styles.date}>
+          <CalendarBox
+            mode="date"
+            label={t('dateOf', { label })}
+            value={date}
+            invalid={Boolean(error)}
+            onChange={next => enter(next, time || '00:00')}
+          />
+        </View>
+        <View style={styles.time}>
+          <CalendarBox
+            mode="time"
+            label={t('timeOf', { label })}
+            value={time}
+            invalid={Boolean(error)}
+            onChange={next => enter(date, next)}
+          />
+        </View>
+        {clearable && value !== null && (
+          <IconButton
+            icon="close"
+            tone="soft"
+            label={t('clearOf', { label })}
+            onPress={() => enter('', '')}
+          />
+        )}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ date: { flex: 5 }, time: { flex: 4 } });

@@ -1,0 +1,14 @@
+export { useSession } from '../api/session';
+export type { SiteTime } from '../utils/siteTimeFormat';
+export { useIsCovered, useIsWide } from './layout';
+export {
+  useBarrierOptions,
+  useCan,
+  useControllers,
+  useGroups,
+  useLiveMessage,
+  useSchedules,
+  useSettings,
+  useSiteName,
+} from './site';
+export { useDebounced, useLanguage, useNow, useSiteTime } from './time';

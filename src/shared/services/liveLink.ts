@@ -1,0 +1,116 @@
+import type { Cancel } from '../../../domain/clock';
+import { readFrame } from '../../../domain/frames';
+import { LIVE_UNAUTHORIZED, liveMessage } from '../../../domain/liveMessages';
+import type { LiveMessage } from '../../../domain/liveMessages';
+import { SECOND, SILENT_AFTER_MS } from '../../../domain/time';
+
+/** Short of the limit, so that the banner is on screen by then. */
+const GIVE_UP_AFTER_MS = SILENT_AFTER_MS - 2 * SECOND;
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 10 * SECOND;
+/** A lone change shows at once; a stream of them renders at most this often. */
+const BATCH_MS = 50;
+
+interface LiveLinkOptions {
+  baseUrl: string;
+  token: string;
+  onMessages: (messages: LiveMessage[]) => void;
+  /** `heardAt` is by the device's clock, and null if nothing was ever heard. */
+  onDown: (heardAt: number | null) => void;
+  onUnauthorized: () => void;
+}
+
+export interface LiveLink {
+  /** Checks the link now, because timers stand still while a phone sleeps. */
+  wake: () => void;
+  stop: () => void;
+}
+
+function after(ms: number, run: () => void): Cancel {
+  const timer = setTimeout(run, ms);
+  return () => clearTimeout(timer);
+}
+
+export function openLiveLink(options: LiveLinkOptions): LiveLink {
+  let socket: WebSocket | null = null;
+  let heardAt: number | null = null;
+  let dialledAt = 0;
+  let failures = 0;
+  let waiting: LiveMessage[] = [];
+  let cancelBatch: Cancel | null = null;
+  /** The watch for silence while there is a socket, and the next try while there is none. */
+  let cancelTimer: Cancel | null = null;
+
+  function setTimer(ms: number, run: () => void): void {
+    cancelTimer?.();
+    cancelTimer = after(ms, run);
+  }
+
+  function dial(): void {
+    const next = new WebSocket(
+      `${options.baseUrl.replace(/^http/, 'ws')}/events`,
+    );
+    socket = next;
+    dialledAt = Date.now();
+    next.onopen = () =>
+      next.send(JSON.stringify({ type: 'auth', token: options.token }));
+    next.onmessage = event => hear(String(event.data));
+    // A close follows every error.
+    next.onerror = () => undefined;
+    next.onclose = event =>
+      event.code === LIVE_UNAUTHORIZED ? options.onUnauthorized() : drop();
+    setTimer(GIVE_UP_AFTER_MS, drop);
+  }
+
+  function hear(text: string): void {
+    const messages = readFrame(text, liveMessage, ({ type, cause }) =>
+      console.warn(`Skipped a live message: ${type}, ${cause}`),
+    );
+    if (messages.length === 0) return;
+    heardAt = Date.now();
+    failures = 0;
+    setTimer(GIVE_UP_AFTER_MS, drop);
+    waiting = waiting.concat(messages);
+    if (!cancelBatch) deliver();
+  }
+
+  function deliver(): void {
+    cancelBatch?.();
+    cancelBatch = null;
+    if (waiting.length === 0) return;
+    const batch = waiting;
+    waiting = [];
+    cancelBatch = after(BATCH_MS, deliver);
+    options.onMessages(batch);
+  }
+
+  function hangUp(): void {
+    cancelTimer?.();
+    if (!socket) return;
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+    socket = null;
+  }
+
+  function drop(): void {
+    hangUp();
+    deliver();
+    options.onDown(heardAt);
+    const pause = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
+    // Spread out, so that consoles do not all return at once after a restart.
+    setTimer(pause * (0.5 + Math.random() / 2), dial);
+  }
+
+  dial();
+  return {
+    wake: () => {
+      const quietFor = Date.now() - Math.max(heardAt ?? 0, dialledAt);
+      if (socket && quietFor > GIVE_UP_AFTER_MS) drop();
+      if (!socket) dial();
+    },
+    stop: () => {
+      hangUp();
+      cancelBatch?.();
+    },
+  };
+}
