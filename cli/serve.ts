@@ -1,10 +1,10 @@
 import { startBackend } from '../backend';
 import { loadConfig } from '../backend/config';
 import { caFile } from '../backend/tls/certificates';
-import { consoleDir } from './paths';
+
 import { systemClock } from './systemClock';
 
-export async function serve(): Promise<void> {
+export async function serve(consoleDir: string): Promise<void> {
   const config = loadConfig();
   const backend = await startBackend({
     config,

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { name, timezone } from './fields';
 
+export const NOT_A_COUNTRY = 'Use a country code like DE';
+
 export const settingsInput = z.object({
   siteName: name,
   timezone,
@@ -8,7 +10,7 @@ export const settingsInput = z.object({
     .string()
     .trim()
     .toUpperCase()
-    .regex(/^[A-Z]{2}$/, 'Use a country code like DE'),
+    .regex(/^[A-Z]{2}$/, NOT_A_COUNTRY),
   retentionDays: z.number().int().min(1).max(3650),
   requireOneTimeCodes: z.boolean(),
 });

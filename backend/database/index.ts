@@ -28,6 +28,8 @@ export interface Database {
   longRead: Kysely<Tables>;
   /** Commits all or nothing, durably and in call order, grouped with other commits of the same tick. */
   commit(changes: readonly Change[]): Promise<void>;
+  /** Empties SQLite's write-ahead log, which still holds deleted rows. A long read can prevent it. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -88,6 +90,7 @@ export async function openDatabase(
     read: kyselyOver(driver.kind, driver.read),
     longRead: kyselyOver(driver.kind, driver.longRead),
     commit: writer.commit,
+    scrub: driver.scrub,
     async close() {
       await writer.close();
       await driver.close();

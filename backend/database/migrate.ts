@@ -71,7 +71,7 @@ export function migrate(
   connection: Connection,
   migrations = MIGRATIONS,
 ): Promise<void> {
-  return inTransaction(connection.execute, () =>
+  return inTransaction(connection, () =>
     applyMigrations(connection, migrations),
   );
 }

@@ -32,7 +32,7 @@ export function createWriter(connection: Connection, log: Logger): Writer {
   async function write(commits: Commit[]): Promise<void> {
     const steps = batchesOf(commits.flatMap(commit => commit.changes));
     if (steps.length === 0) return;
-    await inTransaction(connection.execute, async () => {
+    await inTransaction(connection, async () => {
       for (const step of steps) {
         await (step.kind === 'query'
           ? step.run(db)

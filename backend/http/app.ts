@@ -1,6 +1,10 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -48,7 +52,7 @@ export async function buildApp({
     https: { cert: keyPair.cert, key: keyPair.key },
     loggerInstance: log as FastifyBaseLogger,
     // URLs hold plates and names, so requests are not logged and need no logger of their own.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: logger => logger,
     bodyLimit: BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -61,7 +65,16 @@ export async function buildApp({
   answerErrors(app);
 
   // First, because its hooks are what close the socket of a refused upgrade.
-  await app.register(websocket, { options: { maxPayload: FRAME_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: FRAME_BYTES },
+    errorHandler(error, socket, request) {
+      log.warn(
+        { route: request.routeOptions.url, cause: error.message },
+        'A link was dropped',
+      );
+      socket.terminate();
+    },
+  });
   // Tokens travel in a header and never in a cookie, so any origin may ask.
   await app.register(cors, {
     origin: '*',

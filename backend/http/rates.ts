@@ -1,6 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
+import { oneAtATime, type Turns } from '../services/oneAtATime';
 import { RATES } from './limits';
 
 declare module 'fastify' {
@@ -10,15 +11,16 @@ declare module 'fastify' {
   }
 }
 
-type Limiter = ReturnType<FastifyInstance['createRateLimit']>;
+type Limit = Awaited<
+  ReturnType<ReturnType<FastifyInstance['createRateLimit']>>
+>;
 
-async function count(
-  limiter: Limiter,
+function refuseIfExceeded(
+  limit: Limit,
   reply: FastifyReply,
   code: string,
   what: string,
-): Promise<void> {
-  const limit = await limiter(reply.request);
+): void {
   if (limit.isAllowed || !limit.isExceeded) return;
   reply.header('retry-after', limit.ttlInSeconds);
   throw new Refusal(
@@ -47,12 +49,8 @@ export async function limitRates(
 
   app.addHook('preHandler', async (request, reply) => {
     if (!request.actor || isEmergencyLock(request)) return;
-    await count(
-      request.routeOptions.config.costly ? costly : ordinary,
-      reply,
-      'rate_limited',
-      'requests',
-    );
+    const limiter = request.routeOptions.config.costly ? costly : ordinary;
+    refuseIfExceeded(await limiter(request), reply, 'rate_limited', 'requests');
   });
 }
 
@@ -69,8 +67,8 @@ const NOT_WRONG = new Set([
 ]);
 
 /**
- * Throttles checks of a password or a code. Every count includes the address, so that nobody can lock an
- * operator out from elsewhere. A guess counts before it is checked, so parallel ones gain nothing.
+ * Throttles checks of a password or a code. Every count includes the address, so that nobody can lock
+ * an operator out from elsewhere. An address's guesses take turns, so parallel ones gain nothing.
  */
 export function limitGuesses(
   app: FastifyInstance,
@@ -83,20 +81,34 @@ export function limitGuesses(
       keyGenerator: request => `${request.ip} ${accountOf(request)}`,
     }),
   ];
+  const queues = new Map<string, { inTurn: Turns; length: number }>();
 
-  return async (reply, check) => {
-    for (const limiter of limiters)
-      await count(limiter, reply, 'too_many_attempts', 'wrong attempts');
-    let wrong = false;
+  const guess: Guess = async (reply, check) => {
+    for (const limiter of limiters) {
+      refuseIfExceeded(
+        await limiter(reply.request, { increment: false }),
+        reply,
+        'too_many_attempts',
+        'wrong attempts',
+      );
+    }
     try {
       return await check();
     } catch (error) {
-      wrong = error instanceof Refusal && !NOT_WRONG.has(error.code);
+      if (error instanceof Refusal && !NOT_WRONG.has(error.code)) {
+        for (const limiter of limiters) await limiter(reply.request);
+      }
       throw error;
-    } finally {
-      if (!wrong)
-        for (const limiter of limiters)
-          await limiter(reply.request, { refund: true });
     }
+  };
+
+  return (reply, check) => {
+    const { ip } = reply.request;
+    const queue = queues.get(ip) ?? { inTurn: oneAtATime(), length: 0 };
+    queues.set(ip, queue);
+    queue.length += 1;
+    return queue
+      .inTurn(() => guess(reply, check))
+      .finally(() => --queue.length === 0 && queues.delete(ip));
   };
 }

@@ -1,3 +1,4 @@
+import { activityRoutes } from './activity';
 import { alertRoutes } from './alerts';
 import { authRoutes } from './auth';
 import { barrierRoutes } from './barriers';
@@ -6,6 +7,9 @@ import { controllerRoutes } from './controllers';
 import { emergencyRoutes } from './emergencies';
 import { groupRoutes } from './groups';
 import { healthRoutes } from './health';
+import { movementRoutes } from './movements';
+import { nightRoutes } from './night';
+import { permissionRoutes } from './permissions';
 import { privacyRoutes } from './privacy';
 import { recipientRoutes } from './recipients';
 import { scheduleRoutes } from './schedules';
@@ -14,6 +18,7 @@ import { statsRoutes } from './stats';
 import { userRoutes } from './users';
 
 export const ROUTES = [
+  activityRoutes,
   alertRoutes,
   authRoutes,
   barrierRoutes,
@@ -22,6 +27,9 @@ export const ROUTES = [
   emergencyRoutes,
   groupRoutes,
   healthRoutes,
+  movementRoutes,
+  nightRoutes,
+  permissionRoutes,
   privacyRoutes,
   recipientRoutes,
   scheduleRoutes,

@@ -113,7 +113,7 @@ export async function restoreBackup(
       );
     }
     const driver = await takeDatabase(config, { onStandby }, connection =>
-      inTransaction(connection.execute, async () => {
+      inTransaction(connection, async () => {
         rows = await fill(connection, config, header, values);
       }),
     );

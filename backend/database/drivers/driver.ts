@@ -28,6 +28,7 @@ export interface Connection {
 export interface Driver extends Connection {
   read: Execute;
   longRead: Execute;
+  scrub(): Promise<void>;
 }
 
 /** A connection that leaves a running backend undisturbed. */
@@ -84,10 +85,11 @@ export function kyselyOver<Schema>(
 }
 
 export async function inTransaction(
-  execute: Execute,
+  { kind, execute }: Connection,
   work: () => Promise<void>,
 ): Promise<void> {
-  await execute('begin');
+  // Only a transaction that asks for SQLite's write lock at its start may wait for it.
+  await execute(kind === 'sqlite' ? 'begin immediate' : 'begin');
   try {
     await work();
     await execute('commit');

@@ -170,6 +170,7 @@ export async function openPostgres(
     execute: writer.execute,
     read: over(short),
     longRead: over(long),
+    scrub: async () => {},
     async close() {
       standDown();
       await Promise.all([short.end(), long.end(), writer.close()]);

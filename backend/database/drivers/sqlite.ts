@@ -3,8 +3,9 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { makePrivateFolder, OWNER_ONLY } from '../../files';
 import { StartupError } from '../../startupError';
+import { createCheckpoints } from './checkpoints';
 import type { Connection, Driver, Upkeep } from './driver';
-import { createReadThread } from './sqliteReadThread';
+import { createThread } from './sqliteThread';
 
 const CACHED_STATEMENTS = 500;
 
@@ -19,7 +20,10 @@ function createPrivately(file: string): string {
   return file;
 }
 
-function connectionTo(database: Sqlite.Database): Connection {
+function connectionTo(
+  database: Sqlite.Database,
+  wrote?: (rows: number) => void,
+): Connection {
   const statements = new Map<string, Sqlite.Statement>();
 
   function prepare(sql: string): Sqlite.Statement {
@@ -34,10 +38,9 @@ function connectionTo(database: Sqlite.Database): Connection {
     async execute(sql, parameters = []) {
       const statement = statements.get(sql) ?? prepare(sql);
       if (statement.reader) return { rows: statement.all(parameters) };
-      return {
-        rows: [],
-        numAffectedRows: BigInt(statement.run(parameters).changes),
-      };
+      const { changes } = statement.run(parameters);
+      wrote?.(changes);
+      return { rows: [], numAffectedRows: BigInt(changes) };
     },
     close: async () => void database.close(),
   };
@@ -84,23 +87,25 @@ export function openSqlite(dataDir: string): Driver {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
-  // A checkpoint writes each hot index page once, so fewer and larger ones cost less.
+  // Room for the checkpoint thread to get there first.
   database.pragma('wal_autocheckpoint = 4000');
   database.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
   // Erased personal data must not linger in free pages.
   database.pragma('secure_delete = ON');
 
-  const writer = connectionTo(database);
   const reader = connectionTo(new Sqlite(file, { readonly: true }));
-  const thread = createReadThread(file);
+  const thread = createThread(file, { readonly: true });
+  const checkpoints = createCheckpoints(file);
+  const writer = connectionTo(database, checkpoints.wrote);
 
   return {
     kind: 'sqlite',
     execute: writer.execute,
+    scrub: checkpoints.scrub,
     read: reader.execute,
     longRead: thread.execute,
     async close() {
-      await thread.close();
+      await Promise.all([thread.close(), checkpoints.close()]);
       await reader.close();
       await writer.close();
       lock.close();

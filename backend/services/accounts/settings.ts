@@ -1,7 +1,13 @@
-import type { Settings, SettingsInput } from '../../../domain/settings';
+import { isSupportedCountry } from 'libphonenumber-js';
+import {
+  NOT_A_COUNTRY,
+  type Settings,
+  type SettingsInput,
+} from '../../../domain/settings';
 import type { Actor } from '../../actor';
 import { afterwards, put } from '../../database/change';
 import { readSettings } from '../../database/queries/accounts';
+import { invalid } from '../../refusal';
 import type { AccountsContext } from './context';
 
 /** In force until an admin has saved the settings once. */
@@ -50,6 +56,9 @@ export async function createSettings({
     update: (actor, changes) =>
       inTurn(async () => {
         const after = { ...saved, ...changes };
+        // Caller ids are read in this country, so "UK" for GB would deny every national call.
+        if (!isSupportedCountry(after.country))
+          throw invalid('country', NOT_A_COUNTRY);
         await db.commit([
           put('settings', ['instanceId'], {
             instanceId,

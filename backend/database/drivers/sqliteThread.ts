@@ -1,11 +1,12 @@
 import { Worker } from 'node:worker_threads';
+import type { Options } from 'better-sqlite3';
 import type { QueryResult } from 'kysely';
 import type { Connection } from './driver';
 
 // Source text, so that the thread needs no file of its own in the bundle and no TypeScript loader.
 const THREAD = `
 const { parentPort, workerData } = require('node:worker_threads');
-const database = new (require(workerData.library))(workerData.file, { readonly: true });
+const database = new (require(workerData.library))(workerData.file, workerData.options);
 parentPort.on('message', request => {
   if (!request) {
     database.close();
@@ -29,13 +30,17 @@ interface Waiter {
 }
 
 /** Answers queries in order, off the event loop. The thread starts with the first one. */
-export function createReadThread(file: string): Connection {
+export function createThread(file: string, options: Options): Connection {
   const waiting: Waiter[] = [];
   let worker: Worker | undefined;
   let closed = false;
 
   function start(): Worker {
-    const workerData = { file, library: require.resolve('better-sqlite3') };
+    const workerData = {
+      file,
+      options,
+      library: require.resolve('better-sqlite3'),
+    };
     return new Worker(THREAD, { eval: true, execArgv: [], workerData })
       .on('message', ({ rows, failure }: Answer) => {
         const waiter = waiting.shift();

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startTestBackend, type TestBackend } from '../../support/backend';
+
+const ROLES = ['admin', 'operator', 'service', 'viewer'] as const;
+const EVERYONE = ROLES.join(' ');
+
+/** Written apart from the routes and from domain/roles.ts, so that a slip in either shows. The first match counts. */
+const EXPECTED: [route: RegExp, callers: string][] = [
+  [
+    /^(GET \/health|GET \/openapi\.json|POST \/auth\/login)$/,
+    `anonymous ${EVERYONE}`,
+  ],
+  [/ \/auth\//, EVERYONE],
+  [/^GET \/(barriers|groups|schedules|controllers|settings)\b/, EVERYONE],
+  [
+    /^POST \/commands$|^POST \/emergencies\/.*\/notes$|\/release-effects$/,
+    'admin operator',
+  ],
+  [
+    /^GET \/(commands|movements|activity|emergencies|stats)\b/,
+    'admin operator viewer',
+  ],
+  [/^GET \/alerts\b|^POST \/alerts\/.*ack$/, 'admin operator service'],
+  [/^GET \/permissions\b|^POST \/permissions\/check$/, 'admin operator'],
+  [
+    /^(POST|PUT|DELETE) \/(barriers|groups|schedules|controllers|settings|permissions)\b/,
+    'admin',
+  ],
+  [/ \/(users|recipients|privacy)\b/, 'admin'],
+];
+
+let backend: TestBackend;
+let document: any;
+
+beforeAll(async () => {
+  backend = await startTestBackend({
+    extend: app => app.get('/forgotten', async () => 'secret'),
+  });
+  document = await backend.anonymous.ok.get('/openapi.json');
+});
+afterAll(() => backend.stop());
+
+test('every route admits exactly the roles of the role table', async () => {
+  const routes = Object.entries<object>(document.paths).flatMap(
+    ([path, methods]) =>
+      Object.keys(methods).map(method => [method.toUpperCase(), path] as const),
+  );
+  expect(routes.length).toBeGreaterThan(55);
+
+  const admitted: Record<string, string> = {};
+  const expected: Record<string, string | undefined> = {};
+  for (const [method, path] of routes) {
+    const route = `${method} ${path}`;
+    const callers = [];
+    for (const caller of ['anonymous', ...ROLES] as const) {
+      // Signing out would end the token that the rest of the walk needs.
+      const spare =
+        caller !== 'anonymous' &&
+        path === '/auth/logout' &&
+        (await backend.services.sessions.issue(backend[caller].id));
+      const client = spare ? backend.client(spare) : backend[caller];
+      const { status } = await client.send(
+        method,
+        path.replace(/\{\w+\}/g, randomUUID()),
+        /^P/.test(method) ? {} : undefined,
+      );
+      expect(status, `${route} as ${caller}`).toBeLessThan(500);
+      if (status !== (caller === 'anonymous' ? 401 : 403)) callers.push(caller);
+    }
+    admitted[route] = callers.join(' ');
+    expected[route] = EXPECTED.find(([pattern]) => pattern.test(route))?.[1];
+  }
+  expect(admitted).toEqual(expected);
+});
+
+test('a route that names no access still needs a sign-in', async () => {
+  expect((await backend.anonymous.get('/forgotten')).status).toBe(401);
+  expect((await backend.viewer.get('/forgotten')).status).toBe(200);
+});
+
+test('HEAD is guarded like GET', async () => {
+  expect((await backend.anonymous.send('HEAD', '/users')).status).toBe(401);
+  expect((await backend.operator.send('HEAD', '/users')).status).toBe(403);
+});
+
+test('a controller key is no token, and a token counts only in the header', async () => {
+  const { key } = await backend.admin.ok.post('/controllers', {
+    name: 'Hub 1',
+  });
+  expect((await backend.client(key).get('/barriers')).status).toBe(401);
+  expect(
+    (await backend.anonymous.get(`/barriers?token=${backend.admin.token}`))
+      .status,
+  ).toBe(401);
+});
+
+test('the OpenAPI document carries the schemas and who may call', () => {
+  const { post } = document.paths['/users'];
+  expect(post.requestBody.content['application/json'].schema.required).toEqual([
+    'email',
+    'password',
+    'role',
+  ]);
+  expect([post.security, post['x-access']]).toEqual([
+    [{ token: [] }],
+    'administer',
+  ]);
+  expect(document.paths['/auth/login'].post.security).toEqual([]);
+});
