@@ -1,0 +1,25 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { groupNightInput } from '../../domain/night';
+import { found } from '../refusal';
+import type { Services } from '../services';
+
+export const nightRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services: { site, barriers } }) => {
+  app.put(
+    '/night',
+    {
+      config: { access: 'administer' },
+      schema: {
+        summary: 'Give every member of a group one night set-up',
+        body: groupNightInput,
+        response: { 200: groupNightInput },
+      },
+    },
+    async ({ body, actor }) => {
+      const { barrierIds } = found(site.group(body.groupId), 'group');
+      await barriers.updateAll(barrierIds, { night: body.night }, actor);
+      return body;
+    },
+  );
+};

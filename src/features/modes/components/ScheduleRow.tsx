@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import type { Barrier } from '../../../../domain/barrier';
+import { Button, Column, IconRow } from '../../../shared/components';
+import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
+import { useWords } from '../hooks/useWords';
+import { phrases, whoAndWhen, type Words } from '../utils/words';
+
+/** Why a barrier in an open window is not being held open. */
+function obstacle(words: Words, { intent, lock }: Barrier): string | null {
+  const { t } = words;
+  if (intent.scheduleMode !== 'permanently_open' || intent.hold) return null;
+  if (intent.windowSuspended) {
+    const mark = whoAndWhen(words, intent.windowSuspended);
+    return t('schedule.closedByHand', { mark });
+  }
+  return t(lock === 'none' ? 'schedule.cutByNight' : 'schedule.cutByLock');
+}
+
+export function ScheduleRow({ barrier }: { barrier: Barrier }): ReactElement {
+  const words = useWords();
+  const { t, time } = words;
+  const flow = useCommandFlow();
+  const gate = useCommandGate(barrier.id);
+  const { scheduleMode, scheduleChangesAt, windowSuspended } = barrier.intent;
+  return (
+    <Column gap="sm">
+      <IconRow
+        icon="calendar-clock"
+        title={t(`schedules:mode.${scheduleMode}`)}
+        detail={phrases(
+          scheduleChangesAt
+            ? t('schedule.until', { time: time.moment(scheduleChangesAt) })
+            : t('schedule.always'),
+          obstacle(words, barrier),
+        )}
+      />
+      {windowSuspended && gate.visible && (
+        <Button
+          kind="outline"
+          label={t('schedule.resume')}
+          busy={flow.pending}
+          disabled={!gate.allowed}
+          onPress={() =>
+            flow.ask({
+              input: { action: 'resume', barrierId: barrier.id },
+              text: t('schedule.resumeEffect'),
+            })
+          }
+        />
+      )}
+      <CommandFlow flow={flow} />
+    </Column>
+  );
+}

@@ -1,0 +1,135 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Barrier } from '../../../../domain/barrier';
+import type { SwitchIntent } from '../../../../domain/policy/intent';
+import { Button, IconRow, Text, Toggle } from '../../../shared/components';
+import { space } from '../../../shared/constants/theme';
+import { useNow } from '../../../shared/hooks';
+import type { IconName } from '../../../shared/platform/Icon';
+import {
+  CommandFlow,
+  useCommandFlow,
+  useCommandGate,
+  type CommandRequest,
+} from '../../commands';
+import { useWords } from '../hooks/useWords';
+import { relayCaveat } from '../utils/relayReport';
+import { resumeRequest, scopeOf } from '../utils/requests';
+import { phrases, switchText } from '../utils/words';
+
+interface Props {
+  barrier: Barrier;
+  outputName: string;
+  icon: IconName;
+  title: string;
+  intent: SwitchIntent;
+  /** The hub's report, where a relay is wired. The switch then shows that, and not the wish. */
+  relay?: Barrier['nightRelay'];
+  hint?: string | false;
+  /** A lock keeps it off. */
+  blocked?: boolean;
+  request: (on: boolean) => CommandRequest;
+  children?: ReactNode;
+}
+
+/** A switch with its state, the cause and the next change. */
+export function SwitchRow({
+  barrier,
+  outputName,
+  icon,
+  title,
+  intent,
+  relay,
+  hint,
+  blocked,
+  request,
+  children,
+}: Props): ReactElement {
+  const words = useWords();
+  const { t, time } = words;
+  const now = useNow();
+  const flow = useCommandFlow();
+  const gate = useCommandGate(barrier.id);
+  const caveat = relay ? relayCaveat(words, barrier.link, relay, intent) : null;
+  const unheard = !relay && barrier.link !== 'connected';
+  const idle = gate.allowed && !flow.pending;
+  const on = relay ? relay.on === true : intent.on;
+  const stuckOff =
+    relay?.mismatch === true && intent.on && intent.cause !== 'night';
+
+  return (
+    <View style={styles.rows}>
+      <IconRow
+        icon={icon}
+        title={title}
+        tone={caveat?.warns ? 'warn' : 'glow'}
+        detail={
+          caveat?.text ??
+          phrases(
+            switchText(words, intent, now),
+            hint,
+            unheard && t('unconfirmed'),
+          )
+        }
+        detailTone={caveat?.warns || unheard ? 'warn' : 'soft'}
+        right={
+          gate.visible && (
+            <Toggle
+              label={title}
+              value={on}
+              busy={flow.pending || caveat?.warns === false}
+              disabled={!gate.allowed || (blocked && !on)}
+              onRequest={next => flow.ask(request(next))}
+            />
+          )
+        }
+      />
+      {children}
+      {intent.overriding && (
+        <View style={styles.aside}>
+          <Text variant="small" tone="glow" style={styles.asideText}>
+            {intent.overrideUntil
+              ? t('resume.until', { time: time.moment(intent.overrideUntil) })
+              : t('resume.untilRelease')}
+          </Text>
+          {gate.visible && (
+            <Button
+              compact
+              kind="outline"
+              label={t('resume.action')}
+              accessibilityLabel={`${title}: ${t('resume.action')}`}
+              disabled={!idle}
+              onPress={() =>
+                flow.ask(
+                  resumeRequest(words, scopeOf(barrier), outputName, title),
+                )
+              }
+            />
+          )}
+        </View>
+      )}
+      {stuckOff && gate.visible && (
+        <View style={styles.aside}>
+          <Text variant="small" tone="soft" style={styles.asideText}>
+            {t('relay.mayComeOn')}
+          </Text>
+          <Button
+            compact
+            kind="outline"
+            label={t('switchOff')}
+            accessibilityLabel={`${title}: ${t('switchOff')}`}
+            disabled={!idle}
+            onPress={() => flow.ask(request(false))}
+          />
+        </View>
+      )}
+      <CommandFlow flow={flow} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: space.sm },
+  aside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  asideText: { flex: 1 },
+});

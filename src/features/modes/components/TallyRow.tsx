@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { Button, Column, IconRow, Row } from '../../../shared/components';
+import type { IconName } from '../../../shared/platform/Icon';
+import {
+  CommandFlow,
+  useCommandFlow,
+  useCommandGate,
+  type CommandRequest,
+} from '../../commands';
+import { useWords } from '../hooks/useWords';
+import { phrases } from '../utils/words';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** For each member that has this switch; null where its hub has not said. */
+  states: (boolean | null)[];
+  pulse?: boolean;
+  request: (on: boolean) => CommandRequest;
+  /** Given while a user's choice overrides a rule at some member. */
+  resume?: (() => CommandRequest) | false;
+}
+
+/** One switch across many barriers. They can differ, so it has On and Off in place of a toggle. */
+export function TallyRow({
+  icon,
+  title,
+  states,
+  pulse,
+  request,
+  resume,
+}: Props): ReactElement {
+  const { t } = useWords();
+  const flow = useCommandFlow();
+  const gate = useCommandGate();
+  const count = (state: boolean | null): number =>
+    states.filter(each => each === state).length;
+  const button = (label: string, ask: () => CommandRequest): ReactElement => (
+    <Button
+      compact
+      kind="outline"
+      label={label}
+      accessibilityLabel={`${title}: ${label}`}
+      disabled={!gate.allowed || flow.pending}
+      onPress={() => flow.ask(ask())}
+    />
+  );
+  const detail = pulse
+    ? t('tally.pulse', { count: states.length })
+    : phrases(
+        t('tally.on', { on: count(true), total: states.length }),
+        count(null) > 0 && t('tally.unknown', { count: count(null) }),
+      );
+  return (
+    <Column gap="sm">
+      <IconRow
+        icon={icon}
+        title={title}
+        detail={detail}
+        right={
+          gate.visible && (
+            <Row gap="sm">
+              {button(t(pulse ? 'output.pulse' : 'state.on'), () =>
+                request(true),
+              )}
+              {!pulse && button(t('state.off'), () => request(false))}
+            </Row>
+          )
+        }
+      />
+      {gate.visible && resume && button(t('resume.action'), resume)}
+      <CommandFlow flow={flow} />
+    </Column>
+  );
+}

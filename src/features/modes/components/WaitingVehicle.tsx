@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Icon, Text, toast } from '../../../shared/components';
+import { palette, radii, space } from '../../../shared/constants/theme';
+import { useNow } from '../../../shared/hooks';
+import { useBarrier } from '../../../store/site';
+import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
+import { useWords } from '../hooks/useWords';
+import { runningTime } from '../utils/words';
+
+interface Props {
+  barrierId: string;
+  /** Away from the barrier's own screens, the card names it. */
+  named?: boolean;
+  aside?: ReactNode;
+}
+
+function Wait({ since }: { since: string }): ReactElement {
+  const words = useWords();
+  const duration = runningTime(words, useNow() - Date.parse(since));
+  return (
+    <Text variant="small" tone="warn" figures>
+      {words.t('waiting.for', { duration })}
+    </Text>
+  );
+}
+
+export function WaitingVehicle({
+  barrierId,
+  named,
+  aside,
+}: Props): ReactElement | null {
+  const { t } = useWords();
+  const barrier = useBarrier(barrierId);
+  const flow = useCommandFlow();
+  const gate = useCommandGate(barrierId, 'open');
+  if (!barrier?.exitWaitingSince) return null;
+  const { name } = barrier;
+
+  const letOut = (): void =>
+    flow.ask({
+      input: { action: 'open', barrierId, direction: 'out' },
+      title: t('waiting.ask', { name }),
+      text: t('waiting.effect'),
+      confirmLabel: t('waiting.letOut'),
+      // The card goes as soon as the vehicle stops waiting, and its result with it.
+      onEnd: ({ status }) => {
+        if (status !== 'done') return;
+        flow.dismiss();
+        toast(t('waiting.accepted', { name }));
+      },
+    });
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.row}>
+        <Icon name="car" size={22} color={palette.warn} />
+        <View style={styles.words}>
+          {named && (
+            <Text variant="strong" numberOfLines={1}>
+              {name}
+            </Text>
+          )}
+          <Wait since={barrier.exitWaitingSince} />
+        </View>
+        {aside}
+        {gate.visible && (
+          <Button
+            compact
+            kind="bright"
+            label={t('waiting.letOut')}
+            accessibilityLabel={`${name}: ${t('waiting.letOut')}`}
+            busy={flow.pending}
+            disabled={!gate.allowed}
+            onPress={letOut}
+          />
+        )}
+      </View>
+      {gate.visible && gate.reason !== null && (
+        <Text variant="small" tone="soft">
+          {gate.reason}
+        </Text>
+      )}
+      <CommandFlow flow={flow} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.sm,
+    padding: space.sm,
+    paddingLeft: space.md,
+    borderWidth: 1,
+    borderColor: palette.warn,
+    borderRadius: radii.md,
+    backgroundColor: palette.sheet,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Barrier } from '../../../../domain/barrier';
+import { nightSetup } from '../../../../domain/night';
+import { useApi } from '../../../shared/api';
+import {
+  Column,
+  Notice,
+  SectionLabel,
+  Segments,
+} from '../../../shared/components';
+import {
+  ChoiceField,
+  FormScreen,
+  SwitchField,
+  useZodForm,
+} from '../../../shared/forms';
+import { useGroups } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { NightEdgeFields } from '../components/NightEdgeFields';
+import { NightPreview } from '../components/NightPreview';
+import { WithBarrier } from '../components/WithBarrier';
+import { nightForm } from '../utils/forms';
+
+interface Props {
+  barrier: Barrier;
+  groupId: string | null;
+}
+
+function NightSetupForm({ barrier, groupId }: Props): ReactElement {
+  const { t } = useTranslation('modes');
+  const api = useApi();
+  const form = useZodForm(nightForm, { groupId, night: barrier.night });
+  const { control } = form;
+  const [night, chosenId] = useWatch({ control, name: ['night', 'groupId'] });
+  const groups = useGroups().filter(each => barrier.groupIds.includes(each.id));
+  const group = groups.find(each => each.id === chosenId);
+  const automatic = night.from !== null;
+  const draft = nightSetup.safeParse(night).data;
+
+  const setAutomatic = (on: boolean): void => {
+    if (on === automatic) return;
+    const edges = on
+      ? { from: 'sunset', to: 'sunrise' }
+      : { from: null, to: null };
+    form.setValue(
+      'night',
+      { ...night, ...edges, fromOffsetMinutes: 0, toOffsetMinutes: 0 },
+      { shouldDirty: true },
+    );
+  };
+
+  return (
+    <FormScreen
+      title={t('nightSetup.title')}
+      subtitle={group?.name ?? barrier.name}
+      form={form}
+      onSave={values =>
+        values.groupId
+          ? api.put('/night', values)
+          : api.put(`/barriers/${barrier.id}`, { night: values.night })
+      }
+    >
+      <Segments
+        label={t('nightSetup.switched')}
+        options={[
+          { value: false, label: t('nightSetup.byHand') },
+          { value: true, label: t('nightSetup.automatic') },
+        ]}
+        value={automatic}
+        onChange={setAutomatic}
+      />
+      {automatic && (
+        <>
+          <NightEdgeFields form={form} edge="from" />
+          <NightEdgeFields form={form} edge="to" />
+          {draft && <NightPreview place={barrier} night={draft} />}
+        </>
+      )}
+      <Column>
+        <SectionLabel>{t('nightSetup.atNight')}</SectionLabel>
+        <SwitchField
+          control={control}
+          name="night.suspendsOpenWindows"
+          label={t('nightSetup.suspends')}
+          hint={t('nightSetup.suspendsHint')}
+        />
+        <SwitchField
+          control={control}
+          name="night.manualExit"
+          label={t('exit.title')}
+          hint={t('nightSetup.manualExitHint')}
+        />
+      </Column>
+      {groups.length > 0 && (
+        <ChoiceField
+          control={control}
+          name="groupId"
+          label={t('nightSetup.applyTo')}
+          noneLabel={t('nightSetup.only', { name: barrier.name })}
+          options={groups.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      {group && (
+        <Notice tone="warn">
+          {t('nightSetup.replaces', {
+            count: group.barrierIds.length,
+            name: group.name,
+          })}
+        </Notice>
+      )}
+    </FormScreen>
+  );
+}
+
+export function NightSetupScreen({
+  route,
+}: ScreenProps<'NightSetup'>): ReactElement {
+  const { t } = useTranslation('modes');
+  const { barrierId, groupId = null } = route.params;
+  return (
+    <WithBarrier barrierId={barrierId} title={t('nightSetup.title')}>
+      {barrier => <NightSetupForm barrier={barrier} groupId={groupId} />}
+    </WithBarrier>
+  );
+}
