@@ -76,7 +76,7 @@ export const MOVEMENT_WORDS: Record<Language, MovementWords> = {
     direction: { in: 'Hinein', out: 'Hinaus', none: 'Ohne Richtung' },
     result: { granted: 'Gewährt', denied: 'Abgewiesen' },
     reason: {
-      emergency_lock: 'Notsperre',
+      emergency_lock: 'Notfallsperre',
       too_many_attempts: 'zu viele Versuche',
       unknown_credential: 'unbekanntes Zugangsmittel',
       revoked: 'widerrufen',

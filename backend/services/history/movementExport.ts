@@ -5,7 +5,7 @@ import {
   type MovementExportQuery,
   movementFor,
 } from '../../../domain/movement';
-import { siteDateOf } from '../../../domain/siteTime';
+import { siteDateOf, type Span } from '../../../domain/siteTime';
 import { DAY, HOUR, MAX_RANGE_DAYS } from '../../../domain/time';
 import type { Actor } from '../../actor';
 import type { Position } from '../../database/queries/streams';
@@ -20,7 +20,7 @@ import type { Foundation } from '../../foundation';
 import { invalid } from '../../refusal';
 import type { MovementReader } from './movementReader';
 import type { HistoryNeeds } from './needs';
-import { type Range, rangeOf } from './paging';
+import { rangeOf } from './paging';
 
 /** Few enough that turning them into text never holds up a barrier. */
 const BATCH_ROWS = 1000;
@@ -72,14 +72,14 @@ export class MovementExport {
   private async allowedRange(
     query: MovementExportQuery,
     zone: string,
-  ): Promise<Range> {
+  ): Promise<Span> {
     const range = rangeOf(query, zone);
     const earliest =
-      (query.to ? range.until : this.foundation.clock.now()) - LONGEST_RANGE;
+      (query.to ? range.end : this.foundation.clock.now()) - LONGEST_RANGE;
     const tooLong = query.from
-      ? range.from < earliest
-      : (await this.reader.find(query, { from: 0, until: earliest }, 1))
-          .length > 0;
+      ? range.start < earliest
+      : (await this.reader.find(query, { start: 0, end: earliest }, 1)).length >
+        0;
     if (tooLong)
       throw invalid(
         'from',
@@ -97,7 +97,7 @@ export class MovementExport {
   private async *csvRows(
     actor: Actor,
     query: MovementExportQuery,
-    range: Range,
+    range: Span,
   ): AsyncGenerator<CsvRow[]> {
     const { timezone } = this.needs.settings.current();
     yield [CSV_HEAD];
@@ -114,7 +114,7 @@ export class MovementExport {
   private async pdf(
     actor: Actor,
     query: MovementExportQuery,
-    range: Range,
+    range: Span,
   ): Promise<Buffer> {
     const positions = await this.reader.find(
       query,

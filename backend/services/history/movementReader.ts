@@ -8,6 +8,7 @@ import {
   type MovementQuery,
 } from '../../../domain/movement';
 import { can, type Role } from '../../../domain/roles';
+import type { Span } from '../../../domain/siteTime';
 import { DAY, toIso } from '../../../domain/time';
 import {
   findMovements,
@@ -22,7 +23,7 @@ import type { Lanes } from './lanes';
 import { describeMovement } from './movementLog';
 import type { HistoryNeeds } from './needs';
 import { unpackChecks } from './packedChecks';
-import { cutPage, positionOf, type Range, rangeOf, stretchOf } from './paging';
+import { cutPage, positionOf, rangeOf, stretchOf } from './paging';
 
 export class MovementReader {
   constructor(
@@ -67,7 +68,7 @@ export class MovementReader {
 
   find(
     filter: MovementFilter,
-    range: Range,
+    range: Span,
     limit: number,
     after?: Position,
   ): Promise<Position[]> {

@@ -1,45 +1,30 @@
-import { dayBounds } from '../../../domain/siteTime';
+import type { Span } from '../../../domain/siteTime';
+import { spanOf } from '../../../domain/timeRange';
 import type { Position, Stretch } from '../../database/queries/streams';
 import { invalid } from '../../refusal';
-
-export interface Range {
-  from: number;
-  /** Excluded. */
-  until: number;
-}
-
-const END_OF_TIME = 8.64e15;
 
 export function badCursor(): Error {
   return invalid('cursor', 'Pass back the "next" of the previous page');
 }
 
 export function rangeOf(
-  { from, to }: { from?: string; to?: string },
+  ends: { from?: string; to?: string },
   zone: string,
-): Range {
-  const boundsOf = (text: string): { start: number; end: number } =>
-    text.includes('T')
-      ? { start: Date.parse(text), end: Date.parse(text) + 1 }
-      : dayBounds(text, zone);
-  const range = {
-    from: from ? boundsOf(from).start : 0,
-    until: to ? boundsOf(to).end : END_OF_TIME,
-  };
-  if (from && range.until <= range.from)
+): Span {
+  const range = spanOf(ends, zone);
+  if (ends.from && range.end <= range.start)
     throw invalid('to', 'The end must come after the start');
   return range;
 }
 
 export function stretchOf(
-  range: Range,
+  range: Span,
   limit: number,
   after?: Position,
 ): Stretch {
   return {
-    from: range.from,
-    before:
-      after && after.at < range.until ? after : { at: range.until, seq: 0 },
+    from: range.start,
+    before: after && after.at < range.end ? after : { at: range.end, seq: 0 },
     limit,
   };
 }

@@ -1,0 +1,74 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ActivityEntry } from '../../../../domain/activity';
+import {
+  Column,
+  IconDisc,
+  Row,
+  StatusCard,
+  Text,
+} from '../../../shared/components';
+import { useLanguage, useSiteTime } from '../../../shared/hooks';
+import { describeActivity, describeChange } from '../utils/describeActivity';
+
+interface Props {
+  entry: ActivityEntry;
+  names: ReadonlyMap<string, string>;
+}
+
+export const ActivityCard = memo(function ActivityCard({
+  entry,
+  names,
+}: Props): ReactElement {
+  const { t } = useTranslation('history');
+  const wording = { t, time: useSiteTime(), language: useLanguage(), names };
+  const { icon, tone, what, outcome } = describeActivity(entry, wording);
+  const about = [
+    entry.name,
+    entry.userName &&
+      (entry.name
+        ? t('activity.by', { name: entry.userName })
+        : entry.userName),
+    entry.note,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <StatusCard>
+      <Row gap={12} style={styles.top}>
+        <IconDisc icon={icon} tone={tone} size={36} />
+        <Column gap={2} style={styles.fill}>
+          <Row style={styles.top}>
+            <Text variant="strong" style={styles.fill}>
+              {what}
+            </Text>
+            <Text variant="small" tone="soft" figures>
+              {wording.time.seconds(entry.at)}
+            </Text>
+          </Row>
+          {about ? (
+            <Text variant="small" tone="soft">
+              {about}
+            </Text>
+          ) : null}
+          {outcome ? (
+            <Text variant="small" tone={tone}>
+              {outcome}
+            </Text>
+          ) : null}
+          {entry.changes.map(change => (
+            <Text key={change.field} variant="small">
+              {describeChange(change, wording)}
+            </Text>
+          ))}
+        </Column>
+      </Row>
+    </StatusCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type ActivityEntry,
+  type ActivityFilter,
+  activityKindsFor,
+} from '../../../../domain/activity';
+import { SECOND } from '../../../../domain/time';
+import { usePagedQuery } from '../../../shared/api';
+import { ChipRow, EmptyState, FilterChip } from '../../../shared/components';
+import { useSession } from '../../../shared/hooks';
+import { useNamesById } from '../hooks/useNamesById';
+import { ActivityCard } from './ActivityCard';
+import { BarrierChip } from './BarrierChip';
+import { DayList } from './DayList';
+import { RangeChip } from './RangeChip';
+
+/** The live link does not carry the log. */
+const REFRESH_MS = 5 * SECOND;
+
+export function ActivityTab({
+  barrierId,
+}: {
+  barrierId?: string;
+}): ReactElement {
+  const { t } = useTranslation('history');
+  const [filter, setFilter] = useState<ActivityFilter>({ barrierId });
+  const [scrolledAway, setScrolledAway] = useState(false);
+  const query = usePagedQuery<ActivityEntry>('/activity', filter, {
+    refetchInterval: !scrolledAway && REFRESH_MS,
+  });
+  const kinds = activityKindsFor(useSession().user.role).map(value => ({
+    value,
+    label: t(`activity.kind.${value}`),
+  }));
+  const names = useNamesById();
+  const change = (changed: ActivityFilter): void =>
+    setFilter({ ...filter, ...changed });
+
+  return (
+    <>
+      <ChipRow>
+        <RangeChip value={filter} onChange={change} />
+        <BarrierChip
+          value={filter.barrierId}
+          onChange={id => change({ barrierId: id })}
+        />
+        <FilterChip
+          label={t('activity.kindLabel')}
+          options={kinds}
+          value={filter.kind}
+          onChange={kind => change({ kind })}
+        />
+      </ChipRow>
+      <DayList
+        key={JSON.stringify(filter)}
+        query={query}
+        items={query.items}
+        onScrolledAway={setScrolledAway}
+        renderItem={entry => <ActivityCard entry={entry} names={names} />}
+        empty={
+          <EmptyState
+            icon="clipboard-text-clock-outline"
+            title={t('activity.empty')}
+            message={t('activity.emptyHint')}
+            action={
+              Object.values(filter).some(Boolean)
+                ? { label: t('clearFilters'), onPress: () => setFilter({}) }
+                : undefined
+            }
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,144 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { addDays, siteDateOf } from '../../../../domain/siteTime';
+import { useErrorWords } from '../../../shared/api';
+import {
+  Button,
+  ErrorState,
+  LoadingState,
+  Notice,
+  SectionLabel,
+} from '../../../shared/components';
+import { space } from '../../../shared/constants/theme';
+import { useSiteTime } from '../../../shared/hooks';
+import { useToday } from '../hooks/useToday';
+
+/** Further down than this, the reader has left the newest rows. */
+const TOP_SLACK = 8;
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<unknown>;
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  onScrolledAway: (away: boolean) => void;
+  /** Rows held back while the reader is further down. */
+  waiting?: number;
+  /** Rows that touch, as in a table. */
+  dense?: boolean;
+  empty: ReactElement;
+  footer?: ReactElement | null;
+}
+
+/** An endless list, newest first, with a heading for each of the site's days. */
+export function DayList<Item extends { id: string; at: string }>({
+  query,
+  items,
+  renderItem,
+  onScrolledAway,
+  waiting = 0,
+  dense,
+  empty,
+  footer,
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation('history');
+  const errorWords = useErrorWords();
+  const time = useSiteTime();
+  const today = useToday();
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => onScrolledAway(false), [onScrolledAway]);
+
+  const dayOf = (item?: Item): string | undefined =>
+    item && siteDateOf(Date.parse(item.at), time.zone);
+  const retry = (): void =>
+    void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+
+  function headingOf(item: Item): string {
+    const day = dayOf(item) ?? today;
+    const near = {
+      [today]: t('range.today'),
+      [addDays(today, -1)]: t('range.yesterday'),
+    }[day];
+    const year =
+      day.slice(0, 4) === today.slice(0, 4) ? '' : ` ${day.slice(0, 4)}`;
+    return near ? `${near} · ${time.date(item.at)}` : time.date(item.at) + year;
+  }
+
+  function whenEmpty(): ReactElement {
+    if (query.isError)
+      return <ErrorState error={query.error} onRetry={retry} />;
+    return query.isPending ? <LoadingState /> : empty;
+  }
+
+  function atEnd(): ReactElement | null | undefined {
+    if (query.isError && items.length > 0) {
+      return (
+        <Notice tone="warn" action={{ label: t('retry'), onPress: retry }}>
+          {errorWords(query.error)}
+        </Notice>
+      );
+    }
+    return query.hasNextPage ? <LoadingState /> : footer;
+  }
+
+  return (
+    <View style={styles.fill}>
+      <FlatList
+        ref={list}
+        data={items}
+        extraData={today}
+        keyExtractor={item => item.id}
+        renderItem={({ item, index }) => (
+          <View style={!dense && styles.spaced}>
+            {dayOf(item) !== dayOf(items[index - 1]) && (
+              <View style={[styles.day, dense && styles.denseDay]}>
+                <SectionLabel tone="soft">{headingOf(item)}</SectionLabel>
+              </View>
+            )}
+            {renderItem(item)}
+          </View>
+        )}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={20}
+        scrollEventThrottle={50}
+        onScroll={event =>
+          onScrolledAway(event.nativeEvent.contentOffset.y > TOP_SLACK)
+        }
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
+            void query.fetchNextPage();
+        }}
+        ListEmptyComponent={whenEmpty()}
+        ListFooterComponent={atEnd()}
+      />
+      {waiting > 0 && (
+        <View style={styles.arrivals}>
+          <Button
+            compact
+            kind="bright"
+            icon="arrow-up"
+            label={t('waiting', { count: waiting })}
+            onPress={() =>
+              list.current?.scrollToOffset({ offset: 0, animated: false })
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, paddingBottom: space.lg },
+  spaced: { paddingBottom: space.sm },
+  day: { paddingBottom: space.sm },
+  denseDay: {
+    paddingHorizontal: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+  arrivals: { position: 'absolute', top: space.sm, alignSelf: 'center' },
+});

@@ -1,0 +1,111 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  MAX_PDF_MOVEMENTS,
+  type MovementExportQuery,
+  type MovementFilter,
+} from '../../../../domain/movement';
+import { DAY } from '../../../../domain/time';
+import { useApiMutation, useErrorWords } from '../../../shared/api';
+import {
+  Button,
+  Dialog,
+  Notice,
+  Segments,
+  Text,
+} from '../../../shared/components';
+import { useLanguage, useSettings, useSiteTime } from '../../../shared/hooks';
+import { serverNow } from '../../../store/site';
+import { useRangeLabel } from './RangeChip';
+
+type Format = MovementExportQuery['format'];
+
+const MIME_TYPES: Record<Format, string> = {
+  csv: 'text/csv',
+  pdf: 'application/pdf',
+};
+const FORMATS = [
+  { value: 'csv', label: 'CSV' },
+  { value: 'pdf', label: 'PDF' },
+] as const;
+
+export function ExportDialog({
+  filter,
+  onClose,
+}: {
+  filter: MovementFilter;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('history');
+  const lang = useLanguage();
+  const errorWords = useErrorWords();
+  const time = useSiteTime();
+  const range = useRangeLabel(filter);
+  const keptSince = time.day(
+    serverNow() - (useSettings()?.retentionDays ?? 0) * DAY,
+  );
+  const [format, setFormat] = useState<Format>('csv');
+  const [bytes, setBytes] = useState(0);
+  const saving = useApiMutation(
+    api => {
+      setBytes(0);
+      const file = {
+        fileName: `movements-kept-since-${keptSince}.${format}`,
+        mimeType: MIME_TYPES[format],
+        onProgress: setBytes,
+      };
+      return api.save('/movements/export', { ...filter, format, lang }, file);
+    },
+    { onSuccess: onClose },
+  );
+  const megabytes = (bytes / 1e6).toLocaleString(lang, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
+
+  return (
+    <Dialog
+      visible
+      icon="export-variant"
+      title={t('exporting.title')}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            grow
+            kind="outline"
+            label={saving.isPending ? t('exporting.hide') : t('cancel')}
+            onPress={onClose}
+          />
+          <Button
+            grow
+            label={t('exporting.start', { format: format.toUpperCase() })}
+            busy={saving.isPending}
+            onPress={() => saving.mutate()}
+          />
+        </>
+      }
+    >
+      <Text tone="soft">{t('exporting.scope', { range })}</Text>
+      <Segments<Format>
+        label={t('exporting.format')}
+        options={FORMATS}
+        value={format}
+        onChange={setFormat}
+      />
+      <Text variant="small" tone="faint">
+        {`${t(`exporting.${format}`, { most: MAX_PDF_MOVEMENTS.toLocaleString(lang) })} ${t('keptSince', { date: time.calendarDate(keptSince) })}`}
+      </Text>
+      {saving.isPending && (
+        <Text role="status" variant="small" tone="glow" figures>
+          {bytes > 0
+            ? t('exporting.received', { megabytes })
+            : t('exporting.preparing')}
+        </Text>
+      )}
+      {saving.isError && (
+        <Notice tone="danger">{errorWords(saving.error)}</Notice>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Movement } from '../../../../domain/movement';
+import { Row, StatusCard, Text } from '../../../shared/components';
+import { useSiteTime } from '../../../shared/hooks';
+import { useMovementWords } from '../hooks/useMovementWords';
+import { useToday } from '../hooks/useToday';
+import { Outcome, RESULT_LOOKS } from './Outcome';
+
+interface Props {
+  movement: Movement;
+  onPress?: (id: string) => void;
+  hideBarrier?: boolean;
+  /** Under a heading that names the day. */
+  hideDate?: boolean;
+}
+
+export const MovementCard = memo(function MovementCard({
+  movement,
+  onPress,
+  hideBarrier,
+  hideDate,
+}: Props): ReactElement {
+  const words = useMovementWords();
+  const time = useSiteTime();
+  const today = useToday();
+  const { at, direction, result } = movement;
+  const who = words.whoOf(movement);
+  const when =
+    hideDate || time.day(at) === today ? time.seconds(at) : time.dateTime(at);
+  const where = [
+    !hideBarrier && movement.barrierName,
+    direction !== 'none' && words.direction[direction],
+    words.method[movement.method],
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const outcome = words.outcomeOf(movement);
+  return (
+    <StatusCard
+      tone={RESULT_LOOKS[result].tone}
+      onPress={onPress && (() => onPress(movement.id))}
+      accessibilityLabel={[who, when, where, outcome].join(', ')}
+    >
+      <Row spread>
+        <Text variant="strong" numberOfLines={1} style={styles.who}>
+          {who}
+        </Text>
+        <Text variant="small" tone="soft" figures>
+          {when}
+        </Text>
+      </Row>
+      <Text variant="small" tone="soft" numberOfLines={2}>
+        {where}
+      </Text>
+      <Outcome result={result}>{outcome}</Outcome>
+    </StatusCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  who: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { MovementFilter } from '../../../../domain/movement';
+import { EmptyState, SearchInput, Text } from '../../../shared/components';
+import { space } from '../../../shared/constants/theme';
+import { useIsWide, useSiteTime } from '../../../shared/hooks';
+import type { HistoryFilter } from '../hooks/useHistoryFilter';
+import { useMovements } from '../hooks/useMovements';
+import { DayList } from './DayList';
+import { MovementCard } from './MovementCard';
+import { MovementFilters } from './MovementFilters';
+import { MovementRow, MovementTableHead } from './MovementRow';
+import { WhySheet } from './WhySheet';
+
+function isFiltered(filter: MovementFilter): boolean {
+  return Object.values(filter).some(Boolean);
+}
+
+export function MovementsTab({
+  filter,
+  text,
+  setText,
+  change,
+  clear,
+}: HistoryFilter): ReactElement {
+  const { t } = useTranslation('history');
+  const wide = useIsWide();
+  const time = useSiteTime();
+  const [scrolledAway, setScrolledAway] = useState(false);
+  const [explained, setExplained] = useState<string | null>(null);
+  const { movements, query, waiting } = useMovements(filter, {
+    paused: scrolledAway,
+  });
+  const keptSince = query.data?.pages[0]?.keptSince;
+
+  return (
+    <>
+      <SearchInput
+        label={t('searchLabel')}
+        value={text}
+        onChangeText={setText}
+      />
+      <MovementFilters
+        filter={filter}
+        onChange={change}
+        holderName={movements[0]?.holderName}
+      />
+      {wide && movements.length > 0 && <MovementTableHead />}
+      <DayList
+        key={JSON.stringify(filter)}
+        query={query}
+        items={movements}
+        waiting={waiting}
+        dense={wide}
+        onScrolledAway={setScrolledAway}
+        renderItem={movement =>
+          wide ? (
+            <MovementRow movement={movement} onPress={setExplained} />
+          ) : (
+            <MovementCard hideDate movement={movement} onPress={setExplained} />
+          )
+        }
+        empty={
+          isFiltered(filter) ? (
+            <EmptyState
+              icon="filter-remove-outline"
+              title={t('empty.filtered')}
+              message={t('empty.filteredHint')}
+              action={{ label: t('clearFilters'), onPress: clear }}
+            />
+          ) : (
+            <EmptyState
+              icon="history"
+              title={t('empty.none')}
+              message={t('empty.noneHint')}
+            />
+          )
+        }
+        footer={
+          keptSince ? (
+            <Text variant="caption" tone="faint" center style={styles.kept}>
+              {t('keptSince', { date: time.calendarDate(time.day(keptSince)) })}
+            </Text>
+          ) : null
+        }
+      />
+      <WhySheet movementId={explained} onClose={() => setExplained(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  kept: { marginTop: space.md },
+});

@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MovementDetail } from '../../../../domain/movement';
+import { SECOND } from '../../../../domain/time';
+import { useApiQuery } from '../../../shared/api';
+import { DockingSheet, IconText, Loaded } from '../../../shared/components';
+import { useLiveMessage, useSiteTime } from '../../../shared/hooks';
+import { useMovementWords } from '../hooks/useMovementWords';
+import { CheckList } from './CheckList';
+import { HolderLink, NextSteps } from './NextSteps';
+
+/** A report that took longer than this waited somewhere, which is worth saying. */
+const NOTABLE_DELAY = 15 * SECOND;
+
+interface Props {
+  movementId: string | null;
+  onClose: () => void;
+}
+
+export function WhySheet({ movementId, onClose }: Props): ReactElement | null {
+  return movementId ? (
+    <Why key={movementId} id={movementId} onClose={onClose} />
+  ) : null;
+}
+
+function Why({
+  id,
+  onClose,
+}: {
+  id: string;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('history');
+  const words = useMovementWords();
+  const time = useSiteTime();
+  const query = useApiQuery<MovementDetail>(`/movements/${id}`);
+  useLiveMessage('movement', message => {
+    if (message.movement.id === id) void query.refetch();
+  });
+  const movement = query.data;
+
+  function titleOf(shown: MovementDetail): string {
+    const name = shown.method === 'cloud' ? null : words.nameOf(shown);
+    return name
+      ? t(`why.${shown.result}`, { name })
+      : t(`why.barrier_${shown.result}`, { name: shown.barrierName });
+  }
+
+  function subtitleOf(shown: MovementDetail): string {
+    const { barrierName, direction, at, plate, holderName } = shown;
+    return [
+      barrierName,
+      direction !== 'none' && words.direction[direction],
+      `${time.date(at)}, ${time.seconds(at)}`,
+      plate && holderName,
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  return (
+    <DockingSheet
+      visible
+      modal
+      onClose={onClose}
+      title={movement ? titleOf(movement) : t('why.loading')}
+      subtitle={movement && subtitleOf(movement)}
+      footer={movement && <NextSteps movement={movement} onLeave={onClose} />}
+    >
+      <Loaded query={query}>
+        {shown => (
+          <>
+            <CheckList movement={shown} />
+            <Remarks movement={shown} />
+            <HolderLink movement={shown} onLeave={onClose} />
+          </>
+        )}
+      </Loaded>
+    </DockingSheet>
+  );
+}
+
+function Remarks({ movement }: { movement: MovementDetail }): ReactElement {
+  const { t } = useTranslation('history');
+  const time = useSiteTime();
+  const words = useMovementWords();
+  const { at, receivedAt, note, flagged, reading, method, checks } = movement;
+  const delay = Date.parse(receivedAt) - Date.parse(at);
+  const readingShown = checks.some(({ check }) => check === 'credential');
+  return (
+    <>
+      {reading && !readingShown ? (
+        <IconText icon="card-account-details-outline">
+          {t('check.credential.readAs', {
+            method: words.method[method],
+            reading,
+          })}
+        </IconText>
+      ) : null}
+      {note ? (
+        <IconText icon="note-text-outline" tone="plain">
+          {t('why.note', { note })}
+        </IconText>
+      ) : null}
+      {flagged && (
+        <IconText icon="clock-alert-outline" tone="warn">
+          {t('why.flagged')}
+        </IconText>
+      )}
+      {delay > NOTABLE_DELAY && (
+        <IconText icon="clock-outline">
+          {t('why.late', {
+            date: time.dateTime(receivedAt),
+            gap: time.duration(delay),
+          })}
+        </IconText>
+      )}
+    </>
+  );
+}

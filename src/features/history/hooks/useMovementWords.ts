@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Movement } from '../../../../domain/movement';
+import { MOVEMENT_WORDS } from '../../../../domain/words/movements';
+import { useLanguage } from '../../../shared/hooks';
+
+export type Who = Pick<
+  Movement,
+  | 'method'
+  | 'holderName'
+  | 'plate'
+  | 'reading'
+  | 'vehicleClass'
+  | 'permissionId'
+> &
+  Partial<Pick<Movement, 'userName'>>;
+export type Outcome = Pick<Movement, 'result' | 'reasonCode'> &
+  Partial<Pick<Movement, 'note' | 'undelivered'>>;
+
+export type MovementWords = (typeof MOVEMENT_WORDS)['en'] & {
+  /** The plate or name by which the desk knows it, if there is one. */
+  nameOf(movement: Who): string | null;
+  whoOf(movement: Who): string;
+  outcomeOf(movement: Outcome): string;
+  classOf(vehicleClass: string): string;
+};
+
+export function useMovementWords(): MovementWords {
+  const { t } = useTranslation('history');
+  const words = MOVEMENT_WORDS[useLanguage()];
+  return useMemo(() => {
+    const classOf = (vehicleClass: string): string =>
+      t(`vehicleClass.${vehicleClass.toLowerCase()}`, {
+        defaultValue: '',
+        nsSeparator: false,
+      }) || vehicleClass;
+    const nameOf = (who: Who): string | null =>
+      who.userName ?? who.plate ?? who.holderName ?? who.reading;
+    return {
+      ...words,
+      classOf,
+      nameOf,
+      whoOf: who =>
+        [nameOf(who), who.plate && who.holderName]
+          .filter(Boolean)
+          .join(' · ') ||
+        (who.vehicleClass
+          ? classOf(who.vehicleClass)
+          : t(`nameless.${who.method}`)),
+      outcomeOf({ result, reasonCode, note, undelivered }) {
+        const reason = words.reason[reasonCode];
+        const lead = undelivered ? t('notCarriedOut') : words.result[result];
+        const byHand =
+          reasonCode === 'opened_by_operator' ||
+          reasonCode === 'emergency_passage';
+        if (byHand)
+          return [reason.charAt(0).toUpperCase() + reason.slice(1), note]
+            .filter(Boolean)
+            .join(': ');
+        return [`${lead}: ${reason}`, note].filter(Boolean).join(' · ');
+      },
+    };
+  }, [t, words]);
+}

@@ -1,0 +1,115 @@
+import type { TFunction } from 'i18next';
+import type { ActivityEntry, FieldChange } from '../../../../domain/activity';
+import { instant } from '../../../../domain/fields';
+import { SECOND } from '../../../../domain/time';
+import type { Language } from '../../../../domain/vocabulary';
+import { describeAutomatic } from '../../../../domain/words/automatic';
+import type { IconName } from '../../../shared/components';
+import type { Tone } from '../../../shared/constants/theme';
+import type { SiteTime } from '../../../shared/utils/siteTimeFormat';
+import { commandReasonText } from '../../commands';
+
+export interface ActivityWording {
+  t: TFunction;
+  time: SiteTime;
+  language: Language;
+  names: ReadonlyMap<string, string>;
+}
+
+export interface DescribedActivity {
+  icon: IconName;
+  tone: Tone;
+  what: string;
+  /** How it ended, or what caused it. */
+  outcome?: string;
+}
+
+const ANY_ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+function command(
+  { action, outputName, durationSeconds, status, reason }: ActivityEntry,
+  { t, time }: ActivityWording,
+): DescribedActivity {
+  const output =
+    outputName &&
+    (t(`commands:reservedOutput.${outputName}`, { defaultValue: '' }) ||
+      outputName);
+  const what = [
+    [t(`commands:action.${action}.word`), output].filter(Boolean).join(': '),
+    durationSeconds && time.duration(durationSeconds * SECOND),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  if (status === 'done')
+    return {
+      icon: 'gesture-tap-button',
+      tone: 'ok',
+      what,
+      outcome: t('activity.done'),
+    };
+  const outcome =
+    status === 'timeout'
+      ? t('activity.timeout')
+      : t('activity.failed', { reason: commandReasonText(t, reason) });
+  return { icon: 'gesture-tap-button', tone: 'warn', what, outcome };
+}
+
+export function describeActivity(
+  entry: ActivityEntry,
+  wording: ActivityWording,
+): DescribedActivity {
+  const { t } = wording;
+  const { action } = entry;
+  const subject = t(`activity.subject.${entry.subject}`, {
+    defaultValue: entry.subject ?? '',
+  });
+  switch (entry.kind) {
+    case 'command':
+      return command(entry, wording);
+    case 'automatic': {
+      const { what, why } = describeAutomatic(entry, wording.language);
+      return { icon: 'clock-outline', tone: 'soft', what, outcome: why };
+    }
+    case 'sign_in':
+      return {
+        icon: 'login',
+        tone: action === 'signed_in' ? 'soft' : 'warn',
+        what: t(`activity.action.${action}`),
+      };
+    case 'edit':
+      return {
+        icon: 'pencil-outline',
+        tone: 'glow',
+        what: t(`activity.action.${action}`, { subject }),
+      };
+    case 'export':
+      return {
+        icon: 'export-variant',
+        tone: 'glow',
+        what: t('activity.action.exported', {
+          subject,
+          format: action.toUpperCase(),
+        }),
+      };
+  }
+}
+
+export function describeChange(
+  { field, from, to }: FieldChange,
+  { t, time, names }: ActivityWording,
+): string {
+  const label = field
+    .split('.')
+    .map(part => t(`activity.field.${part}`, { defaultValue: part }))
+    .join(', ');
+  function shown(value: string | null): string {
+    if (value === null) return '–';
+    if (value === 'true' || value === 'false') return t(`activity.${value}`);
+    return instant.safeParse(value).success
+      ? time.full(value)
+      : value.replace(ANY_ID, id => names.get(id) ?? t('activity.deleted'));
+  }
+  return from === null && to === null
+    ? t('activity.secretChanged', { field: label })
+    : `${label}: ${shown(from)} → ${shown(to)}`;
+}

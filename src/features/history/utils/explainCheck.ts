@@ -1,0 +1,164 @@
+import type { TFunction } from 'i18next';
+import type { Check, CheckOf } from '../../../../domain/access/checks';
+import {
+  credentialMethodOf,
+  isSecret,
+} from '../../../../domain/access/credentials';
+import type { AccessAnswer, Movement } from '../../../../domain/movement';
+import type { WeeklyWindow } from '../../../../domain/schedule';
+import { DAY } from '../../../../domain/time';
+import type { SiteTime } from '../../../shared/utils/siteTimeFormat';
+import type { MovementWords } from '../hooks/useMovementWords';
+
+/** A recorded movement, or the answer to "Would this get in?". */
+export type Explained = AccessAnswer & Partial<Pick<Movement, 'userName'>>;
+
+export interface Wording {
+  t: TFunction;
+  time: SiteTime;
+  words: MovementWords;
+}
+
+/** Further from the movement than this, a date needs its year. */
+const SAME_SEASON = 180 * DAY;
+
+function validity(
+  { validFrom, validTo, passed }: CheckOf<'validity'>,
+  { at }: Explained,
+  { t, time }: Wording,
+): string {
+  const gap = (end: string): number =>
+    Math.abs(Date.parse(end) - Date.parse(at));
+  const facts = (end: string): Record<string, string> => ({
+    date:
+      gap(end) < SAME_SEASON
+        ? time.dateTime(end)
+        : `${time.calendarDate(time.day(end))}, ${time.time(end)}`,
+    gap: time.duration(gap(end)),
+  });
+  if (passed)
+    return validTo
+      ? t('check.validity.until', facts(validTo))
+      : t('check.validity.since', facts(validFrom));
+  return validTo && at >= validTo
+    ? t('check.validity.ended', facts(validTo))
+    : t('check.validity.starts', facts(validFrom));
+}
+
+/** Days with the same hours are named together, Monday first. */
+function windowsInWords(
+  windows: readonly WeeklyWindow[],
+  time: SiteTime,
+): string {
+  const days = new Map<string, string[]>();
+  for (const { day, start, end } of [...windows].sort(
+    (a, b) => (a.day || 7) - (b.day || 7),
+  )) {
+    const hours = `${start}–${end}`;
+    days.set(hours, [...(days.get(hours) ?? []), time.weekday(day, 'short')]);
+  }
+  return Array.from(
+    days,
+    ([hours, names]) => `${names.join(', ')} ${hours}`,
+  ).join('; ');
+}
+
+function credential(
+  { anyOfClass, passed }: CheckOf<'credential'>,
+  movement: Explained,
+  { t, words }: Wording,
+): string {
+  const { method, reading, vehicleClass } = movement;
+  const kind = credentialMethodOf(method);
+  if (anyOfClass)
+    return t('check.credential.anyOfClass', {
+      name: words.classOf(anyOfClass),
+    });
+  if (kind && isSecret(kind)) return t(`check.credential.${kind}`);
+  if (reading)
+    return t('check.credential.readAs', {
+      method: words.method[method],
+      reading,
+    });
+  if (vehicleClass)
+    return t('check.vehicle_class.seen', { seen: words.classOf(vehicleClass) });
+  return t(passed ? 'check.credential.matched' : 'check.credential.unmatched', {
+    method: words.method[method],
+  });
+}
+
+/** The facts behind a check, in one line. */
+export function factsOf(
+  check: Check,
+  movement: Explained,
+  wording: Wording,
+): string | null {
+  const { t, time, words } = wording;
+  switch (check.check) {
+    case 'emergency_lock':
+      return (
+        check.lockName && t('check.emergency_lock.on', { name: check.lockName })
+      );
+    case 'attempts':
+      return (
+        check.blockedUntil &&
+        t('check.attempts.until', { time: time.seconds(check.blockedUntil) })
+      );
+    case 'credential':
+      return credential(check, movement, wording);
+    case 'revocation':
+      if (check.revoked) return t(`check.revocation.${check.revoked}`);
+      return (
+        movement.holderName &&
+        t('check.revocation.of', { name: movement.holderName })
+      );
+    case 'validity':
+      return validity(check, movement, wording);
+    case 'weekly_window':
+      if (check.windows.length === 0) return t('check.weekly_window.anyTime');
+      return t(
+        check.passed
+          ? 'check.weekly_window.within'
+          : 'check.weekly_window.only',
+        { windows: windowsInWords(check.windows, time) },
+      );
+    case 'coverage':
+      if (check.groupName)
+        return t('check.coverage.group', { name: check.groupName });
+      return t(
+        check.passed ? 'check.coverage.direct' : 'check.coverage.missing',
+        { name: movement.barrierName },
+      );
+    case 'vehicle_class':
+      return [
+        check.required &&
+          t('check.vehicle_class.required', {
+            required: words.classOf(check.required),
+          }),
+        check.seen
+          ? t('check.vehicle_class.seen', { seen: words.classOf(check.seen) })
+          : t('check.vehicle_class.unseen'),
+      ]
+        .filter(Boolean)
+        .join(' · ');
+    case 'barrier_lock':
+      return (
+        [
+          check.lockedBy &&
+            t('check.barrier_lock.by', { name: check.lockedBy }),
+          check.lockNote,
+        ]
+          .filter(Boolean)
+          .join(': ') || null
+      );
+    case 'operator':
+      return [t(`commands:action.${check.action}.word`), movement.userName]
+        .filter(Boolean)
+        .join(' · ');
+    case 'hub':
+    case 'delivery':
+      return t(`onSite.${movement.reasonCode}`, {
+        defaultValue: words.reason[movement.reasonCode],
+      });
+  }
+}
