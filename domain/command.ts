@@ -61,6 +61,8 @@ export const commandInput = z
     note: note.nullish(),
     drill: z.boolean().nullish(),
     confirmName: line(200).nullish(),
+    /** A request held up on a stalled connection must not move anything after its sender gave up. */
+    notAfter: instant.nullish(),
   })
   .superRefine((input, context) => {
     const refuse = (field: keyof typeof input, message: string): void =>
@@ -124,4 +126,24 @@ export function outcomeOf(
     if (first) return { status, reason: first.reason };
   }
   return { status: 'done', reason: null };
+}
+
+/** With neither a barrier nor a group, the target is the whole site. */
+export interface Target {
+  barrierId: string | null;
+  groupId: string | null;
+}
+
+export function targetOf(
+  named: Pick<CommandInput, 'barrierId' | 'groupId' | 'site'>,
+): Target {
+  return { barrierId: named.barrierId ?? null, groupId: named.groupId ?? null };
+}
+
+export function isSite(target: Target): boolean {
+  return !target.barrierId && !target.groupId;
+}
+
+export function isSameTarget(one: Target, other: Target): boolean {
+  return one.barrierId === other.barrierId && one.groupId === other.groupId;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, instant, note } from './fields';
+import { movement } from './movement';
 
 export const unsecuredCause = z.enum([
   'offline',
@@ -38,8 +39,14 @@ export const emergency = z.object({
   startedBy: z.string(),
   releasedAt: instant.nullable(),
   releasedBy: z.string().nullable(),
-  /** Live while the lock stands; afterwards, as they were at its release. */
-  members: z.array(security.extend({ barrierId: id, name: z.string() })),
+  members: z.array(
+    security.extend({
+      barrierId: id,
+      name: z.string(),
+      /** Null while the lock stands. Afterwards no member counts as `secured`. */
+      securedAtRelease: z.boolean().nullable(),
+    }),
+  ),
 });
 export type Emergency = z.infer<typeof emergency>;
 
@@ -57,6 +64,7 @@ export const timelineEntry = z.object({
     'released',
   ]),
   by: z.string().nullable(),
+  barrierId: id.nullable(),
   barrierName: z.string().nullable(),
   why: unsecuredCause.nullable(),
   note: z.string().nullable(),
@@ -65,6 +73,9 @@ export type TimelineEntry = z.infer<typeof timelineEntry>;
 
 export const emergencyRecord = emergency.extend({
   timeline: z.array(timelineEntry),
+  /** Denied at its members while it stood, oldest first. History has any beyond these. */
+  attempts: z.array(movement),
+  moreAttempts: z.boolean(),
 });
 export type EmergencyRecord = z.infer<typeof emergencyRecord>;
 

@@ -35,7 +35,7 @@ export const liveMessage = z.discriminatedUnion('type', [
     /** The locks that stand; empty for roles that may not read their records. */
     emergencies: z.array(emergency),
   }),
-  z.object({ type: z.literal('ping') }),
+  z.object({ type: z.literal('ping'), now: instant }),
   z.object({ type: z.literal('barrier'), barrier }),
   z.object({ type: z.literal('barrier_removed'), id }),
   z.object({ type: z.literal('command'), command }),

@@ -1,0 +1,90 @@
+import type { CommandAction, CommandStatus } from '../../../domain/command';
+import type { TimelineEntry, UnsecuredCause } from '../../../domain/emergency';
+import type { Direction, ReadingKind } from '../../../domain/vocabulary';
+
+interface Document {
+  id: string;
+  /** JSON. These tables are only ever read whole, at start. */
+  body: string;
+}
+
+export interface CommandRow {
+  id: string;
+  action: CommandAction;
+  barrierId: string | null;
+  groupId: string | null;
+  /** JSON: the barriers that the target held when the command was given. */
+  memberIds: string;
+  outputName: string | null;
+  durationSeconds: number | null;
+  direction: Direction | null;
+  note: string | null;
+  userId: string | null;
+  userName: string;
+  emergencyId: string | null;
+  createdAt: number;
+}
+
+/** A member with no row is pending. */
+export interface CommandResultRow {
+  commandId: string;
+  barrierId: string;
+  status: CommandStatus;
+  reason: string | null;
+  /** Tells a repeated acknowledgement from a late one. */
+  acknowledged: 0 | 1;
+  at: number;
+}
+
+/** With neither a barrier nor a group, the target is the site. */
+export interface EmergencyRow {
+  id: string;
+  name: string;
+  barrierId: string | null;
+  groupId: string | null;
+  drill: 0 | 1;
+  note: string | null;
+  startedAt: number;
+  userId: string | null;
+  startedBy: string;
+  releasedAt: number | null;
+  releasedBy: string | null;
+  /** JSON, written at the release. */
+  members: string | null;
+}
+
+export interface EmergencyEntryRow {
+  id: string;
+  emergencyId: string;
+  at: number;
+  kind: TimelineEntry['kind'];
+  by: string | null;
+  barrierId: string | null;
+  barrierName: string | null;
+  why: UnsecuredCause | null;
+  note: string | null;
+}
+
+export interface SiteTables {
+  controllers: { id: string; name: string; keyDigest: string };
+  /** What each controller last said, saved together with when it said it. */
+  controllerReports: Document;
+  barriers: Document;
+  standings: Document;
+  groups: Document;
+  schedules: Document;
+  commands: CommandRow;
+  commandResults: CommandResultRow;
+  emergencies: EmergencyRow;
+  emergencyEntries: EmergencyEntryRow;
+  /** The ids of panic and forced-open events, so that a repeat does nothing. */
+  hubEvents: { id: string; at: number };
+  /** The latest of each kind. */
+  readings: {
+    id: string;
+    barrierId: string;
+    kind: ReadingKind;
+    value: number;
+    at: number;
+  };
+}

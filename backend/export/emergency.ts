@@ -1,0 +1,122 @@
+import type { EmergencyRecord } from '../../domain/emergency';
+import type { Settings } from '../../domain/settings';
+import type { Language } from '../../domain/vocabulary';
+import {
+  EMERGENCY_WORDS,
+  emergencyTitle,
+  lockedBy,
+  timelineRows,
+} from '../../domain/words/emergencies';
+import type { PdfReport } from './pdf';
+import { wallTime } from './wallTime';
+
+const PAGE_WORDS = {
+  en: {
+    site: (site: string, zone: string): string =>
+      `${site}. Times are site time (${zone}).`,
+    locked: (at: string, by: string): string => `Locked ${at} by ${by}.`,
+    released: (at: string, by: string | null): string =>
+      `Released ${at} by ${by}.`,
+    standing: 'The lock still stands.',
+    made: (at: string, by: string): string => `Report made ${at} by ${by}.`,
+    moreAttempts:
+      'Only the last denied attempts are listed. The history has them all.',
+    barriers: 'Barriers',
+    barrier: 'Barrier',
+    firstSecured: 'First secured',
+    never: 'Never',
+    atRelease: 'At the release',
+    now: 'Now',
+    timeline: 'Timeline',
+    columns: ['Time', 'What', 'Details'],
+  },
+  de: {
+    site: (site: string, zone: string): string =>
+      `${site}. Alle Zeiten in Standortzeit (${zone}).`,
+    locked: (at: string, by: string): string => `Gesperrt ${at} durch ${by}.`,
+    released: (at: string, by: string | null): string =>
+      `Aufgehoben ${at} durch ${by}.`,
+    standing: 'Die Sperre besteht noch.',
+    made: (at: string, by: string): string =>
+      `Bericht erstellt ${at} von ${by}.`,
+    moreAttempts:
+      'Nur die letzten abgewiesenen Versuche sind aufgeführt. Der Verlauf enthält alle.',
+    barriers: 'Anlagen',
+    barrier: 'Anlage',
+    firstSecured: 'Erstmals gesichert',
+    never: 'Nie',
+    atRelease: 'Beim Aufheben',
+    now: 'Jetzt',
+    timeline: 'Ablauf',
+    columns: ['Zeit', 'Was', 'Einzelheiten'],
+  },
+};
+
+interface ReportContext {
+  language: Language;
+  settings: Settings;
+  by: string;
+  at: number;
+}
+
+export function emergencyReport(
+  record: EmergencyRecord,
+  { language, settings, by, at }: ReportContext,
+): PdfReport {
+  const [page, words] = [PAGE_WORDS[language], EMERGENCY_WORDS[language]];
+  const shown = (time: string | number): string =>
+    wallTime(new Date(time).getTime(), settings.timezone);
+  const firstSecured = new Map(
+    record.timeline
+      .filter(entry => entry.kind === 'secured')
+      .reverse()
+      .map(entry => [entry.barrierId, shown(entry.at)]),
+  );
+
+  return {
+    title: emergencyTitle(record, language),
+    lines: [
+      page.site(settings.siteName, settings.timezone),
+      page.locked(shown(record.startedAt), lockedBy(record, language)),
+      record.releasedAt
+        ? page.released(shown(record.releasedAt), record.releasedBy)
+        : page.standing,
+      page.made(shown(at), by),
+      ...(record.moreAttempts ? [page.moreAttempts] : []),
+    ],
+    tables: [
+      {
+        heading: page.barriers,
+        columns: [
+          { title: page.barrier, width: 3 },
+          { title: page.firstSecured, width: 2 },
+          { title: record.releasedAt ? page.atRelease : page.now, width: 4 },
+        ],
+        rows: record.members.map(member => [
+          member.name,
+          firstSecured.get(member.barrierId) ?? page.never,
+          [
+            (member.securedAtRelease ?? member.secured)
+              ? words.secured
+              : words.notSecured,
+            member.why && words.why[member.why],
+          ]
+            .filter(Boolean)
+            .join(' · '),
+        ]),
+      },
+      {
+        heading: page.timeline,
+        columns: page.columns.map((title, index) => ({
+          title,
+          width: index + 2,
+        })),
+        rows: timelineRows(record, language).map(row => [
+          shown(row.at),
+          row.what,
+          row.detail,
+        ]),
+      },
+    ],
+  };
+}

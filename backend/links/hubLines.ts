@@ -1,0 +1,107 @@
+import type { HubPolicy, ToHub } from '../../domain/hubMessages';
+import type { Site } from '../services/site';
+
+/** The part of a WebSocket that a hub's line needs. */
+export interface HubSocket {
+  readonly bufferedAmount: number;
+  send(text: string): void;
+  terminate(): void;
+  pause(): void;
+  resume(): void;
+}
+
+const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
+
+/** The outgoing side of one hub's connection: one frame a tick. */
+export class HubLine {
+  /** Until its hello, a hub gets answers only. */
+  greeted = false;
+  private messages: ToHub[] = [];
+  private readonly policiesOwed = new Set<string>();
+  private flushing = false;
+
+  constructor(
+    readonly socket: HubSocket,
+    private readonly policyOf: (channel: string) => HubPolicy | null,
+  ) {}
+
+  send(message: ToHub): void {
+    this.messages.push(message);
+    this.flushSoon();
+  }
+
+  sendPolicy(channel: string): void {
+    if (!this.greeted) return;
+    this.policiesOwed.add(channel);
+    this.flushSoon();
+  }
+
+  /** Goes out at once: the hub needs the time before it can read a policy. */
+  welcome(now: string): void {
+    this.greeted = true;
+    this.socket.send(JSON.stringify({ type: 'welcome', now } satisfies ToHub));
+  }
+
+  private flushSoon(): void {
+    if (this.flushing) return;
+    this.flushing = true;
+    process.nextTick(() => this.flush());
+  }
+
+  /** Policies lead the frame, so a lock reaches the hub before any grant or command of the same tick. */
+  private flush(): void {
+    const policies = Array.from(this.policiesOwed, (channel): ToHub => ({
+      type: 'policy',
+      channel,
+      policy: this.policyOf(channel),
+    }));
+    const frame = [...policies, ...this.messages];
+    this.policiesOwed.clear();
+    this.messages = [];
+    this.flushing = false;
+    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
+    else this.socket.send(JSON.stringify(frame.length > 1 ? frame : frame[0]));
+  }
+}
+
+/** The present connection of each controller. Nothing waits here for a hub that is away. */
+export class HubLines {
+  private readonly lines = new Map<string, HubLine>();
+
+  constructor(private readonly site: Site) {
+    site.board.on('policy', (controllerId, channel) =>
+      this.lines.get(controllerId)?.sendPolicy(channel),
+    );
+  }
+
+  /** A second connection with the same key replaces the first. */
+  open(controllerId: string, socket: HubSocket): HubLine {
+    this.cut(controllerId);
+    const line = new HubLine(socket, channel => {
+      const barrierId = this.site.layout.barrierIdAt(controllerId, channel);
+      return barrierId ? this.site.board.policy(barrierId) : null;
+    });
+    this.lines.set(controllerId, line);
+    return line;
+  }
+
+  isCurrent(controllerId: string, line: HubLine): boolean {
+    return this.lines.get(controllerId) === line;
+  }
+
+  send(controllerId: string, message: ToHub): void {
+    const line = this.lines.get(controllerId);
+    if (line?.greeted) line.send(message);
+  }
+
+  cut(controllerId: string): void {
+    const line = this.lines.get(controllerId);
+    if (!line) return;
+    this.lines.delete(controllerId);
+    line.socket.terminate();
+    const known = this.site.controllers.get(controllerId);
+    if (!known) return;
+    known.presence.disconnect();
+    this.site.showLink(known);
+  }
+}

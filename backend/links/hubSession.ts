@@ -1,0 +1,154 @@
+import { readFrame, type Skipped } from '../../domain/frames';
+import {
+  fromHub,
+  type FromHub,
+  type FromHubOf,
+} from '../../domain/hubMessages';
+import { MINUTE, toIso } from '../../domain/time';
+import type { Foundation } from '../foundation';
+import type { Services } from '../services';
+import type { KnownController } from '../services/site/controllers';
+import type { HubLine, HubSocket } from './hubLines';
+import { Pacer } from './pacer';
+
+const MAX_COMPLAINTS_PER_MINUTE = 20;
+
+/** The incoming side of one hub's connection. A hub speaks only for its own controller's channels. */
+export class HubSession {
+  private readonly line: HubLine;
+  private readonly pacer: Pacer;
+  private readonly controllerId: string;
+  private complaints = { minute: 0, count: 0 };
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly services: Services,
+    private readonly controller: KnownController,
+    socket: HubSocket,
+  ) {
+    this.controllerId = controller.row.id;
+    this.line = services.hubLines.open(this.controllerId, socket);
+    this.pacer = new Pacer(socket, foundation.clock);
+  }
+
+  receive(text: string): void {
+    if (!this.isCurrent()) return;
+    this.controller.presence.heard();
+    for (const message of readFrame(text, fromHub, skipped =>
+      this.complain(skipped),
+    )) {
+      this.pacer.count();
+      try {
+        this.handle(message);
+      } catch (error) {
+        this.logFailure(message, error);
+      }
+    }
+    this.services.site.showLink(this.controller);
+  }
+
+  closed(): void {
+    if (this.isCurrent()) this.services.hubLines.cut(this.controllerId);
+  }
+
+  private isCurrent(): boolean {
+    return this.services.hubLines.isCurrent(this.controllerId, this.line);
+  }
+
+  private handle(message: FromHub): void {
+    const { site, readings } = this.services;
+    switch (message.type) {
+      case 'hello':
+        return this.greet(message);
+      case 'ping':
+        return this.line.send({
+          type: 'pong',
+          now: toIso(this.foundation.clock.now()),
+        });
+      case 'status': {
+        this.controller.presence.record(message);
+        const barrierId = site.layout.barrierIdAt(
+          this.controllerId,
+          message.channel,
+        );
+        if (barrierId)
+          site.board.redraw(barrierId, tracker => tracker.trustLockReport());
+        return;
+      }
+      case 'reading': {
+        const barrierId = site.layout.barrierIdAt(
+          this.controllerId,
+          message.channel,
+        );
+        if (barrierId) readings.record(barrierId, message);
+        return;
+      }
+      case 'ack':
+      case 'read':
+      case 'event':
+        // A failure is left unanswered: the hub keeps the message and sends it again.
+        this.pacer
+          .during(this.answer(message))
+          .catch((error: unknown) => this.logFailure(message, error));
+    }
+  }
+
+  private greet(hello: FromHubOf<'hello'>): void {
+    const { site } = this.services;
+    this.controller.presence.greet(hello);
+    this.line.welcome(toIso(this.foundation.clock.now()));
+    for (const { channel } of hello.channels) this.line.sendPolicy(channel);
+    for (const channel of site.layout.channelsOf(this.controllerId).keys())
+      this.line.sendPolicy(channel);
+    this.foundation.feed.publish({ type: 'changed', subject: 'controllers' });
+  }
+
+  private async answer(
+    message: FromHubOf<'ack' | 'read' | 'event'>,
+  ): Promise<void> {
+    const { site, dispatch, access, incidents } = this.services;
+    const { id, channel } = message;
+    const barrier = site.barrierAt(this.controllerId, channel);
+    if (message.type === 'read') {
+      const decision = barrier
+        ? await access.decide(barrier, message)
+        : { granted: false, reasonCode: 'barrier_not_covered' };
+      return this.line.send({
+        type: 'decision',
+        id,
+        channel,
+        granted: decision.granted,
+        reasonCode: decision.reasonCode,
+      });
+    }
+    if (barrier && message.type === 'ack') {
+      if (!(await dispatch.acknowledge(barrier, message))) return;
+    } else if (barrier && message.type === 'event') {
+      incidents.notice(barrier, message);
+      await (message.kind === 'movement'
+        ? access.recordEvent(barrier, message)
+        : incidents.record(barrier, message));
+    }
+    this.line.send({ type: 'stored', id, channel });
+  }
+
+  private complain(skipped: Skipped): void {
+    this.pacer.count();
+    const minute = Math.floor(this.foundation.clock.monotonic() / MINUTE);
+    if (minute !== this.complaints.minute)
+      this.complaints = { minute, count: 0 };
+    this.complaints.count += 1;
+    if (this.complaints.count > MAX_COMPLAINTS_PER_MINUTE) return;
+    this.foundation.log.warn(
+      { controllerId: this.controllerId, ...skipped },
+      'hub message skipped',
+    );
+  }
+
+  private logFailure({ type }: FromHub, err: unknown): void {
+    this.foundation.log.error(
+      { controllerId: this.controllerId, type, err },
+      'hub message failed',
+    );
+  }
+}

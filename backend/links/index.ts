@@ -1,0 +1,47 @@
+import type {} from '@fastify/websocket';
+import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
+import type { Foundation } from '../foundation';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import type { KnownController } from '../services/site/controllers';
+import { HubSession } from './hubSession';
+import { LiveClients } from './liveClients';
+
+/** Both links check their own credentials: a controller key, or a token in the first message. */
+export const links: FastifyPluginAsync<{
+  foundation: Foundation;
+  services: Services;
+}> = async (app, { foundation, services }) => {
+  const options = {
+    websocket: true,
+    config: { access: 'public' },
+    schema: { hide: true },
+  } as const;
+
+  const liveClients = new LiveClients(foundation, services);
+  app.addHook('onClose', async () => liveClients.stop());
+  app.get('/events', options, socket => liveClients.accept(socket));
+
+  function controllerOf(request: FastifyRequest): KnownController {
+    const key = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const controller = key && services.site.controllers.withKey(key);
+    if (!controller)
+      throw new Refusal(401, 'unknown_key', 'No controller has this key');
+    return controller;
+  }
+
+  app.get(
+    '/hub',
+    { ...options, onRequest: async request => void controllerOf(request) },
+    (socket, request) => {
+      const session = new HubSession(
+        foundation,
+        services,
+        controllerOf(request),
+        socket,
+      );
+      socket.on('message', (data: Buffer) => session.receive(data.toString()));
+      socket.on('close', () => session.closed());
+    },
+  );
+};

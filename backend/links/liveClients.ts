@@ -1,0 +1,101 @@
+import type { WebSocket } from 'ws';
+import type { Cancel } from '../../domain/clock';
+import { readFrame } from '../../domain/frames';
+import { LIVE_UNAUTHORIZED, liveAuth } from '../../domain/liveMessages';
+import { PING_EVERY_MS, SECOND, toIso } from '../../domain/time';
+import type { Foundation } from '../foundation';
+import type { Services } from '../services';
+import { frameFor, type Listener } from './feed';
+
+const AUTH_WITHIN_MS = 10 * SECOND;
+const MAX_MESSAGES_RECEIVED_BEFORE_AUTH = 20;
+/** Frames are shared between clients, so this bounds the memory for all stalled clients of a role. */
+const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
+
+interface Client extends Listener {
+  token: string;
+}
+
+/** The consoles on `/events`. */
+export class LiveClients {
+  private readonly clients = new Map<WebSocket, Client>();
+  readonly stop: Cancel;
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly services: Services,
+  ) {
+    services.sessions.onEnded(() => this.dropUnauthorized());
+    this.stop = foundation.clock.every(PING_EVERY_MS, () => {
+      this.dropUnauthorized();
+      foundation.feed.publish({
+        type: 'ping',
+        now: toIso(foundation.clock.now()),
+      });
+    });
+  }
+
+  accept(socket: WebSocket): void {
+    const cancelDeadline = this.foundation.clock.after(AUTH_WITHIN_MS, () =>
+      socket.terminate(),
+    );
+    let skippedSoFar = 0;
+    const onMessage = (data: Buffer): void => {
+      const [auth] = readFrame(data.toString(), liveAuth, skipped => {
+        skippedSoFar += 1;
+        if (skippedSoFar > MAX_MESSAGES_RECEIVED_BEFORE_AUTH)
+          socket.terminate();
+        else this.foundation.log.warn(skipped, 'live message skipped');
+      });
+      if (!auth) return;
+      socket.off('message', onMessage);
+      cancelDeadline();
+      this.admit(socket, auth.token);
+    };
+    socket.on('message', onMessage);
+    socket.on('close', () => {
+      cancelDeadline();
+      this.forget(socket);
+    });
+  }
+
+  private admit(socket: WebSocket, token: string): void {
+    const { sessions, site } = this.services;
+    const actor = sessions.authenticate(token);
+    if (!actor) return socket.close(LIVE_UNAUTHORIZED);
+    const client: Client = {
+      token,
+      role: actor.role,
+      send: frame =>
+        socket.bufferedAmount > MAX_UNSENT_BYTES
+          ? socket.terminate()
+          : socket.send(frame, { binary: false }),
+    };
+    const snapshot = frameFor(actor.role, [
+      {
+        type: 'snapshot',
+        now: toIso(this.foundation.clock.now()),
+        barriers: site.barriers(),
+        emergencies: site.standingEmergencies(),
+      },
+    ]);
+    if (snapshot) client.send(snapshot);
+    this.clients.set(socket, client);
+    this.foundation.feed.listeners.add(client);
+  }
+
+  /** Checking a token also counts as using it, so a connected console is never signed out. */
+  private dropUnauthorized(): void {
+    for (const [socket, { token, role }] of this.clients) {
+      if (this.services.sessions.authenticate(token)?.role === role) continue;
+      this.forget(socket);
+      socket.close(LIVE_UNAUTHORIZED);
+    }
+  }
+
+  private forget(socket: WebSocket): void {
+    const client = this.clients.get(socket);
+    if (client) this.foundation.feed.listeners.delete(client);
+    this.clients.delete(socket);
+  }
+}

@@ -1,0 +1,43 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import {
+  barrier,
+  barrierFor,
+  barrierInput,
+  sensorReading,
+} from '../../domain/barrier';
+import { idParams, pageOf } from '../../domain/fields';
+import type { Services } from '../services';
+import { editableRoutes } from './editable';
+
+export const barrierRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services }) => {
+  await app.register(
+    editableRoutes({
+      path: '/barriers',
+      input: barrierInput,
+      entity: barrier,
+      service: services.barriers,
+      seenBy: barrierFor,
+    }),
+  );
+
+  app.get(
+    '/barriers/:id/readings',
+    {
+      config: { access: 'readSite' },
+      schema: {
+        tags: ['barriers'],
+        summary: 'The latest sensor reading of each kind',
+        params: idParams,
+        response: { 200: pageOf(sensorReading) },
+      },
+    },
+    async ({ params }) => ({
+      items: await services.readings.latest(
+        services.barriers.get(params.id).id,
+      ),
+      next: null,
+    }),
+  );
+};

@@ -1,0 +1,29 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { command, commandInput } from '../../domain/command';
+import { idParams } from '../../domain/fields';
+import type { Services } from '../services';
+
+export const commandRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services }) => {
+  const tags = ['commands'];
+
+  app.post(
+    '/commands',
+    {
+      config: { access: 'command' },
+      schema: { tags, body: commandInput, response: { 202: command } },
+    },
+    async ({ body, actor }, reply) =>
+      reply.code(202).send(await services.commands.send(body, actor)),
+  );
+
+  app.get(
+    '/commands/:id',
+    {
+      config: { access: 'readHistory' },
+      schema: { tags, params: idParams, response: { 200: command } },
+    },
+    ({ params }) => services.commands.get(params.id),
+  );
+};

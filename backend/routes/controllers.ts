@@ -1,0 +1,37 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import {
+  controller,
+  controllerInput,
+  controllerWithKey,
+} from '../../domain/controller';
+import { idParams } from '../../domain/fields';
+import type { Services } from '../services';
+import { editableRoutes } from './editable';
+
+export const controllerRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services }) => {
+  await app.register(
+    editableRoutes({
+      path: '/controllers',
+      input: controllerInput,
+      entity: controller,
+      created: controllerWithKey,
+      service: services.controllers,
+    }),
+  );
+
+  app.post(
+    '/controllers/:id/key',
+    {
+      config: { access: 'administer' },
+      schema: {
+        tags: ['controllers'],
+        summary: 'Replace the key, and cut off the hub that uses the old one',
+        params: idParams,
+        response: { 200: controllerWithKey },
+      },
+    },
+    ({ params, actor }) => services.controllers.replaceKey(params.id, actor),
+  );
+};

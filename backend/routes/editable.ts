@@ -1,0 +1,94 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { idParams, pageOf } from '../../domain/fields';
+import type { Role } from '../../domain/roles';
+import type { Actor } from '../actor';
+
+export interface Editable<Input, Entity> {
+  list(): Entity[];
+  get(id: string): Entity;
+  create(input: Input, actor: Actor): Promise<Entity>;
+  update(id: string, input: Partial<Input>, actor: Actor): Promise<Entity>;
+  remove(id: string, actor: Actor): Promise<void>;
+}
+
+interface Resource<Input extends z.ZodObject, Entity> {
+  path: string;
+  input: Input;
+  entity: z.ZodType<Entity>;
+  /** When the answer to a POST holds more than the entity. */
+  created?: z.ZodType;
+  service: Editable<z.infer<Input>, Entity>;
+  seenBy?: (role: Role, entity: Entity) => Entity;
+}
+
+/** The five routes of a part of the site that everyone reads whole and admins edit. */
+export function editableRoutes<Input extends z.ZodObject, Entity>(
+  resource: Resource<Input, Entity>,
+): FastifyPluginAsyncZod {
+  const { path, service, seenBy = (_role, same) => same } = resource;
+  const entity: z.ZodType = resource.entity;
+  const body: z.ZodObject = resource.input;
+  const [reads, edits] = [
+    { access: 'readSite' },
+    { access: 'administer' },
+  ] as const;
+  const tags = [path.slice(1)];
+  const params = idParams;
+
+  return async app => {
+    app.get(
+      path,
+      { config: reads, schema: { tags, response: { 200: pageOf(entity) } } },
+      async ({ actor }) => ({
+        items: service.list().map(item => seenBy(actor.role, item)),
+        next: null,
+      }),
+    );
+    app.get(
+      `${path}/:id`,
+      { config: reads, schema: { tags, params, response: { 200: entity } } },
+      async request =>
+        seenBy(request.actor.role, service.get(request.params.id)),
+    );
+    app.post(
+      path,
+      {
+        config: edits,
+        schema: { tags, body, response: { 201: resource.created ?? entity } },
+      },
+      async (request, reply) =>
+        reply
+          .code(201)
+          .send(
+            await service.create(request.body as z.infer<Input>, request.actor),
+          ),
+    );
+    app.put(
+      `${path}/:id`,
+      {
+        config: edits,
+        schema: {
+          tags,
+          params,
+          body: body.partial(),
+          response: { 200: entity },
+        },
+      },
+      request =>
+        service.update(
+          request.params.id,
+          request.body as Partial<z.infer<Input>>,
+          request.actor,
+        ),
+    );
+    app.delete(
+      `${path}/:id`,
+      { config: edits, schema: { tags, params, response: { 204: z.null() } } },
+      async (request, reply) => {
+        await service.remove(request.params.id, request.actor);
+        return reply.code(204).send(null);
+      },
+    );
+  };
+}

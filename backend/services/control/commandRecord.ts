@@ -1,0 +1,82 @@
+import { v7 } from 'uuid';
+import type { Barrier } from '../../../domain/barrier';
+import {
+  isSite,
+  outcomeOf,
+  targetOf,
+  type Command,
+  type CommandInput,
+  type CommandResult,
+} from '../../../domain/command';
+import type { Order } from '../../../domain/policy';
+import { toIso } from '../../../domain/time';
+import type { CommandRow } from '../../database/tables/site';
+import type { Sender } from './needs';
+
+export type Outcome = Pick<CommandResult, 'status' | 'reason'>;
+
+export const PENDING: Outcome = { status: 'pending', reason: null };
+export const NO_ANSWER: Outcome = { status: 'timeout', reason: 'no_answer' };
+export const SUPERSEDED: Outcome = { status: 'failed', reason: 'superseded' };
+
+export function orderOf(input: CommandInput, sender: Sender): Order {
+  return {
+    action: input.action,
+    outputName: input.outputName ?? null,
+    durationSeconds: input.durationSeconds ?? null,
+    by: sender.name,
+    note: input.note || null,
+  };
+}
+
+export function storedOrder(row: CommandRow): Order {
+  return orderOf(row, { id: row.userId, name: row.userName });
+}
+
+export function newCommandRow(
+  input: CommandInput,
+  sender: Sender,
+  {
+    members,
+    emergencyId,
+    now,
+  }: { members: readonly Barrier[]; emergencyId: string | null; now: number },
+): CommandRow {
+  const { by: _by, ...order } = orderOf(input, sender);
+  return {
+    id: v7(),
+    ...order,
+    ...targetOf(input),
+    memberIds: JSON.stringify(members.map(member => member.id)),
+    direction: input.direction ?? null,
+    userId: sender.id,
+    userName: sender.name,
+    emergencyId,
+    createdAt: now,
+  };
+}
+
+/** `otherwise` stands for the members that have no stored result. */
+export function describeCommand(
+  {
+    row,
+    results: stored,
+  }: { row: CommandRow; results: readonly CommandResult[] },
+  otherwise: Outcome,
+): Command {
+  const { memberIds, userName: _userName, createdAt, ...asStored } = row;
+  const byBarrier = new Map<string, Outcome>(
+    stored.map(result => [result.barrierId, result]),
+  );
+  const results = (JSON.parse(memberIds) as string[]).map(barrierId => {
+    const { status, reason } = byBarrier.get(barrierId) ?? otherwise;
+    return { barrierId, status, reason };
+  });
+  return {
+    ...asStored,
+    site: isSite(row),
+    createdAt: toIso(createdAt),
+    ...outcomeOf(results),
+    results,
+  };
+}

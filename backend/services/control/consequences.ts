@@ -1,0 +1,137 @@
+import { v7 } from 'uuid';
+import type { Barrier } from '../../../domain/barrier';
+import type { Command, CommandAction } from '../../../domain/command';
+import { standingAfter, type Order } from '../../../domain/policy';
+import { put, type Change } from '../../database/change';
+import type { CommandRow } from '../../database/tables/site';
+import { storedOrder, type Outcome } from './commandRecord';
+import type { ControlNeeds } from './needs';
+import { timelineEntry } from './timeline';
+
+type Opening = 'open' | 'emergency_passage' | 'convoy_on';
+
+export function isOpening(action: CommandAction): action is Opening {
+  return (
+    action === 'open' ||
+    action === 'emergency_passage' ||
+    action === 'convoy_on'
+  );
+}
+
+/** A lock and its release are committed first, so their acknowledgements change nothing. */
+export function isLockOrRelease(action: CommandAction): boolean {
+  return action === 'emergency_lock' || action === 'emergency_release';
+}
+
+/** What is written when a command ends at one barrier. */
+export class Consequences {
+  constructor(private readonly needs: ControlNeeds) {}
+
+  result(
+    row: CommandRow,
+    command: Command,
+    barrierId: string,
+    outcome: Outcome,
+    { acknowledged, at }: { acknowledged: boolean; at: number },
+  ): Change[] {
+    const barrier = this.needs.site.barrier(barrierId);
+    return [
+      this.resultRow(row, barrierId, outcome, acknowledged, at),
+      ...(barrier
+        ? this.needs.activity.commandResult({
+            command,
+            by: row.userName,
+            barrier,
+            result: { barrierId, ...outcome },
+          })
+        : []),
+    ];
+  }
+
+  resultRow(
+    row: CommandRow,
+    barrierId: string,
+    { status, reason }: Outcome,
+    acknowledged: boolean,
+    at: number,
+  ): Change {
+    return put('commandResults', ['commandId', 'barrierId'], {
+      commandId: row.id,
+      barrierId,
+      status,
+      reason,
+      acknowledged: acknowledged ? 1 : 0,
+      at,
+    });
+  }
+
+  standing(barrierId: string, order: Order, at: number): Change[] {
+    const { site } = this.needs;
+    const circumstances = site.circumstances(barrierId);
+    return site.standings.change(barrierId, standing =>
+      standingAfter({ ...circumstances, standing }, order, at),
+    );
+  }
+
+  obeyed(row: CommandRow, barrier: Barrier, at: number): Change[] {
+    return [
+      ...(isLockOrRelease(row.action)
+        ? []
+        : this.standing(barrier.id, storedOrder(row), at)),
+      ...this.moved(row, barrier, at),
+    ];
+  }
+
+  moved(row: CommandRow, barrier: Barrier, at: number): Change[] {
+    if (row.action !== 'emergency_passage')
+      return this.movement(row, barrier, at);
+    const entry = {
+      at,
+      kind: 'passage',
+      by: row.userName,
+      barrier,
+      note: row.note,
+    } as const;
+    const locks = new Set([
+      row.emergencyId,
+      ...this.needs.site.locks.standingOver(barrier.id).map(lock => lock.id),
+    ]);
+    return [
+      ...this.movement(row, barrier, at),
+      ...[...locks].flatMap(id => (id ? timelineEntry(id, entry) : [])),
+    ];
+  }
+
+  /** An Open that a lock refused was still an attempt to pass. */
+  refused(
+    row: CommandRow,
+    barrier: Barrier,
+    reason: string | null,
+    at: number,
+  ): Change[] {
+    const byLock = reason === 'emergency_lock' || reason === 'barrier_locked';
+    return byLock && row.action === 'open'
+      ? this.movement(row, barrier, at, reason)
+      : [];
+  }
+
+  private movement(
+    { action, ...row }: CommandRow,
+    barrier: Barrier,
+    at: number,
+    refusedAs?: 'emergency_lock' | 'barrier_locked',
+  ): Change[] {
+    if (!isOpening(action) || row.userId === null) return [];
+    const actor = { id: row.userId, name: row.userName };
+    return this.needs.movements.ofCommand({
+      id: v7(),
+      barrier,
+      action,
+      direction: row.direction ?? 'none',
+      actor,
+      note: row.note,
+      at,
+      refusedAs,
+    });
+  }
+}

@@ -1,0 +1,101 @@
+import type { Barrier } from '../../../domain/barrier';
+import type { FromHubOf } from '../../../domain/hubMessages';
+import { filedAt } from '../../../domain/movement';
+import { SECOND } from '../../../domain/time';
+import { insert } from '../../database/change';
+import type { Foundation } from '../../foundation';
+import { oneAtATime } from '../oneAtATime';
+import type { Emergencies } from './emergencies';
+import type { ControlNeeds } from './needs';
+import { timelineEntry } from './timeline';
+
+type HubEvent = FromHubOf<'event'>;
+
+/** An older event waited in an outbox, and says nothing about the present. */
+const FRESH_FOR_MS = 10 * SECOND;
+
+/** Panic inputs and barriers forced open. */
+export class Incidents {
+  private readonly turns = oneAtATime();
+
+  constructor(
+    private readonly foundation: Foundation,
+    private readonly needs: ControlNeeds,
+    private readonly emergencies: Emergencies,
+  ) {}
+
+  /** Lets the screen say at once why a locked barrier is open. */
+  notice(barrier: Barrier, event: HubEvent): void {
+    if (barrier.lock !== 'emergency') return;
+    const { board } = this.needs.site;
+    const now = this.foundation.clock.now();
+    const isFresh = this.isFresh(event);
+    if (
+      event.kind === 'forced_open' &&
+      (isFresh || barrier.position !== 'closed')
+    ) {
+      board.redraw(barrier.id, tracker =>
+        tracker.noteOpening('forced_open', now + FRESH_FOR_MS),
+      );
+    } else if (
+      event.kind === 'movement' &&
+      event.reasonCode === 'escape_route' &&
+      isFresh
+    ) {
+      board.redraw(barrier.id, tracker =>
+        tracker.noteOpening('passage', now + barrier.holdSeconds * SECOND),
+      );
+    }
+  }
+
+  record(
+    barrier: Barrier,
+    event: Exclude<HubEvent, { kind: 'movement' }>,
+  ): Promise<void> {
+    const { db, clock } = this.foundation;
+    const { site, alerts } = this.needs;
+    const locks = event.kind === 'panic' && this.isFresh(event);
+    return this.turns(async () => {
+      if (
+        await db.read
+          .selectFrom('hubEvents')
+          .select('id')
+          .where('id', '=', event.id)
+          .executeTakeFirst()
+      )
+        return;
+      const { at } = filedAt(event.at, clock.now());
+      const changes = [
+        insert('hubEvents', { id: event.id, at: clock.now() }),
+        ...alerts.raise({ code: event.kind, barrierId: barrier.id }),
+      ];
+      if (locks) {
+        const target = barrier.panicTarget ?? { barrierId: barrier.id };
+        await this.emergencies.lock(
+          { action: 'emergency_lock', ...target },
+          { id: null, name: barrier.name },
+          changes,
+        );
+        return;
+      }
+      const over =
+        event.kind === 'forced_open'
+          ? site.locks
+              .standingOver(barrier.id)
+              .filter(lock => lock.startedAt <= at + FRESH_FOR_MS)
+          : [];
+      await db.commit([
+        ...changes,
+        ...over.map(lock =>
+          timelineEntry(lock.id, { at, kind: 'forced_open', barrier }),
+        ),
+      ]);
+    });
+  }
+
+  private isFresh(event: HubEvent): boolean {
+    const now = this.foundation.clock.now();
+    const { at, flagged } = filedAt(event.at, now);
+    return !flagged && now - at <= FRESH_FOR_MS;
+  }
+}

@@ -1,0 +1,78 @@
+import { v7 } from 'uuid';
+import type { Barrier } from '../../../domain/barrier';
+import type { Cancel } from '../../../domain/clock';
+import { insert, type Change } from '../../database/change';
+import type { EmergencyEntryRow } from '../../database/tables/site';
+import type { Foundation } from '../../foundation';
+import type { Site } from '../site';
+
+type Entry = Pick<EmergencyEntryRow, 'at' | 'kind'> &
+  Partial<Pick<EmergencyEntryRow, 'by' | 'why' | 'note'>> & {
+    barrier?: Barrier;
+  };
+
+/** Long enough to keep these rows out of the way of a lock that is still going out. */
+const SAVE_AFTER_MS = 250;
+
+export function timelineEntry(
+  emergencyId: string,
+  { barrier, ...entry }: Entry,
+): Change {
+  return insert('emergencyEntries', {
+    id: v7(),
+    emergencyId,
+    by: null,
+    barrierId: barrier?.id ?? null,
+    barrierName: barrier?.name ?? null,
+    why: null,
+    note: null,
+    ...entry,
+  });
+}
+
+/** Records when each member of a lock becomes secured, or stops being so. */
+export class SecurityLog {
+  private unsaved: Change[] = [];
+  private cancelSave: Cancel | undefined;
+
+  constructor(
+    private readonly foundation: Foundation,
+    site: Site,
+  ) {
+    site.onBarrierChange((next, previous) => {
+      if (
+        !next.emergency ||
+        next.emergency.secured === (previous?.emergency?.secured ?? false)
+      )
+        return;
+      for (const lock of site.locks.standingOver(next.id))
+        this.note(lock.id, next);
+    });
+  }
+
+  note(emergencyId: string, barrier: Barrier): void {
+    const { emergency } = barrier;
+    const { clock, log } = this.foundation;
+    this.unsaved.push(
+      timelineEntry(emergencyId, {
+        at: clock.now(),
+        kind: emergency?.secured ? 'secured' : 'unsecured',
+        barrier,
+        why: emergency?.why ?? null,
+      }),
+    );
+    this.cancelSave ??= clock.after(SAVE_AFTER_MS, () => {
+      this.save().catch((err: unknown) =>
+        log.error({ err }, 'emergency timeline not saved'),
+      );
+    });
+  }
+
+  async save(): Promise<void> {
+    this.cancelSave?.();
+    this.cancelSave = undefined;
+    const changes = this.unsaved;
+    this.unsaved = [];
+    if (changes.length > 0) await this.foundation.db.commit(changes);
+  }
+}

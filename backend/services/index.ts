@@ -1,0 +1,69 @@
+import type { Foundation } from '../foundation';
+import { createAccounts } from './accounts';
+import { createAlerts } from './alerts';
+import { createControl, type Control } from './control';
+import { createHistory } from './history';
+import { createActivity, type Activity } from './history/activity';
+import { createModes } from './modes';
+import { createPrivacy } from './privacy';
+import { createSetup, type Setup } from './setup';
+import { createSite, type Site } from './site';
+import { createStats } from './stats';
+
+type Made<Factory extends (...args: never[]) => unknown> = Omit<
+  Awaited<ReturnType<Factory>>,
+  'stop'
+>;
+
+export type Services = { activity: Activity; site: Site } & Made<
+  typeof createAccounts
+> &
+  Made<typeof createAlerts> &
+  Made<typeof createHistory> &
+  Made<typeof createStats> &
+  Made<typeof createPrivacy> &
+  Control &
+  Setup;
+
+/** Builds the services in order of need, and stops them in the reverse. */
+export async function createServices(
+  foundation: Foundation,
+): Promise<Services> {
+  const started: { stop?(): unknown }[] = [];
+  async function start<Part extends object>(
+    making: Part | Promise<Part>,
+  ): Promise<Part> {
+    const part = await making;
+    started.unshift(part);
+    return part;
+  }
+
+  const activity = await createActivity(foundation);
+  const accounts = {
+    activity,
+    ...(await start(createAccounts(foundation, { activity }))),
+  };
+  const site = {
+    ...accounts,
+    site: await start(createSite(foundation, accounts)),
+  };
+  const alerts = { ...site, ...(await start(createAlerts(foundation, site))) };
+  const history = {
+    ...alerts,
+    ...(await start(createHistory(foundation, alerts))),
+  };
+  const control = {
+    ...history,
+    ...(await start(createControl(foundation, history))),
+  };
+  await start(createModes(foundation, control));
+  return {
+    ...control,
+    ...createSetup(foundation, control),
+    ...(await start(createStats(foundation, control))),
+    ...(await start(createPrivacy(foundation, control))),
+    async stop() {
+      for (const part of started) await part.stop?.();
+    },
+  };
+}

@@ -1,0 +1,199 @@
+import { v7 } from 'uuid';
+import {
+  DEFAULT_HOLD_SECONDS,
+  isEscapeRouteByDefault,
+  type Barrier,
+  type BarrierInput,
+  type BarrierSetup,
+} from '../../../domain/barrier';
+import { targetOf } from '../../../domain/command';
+import { NIGHT_BY_HAND } from '../../../domain/night';
+import { standingAfterEdit } from '../../../domain/policy';
+import { NOTHING_STANDING } from '../../../domain/policy/standing';
+import type { Actor } from '../../actor';
+import { afterwards, type Change } from '../../database/change';
+import { deleteById, saveDocument } from '../../database/queries/documents';
+import { found, invalid, Refusal } from '../../refusal';
+import {
+  refuseIfUsed,
+  refuseUnderLock,
+  requireSchedule,
+  type Editing,
+} from './editing';
+
+export class BarrierSetups {
+  constructor(private readonly editing: Editing) {}
+
+  list(): Barrier[] {
+    return this.editing.site.barriers();
+  }
+
+  get(id: string): Barrier {
+    return found(this.editing.site.barrier(id), 'barrier');
+  }
+
+  create(input: BarrierInput, actor: Actor): Promise<Barrier> {
+    return this.editing.turns(async () => {
+      const defaults = {
+        scheduleId: null,
+        holdSeconds: DEFAULT_HOLD_SECONDS,
+        escapeRoute: isEscapeRouteByDefault(input.type),
+        panicTarget: null,
+        outputs: [],
+      };
+      const setup = {
+        id: v7(),
+        ...defaults,
+        ...input,
+        night: input.night ?? NIGHT_BY_HAND,
+      };
+      await this.editing.site.standings.commit(
+        this.changesFor(setup, undefined, actor),
+      );
+      return this.get(setup.id);
+    });
+  }
+
+  async update(
+    id: string,
+    input: Partial<BarrierInput>,
+    actor: Actor,
+  ): Promise<Barrier> {
+    await this.updateAll([id], input, actor);
+    return this.get(id);
+  }
+
+  /** All of them or none. */
+  updateAll(
+    ids: readonly string[],
+    input: Partial<BarrierInput>,
+    actor: Actor,
+  ): Promise<void> {
+    const { turns, site } = this.editing;
+    return turns(() =>
+      site.standings.commit(
+        ids.flatMap(id => {
+          const before = this.setup(id);
+          const night =
+            input.night === undefined
+              ? before.night
+              : (input.night ?? NIGHT_BY_HAND);
+          return this.changesFor({ ...before, ...input, night }, before, actor);
+        }),
+      ),
+    );
+  }
+
+  remove(id: string, actor: Actor): Promise<void> {
+    const { turns, site, db, activity, feed } = this.editing;
+    return turns(async () => {
+      const before = this.setup(id);
+      refuseUnderLock(site.locks.anyOver(id), 'A barrier cannot be deleted');
+      refuseIfUsed(before.name, {
+        barrier: site
+          .barriers()
+          .filter(
+            other =>
+              other.id !== id &&
+              targetOf(other.panicTarget ?? {}).barrierId === id,
+          ),
+      });
+      const groups = site
+        .groups()
+        .filter(group => group.barrierIds.includes(id))
+        .map(group => ({
+          ...group,
+          barrierIds: group.barrierIds.filter(member => member !== id),
+        }));
+      await db.commit([
+        deleteById('barriers', id),
+        ...site.standings.remove(id),
+        ...groups.map(group => saveDocument('groups', group.id, group)),
+        ...activity.edit(actor, {
+          subject: 'barrier',
+          id,
+          name: before.name,
+          before,
+        }),
+        afterwards(() => {
+          groups.forEach(group => site.layout.setGroup(group));
+          site.layout.removeBarrier(id);
+          site.reconsider([id]);
+          feed.publish({ type: 'changed', subject: 'groups' });
+        }),
+      ]);
+    });
+  }
+
+  private setup(id: string): BarrierSetup {
+    return found(this.editing.site.layout.barriers.get(id), 'barrier');
+  }
+
+  private changesFor(
+    after: BarrierSetup,
+    before: BarrierSetup | undefined,
+    actor: Actor,
+  ): Change[] {
+    const { site, activity } = this.editing;
+    const { id, name } = after;
+    this.check(after);
+    const moved =
+      before !== undefined &&
+      (before.controllerId !== after.controllerId ||
+        before.channel !== after.channel);
+    if (moved)
+      refuseUnderLock(
+        site.locks.anyOver(id),
+        'A barrier cannot be moved to another channel',
+      );
+    return [
+      saveDocument('barriers', id, after),
+      ...activity.edit(actor, { subject: 'barrier', id, name, before, after }),
+      afterwards(() => site.layout.setBarrier(after)),
+      ...(before ? this.carryOver(after, moved) : []),
+      afterwards(() => site.reconsider([id])),
+    ];
+  }
+
+  private check({
+    id,
+    controllerId,
+    channel,
+    scheduleId,
+    panicTarget,
+  }: BarrierSetup): void {
+    const { site } = this.editing;
+    if (!site.controller(controllerId))
+      throw invalid('controllerId', 'This controller does not exist');
+    requireSchedule(this.editing, scheduleId);
+    if (panicTarget && site.nameOf(targetOf(panicTarget)) === undefined)
+      throw invalid('panicTarget', 'This barrier or group does not exist');
+    const holder = site.barrierAt(controllerId, channel);
+    if (holder && holder.id !== id) {
+      throw new Refusal(
+        409,
+        'channel_in_use',
+        `Channel "${channel}" already drives "${holder.name}"`,
+        {
+          fields: { channel: 'Another barrier uses this channel' },
+          related: [{ kind: 'barrier', id: holder.id, name: holder.name }],
+        },
+      );
+    }
+  }
+
+  /** What was asked of the old hardware must not move the new. */
+  private carryOver(setup: BarrierSetup, moved: boolean): Change[] {
+    const { site, clock } = this.editing;
+    const edited = {
+      ...site.circumstances(setup.id),
+      setup,
+      schedules: site.layout.schedulesOf(setup),
+    };
+    return site.standings.change(setup.id, standing =>
+      moved
+        ? { ...NOTHING_STANDING, lock: standing.lock }
+        : standingAfterEdit({ ...edited, standing }, clock.now()),
+    );
+  }
+}

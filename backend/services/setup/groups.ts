@@ -1,0 +1,107 @@
+import { v7 } from 'uuid';
+import { targetOf } from '../../../domain/command';
+import type { Group, GroupInput } from '../../../domain/group';
+import type { Actor } from '../../actor';
+import { afterwards, type Change } from '../../database/change';
+import { deleteById, saveDocument } from '../../database/queries/documents';
+import { found, invalid } from '../../refusal';
+import {
+  refuseIfUsed,
+  refuseUnderLock,
+  requireSchedule,
+  type Editing,
+} from './editing';
+
+export class GroupSetup {
+  constructor(private readonly editing: Editing) {}
+
+  list(): Group[] {
+    return this.editing.site.groups();
+  }
+
+  get(id: string): Group {
+    return found(this.editing.site.group(id), 'group');
+  }
+
+  create(input: GroupInput, actor: Actor): Promise<Group> {
+    return this.editing.turns(() =>
+      this.save({ id: v7(), scheduleId: null, ...input }, undefined, actor),
+    );
+  }
+
+  update(id: string, input: Partial<GroupInput>, actor: Actor): Promise<Group> {
+    return this.editing.turns(() =>
+      this.save({ ...this.get(id), ...input }, this.get(id), actor),
+    );
+  }
+
+  remove(id: string, actor: Actor): Promise<void> {
+    const { turns, site, db, permissions } = this.editing;
+    return turns(async () => {
+      const before = this.get(id);
+      refuseUnderLock(
+        site.locks.on({ barrierId: null, groupId: id }),
+        'A group cannot be deleted',
+      );
+      refuseIfUsed(before.name, {
+        permission: await permissions.targeting(id),
+        barrier: site
+          .barriers()
+          .filter(
+            barrier => targetOf(barrier.panicTarget ?? {}).groupId === id,
+          ),
+      });
+      await db.commit([
+        deleteById('groups', id),
+        afterwards(() => site.layout.removeGroup(id)),
+        ...this.aftermath(before, before, undefined, actor),
+      ]);
+    });
+  }
+
+  private async save(
+    input: Group,
+    before: Group | undefined,
+    actor: Actor,
+  ): Promise<Group> {
+    const { site, db } = this.editing;
+    const members = new Set(input.barrierIds);
+    const after = { ...input, barrierIds: [...members] };
+    if (after.barrierIds.some(id => !site.barrier(id)))
+      throw invalid('barrierIds', 'One of these barriers does not exist');
+    requireSchedule(this.editing, after.scheduleId);
+    if (before?.barrierIds.some(id => !members.has(id))) {
+      refuseUnderLock(
+        site.locks.on({ barrierId: null, groupId: after.id }),
+        'A member cannot be removed',
+      );
+    }
+    await db.commit([
+      saveDocument('groups', after.id, after),
+      afterwards(() => site.layout.setGroup(after)),
+      ...this.aftermath(after, before, after, actor),
+    ]);
+    return after;
+  }
+
+  private aftermath(
+    { id, name }: Group,
+    before: Group | undefined,
+    after: Group | undefined,
+    actor: Actor,
+  ): Change[] {
+    const { site, activity, feed } = this.editing;
+    return [
+      ...activity.edit(actor, { subject: 'group', id, name, before, after }),
+      afterwards(() => {
+        site.reconsider(
+          new Set([
+            ...(before?.barrierIds ?? []),
+            ...(after?.barrierIds ?? []),
+          ]),
+        );
+        feed.publish({ type: 'changed', subject: 'groups' });
+      }),
+    ];
+  }
+}

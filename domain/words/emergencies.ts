@@ -1,0 +1,135 @@
+import type {
+  Emergency,
+  EmergencyRecord,
+  TimelineEntry,
+  UnsecuredCause,
+} from '../emergency';
+import type { Language } from '../vocabulary';
+import { MOVEMENT_WORDS } from './movements';
+
+interface EmergencyWords {
+  lock: string;
+  drill: string;
+  panic: (barrier: string) => string;
+  secured: string;
+  notSecured: string;
+  why: Record<UnsecuredCause, string>;
+  entry: Record<TimelineEntry['kind'], string>;
+}
+
+export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
+  en: {
+    lock: 'Emergency lock',
+    drill: 'Emergency drill',
+    panic: barrier => `panic input at ${barrier}`,
+    secured: 'Secured',
+    notSecured: 'Not secured',
+    why: {
+      offline: 'Controller offline',
+      no_answer: 'No answer from the controller',
+      fire_input: 'Held open by the fire input',
+      fault: 'Fault: its position is not confirmed',
+      forced_open: 'Forced open',
+      passage: 'Open for one passage',
+      vehicle_on_loop: 'Vehicle on the loop, closes when clear',
+      still_closing: 'Still closing',
+      position_not_sensed: 'Locked, position not sensed',
+      still_locked_on_site: 'Still locked on site',
+    },
+    entry: {
+      locked: 'Locked',
+      asked_again: 'Asked again',
+      made_real: 'No longer a drill',
+      secured: 'Secured',
+      unsecured: 'No longer secured',
+      forced_open: 'Forced open',
+      passage: 'One let through',
+      note: 'Note',
+      released: 'Released',
+    },
+  },
+  de: {
+    lock: 'Notfallsperre',
+    drill: 'Notfallsperre (Übung)',
+    panic: barrier => `Paniktaster an ${barrier}`,
+    secured: 'Gesichert',
+    notSecured: 'Nicht gesichert',
+    why: {
+      offline: 'Steuerung offline',
+      no_answer: 'Keine Antwort von der Steuerung',
+      fire_input: 'Vom Brandmeldeeingang offen gehalten',
+      fault: 'Störung: Stellung nicht bestätigt',
+      forced_open: 'Unbefugt geöffnet',
+      passage: 'Für eine Durchfahrt geöffnet',
+      vehicle_on_loop: 'Fahrzeug auf der Schleife, schließt danach',
+      still_closing: 'Schließt noch',
+      position_not_sensed: 'Gesperrt, Stellung nicht erfasst',
+      still_locked_on_site: 'Vor Ort noch gesperrt',
+    },
+    entry: {
+      locked: 'Gesperrt',
+      asked_again: 'Erneut angefordert',
+      made_real: 'Keine Übung mehr',
+      secured: 'Gesichert',
+      unsecured: 'Nicht mehr gesichert',
+      forced_open: 'Unbefugt geöffnet',
+      passage: 'Einmal durchgelassen',
+      note: 'Notiz',
+      released: 'Aufgehoben',
+    },
+  },
+};
+
+export function emergencyTitle(
+  { name, drill }: Pick<Emergency, 'name' | 'drill'>,
+  language: Language,
+): string {
+  return `${EMERGENCY_WORDS[language][drill ? 'drill' : 'lock']}: ${name}`;
+}
+
+export function lockedBy(
+  { userId, startedBy }: Emergency,
+  language: Language,
+): string {
+  return userId ? startedBy : EMERGENCY_WORDS[language].panic(startedBy);
+}
+
+export interface TimelineRow {
+  at: string;
+  kind: TimelineEntry['kind'] | 'attempt';
+  what: string;
+  detail: string;
+}
+
+/** The record's entries and its denied attempts, as one list in time order. */
+export function timelineRows(
+  { timeline, attempts }: EmergencyRecord,
+  language: Language,
+): TimelineRow[] {
+  const words = EMERGENCY_WORDS[language];
+  const { method, result } = MOVEMENT_WORDS[language];
+  const entries = timeline.map(({ at, kind, barrierName, by, why, note }) => ({
+    at,
+    kind,
+    what: [words.entry[kind], barrierName],
+    detail: [by, why && words.why[why], note],
+  }));
+  const denials = attempts.map(attempt => ({
+    at: attempt.at,
+    kind: 'attempt' as const,
+    what: [result.denied, attempt.barrierName],
+    detail: [
+      attempt.holderName,
+      attempt.plate,
+      attempt.userName,
+      method[attempt.method],
+    ],
+  }));
+  return [...entries, ...denials]
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+    .map(row => ({
+      ...row,
+      what: row.what.filter(Boolean).join(': '),
+      detail: row.detail.filter(Boolean).join(' · '),
+    }));
+}
