@@ -6,6 +6,12 @@ import { language, severity } from './vocabulary';
 export const channel = z.enum(['email', 'sms']);
 export type Channel = z.infer<typeof channel>;
 
+/** The backend's setting that each channel needs. */
+export const CHANNEL_SETTING: Record<Channel, string> = {
+  email: 'SMTP_URL',
+  sms: 'SMS_URL',
+};
+
 const ADDRESS_BY_CHANNEL: Record<Channel, z.ZodType<string, string>> = {
   email,
   sms: z

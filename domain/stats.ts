@@ -24,6 +24,10 @@ export const statsExportQuery = statsRange.extend({
 });
 export type StatsExportQuery = z.infer<typeof statsExportQuery>;
 
+export function statsFileName({ from, to }: StatsRange): string {
+  return `statistics-${from}-to-${to}`;
+}
+
 export function problemWithRange({
   from,
   to,
@@ -51,7 +55,10 @@ const outcomes = z.object({
 export type Outcomes = z.infer<typeof outcomes>;
 
 /** `start` carries the site's offset, so it reads as the local date and hour. */
-export const statsBucket = outcomes.extend({ start: instant });
+export const statsBucket = outcomes.extend({
+  start: instant,
+  faults: z.number(),
+});
 export type StatsBucket = z.infer<typeof statsBucket>;
 
 export const stats = outcomes.extend({

@@ -1,5 +1,10 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { stats, statsExportQuery, statsQuery } from '../../domain/stats';
+import {
+  stats,
+  statsExportQuery,
+  statsFileName,
+  statsQuery,
+} from '../../domain/stats';
 import { sendFile } from '../export/download';
 import type { Services } from '../services';
 
@@ -32,12 +37,7 @@ export const statsRoutes: FastifyPluginAsyncZod<{
     },
     async ({ actor, query }, reply) => {
       const file = await services.stats.export(actor, query);
-      return sendFile(
-        reply,
-        `statistics-${query.from}-to-${query.to}`,
-        query.format,
-        file,
-      );
+      return sendFile(reply, statsFileName(query), query.format, file);
     },
   );
 };

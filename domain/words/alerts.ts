@@ -1,6 +1,6 @@
 import type { Alert, AlertCode } from '../alert';
-import type { UnsecuredCause } from '../emergency';
 import type { Language, Position, Severity } from '../vocabulary';
+import { EMERGENCY_WORDS } from './emergency';
 
 interface AlertWords {
   severity: Record<Severity, string>;
@@ -66,7 +66,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
   de: {
     severity: { critical: 'Kritisch', warning: 'Warnung', info: 'Info' },
     title: {
-      emergency_lock: 'Notsperre',
+      emergency_lock: 'Notfallsperre',
       not_secured: 'Nicht gesichert',
       fault: 'Störung',
       fire_input: 'Brandmeldeeingang',
@@ -81,7 +81,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
     },
     detail: {
       emergency_lock: 'kein Zutritt, bis die Sperre aufgehoben wird',
-      not_secured: 'trotz Notsperre nicht als geschlossen bestätigt',
+      not_secured: 'trotz Notfallsperre nicht als geschlossen bestätigt',
       fault: 'Position unbekannt',
       fire_input: 'der Brandmeldeeingang ist aktiv und geht jeder Sperre vor',
       forced_open: 'wurde geöffnet, obwohl eine Sperre gilt',
@@ -90,7 +90,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       loop_stuck: 'die Schleife ist seit 10 Minuten belegt',
       output_mismatch: 'Relais nicht im verlangten Zustand',
       keypad_blocked: 'zu viele falsche PINs',
-      emergency_released: 'diese Notsperre wurde aufgehoben',
+      emergency_released: 'diese Notfallsperre wurde aufgehoben',
       test: 'dies ist nur ein Test',
     },
     lastSeen: {
@@ -126,7 +126,7 @@ export function alertDetail(
 ): string {
   const words = ALERT_WORDS[language];
   const particular =
-    (facts.why && UNSECURED_WORDS[language][facts.why]) ??
+    (facts.why && EMERGENCY_WORDS[language].why[facts.why]) ??
     (facts.lastPosition && words.lastSeen[facts.lastPosition]) ??
     facts.outputs?.join(', ');
   const detail = facts.fault || words.detail[code];
@@ -134,25 +134,3 @@ export function alertDetail(
     ? `${name}: ${detail} (${particular})`
     : `${name}: ${detail}`;
 }
-
-const UNSECURED_WORDS: Record<
-  Language,
-  Partial<Record<UnsecuredCause, string>>
-> = {
-  en: {
-    offline: 'controller offline',
-    no_answer: 'no answer',
-    fault: 'fault',
-    forced_open: 'forced open',
-    vehicle_on_loop: 'vehicle on the loop',
-    still_closing: 'still closing',
-  },
-  de: {
-    offline: 'Steuerung offline',
-    no_answer: 'keine Antwort',
-    fault: 'Störung',
-    forced_open: 'trotz Sperre geöffnet',
-    vehicle_on_loop: 'Fahrzeug auf der Schleife',
-    still_closing: 'schließt noch',
-  },
-};

@@ -20,7 +20,7 @@ export const STATS_WORDS: Record<Language, typeof en> = {
   en,
   de: {
     title: 'Statistik',
-    allBarriers: 'Alle Sperren',
+    allBarriers: 'Alle Anlagen',
     totals: 'Summen',
     granted: 'Gewährt',
     denied: 'Abgelehnt',

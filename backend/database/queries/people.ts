@@ -1,16 +1,12 @@
-import type { Kysely, Selectable } from 'kysely';
+import type { Kysely } from 'kysely';
 import { query, type Change } from '../change';
 import type { Tables } from '../tables';
-import type {
-  ActivityTable,
-  HolderRow,
-  MovementTable,
-} from '../tables/history';
+import type { ActivityRow, HolderRow, MovementRow } from '../tables/history';
 
 type Db = Kysely<Tables>;
 
 export type MovementTrace = Pick<
-  Selectable<MovementTable>,
+  MovementRow,
   'seq' | 'at' | 'holder' | 'plate'
 >;
 const TRACE = ['seq', 'at', 'holder', 'plate'] as const;
@@ -100,10 +96,7 @@ export function movementsWithKey(
   return (isPlate ? select.where('plate', 'is not', null) : select).execute();
 }
 
-export function editsOf(
-  db: Db,
-  permissionId: string,
-): Promise<Selectable<ActivityTable>[]> {
+export function editsOf(db: Db, permissionId: string): Promise<ActivityRow[]> {
   return db
     .selectFrom('activity')
     .selectAll()

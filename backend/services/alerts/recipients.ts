@@ -1,5 +1,6 @@
 import { v7 } from 'uuid';
 import {
+  CHANNEL_SETTING,
   recipientInput,
   type Delivery,
   type Recipient,
@@ -86,11 +87,10 @@ export class Recipients {
     const recipient = this.get(id);
     const send = book.senderFor(id);
     if (!send) {
-      const setting = recipient.channel === 'email' ? 'SMTP_URL' : 'SMS_URL';
       throw new Refusal(
         409,
         'channel_not_configured',
-        `Set ${setting} on the backend first`,
+        `Set ${CHANNEL_SETTING[recipient.channel]} on the backend first`,
       );
     }
 

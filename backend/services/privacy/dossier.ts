@@ -1,4 +1,3 @@
-import type { Selectable } from 'kysely';
 import {
   isSecret,
   matchKey,
@@ -19,7 +18,7 @@ import {
   permissionsWithKey,
   type MovementTrace,
 } from '../../database/queries/people';
-import type { ActivityTable } from '../../database/tables/history';
+import type { ActivityRow } from '../../database/tables/history';
 import type { Foundation } from '../../foundation';
 import { callerNumber } from '../history/credentialFinder';
 import { keyOf } from '../history/storedPermission';
@@ -32,7 +31,7 @@ export interface Holding {
   permission: Permission | null;
   /** One for each name that it has had. */
   holders: number[];
-  edits: Selectable<ActivityTable>[];
+  edits: ActivityRow[];
 }
 
 /** Everything held about a name or a credential. */

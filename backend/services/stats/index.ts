@@ -60,6 +60,7 @@ export async function createStats(
         const row = byStart.get(start);
         return {
           start: siteIso(start, timezone),
+          faults: row?.faults ?? 0,
           ...outcomesOf(row?.granted ?? 0, row?.denied ?? 0),
         };
       }),

@@ -1,0 +1,136 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Alert } from '../../../../domain/alert';
+import {
+  ALERT_WORDS,
+  alertDetail,
+  alertTitle,
+} from '../../../../domain/words/alerts';
+import { useApiMutation, useErrorWords } from '../../../shared/api';
+import {
+  Badge,
+  Button,
+  IconText,
+  Notice,
+  Row,
+  StatusCard,
+  Text,
+} from '../../../shared/components';
+import { useCan, useLanguage, useSiteTime } from '../../../shared/hooks';
+import { useSite } from '../../../store/site';
+import { SEVERITY_LOOK } from '../utils/severityLook';
+
+export const AlertCard = memo(function AlertCardContent({
+  alert,
+}: {
+  alert: Alert;
+}): ReactElement {
+  const { t } = useTranslation('alerts');
+  const language = useLanguage();
+  const time = useSiteTime();
+  const errorWords = useErrorWords();
+  const acknowledge = useApiMutation(
+    api => api.post<Alert>(`/alerts/${alert.id}/ack`),
+    { invalidates: ['alerts'] },
+  );
+  const look = SEVERITY_LOOK[alert.severity];
+  const title = alertTitle(alert, language);
+
+  return (
+    <StatusCard
+      tone={alert.state === 'cleared' ? 'faint' : look.tone}
+      accessibilityLabel={`${title}, ${alert.name}`}
+    >
+      <Row wrap>
+        <Text variant="strong" style={styles.title}>
+          {title}
+        </Text>
+        <Badge
+          {...look}
+          label={ALERT_WORDS[language].severity[alert.severity]}
+        />
+      </Row>
+      <Text variant="small">{alertDetail(alert, language)}</Text>
+      <Text variant="small" tone="soft" figures>
+        {[time.dateTime(alert.at), alert.by, alert.note]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+      {alert.suppressed && (
+        <IconText icon="email-off-outline">{t('suppressed')}</IconText>
+      )}
+      {alert.ackAt && (
+        <IconText icon="check">
+          {t(alert.ackByName ? 'acknowledgedBy' : 'acknowledged', {
+            name: alert.ackByName,
+            time: time.moment(alert.ackAt),
+          })}
+        </IconText>
+      )}
+      {alert.clearedAt && alert.clearedAt !== alert.ackAt && (
+        <IconText icon="check-circle" tone="ok">
+          {t('cleared', { time: time.moment(alert.clearedAt) })}
+        </IconText>
+      )}
+      {acknowledge.error && (
+        <Notice tone="danger">{errorWords(acknowledge.error)}</Notice>
+      )}
+      {alert.state !== 'cleared' && (
+        <Row wrap style={styles.actions}>
+          <SourceButton alert={alert} />
+          {alert.state === 'active' && (
+            <Button
+              compact
+              kind="outline"
+              label={t('acknowledge')}
+              busy={acknowledge.isPending}
+              onPress={acknowledge.mutate}
+            />
+          )}
+        </Row>
+      )}
+    </StatusCard>
+  );
+});
+
+function SourceButton({
+  alert: { barrierId, emergencyId },
+}: {
+  alert: Alert;
+}): ReactElement | null {
+  const { t } = useTranslation('alerts');
+  const navigation = useNavigation();
+  const readsHistory = useCan('readHistory');
+  const stillExists = useSite(
+    site => barrierId !== null && site.barriers.has(barrierId),
+  );
+
+  if (emergencyId && readsHistory) {
+    return (
+      <Button
+        compact
+        kind="quiet"
+        label={t('showLock')}
+        onPress={() => navigation.navigate('Emergency', { id: emergencyId })}
+      />
+    );
+  }
+  if (!barrierId || !stillExists) return null;
+  return (
+    <Button
+      compact
+      kind="quiet"
+      label={t('showBarrier')}
+      onPress={() =>
+        navigation.dispatch(StackActions.popTo('SiteMap', { barrierId }))
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1 },
+  actions: { justifyContent: 'flex-end' },
+});

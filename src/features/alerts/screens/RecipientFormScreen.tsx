@@ -1,0 +1,129 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SEVERITIES_WORST_FIRST } from '../../../../domain/alert';
+import {
+  channel,
+  recipientInput,
+  type Recipient,
+} from '../../../../domain/recipient';
+import { language } from '../../../../domain/vocabulary';
+import { ALERT_WORDS } from '../../../../domain/words/alerts';
+import { useApi } from '../../../shared/api';
+import { DeleteButton } from '../../../shared/components';
+import {
+  ChoiceField,
+  FormScreen,
+  LoadedForm,
+  MultiChoiceField,
+  SwitchField,
+  TextField,
+  useZodForm,
+} from '../../../shared/forms';
+import { useLanguage } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
+
+export function RecipientFormScreen({
+  route,
+}: ScreenProps<'RecipientForm'>): ReactElement {
+  const { t } = useTranslation('alerts');
+  const id = route.params?.id;
+  const title = t(id ? 'form.edit' : 'recipients.add');
+  return (
+    <LoadedForm<Recipient> title={title} path={id && `/recipients/${id}`}>
+      {recipient => <RecipientForm title={title} recipient={recipient} />}
+    </LoadedForm>
+  );
+}
+
+function RecipientForm({
+  title,
+  recipient,
+}: {
+  title: string;
+  recipient: Recipient | undefined;
+}): ReactElement {
+  const { t } = useTranslation('alerts');
+  const api = useApi();
+  const ownLanguage = useLanguage();
+  const form = useZodForm(
+    recipientInput,
+    recipient ?? {
+      channel: 'email',
+      address: '',
+      severities: ['critical', 'warning'],
+      isServiceProvider: false,
+      language: ownLanguage,
+    },
+  );
+  const { control } = form;
+  const chosen = useWatch({ control, name: 'channel' });
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      invalidates={['recipients']}
+      onSave={values =>
+        recipient
+          ? api.put(`/recipients/${recipient.id}`, values)
+          : api.post('/recipients', values)
+      }
+    >
+      <ChoiceField
+        control={control}
+        name="channel"
+        label={t('form.channel')}
+        look="segments"
+        options={channel.options.map(value => ({
+          value,
+          label: t(`form.channels.${value}`),
+        }))}
+      />
+      <TextField
+        control={control}
+        name="address"
+        label={t(`form.address.${chosen}`)}
+        hint={chosen === 'sms' ? t('form.numberHint') : undefined}
+        keyboardType={chosen === 'sms' ? 'phone-pad' : 'email-address'}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <MultiChoiceField
+        control={control}
+        name="severities"
+        label={t('form.severities')}
+        hint={t('form.severitiesHint')}
+        options={SEVERITIES_WORST_FIRST.map(value => ({
+          value,
+          label: ALERT_WORDS[ownLanguage].severity[value],
+        }))}
+      />
+      <ChoiceField
+        control={control}
+        name="language"
+        label={t('form.language')}
+        look="segments"
+        options={language.options.map(value => ({
+          value,
+          label: t(`form.languages.${value}`),
+        }))}
+      />
+      <SwitchField
+        control={control}
+        name="isServiceProvider"
+        label={t('recipients.provider')}
+        hint={t('form.providerHint')}
+      />
+      {recipient && (
+        <DeleteButton
+          label={t('form.remove')}
+          question={t('form.removeQuestion', { address: recipient.address })}
+          message={t('form.removeHint')}
+          path={`/recipients/${recipient.id}`}
+          invalidates={['recipients']}
+        />
+      )}
+    </FormScreen>
+  );
+}

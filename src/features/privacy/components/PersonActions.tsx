@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type {
+  PersonExport,
+  PersonPreview,
+  PersonQuery,
+} from '../../../../domain/privacy';
+import { useApiMutation, useErrorWords } from '../../../shared/api';
+import { Button, Confirmation, Notice, Row } from '../../../shared/components';
+import { useSiteTime } from '../../../shared/hooks';
+import { saveText } from '../../../shared/platform/files';
+
+interface Props {
+  query: PersonQuery;
+  held: PersonPreview;
+  /** The figures on screen are not yet those of `query`. */
+  outdated: boolean;
+  onErased: () => void;
+}
+
+export function PersonActions({
+  query,
+  held,
+  outdated,
+  onErased,
+}: Props): ReactElement {
+  const { t } = useTranslation('privacy');
+  const time = useSiteTime();
+  const errorWords = useErrorWords();
+  const [confirming, setConfirming] = useState(false);
+  const save = useApiMutation(async api => {
+    const data = await api.post<PersonExport>('/privacy/export', query);
+    const fileName = `personal-data-${time.day(data.exportedAt)}.json`;
+    await saveText({
+      fileName,
+      mimeType: 'application/json',
+      text: JSON.stringify(data, null, 2),
+    });
+  });
+  const erase = useApiMutation(api => api.post('/privacy/erase', query), {
+    invalidates: ['permissions', 'movements', 'activity'],
+    onSuccess: onErased,
+  });
+
+  const permissions = held.permissions.filter(each => each.included);
+  const disabled = outdated || permissions.length + held.movements === 0;
+  return (
+    <>
+      {save.error && <Notice tone="danger">{errorWords(save.error)}</Notice>}
+      <Row wrap>
+        <Button
+          grow
+          kind="outline"
+          label={t('export')}
+          disabled={disabled}
+          busy={save.isPending}
+          onPress={save.mutate}
+        />
+        <Button
+          grow
+          kind="dangerOutline"
+          label={t('erase')}
+          disabled={disabled}
+          onPress={() => setConfirming(true)}
+        />
+      </Row>
+      <Confirmation
+        danger
+        visible={confirming}
+        title={t('eraseQuestion', { value: query.value })}
+        message={t('eraseEffect', {
+          permissions: t('permissions', { count: permissions.length }),
+          movements: t('records.movements', { count: held.movements }),
+        })}
+        confirmLabel={t('erase')}
+        busy={erase.isPending}
+        error={erase.error}
+        onConfirm={erase.mutate}
+        onCancel={() => setConfirming(false)}
+      >
+        {permissions.some(
+          ({ status }) => status === 'active' || status === 'upcoming',
+        ) && <Notice tone="warn">{t('losesAccess')}</Notice>}
+      </Confirmation>
+    </>
+  );
+}

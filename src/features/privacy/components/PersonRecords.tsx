@@ -1,0 +1,100 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PersonPreview, PersonQuery } from '../../../../domain/privacy';
+import { useApi } from '../../../shared/api';
+import {
+  IconRow,
+  Loaded,
+  Notice,
+  StatusCard,
+  Text,
+  Toggle,
+} from '../../../shared/components';
+import { useSiteTime } from '../../../shared/hooks';
+import { PersonActions } from './PersonActions';
+
+export function PersonRecords({
+  search,
+  onErased,
+}: {
+  search: PersonQuery;
+  onErased: () => void;
+}): ReactElement {
+  const { t } = useTranslation('privacy');
+  const api = useApi();
+  const time = useSiteTime();
+  const [except, setExcept] = useState<string[]>([]);
+  const query = { ...search, except };
+  const preview = useQuery({
+    queryKey: ['privacy', 'preview', query],
+    queryFn: () => api.post<PersonPreview>('/privacy/preview', query),
+    placeholderData: keepPreviousData,
+  });
+  const date = (instant: string | null): string | null =>
+    instant && time.calendarDate(time.day(instant));
+
+  function show(held: PersonPreview): ReactElement {
+    if (held.permissions.length + held.movements === 0)
+      return <Notice>{t('nothingHeld', { value: search.value })}</Notice>;
+    const heading = t('heldAbout', { value: search.value });
+    return (
+      <StatusCard tone="glow" accessibilityLabel={heading}>
+        <Text variant="heading">{heading}</Text>
+        {held.permissions.length > 1 && (
+          <Text variant="small" tone="soft">
+            {t('several')}
+          </Text>
+        )}
+        {held.permissions.map(({ id, holderName, status, validFrom }) => (
+          <IconRow
+            key={id}
+            icon="card-account-details-outline"
+            title={holderName}
+            detail={t(`permission.${status ?? 'deleted'}`, {
+              date: date(validFrom),
+            })}
+            right={
+              <Toggle
+                label={t('include', { name: holderName })}
+                value={!except.includes(id)}
+                onRequest={on =>
+                  setExcept(
+                    on ? except.filter(each => each !== id) : [...except, id],
+                  )
+                }
+              />
+            }
+          />
+        ))}
+        <IconRow
+          icon="history"
+          title={t('records.movements', { count: held.movements })}
+          detail={
+            held.firstMovementAt &&
+            [
+              ...new Set([
+                date(held.firstMovementAt),
+                date(held.lastMovementAt),
+              ]),
+            ].join(' – ')
+          }
+        />
+        {held.activity > 0 && (
+          <IconRow
+            icon="pencil-outline"
+            title={t('records.activity', { count: held.activity })}
+          />
+        )}
+        <PersonActions
+          query={query}
+          held={held}
+          outdated={preview.isFetching}
+          onErased={onErased}
+        />
+      </StatusCard>
+    );
+  }
+
+  return <Loaded query={preview}>{show}</Loaded>;
+}

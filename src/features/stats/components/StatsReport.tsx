@@ -1,0 +1,152 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  dateOf,
+  denialPercent,
+  type Stats,
+  type StatsBucket,
+  type StatsRange,
+} from '../../../../domain/stats';
+import { denialRateText, STATS_WORDS } from '../../../../domain/words/stats';
+import {
+  Column,
+  Fact,
+  Notice,
+  Row,
+  SectionLabel,
+  StatusCard,
+  Table,
+} from '../../../shared/components';
+import { palette, space } from '../../../shared/constants/theme';
+import { useIsWide, useLanguage, useSiteTime } from '../../../shared/hooks';
+import type { Bar } from '../utils/bars';
+import { BarChart } from './BarChart';
+import { MethodBars } from './MethodBars';
+import { OpeningsChart } from './OpeningsChart';
+
+export function StatsReport({
+  stats,
+  range,
+}: {
+  stats: Stats;
+  range: StatsRange;
+}): ReactElement {
+  const { t } = useTranslation('stats');
+  const language = useLanguage();
+  const words = STATS_WORDS[language];
+  const time = useSiteTime();
+  const daily = (valueOf: (day: StatsBucket) => number | null): Bar[] =>
+    stats.buckets.map(day => ({
+      label: time.calendarDate(dateOf(day)).replace(/,? \d{4}$/, ''),
+      value: valueOf(day) ?? 0,
+    }));
+  const moved = stats.granted + stats.denied > 0;
+
+  return (
+    <>
+      <StatusCard accessibilityLabel={words.totals}>
+        <Row wrap>
+          <Fact label={words.granted} value={stats.granted} />
+          <Fact label={words.denied} value={stats.denied} />
+          <Fact
+            label={words.denialRate}
+            value={denialRateText(stats, language)}
+          />
+          <Fact label={words.faults} value={stats.faults} />
+        </Row>
+      </StatusCard>
+      {!moved && <Notice>{t('empty')}</Notice>}
+      <Row wrap gap="md" style={styles.panels}>
+        {moved && (
+          <>
+            <Panel title={t('openings')}>
+              <OpeningsChart range={range} days={daily(day => day.granted)} />
+            </Panel>
+            <Panel title={words.byMethod}>
+              <MethodBars stats={stats} />
+            </Panel>
+            <Panel title={words.denialRate}>
+              <BarChart
+                label={words.denialRate}
+                bars={daily(denialPercent)}
+                color={palette.danger}
+                unit="%"
+              />
+            </Panel>
+          </>
+        )}
+        {(moved || stats.faults > 0) && (
+          <Panel title={words.faults}>
+            <BarChart
+              label={words.faults}
+              bars={daily(day => day.faults)}
+              color={palette.warn}
+            />
+          </Panel>
+        )}
+      </Row>
+      <Column gap="xs">
+        <SectionLabel>{words.byDay}</SectionLabel>
+        <Table
+          scroll={false}
+          label={words.byDay}
+          items={stats.buckets}
+          keyOf={day => day.start}
+          columns={[
+            {
+              key: 'date',
+              title: words.date,
+              flex: 1.2,
+              render: day => time.calendarDate(dateOf(day)),
+            },
+            {
+              key: 'granted',
+              title: words.granted,
+              right: true,
+              render: day => day.granted,
+            },
+            {
+              key: 'denied',
+              title: words.denied,
+              right: true,
+              flex: 1.1,
+              render: day => day.denied,
+            },
+            {
+              key: 'rate',
+              title: t('rate'),
+              right: true,
+              flex: 0.8,
+              render: day => denialRateText(day, language),
+            },
+          ]}
+        />
+      </Column>
+    </>
+  );
+}
+
+function Panel({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <StatusCard
+      accessibilityLabel={title}
+      style={[styles.panel, useIsWide() && styles.half]}
+    >
+      <SectionLabel>{title}</SectionLabel>
+      {children}
+    </StatusCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  panels: { alignItems: 'stretch' },
+  panel: { flexGrow: 1, flexBasis: '100%', flexShrink: 1, gap: space.sm },
+  half: { flexBasis: '40%' },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Stats } from '../../../../domain/stats';
+import { STATS_WORDS } from '../../../../domain/words/stats';
+import { useApiQuery, useProblemWords } from '../../../shared/api';
+import { Loaded, Notice, Screen } from '../../../shared/components';
+import { useLanguage, useSiteName, useSiteTime } from '../../../shared/hooks';
+import { ExportButtons } from '../components/ExportButtons';
+import { RangeControls } from '../components/RangeControls';
+import { StatsReport } from '../components/StatsReport';
+import { useStatsRange } from '../hooks/useStatsRange';
+
+export function StatisticsScreen(): ReactElement {
+  const { t } = useTranslation('stats');
+  const problemWords = useProblemWords();
+  const choice = useStatsRange(useSiteTime().zone);
+  const { range, problem } = choice;
+  const query = useApiQuery<Stats>(
+    '/stats',
+    { ...range, by: 'day' },
+    { enabled: !problem },
+  );
+
+  return (
+    <Screen
+      title={STATS_WORDS[useLanguage()].title}
+      subtitle={t('subtitle', { site: useSiteName() })}
+      width="wide"
+      footer={<ExportButtons range={range} disabled={problem !== undefined} />}
+    >
+      <RangeControls {...choice} />
+      {problem ? (
+        <Notice tone="warn">{problemWords(problem)}</Notice>
+      ) : (
+        <Loaded query={query}>
+          {stats => <StatsReport stats={stats} range={range} />}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}
