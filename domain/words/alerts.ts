@@ -1,6 +1,6 @@
 import type { Alert, AlertCode } from '../alert';
 import type { Language, Position, Severity } from '../vocabulary';
-import { EMERGENCY_WORDS } from './emergency';
+import { EMERGENCY_WORDS } from './emergencies';
 
 interface AlertWords {
   severity: Record<Severity, string>;

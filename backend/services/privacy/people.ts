@@ -102,6 +102,7 @@ export class People {
         subject: 'person',
       }),
     ]);
+    await db.scrub();
     return previewOf(dossier);
   }
 }
