@@ -4,6 +4,9 @@ import type { Language } from '../../domain/vocabulary';
 
 export type CsvRow = readonly (string | number | null)[];
 
+/** A spreadsheet would drop the zeros of a tag such as 00482177, or read 04012E06 as a number and 1-2 as a date. */
+const READ_AS_NUMBER = /^(?!\d{4}-\d\d-\d\d$)\d[\d.,/-]*(e\d+)?$/i;
+
 function optionsFor(lang: Language, bom: boolean): Options {
   const german = lang === 'de';
   return {
@@ -15,6 +18,7 @@ function optionsFor(lang: Language, bom: boolean): Options {
     // A spreadsheet splits at its own locale's separator, whichever the file uses.
     quoted_match: german ? /[\t\r\n]|\D,|,\D/ : /[;\t\r\n]/,
     cast: {
+      string: text => (READ_AS_NUMBER.test(text) ? `'${text}` : text),
       number: value =>
         german ? String(value).replace('.', ',') : String(value),
     },

@@ -1,10 +1,11 @@
 import type { Movement, MovementExportQuery } from '../../domain/movement';
 import type { Settings } from '../../domain/settings';
-import { offsetAt, siteDateOf } from '../../domain/siteTime';
+import { siteDateOf } from '../../domain/siteTime';
 import type { Language } from '../../domain/vocabulary';
 import { MOVEMENT_WORDS } from '../../domain/words/movements';
 import type { CsvRow } from './csv';
 import type { PdfReport } from './pdf';
+import { wallTime } from './wallTime';
 
 export const CSV_HEAD: CsvRow = [
   'site_time',
@@ -50,7 +51,7 @@ const PDF_WORDS = {
     title: 'Bewegungsverlauf',
     columns: [
       'Zeit',
-      'Zugang',
+      'Anlage',
       'Richtung',
       'Methode',
       'Inhaber oder Kennzeichen',
@@ -68,14 +69,6 @@ const PDF_WORDS = {
   },
 } satisfies Record<Language, unknown>;
 const COLUMN_WIDTHS = [13.5, 16, 10, 12, 22, 9, 26];
-
-/** In the form that spreadsheets take for a date and time. */
-function wallTime(time: number, zone: string): string {
-  return new Date(time + offsetAt(time, zone))
-    .toISOString()
-    .slice(0, 19)
-    .replace('T', ' ');
-}
 
 function joined(
   parts: readonly (string | null | undefined | false)[],

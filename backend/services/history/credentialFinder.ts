@@ -52,7 +52,7 @@ export interface Recognised {
   matches: Match[];
 }
 
-function callerNumber(text: string, country: string): string {
+export function callerNumber(text: string, country: string): string {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
   return (
     parsePhoneNumberFromString(text, { defaultCountry, extract: false })
