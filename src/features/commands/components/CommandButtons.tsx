@@ -9,7 +9,7 @@ import { CommandFlow } from './CommandFlow';
 
 type Action = 'open' | 'close' | 'lock' | 'unlock';
 
-const KEEP_OPEN_SECONDS = [null, 300, 900, 3600, 14_400];
+const KEEP_OPEN_SECONDS = [null, 600, 3600, 14_400];
 
 /** Open, Close, and Lock or Unlock. A group has both, as its members may differ. */
 export function CommandButtons({

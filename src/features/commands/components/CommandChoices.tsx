@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CommandInput } from '../../../../domain/command';
 import { SECOND } from '../../../../domain/time';
 import type { Direction } from '../../../../domain/vocabulary';
-import { Chip, Column, Row, Segments, Text } from '../../../shared/components';
+import { Chip, FieldFrame, Row, Segments } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
 import type { CommandRequest } from '../types';
 
@@ -26,21 +26,20 @@ export function CommandChoices({
   return (
     <>
       {request.askDirection && (
-        <Segments
-          label={t('direction.label')}
-          options={DIRECTIONS.map(value => ({
-            value,
-            label: t(`direction.${value}`),
-          }))}
-          value={input.direction ?? 'none'}
-          onChange={direction => onChange({ direction })}
-        />
+        <FieldFrame label={t('direction.label')}>
+          <Segments
+            label={t('direction.label')}
+            options={DIRECTIONS.map(value => ({
+              value,
+              label: t(`direction.${value}`),
+            }))}
+            value={input.direction ?? 'none'}
+            onChange={direction => onChange({ direction })}
+          />
+        </FieldFrame>
       )}
       {request.durations && (
-        <Column gap="xs">
-          <Text variant="small" tone="soft">
-            {t('duration.label', { context })}
-          </Text>
+        <FieldFrame label={t('duration.label', { context })}>
           <Row wrap>
             {request.durations.map(seconds => (
               <Chip
@@ -55,7 +54,7 @@ export function CommandChoices({
               />
             ))}
           </Row>
-        </Column>
+        </FieldFrame>
       )}
     </>
   );

@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     transform: [{ rotate: '45deg' }],
   },
-  stripe: { height: '12.5%', backgroundColor: palette.neutral, opacity: 0.6 },
+  stripe: { height: '12.5%', backgroundColor: palette.neutral, opacity: 0.55 },
   redStripe: { backgroundColor: palette.danger, opacity: 1 },
 });

@@ -25,7 +25,7 @@ const TROUBLE_ICONS: Record<
   locked: 'lock',
   emergency_locked: 'shield-lock',
   fault: 'alert',
-  offline: 'lan-disconnect',
+  offline: 'cloud-off',
 };
 
 export function stateLook({ state, type }: Pick<Barrier, 'state' | 'type'>): {

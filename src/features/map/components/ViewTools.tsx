@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RoundButton } from '../../../shared/components';
-import { space } from '../../../shared/constants/theme';
-import { useCan, useIsWide } from '../../../shared/hooks';
+import { space, WIDE_FROM } from '../../../shared/constants/theme';
+import { useCan } from '../../../shared/hooks';
 import type { SiteCameraControl } from '../hooks/useSiteCamera';
 import type { SiteView } from '../hooks/useSiteView';
+
+const TALL_FROM = 600;
 
 interface Props {
   view: SiteView;
@@ -18,7 +20,9 @@ export function ViewTools({ view, camera }: Props): ReactElement {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
   const readsHistory = useCan('readHistory');
-  const wide = useIsWide();
+  // Fingers pinch; a phone on its side has no room for more buttons.
+  const { width, height } = useWindowDimensions();
+  const zoomButtons = width >= WIDE_FROM && height >= TALL_FROM;
   const onMap = view.side === 'map';
   return (
     <View style={[styles.tools, !onMap && styles.across]}>
@@ -43,7 +47,7 @@ export function ViewTools({ view, camera }: Props): ReactElement {
           onPress={() => navigation.navigate('History')}
         />
       )}
-      {onMap && wide && (
+      {onMap && zoomButtons && (
         <View style={styles.zoom}>
           <RoundButton
             icon="plus"

@@ -27,7 +27,11 @@ export interface MapLayout {
   insets: Insets;
 }
 
-export function useMapLayout(selected: boolean, height: number): MapLayout {
+export function useMapLayout(
+  selected: boolean,
+  height: number,
+  noticesHeight: number,
+): MapLayout {
   const window = useWindowDimensions();
   const wide = useIsWide();
   const safe = useSafeAreaInsets();
@@ -37,6 +41,7 @@ export function useMapLayout(selected: boolean, height: number): MapLayout {
     const width = window.width - panelWidth;
     const covered = selected && !wide;
     const showsMovements = readsHistory && width >= MOVEMENTS_FROM;
+    const notices = showsMovements ? 0 : Math.min(noticesHeight, height / 4);
     const left = showsMovements ? MOVEMENTS_WIDTH + space.xl : 0;
     return {
       panelWidth,
@@ -51,8 +56,16 @@ export function useMapLayout(selected: boolean, height: number): MapLayout {
         right: covered ? CLEARANCE.left : CLEARANCE.right + panelWidth,
         bottom: covered
           ? height * SHEET_SHARE + CLEARANCE.left
-          : CLEARANCE.bottom + safe.bottom,
+          : CLEARANCE.bottom + safe.bottom + notices,
       },
     };
-  }, [selected, wide, window.width, height, readsHistory, safe.bottom]);
+  }, [
+    selected,
+    wide,
+    window.width,
+    height,
+    noticesHeight,
+    readsHistory,
+    safe.bottom,
+  ]);
 }

@@ -2,6 +2,8 @@ import { useEffect, useMemo, useRef } from 'react';
 import {
   clearCentre,
   fitting,
+  isInClear,
+  toScreen,
   placing,
   zoomedAt,
   type Camera,
@@ -40,16 +42,26 @@ export function useSiteCamera(
   const latest = useRef(framing);
 
   useEffect(() => {
-    // What a new search or filter finds may lie outside the view.
-    if (latest.current.filters !== framing.filters) byHand.current = false;
+    const before = latest.current;
     latest.current = framing;
     const { places, marksAt, selectedId, size, insets, cramped } = framing;
+    // What a new search or filter finds may lie outside the view.
+    if (before.filters !== framing.filters) byHand.current = false;
     if (!size) return;
+
     const present = destination();
-    const base =
-      present && (byHand.current || cramped)
-        ? present
-        : fitting(places.map(project), size, insets);
+    const points = places.map(project);
+    // Pins stay under the finger for as long as nothing covers them.
+    const stays =
+      present &&
+      (byHand.current ||
+        cramped ||
+        (before.places === places &&
+          before.size?.width === size.width &&
+          points.every(point =>
+            isInClear(toScreen(point, present, size), size, insets),
+          )));
+    const base = stays ? present : fitting(points, size, insets);
     flyTo(
       selectedId ? revealing(selectedId, marksAt, base, size, insets) : base,
     );

@@ -65,7 +65,12 @@ export function SiteMapScreen({
     [navigation],
   );
   const deselect = useCallback(() => select(), [select]);
-  const layout = useMapLayout(selectedId !== undefined, size?.height ?? 0);
+  const [noticesHeight, setNoticesHeight] = useState(0);
+  const layout = useMapLayout(
+    selectedId !== undefined,
+    size?.height ?? 0,
+    noticesHeight,
+  );
   const onMap = view.side === 'map';
   const empty = shown.length === 0;
 
@@ -104,12 +109,9 @@ export function SiteMapScreen({
               {t(`failure.${view.failure}`)}
             </Notice>
           )}
-          {!layout.covered && (
-            <View style={[styles.notices, onMap && styles.noticesOnMap]}>
-              <ExitWaitingNotices />
-              {onMap && !empty && layout.showsMovements && (
-                <LiveMovementsPanel />
-              )}
+          {onMap && !empty && layout.showsMovements && (
+            <View style={styles.movements}>
+              <LiveMovementsPanel />
             </View>
           )}
           {empty && (
@@ -123,6 +125,18 @@ export function SiteMapScreen({
               onSelect={select}
             />
           )}
+        </View>
+        <View
+          onLayout={({ nativeEvent }) =>
+            setNoticesHeight(nativeEvent.layout.height)
+          }
+          style={[
+            styles.notices,
+            layout.roomy && styles.noticesAside,
+            layout.covered && styles.hidden,
+          ]}
+        >
+          <ExitWaitingNotices />
         </View>
         <View style={[styles.corners, layout.covered && styles.hidden]}>
           <View>
@@ -176,16 +190,17 @@ const styles = StyleSheet.create({
     top: 120,
     right: space.md,
   },
-  body: { ...through, flex: 1, gap: space.xs, marginVertical: space.sm },
+  body: { ...through, flex: 1, gap: space.xs, marginTop: space.sm },
   summary: { justifyContent: 'center' },
   besideTools: { minHeight: TOUCH, marginRight: 2 * TOUCH + space.lg },
-  notices: { ...through, gap: space.sm },
-  noticesOnMap: {
+  movements: {
+    ...through,
     flexShrink: 1,
-    maxWidth: MOVEMENTS_WIDTH,
-    marginRight: TOUCH + space.md,
+    width: MOVEMENTS_WIDTH,
     overflow: 'hidden',
   },
+  notices: { ...through, marginVertical: space.xs + 2 },
+  noticesAside: { width: MOVEMENTS_WIDTH },
   corners: {
     ...through,
     flexDirection: 'row',

@@ -7,7 +7,7 @@ import {
   type Insets,
 } from './camera';
 import { layOut, SPREAD_ZOOM, type Mark, type Place } from './marks';
-import type { Size } from './projection';
+import { clamp, type Size } from './projection';
 
 export type MarksAt = (zoom: number) => readonly Mark[];
 
@@ -52,11 +52,15 @@ export function revealing(
     );
     if (!mark) return camera;
     if (mark.members.length > 1) continue;
-    const showing =
-      zoom === camera.zoom &&
-      isInClear(toScreen(mark, camera, size), size, insets);
-    return showing
-      ? camera
-      : placing(mark, clearCentre(size, insets), zoom, size);
+    if (zoom !== camera.zoom) {
+      return placing(mark, clearCentre(size, insets), zoom, size);
+    }
+    const pixel = toScreen(mark, camera, size);
+    if (isInClear(pixel, size, insets)) return camera;
+    const nearest = {
+      x: clamp(pixel.x, insets.left, size.width - insets.right),
+      y: clamp(pixel.y, insets.top, size.height - insets.bottom),
+    };
+    return placing(mark, nearest, zoom, size);
   }
 }
