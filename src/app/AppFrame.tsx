@@ -5,7 +5,6 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertNotifier } from '../features/alerts';
 import { EmergencyStrip } from '../features/emergency';
 import { ExitChime } from '../features/modes';
-import { FirstSetUp } from '../features/settings';
 import { ScreenTopContext } from '../shared/components/KeyboardSpace';
 import { ToastHost } from '../shared/components/Toast';
 import { palette } from '../shared/constants/theme';
@@ -36,7 +35,6 @@ export function AppFrame({ signedIn, children }: Props): ReactElement {
       >
         <ScreenTopContext value={screenTop}>{children}</ScreenTopContext>
       </View>
-      {signedIn && <FirstSetUp />}
       <ToastHost />
     </SafeAreaView>
   );

@@ -6,6 +6,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { needsSetUp } from '../features/settings';
 import { createQueryClient } from '../shared/api/queryClient';
 import { SessionContext } from '../shared/api/session';
 import type { Session } from '../shared/api/session';
@@ -28,6 +29,11 @@ function signedOutState(): InitialState {
   return { routes: [{ name: 'Instances' }, ...signIn] };
 }
 
+function signedInState(session: Session): InitialState {
+  const setUp = needsSetUp(session) ? [{ name: 'SiteSettings' }] : [];
+  return { routes: [{ name: 'SiteMap' }, ...setUp] };
+}
+
 /** Lives for one session, or for the time between two. */
 export function Navigator({
   session,
@@ -45,8 +51,7 @@ export function Navigator({
         linking: options,
         linked: wanted !== undefined,
         initialState:
-          wanted ??
-          (session ? { routes: [{ name: 'SiteMap' }] } : signedOutState()),
+          wanted ?? (session ? signedInState(session) : signedOutState()),
         queryClient: session?.queryClient ?? createQueryClient(),
       };
     },

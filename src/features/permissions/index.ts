@@ -1,2 +1,19 @@
 import type { ScreenEntry } from '../../shared/types/navigation';
-export const permissionsScreens: ScreenEntry[] = [];
+import { PermissionFormScreen } from './screens/PermissionFormScreen';
+import { PermissionsScreen } from './screens/PermissionsScreen';
+
+export const permissionsScreens: ScreenEntry[] = [
+  {
+    name: 'Permissions',
+    component: PermissionsScreen,
+    path: 'permissions',
+    ability: 'readPermissions',
+  },
+  {
+    name: 'PermissionForm',
+    component: PermissionFormScreen,
+    path: 'permission-form/:id?',
+    ability: 'administer',
+    modal: true,
+  },
+];

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useState } from 'react';
+import { useContext } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../api/queries';
+import { useApi } from '../api/session';
 import { FormContext } from '../forms/formContext';
-import { Button } from './Button';
-import { Confirmation } from './Confirmation';
+import { ConfirmedButton } from './ConfirmedButton';
 
 interface Props {
   label: string;
@@ -18,48 +17,28 @@ interface Props {
 }
 
 export function DeleteButton({
-  label,
-  question,
   message,
   path,
-  invalidates,
   onDeleted,
+  ...rest
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const api = useApi();
   const navigation = useNavigation();
   const form = useContext(FormContext);
-  const [asking, setAsking] = useState(false);
-  const removal = useApiMutation(api => api.delete(path), {
-    invalidates,
-    onSuccess: () => {
-      setAsking(false);
-      form?.allowLeaving();
-      if (onDeleted) onDeleted();
-      else navigation.goBack();
-    },
-  });
   return (
-    <>
-      <Button
-        kind="dangerOutline"
-        icon="delete-outline"
-        label={label}
-        onPress={() => {
-          removal.reset();
-          setAsking(true);
-        }}
-      />
-      <Confirmation
-        danger
-        visible={asking}
-        title={question}
-        message={message ?? t('cannotBeUndone')}
-        confirmLabel={t('delete')}
-        busy={removal.isPending}
-        error={removal.error}
-        onConfirm={() => removal.mutate()}
-        onCancel={() => setAsking(false)}
-      />
-    </>
+    <ConfirmedButton
+      {...rest}
+      kind="dangerOutline"
+      icon="delete-outline"
+      message={message ?? t('cannotBeUndone')}
+      confirmLabel={t('delete')}
+      write={() => api.delete(path)}
+      onDone={() => {
+        form?.allowLeaving();
+        if (onDeleted) onDeleted();
+        else navigation.goBack();
+      }}
+    />
   );
 }

@@ -12,7 +12,7 @@ export function Rows<Item>({
   items: readonly Item[];
   row(item: Item): ReactElement;
 }): ReactElement {
-  const { t } = useTranslation('emergency');
+  const { t } = useTranslation();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   return (
     <>

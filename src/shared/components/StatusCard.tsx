@@ -53,6 +53,24 @@ export function StatusCard({
   );
 }
 
+/** A card's first line: its name, and beside it a badge or a time. */
+export function TitleRow({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.titleRow}>
+      <Text variant="strong" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
 /** A figure under its label, as one of several in a row. */
 export function Fact({
   label,
@@ -82,6 +100,8 @@ const styles = StyleSheet.create({
     borderColor: palette.cardLine,
     backgroundColor: palette.card,
   },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
   edged: { borderLeftWidth: 3 },
   fact: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
 });

@@ -12,6 +12,7 @@ export {
   TimeField,
   TimeInput,
 } from './TimeFields';
+export { TimeZoneField } from './TimeZoneField';
 export { useField } from './useField';
 export type { FieldProps } from './useField';
 export { useZodForm } from './useZodForm';

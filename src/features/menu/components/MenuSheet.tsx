@@ -10,6 +10,7 @@ import {
 } from '../../../shared/components';
 import { displayName } from '../../../../domain/user';
 import { useSession, useSiteName } from '../../../shared/hooks';
+import { useActiveAlertCount } from '../../alerts';
 import { MENU } from '../utils/entries';
 
 export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -17,6 +18,7 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useNavigation();
   const { user } = useSession();
   const siteName = useSiteName();
+  const activeAlerts = useActiveAlertCount();
   // The stack holds only the screens that this role may open.
   const available = useNavigationState(state => state.routeNames);
 
@@ -40,7 +42,12 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
                 key={route}
                 icon={icon}
                 title={t(`${route}.title`)}
-                detail={t(`${route}.detail`)}
+                {...(route === 'Alerts' && activeAlerts > 0
+                  ? {
+                      tone: 'warn',
+                      detail: t('activeAlerts', { count: activeAlerts }),
+                    }
+                  : { detail: t(`${route}.detail`) })}
                 right={null}
                 onPress={() => {
                   onClose();

@@ -1,0 +1,170 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Movement } from '../../../../domain/movement';
+import { holderKind, permissionInput } from '../../../../domain/permission';
+import type {
+  Permission,
+  PermissionInput,
+} from '../../../../domain/permission';
+import { VEHICLE_CLASSES } from '../../../../domain/vocabulary';
+import { hasCode, useApi } from '../../../shared/api';
+import type { ApiError } from '../../../shared/api';
+import { Notice, SectionLabel, toast } from '../../../shared/components';
+import {
+  ChoiceField,
+  FormScreen,
+  MultiChoiceField,
+  SwitchField,
+  TextField,
+  useZodForm,
+  WeeklyWindowsField,
+} from '../../../shared/forms';
+import { serverNow } from '../../../store/site';
+import { usePermissionWords } from '../hooks/usePermissionWords';
+import { useTargetOptions } from '../hooks/useTargetOptions';
+import { newValues, valuesOf } from '../utils/formValues';
+import type { PermissionForm } from '../utils/formValues';
+import { CredentialFields } from './CredentialFields';
+import { QrDialog } from './QrDialog';
+import { ValidityFields } from './ValidityFields';
+
+interface Props {
+  saved?: Permission;
+  seen?: Movement;
+}
+
+export function PermissionEditor({ saved, seen }: Props): ReactElement {
+  const { t } = useTranslation('permissions');
+  const navigation = useNavigation();
+  const api = useApi();
+  const [defaults] = useState(() =>
+    saved ? valuesOf(saved) : newValues(serverNow(), seen),
+  );
+  const form = useZodForm(permissionInput, defaults);
+  const [duplicate, setDuplicate] = useState<ApiError | null>(null);
+  const [generated, setGenerated] = useState<{
+    permission: Permission;
+    value: string;
+  }>();
+  const { control } = form;
+
+  async function save(values: PermissionInput): Promise<Permission> {
+    try {
+      return await (saved
+        ? api.put<Permission>(`/permissions/${saved.id}`, values)
+        : api.post<Permission>('/permissions', values));
+    } catch (error) {
+      setDuplicate(hasCode(error, 'credential_in_use') ? error : null);
+      throw error;
+    }
+  }
+
+  function finish(permission: Permission): void {
+    const known = defaults.credentials.map(({ id }) => id);
+    const value = permission.credentials.find(
+      ({ id, method }) => method === 'qr' && !known.includes(id),
+    )?.value;
+    if (value) return setGenerated({ permission, value });
+    toast(t('savedFor', { name: permission.holderName }));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(saved ? 'editPermission' : 'addPermission')}
+      subtitle={saved?.holderName}
+      form={form}
+      invalidates={['permissions']}
+      onSave={save}
+      onSaved={finish}
+    >
+      {saved?.revoked && <Notice tone="warn">{t('staysRevoked')}</Notice>}
+      <TextField
+        control={control}
+        name="holderName"
+        label={t('holderName')}
+        autoComplete="off"
+      />
+      <ChoiceField
+        control={control}
+        name="holderKind"
+        label={t('kindLabel')}
+        options={holderKind.options.map(value => ({
+          value,
+          label: t(`kind.${value}`),
+        }))}
+      />
+      <VehicleClassFields form={form} />
+
+      <SectionLabel>{t('credentials')}</SectionLabel>
+      <CredentialFields form={form} saved={saved} duplicate={duplicate} />
+
+      <SectionLabel>{t('where')}</SectionLabel>
+      <MultiChoiceField
+        control={control}
+        name="targets"
+        label={t('targets')}
+        options={useTargetOptions()}
+      />
+
+      <SectionLabel>{t('when')}</SectionLabel>
+      <ValidityFields form={form} />
+      <WeeklyWindowsField
+        control={control}
+        name="weeklyWindows"
+        label={t('weeklyWindows')}
+        emptyText={t('noWindows')}
+      />
+      {generated && (
+        <QrDialog {...generated} onClose={() => navigation.goBack()} />
+      )}
+    </FormScreen>
+  );
+}
+
+function VehicleClassFields({
+  form,
+}: {
+  form: PermissionForm;
+}): ReactElement | null {
+  const { t } = useTranslation('permissions');
+  const words = usePermissionWords();
+  const { control } = form;
+  const [kind, chosen, anyOfClass] = useWatch({
+    control,
+    name: ['holderKind', 'vehicleClass', 'anyOfClass'],
+  });
+  // What is set decides access, so it stays in view whatever the kind.
+  if (kind !== 'vehicle' && !chosen && !anyOfClass) return null;
+
+  const classes = new Set<string>([
+    ...VEHICLE_CLASSES,
+    ...(chosen ? [chosen] : []),
+  ]);
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="vehicleClass"
+        look="menu"
+        label={t('vehicleClass')}
+        noneLabel={t('anyClass')}
+        options={[...classes].map(value => ({
+          value,
+          label: words.vehicleClass(value),
+        }))}
+      />
+      {(chosen || anyOfClass) && (
+        <SwitchField
+          control={control}
+          name="anyOfClass"
+          label={t('anyOfClass')}
+          hint={t('anyOfClassHint')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { settingsInput } from '../../../../domain/settings';
+import type { Settings } from '../../../../domain/settings';
+import { keyOf, useApi } from '../../../shared/api';
+import { Notice } from '../../../shared/components';
+import {
+  FormScreen,
+  LoadedForm,
+  NumberField,
+  SwitchField,
+  TextField,
+  TimeZoneField,
+  useZodForm,
+} from '../../../shared/forms';
+import { useSession } from '../../../shared/hooks';
+import { RetentionImpact } from '../../privacy';
+
+export function SiteSettingsScreen(): ReactElement {
+  const { t } = useTranslation('settings');
+  return (
+    <LoadedForm<Settings> title={t('site.title')} path="/settings">
+      {settings => settings && <SiteForm settings={settings} />}
+    </LoadedForm>
+  );
+}
+
+function SiteForm({ settings }: { settings: Settings }): ReactElement {
+  const { t } = useTranslation('settings');
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { instance } = useSession();
+  const form = useZodForm(
+    settingsInput,
+    settings.setUp ? settings : { ...settings, siteName: instance.name },
+  );
+  const { control } = form;
+
+  return (
+    <FormScreen
+      title={t(settings.setUp ? 'site.title' : 'site.firstTitle')}
+      form={form}
+      onSave={async values => {
+        queryClient.setQueryData(
+          keyOf('/settings'),
+          await api.put<Settings>('/settings', values),
+        );
+      }}
+    >
+      {!settings.setUp && <Notice tone="glow">{t('site.first')}</Notice>}
+      <TextField
+        control={control}
+        name="siteName"
+        label={t('site.name')}
+        hint={t('site.nameHint')}
+      />
+      <TimeZoneField
+        control={control}
+        name="timezone"
+        label={t('site.zone')}
+        hint={t('site.zoneHint')}
+      />
+      <TextField
+        control={control}
+        name="country"
+        label={t('site.country')}
+        hint={t('site.countryHint')}
+        autoCapitalize="characters"
+      />
+      <NumberField
+        control={control}
+        name="retentionDays"
+        label={t('site.retention')}
+        hint={t('site.retentionHint')}
+      />
+      <RetentionImpact days={form.watch('retentionDays')} />
+      <SwitchField
+        control={control}
+        name="requireOneTimeCodes"
+        label={t('site.requireCodes')}
+        hint={t('site.requireCodesHint')}
+      />
+    </FormScreen>
+  );
+}
