@@ -1,8 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parseEnv } from 'node:util';
 import { z } from 'zod';
 import { email, newPassword } from '../domain/user';
+import { readEnvFile } from './envFile';
 import { StartupError } from './startupError';
 
 export type Environment = Readonly<Record<string, string | undefined>>;
@@ -134,12 +133,9 @@ export function parseConfig(environment: Environment): Config {
   };
 }
 
-/** The process's environment, over the settings in the file. */
-export function readEnvironment(file = '.env'): Environment {
-  const text = existsSync(file)
-    ? new TextDecoder().decode(readFileSync(file))
-    : '';
-  return { ...parseEnv(text), ...process.env };
+/** The process's environment, over the settings in `.env`. */
+export function readEnvironment(): Environment {
+  return { ...readEnvFile('.env'), ...process.env };
 }
 
 export function loadConfig(): Config {

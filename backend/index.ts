@@ -97,10 +97,12 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
     const app = await buildApp({ foundation, services, keyPair, consoleDir });
     await options.extend?.(app);
-    await ensureFirstAdmin(config, services.users, tell);
+
     started.push(() => app.close());
     const { port, close } = await listen(app, config);
     started.push(close);
+    // Not earlier: a start that fails must not use up the password that is shown only once.
+    await ensureFirstAdmin(config, services.users, tell);
 
     // Picks up a renewal, by the private CA or by whatever replaces the customer's files.
     const renewal = setInterval(() => {

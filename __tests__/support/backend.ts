@@ -45,6 +45,8 @@ export interface TestBackendOptions<TestClock> extends Pick<
   settings?: Partial<SettingsInput>;
   /** As after the first start: one admin, and settings that were never saved. */
   empty?: boolean;
+  /** Settings that point at an instance with data of its own. The role clients then have no accounts. */
+  existing?: Environment;
 }
 
 let passwordHash: Promise<string> | undefined;
@@ -104,8 +106,11 @@ export async function startTestBackend<TestClock extends Clock = Clock>(
     consoleDir,
     extend,
     empty,
+    existing,
   } = options;
-  const storage = await emptyStorage();
+  const storage = existing
+    ? { env: existing, remove() {} }
+    : await emptyStorage();
   const config = parseConfig({ PORT: '0', ...storage.env, ...options.env });
   const [admin, operator, service, viewer] = [
     account('admin'),
@@ -113,12 +118,13 @@ export async function startTestBackend<TestClock extends Clock = Clock>(
     account('service'),
     account('viewer'),
   ];
-  await seed(
-    config,
-    empty ? [admin] : [admin, operator, service, viewer],
-    empty ? undefined : { ...SETTINGS, ...options.settings },
-    clock.now(),
-  );
+  if (!existing)
+    await seed(
+      config,
+      empty ? [admin] : [admin, operator, service, viewer],
+      empty ? undefined : { ...SETTINGS, ...options.settings },
+      clock.now(),
+    );
 
   const logs: string[] = [];
   const log = createLog('debug', {

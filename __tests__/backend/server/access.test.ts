@@ -11,7 +11,7 @@ const EXPECTED: [route: RegExp, callers: string][] = [
     /^(GET \/health|GET \/openapi\.json|POST \/auth\/login)$/,
     `anonymous ${EVERYONE}`,
   ],
-  [/ \/auth\//, EVERYONE],
+  [/ \/auth\/|^GET \/forgotten$/, EVERYONE],
   [/^GET \/(barriers|groups|schedules|controllers|settings)\b/, EVERYONE],
   [
     /^POST \/commands$|^POST \/emergencies\/.*\/notes$|\/release-effects$/,
@@ -27,7 +27,7 @@ const EXPECTED: [route: RegExp, callers: string][] = [
     /^(POST|PUT|DELETE) \/(barriers|groups|schedules|controllers|settings|permissions)\b/,
     'admin',
   ],
-  [/ \/(users|recipients|privacy)\b/, 'admin'],
+  [/ \/(users|recipients|privacy|night)\b/, 'admin'],
 ];
 
 let backend: TestBackend;

@@ -1,0 +1,16 @@
+import type { BuildOptions } from 'esbuild';
+
+/** How the command is bundled, for a release and for the tests that run it as a process. */
+export const commandBundle = {
+  outExtension: { '.js': '.mjs' },
+  bundle: true,
+  splitting: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  tsconfig: 'tsconfig.node.json',
+  banner: {
+    js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
+  },
+} satisfies BuildOptions;
