@@ -42,3 +42,14 @@ export function conditioned(
   });
   return clean;
 }
+
+export function derived<From, To>(
+  source: Signal<From>,
+  convert: (value: From) => To,
+): Signal<To> {
+  const result = new Signal(
+    source.value === null ? null : convert(source.value),
+  );
+  source.watch(value => result.set(value === null ? null : convert(value)));
+  return result;
+}

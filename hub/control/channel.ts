@@ -86,7 +86,7 @@ export class Channel {
   takePolicy(policy: HubPolicy | null, backendNow: number): void {
     const { orders } = this;
     const { lock, policy: before } = orders;
-    orders.take(policy, backendNow, this.motion.closing);
+    orders.take(policy, backendNow);
     if (orders.lock !== 'none') {
       this.closer.restUntil(0);
       if (orders.lock !== lock) this.closer.lockAsked();
@@ -232,6 +232,9 @@ export class Channel {
         : null) ??
       travel.fault ??
       loop.fault ??
+      (wiring.inputs.fire?.value === null
+        ? 'The fire input cannot be read'
+        : null) ??
       this.closer.fault ??
       this.around.memory.trouble.value
     );

@@ -67,6 +67,7 @@ export class Contact {
   async pulse(ms: number): Promise<boolean> {
     if (this.pulsing || !this.reachable || this.pacer.stopped) return false;
     this.pulsing = true;
+    this.wanted ??= false;
     const made = this.relay.pulse
       ? succeeds(this.relay.pulse(ms))
       : this.write(true);

@@ -27,8 +27,6 @@ export interface Parts {
 /** Decides whether the barrier should be open: for a fire, a hold or a passage. */
 export class Motion {
   fire = false;
-  /** A Close is being carried out. */
-  closing = false;
   private passages: Passage[] = [];
   private held = false;
   /** When to try an opening that is wanted and has not been given yet. */
@@ -98,10 +96,9 @@ export class Motion {
       return 'not_supported';
 
     this.passages = [];
-    orders.barHold();
-    this.closing = true;
-    const outcome = await this.closer.closeNow(() => !this.wantsOpen);
-    this.closing = false;
+    const outcome = await orders.duringClose(() =>
+      this.closer.closeNow(() => !this.wantsOpen),
+    );
     pacer.changed();
     if (outcome === 'withdrawn')
       return loop.occupied ? 'loop_occupied' : 'superseded';

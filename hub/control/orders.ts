@@ -16,6 +16,7 @@ export class Orders {
   private offset: number | null = null;
   /** When the hold was barred by a Close, or when that Close was known to be stored. */
   private barredSince: number | null = null;
+  private closing = false;
   private readonly key: string;
 
   constructor(
@@ -63,19 +64,23 @@ export class Orders {
     return Boolean(output?.on && this.runs(output.until));
   }
 
-  /** `closing`: a Close is being carried out, and has no acknowledgement yet. */
-  take(policy: HubPolicy | null, backendNow: number, closing: boolean): void {
+  take(policy: HubPolicy | null, backendNow: number): void {
     if (!this.known || JSON.stringify(policy) !== JSON.stringify(this.policy)) {
       this.memory.keep(this.key, policy);
     }
     this.policy = policy;
     this.known = true;
     this.offset = backendNow - this.pacer.now;
-    if (!closing && !this.closeUnstored()) this.barredSince = null;
+    if (!this.closeOutstanding) this.barredSince = null;
   }
 
-  barHold(): void {
-    this.barredSince = this.pacer.now;
+  /** From the moment a Close begins, no hold applies until the backend has stored it. */
+  async duringClose<Result>(close: () => Promise<Result>): Promise<Result> {
+    this.barHold();
+    this.closing = true;
+    const result = await close();
+    this.closing = false;
+    return result;
   }
 
   /** The policy that follows a stored Close may still be on its way. It is here once a later ping is answered. */
@@ -87,11 +92,19 @@ export class Orders {
     if (
       this.barredSince !== null &&
       sentAt > this.barredSince &&
-      !this.closeUnstored()
+      !this.closeOutstanding
     ) {
       this.barredSince = null;
       this.pacer.changed();
     }
+  }
+
+  private get closeOutstanding(): boolean {
+    return this.closing || this.closeUnstored();
+  }
+
+  private barHold(): void {
+    this.barredSince = this.pacer.now;
   }
 
   private runs(until: string | null): boolean {

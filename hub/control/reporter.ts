@@ -4,7 +4,7 @@ import { toIso } from '../../domain/time';
 import type { MovementResult, ReasonCode } from '../../domain/vocabulary';
 import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
-import type { Presented } from '../wiring';
+import { isSecret, type Presented } from '../wiring';
 
 export type MovementEvent = Extract<FromHubOf<'event'>, { kind: 'movement' }>;
 /** Who tried to pass and when, before it is known how that ended. */
@@ -19,14 +19,12 @@ export class Reporter {
   ) {}
 
   attempt({ method, direction, value, ageMs = 0 }: Presented): Attempt {
-    // Events lie on disk, where no PIN or QR secret may.
-    const secret = method === 'pin' || method === 'qr';
     return {
       ...this.event(ageMs),
       kind: 'movement',
       method,
       direction,
-      value: secret ? null : value,
+      value: isSecret(method) ? null : value,
     };
   }
 

@@ -1,0 +1,162 @@
+import { describe, expect, test } from 'vitest';
+import { example, siteFrom, soon } from './support/site';
+
+const PICTURE = new Blob([new Uint8Array(3_000_000)], { type: 'image/jpeg' });
+const ago = (ms: number) => new Date(Date.now() - ms).toISOString();
+
+function form(parts: Record<string, string | [Blob, string]>) {
+  const data = new FormData();
+  for (const [name, part] of Object.entries(parts)) {
+    if (typeof part === 'string') data.append(name, part);
+    else data.append(name, ...part);
+  }
+  return data;
+}
+
+describe('Hikvision', () => {
+  const alert = ({
+    plate = 'BXY123',
+    id = 'vehicle-1',
+    time = ago(0),
+    again = false,
+    type = 'ANPR',
+  } = {}) =>
+    `<?xml version="1.0" encoding="UTF-8"?>
+     <EventNotificationAlert version="2.0" xmlns="http://www.hikvision.com/ver20/XMLSchema">
+       <dateTime>${time}</dateTime><eventType>${type}</eventType><UUID>${id}</UUID>
+       <isDataRetransmission>${again}</isDataRetransmission>
+       <ANPR><licensePlate>${plate}</licensePlate><confidenceLevel>96</confidenceLevel><direction>forward</direction>
+         <vehicleType>van</vehicleType><vehicleInfo><vehicleType>1</vehicleType></vehicleInfo></ANPR>
+     </EventNotificationAlert>`;
+
+  test('"unknown" and "noPlate" are no read, and one vehicle sent eight times is one movement', async () => {
+    const site = await siteFrom(example('hikvision.yaml'));
+    await site.permit({ plate: 'B-XY-123' }, { vehicleClass: 'van' });
+    await site.post('/hikvision', alert({ plate: 'unknown', id: 'a' }));
+    await site.post('/hikvision', alert({ plate: 'noPlate', id: 'b' }));
+    await site.post('/hikvision', alert({ plate: 'HH1', type: 'heartBeat' }));
+    const xml: [Blob, string] = [
+      new Blob([alert()], { type: 'text/xml' }),
+      'anpr.xml',
+    ];
+    expect(
+      await site.post(
+        '/hikvision',
+        form({ picture: [PICTURE, 'detectionPicture.jpg'], 'anpr.xml': xml }),
+      ),
+    ).toBe(200);
+    await soon(async () => (await site.barrier('main-gate')).state).toBe(
+      'open',
+    );
+    for (let again = 0; again < 7; again++)
+      await site.post('/hikvision', alert());
+    await site.post('/hikvision', alert({ plate: 'HHKL105', id: 'next' }));
+    await soon(site.rows).toEqual([
+      'anpr valid_permission',
+      'anpr unknown_credential',
+    ]);
+  });
+
+  test('a read sent again after a restart of the camera adds no row and opens nothing', async () => {
+    const site = await siteFrom(example('hikvision.yaml'));
+    await site.permit({ plate: 'B-XY-123' });
+    await site.post('/hikvision', alert({ time: ago(9 * 3_600_000) }));
+    await site.post('/hikvision', alert({ again: true }));
+    await site.post('/hikvision', alert({ plate: 'HHKL105', id: 'next' }));
+    await soon(site.rows).toEqual(['anpr unknown_credential']);
+    expect((await site.barrier('main-gate')).state).toBe('closed');
+    expect(site.logs.join()).toMatch(/entry-camera: it is 3240\d s old/);
+  });
+});
+
+test('Axis: a corrected plate follows a denial but not a grant, and "lost" is no read', async () => {
+  const site = await siteFrom(example('axis.yaml'));
+  await site.permit({ plate: 'TÖL-SL-123' });
+  const send = (carState: string, plateUTF8: string, carID = '17') => {
+    const event = {
+      carState,
+      plateUTF8,
+      carID,
+      plateConfidence: '0.73',
+      capture_timestamp: String(Date.now()),
+    };
+    return site.post(
+      '/axis',
+      form({
+        event: [new Blob([JSON.stringify(event)]), 'event.json'],
+        image: [PICTURE, 'car.jpg'],
+      }),
+    );
+  };
+  await send('new', 'TOLSL12');
+  await send('update', 'TÖLSL123');
+  await send('update', 'TÖLSL128');
+  await send('lost', 'MAB1', '16');
+  expect(await site.post('/axis', '{"macAddress":"00408C000000"}')).toBe(200);
+  await site.post(
+    '/axis',
+    JSON.stringify({
+      carState: 'new',
+      plateUTF8: 'KX9',
+      carID: '18',
+      plateConfidence: '0.9',
+      capture_timestamp: String(Date.now()),
+    }),
+  );
+  await soon(site.rows).toEqual([
+    'anpr unknown_credential',
+    'anpr valid_permission',
+    'anpr unknown_credential',
+  ]);
+});
+
+test('Plate Recognizer: both forms of its post, both shapes of its plate, and a bus with no plate', async () => {
+  const file = example('plate-recognizer.yaml');
+  file.readers['entry-camera'].classReads = ['bus'];
+  const site = await siteFrom(file);
+  await site.permit({ plate: 'B-XY-123' });
+  await site.permit({}, { anyOfClass: true, vehicleClass: 'bus' });
+  const json = (...results: object[]) =>
+    JSON.stringify({
+      hook: { event: 'recognition' },
+      data: {
+        camera_id: 'camera-1',
+        timestamp: ago(500).replace('T', ' ').replace('Z', '123+00:00'),
+        results,
+      },
+    });
+  const sedan = { type: 'Sedan', score: 0.8 };
+  await site.post(
+    '/plates',
+    form({
+      json: json(
+        { plate: 'hh1', score: 0.4, vehicle: sedan },
+        { plate: 'bxy123', score: 0.9, vehicle: sedan },
+      ),
+      upload: [PICTURE, 'a.jpg'],
+    }),
+  );
+  await site.post(
+    '/plates',
+    new URLSearchParams({
+      json: json({
+        plate: {
+          score: 0.5,
+          props: { plate: [{ value: 'kx9', score: 0.95 }] },
+        },
+        vehicle: sedan,
+      }),
+    }),
+  );
+  await site.post(
+    '/plates',
+    new URLSearchParams({
+      json: json({ plate: null, vehicle: { type: 'Bus' } }),
+    }),
+  );
+  await soon(site.rows).toEqual([
+    'anpr valid_permission',
+    'anpr unknown_credential',
+    'vehicle_ai valid_permission',
+  ]);
+});

@@ -1,0 +1,133 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo, type Socket } from 'node:net';
+import { expect, onTestFinished, test } from 'vitest';
+import { SECRET, siteFrom, soon } from './support/site';
+
+const lane = (readers: Record<string, object>) => ({
+  hook: {},
+  channels: { gate: { simulated: true } },
+  readers: Object.fromEntries(
+    Object.entries(readers).map(([name, reader]) => [
+      name,
+      { channel: 'gate', ...reader },
+    ]),
+  ),
+});
+const http = (method: string, extra = {}) => ({
+  source: 'http',
+  path: method,
+  method,
+  ...extra,
+});
+
+test('a tag, a PIN, a QR code, a remote, a call and an SMS each open through the hook', async () => {
+  const site = await siteFrom(
+    lane({
+      tags: http('rfid', { format: 'wiegand26', fields: { value: 'card.id' } }),
+      keypad: http('pin'),
+      scanner: http('qr'),
+      radio: http('remote'),
+      number: { source: 'phone', to: '+4940123456' },
+    }),
+  );
+  const { credentials } = await site.permit({
+    rfid: '00D507D0',
+    pin: '004821',
+    qr: undefined,
+    remote: 'A1B2C3',
+    phone: '+4915112345678',
+  });
+  const code = credentials.find(({ method }: any) => method === 'qr').value;
+  await site.post('/rfid', '{"card":{"id":"213,02000"}}');
+  await site.post('/pin', new URLSearchParams({ value: '004821' }));
+  await site.post('/qr', code);
+  await site.post('/remote?value=A1B2C3');
+  await site.post('/phone?from=015112345678&to=004940123456');
+  await site.post('/phone?from=015112345678&to=004940999999&text=open');
+  await site.post('/phone?from=015112345678&to=004940123456&text=thanks');
+  await site.post('/phone?from=+4915112345678&to=%2B4940123456&text=Open+');
+  await site.post('/phone?from=&to=%2B4940123456');
+  await soon(site.rows).toEqual([
+    ...['rfid', 'pin', 'qr', 'remote', 'phone', 'sms'].map(
+      method => `${method} valid_permission`,
+    ),
+    'phone unknown_credential',
+  ]);
+  expect(site.logs.join()).not.toMatch(/004821/);
+});
+
+test('the hook takes its secret in three forms, and nothing without it', async () => {
+  const site = await siteFrom(lane({ tags: http('rfid') }));
+  const get = async (query: string, authorization = '') =>
+    (
+      await fetch(`${site.hookUrl}/rfid?${query}`, {
+        headers: { authorization },
+      })
+    ).status;
+  expect([
+    await get('value=AA01'),
+    await get('value=AA02&secret=wrong'),
+    await get('value=AA03', 'Bearer wrong'),
+  ]).toEqual([401, 401, 401]);
+  await get(`value=BB01&secret=${SECRET}`);
+  await get('value=BB02', `Bearer ${SECRET}`);
+  await get('value=BB03', `Basic ${btoa(`camera:${SECRET}`)}`);
+  await soon(site.rows).toHaveLength(3);
+});
+
+test('a message that is cut short, oversized or of the wrong type is logged and skipped', async () => {
+  const site = await siteFrom(
+    lane({ keypad: http('pin', { fields: { value: 'code' } }) }),
+  );
+  const cutShort = await fetch(`${site.hookUrl}/pin?secret=${SECRET}`, {
+    method: 'POST',
+    headers: { 'content-type': 'multipart/form-data; boundary=x' },
+    body: '--x\r\nContent-Disposition: form-data; name="event"; filename="a.json"\r\n\r\n{"code":"97',
+  });
+  expect([
+    cutShort.status,
+    await site.post('/pin', '{"code":"9731'),
+    await site.post('/pin', '{"code":{"digits":9731}}'),
+    await site.post('/pin', 'x'.repeat(2_100_000)),
+    await site.post('/other', '{}'),
+    await site.post('/pin', '{"code":"9731"}'),
+  ]).toEqual([400, 400, 400, 413, 404, 200]);
+  await soon(site.rows).toEqual(['pin unknown_credential']);
+  expect(site.logs.filter(line => line.startsWith('Skipped'))).toHaveLength(5);
+  expect(site.logs.join()).not.toContain('9731');
+});
+
+test('a line reader: its backlog opens nothing, repeats are merged, and losing it is a fault', async () => {
+  let reader!: Socket;
+  const server = createServer(socket =>
+    (reader = socket).write('77705923\r\n'),
+  );
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  const { port } = server.address() as AddressInfo;
+  const site = await siteFrom(
+    lane({
+      cards: {
+        source: 'tcp',
+        host: '127.0.0.1',
+        port,
+        method: 'rfid',
+        format: 'decimal',
+      },
+    }),
+  );
+  await site.permit({ rfid: '04A1B2C3' });
+  expect(site.logs.join()).toContain('before the hub connected');
+
+  reader.write(`${'9'.repeat(5000)}\r\nnot a number\n777\x027770`);
+  reader.write('5923\x03\x0277705923\x03\r\n1\n');
+  await soon(site.rows).toEqual([
+    'rfid valid_permission',
+    'rfid unknown_credential',
+  ]);
+  server.close();
+  reader.destroy();
+  await soon(async () => (await site.barrier('gate')).fault).toBe(
+    'Reader cards does not answer',
+  );
+});

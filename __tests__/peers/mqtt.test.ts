@@ -1,0 +1,188 @@
+import { execFile } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { expect, test } from 'vitest';
+import { scratchFolder } from '../hub/support/folder';
+import { example, siteFrom, soon } from '../hub/support/site';
+import { freePort, program } from './support/program';
+
+async function mosquitto(port?: number) {
+  port ??= await freePort();
+  const settings = join(scratchFolder(), 'mosquitto.conf');
+  writeFileSync(
+    settings,
+    `listener ${port} 127.0.0.1\nallow_anonymous true\nlog_type all\n`,
+  );
+  const broker = program('/usr/sbin/mosquitto', ['-c', settings]);
+  await soon(broker.output).toContain('running');
+  const at = ['-h', '127.0.0.1', '-p', String(port)];
+  const publish = (
+    topic: string,
+    payload: string | object,
+    ...options: string[]
+  ) =>
+    promisify(execFile)('mosquitto_pub', [
+      ...at,
+      '-t',
+      topic,
+      '-m',
+      typeof payload === 'string' ? payload : JSON.stringify(payload),
+      ...options,
+    ]);
+  return {
+    ...broker,
+    port,
+    url: `mqtt://127.0.0.1:${port}`,
+    publish,
+    retain: (topic: string, payload: string | object) =>
+      publish(topic, payload, '-r'),
+    /** Each message as "retain-flag qos topic payload". */
+    async watch(filter: string) {
+      const client = program('mosquitto_sub', [
+        ...at,
+        '-V',
+        '5',
+        '-q',
+        '2',
+        '--retain-as-published',
+        '-t',
+        filter,
+        '-F',
+        '%r %q %t %p',
+      ]);
+      await soon(broker.output).toContain(filter);
+      return client.lines;
+    },
+  };
+}
+
+function onBroker(name: string, url: string) {
+  const file = example(name);
+  for (const device of Object.values<any>(file.devices)) device.url = url;
+  return file;
+}
+
+async function garageAtRest(port?: number) {
+  const broker = await mosquitto(port);
+  const commands = await broker.watch('+/command/door');
+  await broker.retain('garage/status/door', 'closed');
+  await broker.retain('garage/status/obstruction', 'clear');
+  await broker.retain('garage/status/availability', 'online');
+  return { broker, commands };
+}
+
+test('a controller with whole commands: none is retained, and none waits for the broker to return', async () => {
+  const { broker, commands } = await garageAtRest();
+  const site = await siteFrom(onBroker('mqtt-controller.yaml', broker.url));
+  const garage = () => site.barrier('garage');
+  await soon(garage).toMatchObject({ state: 'closed' });
+  expect(await site.command('garage', 'open')).toBe('done');
+  await broker.retain('garage/status/door', 'open');
+  await soon(garage).toMatchObject({ position: 'open' });
+  expect(await site.command('garage', 'close')).toBe('done');
+  await soon(commands).toEqual([
+    '0 0 garage/command/door open',
+    '0 0 garage/command/door close',
+  ]);
+  await broker.retain('garage/status/door', 'stopped');
+  await soon(garage).toMatchObject({ position: 'unknown' });
+
+  await broker.publish('garage/status/availability', 'offline');
+  await soon(garage).toMatchObject({ fault: 'Device garage does not answer' });
+  expect(await site.command('garage', 'open')).toBe('device_fault');
+  await broker.stop();
+  expect(await site.command('garage', 'open')).toBe('device_fault');
+  const back = await garageAtRest(broker.port);
+  await soon(garage).toMatchObject({ state: 'closed' });
+  expect(back.commands()).toEqual([]);
+});
+
+test('a Tasmota board: reader to relay, a pulse that it times, and no read from a retained message', async () => {
+  const broker = await mosquitto();
+  const commands = await broker.watch('cmnd/#');
+  await broker.retain('tele/bollard/LWT', 'Online');
+  await broker.retain('tele/bollard/SENSOR', { Switch1: 'ON', Switch2: 'OFF' });
+  await broker.retain('stat/bollard/POWER1', 'OFF');
+  await broker.retain('stat/bollard/POWER2', 'OFF');
+  await broker.retain('gate/keypad', '004821');
+  const file = onBroker('mqtt-relays.yaml', broker.url);
+  file.readers = {
+    keypad: {
+      ...example('readers.yaml').readers.keypad,
+      device: 'board',
+      channel: 'bollard',
+    },
+  };
+  const site = await siteFrom(file, {
+    bollard: { outputs: [{ name: 'bell', kind: 'pulse', pulseMs: 700 }] },
+  });
+  await site.permit({ pin: '004821' });
+  await broker.publish('tele/bollard/SENSOR', '{"Switch1":"OF');
+  await broker.publish('gate/keypad', '1'.repeat(70_000));
+  await site.command('bollard', 'output_on', { outputName: 'bell' });
+  expect(await site.barrier('bollard')).toMatchObject({ state: 'closed' });
+  expect(site.logs.filter(line => line.startsWith('Skipped'))).toHaveLength(2);
+
+  await broker.publish('gate/keypad', '004821');
+  await soon(commands).toEqual([
+    '0 0 cmnd/bollard/TimedPower2 700',
+    '0 0 cmnd/bollard/POWER1 ON',
+  ]);
+  expect([await site.rows(), site.running.hub.unreported]).toEqual([
+    ['pin valid_permission'],
+    0,
+  ]);
+});
+
+test('Frigate: one movement for each vehicle, by its plate and never its fuzzy name, or by its class in the lane', async () => {
+  const broker = await mosquitto();
+  await broker.retain('frigate/available', 'online');
+  const site = await siteFrom(onBroker('frigate.yaml', broker.url));
+  await site.permit({ plate: 'B-XY-123' });
+  await site.permit({}, { anyOfClass: true, vehicleClass: 'bus' });
+  const plate = (id: string, text: string, more = {}) =>
+    broker.publish('frigate/tracked_object_update', {
+      type: 'lpr',
+      id,
+      plate: text,
+      name: 'BXY123',
+      score: 0.95,
+      camera: 'entry',
+      timestamp: Date.now() / 1000,
+      ...more,
+    });
+  const bus = (id: string, zones: string[]) =>
+    broker.publish('frigate/events', {
+      type: 'update',
+      after: {
+        id,
+        camera: 'entry',
+        label: 'bus',
+        top_score: 0.93,
+        frame_time: Date.now() / 1000,
+        current_zones: zones,
+      },
+    });
+
+  await broker.publish('frigate/tracked_object_update', {
+    type: 'description',
+    id: 'a',
+    description: 'A van',
+  });
+  await plate('a', 'BXY123', { camera: 'street' });
+  await plate('b', 'BXY128');
+  for (let again = 0; again < 8; again++)
+    await plate('c', again % 2 ? 'B XY 123' : 'BXY123');
+  await bus('d', []);
+  await bus('e', ['lane']);
+  await bus('e', ['lane']);
+  await plate('e', 'HHBUS7');
+  await plate('f', 'KX9');
+  await soon(site.rows).toEqual([
+    'anpr unknown_credential',
+    'anpr valid_permission',
+    'vehicle_ai valid_permission',
+    'anpr unknown_credential',
+  ]);
+});

@@ -1,0 +1,114 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+import {
+  isMap,
+  isNode,
+  isScalar,
+  LineCounter,
+  parseDocument,
+  type Document,
+} from 'yaml';
+import { check, type Path, type Problem } from './problem';
+import { problemsOf } from './rules';
+import { hubFile, type HubFile } from './schema';
+
+/** Its message has a line for each fault: file, line, setting and cause. */
+export class HubFileError extends Error {}
+
+/** Paths in the file are relative to the file. */
+export function loadHubFile(path: string): HubFile {
+  if (!existsSync(path)) throw new HubFileError(`${path}: No such file`);
+  let text: string;
+  try {
+    text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
+  } catch (error) {
+    if (!(error instanceof TypeError)) throw error;
+    throw new HubFileError(`${path}: Save the file as UTF-8`);
+  }
+  return parseHubFile(text, path);
+}
+
+export function parseHubFile(text: string, path: string): HubFile {
+  const lines = new LineCounter();
+  const document = parseDocument(text, {
+    schema: 'failsafe',
+    merge: true,
+    lineCounter: lines,
+    prettyErrors: false,
+  });
+  const fail = (faults: [offset: number, cause: string][]): never => {
+    const sorted = faults.sort(([a], [b]) => a - b);
+    throw new HubFileError(
+      sorted
+        .map(
+          ([offset, cause]) =>
+            `${path}:${lines.linePos(offset).line || 1}: ${cause}`,
+        )
+        .join('\n'),
+    );
+  };
+
+  // The first syntax error causes most of those after it.
+  const [syntax] = [...document.errors, ...document.warnings];
+  if (syntax) fail([[syntax.pos[0], syntax.message]]);
+  let content: unknown;
+  try {
+    content = document.toJS();
+  } catch {
+    fail([
+      [
+        0,
+        'A value starts with * or follows <<, but names no anchor; put it in quotes',
+      ],
+    ]);
+  }
+
+  const { value: file, problems } = check(hubFile, content ?? {});
+  if (file)
+    problems.push(...problemsOf(file), ...resolvePaths(file, dirname(path)));
+  if (file && problems.length === 0) return file;
+  return fail(
+    problems.map(({ path: at, message }) => [
+      offsetOf(document, at),
+      `${at.join('.') || 'file'}: ${message}`,
+    ]),
+  );
+}
+
+function resolvePaths(file: HubFile, folder: string): Problem[] {
+  file.dataDir &&= resolve(folder, file.dataDir);
+  const holders = [
+    { holder: file, path: [] },
+    ...Object.entries(file.devices).map(([name, holder]) => ({
+      holder,
+      path: ['devices', name],
+    })),
+  ];
+  return holders.flatMap(({ holder, path }) => {
+    if (!('caFile' in holder) || !holder.caFile) return [];
+    holder.caFile = resolve(folder, holder.caFile);
+    return existsSync(holder.caFile)
+      ? []
+      : [
+          {
+            path: [...path, 'caFile'],
+            message: `No such file: ${holder.caFile}`,
+          },
+        ];
+  });
+}
+
+/** Where the setting is named, or else the nearest heading above it. */
+function offsetOf(document: Document, path: Path): number {
+  let node: unknown = document.contents;
+  let offset = 0;
+  for (const step of path) {
+    const pair = isMap(node)
+      ? node.items.find(({ key }) => isScalar(key) && key.value === step)
+      : undefined;
+    if (!pair || !isNode(pair.key)) break;
+    offset = pair.key.range?.[0] ?? offset;
+    node = pair.value;
+  }
+  return offset;
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import type { Device, DeviceContext, PointSchemas } from './device';
+import { ModbusDevice } from './modbus';
+import { modbusDevice, modbusPoints } from './modbusSettings';
+import { MqttDevice } from './mqtt';
+import { mqttDevice, mqttPoints } from './mqttSettings';
+import { ShellyDevice, shellyDevice, shellyPoints } from './shelly';
+
+export const deviceSettings = z.discriminatedUnion(
+  'driver',
+  [modbusDevice, shellyDevice, mqttDevice],
+  'Use modbus, shelly or mqtt',
+);
+export type DeviceSettings = z.infer<typeof deviceSettings>;
+
+export const POINTS: Record<DeviceSettings['driver'], PointSchemas> = {
+  modbus: modbusPoints,
+  shelly: shellyPoints,
+  mqtt: mqttPoints,
+};
+
+export function createDevice(
+  settings: DeviceSettings,
+  context: DeviceContext,
+): Device {
+  switch (settings.driver) {
+    case 'modbus':
+      return new ModbusDevice(settings, context);
+    case 'shelly':
+      return new ShellyDevice(settings, context);
+    case 'mqtt':
+      return new MqttDevice(settings, context);
+  }
+}

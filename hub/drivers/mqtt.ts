@@ -1,0 +1,233 @@
+import { readFileSync } from 'node:fs';
+import { Socket } from 'node:net';
+import { connect, type MqttClient } from 'mqtt';
+import type { z } from 'zod';
+import type { Position } from '../../domain/vocabulary';
+import { scaled } from '../config/values';
+import { textAt } from '../fieldPath';
+import { causeOf } from '../log';
+import { Signal } from '../signal';
+import type { Relay } from '../wiring';
+import {
+  inTime,
+  RECONNECT_MS,
+  sever,
+  silence,
+  type Device,
+  type DeviceContext,
+} from './device';
+import { mqttPoints, type MqttSettings } from './mqttSettings';
+
+const LARGEST_PAYLOAD = 64 * 1024;
+const POSITIONS = ['open', 'closed', 'opening', 'closing'] as const;
+
+type Handler = (payload: string, retained: boolean) => void;
+
+function isOneOf(word: string, words: readonly string[]): boolean {
+  return words.some(each => each.toLowerCase() === word.toLowerCase());
+}
+
+/** Relays, whole controllers and readers behind a broker. */
+export class MqttDevice implements Device {
+  readonly trouble: Signal<string>;
+  private readonly handlers = new Map<string, Handler[]>();
+  private readonly values: { set(value: null): void }[] = [];
+  private client: MqttClient | undefined;
+  private subscribed = false;
+  private present: boolean;
+  private lastCause = '';
+
+  constructor(
+    private readonly settings: MqttSettings,
+    private readonly context: DeviceContext,
+  ) {
+    this.trouble = new Signal(silence(context.name));
+    const { presence } = settings;
+    this.present = !presence;
+    if (presence) {
+      this.on(presence.topic, payload => {
+        this.present = isOneOf(payload, [presence.online]);
+        if (this.present) this.found();
+        else this.lost('it has left the broker');
+      });
+    }
+  }
+
+  relay(point: unknown): Relay {
+    const { topic, on, off, pulse, state } = mqttPoints.relay.parse(point);
+    const relay: Relay = {
+      trouble: this.trouble,
+      state: state && this.level(state, false),
+    };
+    if (off === undefined) relay.pulse = () => this.publish(topic, on);
+    else relay.set = made => this.publish(topic, made ? on : off);
+    if (pulse)
+      relay.pulse = ms =>
+        this.publish(pulse.topic, pulse.payload.replaceAll('{ms}', String(ms)));
+    return relay;
+  }
+
+  input(point: unknown, request: boolean): Signal<boolean> {
+    return this.level(mqttPoints.input.parse(point), request);
+  }
+
+  sensor(point: unknown): Signal<number> {
+    const sensor = mqttPoints.sensor.parse(point);
+    return this.follow(sensor, false, word =>
+      word && Number.isFinite(Number(word))
+        ? scaled(Number(word), sensor)
+        : null,
+    );
+  }
+
+  position(point: unknown): Signal<Position> {
+    const words = mqttPoints.position.parse(point);
+    return this.follow<Position>(
+      words,
+      false,
+      word => POSITIONS.find(each => isOneOf(word, words[each])) ?? null,
+    );
+  }
+
+  /** For readers: a retained message is from the past, and is never a read. */
+  onLive(topic: string, handle: (payload: string) => void): void {
+    this.on(topic, (payload, retained) => retained || handle(payload));
+  }
+
+  start(): void {
+    const { url, username, password, caFile } = this.settings;
+    const client = connect(url, {
+      ...(username && { username, password }),
+      ca: caFile && readFileSync(caFile),
+      clean: true,
+      queueQoSZero: false,
+      resubscribe: false,
+      keepalive: 5,
+      connectTimeout: 5000,
+      reconnectPeriod: RECONNECT_MS,
+      reconnectOnConnackError: true,
+      // The cache of packet ids costs megabytes.
+      writeCache: false,
+    });
+    this.client = client;
+    let failure: string | undefined;
+    client.on('error', error => (failure = causeOf(error)));
+    client.on('close', () => {
+      this.subscribed = false;
+      this.present = !this.settings.presence;
+      if (this.client) this.lost(failure ?? 'connection closed');
+      failure = undefined;
+    });
+    client.on('connect', () =>
+      this.subscribe(client).catch(error => {
+        failure = causeOf(error);
+        sever(client.stream);
+      }),
+    );
+    client.on('message', (topic, payload, { retain }) =>
+      this.receive(topic, payload, retain),
+    );
+  }
+
+  stop(): void {
+    const { client } = this;
+    this.client = undefined;
+    client?.end(true);
+  }
+
+  private async subscribe(client: MqttClient): Promise<void> {
+    if (client.stream instanceof Socket) client.stream.setNoDelay();
+    if (this.handlers.size > 0)
+      await client.subscribeAsync([...this.handlers.keys()], { qos: 0 });
+    await this.roundTrip(client);
+    this.subscribed = true;
+    this.found();
+  }
+
+  /** QoS 0, because neither this client nor a broker keeps it for later, and it cannot arrive twice. */
+  private async publish(topic: string, payload: string): Promise<void> {
+    const { client } = this;
+    if (!client?.connected || this.trouble.value)
+      throw new Error(silence(this.context.name));
+    try {
+      await Promise.all([
+        client.publishAsync(topic, payload, { qos: 0, retain: false }),
+        this.roundTrip(client),
+      ]);
+    } catch (error) {
+      sever(client.stream);
+      throw error;
+    }
+  }
+
+  /** A broker answers in order, so the answer to this idle request shows that it has all that went before. */
+  private async roundTrip(client: MqttClient): Promise<void> {
+    await inTime(
+      client.unsubscribeAsync('barrier-access/nothing'),
+      this.context.clock,
+    );
+  }
+
+  private level(
+    point: z.infer<typeof mqttPoints.input>,
+    liveOnly: boolean,
+  ): Signal<boolean> {
+    return this.follow(point, liveOnly, word => {
+      if (isOneOf(word, point.on)) return true;
+      return isOneOf(word, point.off) ? false : null;
+    });
+  }
+
+  /** A word with no meaning here, such as "stopped", makes the value unknown: the last one no longer holds. */
+  private follow<Value>(
+    { topic, path }: { topic: string; path?: string },
+    liveOnly: boolean,
+    convert: (word: string) => Value | null,
+  ): Signal<Value> {
+    const signal = new Signal<Value>();
+    this.values.push(signal);
+    this.on(topic, (payload, retained) => {
+      const word = path ? textAt(JSON.parse(payload), path) : payload;
+      if (word === undefined || (retained && liveOnly)) return;
+      signal.set(convert(word));
+      if (signal.value === null)
+        this.skipped(topic, 'its value is none of those in the hub file');
+    });
+    return signal;
+  }
+
+  private on(topic: string, handler: Handler): void {
+    this.handlers.set(topic, [...(this.handlers.get(topic) ?? []), handler]);
+  }
+
+  private receive(topic: string, payload: Buffer, retained: boolean): void {
+    if (payload.length > LARGEST_PAYLOAD)
+      return this.skipped(topic, 'it is too large');
+    for (const handle of this.handlers.get(topic) ?? []) {
+      try {
+        handle(payload.toString().trim(), retained);
+      } catch {
+        // A parser's own message would quote the payload, which may hold a PIN.
+        this.skipped(topic, 'it cannot be read');
+      }
+    }
+  }
+
+  private skipped(topic: string, cause: string): void {
+    this.context.log.warn(`Skipped a message on ${topic}: ${cause}`);
+  }
+
+  private found(): void {
+    if (!this.subscribed || !this.present) return;
+    this.lastCause = '';
+    this.trouble.set(null);
+  }
+
+  private lost(cause: string): void {
+    const { name, log } = this.context;
+    if (cause !== this.lastCause) log.warn(`${silence(name)}: ${cause}`);
+    this.lastCause = cause;
+    this.trouble.set(silence(name));
+    for (const value of this.values) value.set(null);
+  }
+}

@@ -1,0 +1,69 @@
+import type { Cancel } from '../../domain/clock';
+import { causeOf } from '../log';
+import { Signal } from '../signal';
+import { RECONNECT_MS, silence, type DeviceContext } from './device';
+
+export interface Polled<Line> {
+  everyMs: number;
+  connect(): Line;
+  ask(line: Line): Promise<void>;
+  /** Makes all of the device's values unknown. */
+  forget(): void;
+}
+
+/** Keeps a connection to a device, and asks it at intervals. A device that fails twice running is in trouble. */
+export class Poller<Line extends { end(): void }> {
+  readonly trouble: Signal<string>;
+  private line: Line | null = null;
+  private cancelNext: Cancel | undefined;
+  private failures = 0;
+  private stopped = false;
+
+  constructor(
+    private readonly context: DeviceContext,
+    private readonly device: Polled<Line>,
+  ) {
+    this.trouble = new Signal(silence(context.name));
+  }
+
+  async start(): Promise<void> {
+    const { name, clock, log } = this.context;
+    const line = (this.line ??= this.device.connect());
+    let pause = this.device.everyMs;
+    try {
+      await this.device.ask(line);
+      this.failures = 0;
+      this.trouble.set(null);
+    } catch (error) {
+      line.end();
+      this.line = null;
+      this.failures += 1;
+      pause = this.failures === 1 ? 0 : RECONNECT_MS;
+      if (this.failures === 2 && !this.stopped) {
+        log.warn(`${silence(name)}: ${causeOf(error)}`);
+        this.trouble.set(silence(name));
+        this.device.forget();
+      }
+    }
+    if (!this.stopped) this.cancelNext = clock.after(pause, () => this.start());
+  }
+
+  /** On the present connection or not at all. */
+  async write(request: (line: Line) => Promise<unknown>): Promise<void> {
+    try {
+      if (!this.line) throw new Error('not connected');
+      await request(this.line);
+    } catch (error) {
+      this.context.log.warn(
+        `Device ${this.context.name} took no write: ${causeOf(error)}`,
+      );
+      throw error;
+    }
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.cancelNext?.();
+    this.line?.end();
+  }
+}
