@@ -29,6 +29,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute();
 
   await db.schema
+    .createTable('laneStems')
+    .addColumn('stem', bytewise, required)
+    .addColumn('lane', 'integer', required)
+    .addPrimaryKeyConstraint('laneStemsKey', ['stem', 'lane'])
+    .modifyEnd(clustered)
+    .execute();
+
+  await db.schema
     .createTable('holders')
     .addColumn('id', 'integer', key)
     .addColumn('permissionId', bytewise, required)

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '..';
 import type { SearchTerms } from '../../../domain/access/search';
 import { MINUTE } from '../../../domain/time';
+import { lanesWith, plateStem, wordStem } from './laneStems';
 import {
   ALWAYS,
   type Fragment,
@@ -140,11 +141,14 @@ async function walk(
 
 async function byPlate(
   db: Database,
-  lanes: number[] | null,
+  search: MovementSearch,
   terms: SearchTerms,
   stretch: Stretch,
 ): Promise<Position[]> {
   if (!terms.plate) return [];
+  const lanes =
+    search.lanes && (await lanesWith(db, plateStem(terms.plate), search.lanes));
+  if (lanes?.length === 0) return [];
   const rows = sql`select entry.at, entry.seq, entry.lane from ${through(db, BY_PLATE)} where ${hasPlate(terms)}`;
   if (!(await isFew(db, rows, FEW_ROWS)))
     return walk(db, lanes, hasPlate(terms), stretch);
@@ -158,11 +162,14 @@ async function byPlate(
 
 async function byName(
   db: Database,
-  lanes: number[] | null,
+  search: MovementSearch,
   terms: SearchTerms,
   stretch: Stretch,
 ): Promise<Position[]> {
   if (!terms.words) return [];
+  const lanes =
+    search.lanes && (await lanesWith(db, wordStem(terms.words), search.lanes));
+  if (lanes?.length === 0) return [];
   const holders = holdersNamed(terms);
   const rows = sql`select 1 from (${holders}) as stream cross join ${through(db, BY_HOLDER)} where entry.holder = stream.value`;
   const merges =
@@ -209,8 +216,8 @@ export async function findMovements(
   const glanced = await glance(db, search, stretch);
   if (glanced) return glanced;
   const found = await Promise.all([
-    byPlate(db, lanes, terms, stretch),
-    byName(db, lanes, terms, stretch),
+    byPlate(db, search, terms, stretch),
+    byName(db, search, terms, stretch),
   ]);
   return [...new Map(found.flat().map(row => [row.seq, row])).values()]
     .sort(newestFirst)

@@ -67,11 +67,12 @@ export function markUndelivered(
   );
 }
 
-/** Names that neither a permission nor a movement uses any more. */
-export function forgetUnusedHolders(): Change {
+/** Names that neither a permission nor a movement uses any more, among the holders numbered `from` to `to`. */
+export function forgetUnusedHolders(from = 0, to = 2 ** 31 - 1): Change {
   return query(async db => {
     const unused = sql<number>`(select id from holders
-      where not exists (select 1 from movements where movements.holder = holders.id)
+      where id between ${from} and ${to}
+      and not exists (select 1 from movements where movements.holder = holders.id)
       and not exists (select 1 from permissions where permissions.id = holders."permissionId" and permissions.holder = holders.id))`;
     const gone = await db
       .deleteFrom('holders')

@@ -91,6 +91,8 @@ export interface ActivityRow {
 
 export interface HistoryTables {
   lanes: LaneRow;
+  /** How the names and plates met in a lane begin, so that a search can pass over the other lanes. */
+  laneStems: { stem: string; lane: number };
   holders: HolderRow;
   /** A holder's folded name from each of its words on. */
   holderPhrases: { phrase: string; holder: number };

@@ -23,7 +23,7 @@ export interface Movements
     Pick<MovementReader, 'list' | 'get' | 'bySeq'> {
   export: MovementExport['create'];
   /** To be committed after movements or permissions were deleted or made anonymous. */
-  forgetUnusedHolders(): Change[];
+  forgetUnusedHolders(from?: number, to?: number): Change[];
 }
 
 export interface History {
@@ -58,7 +58,7 @@ export async function createHistory(
       get: reader.get.bind(reader),
       bySeq: reader.bySeq.bind(reader),
       export: exporter.create.bind(exporter),
-      forgetUnusedHolders: () => [forgetUnusedHolders()],
+      forgetUnusedHolders: (from, to) => [forgetUnusedHolders(from, to)],
     },
     permissions: new Permissions(
       foundation,

@@ -1,6 +1,12 @@
+import { plateKey } from '../../../domain/access/credentials';
+import { foldWords } from '../../../domain/access/search';
 import type { Database } from '../../database';
 import { afterwards, type Change, put } from '../../database/change';
+import { plateStem, wordStem } from '../../database/queries/laneStems';
 import type { LaneRow } from '../../database/tables/history';
+
+/** Forgetting one costs only a write that changes nothing. */
+const MOST_STEMS_REMEMBERED = 20_000;
 
 export type LaneFacts = Omit<LaneRow, 'id'>;
 
@@ -18,6 +24,7 @@ export class Lanes {
   private readonly byId = new Map<number, LaneRow>();
   private readonly byKey = new Map<string, LaneRow>();
   private readonly unsaved = new Set<number>();
+  private readonly savedStems = new Set<string>();
   private lastId = 0;
 
   static async load(db: Database): Promise<Lanes> {
@@ -60,6 +67,32 @@ export class Lanes {
           ]
         : [],
     };
+  }
+
+  /** What to commit with a movement, so that a search for its holder or plate looks in its lane. */
+  noteStems({
+    lane,
+    holderName,
+    plate,
+  }: {
+    lane: number;
+    holderName: string | null;
+    plate: string | null;
+  }): Change[] {
+    const stems = holderName
+      ? foldWords(holderName).split(' ').map(wordStem)
+      : [];
+    if (plate) stems.push(plateStem(plateKey(plate)));
+    if (this.savedStems.size > MOST_STEMS_REMEMBERED) this.savedStems.clear();
+    return stems.flatMap(stem => {
+      const key = `${lane} ${stem}`;
+      return this.savedStems.has(key)
+        ? []
+        : [
+            put('laneStems', ['stem', 'lane'], { stem, lane }),
+            afterwards(() => this.savedStems.add(key)),
+          ];
+    });
   }
 
   /** Null when the filter leaves out no lane. */

@@ -125,7 +125,7 @@ export class MovementLog {
       ...changes,
       insert('movements', row),
       ...countMovement({ barrierId: barrier.id, at, method, result }),
-      this.announce(
+      ...this.announce(
         {
           ...row,
           permissionId: holder?.permissionId ?? null,
@@ -202,16 +202,20 @@ export class MovementLog {
       ...changes,
       markUndelivered(row.seq, { lane: lane.id, checks }),
       ...countUndelivered({ barrierId, at: row.at }),
-      this.announce({ ...row, undelivered: 1 }, lane),
+      ...this.announce({ ...row, lane: lane.id, undelivered: 1 }, lane),
     ];
   }
 
-  private announce(row: MovementWithHolder, lane: LaneRow): Change {
-    return afterwards(() =>
-      this.foundation.feed.publish({
-        type: 'movement',
-        movement: describeMovement(row, lane),
-      }),
-    );
+  /** Makes the row known to searches and to live clients. */
+  private announce(row: MovementWithHolder, lane: LaneRow): Change[] {
+    return [
+      ...this.lanes.noteStems(row),
+      afterwards(() =>
+        this.foundation.feed.publish({
+          type: 'movement',
+          movement: describeMovement(row, lane),
+        }),
+      ),
+    ];
   }
 }
