@@ -27,9 +27,11 @@ export async function countsIn(
   const bounds = sql.raw(
     spans.map(({ start, end }) => `(${start},${end})`).join(),
   );
-  // `cross join` keeps SQLite from turning the loops inside out.
+  // `cross join` keeps the spans as SQLite's outer loop. Their order, which only a `limit` makes it
+  // keep, saves it from sorting every count to group them.
   const { rows } = await sql<SpanCounts>`
-    with spans(start, finish) as (values ${bounds})
+    with spans(start, finish) as
+      (select * from (values ${bounds}) as given order by 1 limit ${sql.lit(spans.length)})
     select start, ${SUMS} from spans cross join counts
     where scope = ${scope} and at >= start and at < finish
     group by start`.execute(db);

@@ -12,7 +12,7 @@ export interface PrivacyNeeds {
 }
 
 /** Rows in one commit. On SQLite every barrier waits while it runs. */
-export const BATCH = 200;
+export const BATCH = 100;
 
 export function batchesOf<Item>(items: readonly Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH) }, (_, index) =>

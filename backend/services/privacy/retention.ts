@@ -14,6 +14,8 @@ import type { Foundation } from '../../foundation';
 import { oneAtATime } from '../oneAtATime';
 import { BATCH, type PrivacyNeeds } from './needs';
 
+const BATCHES_PER_SCRUB = 5;
+
 /** The others are also held elsewhere, so their services delete them. */
 const DELETED_HERE = [
   RECORDS.activity,
@@ -102,8 +104,11 @@ export class Retention {
   }
 
   private async inBatches(deleteSome: () => Promise<number>): Promise<void> {
-    let deleted = BATCH;
-    while (deleted === BATCH && !this.stopped) deleted = await deleteSome();
+    for (let batch = 1; !this.stopped; batch += 1) {
+      if ((await deleteSome()) < BATCH) return;
+      // Or SQLite's log fills up, and is copied on the event loop.
+      if (batch % BATCHES_PER_SCRUB === 0) await this.foundation.db.scrub();
+    }
   }
 
   private async deleteRows(ageing: Ageing): Promise<number> {

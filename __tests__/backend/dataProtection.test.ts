@@ -1,0 +1,349 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { DAY, MINUTE, toIso } from '../../domain/time';
+import { alertingSite } from '../support/alertingSite';
+
+async function busySite() {
+  const site = await alertingSite({ north: {}, south: {} });
+  return Object.assign(site, {
+    permit: (
+      holderName: string,
+      credentials: Record<string, string>,
+      more: object = {},
+    ) =>
+      site.admin.ok.post('/permissions', {
+        holderName,
+        holderKind: 'person',
+        targets: [site.ids.north],
+        validFrom: '2027-01-01T00:00:00Z',
+        credentials: Object.entries(credentials).map(([method, value]) => ({
+          method,
+          value,
+        })),
+        ...more,
+      }),
+    pass: (method: string, value: string) =>
+      site.hub.read('north', { method, value }),
+    privacy: (action: string, query: object) =>
+      site.admin.ok.post(`/privacy/${action}`, query),
+    /** Every row of every table, so that a table added later is searched too. */
+    async tables(): Promise<Record<string, any[]>> {
+      const { db } = site.backend.foundation;
+      const tables = await db.read.introspection.getTables();
+      return Object.fromEntries(
+        await Promise.all(
+          tables.map(async ({ name }) => [
+            name,
+            await db.read
+              .selectFrom(name as 'alerts')
+              .selectAll()
+              .execute(),
+          ]),
+        ),
+      );
+    },
+  });
+}
+
+describe('retention', () => {
+  test('every ended record goes after the period, as announced; what stands and the counts stay', async () => {
+    const site = await busySite();
+    const { north, south } = site.ids;
+    const kept = await site.permit('Night porter', { rfid: 'AA01' });
+    await site.permit(
+      'Expired guest',
+      { plate: 'B-XY-123' },
+      { validTo: toIso(site.clock.now() + DAY) },
+    );
+    await site.admin.ok.put(
+      `/permissions/${(await site.permit('Revoked guest', { rfid: 'BB02' })).id}`,
+      { revoked: true },
+    );
+    await site.pass('anpr', 'B-XY-123');
+    await Promise.all(
+      Array.from({ length: 450 }, () => site.pass('rfid', 'BB02')),
+    );
+    site.hub.send({
+      type: 'reading',
+      channel: 'north',
+      kind: 'noise_db',
+      value: 58,
+    });
+    await site.command({ action: 'open', barrierId: north, note: 'Courier' });
+    await site.command({
+      action: 'emergency_lock',
+      barrierId: north,
+      note: 'Intruder',
+    });
+    await site.hub.event('north', {
+      kind: 'forced_open',
+      at: toIso(site.clock.now()),
+    });
+    await site.command({
+      action: 'emergency_release',
+      barrierId: north,
+      confirmName: 'north',
+    });
+    for (const { id } of await site.alerts())
+      await site.admin.ok.post(`/alerts/${id}/ack`);
+    await site.command({ action: 'emergency_lock', barrierId: south });
+    await site.wait(MINUTE);
+
+    site.clock.setDate(site.clock.now() + 20 * DAY);
+    await site.pass('rfid', 'AA01');
+    const before = await site.tables();
+    expect((await site.admin.ok.get('/privacy/retention?days=21')).total).toBe(
+      0,
+    );
+    const { records } = await site.admin.ok.get('/privacy/retention?days=10');
+    expect(records).toEqual({
+      movements: 452,
+      activity: before.activity!.length,
+      commands: 4,
+      readings: 1,
+      alerts: 3,
+      messages: 0,
+      emergencies: 1,
+      permissions: 2,
+    });
+
+    await site.admin.ok.put('/settings', { retentionDays: 10 });
+    await expect
+      .poll(async () => (await site.tables()).holders, { timeout: 5000 })
+      .toHaveLength(1);
+    const after = await site.tables();
+    expect(JSON.stringify(after)).not.toMatch(
+      /guest|XY-?123|BB02|Courier|Intruder/i,
+    );
+    expect(after).toMatchObject({
+      commands: [],
+      commandResults: [],
+      hubEvents: [],
+      readings: [],
+      permissions: [{ id: kept.id }],
+    });
+    expect(await site.movements()).toMatchObject([
+      { holderName: 'Night porter' },
+    ]);
+    expect(await site.alerts()).toMatchObject([
+      { code: 'emergency_lock', name: 'south', state: 'active' },
+    ]);
+    const [standing, ...others] = (await site.admin.ok.get('/emergencies'))
+      .items;
+    expect(others).toEqual([]);
+    expect(
+      (await site.admin.ok.get(`/emergencies/${standing.id}`)).timeline[0].kind,
+    ).toBe('locked');
+    expect(
+      await site.admin.ok.get('/stats?from=2027-01-06&to=2027-01-06'),
+    ).toMatchObject({ granted: 2, denied: 450 });
+  });
+
+  test('a backend that was off for 91 days purges by itself, to the 90th day', async () => {
+    const site = await busySite();
+    await site.pass('anpr', 'B-OLD-1');
+    site.clock.setDate(site.clock.now() + 2 * DAY);
+    await site.pass('anpr', 'B-NEW-1');
+    await site.backend.halt();
+    site.clock.setDate(site.clock.now() + 89 * DAY);
+    await site.backend.start();
+    await site.clock.advance(MINUTE);
+    await expect
+      .poll(async () => (await site.tables()).movements)
+      .toMatchObject([{ plate: 'B-NEW-1' }]);
+  });
+});
+
+describe("a person's request", () => {
+  test('by name: the export holds all of theirs and nothing else, and erasing leaves anonymous rows', async () => {
+    const site = await busySite();
+    await site.pass('anpr', 'GÖ AB 123');
+    const { id } = await site.permit('Zyxwv Old', {
+      plate: 'GÖ-AB-123',
+      rfid: '040BA906',
+      phone: '+491701234567',
+      pin: '73916402',
+      qr: 'qr-secret-1',
+    });
+    await site.pass('rfid', '04:0b:a9:06');
+    await site.admin.ok.put(`/permissions/${id}`, {
+      holderName: 'Łukasz Żółć',
+    });
+    await site.pass('phone', '01701234567');
+    await site.pass('pin', '73916402');
+    await site.permit('Łukasz Żółć Transport', { rfid: 'CC03' });
+    await site.pass('rfid', 'CC03');
+    const query = { by: 'name', value: 'lukasz  zolc' };
+
+    expect(await site.privacy('preview', query)).toMatchObject({
+      permissions: [{ id, status: 'active' }],
+      movements: 4,
+      activity: 2,
+    });
+    const exported = await site.privacy('export', query);
+    expect(exported.movements.map((each: any) => each.method).sort()).toEqual([
+      'anpr',
+      'phone',
+      'pin',
+      'rfid',
+    ]);
+    expect(JSON.stringify(exported)).toMatch(/040BA906.*Zyxwv Old/);
+    expect(JSON.stringify(exported)).not.toMatch(
+      /73916402|qr-secret|Transport|Site admin/,
+    );
+
+    await site.privacy('erase', query);
+    const traces =
+      /Zyxwv|Żółć(?! Transport)|zolc(?! transport)|AB.?123|040BA906|04:0b:a9|1701234567/i;
+    expect(JSON.stringify(await site.tables())).not.toMatch(traces);
+    if (site.backend.foundation.db.kind === 'sqlite') {
+      const { dataDir } = site.backend;
+      for (const file of readdirSync(dataDir).filter(name =>
+        /sqlite(-wal)?$/.test(name),
+      )) {
+        expect(
+          readFileSync(path.join(dataDir, file), 'latin1').includes('Zyxwv'),
+          file,
+        ).toBe(false);
+      }
+    }
+    expect(
+      (await site.movements()).map((each: any) => each.holderName),
+    ).toEqual(['Łukasz Żółć Transport', null, null, null, null]);
+    expect(
+      await site.admin.ok.get('/stats?from=2027-01-06&to=2027-01-06'),
+    ).toMatchObject({ granted: 4, denied: 1 });
+    expect(await site.pass('rfid', '040BA906')).toMatchObject({
+      granted: false,
+      reasonCode: 'unknown_credential',
+    });
+  });
+
+  test('an unknown plate is erased in every spelling, and a vehicle with the same letters is not', async () => {
+    const site = await busySite();
+    for (const plate of ['B-XY-123', 'bxy123', 'BX Y 123'])
+      await site.pass('anpr', plate);
+    expect(
+      await site.privacy('erase', { by: 'plate', value: 'b xy 123' }),
+    ).toMatchObject({ permissions: [], movements: 2 });
+    expect((await site.movements()).map((each: any) => each.plate)).toEqual([
+      'BX-Y-123',
+      null,
+      null,
+    ]);
+  });
+
+  test('the next holder of a tag can be left out', async () => {
+    const site = await busySite();
+    const leaver = await site.permit('Leaver', { rfid: 'AA01' });
+    await site.pass('rfid', 'AA01');
+    await site.admin.ok.put(`/permissions/${leaver.id}`, { revoked: true });
+    const successor = await site.permit('Successor', { rfid: 'AA01' });
+    await site.pass('rfid', 'AA01');
+
+    expect(
+      (await site.privacy('preview', { by: 'rfid', value: 'aa:01' }))
+        .permissions,
+    ).toHaveLength(2);
+    await site.privacy('erase', {
+      by: 'rfid',
+      value: 'aa:01',
+      except: [successor.id],
+    });
+    expect(
+      (await site.movements()).map((each: any) => each.holderName),
+    ).toEqual(['Successor', null]);
+    expect(await site.pass('rfid', 'AA01')).toMatchObject({ granted: true });
+  });
+
+  test('a deleted permission is still found by name, and a national number by its international form', async () => {
+    const site = await busySite();
+    const { id } = await site.permit('Former guest', { rfid: 'AA01' });
+    await site.admin.ok.delete(`/permissions/${id}`);
+    await site.backend.services.retention.purge();
+    await site.pass('phone', '+491701234567');
+    expect(
+      await site.privacy('erase', { by: 'name', value: 'Former guest' }),
+    ).toMatchObject({ permissions: [{ id, status: null }], activity: 2 });
+    expect(
+      await site.privacy('erase', { by: 'phone', value: '0170 1234567' }),
+    ).toMatchObject({ movements: 1 });
+    expect(JSON.stringify(await site.tables())).not.toMatch(
+      /Former guest|1701234567/i,
+    );
+  });
+
+  test('a search of only signs erases nobody, and only admins may ask', async () => {
+    const site = await busySite();
+    await site.permit('***', { rfid: 'AA01' });
+    await site.pass('rfid', 'AA01');
+    for (const by of ['name', 'plate', 'rfid']) {
+      for (const value of ['%', '-'])
+        expect(await site.privacy('erase', { by, value })).toMatchObject({
+          permissions: [],
+          movements: 0,
+        });
+    }
+    expect(
+      (await site.admin.post('/privacy/erase', { by: 'name', value: ' ' }))
+        .status,
+    ).toBe(400);
+    expect(
+      (
+        await site.operator.post('/privacy/preview', {
+          by: 'name',
+          value: '***',
+        })
+      ).status,
+    ).toBe(403);
+    expect(
+      await site.privacy('preview', { by: 'name', value: '***' }),
+    ).toMatchObject({ movements: 1 });
+  });
+});
+
+test('the log holds no token, credential, plate or phone number', async () => {
+  const site = await busySite();
+  const credentials = {
+    plate: 'B-XY-123',
+    rfid: '040BA906',
+    phone: '+491701234567',
+    pin: '73916402',
+    qr: 'qr-secret-1',
+  };
+  await site.permit('Zyxwv', credentials);
+  await site.permit('Zyxwv', credentials).catch(() => undefined);
+  await site.addRecipient('+491701234567');
+  for (const [method, value] of Object.entries(credentials))
+    await site.pass(method === 'plate' ? 'anpr' : method, value);
+  site.hub.send({
+    type: 'read',
+    channel: 'north',
+    method: 'pin',
+    value: '73916402',
+  });
+  await site.report('north', { fault: 'Photocell' });
+  await site.watch();
+  for (const url of [
+    '/movements?q=B-XY-123',
+    '/permissions?q=040BA906',
+    '/movements?q=B-XY-123&limit=0',
+    '/nowhere?q=B-XY-123',
+  ])
+    await site.admin.get(url);
+  await site.privacy('erase', { by: 'plate', value: 'B-XY-123' });
+  await site.delivered();
+
+  const log = site.backend.logs.join('\n');
+  expect(log).not.toBe('');
+  for (const secret of [
+    ...Object.values(credentials),
+    'Zyxwv',
+    site.admin.token,
+    site.operator.token,
+    site.controller.key,
+  ]) {
+    expect(log).not.toContain(secret);
+  }
+});
