@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { SECOND } from '../../../../domain/time';
 import { toast } from '../../../shared/components';
 import { useCan } from '../../../shared/hooks';
+import { announce } from '../../../shared/platform/device';
 import { playChime } from '../../../shared/platform/tones';
 import { useIsLive, useSite } from '../../../store/site';
-import { useExitChimePreference, useWaitingBarrierIds } from '../hooks/waiting';
+import {
+  areWaitingVehiclesInView,
+  useExitChimePreference,
+  useWaitingBarrierIds,
+} from '../hooks/waiting';
 
 const REMIND_EVERY_MS = 30 * SECOND;
 
@@ -23,7 +28,8 @@ export function ExitChime(): null {
     known.current = ids;
     if (!arrival || !atDesk) return;
     const name = useSite.getState().barriers.get(arrival)?.name;
-    toast(t('waiting.arrived', { name }));
+    const tell = areWaitingVehiclesInView() ? announce : toast;
+    tell(t('waiting.arrived', { name }));
     if (chimes) playChime();
   }, [ids, atDesk, chimes, t]);
 

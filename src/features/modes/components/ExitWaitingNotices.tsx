@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Column, IconButton, Notice } from '../../../shared/components';
 import { useCan } from '../../../shared/hooks';
 import { useSoundBlocked } from '../../../shared/platform/tones';
-import { useExitChimePreference, useWaitingBarrierIds } from '../hooks/waiting';
+import {
+  useExitChimePreference,
+  useShowsWaitingVehicles,
+  useWaitingBarrierIds,
+} from '../hooks/waiting';
 import { WaitingVehicle } from './WaitingVehicle';
 
 /** More would hide the map. */
@@ -15,6 +19,7 @@ export function ExitWaitingNotices(): ReactElement | null {
   const atDesk = useCan('command');
   const [chimes, setChimes] = useExitChimePreference();
   const blocked = useSoundBlocked();
+  useShowsWaitingVehicles();
   if (ids.length === 0) return null;
   const mute = atDesk && (
     <IconButton

@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { usePreference } from '../../../store/preferences';
 import { useSite } from '../../../store/site';
@@ -17,4 +19,22 @@ export function useWaitingBarrierIds(): string[] {
 
 export function useExitChimePreference(): [boolean, (on: boolean) => void] {
   return usePreference('exitChime', true);
+}
+
+let noticesInView = 0;
+
+/** For as long as its screen is in front, the caller shows the waiting vehicles itself. */
+export function useShowsWaitingVehicles(): void {
+  useFocusEffect(
+    useCallback(() => {
+      noticesInView += 1;
+      return () => {
+        noticesInView -= 1;
+      };
+    }, []),
+  );
+}
+
+export function areWaitingVehiclesInView(): boolean {
+  return noticesInView > 0;
 }

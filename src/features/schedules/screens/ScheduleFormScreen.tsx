@@ -7,6 +7,7 @@ import {
   FormScreen,
   LoadedForm,
   TextField,
+  TimeZoneField,
   useZodForm,
   WeeklyWindowsField,
 } from '../../../shared/forms';
@@ -51,7 +52,7 @@ function ScheduleForm({ title, schedule, timezone }: Props): ReactElement {
         emptyText={t('noWindows')}
       />
       <ExceptionsField control={control} />
-      <TextField control={control} name="timezone" label={t('timezone')} />
+      <TimeZoneField control={control} name="timezone" label={t('timezone')} />
       {schedule && (
         <DeleteButton
           label={t('delete')}

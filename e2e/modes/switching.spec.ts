@@ -1,0 +1,227 @@
+import { everyDay } from '../../__tests__/support/circumstances';
+import { SECOND } from '../../domain/time';
+import {
+  DESKTOP,
+  expect,
+  expectAccessible,
+  PHONE,
+  screenshot,
+  signIn,
+  TABLET,
+  test,
+} from '../support';
+import {
+  button,
+  confirm,
+  inHours,
+  NORTH,
+  openSwitches,
+  question,
+  relay,
+  toggle,
+} from './steps';
+
+test('night by hand shuts an open window and lights the floodlight, until back to automatic', async ({
+  page,
+  site,
+}) => {
+  const gate = site.machine(NORTH);
+  const schedule = await site.admin.ok.post('/schedules', {
+    name: 'Always open',
+    timezone: 'Europe/Berlin',
+    windows: everyDay('00:00', '00:00'),
+    exceptions: [],
+  });
+  const night = { from: inHours(site, 3), to: inHours(site, 12) };
+  await site.admin.ok.put(`/barriers/${site.barrier(NORTH).id}`, {
+    scheduleId: schedule.id,
+    night,
+  });
+  await expect.poll(() => gate.position).toBe('open');
+  await openSwitches(page, site);
+  await expect(
+    page.getByRole('img', { name: `${night.from}–${night.to}` }),
+  ).toBeVisible();
+
+  await toggle(page, 'Night switch').click();
+  await expect(question(page)).toContainText(
+    'North gate closes: its open window is suspended.',
+  );
+  await expect(question(page)).toContainText('Floodlight goes on.');
+  await expect(question(page)).toContainText(night.from);
+  await screenshot(page, 'night-question');
+  expect(relay(site, 'night')?.on).toBe(false);
+  await confirm(page, 'Switch on');
+
+  await expect(toggle(page, 'Floodlight')).toBeChecked();
+  await expect(page.getByText(`by Desk 2 · off at ${night.to}`)).toBeVisible();
+  expect(gate.relays()).toMatchObject({
+    night: { on: true },
+    floodlight: { on: true },
+  });
+  await expect.poll(() => gate.position).toBe('closed');
+  await screenshot(page, 'night-and-outputs', [PHONE, TABLET, DESKTOP]);
+  await expectAccessible(page);
+
+  await button(page, 'Night switch: Back to automatic').click();
+  await expect(question(page)).toContainText('North gate opens');
+  await confirm(page, 'Back to automatic');
+  await expect(toggle(page, 'Night switch')).not.toBeChecked();
+  await expect.poll(() => gate.position).toBe('open');
+  expect(gate.relays()).toMatchObject({
+    night: { on: false },
+    floodlight: { on: false },
+  });
+});
+
+test('a heater switched on for 30 seconds counts down and goes off by itself', async ({
+  page,
+  site,
+}) => {
+  await openSwitches(page, site);
+  site.hub().faults.ackDelayMs = 1500;
+  await toggle(page, 'Heater').click();
+  await question(page).getByText('30 s', { exact: true }).click();
+  await confirm(page, 'Switch on');
+  await expect(page.getByText('Switch on: pending')).toBeVisible();
+  await expect(toggle(page, 'Heater')).not.toBeChecked();
+
+  await expect(toggle(page, 'Heater')).toBeChecked();
+  await expect(page.getByText(/goes off in 2\d s/)).toBeVisible();
+  expect(relay(site, 'heater')?.on).toBe(true);
+  await site.clock.skip(30 * SECOND);
+  await expect(page.getByText(/^Off since .*, by timer/)).toBeVisible();
+  expect(relay(site, 'heater')?.on).toBe(false);
+});
+
+test('the bell is pulsed once, and not at all if the question is cancelled', async ({
+  page,
+  site,
+}) => {
+  await openSwitches(page, site);
+  await button(page, 'Bell: Pulse').click();
+  await confirm(page, 'Cancel');
+  await button(page, 'Bell: Pulse').click();
+  await confirm(page, 'Pulse');
+  await expect(page.getByText(/: done$/)).toBeVisible();
+  await site.clock.skip(5 * SECOND);
+  expect(relay(site, 'bell')).toMatchObject({ on: false, pulses: 1 });
+});
+
+test('a jammed relay never shows as on, says so after 10 seconds, and can be called off', async ({
+  page,
+  site,
+}) => {
+  site.machine(NORTH).jam('heater');
+  await openSwitches(page, site);
+  await toggle(page, 'Heater').click();
+  await confirm(page, 'Switch on');
+  await expect(page.getByText('Switching on…')).toBeVisible();
+  await site.clock.skip(10 * SECOND);
+  await expect(
+    page.getByText('Should be on, but the controller reports off'),
+  ).toBeVisible();
+  await expect(toggle(page, 'Heater')).not.toBeChecked();
+  await screenshot(page, 'jammed');
+
+  await button(page, 'Heater: Switch off').click();
+  await confirm(page, 'Switch off');
+  await expect(page.getByText(/^Should be on/)).toBeHidden();
+});
+
+test('under manual exit a vehicle chimes on the map and waits until the desk lets it out', async ({
+  page,
+  site,
+}) => {
+  const gate = site.machine(NORTH);
+  await openSwitches(page, site);
+  await toggle(page, 'Manual exit').click();
+  await confirm(page, 'Switch on');
+  await expect(toggle(page, 'Manual exit')).toBeChecked();
+  await button(page, 'Back').click();
+
+  const chime = page.waitForRequest(/chime.*\.wav/);
+  gate.setExit(true);
+  await chime;
+  await expect(page.getByText(/Vehicle waiting, [1-9] s/)).toBeVisible();
+  expect(gate.relays().open?.pulses).toBe(0);
+  await screenshot(page, 'vehicle-waiting');
+
+  await button(page, 'North gate: Let out').click();
+  await confirm(page, 'Let out');
+  await expect.poll(() => gate.position).toBe('open');
+  gate.driveThrough();
+  await expect(page.getByText(/Vehicle waiting/)).toBeHidden();
+  expect((await site.admin.ok.get('/movements')).items).toMatchObject([
+    { direction: 'out', result: 'granted', userId: site.operator.id },
+  ]);
+});
+
+test('a convoy keeps the barrier open between vehicles and closes it 5 seconds after the last', async ({
+  page,
+  site,
+}) => {
+  const gate = site.machine(NORTH);
+  await signIn(page, site);
+  await page.getByRole('button', { name: /^North gate, Closed/ }).click();
+  await toggle(page, 'Convoy').click();
+  await confirm(page, 'Start convoy');
+  await expect(toggle(page, 'Convoy')).toBeChecked();
+  await expect.poll(() => gate.position).toBe('open');
+
+  for (let vehicle = 0; vehicle < 5; vehicle++) {
+    gate.setLoop(true);
+    await site.clock.skip(3 * SECOND);
+    gate.setLoop(false);
+    await site.clock.skip(3 * SECOND);
+  }
+  expect(gate.relays()).toMatchObject({
+    open: { pulses: 1 },
+    close: { pulses: 0 },
+  });
+  await site.clock.skip(2 * SECOND);
+  await expect.poll(() => gate.position, { timeout: 3000 }).toBe('closed');
+  await screenshot(page, 'detail-modes');
+
+  await toggle(page, 'Convoy').click();
+  await confirm(page, 'End convoy');
+  await expect(toggle(page, 'Convoy')).not.toBeChecked();
+});
+
+test('the next shift sees what was left on, and by whom; a viewer can switch nothing', async ({
+  page,
+  otherPage,
+  site,
+}) => {
+  await signIn(page, site, 'operator', { path: 'handover' });
+  await expect(page.getByText('Everything is as usual')).toBeVisible();
+  await site.admin.ok.post('/commands', {
+    action: 'lock',
+    barrierId: site.barrier('South gate').id,
+    note: 'spill',
+  });
+  await site.admin.ok.post('/commands', {
+    action: 'output_on',
+    barrierId: site.barrier(NORTH).id,
+    outputName: 'heater',
+    durationSeconds: 7200,
+  });
+  await expect(page.getByRole('group', { name: 'South gate' })).toContainText(
+    /by Site admin: spill · no end set/,
+  );
+  await expect(page.getByRole('group', { name: NORTH })).toContainText(
+    /Heater on.*by Site admin · until /,
+  );
+  await screenshot(page, 'handover');
+  await expectAccessible(page);
+
+  await button(page, 'Night switch: On').click();
+  await confirm(page, 'Switch on');
+  await expect(page.getByText('On at 6 of 6')).toBeVisible();
+  expect(relay(site, 'night', 'Depot barrier')?.on).toBe(true);
+
+  await openSwitches(otherPage, site, 'viewer');
+  await expect(otherPage.getByText(/^On · follows night/)).toBeVisible();
+  await expect(otherPage.getByRole('switch')).toHaveCount(0);
+  await expect(button(otherPage, 'Bell: Pulse')).toHaveCount(0);
+});
