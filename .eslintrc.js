@@ -120,7 +120,6 @@ module.exports = {
             ['Intl', 'ListFormat'],
             ['Intl', 'RelativeTimeFormat'],
             ['Intl', 'Segmenter'],
-            ['Intl', 'supportedValuesOf'],
           ].map(([object, property]) => ({
             object,
             property,

@@ -29,6 +29,9 @@ export default defineConfig(({ mode }) => ({
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 3000,
     // React Native libraries publish JSX in .js files.
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      checks: { pluginTimings: false },
+    },
   },
 }));

@@ -14,3 +14,4 @@ import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/locale-data/en-GB.js';
 import '@formatjs/intl-datetimeformat/locale-data/de.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
+import '@formatjs/intl-supportedvaluesof/polyfill.js';

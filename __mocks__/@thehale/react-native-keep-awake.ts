@@ -1,0 +1,2 @@
+export const activate = jest.fn();
+export const deactivate = jest.fn();

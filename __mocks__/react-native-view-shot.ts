@@ -1,0 +1,1 @@
+export const captureRef = jest.fn(async () => 'aW1hZ2U=');
