@@ -86,6 +86,8 @@ export function DayList<Item extends { id: string; at: string }>({
     <View style={styles.fill}>
       <FlatList
         ref={list}
+        // The keyboard must be able to scroll rows that cannot be pressed.
+        tabIndex={0}
         data={items}
         extraData={today}
         keyExtractor={item => item.id}

@@ -1,0 +1,315 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { v7 } from 'uuid';
+import { addDays, dayBounds, siteDateOf } from '../domain/siteTime';
+import { HOUR, toIso } from '../domain/time';
+import {
+  DESKTOP,
+  expect,
+  expectAccessible,
+  PHONE,
+  screenshot,
+  signIn,
+  type Site,
+  TABLET,
+  test,
+} from './support';
+
+const ZONE = 'Europe/Berlin';
+
+function permit(
+  site: Site,
+  holderName: string,
+  method: string,
+  value: string,
+  more: object = {},
+) {
+  return site.admin.ok.post('/permissions', {
+    holderName,
+    holderKind: method === 'plate' ? 'vehicle' : 'person',
+    credentials: [{ method, value }],
+    targets: [site.group('Perimeter').id],
+    validFrom: '2020-01-01T00:00:00Z',
+    ...more,
+  });
+}
+
+/** A read some hours ago, through the real decision. */
+function readEarlier(
+  site: Site,
+  barrier: string,
+  method: 'anpr' | 'rfid',
+  value: string,
+  hoursAgo = 0,
+) {
+  const read = {
+    id: v7(),
+    method,
+    value,
+    direction: 'in',
+    vehicleClass: null,
+  } as const;
+  return site.services.access.decide(
+    site.barrier(barrier),
+    read,
+    site.clock.now() - hoursAgo * HOUR,
+  );
+}
+
+function rows(page: Page, name = /Granted|Denied|Opened by/) {
+  return page.getByRole('button', { name });
+}
+
+async function choose(page: Page, filter: string, option: string) {
+  await page.getByRole('button', { name: filter, exact: true }).click();
+  await page
+    .getByRole('dialog', { name: filter })
+    .getByText(option, { exact: true })
+    .click();
+}
+
+test('a driver a day early is denied, the desk sees why and opens once', async ({
+  page,
+  site,
+}) => {
+  const tomorrow = dayBounds(
+    addDays(siteDateOf(site.clock.now(), ZONE), 1),
+    ZONE,
+  );
+  await permit(site, 'Delivery van 4', 'plate', 'B-XY-123', {
+    validFrom: toIso(tomorrow.start),
+    validTo: toIso(tomorrow.end),
+  });
+  await page.setViewportSize(PHONE);
+  await signIn(page, site, 'operator', { path: 'history' });
+  await expect(page.getByText('No movements yet')).toBeVisible();
+  await expect(page.getByText(/History is kept since/)).toBeVisible();
+  await screenshot(page, 'history-empty');
+
+  await site.present('North gate', {
+    method: 'anpr',
+    value: 'BXY123',
+    direction: 'in',
+  });
+  await rows(
+    page,
+    /^B-XY-123.*North gate · In · Plate, Denied: outside validity/,
+  ).click();
+  const why = page.getByRole('dialog', { name: 'Why B-XY-123 was denied' });
+  await expect(
+    why
+      .getByRole('listitem')
+      .filter({ has: page.getByRole('img', { name: 'Failed' }) }),
+  ).toHaveText(/Outside validity.*Starts .*, 00:00/);
+  await expect(why.getByText('Plate read as BXY123')).toBeVisible();
+  await expect(why.getByText('Through group Perimeter')).toBeVisible();
+  await expect(
+    why.getByRole('button', { name: 'Edit permission' }),
+  ).toHaveCount(0);
+  await expectAccessible(page);
+  await screenshot(page, 'history-why');
+
+  await why.getByRole('button', { name: 'Open once' }).click();
+  await page
+    .getByRole('dialog', { name: 'Open North gate?' })
+    .getByRole('button', { name: 'Open', exact: true })
+    .click();
+  await expect.poll(() => site.barrier('North gate').state).toBe('open');
+  await why
+    .getByRole('button', { name: 'All movements of Delivery van 4' })
+    .click();
+  await expect(
+    page.getByRole('button', { name: 'Remove the filter for Delivery van 4' }),
+  ).toBeVisible();
+  await expect(rows(page)).toHaveCount(1);
+  await page.goBack();
+  await expect(rows(page).first()).toHaveAccessibleName(
+    /^Desk 2.*North gate · In · App, Opened by operator/,
+  );
+});
+
+test('an admin turns an unknown plate into a permission, after seeing its near match', async ({
+  page,
+  site,
+}) => {
+  await permit(site, 'Tanker 2', 'plate', 'HH-KL-105');
+  await readEarlier(site, 'North gate', 'anpr', 'HH-KL-IO5');
+  await signIn(page, site, 'admin', { path: 'history' });
+  await rows(page).click();
+  await expect(page.getByText(/Near match: HH-KL-105, Tanker 2/)).toBeVisible();
+  await screenshot(page, 'history-near-match');
+  await page.getByRole('button', { name: 'Create permission' }).click();
+  await expect(page.getByRole('textbox', { name: /plate/i })).toHaveValue(
+    'HH-KL-IO5',
+  );
+});
+
+test('filters and search narrow the list, and the export follows them', async ({
+  page,
+  site,
+}) => {
+  await permit(site, 'Delivery van 4', 'plate', 'B-XY-123');
+  await permit(
+    site,
+    'Night shift badge 12 of the Łódź cold store and its subcontractors',
+    'rfid',
+    '040BA906',
+  );
+  await readEarlier(site, 'North gate', 'anpr', 'BXY123', 72);
+  await readEarlier(site, 'Lobby door', 'rfid', '040BA906', 48);
+  await readEarlier(site, 'South gate', 'rfid', '040BA906', 48);
+  await readEarlier(site, 'South gate', 'anpr', 'BXY123');
+  await readEarlier(site, 'North gate', 'anpr', 'M-AB-77');
+  await signIn(page, site, 'viewer', { path: 'history' });
+  await expect(rows(page)).toHaveCount(5);
+  await expect(
+    page.getByRole('button', { name: 'Would this get in?' }),
+  ).toHaveCount(0);
+  await expectAccessible(page);
+  await screenshot(page, 'history', [PHONE, TABLET, DESKTOP]);
+
+  await choose(page, 'Group', 'Perimeter');
+  await expect(rows(page)).toHaveCount(4);
+  await page.getByRole('searchbox').fill('b xy');
+  await expect(rows(page)).toHaveCount(2);
+  expect(page.url()).not.toMatch(/xy/i);
+  await page.getByRole('button', { name: 'Date', exact: true }).click();
+  await screenshot(page, 'history-dates');
+  await page.getByRole('button', { name: 'Today', exact: true }).click();
+  await expect(rows(page)).toHaveText([/South gate.*B-XY-123/]);
+
+  await page.getByRole('button', { name: 'Export', exact: true }).click();
+  await screenshot(page, 'history-export');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+  const lines = readFileSync(await (await download).path(), 'utf8')
+    .trim()
+    .split('\r\n');
+  expect(lines.slice(1)).toEqual([
+    expect.stringContaining(
+      'South gate,in,anpr,granted,valid permission,Delivery van 4,B-XY-123',
+    ),
+  ]);
+
+  await choose(page, 'Result', 'Denied');
+  await expect(page.getByText('No movements match')).toBeVisible();
+  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await expect(rows(page)).toHaveCount(5);
+});
+
+test('scrolling reaches every row once, and arrivals wait while one reads', async ({
+  page,
+  site,
+}) => {
+  const count = 120;
+  await Promise.all(
+    Array.from({ length: count }, (_, n) =>
+      readEarlier(site, 'North gate', 'anpr', `M-AB-${n}`, 1 + n / 2),
+    ),
+  );
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, site, 'operator', { path: 'history' });
+  await rows(page, /^M-AB-5,/).hover();
+  await page.mouse.wheel(0, 400);
+  const reading = rows(page, /^M-AB-15,/);
+  await expect(reading).toBeInViewport();
+  await expect(rows(page, /^M-AB-0,/)).not.toBeInViewport();
+  await page.waitForTimeout(400);
+  const place = await reading.boundingBox();
+
+  await readEarlier(site, 'North gate', 'anpr', 'K-NEW-1');
+  const arrivals = page.getByRole('button', { name: '1 new movement' });
+  await expect(arrivals).toBeVisible();
+  expect(await reading.boundingBox()).toEqual(place);
+  await screenshot(page, 'history-arrivals', [DESKTOP]);
+
+  const seen = new Set<string>();
+  await expect(async () => {
+    const plates = await page
+      .getByText(/^M-AB-\d+$/)
+      .filter({ visible: true })
+      .allTextContents();
+    expect(new Set(plates).size).toBe(plates.length);
+    plates.forEach(plate => seen.add(plate));
+    await page.mouse.wheel(0, 700);
+    expect([...seen]).toEqual(
+      Array.from({ length: count }, (_, n) => `M-AB-${n}`),
+    );
+  }).toPass({ intervals: [100], timeout: 30_000 });
+
+  await arrivals.click();
+  await expect(rows(page).first()).toHaveAccessibleName(/^K-NEW-1,/);
+});
+
+test('"would this get in?" explains and records nothing, and the activity tab shows who changed what', async ({
+  page,
+  site,
+}) => {
+  const { id } = await permit(site, 'Pool car 2', 'plate', 'B-XY-123');
+  await site.admin.ok.put(`/permissions/${id}`, {
+    revoked: true,
+    validTo: '2031-01-01T00:00:00Z',
+  });
+  await site.operator.ok.post('/commands', {
+    action: 'lock',
+    barrierId: site.barrier('South gate').id,
+    note: 'spill',
+  });
+  await signIn(page, site, 'admin', {
+    path: `history?barrierId=${site.barrier('North gate').id}`,
+  });
+  await page.getByRole('button', { name: 'Would this get in?' }).click();
+  await page.getByRole('button', { name: 'Check', exact: true }).click();
+  await expect(page.getByText('Enter a value')).toBeVisible();
+  await page.getByLabel('Licence plate').fill('b xy 123');
+  await expectAccessible(page);
+  await screenshot(page, 'access-check');
+  await page.getByRole('button', { name: 'Check', exact: true }).click();
+  await expect(
+    page
+      .getByRole('dialog', { name: 'It would be denied: revoked' })
+      .getByText('The whole permission was revoked'),
+  ).toBeVisible();
+  await screenshot(page, 'access-answer');
+  expect((await site.admin.ok.get('/movements')).items).toEqual([]);
+
+  await page.goto(`${site.url}/app/history?tab=activity`);
+  await expect(page.getByText('South gate · by Desk 2 · spill')).toBeVisible();
+  await expect(page.getByText('Revoked: no → yes')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'activity');
+  await choose(page, 'Kind', 'Commands');
+  await expect(page.getByText('Permission changed')).toHaveCount(0);
+  await expect(page.getByText('Confirmed by the controller')).toBeVisible();
+});
+
+test('the panel beside the map shows movements as they happen', async ({
+  page,
+  site,
+}) => {
+  await permit(site, 'Night shift badge 12', 'rfid', '040BA906');
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, site, 'operator');
+  const panel = page.getByRole('region', { name: 'Live movements' });
+  await expect(panel.getByText('No movements yet')).toBeVisible();
+  await site.present('South gate', {
+    method: 'rfid',
+    value: '04:0b:a9:06',
+    direction: 'in',
+  });
+  await readEarlier(site, 'North gate', 'anpr', 'M-AB-77');
+  await expect(
+    panel.getByRole('button', { name: /^M-AB-77.*Denied: unknown credential/ }),
+  ).toBeVisible();
+  await screenshot(page, 'live-movements', [DESKTOP]);
+  await panel
+    .getByRole('button', {
+      name: /^Night shift badge 12.*Granted: valid permission/,
+    })
+    .click();
+  await expect(
+    page.getByRole('dialog', {
+      name: 'Why Night shift badge 12 was let through',
+    }),
+  ).toBeVisible();
+});
