@@ -1,5 +1,5 @@
 import { expect, onTestFinished } from 'vitest';
-import { startTestBackend } from './backend';
+import { startTestBackend, type TestBackendOptions } from './backend';
 import { FakeClock } from './fakeClock';
 import { liveClient } from './liveClient';
 import { ScriptedHub } from './scriptedHub';
@@ -8,9 +8,10 @@ import { ScriptedHub } from './scriptedHub';
 export async function scriptedSite<Channel extends string>(
   setups: Record<Channel, object>,
   start?: string,
+  options: Omit<TestBackendOptions<FakeClock>, 'clock'> = {},
 ) {
   const clock = new FakeClock(start);
-  const backend = await startTestBackend({ clock });
+  const backend = await startTestBackend({ ...options, clock });
   onTestFinished(() => backend.stop());
   const { admin, operator } = backend;
   const controller = await admin.ok.post('/controllers', { name: 'Hub 1' });

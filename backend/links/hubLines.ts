@@ -94,6 +94,10 @@ export class HubLines {
     if (line?.greeted) line.send(message);
   }
 
+  cutAll(): void {
+    for (const controllerId of this.lines.keys()) this.cut(controllerId);
+  }
+
   cut(controllerId: string): void {
     const line = this.lines.get(controllerId);
     if (!line) return;

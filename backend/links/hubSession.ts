@@ -1,3 +1,4 @@
+import type { Barrier } from '../../domain/barrier';
 import { readFrame, type Skipped } from '../../domain/frames';
 import {
   fromHub,
@@ -110,15 +111,11 @@ export class HubSession {
     const { id, channel } = message;
     const barrier = site.barrierAt(this.controllerId, channel);
     if (message.type === 'read') {
-      const decision = barrier
-        ? await access.decide(barrier, message)
-        : { granted: false, reasonCode: 'barrier_not_covered' };
       return this.line.send({
         type: 'decision',
         id,
         channel,
-        granted: decision.granted,
-        reasonCode: decision.reasonCode,
+        ...(await this.decide(barrier, message)),
       });
     }
     if (barrier && message.type === 'ack') {
@@ -130,6 +127,27 @@ export class HubSession {
         : incidents.record(barrier, message));
     }
     this.line.send({ type: 'stored', id, channel });
+  }
+
+  private async decide(
+    barrier: Barrier | undefined,
+    read: FromHubOf<'read'>,
+  ): Promise<{ granted: boolean; reasonCode: string }> {
+    if (!barrier) return { granted: false, reasonCode: 'barrier_not_covered' };
+    const { site, access } = this.services;
+    const { granted, reasonCode } = await access.decide(barrier, read);
+    const lock = site.lockOf(barrier.id);
+    if (!granted || lock === 'none') return { granted, reasonCode };
+    // A lock came while the grant was being committed: it is withheld, and its row marked undelivered.
+    const withheld = lock === 'emergency' ? 'emergency_lock' : 'barrier_locked';
+    const at = toIso(this.foundation.clock.now());
+    await access.recordEvent(barrier, {
+      ...read,
+      at,
+      result: 'denied',
+      reasonCode: withheld,
+    });
+    return { granted: false, reasonCode: withheld };
   }
 
   private complain(skipped: Skipped): void {

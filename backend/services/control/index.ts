@@ -57,6 +57,7 @@ export async function createControl(
     ),
     incidents: new Incidents(foundation, needs, emergencies),
     async stop() {
+      hubLines.cutAll();
       dispatch.stop();
       await Promise.all([securityLog.save(), readings.stop()]);
     },

@@ -1,0 +1,79 @@
+import { HubSession } from '../../backend/links/hubSession';
+import type { Dial } from '../../hub';
+import type { TestBackend } from './backend';
+
+/** The wire between a real hub and the real backend, with nothing delivered until `pump`. */
+export class MemoryLink {
+  /** Frames wait, as on a stalled TCP connection. */
+  stalled = false;
+  /** Dialling fails. */
+  down = false;
+  onSent?: (message: any) => void;
+  onDelivered?: (message: any) => void;
+  private queue: (() => void)[] = [];
+  private hangUp?: () => void;
+
+  constructor(
+    private readonly backend: TestBackend,
+    private readonly controllerId: string,
+  ) {}
+
+  get idle() {
+    return this.queue.length === 0;
+  }
+
+  dial: Dial = listener => {
+    let session: HubSession | undefined;
+    let open = true;
+    const later = (step: () => void) => this.queue.push(() => open && step());
+    const hangUp = () => {
+      if (!open) return;
+      open = false;
+      session?.closed();
+      queueMicrotask(() => listener.closed('hung up'));
+    };
+    this.hangUp = hangUp;
+    later(() => {
+      if (this.down) return hangUp();
+      const { foundation, services } = this.backend;
+      session = new HubSession(
+        foundation,
+        services,
+        services.site.controllers.get(this.controllerId)!,
+        {
+          bufferedAmount: 0,
+          pause() {},
+          resume() {},
+          terminate: hangUp,
+          send: frame => {
+            const messages = [JSON.parse(frame)].flat();
+            if (open) messages.forEach(message => this.onSent?.(message));
+            later(() => {
+              messages.forEach(message => this.onDelivered?.(message));
+              listener.received(frame);
+            });
+          },
+        },
+      );
+      listener.opened();
+    });
+    return {
+      send: frame => void later(() => session?.receive(frame)),
+      close: hangUp,
+    };
+  };
+
+  /** Whatever was on its way is lost. */
+  cut() {
+    this.hangUp?.();
+  }
+
+  /** Returns whether anything was delivered. */
+  pump() {
+    if (this.stalled || this.idle) return false;
+    const steps = this.queue;
+    this.queue = [];
+    steps.forEach(step => step());
+    return true;
+  }
+}

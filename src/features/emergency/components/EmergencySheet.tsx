@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { lockedBy } from '../../../../domain/words/emergencies';
+import {
+  Badge,
+  Chip,
+  ChipRow,
+  DockingSheet,
+  IconRow,
+  Notice,
+  Text,
+} from '../../../shared/components';
+import {
+  useIsWide,
+  useLanguage,
+  useNow,
+  useSiteTime,
+} from '../../../shared/hooks';
+import { useIsLive } from '../../../store/site';
+import { CommandProgress, useCommandFlow } from '../../commands';
+import { useLocks, useMembers, type StandingLock } from '../hooks/useLocks';
+import { showLock, useEmergencySheet } from '../utils/sheetStore';
+import { DeniedAttempts } from './DeniedAttempts';
+import { LockActions } from './LockActions';
+import { MemberList } from './MemberList';
+import { NoteForm } from './NoteForm';
+import { StillLocked } from './StillLocked';
+
+const close = (): void => showLock(null);
+
+function LockSheet({
+  lock,
+  locks,
+}: {
+  lock: StandingLock;
+  locks: readonly StandingLock[];
+}): ReactElement {
+  const { t } = useTranslation('emergency');
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const time = useSiteTime();
+  const now = useNow();
+  const live = useIsLive();
+  const wide = useIsWide();
+  const flow = useCommandFlow();
+  const standing = locks.some(each => each.key === lock.key);
+  const { record } = lock;
+  const members = useMembers(lock);
+  const when = {
+    time: time.moment(lock.since),
+    ago: time.ago(lock.since, now),
+  };
+
+  return (
+    <DockingSheet
+      modal={!wide}
+      visible
+      onClose={close}
+      title={record?.name ?? lock.title}
+      subtitle={
+        record
+          ? t('lockedBy', { ...when, by: lockedBy(record, language) })
+          : t('lockedAt', when)
+      }
+      badge={lock.drill && <Badge tone="warn" label={t('drill')} />}
+      footer={
+        standing &&
+        record && (
+          <LockActions emergency={record} members={members} flow={flow} />
+        )
+      }
+    >
+      {locks.some(other => other.key !== lock.key) && (
+        <ChipRow>
+          {locks.map(each => (
+            <Chip
+              key={each.key}
+              icon="shield-lock"
+              label={each.record?.name ?? each.title}
+              selected={each.key === lock.key}
+              onPress={() => showLock(each.key)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {record?.note ? <Text>{record.note}</Text> : null}
+      {!live && <Notice tone="warn">{t('notLive')}</Notice>}
+      {standing ? (
+        <>
+          <CommandProgress flow={flow} />
+          <MemberList members={members} live={live} />
+          {record && <DeniedAttempts emergency={record} />}
+        </>
+      ) : (
+        <>
+          <Notice tone="ok">{t('released')}</Notice>
+          {record && <StillLocked record={record} />}
+        </>
+      )}
+      {record && (
+        <>
+          <NoteForm emergencyId={record.id} />
+          <IconRow
+            icon="timeline-text"
+            title={t('openRecord')}
+            onPress={() => {
+              close();
+              navigation.navigate('Emergency', { id: record.id });
+            }}
+          />
+        </>
+      )}
+    </DockingSheet>
+  );
+}
+
+/** It stays open through a release, to say which members are still locked on site. */
+export function EmergencySheet(): ReactElement | null {
+  const locks = useLocks();
+  const navigation = useNavigation();
+  const lockKey = useEmergencySheet(sheet => sheet.lockKey);
+  const standing = locks.find(lock => lock.key === lockKey);
+  const [last, setLast] = useState(standing);
+  if (standing && standing !== last) setLast(standing);
+
+  useEffect(() => {
+    const stopListening = navigation.addListener('state', close);
+    return () => {
+      stopListening();
+      close();
+    };
+  }, [navigation]);
+
+  return last?.key === lockKey ? (
+    <LockSheet key={last.key} lock={last} locks={locks} />
+  ) : null;
+}

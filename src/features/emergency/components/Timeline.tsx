@@ -1,0 +1,73 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type {
+  EmergencyRecord,
+  TimelineEntry,
+} from '../../../../domain/emergency';
+import { timelineRows } from '../../../../domain/words/emergencies';
+import { Column, Row, StatusCard, Text } from '../../../shared/components';
+import type { Tone } from '../../../shared/constants/theme';
+import { useLanguage, useSiteTime } from '../../../shared/hooks';
+import { Rows } from '../../../shared/components/Rows';
+
+const TONES: Record<TimelineEntry['kind'] | 'attempt', Tone> = {
+  locked: 'danger',
+  asked_again: 'soft',
+  made_real: 'danger',
+  secured: 'ok',
+  unsecured: 'warn',
+  forced_open: 'danger',
+  passage: 'warn',
+  note: 'glow',
+  released: 'ok',
+  attempt: 'soft',
+};
+
+export function Timeline({
+  record,
+}: {
+  record: EmergencyRecord;
+}): ReactElement {
+  const { t } = useTranslation('emergency');
+  const language = useLanguage();
+  const time = useSiteTime();
+  const rows = useMemo(
+    () =>
+      timelineRows(record, language).map((row, index) => ({ ...row, index })),
+    [record, language],
+  );
+  const firstDay = time.day(record.startedAt);
+
+  return (
+    <Column>
+      <Rows
+        items={rows}
+        row={({ index, kind, at, what, detail }) => (
+          <StatusCard key={index} tone={TONES[kind]}>
+            <Row spread>
+              <Text variant="strong" style={styles.what}>
+                {what}
+              </Text>
+              <Text variant="small" tone="soft" figures>
+                {time.day(at) === firstDay ? time.seconds(at) : time.full(at)}
+              </Text>
+            </Row>
+            {detail ? (
+              <Text variant="small" tone="soft">
+                {detail}
+              </Text>
+            ) : null}
+          </StatusCard>
+        )}
+      />
+      {record.moreAttempts && (
+        <Text variant="small" tone="soft">
+          {t('moreAttempts')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ what: { flexShrink: 1 } });

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import {
+  isSameTarget,
+  targetOf,
+  type CommandInput,
+} from '../../../../domain/command';
+import { useSite } from '../../../store/site';
+import { useCommandFlow, type CommandFlowState } from '../../commands';
+import { showLock } from '../utils/sheetStore';
+
+export type LockTarget = Pick<CommandInput, 'barrierId' | 'groupId' | 'site'>;
+
+interface LockFlow {
+  flow: CommandFlowState;
+  /** The lock never reached the backend, so no sheet will tell of it. */
+  refused: boolean;
+  askToLock(target: LockTarget, drill?: { name: string }): void;
+}
+
+export function useLockFlow(): LockFlow {
+  const { t } = useTranslation('emergency');
+  const flow = useCommandFlow();
+  return {
+    flow,
+    refused: flow.run !== null && !flow.pending && flow.run.command === null,
+    askToLock(target, drill) {
+      const standing = useSite
+        .getState()
+        .emergencies.find(lock => isSameTarget(lock, targetOf(target)));
+      flow.ask({
+        input: { action: 'emergency_lock', ...target, drill: Boolean(drill) },
+        ...(drill
+          ? {
+              title: t('drillQuestion', drill),
+              text: t('drillText'),
+              confirmLabel: t('startDrill'),
+            }
+          : {}),
+        // A new lock opens its own sheet as it arrives.
+        onEnd: () => standing && showLock(standing.id),
+      });
+    },
+  };
+}

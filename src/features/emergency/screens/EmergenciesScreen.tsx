@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Emergency } from '../../../../domain/emergency';
+import { emergencyTitle } from '../../../../domain/words/emergencies';
+import { usePagedQuery } from '../../../shared/api';
+import {
+  EmptyState,
+  PagedList,
+  Screen,
+  StatusCard,
+  Text,
+} from '../../../shared/components';
+import { useLanguage, useSiteName } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { RecordSummary, recordTone } from '../components/RecordSummary';
+import { useRecordUpdates } from '../hooks/useRecordUpdates';
+
+export function EmergenciesScreen({
+  navigation,
+}: ScreenProps<'Emergencies'>): ReactElement {
+  const { t } = useTranslation('emergency');
+  const language = useLanguage();
+  const query = usePagedQuery<Emergency>('/emergencies', { limit: 20 });
+  useRecordUpdates();
+
+  return (
+    <Screen title={t('list')} subtitle={useSiteName()} scroll={false}>
+      <PagedList
+        query={query}
+        empty={
+          <EmptyState
+            icon="shield-check"
+            title={t('none')}
+            message={t('noneHint')}
+          />
+        }
+        renderItem={record => (
+          <StatusCard
+            tone={recordTone(record)}
+            onPress={() => navigation.navigate('Emergency', { id: record.id })}
+          >
+            <Text variant="strong">{emergencyTitle(record, language)}</Text>
+            <RecordSummary record={record} />
+          </StatusCard>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EmergencyRecord } from '../../../../domain/emergency';
+import { emergencyTitle } from '../../../../domain/words/emergencies';
+import {
+  useApiMutation,
+  useApiQuery,
+  useErrorWords,
+} from '../../../shared/api';
+import {
+  Button,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  SectionLabel,
+  StatusCard,
+} from '../../../shared/components';
+import { useLanguage } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { NoteForm } from '../components/NoteForm';
+import { RecordSummary, recordTone } from '../components/RecordSummary';
+import { StillLocked } from '../components/StillLocked';
+import { Timeline } from '../components/Timeline';
+import { useNameSummary } from '../hooks/useNameSummary';
+import { useRecordUpdates } from '../hooks/useRecordUpdates';
+import { showLock } from '../utils/sheetStore';
+
+function Record({ record }: { record: EmergencyRecord }): ReactElement {
+  const { t } = useTranslation('emergency');
+  const lang = useLanguage();
+  const errorWords = useErrorWords();
+  const summarise = useNameSummary();
+  const report = useApiMutation(api =>
+    api.save(
+      `/emergencies/${record.id}/report`,
+      { lang },
+      { fileName: 'emergency-lock.pdf', mimeType: 'application/pdf' },
+    ),
+  );
+  const unsecured = record.members.filter(
+    member => member.securedAtRelease === false,
+  );
+
+  return (
+    <>
+      <StatusCard tone={recordTone(record)}>
+        <RecordSummary record={record} />
+      </StatusCard>
+      {unsecured.length > 0 && (
+        <Notice tone="warn">
+          {t('unsecuredAtRelease', { names: summarise(unsecured) })}
+        </Notice>
+      )}
+      <Row>
+        {!record.releasedAt && (
+          <Button
+            grow
+            kind="danger"
+            icon="shield-lock"
+            label={t('openLock')}
+            onPress={() => showLock(record.id)}
+          />
+        )}
+        <Button
+          grow
+          kind="outline"
+          icon="file-pdf-box"
+          label={t('report')}
+          busy={report.isPending}
+          onPress={() => report.mutate(undefined)}
+        />
+      </Row>
+      {report.error && (
+        <Notice tone="danger">{errorWords(report.error)}</Notice>
+      )}
+      {record.releasedAt && <StillLocked record={record} />}
+      <SectionLabel>{t('timeline')}</SectionLabel>
+      <Timeline record={record} />
+      <NoteForm emergencyId={record.id} />
+    </>
+  );
+}
+
+export function EmergencyScreen({
+  route,
+}: ScreenProps<'Emergency'>): ReactElement {
+  const { t } = useTranslation('emergency');
+  const language = useLanguage();
+  const query = useApiQuery<EmergencyRecord>(`/emergencies/${route.params.id}`);
+  useRecordUpdates();
+  return (
+    <Screen
+      title={query.data ? emergencyTitle(query.data, language) : t('lock')}
+    >
+      <Loaded query={query}>{record => <Record record={record} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+interface SheetState {
+  /** The lock that the emergency sheet shows. Any screen can open it. */
+  lockKey: string | null;
+}
+
+export const useEmergencySheet = create<SheetState>(() => ({ lockKey: null }));
+
+export function showLock(lockKey: string | null): void {
+  useEmergencySheet.setState({ lockKey });
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import type { Group } from '../../../../domain/group';
+import { useSchedules } from '../../../shared/hooks';
+
+export function useGroupSummary(): (group: Group) => string {
+  const { t } = useTranslation('groups');
+  const schedules = useSchedules();
+  return ({ barrierIds, scheduleId }) =>
+    [
+      t('barrierCount', { count: barrierIds.length }),
+      schedules.find(schedule => schedule.id === scheduleId)?.name,
+    ]
+      .filter(Boolean)
+      .join(' · ');
+}

@@ -1,0 +1,81 @@
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Page } from '../../../../domain/fields';
+import type { Group } from '../../../../domain/group';
+import { useApiQuery } from '../../../shared/api';
+import {
+  IconButton,
+  Loaded,
+  Notice,
+  Screen,
+  SectionLabel,
+} from '../../../shared/components';
+import { Rows } from '../../../shared/components/Rows';
+import { useCan } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { useBarrierIds } from '../../../store/site';
+import { CommandButtons } from '../../commands';
+import { EmergencyLockAction } from '../../emergency';
+import { GroupModeRows } from '../../modes';
+import { MemberRow } from '../components/MemberRow';
+import { useGroupSummary } from '../hooks/useGroupSummary';
+
+export function GroupScreen({
+  navigation,
+  route,
+}: ScreenProps<'Group'>): ReactElement {
+  const { t } = useTranslation('groups');
+  const { id } = route.params;
+  const query = useApiQuery<Page<Group>>('/groups');
+  const group = query.data?.items.find(each => each.id === id);
+  const summarise = useGroupSummary();
+  const idsByName = useBarrierIds();
+  const edits = useCan('administer');
+  const history = useCan('readHistory')
+    ? {
+        label: t('history'),
+        onPress: () => navigation.navigate('History', { groupId: id }),
+      }
+    : undefined;
+  const showOnMap = useCallback(
+    (barrierId: string) => navigation.popTo('SiteMap', { barrierId }),
+    [navigation],
+  );
+
+  const page = ({ barrierIds }: Group): ReactElement => {
+    const members = new Set(barrierIds);
+    if (members.size === 0) return <Notice>{t('noMembers')}</Notice>;
+    return (
+      <>
+        <CommandButtons target={{ groupId: id }} />
+        <EmergencyLockAction groupId={id} />
+        <GroupModeRows groupId={id} />
+        <SectionLabel action={history}>{t('members')}</SectionLabel>
+        <Rows
+          items={idsByName.filter(each => members.has(each))}
+          row={each => <MemberRow key={each} id={each} onPress={showOnMap} />}
+        />
+      </>
+    );
+  };
+  return (
+    <Screen
+      title={group?.name ?? t('group')}
+      subtitle={group && summarise(group)}
+      actions={
+        edits &&
+        group && (
+          <IconButton
+            icon="pencil"
+            label={t('editTitle')}
+            onPress={() => navigation.navigate('GroupForm', { id })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {() => (group ? page(group) : <Notice>{t('gone')}</Notice>)}
+      </Loaded>
+    </Screen>
+  );
+}
