@@ -21,7 +21,7 @@ export async function serve(consoleDir: string): Promise<void> {
   });
 
   for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => backend.stop().then(() => process.exit(0)));
+    process.once(signal, () => void backend.stop().then(() => process.exit(0)));
   }
   console.log(`Console: ${new URL('/app/', config.publicUrl ?? backend.url)}`);
   if (backend.ca)

@@ -77,11 +77,16 @@ async function audit(
     'A saved permission was lost',
   );
 
+  const grants = tally(
+    movements
+      .filter(({ result, undelivered }) => result === 'granted' || undelivered)
+      .map(movement => movement.barrierName),
+  );
   const moved = tally(
     Array.from(hubOutput.matchAll(/^moved (\w+)$/gm), match => match[1]),
   );
   for (const [channel, count] of moved) {
-    const asked = ledger.asked.get(channel) ?? 0;
+    const asked = ledger.asked.get(channel) ?? grants.get(channel) ?? 0;
     assert.ok(
       count <= asked,
       `${channel} moved ${count} times and was asked ${asked} times`,

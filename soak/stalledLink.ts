@@ -49,17 +49,17 @@ export async function stalledLink(rig: Rig): Promise<Findings> {
         (await admin.ok.get(`/barriers/${barrierId}`)).link === 'connected',
     );
   async function open(): Promise<string> {
-    let { id, status } = await admin.ok.post('/commands', {
+    const { id } = await admin.ok.post('/commands', {
       action: 'open',
       barrierId,
     });
+    const status = async (): Promise<string> =>
+      (await admin.ok.get(`/commands/${id}`)).status;
     await until(
       'the command has ended',
-      async () =>
-        ({ id, status } = await admin.ok.get(`/commands/${id}`)).status !==
-        'pending',
+      async () => (await status()) !== 'pending',
     );
-    return status;
+    return status();
   }
 
   await ready();

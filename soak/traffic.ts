@@ -5,16 +5,12 @@ import type { Rig } from './rig';
 
 /** What was asked, and what the backend or the hub acknowledged. */
 export class Ledger {
-  /** By channel: how often anything could rightly have moved it. */
+  /** By channel: the Opens that may have reached the hub. */
   readonly asked = new Map<string, number>();
   /** By id: the last state that the backend showed. */
   readonly commands = new Map<string, Command>();
   readonly permissions = new Set<string>();
   lockChecks = 0;
-
-  ask(channel: string): void {
-    this.asked.set(channel, (this.asked.get(channel) ?? 0) + 1);
-  }
 }
 
 /** Users who carry on while backend and hub die under them. A request with no answer may or may not have counted. */
@@ -29,17 +25,16 @@ export class Traffic {
   /** An operator who opens one turnstile again and again, each time with a note of its own. */
   opens(channel: string, barrierId: string): void {
     this.repeat(async () => {
-      this.ledger.ask(channel);
       const answered = await this.command({
         action: 'open',
         barrierId,
         note: `Open ${this.serial++}`,
       });
-      if (answered === 'refused')
-        this.ledger.asked.set(
-          channel,
-          (this.ledger.asked.get(channel) ?? 1) - 1,
-        );
+      const { asked } = this.ledger;
+      asked.set(
+        channel,
+        (asked.get(channel) ?? 0) + Number(answered !== 'refused'),
+      );
     });
   }
 
@@ -54,10 +49,7 @@ export class Traffic {
       const permission = await this.rig
         .permit(tag, barrierId)
         .catch(() => null);
-      if (permission) {
-        this.ledger.permissions.add(permission.id);
-        this.ledger.ask(channel);
-      }
+      if (permission) this.ledger.permissions.add(permission.id);
       // With the backend down, a tag that was never permitted fills the hub's outbox.
       present(`${channel} ${permission ? tag : `${tag}FF`}`);
     });

@@ -13,11 +13,16 @@ export const ADMIN = {
   password: 'correct horse battery',
 };
 
-/** Bundles a program as the release is bundled, inside the project so that it finds its packages. */
+/** Bundles a program like a release, less the demo. It lies inside the project, where its packages are. */
 export function bundle(entry = 'cli/main.ts') {
   mkdirSync('.cache', { recursive: true });
   const outdir = mkdtempSync(path.resolve('.cache/bundle-'));
-  buildSync({ ...commandBundle, entryPoints: { main: entry }, outdir });
+  buildSync({
+    ...commandBundle,
+    entryPoints: { main: entry },
+    external: ['./demo'],
+    outdir,
+  });
   return {
     file: path.join(outdir, 'main.mjs'),
     remove: () => rmSync(outdir, { recursive: true }),
@@ -72,6 +77,7 @@ export function serve(
 ) {
   const backend = run(file, ['serve'], {
     PORT: '0',
+    CONSOLE_DIR: path.dirname(file),
     ADMIN_EMAIL: ADMIN.email,
     ADMIN_PASSWORD: ADMIN.password,
     ...env,

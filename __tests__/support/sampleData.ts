@@ -87,7 +87,10 @@ export async function fillSite(
 /** What an admin sees of the site, apart from what changes with the hub's link. */
 export async function siteAsSeen(admin: ApiClient) {
   const lists = await Promise.all(
-    LISTS.map(async list => [list, await admin.ok.get(list)]),
+    LISTS.map(async list => {
+      const body = await admin.ok.get(list);
+      return [list, body.items ?? body];
+    }),
   );
   const { items } = await admin.ok.get('/barriers');
   return {

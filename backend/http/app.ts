@@ -1,10 +1,6 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import fastify, {
-  LogController,
-  type FastifyBaseLogger,
-  type FastifyInstance,
-} from 'fastify';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -50,7 +46,7 @@ export async function buildApp({
   const { config, log } = foundation;
   const app: FastifyInstance = fastify({
     https: { cert: keyPair.cert, key: keyPair.key },
-    loggerInstance: log as FastifyBaseLogger,
+    loggerInstance: log,
     // URLs hold plates and names, so requests are not logged and need no logger of their own.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: logger => logger,

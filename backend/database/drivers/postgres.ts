@@ -129,7 +129,7 @@ export async function openPostgres(
     if (!heartbeat) return;
     standDown();
     succession.onLost?.(error);
-    writer.close();
+    void writer.close();
   }
 
   const writer = await connectPostgres(url, lose);

@@ -157,6 +157,6 @@ export async function createSessions({
         for (const session of sessionsOf(user.id))
           session.actor = actorOf(user);
       }),
-    stop: clock.every(RECHECK_EVERY_MS, () => recheck().catch(report)),
+    stop: clock.every(RECHECK_EVERY_MS, () => void recheck().catch(report)),
   };
 }
