@@ -6,6 +6,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/app/CrashBoundary';
 import { Navigator } from './src/app/Navigator';
+import { usePageLanguage } from './src/app/pageLanguage';
 import { startUp } from './src/app/startUp';
 import './src/i18n';
 import { LoadingState } from './src/shared/components';
@@ -16,6 +17,7 @@ import { useSessionState } from './src/store/session';
 export default function App(): ReactElement {
   const { session, generation } = useSessionState();
   const [started, setStarted] = useState(false);
+  usePageLanguage();
   useEffect(() => {
     void startUp().finally(() => setStarted(true));
   }, []);

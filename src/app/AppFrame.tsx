@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertNotifier } from '../features/alerts';
-import { EmergencyStrip } from '../features/emergency';
+import { EmergencySheet, EmergencyStrip } from '../features/emergency';
 import { ExitChime } from '../features/modes';
 import { ScreenTopContext } from '../shared/components/KeyboardSpace';
 import { ToastHost } from '../shared/components/Toast';
@@ -34,6 +34,7 @@ export function AppFrame({ signedIn, children }: Props): ReactElement {
         onLayout={event => setScreenTop(event.nativeEvent.layout.y)}
       >
         <ScreenTopContext value={screenTop}>{children}</ScreenTopContext>
+        {signedIn && <EmergencySheet />}
       </View>
       <ToastHost />
     </SafeAreaView>

@@ -58,8 +58,8 @@ export const fieldStyles = StyleSheet.create({
     paddingVertical: space.sm + 4,
     fontSize: typeScale.body.fontSize,
     color: palette.text,
-    // The box shows the focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });
+
+/** For an input whose box shows the focus. Outside a style sheet, so that it outranks the page's focus ring. */
+export const noFocusRing = { outlineWidth: 0 };

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { palette } from '../constants/theme';
-import { FieldFrame, fieldStyles } from './FieldFrame';
+import { FieldFrame, fieldStyles, noFocusRing } from './FieldFrame';
 import type { FieldWords } from './FieldFrame';
 
 export interface InputProps extends TextInputProps, FieldWords {
@@ -40,7 +40,7 @@ export function Input({
           placeholderTextColor={palette.textFaint}
           selectionColor={palette.glow}
           {...rest}
-          style={[fieldStyles.value, style]}
+          style={[fieldStyles.value, noFocusRing, style]}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

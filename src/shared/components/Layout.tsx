@@ -17,12 +17,8 @@ export function Column({
   style,
   ...rest
 }: ColumnProps): ReactElement {
-  return (
-    <View
-      {...rest}
-      style={[{ gap: typeof gap === 'number' ? gap : space[gap] }, style]}
-    />
-  );
+  const size = typeof gap === 'number' ? gap : space[gap];
+  return <View {...rest} style={[{ rowGap: size, columnGap: size }, style]} />;
 }
 
 export function Row({ wrap, spread, style, ...rest }: RowProps): ReactElement {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { glowShadow, palette, radii, space } from '../constants/theme';
 import { Icon } from '../platform/Icon';
-import { fieldStyles } from './FieldFrame';
+import { fieldStyles, noFocusRing } from './FieldFrame';
 import { IconButton } from './RoundButton';
 
 interface Props {
@@ -52,7 +52,7 @@ export function SearchInput({
         onSubmitEditing={onSubmitEditing}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[fieldStyles.value, styles.text]}
+        style={[fieldStyles.value, noFocusRing, styles.text]}
       />
       {value !== '' && (
         <IconButton

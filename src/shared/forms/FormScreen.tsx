@@ -16,6 +16,12 @@ import type { FormHost } from './formContext';
 import { problemsIn, showServerProblems } from './problems';
 import { useLeaveGuard } from './useLeaveGuard';
 
+interface Question {
+  title: string;
+  confirmLabel: string;
+  children: ReactNode;
+}
+
 interface Props<Values extends FieldValues, Output, Result> {
   title: string;
   subtitle?: string;
@@ -23,6 +29,8 @@ interface Props<Values extends FieldValues, Output, Result> {
   onSave: (values: Output) => Promise<Result> | Result;
   /** By default the screen is left. */
   onSaved?: (result: Result) => void;
+  /** For values that would do lasting harm: asked before they are saved. */
+  question?: (values: Output) => Question | null;
   invalidates?: string[];
   saveLabel?: string;
   actions?: ReactNode;
@@ -35,6 +43,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   form,
   onSave,
   onSaved,
+  question,
   invalidates = [],
   saveLabel,
   actions,
@@ -51,6 +60,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const guard = useLeaveGuard(isDirty);
   const [failure, setFailure] = useState<unknown>(null);
   const [shownFields] = useState(() => new Set<string>());
+  const [asked, setAsked] = useState<Question | null>(null);
   const saving = useRef(false);
 
   async function save(values: Output): Promise<void> {
@@ -65,19 +75,27 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     }
   }
 
-  function submit(): void {
+  function submit(confirmed = false): void {
     // Enter in a field reaches this even while the button is busy.
     if (saving.current) return;
     saving.current = true;
     setFailure(null);
     void form
-      .handleSubmit(save)()
+      .handleSubmit(async values => {
+        const open = confirmed ? null : question?.(values);
+        setAsked(open ?? null);
+        if (!open) await save(values);
+      })()
       .finally(() => {
         saving.current = false;
       });
   }
 
-  const host: FormHost = { shownFields, submit, allowLeaving: guard.allow };
+  const host: FormHost = {
+    shownFields,
+    submit: () => submit(),
+    allowLeaving: guard.allow,
+  };
   const problems = problemsIn(errors);
   const homeless = problems.find(
     ({ path }) =>
@@ -111,6 +129,15 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       >
         {children}
       </Screen>
+      {asked && (
+        <Confirmation
+          danger
+          visible
+          {...asked}
+          onConfirm={() => submit(true)}
+          onCancel={() => setAsked(null)}
+        />
+      )}
       <Confirmation
         danger
         visible={guard.asking}

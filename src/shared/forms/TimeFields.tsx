@@ -10,6 +10,7 @@ import { FieldFrame, fieldStyles } from '../components/FieldFrame';
 import type { FieldWords } from '../components/FieldFrame';
 import { Row } from '../components/Layout';
 import { IconButton } from '../components/RoundButton';
+import { palette, radii, typeScale } from '../constants/theme';
 import { useSiteTime } from '../hooks/time';
 import { CalendarInput } from '../platform/CalendarInput';
 import { useField } from './useField';
@@ -30,13 +31,13 @@ function CalendarBox({
   const { calendarDate } = useSiteTime();
   const isDate = mode === 'date' && siteDate.safeParse(input.value).success;
   return (
-    <View style={[fieldStyles.box, invalid && fieldStyles.invalid]}>
+    <View style={[fieldStyles.box, styles.box, invalid && fieldStyles.invalid]}>
       <CalendarInput
         {...input}
         mode={mode}
         invalid={invalid}
         display={isDate ? calendarDate(input.value) : undefined}
-        style={fieldStyles.value}
+        style={styles.value}
       />
     </View>
   );
@@ -167,4 +168,16 @@ export function DateTimeField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({ date: { flex: 5 }, time: { flex: 4 } });
+const styles = StyleSheet.create({
+  box: { flexDirection: 'column', alignItems: 'stretch' },
+  value: {
+    minHeight: 46,
+    paddingHorizontal: 12,
+    borderRadius: radii.sm,
+    fontSize: typeScale.body.fontSize,
+    color: palette.text,
+    backgroundColor: palette.transparent,
+  },
+  date: { flex: 5 },
+  time: { flex: 4 },
+});

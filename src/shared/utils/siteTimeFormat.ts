@@ -1,9 +1,9 @@
-import { tz } from '@date-fns/tz';
 import { format, parseISO } from 'date-fns';
 import type { Day } from 'date-fns';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
-import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time';
+import { offsetAt } from '../../../domain/siteTime';
+import { DAY, HOUR, MINUTE, SECOND, toIso } from '../../../domain/time';
 import type { Language } from '../../../domain/vocabulary';
 
 /** ISO 8601 or epoch milliseconds. */
@@ -37,13 +37,17 @@ export function siteTimeFormat(
   now: () => number,
 ): SiteTime {
   const { locale, date, year, days } = STYLES[language];
-  const as =
-    (pattern: string) =>
-    (at: Moment): string =>
-      format(new Date(at), pattern, { in: tz(zone), locale });
-  const time = as('HH:mm');
-  const dateTime = as(`${date}, HH:mm`);
-  const day = as('yyyy-MM-dd');
+  const wallClock = (at: Moment): string => {
+    const instant = new Date(at).getTime();
+    return toIso(instant + offsetAt(instant, zone));
+  };
+  const day = (at: Moment): string => wallClock(at).slice(0, 10);
+  const time = (at: Moment): string => wallClock(at).slice(11, 16);
+  const seconds = (at: Moment): string => wallClock(at).slice(11, 19);
+  const inWords = (text: string, pattern: string): string =>
+    format(parseISO(text), pattern, { locale });
+  const dateTime = (at: Moment): string =>
+    `${inWords(day(at), date)}, ${time(at)}`;
 
   function duration(ms: number): string {
     const count = (unit: number, within = Infinity): number =>
@@ -61,11 +65,11 @@ export function siteTimeFormat(
     dateTime,
     day,
     duration,
-    seconds: as('HH:mm:ss'),
-    date: as(date),
-    full: as(`${year}, HH:mm:ss`),
+    seconds,
+    date: at => inWords(day(at), date),
+    full: at => `${inWords(day(at), year)}, ${seconds(at)}`,
     moment: at => (day(at) === day(now()) ? time(at) : dateTime(at)),
-    calendarDate: text => format(parseISO(text), year, { locale }),
+    calendarDate: text => inWords(text, year),
     weekday: (index, width = 'short') =>
       locale.localize.day(index as Day, {
         width: width === 'long' ? 'wide' : 'abbreviated',

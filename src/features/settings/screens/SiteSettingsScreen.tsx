@@ -41,6 +41,15 @@ function SiteForm({ settings }: { settings: Settings }): ReactElement {
     <FormScreen
       title={t(settings.setUp ? 'site.title' : 'site.firstTitle')}
       form={form}
+      question={({ retentionDays }) =>
+        settings.setUp && retentionDays < settings.retentionDays
+          ? {
+              title: t('site.shortenQuestion', { count: retentionDays }),
+              confirmLabel: t('site.shorten'),
+              children: <RetentionImpact days={retentionDays} />,
+            }
+          : null
+      }
       onSave={async values => {
         queryClient.setQueryData(
           keyOf('/settings'),
@@ -74,7 +83,6 @@ function SiteForm({ settings }: { settings: Settings }): ReactElement {
         label={t('site.retention')}
         hint={t('site.retentionHint')}
       />
-      <RetentionImpact days={form.watch('retentionDays')} />
       <SwitchField
         control={control}
         name="requireOneTimeCodes"

@@ -1,0 +1,87 @@
+import { tz } from '@date-fns/tz';
+import { addDays, startOfDay } from 'date-fns';
+import { button, field, fromMenu } from '../steps/app';
+import {
+  beginPermission,
+  movements,
+  savedPermissions,
+} from '../steps/permissions';
+import { expect, expectAccessible, screenshot, signIn, test } from '../support';
+
+const atSite = { in: tz('Europe/Berlin') };
+const midnightIn = (days: number) =>
+  startOfDay(addDays(Date.now(), days, atSite), atSite).getTime();
+
+test('a plate that is valid only tomorrow is denied today as outside validity', async ({
+  page,
+  site,
+}) => {
+  await signIn(page, site, 'admin', { path: 'permissions' });
+  await beginPermission(page, 'Delivery van 4', 'Plate');
+  await page.getByRole('radio', { name: 'Vehicle' }).click();
+  await field(page, 'Licence plate').fill('B-XY-123');
+  await screenshot(page, 'permission-form');
+  await button(page, 'Tomorrow').click();
+  await screenshot(page, 'permission-form-end');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(button(page, /^Delivery van 4/)).toContainText('Upcoming');
+
+  await site.present('North gate', {
+    method: 'anpr',
+    direction: 'in',
+    value: 'B-XY-123',
+  });
+  await expect
+    .poll(() => movements(site))
+    .toMatchObject([
+      { plate: 'B-XY-123', result: 'denied', reason: 'outside validity' },
+    ]);
+  expect(site.machine('North gate').position).toBe('closed');
+
+  await button(page, 'Back').click();
+  await fromMenu(page, 'History');
+  await expect(
+    page.getByText(/outside validity/i).filter({ visible: true }),
+  ).toBeVisible();
+});
+
+test.describe('on a device in New York whose clock is three days slow', () => {
+  test.use({ timezoneId: 'America/New_York' });
+
+  test('"tomorrow" is tomorrow at the site', async ({ page, site }) => {
+    await page.clock.setSystemTime(addDays(Date.now(), -3));
+    await signIn(page, site, 'admin', { path: 'permissions' });
+    await beginPermission(page, 'Delivery van 4', 'Plate');
+    await field(page, 'Licence plate').fill('B-XY-123');
+    await button(page, 'Tomorrow').click();
+    await expect(field(page, 'Valid from: time')).toHaveValue('00:00');
+    await button(page, 'Save').click();
+    await expect(button(page, /^Delivery van 4/)).toContainText('all day');
+
+    const [{ validFrom, validTo }] = await savedPermissions(site);
+    expect([Date.parse(validFrom), Date.parse(validTo)]).toEqual([
+      midnightIn(1),
+      midnightIn(2),
+    ]);
+  });
+
+  test("typed times are the site's", async ({ page, site }) => {
+    await signIn(page, site, 'admin', { path: 'permissions' });
+    await beginPermission(page, 'Crane hire', 'Plate');
+    await field(page, 'Licence plate').fill('hh kr 7');
+    await field(page, 'Valid from: date').fill('2040-07-02');
+    await field(page, 'Valid from: time').fill('08:00');
+    await button(page, 'Save').click();
+
+    await expect
+      .poll(() => savedPermissions(site))
+      .toMatchObject([
+        {
+          validFrom: '2040-07-02T06:00:00.000Z',
+          validTo: null,
+          credentials: [{ value: 'HH-KR-7' }],
+        },
+      ]);
+  });
+});

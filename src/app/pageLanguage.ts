@@ -1,0 +1,2 @@
+/** Only a browser has a page whose language screen readers go by. */
+export function usePageLanguage(): void {}
