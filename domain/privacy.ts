@@ -46,6 +46,8 @@ export const personPreview = z.object({
       /** Null once deleted: its name is then still in the history. */
       status: permissionStatus.nullable(),
       validFrom: instant.nullable(),
+      /** They tell namesakes apart. */
+      credentials: z.array(z.string()),
       included: z.boolean(),
     }),
   ),

@@ -235,6 +235,22 @@ describe('what a hub reports', () => {
 });
 
 describe('the list', () => {
+  test('later warnings do not bury a fire', async () => {
+    const site = await alertingSite(TWO_GATES);
+    await site.report('north', { fire: true });
+    await site.clock.advance(61 * SECOND);
+    expect(await site.alerts()).toHaveLength(3);
+    const first = await site.admin.ok.get('/alerts?archived=false&limit=2');
+    const rest = await site.alerts(`archived=false&cursor=${first.next}`);
+    expect(
+      [...first.items, ...rest].map(each => `${each.code} ${each.name}`),
+    ).toEqual([
+      'fire_input North gate',
+      'controller_offline South gate',
+      'controller_offline North gate',
+    ]);
+  });
+
   test('pages newest first, and is closed to viewers', async () => {
     const site = await alertingSite(TWO_GATES);
     await site.report('north', { fault: 'Photocell' });

@@ -257,6 +257,35 @@ describe("a person's request", () => {
     expect(await site.pass('rfid', 'AA01')).toMatchObject({ granted: true });
   });
 
+  test('a plate leads to the deleted permission that it was read under, but not to one for all trucks', async () => {
+    const site = await busySite();
+    const { id } = await site.permit('Former guest', { plate: 'B-XY-123' });
+    await site.pass('anpr', 'B-XY-123');
+    await site.admin.ok.delete(`/permissions/${id}`);
+    await site.permit(
+      'All trucks',
+      {},
+      { anyOfClass: true, vehicleClass: 'truck' },
+    );
+    for (const value of ['B-XY-123', 'HH-KL-105'])
+      await site.hub.read('north', {
+        method: 'vehicle_ai',
+        vehicleClass: 'truck',
+        value,
+      });
+
+    expect(
+      await site.privacy('erase', { by: 'plate', value: 'B-XY-123' }),
+    ).toMatchObject({ permissions: [{ id }], movements: 2 });
+    expect(JSON.stringify(await site.tables())).not.toMatch(
+      /Former guest|XY-?123/i,
+    );
+    expect((await site.movements())[0]).toMatchObject({
+      plate: 'HH-KL-105',
+      holderName: 'All trucks',
+    });
+  });
+
   test('a deleted permission is still found by name, and a national number by its international form', async () => {
     const site = await busySite();
     const { id } = await site.permit('Former guest', { rfid: 'AA01' });

@@ -21,6 +21,12 @@ export async function alertingSite<Channel extends string>(
   const recipients = async (): Promise<any[]> =>
     (await admin.ok.get('/recipients')).items;
 
+  /** Commits run in order, and the alerts of one moment take at most two. */
+  async function stored() {
+    for (let round = 0; round < 2; round += 1)
+      await site.backend.foundation.db.commit([]);
+  }
+
   return Object.assign(site, {
     inbox,
     recipients,
@@ -31,11 +37,13 @@ export async function alertingSite<Channel extends string>(
         severities: ['critical', 'warning'],
         ...more,
       }),
-    alerts: async (query = ''): Promise<any[]> =>
-      (await admin.ok.get(`/alerts?${query}`)).items,
+    async alerts(query = ''): Promise<any[]> {
+      await stored();
+      return (await admin.ok.get(`/alerts?${query}`)).items;
+    },
     /** Everything sent so far, once the outbox is empty: what is not in it by then was withheld. */
     async delivered() {
-      await site.backend.foundation.db.commit([]);
+      await stored();
       await expect
         .poll(
           async () => (await recipients()).every(each => each.waiting === 0),

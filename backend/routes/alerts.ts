@@ -13,7 +13,8 @@ export const alertRoutes: FastifyPluginAsyncZod<{
     {
       config,
       schema: {
-        summary: 'List alerts, newest first',
+        summary:
+          'List alerts: newest first, or with archived=false worst first',
         querystring: alertQuery,
         response: { 200: pageOf(alert) },
       },

@@ -42,8 +42,7 @@ export function alertPage(
 ): Promise<AlertRow[]> {
   let select = db.selectFrom('alerts').selectAll();
   if (state) select = select.where('state', '=', state);
-  if (archived !== undefined)
-    select = select.where('clearedAt', archived ? 'is not' : 'is', null);
+  if (archived) select = select.where('clearedAt', 'is not', null);
   if (barrierId) select = select.where('barrierId', '=', barrierId);
   if (cursor) select = select.where('id', '<', cursor);
   return select

@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import type { MovementMethod } from '../../../domain/vocabulary';
 import { query, type Change } from '../change';
 import type { Tables } from '../tables';
 import type { ActivityRow, HolderRow, MovementRow } from '../tables/history';
@@ -9,6 +10,10 @@ export type MovementTrace = Pick<
   MovementRow,
   'seq' | 'at' | 'holder' | 'plate'
 >;
+export type Read = MovementTrace & {
+  method: MovementMethod | null;
+  permissionId: string | null;
+};
 const TRACE = ['seq', 'at', 'holder', 'plate'] as const;
 
 const ANONYMOUS = {
@@ -88,10 +93,12 @@ export function movementsWithKey(
   db: Db,
   key: string,
   isPlate: boolean,
-): Promise<MovementTrace[]> {
+): Promise<Read[]> {
   const select = db
     .selectFrom('movements')
-    .select(TRACE)
+    .leftJoin('lanes', 'lanes.id', 'lane')
+    .leftJoin('holders', 'holders.id', 'holder')
+    .select([...TRACE, 'method', 'permissionId'])
     .where('credentialKey', '=', key);
   return (isPlate ? select.where('plate', 'is not', null) : select).execute();
 }

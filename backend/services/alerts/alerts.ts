@@ -7,6 +7,7 @@ import {
 } from '../../../domain/alert';
 import type { Emergency } from '../../../domain/emergency';
 import type { Page } from '../../../domain/fields';
+import { severity } from '../../../domain/vocabulary';
 import type { Actor } from '../../actor';
 import type { Change } from '../../database/change';
 import { alertById, alertPage } from '../../database/queries/alerts';
@@ -31,12 +32,17 @@ export class Alerts {
     private readonly announcer: Announcer,
   ) {}
 
+  /** Newest first. Those that stand come worst first, or a hundred warnings could bury a fire. */
   async list(filter: AlertQuery): Promise<Page<Alert>> {
-    const rows = await alertPage(this.foundation.db.longRead, filter);
-    const items = rows.slice(0, filter.limit).map(alertOf);
+    const standing = filter.archived === false;
+    const rows = standing
+      ? this.standingPage(filter)
+      : await alertPage(this.foundation.db.longRead, filter);
+    const last =
+      rows.length > filter.limit ? rows[filter.limit - 1] : undefined;
     return {
-      items,
-      next: rows.length > filter.limit ? (items.at(-1)?.id ?? null) : null,
+      items: rows.slice(0, filter.limit).map(alertOf),
+      next: last ? (standing ? urgencyOf(last) : last.id) : null,
     };
   }
 
@@ -134,9 +140,25 @@ export class Alerts {
     ];
   }
 
+  private standingPage({ state, barrierId, cursor }: AlertQuery): AlertRow[] {
+    return this.ledger
+      .standing()
+      .filter(
+        row =>
+          (!state || row.state === state) &&
+          (!barrierId || row.barrierId === barrierId),
+      )
+      .filter(row => !cursor || urgencyOf(row) < cursor)
+      .sort((a, b) => (urgencyOf(a) < urgencyOf(b) ? 1 : -1));
+  }
+
   private lockAlertOf({ id }: Emergency): AlertRow | undefined {
     return this.ledger.standing().find(row => row.emergencyId === id);
   }
+}
+
+function urgencyOf({ code, id }: AlertRow): string {
+  return `${severity.options.indexOf(ALERT_RULES[code].severity)}.${id}`;
 }
 
 function aboutEmergency({ id, name, drill }: Emergency): Omit<Finding, 'code'> {

@@ -17,6 +17,7 @@ import {
   permissionExists,
   permissionsWithKey,
   type MovementTrace,
+  type Read,
 } from '../../database/queries/people';
 import type { ActivityRow } from '../../database/tables/history';
 import type { Foundation } from '../../foundation';
@@ -55,8 +56,9 @@ export class DossierFinder {
 
   async find({ by, value, except = [] }: PersonQuery): Promise<Dossier> {
     const credential = by === 'name' ? null : this.asSaved(by, value);
+    const reads = credential ? await this.readsOf(credential) : [];
     const holdings = credential
-      ? await this.holding(credential)
+      ? await this.holding(credential, reads)
       : await this.named(value);
     const included = holdings.filter(each => !except.includes(each.id));
     const spared = holdings.filter(each => except.includes(each.id));
@@ -74,11 +76,7 @@ export class DossierFinder {
         .map(async each =>
           (await this.readsOf(each)).filter(read => read.holder === null),
         ),
-      credential
-        ? (await this.readsOf(credential)).filter(
-            read => !sparedHolders.has(read.holder),
-          )
-        : [],
+      reads.filter(read => !sparedHolders.has(read.holder)),
     ]);
     const movements = [
       ...new Map(traces.flat().map(trace => [trace.seq, trace])).values(),
@@ -120,25 +118,33 @@ export class DossierFinder {
     return Promise.all([...ids].map(id => this.load(id)));
   }
 
-  private async holding({ method, value }: Credential): Promise<Holding[]> {
+  /** Those that hold the credential, and those that held it when it was read. */
+  private async holding(
+    { method, value }: Credential,
+    reads: readonly Read[],
+  ): Promise<Holding[]> {
     const { db, secrets } = this.foundation;
-    const ids = await permissionsWithKey(
-      db.longRead,
-      keyOf(secrets, method, value),
-    );
-    const holdings = await Promise.all(ids.map(id => this.load(id)));
-    if (method !== 'plate') return holdings;
-    return holdings.filter(each =>
-      credentialsOf(each).some(
-        held => held.method === 'plate' && platesMatch(held.value, value),
+    // A permission for a whole class of vehicles is not about any one of them.
+    const readers = new Set(
+      reads.flatMap(read =>
+        read.method === 'vehicle_ai' ? [] : (read.permissionId ?? []),
       ),
+    );
+    const ids = new Set([
+      ...(await permissionsWithKey(db.longRead, keyOf(secrets, method, value))),
+      ...readers,
+    ]);
+    const holdings = await Promise.all([...ids].map(id => this.load(id)));
+    const hasPlate = (holding: Holding): boolean =>
+      credentialsOf(holding).some(
+        held => held.method === 'plate' && platesMatch(held.value, value),
+      );
+    return holdings.filter(
+      each => method !== 'plate' || readers.has(each.id) || hasPlate(each),
     );
   }
 
-  private async readsOf({
-    method,
-    value,
-  }: Credential): Promise<MovementTrace[]> {
+  private async readsOf({ method, value }: Credential): Promise<Read[]> {
     if (isSecret(method)) return [];
     const reads = await movementsWithKey(
       this.foundation.db.longRead,
@@ -173,7 +179,7 @@ export class DossierFinder {
   }
 }
 
-function credentialsOf({ permission }: Holding): Credential[] {
+export function credentialsOf({ permission }: Holding): Credential[] {
   return (
     permission?.credentials.flatMap(({ method, value }) =>
       value === null ? [] : [{ method, value }],

@@ -14,7 +14,7 @@ import {
   deleteActivity,
 } from '../../database/queries/people';
 import type { Foundation } from '../../foundation';
-import { DossierFinder, type Dossier } from './dossier';
+import { credentialsOf, DossierFinder, type Dossier } from './dossier';
 import { batchesOf, type PrivacyNeeds } from './needs';
 
 /** Answers a person's request to see or erase their data. The log says that it was done, never for whom. */
@@ -76,6 +76,7 @@ export class People {
     const { permissions, movements, activity } = this.needs;
     const dossier = await this.finder.find(query);
     const { included } = dossier;
+    const holders = included.flatMap(each => each.holders);
 
     for (const batch of batchesOf(dossier.movements)) {
       await db.commit([
@@ -87,14 +88,14 @@ export class People {
     }
     await db.commit([
       // Whoever passed in the meantime.
-      ...batchesOf(included.flatMap(each => each.holders)).map(holders =>
-        anonymiseMovements('holder', holders),
-      ),
+      ...batchesOf(holders).map(batch => anonymiseMovements('holder', batch)),
       ...batchesOf(included.flatMap(each => each.edits)).map(edits =>
         deleteActivity(edits.map(edit => edit.seq)),
       ),
       ...permissions.forget(included.map(each => each.id)),
-      ...movements.forgetUnusedHolders(),
+      ...holders.flatMap(holder =>
+        movements.forgetUnusedHolders(holder, holder),
+      ),
       ...activity.record({
         kind: 'edit',
         action: 'erased',
@@ -116,6 +117,9 @@ function previewOf({ included, spared, movements }: Dossier): PersonPreview {
         holderName: each.holderName,
         status: each.permission?.status ?? null,
         validFrom: each.permission?.validFrom ?? null,
+        credentials: credentialsOf(each)
+          .filter(({ method }) => !isSecret(method))
+          .map(({ value }) => value),
         included: included.includes(each),
       })),
     movements: movements.length,

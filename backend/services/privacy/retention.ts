@@ -10,11 +10,13 @@ import {
   RECORDS,
   type Ageing,
 } from '../../database/queries/retention';
+import { highest } from '../../database/queries/streams';
 import type { Foundation } from '../../foundation';
 import { oneAtATime } from '../oneAtATime';
 import { BATCH, type PrivacyNeeds } from './needs';
 
 const BATCHES_PER_SCRUB = 5;
+const HOLDERS_PER_STEP = 500;
 
 /** The others are also held elsewhere, so their services delete them. */
 const DELETED_HERE = [
@@ -90,11 +92,18 @@ export class Retention {
       await this.inBatches(() => this.deletePermissions());
       for (const ageing of DELETED_HERE)
         await this.inBatches(() => this.deleteRows(ageing));
-      if (!this.stopped)
-        await db.commit([
-          ...recipients.expireMessages(this.cutoff()),
-          ...movements.forgetUnusedHolders(),
-        ]);
+      await db.commit(recipients.expireMessages(this.cutoff()));
+
+      const lastHolder = await highest(db, 'holders', 'id');
+      for (
+        let from = 1;
+        from <= lastHolder && !this.stopped;
+        from += HOLDERS_PER_STEP
+      ) {
+        await db.commit(
+          movements.forgetUnusedHolders(from, from + HOLDERS_PER_STEP - 1),
+        );
+      }
     });
   }
 

@@ -46,27 +46,32 @@ export function PersonRecords({
             {t('several')}
           </Text>
         )}
-        {held.permissions.map(({ id, holderName, status, validFrom }) => (
-          <IconRow
-            key={id}
-            icon="card-account-details-outline"
-            title={holderName}
-            detail={t(`permission.${status ?? 'deleted'}`, {
-              date: date(validFrom),
-            })}
-            right={
-              <Toggle
-                label={t('include', { name: holderName })}
-                value={!except.includes(id)}
-                onRequest={on =>
-                  setExcept(
-                    on ? except.filter(each => each !== id) : [...except, id],
-                  )
-                }
-              />
-            }
-          />
-        ))}
+        {held.permissions.map(
+          ({ id, holderName, credentials, status, validFrom }) => (
+            <IconRow
+              key={id}
+              icon="card-account-details-outline"
+              title={holderName}
+              detail={[
+                t(`permission.${status ?? 'deleted'}`, {
+                  date: date(validFrom),
+                }),
+                ...credentials,
+              ].join(' · ')}
+              right={
+                <Toggle
+                  label={t('include', { name: holderName })}
+                  value={!except.includes(id)}
+                  onRequest={on =>
+                    setExcept(
+                      on ? except.filter(each => each !== id) : [...except, id],
+                    )
+                  }
+                />
+              }
+            />
+          ),
+        )}
         <IconRow
           icon="history"
           title={t('records.movements', { count: held.movements })}

@@ -92,7 +92,7 @@ export function BarChart({
               figures
               style={nameEach && styles.share}
             >
-              {bar?.label}
+              {(nameEach && bar?.shortLabel) || bar?.label}
             </Text>
           ))}
         </Row>

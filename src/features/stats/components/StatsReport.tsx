@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { dayOfDate, weekdayOfDay } from '../../../../domain/siteTime';
 import {
   dateOf,
   denialPercent,
@@ -38,7 +39,8 @@ export function StatsReport({
   const time = useSiteTime();
   const daily = (valueOf: (day: StatsBucket) => number | null): Bar[] =>
     stats.buckets.map(day => ({
-      label: time.calendarDate(dateOf(day)).replace(/,? \d{4}$/, ''),
+      label: time.calendarDate(dateOf(day)),
+      shortLabel: time.weekday(weekdayOfDay(dayOfDate(dateOf(day))), 'short'),
       value: valueOf(day) ?? 0,
     }));
   const moved = stats.granted + stats.denied > 0;
@@ -76,7 +78,7 @@ export function StatsReport({
             </Panel>
           </>
         )}
-        {(moved || stats.faults > 0) && (
+        {stats.faults > 0 && (
           <Panel title={words.faults}>
             <BarChart
               label={words.faults}

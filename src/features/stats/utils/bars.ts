@@ -2,6 +2,8 @@ import { hourOf, type Stats } from '../../../../domain/stats';
 
 export interface Bar {
   label: string;
+  /** For when every bar is named. */
+  shortLabel?: string;
   value: number;
 }
 

@@ -1,0 +1,143 @@
+import type { Page } from '@playwright/test';
+import { startInbox } from '../cli/demo/inbox';
+import { button, confirm, field, fromMenu, heading } from './steps/app';
+import { expect, expectAccessible, screenshot, signIn, test } from './support';
+
+const card = (page: Page, name: string) =>
+  page.getByRole('group', { name, exact: true });
+
+test('a fault shows on the bell, is acknowledged, and moves to the archive when it ends', async ({
+  page,
+  site,
+}) => {
+  await signIn(page, site, 'service', { path: 'alerts' });
+  await expect(page.getByText('No alerts')).toBeVisible();
+  await screenshot(page, 'alerts-empty');
+  await button(page, 'Back').click();
+
+  site.machine('South gate').setFault('Motor overheated');
+  await site.operator.ok.post('/commands', {
+    action: 'emergency_lock',
+    barrierId: site.barrier('North gate').id,
+    drill: true,
+  });
+  await button(page, 'Alerts: 2 active').click();
+  await expect(card(page, 'DRILL: Emergency lock, North gate')).toContainText(
+    'Critical',
+  );
+  const fault = card(page, 'Fault, South gate');
+  await fault.getByRole('button', { name: 'Acknowledge' }).click();
+  await expect(fault).toContainText(/Motor overheated.*Acknowledged/);
+  await screenshot(page, 'alerts');
+  await expectAccessible(page);
+
+  site.machine('South gate').setFault(null);
+  await expect(fault).toBeHidden();
+  await page.getByRole('radio', { name: 'Archive' }).click();
+  await expect(fault).toContainText('Ended');
+});
+
+test('an admin adds recipients, sends a test, and sees which channel is not configured', async ({
+  page,
+  startSite,
+}) => {
+  const inbox = await startInbox();
+  try {
+    await signIn(
+      page,
+      await startSite({ env: { SMTP_URL: inbox.smtpUrl } }),
+      'admin',
+      { path: 'alerts' },
+    );
+    await button(page, 'Alert recipients').click();
+    await button(page, 'Add recipient').click();
+    await field(page, 'Email address').fill('owner@example.org');
+    await button(page, 'Save').click();
+    await card(page, 'owner@example.org')
+      .getByRole('button', { name: 'Send a test' })
+      .click();
+    await expect(card(page, 'owner@example.org')).toContainText(
+      'Last message sent',
+    );
+    expect(inbox.messages).toMatchObject([
+      {
+        to: 'owner@example.org',
+        subject: expect.stringContaining('Test alert'),
+      },
+    ]);
+
+    await button(page, 'Add recipient').click();
+    await page.getByRole('radio', { name: 'SMS' }).click();
+    await field(page, 'Mobile number').fill('0170 1234567');
+    await page.getByRole('switch', { name: 'Service provider' }).click();
+    await button(page, 'Save').click();
+    await expect(
+      page.getByText('Use a number like +491701234567'),
+    ).toBeVisible();
+    await screenshot(page, 'recipient-form');
+    await expectAccessible(page);
+    await field(page, 'Mobile number').fill('+49 170 1234567');
+    await button(page, 'Save').click();
+    await expect(card(page, '+491701234567')).toContainText(
+      /Service provider.*Not configured.*SMS_URL/,
+    );
+    await screenshot(page, 'recipients');
+    await expectAccessible(page);
+
+    await card(page, '+491701234567')
+      .getByRole('button', { name: 'Edit' })
+      .click();
+    await button(page, 'Remove recipient').click();
+    await confirm(page, 'Delete');
+    await expect(card(page, 'owner@example.org')).toBeVisible();
+    await expect(card(page, '+491701234567')).toBeHidden();
+  } finally {
+    await inbox.stop();
+  }
+});
+
+test('the browser notifies of the chosen severities, and opens Alerts on a click', async ({
+  page,
+  site,
+}) => {
+  // A headless browser has no desktop on which to show one.
+  await page.addInitScript(() => {
+    const shown: object[] = [];
+    class Recorded {
+      static permission = 'default';
+      static requestPermission = async () => (Recorded.permission = 'granted');
+      constructor(title: string, options: object) {
+        shown.push(Object.assign(this, { title }, options));
+      }
+      close() {}
+    }
+    Object.assign(window, { Notification: Recorded, shown });
+  });
+  await signIn(page, site);
+  await fromMenu(page, 'Settings');
+  await button(page, 'Allow').click();
+  await page.getByRole('switch', { name: 'Warning' }).click();
+  await page.getByRole('switch', { name: 'Notification sound' }).click();
+  await screenshot(page, 'notification-preferences');
+  await button(page, 'Back').click();
+
+  for (let tries = 0; tries < 6; tries += 1)
+    await site.present('Lobby door', {
+      method: 'pin',
+      direction: 'in',
+      value: `000${tries}`,
+    });
+  await expect(button(page, 'Alerts: 1 active')).toBeVisible();
+  site.machine('South gate').setFault('Motor overheated');
+  await expect
+    .poll(() => page.evaluate('shown'))
+    .toMatchObject([
+      {
+        title: 'Fault · Test site',
+        body: 'South gate: Motor overheated',
+        silent: true,
+      },
+    ]);
+  await page.evaluate('shown[0].onclick()');
+  await expect(heading(page, 'Alerts')).toBeVisible();
+});
