@@ -60,7 +60,7 @@ export function usePanAndPinch(
       onPanResponderMove: (event, { dx, dy }) => {
         const { camera, size, onMove } = latest.current;
         const hand = handOf(event, origin);
-        moved ||= Math.hypot(dx, dy) > TAP_SLOP;
+        moved ||= hand.fingers > 1 || Math.hypot(dx, dy) > TAP_SLOP;
         if (!moved) return;
         if (grip?.hand.fingers !== hand.fingers) {
           grip = { hand, spot: toWorld(hand, camera, size), zoom: camera.zoom };

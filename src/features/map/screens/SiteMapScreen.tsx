@@ -23,6 +23,7 @@ import { NothingToShow } from '../components/NothingToShow';
 import { SiteCanvas } from '../components/SiteCanvas';
 import { SiteSummary } from '../components/SiteSummary';
 import { ViewTools } from '../components/ViewTools';
+import { useDetailFocus } from '../hooks/useDetailFocus';
 import { useListedBarriers } from '../hooks/useListedBarriers';
 import {
   MOVEMENTS_WIDTH,
@@ -71,6 +72,8 @@ export function SiteMapScreen({
     size?.height ?? 0,
     noticesHeight,
   );
+  const sheet = useRef<View>(null);
+  useDetailFocus(sheet, selectedId);
   const onMap = view.side === 'map';
   const empty = shown.length === 0;
 
@@ -160,7 +163,7 @@ export function SiteMapScreen({
         />
       )}
       {selectedId && (
-        <View style={styles.sheet}>
+        <View ref={sheet} style={styles.sheet}>
           <BarrierDetail
             barrierId={selectedId}
             heightShare={SHEET_SHARE}

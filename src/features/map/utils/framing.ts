@@ -11,7 +11,7 @@ import { clamp, type Size } from './projection';
 
 export type MarksAt = (zoom: number) => readonly Mark[];
 
-const STEPS_PER_ZOOM = 4;
+const STEPS_PER_ZOOM = 8;
 /** A mark just outside the view still shows part of its label. */
 const OVERSCAN = 64;
 

@@ -29,7 +29,7 @@ const CLUSTER_RADIUS = 52;
 const LANES = { zoom: 14, most: 4 };
 const CELL = { width: 108, height: 68 };
 const PIN = 44;
-const LABEL = { top: PIN / 2, height: 18, perLetter: 6.6, padding: 12 };
+const LABEL = { top: PIN / 2, height: 18, perLetter: 6, padding: 12 };
 
 function markOf(members: readonly Place[], point: Point): Mark {
   const key = `${members[0]?.id} ${members.length}`;

@@ -1,0 +1,43 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Marker } from 'react-native-maps';
+import { buildConfig } from '../../src/shared/platform/buildConfig';
+import { signIn, startSite, type Site } from './support';
+
+let site: Site;
+beforeAll(async () => {
+  site = await startSite({ env: { GOOGLE_MAPS_API_KEY: 'browser-key' } });
+});
+afterAll(() => site.stop());
+afterEach(() => jest.restoreAllMocks());
+
+async function openMap() {
+  await signIn(site);
+  fireEvent(await screen.findByTestId('site-canvas'), 'layout', {
+    nativeEvent: { layout: { width: 750, height: 1300 } },
+  });
+  await screen.findByLabelText('North gate, Closed');
+}
+
+test('a phone built with no key never mounts the native map, which would crash it', async () => {
+  await openMap();
+  expect(screen.getByLabelText(/^Site plan/)).toBeTruthy();
+  expect(screen.queryByTestId('google-map')).toBeNull();
+});
+
+test("a phone built with a key puts markers at the barriers' coordinates, and a press opens one", async () => {
+  jest.replaceProperty(buildConfig, 'googleMapsKey', 'phone-key');
+  await openMap();
+  expect(screen.getByTestId('google-map').props.provider).toBe('google');
+  const marker = screen
+    .UNSAFE_getAllByType(Marker)
+    .find(
+      each =>
+        each.findAllByProps({ 'aria-label': 'North gate, Closed' }).length > 0,
+    )!;
+  expect(marker.props.coordinate).toEqual({
+    latitude: expect.closeTo(52.5, 6),
+    longitude: expect.closeTo(13.4, 6),
+  });
+  fireEvent.press(marker);
+  await screen.findByText('Barrier · Main hub · Perimeter');
+});
