@@ -43,4 +43,3 @@ export const NIGHT_BY_HAND: NightSetup = nightSetup.parse({
 });
 
 export const groupNightInput = z.object({ groupId: id, night: nightSetup });
-export type GroupNightInput = z.infer<typeof groupNightInput>;

@@ -5,7 +5,7 @@ import { hubName, name } from './fields';
 export const NIGHT = 'night';
 export const MANUAL_EXIT = 'manual_exit';
 
-export function isReservedOutput(outputName: string): boolean {
+function isReservedOutput(outputName: string): boolean {
   return [NIGHT, MANUAL_EXIT].includes(outputName.toLowerCase());
 }
 

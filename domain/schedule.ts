@@ -18,11 +18,11 @@ export const weeklyWindow = z.object({
 });
 export type WeeklyWindow = z.infer<typeof weeklyWindow>;
 
-export const MINUTES_A_DAY = 24 * 60;
+const MINUTES_A_DAY = 24 * 60;
 const MINUTES_A_WEEK = 7 * MINUTES_A_DAY;
 
 /** Where a window lies in the week, in minutes from Sunday 00:00. */
-export function placeInWeek(window: WeeklyWindow): {
+function placeInWeek(window: WeeklyWindow): {
   start: number;
   length: number;
 } {
@@ -41,7 +41,6 @@ function startsDuring(one: WeeklyWindow, other: WeeklyWindow): boolean {
 }
 
 const scheduleWindow = weeklyWindow.extend({ mode: scheduleMode });
-export type ScheduleWindow = z.infer<typeof scheduleWindow>;
 
 // The rules sit on the lists, not on the object, so that an edit of one list is checked too.
 const windows = z

@@ -63,6 +63,15 @@ describe('by the sun', () => {
     expect(at(site, '2027-01-06T06:00+01:00').intent.night.on).toBe(true);
   });
 
+  test.each([
+    [{ from: '10:00', to: 'sunrise' }],
+    [{ from: 'sunset', to: '13:00' }],
+  ])('%o spans the night between', night => {
+    expect(
+      at(circumstancesOf({ night }), '2027-01-06T23:00+01:00').modes,
+    ).toEqual(['night']);
+  });
+
   test('sunset to 02:00 is no night under the midnight sun', () => {
     const site = circumstancesOf({
       night: { from: 'sunset', to: '02:00' },

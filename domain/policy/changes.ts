@@ -49,7 +49,8 @@ function switchCause(
   const newSpell = (fromIso(after.since) ?? 0) >= (fromIso(before.since) ?? 0);
   if (cause === 'user') return newSpell ? null : elsewhere;
   if (cause === 'none') return elsewhere ?? 'setup';
-  if (cause === 'resume' || hasPassed(before.until, now)) return cause;
+  if (cause === 'resume' ? newSpell : hasPassed(before.until, now))
+    return cause;
   return elsewhere ?? (cause === 'emergency' ? cause : 'setup');
 }
 

@@ -7,6 +7,9 @@ import { NEARBY_DAYS, timelineOf, type Rule, type Timeline } from './timeline';
 
 /** The sun repeats itself after a year, so a change that has not come by then never does. */
 const SEARCH_DAYS = 370;
+/** Beside a sun edge, a clock time before these falls after midnight. */
+const LATEST_MORNING_START = '09:00';
+const EARLIEST_EVENING_END = '15:00';
 
 export function isSunEdge(edge: string | null): edge is 'sunset' | 'sunrise' {
   return edge === 'sunset' || edge === 'sunrise';
@@ -50,16 +53,14 @@ function nightRule(
     if (from === 'sunrise' || to === 'sunset') {
       return { start: startOn(day), end: endOn(day) };
     }
-    // Both edges belong to one night, noon to noon. "Sunset to 21:00" is thus
-    // no night at all in June, and not one that lasts until 21:00 tomorrow.
-    const dayOf = (edge: string): number =>
-      edge === 'sunrise' || (edge !== 'sunset' && edge < '12:00')
-        ? day + 1
-        : day;
-    const start = startOn(dayOf(from));
+    // Both edges belong to one night. "Sunset to 21:00" is thus no night at
+    // all in June, and not one that lasts until 21:00 tomorrow.
+    const startsLate = from !== 'sunset' && from < LATEST_MORNING_START;
+    const endsLate = to === 'sunrise' || to < EARLIEST_EVENING_END;
+    const start = startOn(startsLate ? day + 1 : day);
     const sunStaysUp =
       from === 'sunset' && sunOn(day).sunset === null && sunOn(day).upAtNoon;
-    return { start, end: sunStaysUp ? start : endOn(dayOf(to)) };
+    return { start, end: sunStaysUp ? start : endOn(endsLate ? day + 1 : day) };
   }
 
   const spanOn = (day: number): Span => spans(day, () => spanOf(day));

@@ -1,5 +1,6 @@
 import type { BarrierMode } from '../barrier';
 import type { HubPolicy } from '../hubMessages';
+import { memo } from '../memo';
 import { NIGHT } from '../outputs';
 import { DAY, HOUR, toIso } from '../time';
 import { lockIn, type Circumstances } from './circumstances';
@@ -17,6 +18,13 @@ export interface Resolved {
   validUntil: number | null;
 }
 
+const isoTexts = memo<number, string>(1000);
+
+/** A site's barriers share a few instants, and writing them out is the dearest step here. */
+function iso(time: number | null): string | null {
+  return time === null ? null : isoTexts(time, () => toIso(time));
+}
+
 interface Timed {
   by?: string | null;
   note?: string | null;
@@ -28,8 +36,8 @@ function timedIntent({ by, note, since, until }: Timed): TimedIntent {
   return {
     by: by ?? null,
     note: note ?? null,
-    since: toIso(since),
-    until: toIso(until),
+    since: iso(since),
+    until: iso(until),
   };
 }
 
@@ -40,10 +48,10 @@ function switchIntent({ rule, course }: Switch, now: number): SwitchIntent {
     cause,
     by: override?.by ?? null,
     note: override?.note ?? null,
-    since: toIso(since),
-    until: toIso(nextFlip(course, now)),
+    since: iso(since),
+    until: iso(nextFlip(course, now)),
     overriding: override !== undefined && rule !== null,
-    overrideUntil: toIso(override?.until ?? null),
+    overrideUntil: iso(override?.until ?? null),
   };
 }
 
@@ -119,12 +127,12 @@ export function resolvePolicy(
   return {
     policy: {
       lock,
-      holdOpenUntil: toIso(
+      holdOpenUntil: iso(
         heldBy && Math.max(hold?.until ?? 0, windowLease?.until ?? 0),
       ),
       holdSeconds: setup.holdSeconds,
       convoy: convoy !== null,
-      convoyUntil: toIso(convoy?.until ?? null),
+      convoyUntil: iso(convoy?.until ?? null),
       exit: manualExit.on ? 'manual' : scheduledExit,
       escapeRoute: setup.escapeRoute,
       outputs: relays,
@@ -133,7 +141,7 @@ export function resolvePolicy(
       locked: standing.lock && {
         by: standing.lock.by,
         note: standing.lock.note,
-        since: toIso(standing.lock.since),
+        since: iso(standing.lock.since),
       },
       hold: heldBy && {
         ...timedIntent(heldBy),
@@ -142,7 +150,7 @@ export function resolvePolicy(
       convoy: convoy && timedIntent(convoy),
       windowSuspended: suspended && timedIntent(suspended),
       scheduleMode: schedule.value,
-      scheduleChangesAt: toIso(schedule.until),
+      scheduleChangesAt: iso(schedule.until),
       night,
       manualExit,
       outputs,

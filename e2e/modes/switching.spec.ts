@@ -83,7 +83,9 @@ test('a heater switched on for 30 seconds counts down and goes off by itself', a
   await toggle(page, 'Heater').click();
   await question(page).getByText('30 s', { exact: true }).click();
   await confirm(page, 'Switch on');
-  await expect(page.getByText('Switch on: pending')).toBeVisible();
+  await expect(
+    page.getByRole('status').getByText('Switch on: pending'),
+  ).toBeVisible();
   await expect(toggle(page, 'Heater')).not.toBeChecked();
 
   await expect(toggle(page, 'Heater')).toBeChecked();
@@ -103,7 +105,7 @@ test('the bell is pulsed once, and not at all if the question is cancelled', asy
   await confirm(page, 'Cancel');
   await button(page, 'Bell: Pulse').click();
   await confirm(page, 'Pulse');
-  await expect(page.getByText(/: done$/)).toBeVisible();
+  await expect(page.getByRole('status').getByText('Pulse: done')).toBeVisible();
   await site.clock.skip(5 * SECOND);
   expect(relay(site, 'bell')).toMatchObject({ on: false, pulses: 1 });
 });
@@ -122,6 +124,7 @@ test('a jammed relay never shows as on, says so after 10 seconds, and can be cal
     page.getByText('Should be on, but the controller reports off'),
   ).toBeVisible();
   await expect(toggle(page, 'Heater')).not.toBeChecked();
+  await expect(page.getByRole('status').getByText(/done/)).toBeHidden();
   await screenshot(page, 'jammed');
 
   await button(page, 'Heater: Switch off').click();

@@ -22,6 +22,7 @@ export function NightRow({
       title={words.t('night.title')}
       intent={barrier.intent.night}
       relay={barrier.nightRelay.on === null ? undefined : barrier.nightRelay}
+      hint={barrier.night.from === null && words.t('night.byHandOnly')}
       request={on => nightRequest(words, scopeOf(barrier), on)}
     >
       {children}

@@ -7,7 +7,8 @@ import { space } from '../../../shared/constants/theme';
 import { useNow } from '../../../shared/hooks';
 import type { IconName } from '../../../shared/platform/Icon';
 import {
-  CommandFlow,
+  CommandDialog,
+  CommandProgress,
   useCommandFlow,
   useCommandGate,
   type CommandRequest,
@@ -54,6 +55,8 @@ export function SwitchRow({
   const unheard = !relay && barrier.link !== 'connected';
   const idle = gate.allowed && !flow.pending;
   const on = relay ? relay.on === true : intent.on;
+  // A green "done" must not stand beside a relay that has not followed.
+  const awaitsRelay = flow.run?.status === 'done' && relay?.on === !intent.on;
   const stuckOff =
     relay?.mismatch === true && intent.on && intent.cause !== 'night';
 
@@ -123,7 +126,8 @@ export function SwitchRow({
           />
         </View>
       )}
-      <CommandFlow flow={flow} />
+      <CommandDialog flow={flow} />
+      {!awaitsRelay && <CommandProgress flow={flow} />}
     </View>
   );
 }

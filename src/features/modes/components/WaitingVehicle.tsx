@@ -56,11 +56,7 @@ export function WaitingVehicle({
       <View style={styles.row}>
         <Icon name="car" size={22} color={palette.warn} />
         <View style={styles.words}>
-          {named && (
-            <Text variant="strong" numberOfLines={1}>
-              {name}
-            </Text>
-          )}
+          {named && <Text variant="strong">{name}</Text>}
           <Wait since={barrier.exitWaitingSince} />
         </View>
         {aside}

@@ -22,6 +22,10 @@ type Marked = Omit<TimedIntent, 'until'> & Partial<TimedIntent>;
 export type Author = Pick<Marked, 'by' | 'note'>;
 type Found = Omit<HandoverItem, 'changedOn'> | false | null;
 
+function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function markText(words: Words, mark: Marked): string {
   const { t, time } = words;
   return phrases(
@@ -156,7 +160,9 @@ export function handoverItems(
     changedOn: HandoverItem['changedOn'],
     found: Found[],
   ): HandoverItem[] =>
-    found.flatMap(item => (item ? { ...item, changedOn } : []));
+    found.flatMap(item =>
+      item ? { ...item, detail: capitalised(item.detail), changedOn } : [],
+    );
   return [
     ...on('SiteMap', barrierItems(words, barrier, emergencyBy)),
     ...on('NightAndOutputs', modeItems(words, barrier)),

@@ -88,6 +88,7 @@ export function outputRequest(
       text:
         caution + t('output.pulseEffect', { seconds: output.pulseMs / SECOND }),
       confirmLabel: t('output.pulse'),
+      doneText: t('output.pulsed'),
     };
   }
   const forced = scope.barriers.some(
