@@ -1,5 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useApiQuery } from '../api/queries';
+import { useApi } from '../api/session';
 import { Screen } from '../components/Screen';
 import { ErrorState, LoadingState } from '../components/States';
 
@@ -10,7 +11,7 @@ interface Props<Entity> {
   children: (entity: Entity | undefined) => ReactNode;
 }
 
-/** A form takes its defaults once, so it waits for a fresh copy and not for a cached one. */
+/** A form takes its defaults once, so it gets a fresh copy of its own, which live changes leave alone. */
 export function LoadedForm<Entity>({
   title,
   path,
