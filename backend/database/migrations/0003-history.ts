@@ -124,8 +124,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     columns: string[],
     onlyWith?: string,
   ][] = [
-    ['movementsByTime', 'movements', ['at', 'seq', 'lane']],
-    ['movementsByLane', 'movements', ['lane', 'at', 'seq']],
+    ['movementsByTime', 'movements', ['at', 'seq', 'lane', 'holder']],
+    ['movementsByLane', 'movements', ['lane', 'at', 'seq', 'holder']],
     [
       'movementsByHolder',
       'movements',

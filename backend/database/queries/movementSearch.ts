@@ -26,6 +26,13 @@ export interface MovementSearch {
   permissionId: string | null;
 }
 
+interface TextSearch {
+  lanes: number[] | null;
+  terms: SearchTerms;
+  /** Up to this many movements, a text is read whole from its index. */
+  few: number;
+}
+
 const BY_TIME = { table: 'movements', index: 'movementsByTime' } as const;
 const BY_LANE = {
   table: 'movements',
@@ -43,8 +50,8 @@ const BY_PLATE = { table: 'movements', index: 'movementsByPlate' } as const;
 const FEW_STREAMS = 500;
 /** How many rows that first try looks at, for each row wanted. */
 const GLANCE = 40;
-/** A text with fewer movements is read whole from its index. One with more is common enough to be met soon. */
-const FEW_ROWS = 15_000;
+/** Testing a row for a text costs about as much as reading this many entries of the text's own index. */
+const TEST_COST = 5;
 
 function inLanes(db: Database, lanes: number[] | null): Fragment {
   return lanes ? isAmong(db, sql`entry.lane`, lanes) : ALWAYS;
@@ -88,6 +95,18 @@ async function isFew(
   most: number,
 ): Promise<boolean> {
   return (await rowsOf(db, sql`${rows} limit 1 offset ${most}`)).length === 0;
+}
+
+/**
+ * A text with `m` of the `n` movements costs `m` when read whole from its index, and `limit * n / m` tests when
+ * met by walking back in time. This is the `m` at which the two are equal, and so bounds either.
+ */
+async function breakEven(db: Database, limit: number): Promise<number> {
+  const [size] = await rowsOf<{ rows: number }>(
+    db,
+    sql`select (select max(seq) from movements) - (select min(seq) from movements) as rows`,
+  );
+  return Math.ceil(Math.sqrt(TEST_COST * limit * (size?.rows ?? 0)));
 }
 
 /** The page, if the newest rows alone fill it or are all there is. */
@@ -141,31 +160,31 @@ async function walk(
 
 async function byPlate(
   db: Database,
-  search: MovementSearch,
-  terms: SearchTerms,
+  search: TextSearch,
   stretch: Stretch,
 ): Promise<Position[]> {
+  const { terms, few } = search;
   if (!terms.plate) return [];
   const lanes =
     search.lanes && (await lanesWith(db, plateStem(terms.plate), search.lanes));
   if (lanes?.length === 0) return [];
   const rows = sql`select entry.at, entry.seq, entry.lane from ${through(db, BY_PLATE)} where ${hasPlate(terms)}`;
-  if (!(await isFew(db, rows, FEW_ROWS)))
+  if (!(await isFew(db, rows, few)))
     return walk(db, lanes, hasPlate(terms), stretch);
   // The limit keeps PostgreSQL from reading by time in the hope of meeting the plate early.
   return rowsOf(
     db,
-    sql`select entry.at, entry.seq from (${rows} limit ${2 * FEW_ROWS}) as entry
+    sql`select entry.at, entry.seq from (${rows} limit ${2 * few}) as entry
     where ${within(stretch)} and ${inLanes(db, lanes)} ${NEWEST_FIRST} limit ${stretch.limit}`,
   );
 }
 
 async function byName(
   db: Database,
-  search: MovementSearch,
-  terms: SearchTerms,
+  search: TextSearch,
   stretch: Stretch,
 ): Promise<Position[]> {
+  const { terms, few } = search;
   if (!terms.words) return [];
   const lanes =
     search.lanes && (await lanesWith(db, wordStem(terms.words), search.lanes));
@@ -174,7 +193,7 @@ async function byName(
   const rows = sql`select 1 from (${holders}) as stream cross join ${through(db, BY_HOLDER)} where entry.holder = stream.value`;
   const merges =
     (!lanes && (await isFew(db, holders, FEW_STREAMS))) ||
-    (await isFew(db, rows, FEW_ROWS));
+    (await isFew(db, rows, few));
   if (!merges) return walk(db, lanes, hasName(terms), stretch);
   const streams = sql`select distinct value from (${holders}) as named`;
   return newestOfStreams(
@@ -215,9 +234,10 @@ export async function findMovements(
   }
   const glanced = await glance(db, search, stretch);
   if (glanced) return glanced;
+  const text = { lanes, terms, few: await breakEven(db, stretch.limit) };
   const found = await Promise.all([
-    byPlate(db, search, terms, stretch),
-    byName(db, search, terms, stretch),
+    byPlate(db, text, stretch),
+    byName(db, text, stretch),
   ]);
   return [...new Map(found.flat().map(row => [row.seq, row])).values()]
     .sort(newestFirst)

@@ -52,8 +52,10 @@ export function findPermissions(
   const page = db.longRead
     .selectFrom('permissions')
     .select('id')
-    .where(
-      sql<SqlBool>`(words, id) > (${after?.words ?? ''}, ${after?.id ?? ''})`,
+    .$if(after !== null, builder =>
+      builder.where(
+        sql<SqlBool>`(words, id) > (${after?.words}, ${after?.id})`,
+      ),
     )
     .$if(tests.length > 0, builder => builder.where(({ or }) => or(tests)))
     .orderBy('words')

@@ -22,8 +22,9 @@ import type { MovementReader } from './movementReader';
 import type { HistoryNeeds } from './needs';
 import { rangeOf } from './paging';
 
-/** Few enough that turning them into text never holds up a barrier. */
-const BATCH_ROWS = 1000;
+const FOUND_AT_ONCE = 2000;
+/** Few enough that they never hold up a barrier, and are garbage before the heap grows for them. */
+const WRITTEN_AT_ONCE = 200;
 /** The range may hold a day of 25 hours. */
 const LONGEST_RANGE = MAX_RANGE_DAYS * DAY + HOUR;
 
@@ -103,11 +104,20 @@ export class MovementExport {
     yield [CSV_HEAD];
     let after: Position | undefined;
     do {
-      const positions = await this.reader.find(query, range, BATCH_ROWS, after);
-      yield (await this.load(actor, positions)).map(each =>
-        movementCsvRow(each, timezone, query.lang),
+      const positions = await this.reader.find(
+        query,
+        range,
+        FOUND_AT_ONCE,
+        after,
       );
-      after = positions[BATCH_ROWS - 1];
+      for (let first = 0; first < positions.length; first += WRITTEN_AT_ONCE) {
+        const movements = await this.load(
+          actor,
+          positions.slice(first, first + WRITTEN_AT_ONCE),
+        );
+        yield movements.map(each => movementCsvRow(each, timezone, query.lang));
+      }
+      after = positions[FOUND_AT_ONCE - 1];
     } while (after);
   }
 

@@ -47,10 +47,9 @@ function Why({
   }
 
   function subtitleOf(shown: MovementDetail): string {
-    const { barrierName, direction, at, plate, holderName } = shown;
+    const { barrierName, at, plate, holderName } = shown;
     return [
       barrierName,
-      direction !== 'none' && words.direction[direction],
       `${time.date(at)}, ${time.seconds(at)}`,
       plate && holderName,
     ]

@@ -103,7 +103,7 @@ export function describeChange(
     .map(part => t(`activity.field.${part}`, { defaultValue: part }))
     .join(', ');
   function shown(value: string | null): string {
-    if (value === null) return '–';
+    if (value === null) return t('activity.nothing');
     if (value === 'true' || value === 'false') return t(`activity.${value}`);
     return instant.safeParse(value).success
       ? time.full(value)
