@@ -73,12 +73,17 @@ export class Consequences {
     );
   }
 
-  obeyed(row: CommandRow, barrier: Barrier, at: number): Change[] {
+  obeyed(
+    row: CommandRow,
+    barrier: Barrier,
+    at: number,
+    movedAt: number,
+  ): Change[] {
     return [
       ...(isLockOrRelease(row.action)
         ? []
         : this.standing(barrier.id, storedOrder(row), at)),
-      ...this.moved(row, barrier, at),
+      ...this.moved(row, barrier, movedAt),
     ];
   }
 

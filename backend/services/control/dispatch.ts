@@ -152,7 +152,7 @@ export class Dispatch {
       outcome,
       true,
       ack.ok
-        ? this.consequences.obeyed(row, barrier, at)
+        ? this.consequences.obeyed(row, barrier, at, obeyedAt(row, ack, at))
         : this.consequences.refused(row, barrier, outcome.reason, at),
     );
     return (
@@ -199,12 +199,7 @@ export class Dispatch {
       )
     )
       return;
-    // A hub obeys only before the command expires, whatever time it claims.
-    const latest = Math.min(clock.now(), row.createdAt + COMMAND_EXPIRES_MS);
-    const at = Math.min(
-      latest,
-      Math.max(row.createdAt, fromIso(ack.at) ?? latest),
-    );
+    const at = obeyedAt(row, ack, clock.now());
     const endsHold = row.action === 'close' && ended.status === 'timeout';
     await this.needs.site.standings.commit([
       this.consequences.resultRow(row, barrier.id, ended, true, at),
@@ -289,4 +284,14 @@ function pulseMsOf(
       ? barrier.outputs.find(each => each.name === outputName)
       : undefined;
   return output?.kind === 'pulse' ? output.pulseMs : undefined;
+}
+
+/** A hub obeys only between a command's creation and its expiry, whatever time it claims. */
+function obeyedAt(
+  { createdAt }: CommandRow,
+  ack: FromHubOf<'ack'>,
+  now: number,
+): number {
+  const latest = Math.min(now, createdAt + COMMAND_EXPIRES_MS);
+  return Math.min(latest, Math.max(createdAt, fromIso(ack.at) ?? latest));
 }
