@@ -112,7 +112,7 @@ export async function startSite({
     hardware,
     liveLink,
     traffic: { flowing: false },
-    samples: [],
+    samples: async () => [],
     messages: [],
   };
   const dataDir = await folderWithCertificate();

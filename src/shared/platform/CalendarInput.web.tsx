@@ -1,6 +1,7 @@
 import type { ChangeEvent, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
+import { palette } from '../constants/theme';
 import type { CalendarInputProps } from './types';
 
 export function CalendarInput(props: CalendarInputProps): ReactElement {
@@ -24,6 +25,7 @@ const styles = StyleSheet.create({
     width: '100%',
     borderStyle: 'solid',
     borderWidth: 0,
+    backgroundColor: palette.transparent,
     fontFamily: 'System',
   },
 });

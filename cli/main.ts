@@ -1,0 +1,82 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { description, version } from '../package.json';
+import { consoleDir } from './paths';
+
+// Each command imports its own code when it runs: a hub loads no database, and --help is instant.
+program
+  .name('barrier-access')
+  .description(description)
+  .version(version)
+  .showHelpAfterError('Run barrier-access --help for the commands.');
+
+program
+  .command('serve')
+  .description('run the backend, with the console at /app/')
+  .action(async () => (await import('./serve')).serve(consoleDir));
+
+program
+  .command('demo')
+  .description('run two sample sites with simulated barriers')
+  .option(
+    '--reset',
+    'start again from the sample data, losing your changes to the demo',
+  )
+  .action(async (options: { reset?: boolean }) =>
+    (await import('./demo')).demo(options),
+  );
+
+program
+  .command('hub')
+  .description('run the on-site hub')
+  .argument('<file>', "the hub's YAML file")
+  .option(
+    '--check',
+    'check the file, then show its inputs live; switches nothing',
+  )
+  .action(async (file: string, options: { check?: boolean }) =>
+    (await import('./hub')).hub(file, options),
+  );
+
+program
+  .command('backup')
+  .description('back up the instance, secret key included, also while it runs')
+  .argument('<file>', 'the file to write')
+  .action(async (file: string) => (await import('./backup')).backup(file));
+
+program
+  .command('restore')
+  .description('restore a back-up into an empty instance')
+  .argument('<file>', 'the file to read')
+  .action(async (file: string) => (await import('./restore')).restore(file));
+
+program
+  .command('reset-password')
+  .description('give a user a new password and print it')
+  .argument('<email>', "the user's email address")
+  .action(async (email: string) =>
+    (await import('./resetPassword')).resetPassword(email),
+  );
+
+program.addHelpText(
+  'after',
+  `
+Settings come from the environment or from .env in the current folder:
+  HOST, PORT                   where to listen (127.0.0.1, 8443)
+  DATA_DIR                     database, keys and certificates (./data)
+  DATABASE_URL                 a postgres:// URL, in place of SQLite
+  SECRET_KEY                   in place of the key kept in DATA_DIR
+  ADMIN_EMAIL, ADMIN_PASSWORD  the first admin of an empty database
+  PUBLIC_URL                   the address that users and hubs reach
+  TLS_CERT_FILE, TLS_KEY_FILE  your own certificate, in place of the private CA
+  SMTP_URL, MAIL_FROM          alerts by email
+  SMS_URL                      alerts by SMS: a gateway URL with {to} and {text}
+  GOOGLE_MAPS_API_KEY          the Google map, in place of the plan
+  TRUST_PROXY                  the addresses of your reverse proxies
+  LOG_LEVEL                    debug, info, warn, error or silent (info)`,
+);
+
+program.parseAsync().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,64 @@
+// Installs, and with --build also builds, whatever is missing or out of date.
+// It runs before any package is installed, so it is plain JavaScript.
+import { spawnSync } from 'node:child_process';
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+
+const SOURCES = [
+  'App.tsx',
+  'assets',
+  'backend',
+  'cli',
+  'domain',
+  'hub',
+  'package.json',
+  'src',
+  'web',
+];
+
+function changedAt(path) {
+  if (!existsSync(path)) {
+    return 0;
+  }
+  const stats = statSync(path);
+  return stats.isDirectory()
+    ? Math.max(0, ...readdirSync(path).map(name => changedAt(join(path, name))))
+    : stats.mtimeMs;
+}
+
+function run(command, env) {
+  const { status } = spawnSync(command, {
+    shell: true,
+    stdio: 'inherit',
+    env: { ...process.env, ...env },
+  });
+  if (status !== 0) {
+    process.exit(status ?? 1);
+  }
+}
+
+// npm install ends by running this script again, as "prepare".
+if (process.env.BARRIER_ACCESS_INSTALLING) {
+  process.exit(0);
+}
+
+const preparing = process.env.npm_lifecycle_event === 'prepare';
+const installedAt = changedAt('node_modules/.package-lock.json');
+if (!preparing && installedAt < changedAt('package-lock.json')) {
+  console.log(
+    'Installing packages. This takes a few minutes where SQLite has to be compiled.',
+  );
+  run(
+    `npm ${installedAt ? 'install' : 'ci'} --include=dev --no-audit --no-fund --loglevel=error`,
+    {
+      BARRIER_ACCESS_INSTALLING: '1',
+      JOBS: 'max',
+    },
+  );
+}
+
+const outdated = () =>
+  changedAt('dist/barrier-access.mjs') < Math.max(...SOURCES.map(changedAt));
+if (process.argv.includes('--build') && outdated()) {
+  run('npx tsx scripts/build.mts');
+}
