@@ -17,7 +17,7 @@ body {
 }
 
 :focus-visible {
-  outline: 2px solid #00f7ff;
+  outline: 2px solid #fff;
   outline-offset: -2px;
 }
 

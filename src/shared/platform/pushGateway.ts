@@ -5,6 +5,7 @@ import notifee, {
   type Event,
 } from '@notifee/react-native';
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 import type { PushGateway, PushMessage } from './types';
 
 const handlers = new Set<(id: string) => void>();
@@ -19,6 +20,13 @@ function handle({ type, detail }: Event): void {
 notifee.onForegroundEvent(handle);
 notifee.onBackgroundEvent(async event => handle(event));
 
+/** On Android, notifee reads a title and a body as HTML. */
+function literal(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    : text;
+}
+
 async function display({ id, title, body, sound }: PushMessage): Promise<void> {
   // Android fixes a channel's sound when it is made, so quiet alerts have their own.
   const channelId = await notifee.createChannel({
@@ -31,8 +39,8 @@ async function display({ id, title, body, sound }: PushMessage): Promise<void> {
   });
   await notifee.displayNotification({
     id,
-    title,
-    body,
+    title: literal(title),
+    body: literal(body),
     android: {
       channelId,
       smallIcon: 'ic_notification',

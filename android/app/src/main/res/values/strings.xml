@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BarrierAccess</string>
+    <string name="app_name">Barrier Access</string>
 </resources>
