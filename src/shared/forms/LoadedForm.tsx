@@ -17,16 +17,14 @@ export function LoadedForm<Entity>({
   path,
   children,
 }: Props<Entity>): ReactNode {
-  const { data, error, isFetchedAfterMount, refetch } = useApiQuery<Entity>(
-    path ?? '',
-    undefined,
-    {
-      enabled: path !== undefined,
-      refetchOnMount: 'always',
-    },
-  );
-  if (path === undefined) return children(undefined);
-  if (data !== undefined && isFetchedAfterMount) return children(data);
+  const api = useApi();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['form', path],
+    queryFn: () => api.get<Entity>(path ?? ''),
+    enabled: path !== undefined,
+    staleTime: 'static',
+  });
+  if (path === undefined || data !== undefined) return children(data);
   return (
     <Screen title={title} width="narrow">
       {error ? (
