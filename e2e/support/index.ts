@@ -69,10 +69,11 @@ export const test = base.extend<Fixtures>({
   ],
 
   otherPage: async ({ browser }, use) => {
-    const page = await browser.newPage();
+    const context = await browser.newContext();
+    const page = await context.newPage();
     watchConsole(page);
     await use(page);
-    await page.close();
+    await context.close();
   },
 });
 
