@@ -6,6 +6,9 @@ export interface Skipped {
   cause: string;
 }
 
+/** Explaining a bad message costs far more than reading a good one, so a frame of junk is cut short. */
+const MAX_SKIPPED_PER_FRAME = 100;
+
 /** A frame is one JSON message or an array of them. A bad one is skipped and the rest are kept. */
 export function readFrame<Message>(
   text: string,
@@ -20,6 +23,7 @@ export function readFrame<Message>(
     return [];
   }
   const messages: Message[] = [];
+  let skippedSoFar = 0;
   for (const item of (Array.isArray(body) ? body : [body]) as unknown[]) {
     const parsed = schema.safeParse(item);
     if (parsed.success) {
@@ -30,6 +34,8 @@ export function readFrame<Message>(
         type: typeOf(item),
         cause: `${String(issue?.path[0] ?? 'message')}: ${issue?.code}`,
       });
+      skippedSoFar += 1;
+      if (skippedSoFar >= MAX_SKIPPED_PER_FRAME) break;
     }
   }
   return messages;

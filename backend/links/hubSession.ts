@@ -35,10 +35,17 @@ export class HubSession {
   receive(text: string): void {
     if (!this.isCurrent()) return;
     this.controller.presence.heard();
-    for (const message of readFrame(text, fromHub, skipped =>
-      this.complain(skipped),
-    )) {
-      this.pacer.count();
+    let skipped = 0;
+    const messages = readFrame(text, fromHub, fault => {
+      skipped += 1;
+      this.complain(fault);
+    });
+    this.pacer.charge({
+      bytes: text.length,
+      messages: messages.length,
+      skipped,
+    });
+    for (const message of messages) {
       try {
         this.handle(message);
       } catch (error) {
@@ -151,7 +158,6 @@ export class HubSession {
   }
 
   private complain(skipped: Skipped): void {
-    this.pacer.count();
     const minute = Math.floor(this.foundation.clock.monotonic() / MINUTE);
     if (minute !== this.complaints.minute)
       this.complaints = { minute, count: 0 };

@@ -8,7 +8,8 @@ import type { Services } from '../services';
 import { frameFor, type Listener } from './feed';
 
 const AUTH_WITHIN_MS = 10 * SECOND;
-const MAX_MESSAGES_RECEIVED_BEFORE_AUTH = 20;
+const MAX_BYTES_BEFORE_AUTH = 4096;
+const MAX_COMPLAINTS = 3;
 /** Frames are shared between clients, so this bounds the memory for all stalled clients of a role. */
 const MAX_UNSENT_BYTES = 16 * 1024 * 1024;
 
@@ -39,13 +40,14 @@ export class LiveClients {
     const cancelDeadline = this.foundation.clock.after(AUTH_WITHIN_MS, () =>
       socket.terminate(),
     );
-    let skippedSoFar = 0;
+    let [bytes, complaints] = [0, 0];
     const onMessage = (data: Buffer): void => {
+      bytes += data.length + 1;
+      if (bytes > MAX_BYTES_BEFORE_AUTH) return socket.terminate();
       const [auth] = readFrame(data.toString(), liveAuth, skipped => {
-        skippedSoFar += 1;
-        if (skippedSoFar > MAX_MESSAGES_RECEIVED_BEFORE_AUTH)
-          socket.terminate();
-        else this.foundation.log.warn(skipped, 'live message skipped');
+        complaints += 1;
+        if (complaints <= MAX_COMPLAINTS)
+          this.foundation.log.warn(skipped, 'live message skipped');
       });
       if (!auth) return;
       socket.off('message', onMessage);

@@ -2,13 +2,16 @@ import type { Clock } from '../../domain/clock';
 import { SECOND } from '../../domain/time';
 import type { HubSocket } from './hubLines';
 
-const MAX_MESSAGES_PER_SECOND = 20_000;
+const MAX_BYTES_PER_SECOND = 4 * 1024 * 1024;
+/** What a message is charged beyond its length, for the work of handling or refusing it. */
+const MESSAGE_COST_BYTES = 100;
+const SKIPPED_COST_BYTES = 2000;
 const MAX_UNANSWERED = 1000;
 
 /** Stops reading from a hub that talks faster than it can be served, so that it only delays itself. */
 export class Pacer {
   private secondStart = -Infinity;
-  private messages = 0;
+  private spent = 0;
   private unanswered = 0;
   private resting = false;
   private paused = false;
@@ -18,14 +21,17 @@ export class Pacer {
     private readonly clock: Clock,
   ) {}
 
-  count(): void {
+  charge(frame: { bytes: number; messages: number; skipped: number }): void {
     const now = this.clock.monotonic();
     if (now - this.secondStart >= SECOND) {
       this.secondStart = now;
-      this.messages = 0;
+      this.spent = 0;
     }
-    this.messages += 1;
-    if (this.messages <= MAX_MESSAGES_PER_SECOND || this.resting) return;
+    this.spent +=
+      frame.bytes +
+      frame.messages * MESSAGE_COST_BYTES +
+      frame.skipped * SKIPPED_COST_BYTES;
+    if (this.spent <= MAX_BYTES_PER_SECOND || this.resting) return;
     this.resting = true;
     this.apply();
     this.clock.after(SECOND, () => {
