@@ -68,7 +68,7 @@ const PDF_WORDS = {
     holder: 'ein Inhaber',
   },
 } satisfies Record<Language, unknown>;
-const COLUMN_WIDTHS = [13.5, 16, 10, 12, 22, 9, 26];
+const COLUMN_WIDTHS = [14, 15, 7.5, 11, 28, 9, 24];
 
 function joined(
   parts: readonly (string | null | undefined | false)[],

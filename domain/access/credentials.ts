@@ -65,6 +65,7 @@ function separatorsOf(plate: string): number[] {
 
 /** Cameras drop separators but do not move them: `BX Y 123` is another vehicle than `B-XY-123`. */
 export function platesMatch(first: string, second: string): boolean {
+  if (first === second) return true;
   const [ours, theirs] = [separatorsOf(first), separatorsOf(second)];
   return (
     plateKey(first) === plateKey(second) &&

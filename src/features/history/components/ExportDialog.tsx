@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   MAX_PDF_MOVEMENTS,
@@ -13,6 +13,7 @@ import {
   Notice,
   Segments,
   Text,
+  toast,
 } from '../../../shared/components';
 import { useLanguage, useSettings, useSiteTime } from '../../../shared/hooks';
 import { serverNow } from '../../../store/site';
@@ -46,18 +47,34 @@ export function ExportDialog({
   );
   const [format, setFormat] = useState<Format>('csv');
   const [bytes, setBytes] = useState(0);
-  const saving = useApiMutation(
-    api => {
-      setBytes(0);
-      const file = {
+  const saving = useApiMutation(api =>
+    api.save(
+      '/movements/export',
+      { ...filter, format, lang },
+      {
         fileName: `movements-kept-since-${keptSince}.${format}`,
         mimeType: MIME_TYPES[format],
         onProgress: setBytes,
-      };
-      return api.save('/movements/export', { ...filter, format, lang }, file);
-    },
-    { onSuccess: onClose },
+      },
+    ),
   );
+  const hidden = useRef(false);
+
+  function start(): void {
+    setBytes(0);
+    saving
+      .mutateAsync(undefined, { onSuccess: onClose })
+      .catch((error: unknown) => {
+        if (hidden.current)
+          toast(t('exporting.failed', { reason: errorWords(error) }));
+      });
+  }
+
+  function close(): void {
+    hidden.current = true;
+    onClose();
+  }
+
   const megabytes = (bytes / 1e6).toLocaleString(lang, {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
@@ -68,20 +85,20 @@ export function ExportDialog({
       visible
       icon="export-variant"
       title={t('exporting.title')}
-      onClose={onClose}
+      onClose={close}
       actions={
         <>
           <Button
             grow
             kind="outline"
             label={saving.isPending ? t('exporting.hide') : t('cancel')}
-            onPress={onClose}
+            onPress={close}
           />
           <Button
             grow
             label={t('exporting.start', { format: format.toUpperCase() })}
             busy={saving.isPending}
-            onPress={() => saving.mutate()}
+            onPress={start}
           />
         </>
       }
