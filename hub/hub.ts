@@ -121,10 +121,10 @@ export class Hub {
         channel?.takePolicy(message.policy, now);
         break;
       case 'command':
-        this.obey(message, channel, now);
+        void this.obey(message, channel, now);
         break;
       case 'decision':
-        channel?.reads.decided(message);
+        void channel?.reads.decided(message);
         break;
       case 'stored':
         if (this.outbox.hasClose(message.channel))

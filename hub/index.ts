@@ -7,11 +7,8 @@ export {
   type Listener,
 } from './link/dial';
 export type { Log } from './log';
-export {
-  SimulatedBarrier,
-  type SimulatedSetup,
-  type SimulatedState,
-} from './simulation/barrier';
+export { SimulatedBarrier } from './simulation/barrier';
+export type { SimulatedSetup, SimulatedState } from './simulation/setup';
 export type { LinkFaults } from './simulation/faultyLink';
 export {
   SimulatedHub,

@@ -72,7 +72,7 @@ export class Site {
   /** Resolves when every device has answered, or has had its time. */
   async start(): Promise<void> {
     const parts = [...this.devices.values(), ...this.readers.lines];
-    for (const part of parts) part.start();
+    for (const part of parts) void part.start();
     await new Promise<void>(resolve => {
       const cancel = this.clock.after(FIRST_CONTACT_MS, resolve);
       const look = (): void => {

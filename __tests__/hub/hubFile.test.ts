@@ -67,6 +67,12 @@ test.each(['utf16le', 'latin1'] as const)(
 );
 
 test.each([
+  ['key: ', 'key:\u00a0', '2: This line has a no-break space'],
+  [
+    'devices:',
+    'hook: { secret: replace-with-a-long-random-secret }\ndevices:',
+    '3: hook.secret: Replace the',
+  ],
   ['https:', 'http:', '1: backend: Use the https address'],
   ['key: 0123456789\n', '', '1: key: This setting is missing'],
   [

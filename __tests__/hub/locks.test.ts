@@ -202,3 +202,21 @@ test('a panic input is reported once for each press', async () => {
   await wait(30_000);
   expect(events()).toEqual(['panic']);
 });
+
+test('a hold relay that could not be written is not switched on, nor let go over a vehicle, when its device returns', async () => {
+  const { gate, command, policy, iso, wait, writes } = await rig({
+    drive: 'hold',
+  });
+  await command('open');
+  await wait(3000);
+  gate.setReachable(false);
+  await policy({ holdOpenUntil: iso(60_000) });
+  await policy({ lock: 'emergency' });
+  gate.setLoop(true);
+  gate.setReachable(true);
+  await wait(30_000);
+  expect(writes).toEqual(['hold on']);
+  gate.setLoop(false);
+  await wait(4100);
+  expect(gate.position).toBe('closed');
+});

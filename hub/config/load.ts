@@ -28,7 +28,8 @@ export function loadHubFile(path: string): HubFile {
   return parseHubFile(text, path);
 }
 
-export function parseHubFile(text: string, path: string): HubFile {
+export function parseHubFile(saved: string, path: string): HubFile {
+  const text = saved.replace(/\r\n?/g, '\n');
   const lines = new LineCounter();
   const document = parseDocument(text, {
     schema: 'failsafe',
@@ -48,6 +49,10 @@ export function parseHubFile(text: string, path: string): HubFile {
     );
   };
 
+  // Mail and web pages put these in place of spaces, and YAML takes them for letters.
+  const noBreak = text.search(/(?<=^ *|:)\u00a0/m);
+  if (noBreak >= 0)
+    fail([[noBreak, 'This line has a no-break space; type an ordinary one']]);
   // The first syntax error causes most of those after it.
   const [syntax] = [...document.errors, ...document.warnings];
   if (syntax) fail([[syntax.pos[0], syntax.message]]);

@@ -5,6 +5,11 @@ import type { ReaderSettings } from '../readers/settings';
 import { check, type Path, type Problem } from './problem';
 import type { ChannelSettings, HubFile, Point } from './schema';
 
+const EXAMPLE = {
+  key: 'paste-the-controller-key-here',
+  secret: 'replace-with-a-long-random-secret',
+};
+
 interface PlacedPoint extends Point {
   kind: keyof PointSchemas;
   path: Path;
@@ -46,7 +51,19 @@ export function problemsOf(file: HubFile): Problem[] {
   if (channels.length === 0)
     return [{ path: ['channels'], message: 'Describe at least one barrier' }];
   const relays = new Map<string, Path>();
+  const secretIsPublic =
+    file.hook?.secret === EXAMPLE.secret && file.key !== EXAMPLE.key;
   return [
+    ...found(
+      ['hook'],
+      [
+        [
+          secretIsPublic,
+          ['secret'],
+          "Replace the example's secret with your own",
+        ],
+      ],
+    ),
     ...channels.flatMap(([name, channel]) => [
       ...channelProblems(name, channel),
       ...pointsOf(name, channel).flatMap(point =>

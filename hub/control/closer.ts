@@ -117,7 +117,7 @@ export class Closer {
       !mustStandOpen ||
       (travel.position === 'open' && travel.heading === null)
     )
-      this.shut(wanted);
+      void this.shut(wanted);
   }
 
   private get isShut(): boolean {

@@ -46,6 +46,10 @@ export class Contact {
     this.review();
   }
 
+  leave(): void {
+    this.wanted = null;
+  }
+
   review(): void {
     // A device that was away may have restarted.
     if (!this.reachable && !this.relay.state && this.written !== null)
@@ -53,7 +57,8 @@ export class Contact {
     const { wanted } = this;
     if (wanted === null || this.pulsing || this.writes > 0 || !this.reachable)
       return;
-    if (!this.is(wanted) && this.pacer.passed(this.retryAt)) this.write(wanted);
+    if (!this.is(wanted) && this.pacer.passed(this.retryAt))
+      void this.write(wanted);
   }
 
   /** Like `keep`, but tells whether the relay is now known to be in that state. */

@@ -61,12 +61,19 @@ export class Drive {
     return Boolean(this.holder?.latched || this.holder?.on);
   }
 
-  review(inhibited: boolean): void {
-    this.contacts.inhibit?.keep(inhibited);
+  review({
+    wantsOpen,
+    locked,
+    blocked,
+  }: Record<'wantsOpen' | 'locked' | 'blocked', boolean>): void {
+    // A write that has not reached the relay yet must not open for nobody, nor let go over a vehicle.
+    if (this.holder?.latched ? !wantsOpen : blocked) this.holder?.leave();
+    this.contacts.inhibit?.keep(locked && !wantsOpen);
     for (const contact of [...this.pulsed, this.holder]) contact?.review();
   }
 
   release(): void {
+    if (this.holding && !this.canShut) this.travel.abandon();
     this.holder?.keep(false);
   }
 
@@ -101,6 +108,7 @@ export class Drive {
     return this.inTurn(async () => {
       const { open, openOut, close } = this.contacts;
       if (!wanted()) return 'withdrawn';
+      this.release();
       for (const contact of [this.holder, open, openOut]) {
         if (contact && !(await contact.set(false))) return 'device_fault';
       }

@@ -143,13 +143,17 @@ export class Motion {
     this.held = orders.held;
 
     const { wantsOpen } = this;
-    drive.review(orders.lock !== 'none' && !wantsOpen);
+    drive.review({
+      wantsOpen,
+      locked: orders.lock !== 'none',
+      blocked: loop.occupied && travel.position !== 'closed',
+    });
     if (!wantsOpen) {
       this.openAt = null;
       this.closer.review(() => !this.wantsOpen);
     } else if (this.openAt !== null && pacer.passed(this.openAt)) {
       this.openAt = null;
-      this.open(
+      void this.open(
         this.passages.at(-1)?.direction ?? 'none',
         () => this.wantsOpen,
       ).then(outcome => {

@@ -50,7 +50,7 @@ export class Requests {
     const turned: Presented = { method: 'keyswitch', direction: 'none' };
     if (lockReason)
       this.reporter.ended(this.reporter.attempt(turned), 'denied', lockReason);
-    else if (policy) this.admit(turned, 'ordinary', 'key_switch');
+    else if (policy) void this.admit(turned, 'ordinary', 'key_switch');
   }
 
   fire(burning: boolean): void {
@@ -83,7 +83,11 @@ export class Requests {
     const { policy, lockReason } = this.parts.orders;
     if (this.exitIsFree || policy?.escapeRoute) {
       const kind = policy?.escapeRoute ? 'escape' : 'ordinary';
-      this.admit(EXIT, kind, this.exitIsFree ? 'free_exit' : 'escape_route');
+      void this.admit(
+        EXIT,
+        kind,
+        this.exitIsFree ? 'free_exit' : 'escape_route',
+      );
       return true;
     }
     const denial =

@@ -14,6 +14,7 @@ export class Travel {
   /** An end that it was driven to and did not reach. */
   missed: End | null = null;
   fault: string | null = null;
+  private abandoned = false;
   private drivenAt = -Infinity;
   /** The end at which a switch last saw it, and when it left there. */
   private lastEnd: End | null = null;
@@ -38,7 +39,13 @@ export class Travel {
     }
     this.assumed = end;
     this.missed = null;
+    this.abandoned = false;
     this.pacer.changed();
+  }
+
+  /** The hub has let go, so not arriving is no fault. */
+  abandon(): void {
+    this.abandoned = true;
   }
 
   review(): void {
@@ -54,7 +61,7 @@ export class Travel {
   }
 
   private giveUp(): void {
-    if (this.sensed) this.missed = this.heading;
+    if (this.sensed && !this.abandoned) this.missed = this.heading;
     this.heading = null;
   }
 

@@ -79,7 +79,7 @@ export class ModbusDevice implements Device {
 
   start(): void {
     this.blocks = this.planBlocks();
-    this.poller.start();
+    void this.poller.start();
   }
 
   stop(): void {

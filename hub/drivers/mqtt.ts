@@ -118,11 +118,13 @@ export class MqttDevice implements Device {
       if (this.client) this.lost(failure ?? 'connection closed');
       failure = undefined;
     });
-    client.on('connect', () =>
-      this.subscribe(client).catch(error => {
-        failure = causeOf(error);
-        sever(client.stream);
-      }),
+    client.on(
+      'connect',
+      () =>
+        void this.subscribe(client).catch(error => {
+          failure = causeOf(error);
+          sever(client.stream);
+        }),
     );
     client.on('message', (topic, payload, { retain }) =>
       this.receive(topic, payload, retain),

@@ -45,7 +45,8 @@ export class Poller<Line extends { end(): void }> {
         this.device.forget();
       }
     }
-    if (!this.stopped) this.cancelNext = clock.after(pause, () => this.start());
+    if (!this.stopped)
+      this.cancelNext = clock.after(pause, () => void this.start());
   }
 
   /** On the present connection or not at all. */

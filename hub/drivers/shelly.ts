@@ -82,7 +82,7 @@ export class ShellyDevice implements Device {
   }
 
   start(): void {
-    this.poller.start();
+    void this.poller.start();
   }
 
   stop(): void {

@@ -26,7 +26,7 @@ export class Hook {
     this.server = createServer(
       { requestTimeout: 10_000, connectionsCheckingInterval: 2000 },
       (request, response) =>
-        this.answer(request).then(status => {
+        void this.answer(request).then(status => {
           if (status === 401)
             response.setHeader('www-authenticate', 'Basic realm="hub"');
           if (status !== 200) response.setHeader('connection', 'close');

@@ -45,7 +45,7 @@ export class Readers {
       (raw: Raw): boolean => {
         try {
           for (const sighting of parse(raw))
-            this.intake.take(name, reader, sighting);
+            void this.intake.take(name, reader, sighting);
           return true;
         } catch (error) {
           log.warn(

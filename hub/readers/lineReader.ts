@@ -42,7 +42,7 @@ export class LineReader {
     if (!this.complained) log.warn(`${this.silence}: ${cause}`);
     this.complained = true;
     this.trouble.set(this.silence);
-    this.cancelRetry = clock.after(RECONNECT_MS, () => this.start());
+    this.cancelRetry = clock.after(RECONNECT_MS, () => void this.start());
   }
 
   stop(): void {

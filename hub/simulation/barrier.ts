@@ -1,4 +1,3 @@
-import type { BarrierType } from '../../domain/barrier';
 import type { Clock } from '../../domain/clock';
 import { NIGHT } from '../../domain/outputs';
 import type { Position } from '../../domain/vocabulary';
@@ -11,29 +10,10 @@ import {
 } from '../wiring';
 import { Mechanism } from './mechanism';
 import { SimulatedRelay, type RelayAction } from './relay';
+import { DRIVES, type SimulatedSetup, type SimulatedState } from './setup';
 
-const DRIVES = {
-  open_close: ['open', 'close', 'inhibit'],
-  step: ['step'],
-  hold: ['hold'],
-  counting: ['open', 'hold'],
-} as const satisfies Record<string, readonly RelayName[]>;
 const TURN_MS = 2000;
 const LONGEST_TRAVEL_MS = 60_000;
-
-export interface SimulatedSetup {
-  type?: BarrierType;
-  /** Named outputs; `night` is always there. */
-  outputs?: readonly string[];
-  travelMs?: number;
-  /** A safety loop. Doors and turnstiles have none by default. */
-  loop?: boolean;
-  /** Limit switches. */
-  sensed?: boolean;
-  selfProtecting?: boolean;
-  drive?: keyof typeof DRIVES;
-  sensors?: Partial<Record<SensorName, number>>;
-}
 
 /** A gate operator with its relays, switches and loops. The control logic sees only its `wiring`. */
 export class SimulatedBarrier {
@@ -249,19 +229,4 @@ export class SimulatedBarrier {
     if (!this.forced && !this.inputs.loop.value)
       this.mechanism.moveTo('closed');
   }
-}
-
-export interface SimulatedState {
-  position: Position;
-  travelMs: number;
-  loop: boolean | null;
-  exit: boolean;
-  fire: boolean;
-  panic: boolean;
-  keySwitch: boolean;
-  forced: boolean;
-  fault: string | null;
-  reachable: boolean;
-  sensors: Record<SensorName, number | null>;
-  relays: Record<string, { on: boolean; jammed: boolean; pulses: number }>;
 }
