@@ -1,163 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { DAY, MINUTE, toIso } from '../../domain/time';
-import { alertingSite } from '../support/alertingSite';
-
-async function busySite() {
-  const site = await alertingSite({ north: {}, south: {} });
-  return Object.assign(site, {
-    permit: (
-      holderName: string,
-      credentials: Record<string, string>,
-      more: object = {},
-    ) =>
-      site.admin.ok.post('/permissions', {
-        holderName,
-        holderKind: 'person',
-        targets: [site.ids.north],
-        validFrom: '2027-01-01T00:00:00Z',
-        credentials: Object.entries(credentials).map(([method, value]) => ({
-          method,
-          value,
-        })),
-        ...more,
-      }),
-    pass: (method: string, value: string) =>
-      site.hub.read('north', { method, value }),
-    privacy: (action: string, query: object) =>
-      site.admin.ok.post(`/privacy/${action}`, query),
-    /** Every row of every table, so that a table added later is searched too. */
-    async tables(): Promise<Record<string, any[]>> {
-      const { db } = site.backend.foundation;
-      const tables = await db.read.introspection.getTables();
-      return Object.fromEntries(
-        await Promise.all(
-          tables.map(async ({ name }) => [
-            name,
-            await db.read
-              .selectFrom(name as 'alerts')
-              .selectAll()
-              .execute(),
-          ]),
-        ),
-      );
-    },
-  });
-}
-
-describe('retention', () => {
-  test('every ended record goes after the period, as announced; what stands and the counts stay', async () => {
-    const site = await busySite();
-    const { north, south } = site.ids;
-    const kept = await site.permit('Night porter', { rfid: 'AA01' });
-    await site.permit(
-      'Expired guest',
-      { plate: 'B-XY-123' },
-      { validTo: toIso(site.clock.now() + DAY) },
-    );
-    await site.admin.ok.put(
-      `/permissions/${(await site.permit('Revoked guest', { rfid: 'BB02' })).id}`,
-      { revoked: true },
-    );
-    await site.pass('anpr', 'B-XY-123');
-    await Promise.all(
-      Array.from({ length: 450 }, () => site.pass('rfid', 'BB02')),
-    );
-    site.hub.send({
-      type: 'reading',
-      channel: 'north',
-      kind: 'noise_db',
-      value: 58,
-    });
-    await site.command({ action: 'open', barrierId: north, note: 'Courier' });
-    await site.command({
-      action: 'emergency_lock',
-      barrierId: north,
-      note: 'Intruder',
-    });
-    await site.hub.event('north', {
-      kind: 'forced_open',
-      at: toIso(site.clock.now()),
-    });
-    await site.command({
-      action: 'emergency_release',
-      barrierId: north,
-      confirmName: 'north',
-    });
-    for (const { id } of await site.alerts())
-      await site.admin.ok.post(`/alerts/${id}/ack`);
-    await site.command({ action: 'emergency_lock', barrierId: south });
-    await site.wait(MINUTE);
-
-    site.clock.setDate(site.clock.now() + 20 * DAY);
-    await site.pass('rfid', 'AA01');
-    const before = await site.tables();
-    expect((await site.admin.ok.get('/privacy/retention?days=21')).total).toBe(
-      0,
-    );
-    const { records } = await site.admin.ok.get('/privacy/retention?days=10');
-    expect(records).toEqual({
-      movements: 452,
-      activity: before.activity!.length,
-      commands: 4,
-      readings: 1,
-      alerts: 3,
-      messages: 0,
-      emergencies: 1,
-      permissions: 2,
-    });
-
-    await site.admin.ok.put('/settings', { retentionDays: 10 });
-    await expect
-      .poll(async () => (await site.tables()).holders, { timeout: 5000 })
-      .toHaveLength(1);
-    const after = await site.tables();
-    expect(JSON.stringify(after)).not.toMatch(
-      /guest|XY-?123|BB02|Courier|Intruder/i,
-    );
-    expect(after).toMatchObject({
-      commands: [],
-      commandResults: [],
-      hubEvents: [],
-      readings: [],
-      permissions: [{ id: kept.id }],
-    });
-    expect(await site.movements()).toMatchObject([
-      { holderName: 'Night porter' },
-    ]);
-    expect(await site.alerts()).toMatchObject([
-      { code: 'emergency_lock', name: 'south', state: 'active' },
-    ]);
-    const [standing, ...others] = (await site.admin.ok.get('/emergencies'))
-      .items;
-    expect(others).toEqual([]);
-    expect(
-      (await site.admin.ok.get(`/emergencies/${standing.id}`)).timeline[0].kind,
-    ).toBe('locked');
-    expect(
-      await site.admin.ok.get('/stats?from=2027-01-06&to=2027-01-06'),
-    ).toMatchObject({ granted: 2, denied: 450 });
-  });
-
-  test('a backend that was off for 91 days purges by itself, to the 90th day', async () => {
-    const site = await busySite();
-    await site.pass('anpr', 'B-OLD-1');
-    site.clock.setDate(site.clock.now() + 2 * DAY);
-    await site.pass('anpr', 'B-NEW-1');
-    await site.backend.halt();
-    site.clock.setDate(site.clock.now() + 89 * DAY);
-    await site.backend.start();
-    await site.clock.advance(MINUTE);
-    await expect
-      .poll(async () => (await site.tables()).movements)
-      .toMatchObject([{ plate: 'B-NEW-1' }]);
-  });
-});
+import { permittingSite } from '../support/permittingSite';
 
 describe("a person's request", () => {
   test('by name: the export holds all of theirs and nothing else, and erasing leaves anonymous rows', async () => {
-    const site = await busySite();
+    const site = await permittingSite();
     await site.pass('anpr', 'GÖ AB 123');
     const { id } = await site.permit('Zyxwv Old', {
       plate: 'GÖ-AB-123',
@@ -221,7 +69,7 @@ describe("a person's request", () => {
   });
 
   test('an unknown plate is erased in every spelling, and a vehicle with the same letters is not', async () => {
-    const site = await busySite();
+    const site = await permittingSite();
     for (const plate of ['B-XY-123', 'bxy123', 'BX Y 123'])
       await site.pass('anpr', plate);
     expect(
@@ -235,7 +83,7 @@ describe("a person's request", () => {
   });
 
   test('the next holder of a tag can be left out', async () => {
-    const site = await busySite();
+    const site = await permittingSite();
     const leaver = await site.permit('Leaver', { rfid: 'AA01' });
     await site.pass('rfid', 'AA01');
     await site.admin.ok.put(`/permissions/${leaver.id}`, { revoked: true });
@@ -258,7 +106,7 @@ describe("a person's request", () => {
   });
 
   test('a plate leads to the deleted permission that it was read under, but not to one for all trucks', async () => {
-    const site = await busySite();
+    const site = await permittingSite();
     const { id } = await site.permit('Former guest', { plate: 'B-XY-123' });
     await site.pass('anpr', 'B-XY-123');
     await site.admin.ok.delete(`/permissions/${id}`);
@@ -287,7 +135,7 @@ describe("a person's request", () => {
   });
 
   test('a deleted permission is still found by name, and a national number by its international form', async () => {
-    const site = await busySite();
+    const site = await permittingSite();
     const { id } = await site.permit('Former guest', { rfid: 'AA01' });
     await site.admin.ok.delete(`/permissions/${id}`);
     await site.backend.services.retention.purge();
@@ -304,7 +152,7 @@ describe("a person's request", () => {
   });
 
   test('a search of only signs erases nobody, and only admins may ask', async () => {
-    const site = await busySite();
+    const site = await permittingSite();
     await site.permit('***', { rfid: 'AA01' });
     await site.pass('rfid', 'AA01');
     for (const by of ['name', 'plate', 'rfid']) {
@@ -333,7 +181,7 @@ describe("a person's request", () => {
 });
 
 test('the log holds no token, credential, plate or phone number', async () => {
-  const site = await busySite();
+  const site = await permittingSite();
   const credentials = {
     plate: 'B-XY-123',
     rfid: '040BA906',

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { Alert } from '../../domain/alert';
 import type { Controller } from '../../domain/controller';
 import type { Channel, Recipient } from '../../domain/recipient';

@@ -8,10 +8,14 @@ import { smsCarrier } from './sms';
 /** A channel that is not configured has none. */
 export type Carriers = Record<Channel, Carrier | undefined>;
 
-export function carriersFor({ smtpUrl, mailFrom, smsUrl }: Config): Carriers {
+export async function carriersFor({
+  smtpUrl,
+  mailFrom,
+  smsUrl,
+}: Config): Promise<Carriers> {
   return {
     email: smtpUrl
-      ? mailCarrier(smtpUrl, mailFrom ?? `barrier-access@${hostname()}`)
+      ? await mailCarrier(smtpUrl, mailFrom ?? `barrier-access@${hostname()}`)
       : undefined,
     sms: smsUrl ? smsCarrier(smsUrl) : undefined,
   };

@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { CARRIER_TIMEOUT_MS, Undeliverable, type Carrier } from './carrier';
 
@@ -13,7 +12,9 @@ const finalRefusal = z.object({
   response: z.string(),
 });
 
-export function mailCarrier(url: string, from: string): Carrier {
+export async function mailCarrier(url: string, from: string): Promise<Carrier> {
+  // A site that sends no mail need not wait for it at start.
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url,
     dnsTimeout: CARRIER_TIMEOUT_MS,

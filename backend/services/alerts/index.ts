@@ -21,7 +21,10 @@ export async function createAlerts(
     activity,
   }: { site: Site; settings: SiteSettings; activity: Activity },
 ): Promise<{ alerts: Alerts; recipients: Recipients; stop(): Promise<void> }> {
-  const book = new AddressBook(foundation, carriersFor(foundation.config));
+  const book = new AddressBook(
+    foundation,
+    await carriersFor(foundation.config),
+  );
   const outbox = new Outbox(foundation, book);
   const announcer = new Announcer(site, settings, book, outbox);
   const ledger = new Ledger(foundation, announcer);

@@ -76,8 +76,8 @@ export class DossierFinder {
         .map(async each =>
           (await this.readsOf(each)).filter(read => read.holder === null),
         ),
-      reads.filter(read => !sparedHolders.has(read.holder)),
     ]);
+    traces.push(reads.filter(read => !sparedHolders.has(read.holder)));
     const movements = [
       ...new Map(traces.flat().map(trace => [trace.seq, trace])).values(),
     ];

@@ -30,7 +30,10 @@ export function RetentionImpact({
   if (!shorter) return null;
   if (isError)
     return (
-      <Notice tone="warn" action={{ label: t('retry'), onPress: refetch }}>
+      <Notice
+        tone="warn"
+        action={{ label: t('retry'), onPress: () => void refetch() }}
+      >
         {t('impact.unknown')}
       </Notice>
     );

@@ -41,7 +41,7 @@ export function BarChart({
   const nameEach = bars.length <= MOST_NAMED;
   const named = nameEach
     ? bars
-    : [bars[0], bars[bars.length >> 1], bars.at(-1)];
+    : [bars[0], bars[Math.floor(bars.length / 2)], bars.at(-1)];
   const summary =
     highest.value > 0
       ? t('highest', {

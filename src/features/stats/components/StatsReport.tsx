@@ -49,13 +49,17 @@ export function StatsReport({
     <>
       <StatusCard accessibilityLabel={words.totals}>
         <Row wrap>
-          <Fact label={words.granted} value={stats.granted} />
-          <Fact label={words.denied} value={stats.denied} />
-          <Fact
-            label={words.denialRate}
-            value={denialRateText(stats, language)}
-          />
-          <Fact label={words.faults} value={stats.faults} />
+          <Row style={styles.pair}>
+            <Fact label={words.granted} value={stats.granted} />
+            <Fact label={words.denied} value={stats.denied} />
+          </Row>
+          <Row style={styles.pair}>
+            <Fact
+              label={words.denialRate}
+              value={denialRateText(stats, language)}
+            />
+            <Fact label={words.faults} value={stats.faults} />
+          </Row>
         </Row>
       </StatusCard>
       {!moved && <Notice>{t('empty')}</Notice>}
@@ -148,6 +152,7 @@ function Panel({
 }
 
 const styles = StyleSheet.create({
+  pair: { flexGrow: 1 },
   panels: { alignItems: 'stretch' },
   panel: { flexGrow: 1, flexBasis: '100%', flexShrink: 1, gap: space.sm },
   half: { flexBasis: '40%' },
