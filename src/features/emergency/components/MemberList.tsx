@@ -84,7 +84,7 @@ export function MemberList({
       )}
       <Rows
         items={doubtful}
-        row={member => (
+        renderRow={member => (
           <CauseRow key={member.id} barrier={member} why={causeOf(member)} />
         )}
       />
@@ -108,7 +108,7 @@ export function MemberList({
           {unfolded && (
             <Rows
               items={secured}
-              row={member => (
+              renderRow={member => (
                 <IconRow
                   key={member.id}
                   {...look}

@@ -21,7 +21,7 @@ export function StillLocked({
       <SectionLabel tone="warn">{t('notReached')}</SectionLabel>
       <Rows
         items={unreached}
-        row={member => (
+        renderRow={member => (
           <CauseRow
             key={member.id}
             barrier={member}

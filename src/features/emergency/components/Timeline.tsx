@@ -43,7 +43,7 @@ export function Timeline({
     <Column>
       <Rows
         items={rows}
-        row={({ index, kind, at, what, detail }) => (
+        renderRow={({ index, kind, at, what, detail }) => (
           <StatusCard key={index} tone={TONES[kind]}>
             <Row spread>
               <Text variant="strong" style={styles.what}>

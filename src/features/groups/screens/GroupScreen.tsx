@@ -53,7 +53,9 @@ export function GroupScreen({
         <SectionLabel action={history}>{t('members')}</SectionLabel>
         <Rows
           items={idsByName.filter(each => members.has(each))}
-          row={each => <MemberRow key={each} id={each} onPress={showOnMap} />}
+          renderRow={each => (
+            <MemberRow key={each} id={each} onPress={showOnMap} />
+          )}
         />
       </>
     );
