@@ -17,10 +17,7 @@ interface Props {
   names: ReadonlyMap<string, string>;
 }
 
-export const ActivityCard = memo(function ActivityCard({
-  entry,
-  names,
-}: Props): ReactElement {
+function ActivityCardView({ entry, names }: Props): ReactElement {
   const { t } = useTranslation('history');
   const wording = { t, time: useSiteTime(), language: useLanguage(), names };
   const { icon, tone, what, outcome } = describeActivity(entry, wording);
@@ -66,7 +63,9 @@ export const ActivityCard = memo(function ActivityCard({
       </Row>
     </StatusCard>
   );
-});
+}
+
+export const ActivityCard = memo(ActivityCardView);
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },

@@ -15,7 +15,7 @@ interface Props {
   hideDate?: boolean;
 }
 
-export const MovementCard = memo(function MovementCard({
+function MovementCardView({
   movement,
   onPress,
   hideBarrier,
@@ -56,7 +56,9 @@ export const MovementCard = memo(function MovementCard({
       <Outcome result={result}>{outcome}</Outcome>
     </StatusCard>
   );
-});
+}
+
+export const MovementCard = memo(MovementCardView);
 
 const styles = StyleSheet.create({
   who: { flex: 1 },

@@ -42,10 +42,7 @@ interface Props {
   onPress: (id: string) => void;
 }
 
-export const MovementRow = memo(function MovementRow({
-  movement,
-  onPress,
-}: Props): ReactElement {
+function MovementRowView({ movement, onPress }: Props): ReactElement {
   const words = useMovementWords();
   const when = useSiteTime().seconds(movement.at);
   const direction =
@@ -83,7 +80,9 @@ export const MovementRow = memo(function MovementRow({
       </View>
     </Touchable>
   );
-});
+}
+
+export const MovementRow = memo(MovementRowView);
 
 const styles = StyleSheet.create({
   row: {
