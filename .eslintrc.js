@@ -57,6 +57,10 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['*.mjs'],
+      parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
+    },
+    {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
       plugins: ['@typescript-eslint'],

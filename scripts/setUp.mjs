@@ -1,9 +1,10 @@
 // Installs, and with --build also builds, whatever is missing or out of date.
 // It runs before any package is installed, so it is plain JavaScript.
 import { spawnSync } from 'node:child_process';
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
 
+const INSTALLED = 'node_modules/.package-lock.json';
 const SOURCES = [
   'App.tsx',
   'assets',
@@ -43,7 +44,7 @@ if (process.env.BARRIER_ACCESS_INSTALLING) {
 }
 
 const preparing = process.env.npm_lifecycle_event === 'prepare';
-const installedAt = changedAt('node_modules/.package-lock.json');
+const installedAt = changedAt(INSTALLED);
 if (!preparing && installedAt < changedAt('package-lock.json')) {
   console.log(
     'Installing packages. This takes a few minutes where SQLite has to be compiled.',
@@ -55,6 +56,8 @@ if (!preparing && installedAt < changedAt('package-lock.json')) {
       JOBS: 'max',
     },
   );
+  // npm writes the project's lock file after its own.
+  utimesSync(INSTALLED, new Date(), new Date());
 }
 
 const outdated = () =>

@@ -39,7 +39,6 @@ function watchConsole(page: Page) {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   startSite: async ({}, use) => {
     const sites: Site[] = [];
     await use(async options => {
