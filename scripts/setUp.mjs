@@ -27,10 +27,11 @@ function changedAt(path) {
     : stats.mtimeMs;
 }
 
-function run(command, env) {
-  const { status } = spawnSync(command, {
+function run(line, env) {
+  const { status } = spawnSync(line, {
     shell: true,
-    stdio: 'inherit',
+    // Standard output is left to npm pack, which names the tarball there.
+    stdio: ['inherit', process.stderr, process.stderr],
     env: { ...process.env, ...env },
   });
   if (status !== 0) {
@@ -43,10 +44,11 @@ if (process.env.BARRIER_ACCESS_INSTALLING) {
   process.exit(0);
 }
 
-const preparing = process.env.npm_lifecycle_event === 'prepare';
+const { npm_lifecycle_event: script, npm_command: command } = process.env;
+const npmIsInstalling = script === 'prepare' && command !== 'pack';
 const installedAt = changedAt(INSTALLED);
-if (!preparing && installedAt < changedAt('package-lock.json')) {
-  console.log(
+if (!npmIsInstalling && installedAt < changedAt('package-lock.json')) {
+  console.error(
     'Installing packages. This takes a few minutes where SQLite has to be compiled.',
   );
   run(
