@@ -63,8 +63,8 @@ function literalsIn(
 }
 
 const isSentence = (text: string) => /^[A-Z][a-zA-Z]* \S/.test(text);
-const within = (test: (parent: ts.Node) => boolean) => (node: ts.Node) =>
-  ts.findAncestor(node, test) !== undefined;
+const within = (matches: (parent: ts.Node) => boolean) => (node: ts.Node) =>
+  ts.findAncestor(node, matches) !== undefined;
 const inCallOf = (name: RegExp) =>
   within(
     node =>

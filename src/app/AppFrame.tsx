@@ -19,25 +19,27 @@ interface Props {
 export function AppFrame({ signedIn, children }: Props): ReactElement {
   const [screenTop, setScreenTop] = useState(0);
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-      {signedIn && (
-        <>
-          <EmergencyStrip />
-          <LinkDownNotice />
-          <AlertNotifier />
-          <ExitChime />
-        </>
-      )}
-      <View
-        role="main"
-        style={styles.screens}
-        onLayout={event => setScreenTop(event.nativeEvent.layout.y)}
-      >
-        <ScreenTopContext value={screenTop}>{children}</ScreenTopContext>
-        {signedIn && <EmergencySheet />}
-      </View>
-      <ToastHost />
-    </SafeAreaView>
+    <ScreenTopContext value={screenTop}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+        {signedIn && (
+          <>
+            <EmergencyStrip />
+            <LinkDownNotice />
+            <AlertNotifier />
+            <ExitChime />
+          </>
+        )}
+        <View
+          role="main"
+          style={styles.screens}
+          onLayout={event => setScreenTop(event.nativeEvent.layout.y)}
+        >
+          {children}
+          {signedIn && <EmergencySheet />}
+        </View>
+        <ToastHost />
+      </SafeAreaView>
+    </ScreenTopContext>
   );
 }
 

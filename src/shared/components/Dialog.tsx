@@ -38,7 +38,7 @@ export function Dialog({
   scroll = true,
   children,
 }: DialogProps): ReactElement | null {
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const wide = useIsWide();
   if (!visible) return null;
   return (
@@ -47,7 +47,7 @@ export function Dialog({
         style={[
           styles.stage,
           wide && styles.stageWide,
-          { marginTop: top, marginBottom: bottom },
+          { marginBottom: bottom },
         ]}
       >
         <View style={[styles.dialog, tone === 'danger' && styles.danger]}>

@@ -36,8 +36,10 @@ interface Props {
   title: string;
   subtitle?: string;
   badge?: ReactNode;
-  /** With a scrim, over the whole window. Otherwise it lies over its parent, which stays usable. */
+  /** With a scrim, over the whole screen. Otherwise it lies over its parent, which stays usable. */
   modal?: boolean;
+  /** Where it docks on a wide window. */
+  side?: 'left' | 'right';
   footer?: ReactNode;
   scroll?: boolean;
   /** On a phone: the most that it takes of the height until it is dragged up. */
@@ -64,6 +66,7 @@ function Panel({
   subtitle,
   badge,
   modal = false,
+  side = 'right',
   footer,
   scroll = true,
   heightShare = modal ? 0.85 : 0.65,
@@ -82,7 +85,6 @@ function Panel({
     ? [
         styles.side,
         {
-          marginTop: modal ? insets.top : 0,
           marginBottom: insets.bottom,
           transform: [{ translateX: offset }],
         },
@@ -102,6 +104,7 @@ function Panel({
         modal ? styles.fill : styles.over,
         styles.stage,
         wide && styles.stageWide,
+        wide && side === 'left' && styles.stageLeft,
       ]}
     >
       <Animated.View
@@ -207,6 +210,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   stageWide: { alignItems: 'flex-end', padding: space.md },
+  stageLeft: { alignItems: 'flex-start' },
   panel: {
     backgroundColor: palette.sheet,
     borderColor: palette.glow,

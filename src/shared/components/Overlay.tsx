@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { palette } from '../constants/theme';
@@ -11,12 +12,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** A scrim over the whole window. Escape, Android's Back and a tap outside close it. */
+/** A scrim over the screen, which leaves the strips above it bright. Escape, Android's Back and a tap outside close it. */
 export function Overlay({
   label,
   onClose,
   children,
 }: Props): ReactElement | null {
+  const top = useContext(ScreenTopContext);
   if (useIsCovered()) return null;
   return (
     <Modal
@@ -29,20 +31,17 @@ export function Overlay({
     >
       <View
         aria-hidden
-        style={styles.scrim}
+        style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
       />
-      <View style={styles.content}>
-        <ScreenTopContext value={0}>
-          <KeyboardSpace>{children}</KeyboardSpace>
-        </ScreenTopContext>
+      <View style={[styles.scrim, { marginTop: top }]}>
+        <KeyboardSpace>{children}</KeyboardSpace>
       </View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  scrim: { flex: 1, backgroundColor: palette.scrim, pointerEvents: 'box-none' },
 });

@@ -7,16 +7,16 @@ const ROWS_AT_ONCE = 30;
 /** A site can have a thousand members, so rows come a screenful at a time. */
 export function Rows<Item>({
   items,
-  row,
+  renderRow,
 }: {
   items: readonly Item[];
-  row(item: Item): ReactElement;
+  renderRow: (item: Item) => ReactElement;
 }): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   return (
     <>
-      {items.slice(0, shown).map(row)}
+      {items.slice(0, shown).map(renderRow)}
       {items.length > shown && (
         <Button
           kind="quiet"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, space } from '../constants/theme';
+import { useIsWide } from '../hooks/layout';
 import { KeyboardSpace } from './KeyboardSpace';
 import { Row } from './Layout';
 import { IconButton } from './RoundButton';
@@ -40,6 +41,9 @@ export function Screen({
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const [canGoBack] = useState(() => navigation.canGoBack());
+  // With a mouse, Save belongs under the last field and not at the window's edge.
+  const footerFollows = useIsWide() && scroll && Boolean(footer);
+  const inset = footer ? 0 : bottom;
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -76,11 +80,12 @@ export function Screen({
       <View style={styles.fill}>
         {scroll ? (
           <ScrollView
+            style={footerFollows && styles.hug}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               column,
               styles.content,
-              { paddingBottom: space.lg + (footer ? 0 : bottom) },
+              { paddingBottom: space.md + inset },
             ]}
           >
             {children}
@@ -91,14 +96,16 @@ export function Screen({
               column,
               styles.content,
               styles.fixed,
-              { paddingBottom: footer ? 0 : bottom },
+              { paddingBottom: inset },
             ]}
           >
             {children}
           </View>
         )}
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <View
+            style={[!footerFollows && styles.footer, { paddingBottom: bottom }]}
+          >
             <View style={[column, styles.footerContent]}>{footer}</View>
           </View>
         ) : null}
@@ -110,6 +117,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hug: { flexGrow: 0 },
   column: { width: '100%', alignSelf: 'center' },
   header: {
     backgroundColor: palette.header,

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { palette } from '../constants/theme';
+import { spaceKey } from './spaceKey';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -24,6 +25,7 @@ export function Touchable({
     <Pressable
       role="button"
       {...rest}
+      {...spaceKey(rest)}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       style={({ pressed }) => [

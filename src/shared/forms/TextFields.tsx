@@ -29,7 +29,7 @@ export function TextField<Values extends FieldValues, Output>({
       onSubmitEditing={rest.multiline ? undefined : host?.submit}
       {...field}
       {...rest}
-      value={(value as string | null | undefined) ?? ''}
+      value={value ?? ''}
       onChangeText={text => onChange(nullable && text === '' ? null : text)}
     />
   );

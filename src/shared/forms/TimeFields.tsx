@@ -70,7 +70,7 @@ export function DateField<Values extends FieldValues, Output>({
   return (
     <DateInput
       {...words}
-      value={(value as string | null) ?? ''}
+      value={value ?? ''}
       onChange={onChange}
       error={error}
     />
@@ -86,7 +86,7 @@ export function TimeField<Values extends FieldValues, Output>({
   return (
     <TimeInput
       {...words}
-      value={(value as string | null) ?? ''}
+      value={value ?? ''}
       onChange={onChange}
       error={error}
     />

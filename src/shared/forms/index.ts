@@ -18,4 +18,4 @@ export type { FieldProps } from './useField';
 export { useZodForm } from './useZodForm';
 export { WeekGrid } from './weekly/WeekGrid';
 export { WeeklyWindowsField } from './weekly/WeeklyWindowsField';
-export { daysInWords, patternsOf } from './weekly/windows';
+export { daysInWords, patternInWords, patternsOf } from './weekly/windows';

@@ -26,6 +26,7 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
     <DockingSheet
       modal
       visible
+      side="left"
       heightShare={0.92}
       title={siteName}
       subtitle={displayName(user)}

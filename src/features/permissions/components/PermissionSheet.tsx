@@ -12,7 +12,7 @@ import {
   Row,
   SectionLabel,
 } from '../../../shared/components';
-import { daysInWords, patternsOf } from '../../../shared/forms';
+import { patternInWords, patternsOf } from '../../../shared/forms';
 import { useCan, useSiteTime } from '../../../shared/hooks';
 import { usePermissionWords } from '../hooks/usePermissionWords';
 import { useTargetOptions } from '../hooks/useTargetOptions';
@@ -40,8 +40,8 @@ export function PermissionSheet({ listed, onClose }: Props): ReactElement {
   const targets = targetOptions
     .filter(({ value }) => permission.targets.includes(value))
     .map(({ label }) => label);
-  const windows = patternsOf(permission.weeklyWindows).map(
-    ({ days, start, end }) => `${daysInWords(days, weekday)} ${start}–${end}`,
+  const windows = patternsOf(permission.weeklyWindows).map(pattern =>
+    patternInWords(pattern, weekday),
   );
 
   return (

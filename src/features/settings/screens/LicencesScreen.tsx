@@ -1,16 +1,19 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Table, Text } from '../../../shared/components';
+import { DockingSheet, Screen, Table, Text } from '../../../shared/components';
 import licences from '../../../shared/platform/licences.json';
 
 interface Library {
   name: string;
   version: string;
   licence: string;
+  text: string;
 }
 
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation('settings');
+  const [opened, setOpened] = useState<Library | null>(null);
   return (
     <Screen title={t('licences')} width="narrow" scroll={false}>
       <Text variant="small" tone="soft">
@@ -19,6 +22,7 @@ export function LicencesScreen(): ReactElement {
       <Table<Library>
         label={t('licences')}
         items={licences}
+        onPress={setOpened}
         keyOf={({ name, version }) => `${name}@${version}`}
         columns={[
           {
@@ -40,6 +44,19 @@ export function LicencesScreen(): ReactElement {
           },
         ]}
       />
+      {opened && (
+        <DockingSheet
+          modal
+          visible
+          title={opened.name}
+          subtitle={`${opened.version} · ${opened.licence}`}
+          onClose={() => setOpened(null)}
+        >
+          <Text selectable variant="small" tone="soft">
+            {opened.text || opened.licence}
+          </Text>
+        </DockingSheet>
+      )}
     </Screen>
   );
 }

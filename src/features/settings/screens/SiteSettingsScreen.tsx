@@ -16,6 +16,7 @@ import {
 } from '../../../shared/forms';
 import { useSession } from '../../../shared/hooks';
 import { RetentionImpact } from '../../privacy';
+import { changesTo } from '../utils/changesTo';
 
 export function SiteSettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
@@ -53,7 +54,10 @@ function SiteForm({ settings }: { settings: Settings }): ReactElement {
       onSave={async values => {
         queryClient.setQueryData(
           keyOf('/settings'),
-          await api.put<Settings>('/settings', values),
+          await api.put<Settings>(
+            '/settings',
+            settings.setUp ? changesTo(settings, values) : values,
+          ),
         );
       }}
     >

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { role } from '../../../../domain/roles';
@@ -16,6 +17,7 @@ import {
 } from '../../../shared/forms';
 import { useSession } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { changesTo } from '../utils/changesTo';
 
 /** An empty password leaves the present one. */
 const userEdit = userInput.extend({
@@ -44,6 +46,7 @@ function UserForm({ user }: { user: User | undefined }): ReactElement {
       ? { ...user, password: null }
       : { email: '', name: '', password: '', role: 'viewer', active: true },
   );
+  const [hasCodes, setHasCodes] = useState(user?.hasOneTimeCodes);
   const { control } = form;
   const path = `/users/${user?.id}`;
 
@@ -54,7 +57,9 @@ function UserForm({ user }: { user: User | undefined }): ReactElement {
       form={form}
       invalidates={['users', 'auth']}
       onSave={values =>
-        user ? api.put(path, values) : api.post('/users', values)
+        user
+          ? api.put(path, changesTo(user, values))
+          : api.post('/users', values)
       }
     >
       <TextField
@@ -98,7 +103,7 @@ function UserForm({ user }: { user: User | undefined }): ReactElement {
         label={t('users.active')}
         hint={t('users.activeHint')}
       />
-      {user?.hasOneTimeCodes && (
+      {user && hasCodes && (
         <ConfirmedButton
           icon="shield-refresh-outline"
           label={t('users.resetCodes')}
@@ -106,6 +111,7 @@ function UserForm({ user }: { user: User | undefined }): ReactElement {
           message={t('users.resetMessage')}
           confirmLabel={t('users.reset')}
           write={() => api.delete(`${path}/codes`)}
+          onDone={() => setHasCodes(false)}
           invalidates={['users', 'auth']}
         />
       )}

@@ -15,7 +15,7 @@ import { useField } from '../useField';
 import type { FieldProps } from '../useField';
 import { PatternDialog } from './PatternDialog';
 import { WeekGrid } from './WeekGrid';
-import { daysInWords, fits, patternsOf, windowsOf } from './windows';
+import { fits, patternInWords, patternsOf, windowsOf } from './windows';
 import type { ModedWindow, Pattern, WindowMode } from './windows';
 
 const WORKING_HOURS: Pattern = {
@@ -75,7 +75,7 @@ export function WeeklyWindowsField<Values extends FieldValues, Output>({
         )}
         {patternsOf(windows).map(pattern => {
           const mode = modes?.find(each => each.value === pattern.mode);
-          const when = `${daysInWords(pattern.days, weekday)} ${pattern.start}–${pattern.end}`;
+          const when = patternInWords(pattern, weekday);
           return (
             <Row key={`${when} ${pattern.mode}`} gap={0}>
               <View

@@ -79,3 +79,10 @@ export function daysInWords(
     .flatMap(run => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run))
     .join(', ');
 }
+
+export function patternInWords(
+  { days, start, end }: Pattern,
+  weekday: (day: number) => string,
+): string {
+  return `${daysInWords(days, weekday)} ${start}–${end === '00:00' ? '24:00' : end}`;
+}

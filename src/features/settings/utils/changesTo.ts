@@ -1,0 +1,7 @@
+/** Only what was edited, so that a form left open cannot undo another admin's change. */
+export function changesTo(saved: object, values: object): object {
+  const before = new Map<string, unknown>(Object.entries(saved));
+  return Object.fromEntries(
+    Object.entries(values).filter(([key, value]) => value !== before.get(key)),
+  );
+}
