@@ -14,6 +14,7 @@ export class Contact {
   /** The last confirmed write; `unsure` after one that failed. */
   private written: boolean | 'unsure' | null = null;
   private writes = 0;
+  private latest: { on: boolean; confirmed: Promise<boolean> } | undefined;
   private pulsing = false;
   private retryAt = 0;
 
@@ -65,6 +66,7 @@ export class Contact {
   async set(on: boolean): Promise<boolean> {
     this.wanted = on;
     if (this.writes === 0 && this.is(on)) return true;
+    if (this.writes > 0 && this.latest?.on === on) return this.latest.confirmed;
     return this.reachable && this.write(on);
   }
 
@@ -99,7 +101,8 @@ export class Contact {
     if (!this.relay.set || (on && this.pacer.stopped)) return false;
     this.writes += 1;
     this.retryAt = this.pacer.now + RETRY_MS;
-    const confirmed = await succeeds(this.relay.set(on));
+    this.latest = { on, confirmed: succeeds(this.relay.set(on)) };
+    const confirmed = await this.latest.confirmed;
     this.writes -= 1;
     this.written = confirmed ? on : 'unsure';
     this.pacer.changed();
