@@ -152,3 +152,17 @@ test("a group command gives each barrier's result", async () => {
     screen.getByText('Yard bollard: It is locked. Unlock it first.'),
   ).toBeTruthy();
 });
+
+test('a turnstile that has closed again before its acknowledgement arrives is reported as opened', async () => {
+  await site.admin.ok.put(`/barriers/${site.barrierId('Staff turnstile')}`, {
+    holdSeconds: 1,
+  });
+  await site.setHub('Main hub', { ackDelayMs: 5000 });
+  await openDetail('Staff turnstile');
+  fireEvent.press(button('Open'));
+  confirm('Open', 'Staff turnstile');
+  await screen.findByLabelText('Position: Open');
+  await screen.findByLabelText('Position: Closed');
+  expect(screen.getByText('Open: pending')).toBeTruthy();
+  await screen.findByText('Staff turnstile opened');
+});

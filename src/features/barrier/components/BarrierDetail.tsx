@@ -1,5 +1,6 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { DockingSheet } from '../../../shared/components';
 import { useControllers, useGroups } from '../../../shared/hooks';
 import { useBarrier, useIsLive } from '../../../store/site';
@@ -16,6 +17,9 @@ import { SetupLinks } from './SetupLinks';
 /** Ten cards need not render again each time that the barrier moves. */
 const Movements = memo(RecentMovements);
 
+/** On anything narrower the name needs the room, and the facts below say the same. */
+const BADGE_FROM = 360;
+
 interface Props {
   barrierId: string;
   heightShare: number;
@@ -30,6 +34,7 @@ export const BarrierDetail = memo(function Detail({
   const { t } = useTranslation('barrier');
   const barrier = useBarrier(barrierId);
   const live = useIsLive();
+  const { width } = useWindowDimensions();
   const controllers = useControllers();
   const groups = useGroups();
   if (!barrier) return null;
@@ -47,7 +52,7 @@ export const BarrierDetail = memo(function Detail({
       visible
       title={barrier.name}
       subtitle={subtitle.filter(Boolean).join(' · ')}
-      badge={<StateBadge barrier={barrier} />}
+      badge={width >= BADGE_FROM && <StateBadge barrier={barrier} />}
       heightShare={heightShare}
       onClose={onClose}
     >

@@ -34,11 +34,13 @@ export function ReadingStrip({
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
     padding: space.sm,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: palette.cardLine,
     backgroundColor: palette.card,
   },
-  reading: { flex: 1 },
+  reading: { flexGrow: 1, flexShrink: 1, minWidth: '22%' },
 });

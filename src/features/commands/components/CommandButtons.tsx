@@ -56,7 +56,7 @@ export function CommandButtons({
 
   return (
     <Column>
-      <Row>
+      <Row wrap>
         {button('open')}
         {button('close')}
         {barrier && button(barrier.intent.locked ? 'unlock' : 'lock')}

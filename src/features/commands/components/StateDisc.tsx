@@ -40,11 +40,14 @@ export const StateDisc = memo(function Disc({
           ))}
         </View>
       )}
-      <Icon
-        name={icon}
-        size={Math.round(size * 0.55)}
-        color={offline ? palette.text : palette.onBright}
-      />
+      {/* A view of its own keeps the icon above the stripes in a browser. */}
+      <View>
+        <Icon
+          name={icon}
+          size={Math.round(size * 0.55)}
+          color={offline ? palette.text : palette.onBright}
+        />
+      </View>
     </View>
   );
 });

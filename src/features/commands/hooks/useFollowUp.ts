@@ -9,7 +9,9 @@ export function useFollowUp({ input, status }: CommandRun): FollowUp | null {
   const [reached, setReached] = useState<FollowUp | null>(null);
   const step = useSite(site => {
     const barrier = site.barriers.get(input.barrierId ?? '');
-    if (status !== 'done' || !barrier) return null;
+    // A turnstile can have opened and closed again before its acknowledgement arrives.
+    const watching = status === 'done' || input.action === 'open';
+    if (!watching || !barrier) return null;
     const now = followUp(input.action, barrier);
     return isUnderWay(now) && site.link !== 'live' ? 'trouble' : now;
   });
@@ -22,5 +24,6 @@ export function useFollowUp({ input, status }: CommandRun): FollowUp | null {
     const timer = setTimeout(() => setOverdue(true), MINUTE);
     return () => clearTimeout(timer);
   }, []);
+  if (status !== 'done') return null;
   return reached ?? (overdue && step ? 'trouble' : step);
 }

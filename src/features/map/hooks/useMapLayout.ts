@@ -10,6 +10,9 @@ export const SHEET_SHARE = 0.66;
 export const MOVEMENTS_WIDTH = 340;
 /** From a pin's centre to beyond its label, plus the controls along that edge. */
 const CLEARANCE = { top: 156, right: 104, bottom: 136, left: 56 };
+/** A phone on its side has room only between the corner buttons. */
+const SHORT_CLEARANCE = { top: 132, right: 104, bottom: 48, left: 104 };
+const SHORT_BELOW = 400;
 const ROOMY_FROM = 640;
 const MOVEMENTS_FROM = 900;
 
@@ -20,8 +23,9 @@ export interface MapLayout {
   width: number;
   /** The tools fit beside the search. */
   roomy: boolean;
-  /** A sheet covers the lower part, and with it the tools. */
+  /** A sheet covers the lower part. */
   covered: boolean;
+  showsMapTools: boolean;
   showsMovements: boolean;
   bottom: number;
   insets: Insets;
@@ -42,21 +46,24 @@ export function useMapLayout(
     const covered = selected && !wide;
     const showsMovements = readsHistory && width >= MOVEMENTS_FROM;
     const notices = showsMovements ? 0 : Math.min(noticesHeight, height / 4);
+    const short = wide && height < SHORT_BELOW;
+    const clear = short ? SHORT_CLEARANCE : CLEARANCE;
     const left = showsMovements ? MOVEMENTS_WIDTH + space.xl : 0;
     return {
       panelWidth,
       width,
       roomy: width >= ROOMY_FROM,
       covered,
+      showsMapTools: !covered && !(short && width < ROOMY_FROM),
       showsMovements,
       bottom: safe.bottom,
       insets: {
-        top: CLEARANCE.top,
-        left: CLEARANCE.left + left,
-        right: covered ? CLEARANCE.left : CLEARANCE.right + panelWidth,
+        top: clear.top,
+        left: clear.left + left,
+        right: covered ? clear.left : clear.right + panelWidth,
         bottom: covered
-          ? height * SHEET_SHARE + CLEARANCE.left
-          : CLEARANCE.bottom + safe.bottom + notices,
+          ? height * SHEET_SHARE + clear.left
+          : clear.bottom + safe.bottom + notices,
       },
     };
   }, [

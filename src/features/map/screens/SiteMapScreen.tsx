@@ -92,7 +92,7 @@ export function SiteMapScreen({
           onChange={setFilters}
           onSubmit={() => select(filtered(listed, filters)[0]?.id)}
         />
-        {!(onMap && layout.covered) && (
+        {(!onMap || layout.showsMapTools) && (
           <View style={layout.roomy ? styles.toolsBeside : styles.toolsBelow}>
             <ViewTools view={view} camera={camera} />
           </View>

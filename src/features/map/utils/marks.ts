@@ -25,6 +25,8 @@ export interface Mark extends Point {
 export const SPREAD_ZOOM = 20;
 export const LABEL_WIDTH = 124;
 const CLUSTER_RADIUS = 52;
+/** A large site seen from afar gets fewer, larger clusters: hundreds can be neither read nor drawn in a frame. */
+const CROWD = { places: 150, belowZoom: 18, radius: 104 };
 /** Lanes of one entrance are shown side by side as soon as a site fills the view. */
 const LANES = { zoom: 14, most: 4 };
 const CELL = { width: 108, height: 68 };
@@ -32,18 +34,21 @@ const PIN = 44;
 const LABEL = { top: PIN / 2, height: 18, perLetter: 6, padding: 12 };
 
 function markOf(members: readonly Place[], point: Point): Mark {
-  const key = `${members[0]?.id} ${members.length}`;
-  return { key, members, ...point, labelled: false };
+  return { key: members[0]?.id ?? '', members, ...point, labelled: false };
 }
 
-function clustered(places: readonly Place[], zoom: number): Mark[] {
+function clustered(
+  places: readonly Place[],
+  zoom: number,
+  radius: number,
+): Mark[] {
   // One level with a scaled radius clusters at a fractional zoom.
   const level = Math.floor(zoom);
   const index = new Supercluster<{ place: Place }>({
     minZoom: level,
     maxZoom: level,
     extent: TILE,
-    radius: CLUSTER_RADIUS / 2 ** (zoom - level),
+    radius: radius / 2 ** (zoom - level),
   }).load(
     places.map(place => ({
       type: 'Feature',
@@ -108,14 +113,19 @@ function labelBox(mark: Mark, scale: number): Box {
 /** The pins and clusters that show these places at a zoom. Barrier state plays no part in it. */
 export function layOut(places: readonly Place[], zoom: number): Mark[] {
   const scale = worldPixels(zoom);
-  const clusters = clustered(places, Math.min(zoom, SPREAD_ZOOM));
+  const crowded = places.length > CROWD.places && zoom < CROWD.belowZoom;
+  const clusters = clustered(
+    places,
+    Math.min(zoom, SPREAD_ZOOM),
+    crowded ? CROWD.radius : CLUSTER_RADIUS,
+  );
   const taken = new Occupancy<Mark>();
   for (const mark of clusters) taken.take(pinBox(mark, scale), mark);
 
   const marks = clusters.flatMap(mark => {
     const count = mark.members.length;
     const must = zoom >= SPREAD_ZOOM;
-    const may = zoom >= LANES.zoom && count <= LANES.most;
+    const may = !crowded && zoom >= LANES.zoom && count <= LANES.most;
     if (count === 1 || !(must || may)) return mark;
     const pins = spread(mark, scale);
     const boxes = pins.map(pin => pinBox(pin, scale));

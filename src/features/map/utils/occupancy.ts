@@ -6,6 +6,8 @@ export interface Box {
 }
 
 const CELL = 256;
+/** A site spans far fewer; cells that share a key only cost a comparison. */
+const ROWS = 509;
 
 function overlap(a: Box, b: Box): boolean {
   return (
@@ -13,11 +15,11 @@ function overlap(a: Box, b: Box): boolean {
   );
 }
 
-function cellsOf(box: Box): string[] {
-  const keys: string[] = [];
+function cellsOf(box: Box): number[] {
+  const keys: number[] = [];
   for (let x = Math.floor(box.left / CELL); x * CELL < box.right; x++) {
     for (let y = Math.floor(box.top / CELL); y * CELL < box.bottom; y++) {
-      keys.push(`${x} ${y}`);
+      keys.push(x * ROWS + y);
     }
   }
   return keys;
@@ -25,7 +27,7 @@ function cellsOf(box: Box): string[] {
 
 /** Says whether a box is free without comparing it with every box of a large site. */
 export class Occupancy<Owner> {
-  private readonly cells = new Map<string, { box: Box; owner: Owner }[]>();
+  private readonly cells = new Map<number, { box: Box; owner: Owner }[]>();
 
   take(box: Box, owner: Owner): void {
     for (const key of cellsOf(box)) {
