@@ -116,8 +116,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('detail', 'text')
     .execute();
 
-  // Only SQLite stores text of any length in an index, so only there does a search never touch the rows.
-  const searched = postgres ? [] : ['plates', 'otherValues'];
   const indexes: [
     name: string,
     table: string,
@@ -140,7 +138,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     ],
     ['holdersByPermission', 'holders', ['permissionId']],
     ['phrasesByHolder', 'holderPhrases', ['holder']],
-    ['permissionsByName', 'permissions', ['words', 'id', ...searched]],
+    [
+      'permissionsByName',
+      'permissions',
+      ['words', 'id', 'plates', 'otherValues'],
+    ],
     ['permissionsByEnd', 'permissions', ['endsAt'], 'endsAt'],
     ['keysByPermission', 'credentialKeys', ['permissionId']],
     ['activityByTime', 'activity', ['at']],

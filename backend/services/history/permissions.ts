@@ -1,5 +1,5 @@
 import { v7 } from 'uuid';
-import { isSecret, matchValue } from '../../../domain/access/credentials';
+import { matchValue } from '../../../domain/access/credentials';
 import { searchTerms } from '../../../domain/access/search';
 import type { Page } from '../../../domain/fields';
 import {
@@ -10,7 +10,7 @@ import {
   type PermissionQuery,
 } from '../../../domain/permission';
 import { can, type Role } from '../../../domain/roles';
-import { fromIso, toIso } from '../../../domain/time';
+import { fromIso } from '../../../domain/time';
 import type { Actor } from '../../actor';
 import { afterwards, type Change, insert } from '../../database/change';
 import {
@@ -25,6 +25,7 @@ import {
 } from '../../database/queries/permissions';
 import type { Foundation } from '../../foundation';
 import { found, invalid } from '../../refusal';
+import { loggedView } from './loggedView';
 import type { HistoryNeeds } from './needs';
 import { badCursor } from './paging';
 import { credentialsFrom, refuseDuplicates } from './savedCredentials';
@@ -37,8 +38,6 @@ import {
   wordsOf,
 } from './storedPermission';
 import { Turns } from './turns';
-
-const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 function searchedFor(role: Role, text: string): PermissionSearch['contains'] {
   const { words, plate } = searchTerms(text);
@@ -205,27 +204,8 @@ export class Permissions {
     before?: StoredPermission,
     after?: StoredPermission,
   ): Change[] {
-    const readable = (permission: StoredPermission): object => ({
-      holderName: permission.holderName,
-      holderKind: permission.holderKind,
-      credentials: permission.credentials.map(({ method, value, revoked }) =>
-        [method, !isSecret(method) && value, revoked && '(revoked)']
-          .filter(Boolean)
-          .join(' '),
-      ),
-      secret: permission.credentials
-        .filter(({ method }) => isSecret(method))
-        .map(({ key }) => key),
-      targets: permission.targets.map(target => this.nameOf(target) ?? target),
-      validFrom: toIso(permission.validFrom),
-      validTo: toIso(permission.validTo),
-      weeklyWindows: permission.weeklyWindows.map(
-        ({ day, start, end }) => `${WEEKDAYS[day] ?? day} ${start}–${end}`,
-      ),
-      vehicleClass: permission.vehicleClass,
-      anyOfClass: permission.anyOfClass,
-      revoked: permission.revoked,
-    });
+    const readable = (permission: StoredPermission): object =>
+      loggedView(permission, target => this.nameOf(target));
     return this.needs.activity.edit(actor, {
       subject: 'permission',
       id,

@@ -64,9 +64,14 @@ export function keysOf({
   ];
 }
 
-/** A leading space lets a search find the start of any word. The cut keeps it within an index entry. */
+/** The three searched columns share an index entry, of which PostgreSQL allows 2,704 bytes. */
+function fitIndex(text: string): string {
+  return Buffer.from(text).subarray(0, 800).toString();
+}
+
+/** A leading space lets a search find the start of any word. */
 export function wordsOf(name: string): string {
-  return ` ${[...foldWords(name)].slice(0, 200).join('')}`;
+  return fitIndex(` ${foldWords(name)}`);
 }
 
 export function fromRow(row: PermissionRow): StoredPermission {
@@ -100,11 +105,13 @@ export function toRow(permission: StoredPermission): PermissionRow {
     credentials,
   } = permission;
   const searchable = (wanted: (method: CredentialMethod) => boolean): string =>
-    credentials
-      .flatMap(({ method, value }) =>
-        value && wanted(method) ? matchValue(method, value) : [],
-      )
-      .join(' ');
+    fitIndex(
+      credentials
+        .flatMap(({ method, value }) =>
+          value && wanted(method) ? matchValue(method, value) : [],
+        )
+        .join(' '),
+    );
   const ends = [validTo, revokedAt].filter(time => time !== null);
   return {
     id,
