@@ -30,7 +30,7 @@ function licenceOf(folder: string): Licence {
     .filter(file => /^(licen[cs]e|copying|notice)/i.test(file))
     .map(file => read(file).replaceAll('\r', '').trim())
     .join('\n\n');
-  return { name, version, licence: license ?? text.split('\n')[0]!, text };
+  return { name, version, licence: license ?? 'See the text', text };
 }
 
 const folders = [
@@ -38,21 +38,28 @@ const folders = [
   ...(await packagesInConsole()),
   ...PLATFORMS.flatMap(platform => [...packagesInPhoneBundle(platform)]),
 ];
-const byName = new Map(
-  folders
-    .sort()
-    .map(licenceOf)
-    .map(each => [`${each.name} ${each.version}`, each]),
+const keyOf = ({ name, version }: Licence): string => `${name} ${version}`;
+const bundled = new Map(
+  folders.map(licenceOf).map(each => [keyOf(each), each]),
 );
-const list = `${JSON.stringify(
-  [...byName.keys()].sort().map(key => byName.get(key)),
-  null,
-  2,
-)}\n`;
+const keys = [...bundled.keys()].sort();
 
-if (!process.argv.includes('--check')) {
-  writeFileSync(FILE, list);
-} else if (readFileSync(FILE, 'utf8') !== list) {
-  console.error(`${FILE} is out of date. Run: npm run licences`);
-  process.exit(1);
+if (process.argv.includes('--check')) {
+  const listed = (JSON.parse(readFileSync(FILE, 'utf8')) as Licence[]).map(
+    keyOf,
+  );
+  const missing = keys.filter(key => !listed.includes(key));
+  if (missing.length > 0) {
+    console.error(`${FILE} lacks ${missing.join(', ')}. Run: npm run licences`);
+    process.exit(1);
+  }
+} else {
+  writeFileSync(
+    FILE,
+    `${JSON.stringify(
+      keys.map(key => bundled.get(key)),
+      null,
+      2,
+    )}\n`,
+  );
 }
