@@ -3,7 +3,8 @@ FROM node:22-bookworm AS build
 WORKDIR /source
 COPY . .
 RUN npm ci && npm pack --pack-destination /tmp \
- && npm install --global --prefix /opt/barrier-access /tmp/barrier-access-*.tgz
+ && npm install --global --allow-scripts=better-sqlite3 \
+    --prefix /opt/barrier-access /tmp/barrier-access-*.tgz
 
 FROM node:22-bookworm-slim
 COPY --from=build /opt/barrier-access /opt/barrier-access

@@ -17,6 +17,7 @@ export const settingsInput = z.object({
 export type SettingsInput = z.infer<typeof settingsInput>;
 
 export const settings = settingsInput.extend({
+  timezone: z.string(),
   /** False until an admin has saved the settings once. */
   setUp: z.boolean(),
   mapsKey: z.string().nullable(),

@@ -17,6 +17,13 @@ function peakMegabytes(rig: Rig): number {
   return Math.round(Number(/VmHWM:\s*(\d+)/.exec(status)?.[1]) / 1024);
 }
 
+/** The simulated hubs share the machine with the backend, so the time on the clock is partly theirs. */
+function processorMs(rig: Rig): number {
+  const stat = readFileSync(`/proc/${rig.backend.child.pid}/stat`, 'utf8');
+  const [user, system] = stat.split(') ')[1]?.split(' ').slice(11) ?? [];
+  return (Number(user) + Number(system)) * 10;
+}
+
 async function timed(work: () => Promise<unknown>): Promise<number> {
   const start = performance.now();
   await work();
@@ -32,6 +39,7 @@ export async function reconnectStorm(
     Array.from({ length: count }, async () => (await rig.addHub(['gate'])).key),
   );
   await rig.killAndRestart();
+  const atStart = processorMs(rig);
   const ms = await timed(() =>
     Promise.all(
       keys.map(async key => {
@@ -40,6 +48,7 @@ export async function reconnectStorm(
       }),
     ),
   );
+  const spent = processorMs(rig) - atStart;
   const closed = (await rig.all<Barrier>('/barriers')).filter(
     barrier => barrier.state === 'closed',
   );
@@ -56,6 +65,7 @@ export async function reconnectStorm(
   return {
     hubs: count,
     'ms until all are linked': ms,
+    'backend processor time, ms': spent,
     'peak memory, MB': peakMegabytes(rig),
   };
 }

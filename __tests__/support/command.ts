@@ -13,19 +13,21 @@ export const ADMIN = {
   password: 'correct horse battery',
 };
 
-/** Bundles a program like a release, less the demo. It lies inside the project, where its packages are. */
+/** Bundles a program like a release, with an empty console. It lies inside the project, where its packages are. */
 export function bundle(entry = 'cli/main.ts') {
   mkdirSync('.cache', { recursive: true });
-  const outdir = mkdtempSync(path.resolve('.cache/bundle-'));
+  const folder = mkdtempSync(path.resolve('.cache/bundle-'));
+  const outdir = path.join(folder, 'dist');
+  mkdirSync(path.join(outdir, 'console'), { recursive: true });
   buildSync({
     ...commandBundle,
     entryPoints: { main: entry },
-    external: ['./demo'],
+
     outdir,
   });
   return {
     file: path.join(outdir, 'main.mjs'),
-    remove: () => rmSync(outdir, { recursive: true }),
+    remove: () => rmSync(folder, { recursive: true }),
   };
 }
 
@@ -77,7 +79,7 @@ export function serve(
 ) {
   const backend = run(file, ['serve'], {
     PORT: '0',
-    CONSOLE_DIR: path.dirname(file),
+
     ADMIN_EMAIL: ADMIN.email,
     ADMIN_PASSWORD: ADMIN.password,
     ...env,

@@ -19,7 +19,7 @@ export async function freePort() {
 }
 
 /** Debian's PostgreSQL, in a temporary folder and on loopback. */
-export async function startPostgres() {
+export async function startPostgres({ fsync = true } = {}) {
   const release = Math.max(...readdirSync(DEBIAN_RELEASES).map(Number));
   const folder = mkdtempSync(path.join(tmpdir(), 'barrier-postgres-'));
   const data = path.join(folder, 'data');
@@ -46,7 +46,7 @@ export async function startPostgres() {
       '-l',
       path.join(folder, 'log'),
       '-o',
-      `-h 127.0.0.1 -p ${port} -k ${folder}`,
+      `-h 127.0.0.1 -p ${port} -k ${folder} -c fsync=${fsync}`,
     );
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
 

@@ -4,7 +4,10 @@ import { startPostgres } from './postgres';
 /** Runs the command in the arguments with every test backend on PostgreSQL. */
 async function main() {
   const [command, ...args] = process.argv.slice(2);
-  const server = await startPostgres();
+  // Tests make a database each, which syncing makes slow. Soaks and benchmarks need it.
+  const server = await startPostgres({
+    fsync: !process.argv.includes('vitest'),
+  });
   const env = { ...process.env, TEST_DATABASE_URL: server.url };
   const { status, error } = spawnSync(command!, args, {
     env,

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
@@ -8,17 +9,17 @@ import {
   type Connection,
   type DatabaseKind,
   type Driver,
+  type Execute,
   type Upkeep,
 } from './drivers/driver';
-import {
-  besidePostgres,
-  openPostgres,
-  type Succession,
-} from './drivers/postgres';
+import type { Succession } from './drivers/postgres';
 import { besideSqlite, openSqlite } from './drivers/sqlite';
 import { appliedMigrations, migrate, refuseNewer } from './migrate';
 import type { Tables } from './tables';
 import { createWriter } from './writer';
+
+const CLOSE_ROUNDS = 100;
+const CLOSE_ROUND_MS = 10;
 
 export interface Database {
   kind: DatabaseKind;
@@ -33,6 +34,9 @@ export interface Database {
   close(): Promise<void>;
 }
 
+const postgres = (): Promise<typeof import('./drivers/postgres')> =>
+  import('./drivers/postgres');
+
 type Location = Pick<Config, 'dataDir' | 'databaseUrl'>;
 
 /** Takes the database for this process alone, and runs `prepare` before anything else can use it. */
@@ -41,7 +45,8 @@ export async function takeDatabase(
   succession: Succession,
   prepare: (connection: Connection) => Promise<void>,
 ): Promise<Driver> {
-  if (databaseUrl) return openPostgres(databaseUrl, succession, prepare);
+  if (databaseUrl)
+    return (await postgres()).openPostgres(databaseUrl, succession, prepare);
   let driver: Driver | undefined;
   try {
     driver = openSqlite(dataDir);
@@ -62,7 +67,7 @@ export async function connectBeside({
   databaseUrl,
 }: Location): Promise<Upkeep> {
   const connection = databaseUrl
-    ? await besidePostgres(databaseUrl)
+    ? await (await postgres()).besidePostgres(databaseUrl)
     : besideSqlite(dataDir);
   try {
     const applied = await appliedMigrations(connection);
@@ -85,13 +90,27 @@ export async function openDatabase(
 ): Promise<Database> {
   const driver = await takeDatabase(location, succession, migrate);
   const writer = createWriter(driver, log);
+
+  let reading = 0;
+  const read: Execute = (sql, parameters) => {
+    reading += 1;
+    return driver.read(sql, parameters).finally(() => (reading -= 1));
+  };
+
   return {
     kind: driver.kind,
-    read: kyselyOver(driver.kind, driver.read),
+    read: kyselyOver(driver.kind, read),
     longRead: kyselyOver(driver.kind, driver.longRead),
     commit: writer.commit,
     scrub: driver.scrub,
     async close() {
+      // A hub's message goes from read to commit in several steps, which get a moment to finish.
+      for (
+        let round = 0;
+        round < CLOSE_ROUNDS && (reading > 0 || writer.busy());
+        round += 1
+      )
+        await sleep(CLOSE_ROUND_MS);
       await writer.close();
       await driver.close();
     },

@@ -12,6 +12,7 @@ import type { Tables } from './tables';
 
 export interface Writer {
   commit(changes: readonly Change[]): Promise<void>;
+  busy(): boolean;
   /** Waits for the commits under way, and refuses any later one. */
   close(): Promise<void>;
 }
@@ -85,6 +86,7 @@ export function createWriter(connection: Connection, log: Logger): Writer {
         queue.push({ changes, resolve, reject });
         draining ??= drain();
       }),
+    busy: () => draining !== undefined,
     async close() {
       while (draining) await draining;
       closed = true;

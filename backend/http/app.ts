@@ -1,6 +1,10 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import fastify, { LogController, type FastifyInstance } from 'fastify';
+import fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -43,7 +47,8 @@ export async function buildApp({
   keyPair,
   consoleDir,
 }: AppOptions): Promise<FastifyInstance> {
-  const { config, log } = foundation;
+  const { config } = foundation;
+  const log: FastifyBaseLogger = foundation.log;
   const app: FastifyInstance = fastify({
     https: { cert: keyPair.cert, key: keyPair.key },
     loggerInstance: log,
