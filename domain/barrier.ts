@@ -63,11 +63,11 @@ const holdSeconds = z.number().int().min(1).max(3600);
 export const barrierInput = z.object({
   ...required,
   scheduleId: id.nullish(),
-  holdSeconds: holdSeconds.optional(),
-  escapeRoute: z.boolean().optional(),
+  holdSeconds: holdSeconds.nullish(),
+  escapeRoute: z.boolean().nullish(),
   panicTarget: panicTarget.nullish(),
   night: nightSetup.nullish(),
-  outputs: outputList.optional(),
+  outputs: outputList.nullish(),
 });
 export type BarrierInput = z.infer<typeof barrierInput>;
 

@@ -85,7 +85,7 @@ export const commandInput = z
     if (action === 'emergency_passage' && !input.barrierId) {
       refuse('barrierId', 'A passage is for one barrier');
     }
-    if (action === 'emergency_passage' && !input.note) {
+    if (action === 'emergency_passage' && input.note === '') {
       refuse('note', 'Say who is let through');
     }
   });
@@ -111,6 +111,8 @@ export const command = z.object({
   /** Null when a panic input sent it. */
   userId: id.nullable(),
   emergencyId: id.nullable(),
+  /** That emergency lock is a drill. */
+  drill: z.boolean(),
   status: commandStatus,
   reason: z.string().nullable(),
   createdAt: instant,

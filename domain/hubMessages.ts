@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { commandAction } from './command';
-import { hubName, id, instant, line } from './fields';
+import { hubName, id, instant } from './fields';
 import {
   direction,
   lock,
@@ -56,13 +56,11 @@ export const fromHub = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('hello'),
     protocol: z.literal(HUB_PROTOCOL),
-    model: line(100),
-    serial: line(100),
-    firmware: line(100),
+    model: deviceText,
+    serial: deviceText,
+    firmware: deviceText,
     channels: z
-      .array(
-        z.object({ channel, outputs: z.array(hubName).max(64).default([]) }),
-      )
+      .array(z.object({ channel, outputs: z.array(hubName).max(64).nullish() }))
       .max(2000),
   }),
   z.object({ type: z.literal('ping') }),

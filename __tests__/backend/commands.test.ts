@@ -131,6 +131,35 @@ describe('a command for one barrier', () => {
     ).toBeNull();
   });
 
+  test('a Close acknowledged late does not end a hold that was set after it', async () => {
+    const site = await scriptedSite({ north: {} });
+    const barrierId = site.ids.north;
+    site.hub.obedient = false;
+    const close = await site.operator.ok.post('/commands', {
+      action: 'close',
+      barrierId,
+    });
+    await site.wait(12_000);
+    const hold = await site.operator.ok.post('/commands', {
+      action: 'open',
+      barrierId,
+      durationSeconds: 600,
+    });
+    site.hub.send(
+      [close, hold].map(({ id }) => ({
+        type: 'ack',
+        id,
+        channel: 'north',
+        ok: true,
+      })),
+    );
+    await site.hub.next('stored', ({ id }) => id === close.id);
+    expect((await site.ended(hold.id)).status).toBe('done');
+    expect(site.hub.policy('north').holdOpenUntil).toBe(
+      '2027-01-06T13:10:12.000Z',
+    );
+  });
+
   test('is refused as offline, then locked, then busy', async () => {
     const site = await scriptedSite({ north: {} });
     const open = () =>

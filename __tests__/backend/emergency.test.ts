@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { toIso } from '../../domain/time';
+import { timelineRows } from '../../domain/words/emergencies';
+import { alertingSite } from '../support/alertingSite';
 import { scriptedSite } from '../support/scriptedSite';
 
 async function perimeter() {
@@ -203,6 +206,102 @@ describe('locking', () => {
       Array(4).fill('409 emergency_lock'),
     );
   });
+
+  test('keeps a group that is just being deleted', async () => {
+    const site = await perimeter();
+    const { id: groupId } = await site.admin.ok.post('/groups', {
+      name: 'Yard',
+      barrierIds: [site.ids.yard],
+    });
+    const { permissions } = site.backend.services;
+    const targeting = permissions.targeting.bind(permissions);
+    permissions.targeting = async id => {
+      await site.command({ action: 'emergency_lock', groupId });
+      return targeting(id);
+    };
+    expect((await site.admin.delete(`/groups/${groupId}`)).status).toBe(409);
+    expect((await site.barrier('yard')).lock).toBe('emergency');
+  });
+});
+
+test("a drill's commands say that they are, but not a passage through a real lock beneath it", async () => {
+  const site = await perimeter();
+  const pass = (name: 'north' | 'south') =>
+    site.command({
+      action: 'emergency_passage',
+      barrierId: site.ids[name],
+      confirmName: name,
+    });
+  const commands = [
+    await site.command({ action: 'emergency_lock', barrierId: site.ids.north }),
+    await site.lock({ drill: true }),
+    await pass('north'),
+    await pass('south'),
+    await site.release(),
+  ];
+  expect(commands.map(command => command.drill)).toEqual([
+    false,
+    true,
+    false,
+    true,
+    true,
+  ]);
+});
+
+describe('a drill that turns real', () => {
+  test("alerts in the name of whoever made it real, without the drill's note", async () => {
+    const site = await alertingSite({ north: {} });
+    await site.addRecipient('owner@example.org');
+    const lock = { action: 'emergency_lock', site: true };
+    await site.command({ ...lock, drill: true, note: 'Practice only' });
+    await site.delivered();
+    await site.admin.ok.post('/commands', { ...lock, note: 'Intruder' });
+    const [, real] = await site.delivered();
+    expect(real!.text).toMatch(/Site admin[^]*Intruder/);
+    expect(real!.text).not.toMatch(/Desk 2|Practice/);
+    expect((await site.operator.ok.get('/emergencies')).items).toMatchObject([
+      { startedBy: 'Desk 2', note: 'Intruder' },
+    ]);
+  });
+
+  test('by a panic input sounds a silenced siren again, and the timeline names the input', async () => {
+    const site = await scriptedSite({
+      north: { outputs: [{ name: 'siren', kind: 'latch', inEmergency: 'on' }] },
+    });
+    const barrierId = site.ids.north;
+    const siren = () => site.hub.policy('north').outputs.siren.on;
+    const { emergencyId } = await site.command({
+      action: 'emergency_lock',
+      barrierId,
+      drill: true,
+    });
+    await site.command({
+      action: 'output_off',
+      barrierId,
+      outputName: 'siren',
+    });
+    await site.wait(5000);
+    expect(siren()).toBe(false);
+
+    await site.hub.event('north', {
+      kind: 'panic',
+      at: toIso(site.clock.now()),
+    });
+    await site.hub.settle();
+    expect(siren()).toBe(true);
+    const record = await site.operator.ok.get(`/emergencies/${emergencyId}`);
+    expect(timelineRows(record, 'en').at(-1)).toMatchObject({
+      what: 'No longer a drill',
+      detail: 'panic input at north',
+    });
+
+    await site.command({
+      action: 'output_off',
+      barrierId,
+      outputName: 'siren',
+    });
+    expect(siren()).toBe(false);
+  });
 });
 
 describe('secured', () => {
@@ -254,6 +353,24 @@ describe('secured', () => {
       secured: false,
       why: 'no_answer',
     });
+  });
+
+  test('is on the timeline of a lock that a barrier joins while another has it secured', async () => {
+    const site = await perimeter();
+    await site.command({ action: 'emergency_lock', barrierId: site.ids.yard });
+    const { emergencyId } = await site.lock();
+    await site.admin.ok.put(`/groups/${site.group.id}`, {
+      barrierIds: Object.values(site.ids),
+    });
+    const { timeline } = await site.operator.ok.get(
+      `/emergencies/${emergencyId}`,
+    );
+    expect(timeline.slice(1)).toMatchObject(
+      ['north', 'south', 'yard'].map(barrierName => ({
+        kind: 'secured',
+        barrierName,
+      })),
+    );
   });
 
   test('a remote wired straight to the gate opens it: not secured, and one critical alert', async () => {
@@ -323,6 +440,30 @@ describe('release', () => {
     );
     await site.command({ action: 'unlock', barrierId: site.ids.north });
     expect(site.hub.policy('north').lock).toBe('emergency');
+  });
+
+  test('of a group or site renamed under its lock takes the new name, which consoles are told', async () => {
+    const site = await perimeter();
+    await site.lock();
+    await site.command({ action: 'emergency_lock', site: true });
+    const live = await site.watch();
+    const told = (name: string) =>
+      live.next('emergency', ({ emergency }) => emergency.name === name, 2000);
+    await site.admin.ok.put(`/groups/${site.group.id}`, { name: 'Fence' });
+    await told('Fence');
+    await site.admin.ok.put('/settings', { siteName: 'Depot' });
+    await told('Depot');
+    await site.command({
+      action: 'emergency_release',
+      groupId: site.group.id,
+      confirmName: 'Fence',
+    });
+    await site.command({
+      action: 'emergency_release',
+      site: true,
+      confirmName: 'Depot',
+    });
+    expect((await site.barrier('north')).lock).toBe('none');
   });
 
   test('does what it said beforehand: the schedule reopens, other locks stay, a hold does not resume', async () => {
@@ -438,6 +579,43 @@ test('"let one through" needs a lock, the name and a note, and leaves the lock s
   expect(site.hub.policy('north').lock).toBe('emergency');
   await site.wait(21_000);
   expect((await site.latest()).members[0].why).toBe('still_closing');
+});
+
+test('"let one through" works from a client that sends no note', async () => {
+  const site = await perimeter();
+  await site.lock();
+  expect(
+    await site.command({
+      action: 'emergency_passage',
+      barrierId: site.ids.north,
+      confirmName: 'north',
+    }),
+  ).toMatchObject({ status: 'done', note: null });
+});
+
+test("a record lists its members' denied attempts, however many another lock has had since", async () => {
+  const site = await perimeter();
+  const { emergencyId } = await site.lock();
+  await site.command({ action: 'emergency_lock', barrierId: site.ids.yard });
+  await site.badge();
+  await site.wait(1000);
+  site.hub.send(
+    Array.from({ length: 500 }, () => ({
+      type: 'read',
+      id: randomUUID(),
+      channel: 'yard',
+      method: 'rfid',
+      direction: 'in',
+      value: 'AA11',
+    })),
+  );
+  await site.hub.read('yard', { method: 'rfid', value: 'AA11' });
+  expect(
+    await site.operator.ok.get(`/emergencies/${emergencyId}`),
+  ).toMatchObject({
+    attempts: [{ barrierName: 'north' }],
+    moreAttempts: false,
+  });
 });
 
 describe('a panic input', () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { MessageSocket } from '../support/messageSocket';
 import { ScriptedHub } from '../support/scriptedHub';
@@ -23,6 +24,48 @@ describe('the hub link', () => {
       JSON.stringify(await site.admin.ok.get('/controllers')),
     ).not.toContain(key);
   });
+
+  test.each([{}, { model: null, serial: 7, firmware: null }])(
+    'serves a hub that says as little as it can, with %j of itself',
+    async identity => {
+      const site = await scriptedSite({ north: {} });
+      const hub = await new MessageSocket(
+        MessageSocket.dial(site.backend, '/hub', site.controller.key),
+      ).opened();
+      const channel = 'north';
+      hub.send([
+        {
+          type: 'hello',
+          protocol: 1,
+          ...identity,
+          channels: [{ channel, outputs: null }, { channel: 'spare' }],
+        },
+        {
+          type: 'status',
+          channel,
+          position: 'open',
+          lock: 'none',
+          sensed: null,
+          fault: null,
+          outputs: null,
+        },
+        { type: 'event', id: randomUUID(), channel, kind: 'forced_open' },
+        {
+          type: 'read',
+          id: randomUUID(),
+          channel,
+          method: 'phone',
+          direction: 'in',
+        },
+      ]);
+      for (const answer of ['welcome', 'policy', 'stored', 'decision'])
+        await hub.next(answer, undefined, 2000);
+      expect(await site.barrier('north')).toMatchObject({
+        state: 'open',
+        link: 'connected',
+      });
+    },
+  );
 
   test('a second connection replaces the first', async () => {
     const site = await scriptedSite({ north: {} });

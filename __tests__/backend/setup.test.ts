@@ -29,6 +29,19 @@ test('a PUT changes only the fields given, and the edit survives a restart', asy
   });
 });
 
+test('null in an optional field of a barrier stands for its default', async () => {
+  const nulls = { holdSeconds: null, escapeRoute: null, outputs: null };
+  const defaults = { holdSeconds: 20, escapeRoute: true, outputs: [] };
+  const site = await scriptedSite({
+    lobby: { type: 'door', ...nulls },
+    store: { type: 'door', holdSeconds: 5, escapeRoute: false },
+  });
+  expect(await site.barrier('lobby')).toMatchObject(defaults);
+  expect(
+    await site.admin.ok.put(`/barriers/${site.ids.store}`, nulls),
+  ).toMatchObject(defaults);
+});
+
 test.each([
   [{ lat: 91 }, 'lat'],
   [{ type: 'drawbridge' }, 'type'],

@@ -101,6 +101,13 @@ export interface TimelineRow {
   detail: string;
 }
 
+/** An entry of these kinds names a barrier only when its panic input made it. */
+const LOCKING: readonly TimelineEntry['kind'][] = [
+  'locked',
+  'asked_again',
+  'made_real',
+];
+
 /** The record's entries and its denied attempts, as one list in time order. */
 export function timelineRows(
   { timeline, attempts }: EmergencyRecord,
@@ -108,12 +115,21 @@ export function timelineRows(
 ): TimelineRow[] {
   const words = EMERGENCY_WORDS[language];
   const { method, result } = MOVEMENT_WORDS[language];
-  const entries = timeline.map(({ at, kind, barrierName, by, why, note }) => ({
-    at,
-    kind,
-    what: [words.entry[kind], barrierName],
-    detail: [by, why && words.why[why], note],
-  }));
+  const entries = timeline.map(({ at, kind, barrierName, by, why, note }) =>
+    barrierName && LOCKING.includes(kind)
+      ? {
+          at,
+          kind,
+          what: [words.entry[kind]],
+          detail: [words.panic(barrierName)],
+        }
+      : {
+          at,
+          kind,
+          what: [words.entry[kind], barrierName],
+          detail: [by, why && words.why[why], note],
+        },
+  );
   const denials = attempts.map(attempt => ({
     at: attempt.at,
     kind: 'attempt' as const,

@@ -8,9 +8,10 @@ import {
   type CommandInput,
   type CommandResult,
 } from '../../../domain/command';
+import type { FromHubOf } from '../../../domain/hubMessages';
 import type { Order } from '../../../domain/policy';
-import { toIso } from '../../../domain/time';
-import type { CommandRow } from '../../database/tables/site';
+import { COMMAND_EXPIRES_MS, fromIso, toIso } from '../../../domain/time';
+import type { CommandRow, EmergencyRow } from '../../database/tables/site';
 import type { Sender } from './needs';
 
 export type Outcome = Pick<CommandResult, 'status' | 'reason'>;
@@ -63,6 +64,7 @@ export function describeCommand(
     results: stored,
   }: { row: CommandRow; results: readonly CommandResult[] },
   otherwise: Outcome,
+  lock?: EmergencyRow,
 ): Command {
   const { memberIds, userName: _userName, createdAt, ...asStored } = row;
   const byBarrier = new Map<string, Outcome>(
@@ -75,8 +77,19 @@ export function describeCommand(
   return {
     ...asStored,
     site: isSite(row),
+    drill: lock?.drill === 1,
     createdAt: toIso(createdAt),
     ...outcomeOf(results),
     results,
   };
+}
+
+/** A hub obeys only between a command's creation and its expiry, whatever time it claims. */
+export function obeyedAt(
+  { createdAt }: CommandRow,
+  ack: FromHubOf<'ack'>,
+  now: number,
+): number {
+  const latest = Math.min(now, createdAt + COMMAND_EXPIRES_MS);
+  return Math.min(latest, Math.max(createdAt, fromIso(ack.at) ?? latest));
 }

@@ -6,6 +6,7 @@ import {
 } from '../../../domain/command';
 import { refusalOf, type Order } from '../../../domain/policy';
 import { fromIso } from '../../../domain/time';
+import type { EmergencyRow } from '../../database/tables/site';
 import type { Foundation } from '../../foundation';
 import { found, invalid, Refusal } from '../../refusal';
 import type { Site } from '../site';
@@ -58,7 +59,7 @@ export class Commands {
     const order = orderOf(input, sender);
     const members = this.membersFor(order, this.site.membersOf(target));
     const only = target.barrierId ? members[0] : undefined;
-    const emergencyId =
+    const lock =
       only && input.action === 'emergency_passage'
         ? this.lockToPass(only, input, name)
         : undefined;
@@ -81,7 +82,7 @@ export class Commands {
       input,
       sender,
       members,
-      emergencyId,
+      lock,
       refusalAt: member => this.conflictAt(member, order),
     });
   }
@@ -116,8 +117,9 @@ export class Commands {
     barrier: Barrier,
     input: CommandInput,
     name: string,
-  ): string {
-    const lock = this.site.locks.standingOver(barrier.id).at(-1);
+  ): EmergencyRow {
+    const locks = this.site.locks.standingOver(barrier.id);
+    const lock = locks.findLast(each => !each.drill) ?? locks.at(-1);
     if (!lock)
       throw new Refusal(
         409,
@@ -125,7 +127,7 @@ export class Commands {
         'No emergency lock stands over this barrier',
       );
     requireName(input, name);
-    return lock.id;
+    return lock;
   }
 
   private conflictAt(barrier: Barrier, order: Order): Conflict | null {

@@ -73,6 +73,19 @@ export class Consequences {
     );
   }
 
+  /** A hold that was set after the Close was sent is the later word, and stays. */
+  closedLate(row: CommandRow, barrierId: string, at: number): Change[] {
+    const { site } = this.needs;
+    const circumstances = site.circumstances(barrierId);
+    return site.standings.change(barrierId, standing => ({
+      ...standingAfter({ ...circumstances, standing }, storedOrder(row), at),
+      hold:
+        standing.hold && standing.hold.since > row.createdAt
+          ? standing.hold
+          : null,
+    }));
+  }
+
   obeyed(
     row: CommandRow,
     barrier: Barrier,

@@ -4,7 +4,6 @@ import type { FromHubOf } from '../../../domain/hubMessages';
 import {
   COMMAND_EXPIRES_MS,
   COMMAND_TIMEOUT_MS,
-  fromIso,
   SECOND,
   toIso,
 } from '../../../domain/time';
@@ -12,23 +11,25 @@ import { afterwards, insert, type Change } from '../../database/change';
 import {
   findCommand,
   unfinishedCommands,
+  type StoredCommand,
 } from '../../database/queries/commands';
-import type { CommandRow } from '../../database/tables/site';
+import { findEmergency } from '../../database/queries/emergencies';
+import type { CommandRow, EmergencyRow } from '../../database/tables/site';
 import type { Foundation } from '../../foundation';
 import type { HubLines } from '../../links/hubLines';
 import { found } from '../../refusal';
-import { oneAtATime } from '../oneAtATime';
 import {
   describeCommand,
   newCommandRow,
   NO_ANSWER,
+  obeyedAt,
   PENDING,
-  storedOrder,
   SUPERSEDED,
   type Outcome,
 } from './commandRecord';
 import { isOpening, type Consequences } from './consequences';
 import { Flights, type Ask, type Flight } from './flights';
+import { LateAcks } from './lateAcks';
 import type { ControlNeeds, Sender } from './needs';
 
 export interface Launch {
@@ -37,7 +38,8 @@ export interface Launch {
   members: readonly Barrier[];
   /** Why a member cannot be asked. */
   refusalAt(member: Barrier): string | null;
-  emergencyId?: string;
+  /** The emergency lock that it sets, releases or passes. */
+  lock?: EmergencyRow;
   /** Committed with the command, and in effect before it is sent. */
   alongside?: readonly Change[];
 }
@@ -45,19 +47,23 @@ export interface Launch {
 /** A command's life: stored, sent once and never again, then ended by an acknowledgement or the timeout. */
 export class Dispatch {
   readonly flights = new Flights();
-  private readonly lateAcks = oneAtATime();
+  private readonly lateAcks: LateAcks;
 
   constructor(
     private readonly foundation: Foundation,
     private readonly needs: ControlNeeds,
     private readonly lines: HubLines,
     private readonly consequences: Consequences,
-  ) {}
+  ) {
+    this.lateAcks = new LateAcks(foundation, needs.site, consequences);
+  }
 
   /** Commands cut off by a stop wait out the rest of their time. They are not sent again. */
   async resume(): Promise<void> {
     for (const stored of await unfinishedCommands(this.foundation.db)) {
-      this.arm(this.flights.add(stored.row, describeCommand(stored, PENDING)));
+      this.arm(
+        this.flights.add(stored.row, await this.describe(stored, PENDING)),
+      );
     }
   }
 
@@ -68,7 +74,7 @@ export class Dispatch {
   async get(id: string): Promise<Command> {
     return (
       this.flights.get(id)?.command ??
-      describeCommand(
+      this.describe(
         found(await findCommand(this.foundation.db, id), 'command'),
         NO_ANSWER,
       )
@@ -80,13 +86,13 @@ export class Dispatch {
     sender,
     members,
     refusalAt,
-    emergencyId,
+    lock,
     alongside = [],
   }: Launch): Promise<Command> {
     const at = this.foundation.clock.now();
     const row = newCommandRow(input, sender, {
       members,
-      emergencyId: emergencyId ?? null,
+      emergencyId: lock?.id ?? null,
       now: at,
     });
     const refused = members.flatMap(member => {
@@ -95,7 +101,7 @@ export class Dispatch {
         ? { member, barrierId: member.id, status: 'failed' as const, reason }
         : [];
     });
-    const command = describeCommand({ row, results: refused }, PENDING);
+    const command = describeCommand({ row, results: refused }, PENDING, lock);
     const changes = [
       ...alongside,
       insert('commands', row),
@@ -138,7 +144,7 @@ export class Dispatch {
     const ask = this.flights.get(ack.id)?.asks.get(barrier.id);
     if (!ask || ask.ending) {
       await ask?.ending;
-      await this.lateAcks(() => this.acknowledgeLate(barrier, ack));
+      await this.lateAcks.record(barrier, ack);
       return true;
     }
     const { row } = ask.flight;
@@ -162,6 +168,17 @@ export class Dispatch {
     );
   }
 
+  private async describe(
+    stored: StoredCommand,
+    otherwise: Outcome,
+  ): Promise<Command> {
+    const { emergencyId } = stored.row;
+    const lock = emergencyId
+      ? await findEmergency(this.foundation.db, emergencyId)
+      : undefined;
+    return describeCommand(stored, otherwise, lock);
+  }
+
   private noteOnTheSpot(
     { action }: CommandRow,
     barrier: Barrier,
@@ -175,39 +192,6 @@ export class Dispatch {
     } else if (action === 'emergency_lock' && !barrier.lockConfirmed) {
       board.redraw(barrier.id, tracker => tracker.trustLockReport());
     }
-  }
-
-  /** The result stays as it was reported, but the barrier did move, and a Close must not be undone. */
-  private async acknowledgeLate(
-    barrier: Barrier,
-    ack: FromHubOf<'ack'>,
-  ): Promise<void> {
-    const { db, clock } = this.foundation;
-    const stored = ack.ok ? await findCommand(db, ack.id) : undefined;
-    if (!stored || !this.needs.site.barrier(barrier.id)) return;
-    const { row } = stored;
-    const ended = describeCommand(stored, NO_ANSWER).results.find(
-      result => result.barrierId === barrier.id,
-    );
-    const wasAsked =
-      ended?.status === 'timeout' || ended?.reason === SUPERSEDED.reason;
-    if (
-      !ended ||
-      !wasAsked ||
-      stored.results.some(
-        result => result.barrierId === barrier.id && result.acknowledged,
-      )
-    )
-      return;
-    const at = obeyedAt(row, ack, clock.now());
-    const endsHold = row.action === 'close' && ended.status === 'timeout';
-    await this.needs.site.standings.commit([
-      this.consequences.resultRow(row, barrier.id, ended, true, at),
-      ...this.consequences.moved(row, barrier, at),
-      ...(endsHold
-        ? this.consequences.standing(barrier.id, storedOrder(row), at)
-        : []),
-    ]);
   }
 
   private send(flight: Flight): void {
@@ -284,14 +268,4 @@ function pulseMsOf(
       ? barrier.outputs.find(each => each.name === outputName)
       : undefined;
   return output?.kind === 'pulse' ? output.pulseMs : undefined;
-}
-
-/** A hub obeys only between a command's creation and its expiry, whatever time it claims. */
-function obeyedAt(
-  { createdAt }: CommandRow,
-  ack: FromHubOf<'ack'>,
-  now: number,
-): number {
-  const latest = Math.min(now, createdAt + COMMAND_EXPIRES_MS);
-  return Math.min(latest, Math.max(createdAt, fromIso(ack.at) ?? latest));
 }

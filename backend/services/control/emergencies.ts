@@ -43,19 +43,13 @@ export class Emergencies {
     private readonly securityLog: SecurityLog,
   ) {
     const { site } = needs;
-    const announceOver = (barrier: Barrier | undefined): void => {
-      if (barrier?.emergency)
-        for (const lock of site.locks.standingOver(barrier.id))
-          this.announce(lock);
-    };
     site.onBarrierChange((next, previous) => {
-      const before = previous?.emergency;
       if (
-        next.emergency?.why !== before?.why ||
-        next.name !== previous?.name ||
-        next.groupIds !== previous.groupIds
+        next.emergency?.why !== previous?.emergency?.why ||
+        next.name !== previous?.name
       )
-        announceOver(next);
+        for (const lock of site.locks.standingOver(next.id))
+          site.announceLock(lock);
     });
   }
 
@@ -73,7 +67,7 @@ export class Emergencies {
     // A real emergency during a drill must not pass for a drill; a drill never downgrades a real one.
     const madeReal = existing?.drill === 1 && !input.drill;
     const lock: EmergencyRow = existing
-      ? { ...existing, drill: madeReal ? 0 : existing.drill }
+      ? { ...existing, ...(madeReal && { drill: 0, note }) }
       : {
           id: v7(),
           name: found(site.nameOf(target), 'target'),
@@ -97,16 +91,28 @@ export class Emergencies {
         input,
         sender,
         members,
-        emergencyId: lock.id,
+        lock,
         refusalAt: unlessOffline,
         alongside: [
           put('emergencies', ['id'], lock),
-          timelineEntry(lock.id, { at, kind, by: sender.name, note }),
+          timelineEntry(lock.id, {
+            at,
+            kind,
+            note,
+            ...(sender.id ? { by: sender.name } : { barrierName: sender.name }),
+          }),
           afterwards(() => this.takeEffect(lock, !existing)),
+          ...(madeReal
+            ? members.flatMap(member => this.soundAgain(member, sender, at))
+            : []),
           ...alongside,
           ...(kind === 'asked_again'
             ? []
-            : this.needs.alerts.emergencyLocked(describeEmergency(lock, site))),
+            : this.needs.alerts.emergencyLocked({
+                ...describeEmergency(lock, site),
+                userId: sender.id,
+                startedBy: sender.name,
+              })),
         ],
       });
     } finally {
@@ -148,7 +154,7 @@ export class Emergencies {
         input,
         sender,
         members,
-        emergencyId: lock.id,
+        lock,
         refusalAt: unlessOffline,
         alongside: [
           afterwards(() => site.locks.standing.delete(lock.id)),
@@ -164,7 +170,7 @@ export class Emergencies {
           }),
           afterwards(() => {
             site.reconsider(site.layout.membersOf(target));
-            this.announce(released);
+            site.announceLock(released);
           }),
           ...alerts.emergencyReleased(describeEmergency(released, site)),
         ],
@@ -174,12 +180,21 @@ export class Emergencies {
     }
   }
 
-  announce(lock: EmergencyRow): void {
-    const { site } = this.needs;
-    this.foundation.feed.publishLatest(`emergency ${lock.id}`, () => ({
-      type: 'emergency',
-      emergency: describeEmergency(lock, site),
-    }));
+  /** What was silenced for the drill, or has run its time, must be heard for the real thing. */
+  private soundAgain(member: Barrier, sender: Sender, at: number): Change[] {
+    if (member.lock !== 'emergency') return [];
+    return member.outputs
+      .filter(
+        ({ name, inEmergency }) =>
+          inEmergency === 'on' && !member.intent.outputs[name]?.on,
+      )
+      .flatMap(({ name }) =>
+        this.consequences.standing(
+          member.id,
+          orderOf({ action: 'output_on', outputName: name }, sender),
+          at,
+        ),
+      );
   }
 
   private takeEffect(lock: EmergencyRow, isNew: boolean): void {
@@ -193,6 +208,6 @@ export class Emergencies {
       site.board.emit('policy', member.controllerId, member.channel);
     for (const member of securedByAnother)
       this.securityLog.note(lock.id, member);
-    this.announce(lock);
+    site.announceLock(lock);
   }
 }

@@ -6,6 +6,7 @@ import type {
   ReleaseEffect,
 } from '../../../domain/emergency';
 import type { Page, pageQuery } from '../../../domain/fields';
+import type { Movement } from '../../../domain/movement';
 import { resolvePolicy, standingAfter } from '../../../domain/policy';
 import type { Role } from '../../../domain/roles';
 import { toIso } from '../../../domain/time';
@@ -24,7 +25,6 @@ import type { Foundation } from '../../foundation';
 import { found, Refusal } from '../../refusal';
 import { describeEmergency } from '../site/describeEmergency';
 import { orderOf } from './commandRecord';
-import type { Emergencies } from './emergencies';
 import type { ControlNeeds } from './needs';
 import { timelineEntry, type SecurityLog } from './timeline';
 
@@ -35,7 +35,6 @@ export class EmergencyRecords {
   constructor(
     private readonly foundation: Foundation,
     private readonly needs: ControlNeeds,
-    private readonly emergencies: Emergencies,
     private readonly securityLog: SecurityLog,
   ) {}
 
@@ -86,7 +85,7 @@ export class EmergencyRecords {
       }),
       afterwards(() => {
         const standing = this.needs.site.locks.standing.get(id);
-        if (standing) this.emergencies.announce(standing);
+        if (standing) this.needs.site.announceLock(standing);
       }),
     ]);
     return this.get(id, actor);
@@ -123,13 +122,11 @@ export class EmergencyRecords {
         'no_such_lock',
         'This emergency lock no longer stands',
       );
-    return this.needs.site
-      .membersOf(lock)
-      .map(member => ({
-        barrierId: member.id,
-        name: member.name,
-        ...this.effectOn(member, lock, actor),
-      }));
+    return this.needs.site.membersOf(lock).map(member => ({
+      barrierId: member.id,
+      name: member.name,
+      ...this.effectOn(member, lock, actor),
+    }));
   }
 
   /** By the members that the lock had, since its group may have been edited or deleted since. */
@@ -138,18 +135,23 @@ export class EmergencyRecords {
     role: Role,
   ): Promise<Pick<EmergencyRecord, 'attempts' | 'moreAttempts'>> {
     const members = new Set(emergency.members.map(member => member.barrierId));
-    const { items, next } = await this.needs.movements.list(role, {
-      barrierId: emergency.barrierId ?? undefined,
-      from: emergency.startedAt,
-      to: emergency.releasedAt ?? undefined,
-      reasonCode: 'emergency_lock',
-      limit: MAX_ATTEMPTS,
-    });
+    const attempts: Movement[] = [];
+    let cursor: string | undefined;
+    do {
+      const { items, next } = await this.needs.movements.list(role, {
+        barrierId: emergency.barrierId ?? undefined,
+        from: emergency.startedAt,
+        to: emergency.releasedAt ?? undefined,
+        reasonCode: 'emergency_lock',
+        limit: MAX_ATTEMPTS,
+        cursor,
+      });
+      attempts.push(...items.filter(each => members.has(each.barrierId)));
+      cursor = next ?? undefined;
+    } while (cursor && attempts.length <= MAX_ATTEMPTS);
     return {
-      attempts: items
-        .filter(attempt => members.has(attempt.barrierId))
-        .reverse(),
-      moreAttempts: next !== null,
+      attempts: attempts.slice(0, MAX_ATTEMPTS).reverse(),
+      moreAttempts: attempts.length > MAX_ATTEMPTS,
     };
   }
 

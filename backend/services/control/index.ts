@@ -49,12 +49,7 @@ export async function createControl(
       emergencies,
       consequences,
     ),
-    emergencyRecords: new EmergencyRecords(
-      foundation,
-      needs,
-      emergencies,
-      securityLog,
-    ),
+    emergencyRecords: new EmergencyRecords(foundation, needs, securityLog),
     incidents: new Incidents(foundation, needs, emergencies),
     async stop() {
       hubLines.cutAll();

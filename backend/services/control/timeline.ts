@@ -7,7 +7,7 @@ import type { Foundation } from '../../foundation';
 import type { Site } from '../site';
 
 type Entry = Pick<EmergencyEntryRow, 'at' | 'kind'> &
-  Partial<Pick<EmergencyEntryRow, 'by' | 'why' | 'note'>> & {
+  Partial<Pick<EmergencyEntryRow, 'by' | 'barrierName' | 'why' | 'note'>> & {
     barrier?: Barrier;
   };
 
@@ -40,13 +40,12 @@ export class SecurityLog {
     site: Site,
   ) {
     site.onBarrierChange((next, previous) => {
-      if (
-        !next.emergency ||
-        next.emergency.secured === (previous?.emergency?.secured ?? false)
-      )
-        return;
-      for (const lock of site.locks.standingOver(next.id))
-        this.note(lock.id, next);
+      if (!next.emergency) return;
+      for (const { id, groupId } of site.locks.standingOver(next.id)) {
+        const wasMember = !groupId || previous?.groupIds.includes(groupId);
+        const wasSecured = Boolean(wasMember && previous?.emergency?.secured);
+        if (next.emergency.secured !== wasSecured) this.note(id, next);
+      }
     });
   }
 

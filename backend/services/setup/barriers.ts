@@ -21,6 +21,18 @@ import {
   type Editing,
 } from './editing';
 
+function withDefaults(input: BarrierInput & { id: string }): BarrierSetup {
+  return {
+    ...input,
+    scheduleId: input.scheduleId ?? null,
+    holdSeconds: input.holdSeconds ?? DEFAULT_HOLD_SECONDS,
+    escapeRoute: input.escapeRoute ?? isEscapeRouteByDefault(input.type),
+    panicTarget: input.panicTarget ?? null,
+    night: input.night ?? NIGHT_BY_HAND,
+    outputs: input.outputs ?? [],
+  };
+}
+
 export class BarrierSetups {
   constructor(private readonly editing: Editing) {}
 
@@ -34,19 +46,7 @@ export class BarrierSetups {
 
   create(input: BarrierInput, actor: Actor): Promise<Barrier> {
     return this.editing.turns(async () => {
-      const defaults = {
-        scheduleId: null,
-        holdSeconds: DEFAULT_HOLD_SECONDS,
-        escapeRoute: isEscapeRouteByDefault(input.type),
-        panicTarget: null,
-        outputs: [],
-      };
-      const setup = {
-        id: v7(),
-        ...defaults,
-        ...input,
-        night: input.night ?? NIGHT_BY_HAND,
-      };
+      const setup = withDefaults({ id: v7(), ...input });
       await this.editing.site.standings.commit(
         this.changesFor(setup, undefined, actor),
       );
@@ -74,11 +74,11 @@ export class BarrierSetups {
       site.standings.commit(
         ids.flatMap(id => {
           const before = this.setup(id);
-          const night =
-            input.night === undefined
-              ? before.night
-              : (input.night ?? NIGHT_BY_HAND);
-          return this.changesFor({ ...before, ...input, night }, before, actor);
+          return this.changesFor(
+            withDefaults({ ...before, ...input }),
+            before,
+            actor,
+          );
         }),
       ),
     );

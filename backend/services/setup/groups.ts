@@ -39,12 +39,14 @@ export class GroupSetup {
     const { turns, site, db, permissions } = this.editing;
     return turns(async () => {
       const before = this.get(id);
+      // Awaited first, so that no lock can arrive between its check and the commit.
+      const permitted = await permissions.targeting(id);
       refuseUnderLock(
         site.locks.on({ barrierId: null, groupId: id }),
         'A group cannot be deleted',
       );
       refuseIfUsed(before.name, {
-        permission: await permissions.targeting(id),
+        permission: permitted,
         barrier: site
           .barriers()
           .filter(
@@ -100,6 +102,7 @@ export class GroupSetup {
             ...(after?.barrierIds ?? []),
           ]),
         );
+        site.announceLocks();
         feed.publish({ type: 'changed', subject: 'groups' });
       }),
     ];

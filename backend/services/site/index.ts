@@ -9,6 +9,7 @@ import type { Schedule } from '../../../domain/schedule';
 import type { Settings } from '../../../domain/settings';
 import type { Lock } from '../../../domain/vocabulary';
 import { standingEmergencies } from '../../database/queries/emergencies';
+import type { EmergencyRow } from '../../database/tables/site';
 import type { Foundation } from '../../foundation';
 import { found } from '../../refusal';
 import type { Sources } from './barrierTracker';
@@ -59,7 +60,10 @@ export class Site {
     for (const lock of await standingEmergencies(db))
       this.locks.standing.set(lock.id, lock);
     this.reconsiderAll();
-    this.settings.onChange(() => this.reconsiderAll());
+    this.settings.onChange(() => {
+      this.reconsiderAll();
+      this.announceLocks();
+    });
     this.board.on('barrier', barrier =>
       feed.publish({ type: 'barrier', barrier }),
     );
@@ -153,6 +157,18 @@ export class Site {
         name: this.nameOf(lock) ?? lock.name,
         drill: lock.drill === 1,
       }));
+  }
+
+  announceLock(lock: EmergencyRow): void {
+    this.foundation.feed.publishLatest(`emergency ${lock.id}`, () => ({
+      type: 'emergency',
+      emergency: describeEmergency(lock, this),
+    }));
+  }
+
+  /** After an edit that can change a lock's members, or the name that its release must type. */
+  announceLocks(): void {
+    for (const lock of this.locks.standing.values()) this.announceLock(lock);
   }
 
   onBarrierChange(

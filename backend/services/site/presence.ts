@@ -62,7 +62,15 @@ export class Presence {
   }
 
   greet({ model, serial, firmware, channels }: FromHubOf<'hello'>): void {
-    this.identity = { model, serial, firmware, channels };
+    this.identity = {
+      model: model ?? null,
+      serial: serial ?? null,
+      firmware: firmware ?? null,
+      channels: channels.map(each => ({
+        ...each,
+        outputs: each.outputs ?? [],
+      })),
+    };
     this.greeted = true;
   }
 
