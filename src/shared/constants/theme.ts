@@ -28,7 +28,6 @@ export const palette = {
   glowTrack: '#0b5f6b',
   ok: '#22c55e',
   warn: '#f59e0b',
-  warnWash: 'rgba(245, 158, 11, 0.12)',
   danger: '#ef4444',
   dangerText: '#ff8080',
   dangerFill: '#c00018',
