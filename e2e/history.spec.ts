@@ -313,3 +313,33 @@ test('the panel beside the map shows movements as they happen', async ({
     }),
   ).toBeVisible();
 });
+
+test('in German, a grant that the hub did not carry out turns into a denial while it is open', async ({
+  page,
+  site,
+}) => {
+  await permit(site, 'Spätschicht Ausweis 12', 'rfid', '040BA906');
+  await readEarlier(site, 'North gate', 'rfid', '040BA906');
+  await signIn(page, site, 'admin', { path: 'history', language: 'de' });
+  await rows(page, /Gewährt: gültige Berechtigung/).click();
+  await expect(page.getByText('Über die Gruppe Perimeter')).toBeVisible();
+
+  const [{ id }] = (await site.admin.ok.get('/movements')).items;
+  const report = {
+    id,
+    at: null,
+    method: 'rfid',
+    direction: 'in',
+    result: 'denied',
+    reasonCode: 'device_fault',
+    value: null,
+  } as const;
+  await site.services.access.recordEvent(site.barrier('North gate'), report);
+  await expect(page.getByText('Gewährt, aber nicht ausgeführt')).toBeVisible();
+  await screenshot(page, 'history-undelivered-de', [PHONE, DESKTOP]);
+  await page.keyboard.press('Escape');
+  await expect(rows(page, /Spätschicht/)).toHaveAccessibleName(
+    /Nicht ausgeführt: Gerätestörung/,
+  );
+  await screenshot(page, 'history-de', [PHONE, TABLET]);
+});

@@ -11,6 +11,8 @@ import { HolderLink, NextSteps } from './NextSteps';
 
 /** A report that took longer than this waited somewhere, which is worth saying. */
 const NOTABLE_DELAY = 15 * SECOND;
+/** A longer one would push the outcome out of the title's two lines. */
+const LONGEST_NAME_IN_TITLE = 20;
 
 interface Props {
   movementId: string | null;
@@ -39,22 +41,23 @@ function Why({
   });
   const movement = query.data;
 
-  function titleOf(shown: MovementDetail): string {
-    const name = shown.method === 'cloud' ? null : words.nameOf(shown);
-    return name
-      ? t(`why.${shown.result}`, { name })
-      : t(`why.barrier_${shown.result}`, { name: shown.barrierName });
-  }
-
-  function subtitleOf(shown: MovementDetail): string {
-    const { barrierName, at, plate, holderName } = shown;
-    return [
+  function headOf(shown: MovementDetail): { title: string; subtitle: string } {
+    const { barrierName, at, plate, holderName, result } = shown;
+    const who = shown.method === 'cloud' ? null : words.nameOf(shown);
+    const name = who ?? barrierName;
+    const fits = name.length <= LONGEST_NAME_IN_TITLE;
+    const about = [
+      !fits && who,
       barrierName,
       `${time.date(at)}, ${time.seconds(at)}`,
       plate && holderName,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ];
+    return {
+      title: fits
+        ? t(who ? `why.${result}` : `why.barrier_${result}`, { name })
+        : t(`why.it_${result}`),
+      subtitle: about.filter(Boolean).join(' · '),
+    };
   }
 
   return (
@@ -62,8 +65,7 @@ function Why({
       visible
       modal
       onClose={onClose}
-      title={movement ? titleOf(movement) : t('why.loading')}
-      subtitle={movement && subtitleOf(movement)}
+      {...(movement ? headOf(movement) : { title: t('why.loading') })}
       footer={movement && <NextSteps movement={movement} onLeave={onClose} />}
     >
       <Loaded query={query}>
