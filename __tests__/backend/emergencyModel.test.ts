@@ -91,6 +91,7 @@ const script = fc.array(fc.tuple(step, fc.boolean()), {
 
 const seen = {
   secured: 0,
+  securedOnStalledLink: 0,
   unsecured: 0,
   excusedOpenings: 0,
   denials: 0,
@@ -323,10 +324,13 @@ async function play(steps: [any, boolean][]) {
         violations.push(`${name} shows the lock as ${lock}`);
       if (emergency) seen[emergency.secured ? 'secured' : 'unsecured'] += 1;
       if (!emergency?.secured) continue;
+      if (link.stalled) seen.securedOnStalledLink += 1;
       // A stalled link can hide a change, but for 15 s at most.
-      const justified = link.stalled
-        ? clock.monotonic() - stalledAt <= 15_250
-        : hub.connected && toldToLock && steel.position === 'closed' && !fire;
+      const justified =
+        toldToLock &&
+        (link.stalled
+          ? clock.monotonic() - stalledAt <= 15_250
+          : hub.connected && steel.position === 'closed' && !fire);
       if (!justified)
         violations.push(`${name} is called secured while ${steel.position}`);
     }

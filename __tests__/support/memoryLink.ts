@@ -26,10 +26,11 @@ export class MemoryLink {
     let session: HubSession | undefined;
     let open = true;
     const later = (step: () => void) => this.queue.push(() => open && step());
-    const hangUp = () => {
+    const hangUp = (heard = true) => {
       if (!open) return;
       open = false;
-      session?.closed();
+      if (heard) session?.closed();
+      else this.queue.push(() => session?.closed());
       queueMicrotask(() => listener.closed('hung up'));
     };
     this.hangUp = hangUp;
@@ -44,7 +45,7 @@ export class MemoryLink {
           bufferedAmount: 0,
           pause() {},
           resume() {},
-          terminate: hangUp,
+          terminate: () => hangUp(),
           send: frame => {
             const messages = [JSON.parse(frame)].flat();
             if (open) messages.forEach(message => this.onSent?.(message));
@@ -59,7 +60,8 @@ export class MemoryLink {
     });
     return {
       send: frame => void later(() => session?.receive(frame)),
-      close: hangUp,
+      // A hub that gives up on a stalled link cannot tell the backend so.
+      close: () => hangUp(!this.stalled),
     };
   };
 
