@@ -55,6 +55,8 @@ export const personPreview = z.object({
   firstMovementAt: instant.nullable(),
   lastMovementAt: instant.nullable(),
   activity: z.number(),
+  /** Notes of operators that mention the name or a credential. */
+  notes: z.number(),
 });
 export type PersonPreview = z.infer<typeof personPreview>;
 
@@ -68,5 +70,6 @@ export const personExport = z.object({
   activity: z.array(
     activityEntry.pick({ at: true, action: true, name: true, changes: true }),
   ),
+  notes: z.array(z.string()),
 });
 export type PersonExport = z.infer<typeof personExport>;

@@ -82,6 +82,76 @@ describe("a person's request", () => {
     ]);
   });
 
+  test('the first letters of an erased name leave the search index, and a later holder is still found', async () => {
+    const site = await permittingSite();
+    await site.permit('Zyxwv Porter', { rfid: 'AA01' });
+    await site.permit('Night porter', { rfid: 'BB02' });
+    await site.pass('rfid', 'AA01');
+    await site.pass('rfid', 'BB02');
+    const stems = async () =>
+      (await site.tables()).laneStems!.map(row => row.stem).sort();
+
+    await site.privacy('erase', { by: 'name', value: 'Zyxwv Porter' });
+    expect(await stems()).toEqual(['nig', 'por']);
+    await site.permit('Zyx Haulage', { rfid: 'CC03' });
+    await site.pass('rfid', 'CC03');
+    expect(await stems()).toEqual(['hau', 'nig', 'por', 'zyx']);
+  });
+
+  test('a name, plate or number that the desk typed into a note is exported and blanked, and the rest of the note stays', async () => {
+    const site = await permittingSite();
+    const barrierId = site.ids.north;
+    await site.permit('Zyxwv Żółć', {
+      plate: 'GÖ-AB-123',
+      phone: '+491701234567',
+      keyswitch: '2',
+    });
+    const opened = 'ZYXWV zolc in göab123, call 0170 1234567 at gate 2';
+    const other = 'Zyxwv Żółćson and GÖ-AB-1234';
+    for (const note of [opened, other])
+      await site.command({ action: 'open', barrierId, note });
+    await site.command({ action: 'lock', barrierId, note: 'GÖ AB 123 stuck' });
+    await site.pass('rfid', 'FF09');
+    await site.command({ action: 'unlock', barrierId });
+    const note = 'Threat by Zyxwv Żółć';
+    await site.command({ action: 'emergency_lock', barrierId, note });
+    await site.command({
+      action: 'emergency_release',
+      barrierId,
+      confirmName: 'north',
+    });
+    const query = { by: 'name', value: 'Zyxwv Żółć' };
+
+    expect(await site.privacy('preview', query)).toMatchObject({ notes: 3 });
+    expect((await site.privacy('export', query)).notes).toEqual([
+      'GÖ AB 123 stuck',
+      note,
+      opened,
+    ]);
+    await site.privacy('erase', query);
+    expect(
+      JSON.stringify(await site.tables()).replaceAll(other, ''),
+    ).not.toMatch(/zyxwv|AB.?123|1234567/i);
+    expect((await site.movements()).map((each: any) => each.note)).toEqual([
+      null,
+      other,
+      '[…] in […], call […] at gate 2',
+    ]);
+  });
+
+  test('a plate that was taken off a permission before any read leaves the activity log', async () => {
+    const site = await permittingSite();
+    const { id } = await site.permit('Delivery van 4', { plate: 'B-XY-123' });
+    await site.admin.ok.put(`/permissions/${id}`, {
+      credentials: [{ method: 'plate', value: 'B-ZZ-9' }],
+    });
+    const query = { by: 'plate', value: 'B-XY-123' };
+    expect(await site.privacy('preview', query)).toMatchObject({ notes: 1 });
+    await site.privacy('erase', query);
+    expect(JSON.stringify(await site.tables())).not.toMatch(/XY.?123/i);
+    expect(await site.pass('anpr', 'B-ZZ-9')).toMatchObject({ granted: true });
+  });
+
   test('the next holder of a tag can be left out', async () => {
     const site = await permittingSite();
     const leaver = await site.permit('Leaver', { rfid: 'AA01' });

@@ -109,4 +109,34 @@ describe('retention', () => {
       .poll(async () => (await site.tables()).movements)
       .toMatchObject([{ plate: 'B-NEW-1' }]);
   });
+
+  test("after a year a barrier's counts and the first letters of a guest go, and the site's counts stay", async () => {
+    const site = await permittingSite();
+    const validTo = toIso(site.clock.now() + DAY);
+    await site.permit('Zyxwv', { rfid: 'AA01' }, { validTo });
+    await site.pass('rfid', 'AA01');
+    site.clock.setDate(site.clock.now() + 4 * DAY);
+    await site.pass('rfid', 'BB02');
+    for (let days = 0; days < 365; days += 5) {
+      site.clock.setDate(site.clock.now() + 5 * DAY);
+      await site.admin.ok.get('/settings');
+    }
+    await site.backend.services.retention.purge();
+
+    const { counts, laneStems } = await site.tables();
+    expect(laneStems).toEqual([]);
+    expect(counts!.filter(row => row.scope === site.ids.north)).toHaveLength(1);
+    const stats = (query: string) => site.admin.get(`/stats?${query}`);
+    const north = `barrierId=${site.ids.north}`;
+    expect(
+      (await stats(`from=2027-01-10&to=2028-01-10&${north}`)).body,
+    ).toMatchObject({ granted: 0, denied: 1 });
+    expect(
+      (await stats(`from=2027-01-06&to=2027-01-10&${north}`)).body,
+    ).toMatchObject({ code: 'range_too_old' });
+    expect((await stats('from=2027-01-06&to=2027-01-10')).body).toMatchObject({
+      granted: 1,
+      denied: 1,
+    });
+  });
 });

@@ -17,6 +17,20 @@ const SUMS = sql.join(
   ),
 );
 
+export function oldestCountOfNextScope(
+  db: Kysely<Tables>,
+  after: string,
+): Promise<{ scope: string; at: number } | undefined> {
+  return db
+    .selectFrom('counts')
+    .select(['scope', 'at'])
+    .where('scope', '>', after)
+    .orderBy('scope')
+    .orderBy('at')
+    .limit(1)
+    .executeTakeFirst();
+}
+
 /** Adds up a scope's quarter hours for each span that has any, in one statement and so from one moment. */
 export async function countsIn(
   db: Kysely<Tables>,

@@ -41,6 +41,14 @@ export const PARTS: readonly Ageing[] = [
   },
 ];
 
+export function countsOf(scope: string): Ageing {
+  return {
+    table: 'counts',
+    key: ['scope', 'at'],
+    endedBefore: time => sql`scope = ${scope} and at < ${time}`,
+  };
+}
+
 export async function countEnded(
   db: Db,
   { table, endedBefore }: Ageing,

@@ -8,6 +8,7 @@ import type { Foundation } from '../../foundation';
 import { Access } from './access';
 import { listActivity } from './activityReader';
 import { CredentialFinder } from './credentialFinder';
+import { Keypads } from './keypads';
 import { Lanes } from './lanes';
 import { MovementExport } from './movementExport';
 import { MovementLog } from './movementLog';
@@ -24,6 +25,8 @@ export interface Movements
   export: MovementExport['create'];
   /** To be committed after movements or permissions were deleted or made anonymous. */
   forgetUnusedHolders(from?: number, to?: number): Change[];
+  /** Takes the first letters of forgotten holders out of the search index. */
+  forgetUnusedStems(): Promise<void>;
 }
 
 export interface History {
@@ -59,13 +62,20 @@ export async function createHistory(
       bySeq: reader.bySeq.bind(reader),
       export: exporter.create.bind(exporter),
       forgetUnusedHolders: (from, to) => [forgetUnusedHolders(from, to)],
+      forgetUnusedStems: () => lanes.forgetUnusedStems(db),
     },
     permissions: new Permissions(
       foundation,
       needs,
       await highest(db, 'holders', 'id'),
     ),
-    access: new Access(foundation, needs, finder, log),
+    access: new Access(
+      foundation,
+      needs,
+      finder,
+      log,
+      await Keypads.load(foundation),
+    ),
     activityLog: {
       list: (role, query) =>
         listActivity(db, needs.settings.current().timezone, role, query),

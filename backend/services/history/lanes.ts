@@ -2,7 +2,12 @@ import { plateKey } from '../../../domain/access/credentials';
 import { foldWords } from '../../../domain/access/search';
 import type { Database } from '../../database';
 import { afterwards, type Change, put } from '../../database/change';
-import { plateStem, wordStem } from '../../database/queries/laneStems';
+import {
+  deleteStemIfUnused,
+  plateStem,
+  unusedWordStems,
+  wordStem,
+} from '../../database/queries/laneStems';
 import type { LaneRow } from '../../database/tables/history';
 
 /** Forgetting one costs only a write that changes nothing. */
@@ -93,6 +98,15 @@ export class Lanes {
             afterwards(() => this.savedStems.add(key)),
           ];
     });
+  }
+
+  async forgetUnusedStems(db: Database): Promise<void> {
+    for (const stem of await unusedWordStems(db)) {
+      await db.commit([
+        deleteStemIfUnused(stem),
+        afterwards(() => this.savedStems.clear()),
+      ]);
+    }
   }
 
   /** Null when the filter leaves out no lane. */

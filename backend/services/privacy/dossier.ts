@@ -1,3 +1,4 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import {
   isSecret,
   matchKey,
@@ -23,7 +24,12 @@ import type { ActivityRow } from '../../database/tables/history';
 import type { Foundation } from '../../foundation';
 import { callerNumber } from '../history/credentialFinder';
 import { keyOf } from '../history/storedPermission';
+import { spellingOf } from './mentions';
 import type { PrivacyNeeds } from './needs';
+import { findMentions, type Mentions } from './notes';
+
+/** A shorter credential, such as key switch 1, cannot be told from the other words of a note. */
+const SHORTEST_MENTIONED = 4;
 
 /** A permission, or what is left of a deleted one. */
 export interface Holding {
@@ -32,6 +38,7 @@ export interface Holding {
   permission: Permission | null;
   /** One for each name that it has had. */
   holders: number[];
+  names: string[];
   edits: ActivityRow[];
 }
 
@@ -41,6 +48,7 @@ export interface Dossier {
   spared: Holding[];
   /** Oldest first. */
   movements: MovementTrace[];
+  mentions: Mentions;
 }
 
 interface Credential {
@@ -81,10 +89,21 @@ export class DossierFinder {
     const movements = [
       ...new Map(traces.flat().map(trace => [trace.seq, trace])).values(),
     ];
+    // What a namesake or the tag's next holder also goes by may be about them.
+    const shared = spared.flatMap(spellingsOfHolding);
+    const spellings = [
+      ...(credential ? spellingsOf(credential) : [spellingOf(value)]),
+      ...included.flatMap(spellingsOfHolding),
+    ].filter(spelling => spelling !== '' && !shared.includes(spelling));
     return {
       included,
       spared,
       movements: movements.sort((a, b) => a.at - b.at),
+      mentions: await findMentions(
+        this.foundation.db,
+        spellings,
+        new Set(included.flatMap(each => each.edits).map(edit => edit.detail)),
+      ),
     };
   }
 
@@ -174,9 +193,26 @@ export class DossierFinder {
       holderName,
       permission,
       holders: holders.map(holder => holder.id),
+      names: [holderName, ...holders.map(holder => holder.name)],
       edits,
     };
   }
+}
+
+function spellingsOf({ method, value }: Credential): string[] {
+  if (isSecret(method)) return [];
+  const national =
+    method === 'phone' && parsePhoneNumberFromString(value)?.formatNational();
+  return [value, national || '']
+    .map(spellingOf)
+    .filter(spelling => spelling.length >= SHORTEST_MENTIONED);
+}
+
+function spellingsOfHolding(holding: Holding): string[] {
+  return [
+    ...holding.names.map(spellingOf),
+    ...credentialsOf(holding).flatMap(spellingsOf),
+  ];
 }
 
 export function credentialsOf({ permission }: Holding): Credential[] {

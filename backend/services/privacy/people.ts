@@ -16,6 +16,7 @@ import {
 import type { Foundation } from '../../foundation';
 import { credentialsOf, DossierFinder, type Dossier } from './dossier';
 import { batchesOf, type PrivacyNeeds } from './needs';
+import { eraseMentions } from './notes';
 
 /** Answers a person's request to see or erase their data. The log says that it was done, never for whom. */
 export class People {
@@ -67,6 +68,7 @@ export class People {
           ) as Partial<ActivityEntry>;
           return { at: toIso(at), action, name, changes };
         }),
+      notes: dossier.mentions.notes,
     };
   }
 
@@ -78,6 +80,7 @@ export class People {
     const { included } = dossier;
     const holders = included.flatMap(each => each.holders);
 
+    await eraseMentions(db, dossier.mentions);
     for (const batch of batchesOf(dossier.movements)) {
       await db.commit([
         anonymiseMovements(
@@ -103,12 +106,18 @@ export class People {
         subject: 'person',
       }),
     ]);
+    await movements.forgetUnusedStems();
     await db.scrub();
     return previewOf(dossier);
   }
 }
 
-function previewOf({ included, spared, movements }: Dossier): PersonPreview {
+function previewOf({
+  included,
+  spared,
+  movements,
+  mentions,
+}: Dossier): PersonPreview {
   return {
     permissions: [...included, ...spared]
       .sort((a, b) => a.id.localeCompare(b.id))
@@ -126,6 +135,7 @@ function previewOf({ included, spared, movements }: Dossier): PersonPreview {
     firstMovementAt: toIso(movements[0]?.at ?? null),
     lastMovementAt: toIso(movements.at(-1)?.at ?? null),
     activity: included.reduce((sum, each) => sum + each.edits.length, 0),
+    notes: mentions.notes.length,
   };
 }
 

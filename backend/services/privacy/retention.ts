@@ -2,8 +2,10 @@ import type { Cancel } from '../../../domain/clock';
 import { recordKind, type RetentionImpact } from '../../../domain/privacy';
 import { DAY, HOUR, MINUTE, toIso } from '../../../domain/time';
 import { query } from '../../database/change';
+import { oldestCountOfNextScope } from '../../database/queries/counts';
 import {
   countEnded,
+  countsOf,
   deleteEnded,
   endedPermissions,
   PARTS,
@@ -13,6 +15,7 @@ import {
 import { highest } from '../../database/queries/streams';
 import type { Foundation } from '../../foundation';
 import { oneAtATime } from '../oneAtATime';
+import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from '../stats/counting';
 import { BATCH, type PrivacyNeeds } from './needs';
 
 const BATCHES_PER_SCRUB = 5;
@@ -104,6 +107,8 @@ export class Retention {
           movements.forgetUnusedHolders(from, from + HOLDERS_PER_STEP - 1),
         );
       }
+      if (!this.stopped) await movements.forgetUnusedStems();
+      await this.deleteBarrierCounts();
     });
   }
 
@@ -120,12 +125,27 @@ export class Retention {
     }
   }
 
-  private async deleteRows(ageing: Ageing): Promise<number> {
+  /** One barrier at a time, since the counts' only index begins with the barrier. */
+  private async deleteBarrierCounts(): Promise<void> {
+    const { db, clock } = this.foundation;
+    const before = clock.now() - BARRIER_COUNTS_KEPT_MS;
+    let oldest = await oldestCountOfNextScope(db.longRead, '');
+    while (oldest && !this.stopped) {
+      const { scope, at } = oldest;
+      if (scope !== WHOLE_SITE && at < before)
+        await this.inBatches(() => this.deleteRows(countsOf(scope), before));
+      oldest = await oldestCountOfNextScope(db.longRead, scope);
+    }
+  }
+
+  private async deleteRows(
+    ageing: Ageing,
+    before = this.cutoff(),
+  ): Promise<number> {
     let deleted = 0;
     await this.foundation.db.commit([
       query(
-        async db =>
-          (deleted = await deleteEnded(db, ageing, this.cutoff(), BATCH)),
+        async db => (deleted = await deleteEnded(db, ageing, before, BATCH)),
       ),
     ]);
     return deleted;

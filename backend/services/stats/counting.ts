@@ -1,4 +1,4 @@
-import { MINUTE } from '../../../domain/time';
+import { DAY, MAX_RANGE_DAYS, MINUTE } from '../../../domain/time';
 import {
   movementMethod,
   type MovementMethod,
@@ -12,6 +12,9 @@ export const QUARTER = 15 * MINUTE;
 
 /** The site has rows of its own, so that its year is 35,000 rows however many barriers it has. */
 export const WHOLE_SITE = 'site';
+
+/** The longest range that ends today or yesterday. The site's own rows are few, and stay. */
+export const BARRIER_COUNTS_KEPT_MS = (MAX_RANGE_DAYS + 2) * DAY;
 
 type Amounts = Omit<CountRow, 'scope' | 'at'>;
 interface Place {

@@ -5,6 +5,7 @@ import {
   type StatsExportQuery,
   type StatsQuery,
 } from '../../../domain/stats';
+import { MAX_RANGE_DAYS } from '../../../domain/time';
 import { movementMethod } from '../../../domain/vocabulary';
 import type { Actor } from '../../actor';
 import { countsIn, type SpanCounts } from '../../database/queries/counts';
@@ -13,7 +14,7 @@ import { found, invalid } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../history/activity';
 import type { Site } from '../site';
-import { WHOLE_SITE } from './counting';
+import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from './counting';
 import { statsCsv, statsPdf } from './report';
 import { siteIso, spansOf } from './spans';
 
@@ -23,7 +24,7 @@ export interface Statistics {
 }
 
 export async function createStats(
-  { db }: Foundation,
+  { db, clock }: Foundation,
   {
     settings,
     site,
@@ -42,6 +43,15 @@ export async function createStats(
 
     const { timezone } = settings.current();
     const spans = spansOf(query, timezone);
+    // Zeros would say that nobody passed.
+    const keptFrom = clock.now() - BARRIER_COUNTS_KEPT_MS;
+    if (query.barrierId && spans.some(({ start }) => start < keptFrom)) {
+      throw invalid(
+        'from',
+        `A barrier's figures reach back ${MAX_RANGE_DAYS} days`,
+        'range_too_old',
+      );
+    }
     const rows = await countsIn(db.longRead, scope, spans);
     const byStart = new Map(rows.map(row => [row.start, row]));
     const total = (column: keyof SpanCounts): number =>

@@ -38,12 +38,19 @@ export function PersonActions({
     });
   });
   const erase = useApiMutation(api => api.post('/privacy/erase', query), {
-    invalidates: ['permissions', 'movements', 'activity'],
+    invalidates: [
+      'permissions',
+      'movements',
+      'activity',
+      'emergencies',
+      'alerts',
+    ],
     onSuccess: onErased,
   });
 
   const permissions = held.permissions.filter(each => each.included);
-  const disabled = outdated || permissions.length + held.movements === 0;
+  const disabled =
+    outdated || permissions.length + held.movements + held.notes === 0;
   return (
     <>
       {save.error && <Notice tone="danger">{errorWords(save.error)}</Notice>}
@@ -78,6 +85,9 @@ export function PersonActions({
         onConfirm={erase.mutate}
         onCancel={() => setConfirming(false)}
       >
+        {held.notes > 0 && (
+          <Notice>{t('blanksNotes', { count: held.notes })}</Notice>
+        )}
         {permissions.some(
           ({ status }) => status === 'active' || status === 'upcoming',
         ) && <Notice tone="warn">{t('losesAccess')}</Notice>}

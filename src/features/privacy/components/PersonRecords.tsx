@@ -35,7 +35,7 @@ export function PersonRecords({
     instant && time.calendarDate(time.day(instant));
 
   function show(held: PersonPreview): ReactElement {
-    if (held.permissions.length + held.movements === 0)
+    if (held.permissions.length + held.movements + held.notes === 0)
       return <Notice>{t('nothingHeld', { value: search.value })}</Notice>;
     const heading = t('heldAbout', { value: search.value });
     return (
@@ -89,6 +89,13 @@ export function PersonRecords({
           <IconRow
             icon="pencil-outline"
             title={t('records.activity', { count: held.activity })}
+          />
+        )}
+        {held.notes > 0 && (
+          <IconRow
+            icon="note-text-outline"
+            title={t('notes', { count: held.notes })}
+            detail={t('notesHint')}
           />
         )}
         <PersonActions

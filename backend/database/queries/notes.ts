@@ -1,0 +1,84 @@
+import { sql, type Kysely, type RawBuilder } from 'kysely';
+import { query, type Change } from '../change';
+import type { Tables } from '../tables';
+
+type Db = Kysely<Tables>;
+export type RowKey = string | number;
+
+/** A column that can hold what somebody typed. */
+export interface NoteColumn {
+  table: keyof Tables;
+  key: 'id' | 'seq';
+  column: 'note' | 'detail' | 'checks';
+  where: RawBuilder<unknown>;
+}
+
+const HAS_NOTE = sql`note is not null`;
+
+/** A lock or an alert that still stands is held in memory too, and is left until it has ended. */
+export const NOTE_COLUMNS: readonly NoteColumn[] = [
+  { table: 'movements', key: 'seq', column: 'note', where: HAS_NOTE },
+  { table: 'commands', key: 'id', column: 'note', where: HAS_NOTE },
+  { table: 'emergencyEntries', key: 'id', column: 'note', where: HAS_NOTE },
+  {
+    table: 'emergencies',
+    key: 'id',
+    column: 'note',
+    where: sql`${HAS_NOTE} and "releasedAt" is not null`,
+  },
+  {
+    table: 'alerts',
+    key: 'id',
+    column: 'note',
+    where: sql`${HAS_NOTE} and "clearedAt" is not null`,
+  },
+  {
+    table: 'activity',
+    key: 'seq',
+    column: 'detail',
+    where: sql`kind <> 'sign_in' and detail is not null`,
+  },
+  {
+    table: 'movements',
+    key: 'seq',
+    column: 'checks',
+    // The packed check of a lock that has facts, among which is its note.
+    where: sql`lower(checks) like '%["l",%'`,
+  },
+];
+
+export async function distinctValues(
+  db: Db,
+  { table, column, where }: NoteColumn,
+): Promise<string[]> {
+  const { rows } = await sql<{ value: string }>`
+    select distinct ${sql.ref(column)} as value from ${sql.table(table)} where ${where}`.execute(
+    db,
+  );
+  return rows.map(row => row.value);
+}
+
+export async function rowsHolding(
+  db: Db,
+  { table, key, column, where }: NoteColumn,
+  values: readonly string[],
+): Promise<{ key: RowKey; value: string }[]> {
+  const { rows } = await sql<{ key: RowKey; value: string }>`
+    select ${sql.ref(key)} as key, ${sql.ref(column)} as value from ${sql.table(table)}
+    where ${sql.ref(column)} in (${sql.join(values)}) and ${where}`.execute(db);
+  return rows;
+}
+
+/** A row that has changed since it was read is left as it is. */
+export function replaceValue(
+  { table, key, column }: NoteColumn,
+  row: { key: RowKey; value: string },
+  replacement: string,
+): Change {
+  return query(db =>
+    sql`update ${sql.table(table)} set ${sql.ref(column)} = ${replacement}
+    where ${sql.ref(key)} = ${row.key} and ${sql.ref(column)} = ${row.value}`.execute(
+      db,
+    ),
+  );
+}

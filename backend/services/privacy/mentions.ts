@@ -1,0 +1,37 @@
+import { foldWords } from '../../../domain/access/search';
+
+const BLANK = '[…]';
+const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+
+/** What all spellings of a name, plate or number have in common. */
+export function spellingOf(text: string): string {
+  return foldWords(text).replaceAll(' ', '');
+}
+
+/** Blanks each run of whole words that spells one of `spellings`: "Ann Lee" is not in "Joann Leeds". */
+export function withoutMentions(
+  text: string,
+  spellings: readonly string[],
+): string {
+  const words = Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
+    spelling: spellingOf(word),
+    start: index,
+    end: index + word.length,
+  }));
+  let kept = '';
+  let position = 0;
+  words.forEach(({ start }, first) => {
+    if (start < position) return;
+    let run = '';
+    let mentionEnd: number | undefined;
+    for (const word of words.slice(first)) {
+      run += word.spelling;
+      if (!spellings.some(spelling => spelling.startsWith(run))) break;
+      if (spellings.includes(run)) mentionEnd = word.end;
+    }
+    if (mentionEnd === undefined) return;
+    kept += text.slice(position, start) + BLANK;
+    position = mentionEnd;
+  });
+  return kept + text.slice(position);
+}
