@@ -60,7 +60,10 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
       config: editing,
       schema: {
         summary: 'Create a permission',
-        body: permissionInput,
+        // One for a whole class of vehicles has none to list.
+        body: permissionInput.safeExtend({
+          credentials: permissionInput.shape.credentials.default([]),
+        }),
         response: { 201: permission },
       },
     },

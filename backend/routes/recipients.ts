@@ -6,6 +6,7 @@ import {
   recipientInput,
 } from '../../domain/recipient';
 import type { Services } from '../services';
+import { pageFrom, shortListQuery } from './paging';
 
 const config = { access: 'administer' } as const;
 
@@ -18,10 +19,11 @@ export const recipientRoutes: FastifyPluginAsyncZod<{
       config,
       schema: {
         summary: 'List alert recipients',
+        querystring: shortListQuery,
         response: { 200: pageOf(recipient) },
       },
     },
-    () => ({ items: recipients.list(), next: null }),
+    ({ query }) => pageFrom(recipients.list(), query),
   );
 
   app.get(

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields';
 import { user, userChanges, userInput } from '../../domain/user';
 import type { Services } from '../services';
+import { pageFrom, shortListQuery } from './paging';
 
 export const userRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
   app,
@@ -16,8 +17,11 @@ export const userRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
 
   app.get(
     '/users',
-    { config, schema: { response: { 200: pageOf(user) } } },
-    async () => ({ items: await users.list(), next: null }),
+    {
+      config,
+      schema: { querystring: shortListQuery, response: { 200: pageOf(user) } },
+    },
+    async ({ query }) => pageFrom(await users.list(), query),
   );
 
   app.get(
