@@ -157,11 +157,9 @@ describe('notifications', () => {
   });
 
   test('a refusal is reported', async () => {
-    jest
-      .mocked(notifee.requestPermission)
-      .mockResolvedValueOnce({
-        authorizationStatus: AuthorizationStatus.DENIED,
-      } as never);
+    jest.mocked(notifee.requestPermission).mockResolvedValueOnce({
+      authorizationStatus: AuthorizationStatus.DENIED,
+    } as never);
     expect(await pushGateway.register()).toBe('denied');
   });
 
@@ -187,13 +185,11 @@ describe('notifications', () => {
 describe('network', () => {
   const report = (type: string) =>
     act(() =>
-      jest
-        .mocked(NetInfo.addEventListener)
-        .mock.lastCall![0]({
-          type,
-          isConnected: type !== 'none',
-          isInternetReachable: false,
-        } as never),
+      jest.mocked(NetInfo.addEventListener).mock.lastCall![0]({
+        type,
+        isConnected: type !== 'none',
+        isInternetReachable: false,
+      } as never),
     );
 
   test('no outside host is probed, and a network without internet counts as online', () => {

@@ -128,17 +128,15 @@ describe('a mail server in trouble', () => {
     );
     await site.addRecipient(OWNER);
     await site.report('north', { fault: 'Photocell' });
-    await expect
-      .poll(site.recipients)
-      .toMatchObject([
-        {
-          waiting: 0,
-          lastDelivery: {
-            status: 'failed',
-            error: expect.stringContaining('550'),
-          },
+    await expect.poll(site.recipients).toMatchObject([
+      {
+        waiting: 0,
+        lastDelivery: {
+          status: 'failed',
+          error: expect.stringContaining('550'),
         },
-      ]);
+      },
+    ]);
     expect(site.backend.logs.join()).toContain('not delivered');
     expect(site.backend.logs.join()).not.toContain(OWNER);
   });

@@ -41,15 +41,13 @@ test("with a wrong password the message waits, and the admin reads Kannel's answ
   );
   await site.addRecipient(MOBILE);
   site.hub.status('north', { fault: 'Photocell' });
-  await expect
-    .poll(site.recipients, { timeout: 5000 })
-    .toMatchObject([
-      {
-        waiting: 1,
-        lastDelivery: {
-          status: 'retrying',
-          error: expect.stringContaining('403 Authorization failed'),
-        },
+  await expect.poll(site.recipients, { timeout: 5000 }).toMatchObject([
+    {
+      waiting: 1,
+      lastDelivery: {
+        status: 'retrying',
+        error: expect.stringContaining('403 Authorization failed'),
       },
-    ]);
+    },
+  ]);
 }, 40_000);

@@ -28,19 +28,17 @@ const noise = fc.oneof(
 
 /** A right message with one or two of its fields spoilt. */
 function spoilt(messages: object[]) {
-  return fc
-    .constantFrom(...messages)
-    .chain(message =>
-      fc
-        .tuple(
-          fc.uuid(),
-          fc.dictionary(fc.constantFrom(...Object.keys(message)), oddValue, {
-            minKeys: 1,
-            maxKeys: 2,
-          }),
-        )
-        .map(([id, changes]) => JSON.stringify({ ...message, id, ...changes })),
-    );
+  return fc.constantFrom(...messages).chain(message =>
+    fc
+      .tuple(
+        fc.uuid(),
+        fc.dictionary(fc.constantFrom(...Object.keys(message)), oddValue, {
+          minKeys: 1,
+          maxKeys: 2,
+        }),
+      )
+      .map(([id, changes]) => JSON.stringify({ ...message, id, ...changes })),
+  );
 }
 
 function cutShort(frames: fc.Arbitrary<string>) {
