@@ -151,7 +151,10 @@ describe('locking', () => {
 
   test('twice at once makes one record, and a real lock ends a drill', async () => {
     const site = await perimeter();
-    await Promise.all([site.lock({ drill: true }), site.lock({ drill: true })]);
+    const [first] = await Promise.all([
+      site.lock({ drill: true }),
+      site.lock({ drill: true }),
+    ]);
     expect((await site.operator.ok.get('/emergencies')).items).toMatchObject([
       { drill: true },
     ]);
@@ -160,6 +163,7 @@ describe('locking', () => {
     expect((await site.operator.ok.get('/emergencies')).items).toMatchObject([
       { drill: false },
     ]);
+    expect((await site.ended(first.id)).drill).toBe(true);
   });
 
   test('an offline member stays covered and learns the lock from its policy, with no command replayed', async () => {

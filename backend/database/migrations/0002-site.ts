@@ -39,6 +39,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('userId', 'text')
     .addColumn('userName', 'text', required)
     .addColumn('emergencyId', 'text')
+    .addColumn('drill', 'integer', required)
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await schema

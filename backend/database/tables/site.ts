@@ -22,6 +22,7 @@ export interface CommandRow {
   userId: string | null;
   userName: string;
   emergencyId: string | null;
+  drill: 0 | 1;
   createdAt: number;
 }
 

@@ -20,7 +20,13 @@ export const PENDING: Outcome = { status: 'pending', reason: null };
 export const NO_ANSWER: Outcome = { status: 'timeout', reason: 'no_answer' };
 export const SUPERSEDED: Outcome = { status: 'failed', reason: 'superseded' };
 
-export function orderOf(input: CommandInput, sender: Sender): Order {
+export function orderOf(
+  input: Pick<
+    CommandInput,
+    'action' | 'outputName' | 'durationSeconds' | 'note'
+  >,
+  sender: Sender,
+): Order {
   return {
     action: input.action,
     outputName: input.outputName ?? null,
@@ -39,9 +45,9 @@ export function newCommandRow(
   sender: Sender,
   {
     members,
-    emergencyId,
+    lock,
     now,
-  }: { members: readonly Barrier[]; emergencyId: string | null; now: number },
+  }: { members: readonly Barrier[]; lock?: EmergencyRow; now: number },
 ): CommandRow {
   const { by: _by, ...order } = orderOf(input, sender);
   return {
@@ -52,7 +58,8 @@ export function newCommandRow(
     direction: input.direction ?? null,
     userId: sender.id,
     userName: sender.name,
-    emergencyId,
+    emergencyId: lock?.id ?? null,
+    drill: lock?.drill ?? 0,
     createdAt: now,
   };
 }
@@ -64,7 +71,6 @@ export function describeCommand(
     results: stored,
   }: { row: CommandRow; results: readonly CommandResult[] },
   otherwise: Outcome,
-  lock?: EmergencyRow,
 ): Command {
   const { memberIds, userName: _userName, createdAt, ...asStored } = row;
   const byBarrier = new Map<string, Outcome>(
@@ -77,7 +83,7 @@ export function describeCommand(
   return {
     ...asStored,
     site: isSite(row),
-    drill: lock?.drill === 1,
+    drill: row.drill === 1,
     createdAt: toIso(createdAt),
     ...outcomeOf(results),
     results,

@@ -68,7 +68,7 @@ export class Commands {
     if (only && conflict) {
       const now = this.foundation.clock.now();
       const denial = this.consequences.refused(
-        newCommandRow(input, sender, { members, emergencyId: null, now }),
+        newCommandRow(input, sender, { members, now }),
         only,
         conflict,
         now,

@@ -11,9 +11,7 @@ import { afterwards, insert, type Change } from '../../database/change';
 import {
   findCommand,
   unfinishedCommands,
-  type StoredCommand,
 } from '../../database/queries/commands';
-import { findEmergency } from '../../database/queries/emergencies';
 import type { CommandRow, EmergencyRow } from '../../database/tables/site';
 import type { Foundation } from '../../foundation';
 import type { HubLines } from '../../links/hubLines';
@@ -61,9 +59,7 @@ export class Dispatch {
   /** Commands cut off by a stop wait out the rest of their time. They are not sent again. */
   async resume(): Promise<void> {
     for (const stored of await unfinishedCommands(this.foundation.db)) {
-      this.arm(
-        this.flights.add(stored.row, await this.describe(stored, PENDING)),
-      );
+      this.arm(this.flights.add(stored.row, describeCommand(stored, PENDING)));
     }
   }
 
@@ -74,7 +70,7 @@ export class Dispatch {
   async get(id: string): Promise<Command> {
     return (
       this.flights.get(id)?.command ??
-      this.describe(
+      describeCommand(
         found(await findCommand(this.foundation.db, id), 'command'),
         NO_ANSWER,
       )
@@ -90,18 +86,14 @@ export class Dispatch {
     alongside = [],
   }: Launch): Promise<Command> {
     const at = this.foundation.clock.now();
-    const row = newCommandRow(input, sender, {
-      members,
-      emergencyId: lock?.id ?? null,
-      now: at,
-    });
+    const row = newCommandRow(input, sender, { members, lock, now: at });
     const refused = members.flatMap(member => {
       const reason = refusalAt(member);
       return reason
         ? { member, barrierId: member.id, status: 'failed' as const, reason }
         : [];
     });
-    const command = describeCommand({ row, results: refused }, PENDING, lock);
+    const command = describeCommand({ row, results: refused }, PENDING);
     const changes = [
       ...alongside,
       insert('commands', row),
@@ -166,17 +158,6 @@ export class Dispatch {
       row.action === 'close' ||
       pulseMsOf(row, barrier) !== undefined
     );
-  }
-
-  private async describe(
-    stored: StoredCommand,
-    otherwise: Outcome,
-  ): Promise<Command> {
-    const { emergencyId } = stored.row;
-    const lock = emergencyId
-      ? await findEmergency(this.foundation.db, emergencyId)
-      : undefined;
-    return describeCommand(stored, otherwise, lock);
   }
 
   private noteOnTheSpot(
