@@ -43,8 +43,12 @@ export const activityEntry = z.object({
   /** Why a command or sign-in failed, or what caused an automatic change. */
   reason: z.string().nullable(),
   outputName: z.string().nullable(),
+  /** The output's label at the time, if it had one. */
+  outputLabel: z.string().nullable(),
   durationSeconds: z.number().nullable(),
   note: z.string().nullable(),
+  /** The command belonged to an emergency drill. */
+  drill: z.boolean(),
   changes: z.array(fieldChange),
 });
 export type ActivityEntry = z.infer<typeof activityEntry>;

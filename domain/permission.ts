@@ -12,7 +12,7 @@ export const credentialInput = z
     id: id.nullish(),
     method: credentialMethod,
     value: line(256).nullish(),
-    revoked: z.boolean().optional(),
+    revoked: z.boolean().nullish(),
   })
   .superRefine((input, context) => {
     const missing = input.id || input.method === 'qr' ? null : 'Enter a value';
@@ -32,11 +32,11 @@ const permissionFields = z.object({
   validFrom: instant,
   validTo: instant.nullish(),
   /** In the site's zone. With none, any time. */
-  weeklyWindows: z.array(weeklyWindow).max(100).optional(),
+  weeklyWindows: z.array(weeklyWindow).max(100).nullish(),
   vehicleClass: line(40).nullish(),
   /** Admits every vehicle of `vehicleClass`, with no credential. */
-  anyOfClass: z.boolean().optional(),
-  revoked: z.boolean().optional(),
+  anyOfClass: z.boolean().nullish(),
+  revoked: z.boolean().nullish(),
 });
 
 export const permissionInput = permissionFields.superRefine(

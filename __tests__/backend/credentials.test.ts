@@ -135,6 +135,38 @@ test('five wrong PINs block that keypad for a minute, also for a right one', asy
   expect(await site.reasons('pin', '7777', '4821')).toEqual([UNKNOWN, OK]);
 });
 
+test('a restart neither forgets wrong PINs nor lifts or stretches a block', async () => {
+  const site = await permitSite();
+  await site.permit('pin', '4821');
+  const restart = async () => {
+    await site.backend.restart();
+    await site.reconnect();
+  };
+  await site.reasons('pin', '1111', '2222', '4821', '3333');
+  await site.wait(50_000);
+  await restart();
+  expect(await site.reasons('pin', '4444', '4821', '5555')).toEqual([
+    UNKNOWN,
+    OK,
+    UNKNOWN,
+  ]);
+  await site.wait(55_000);
+  await site.reasons('pin', '1', '2', '3', '4', '5');
+  await restart();
+  expect(await site.reasons('pin', '4821')).toEqual(['too_many_attempts']);
+  await site.wait(5000);
+  expect(await site.reasons('pin', '6666', '4821')).toEqual([UNKNOWN, OK]);
+});
+
+test('a number saved with its national zero after the country code is the number that calls', async () => {
+  const site = await permitSite();
+  const { credentials } = await site.permit('phone', '+49 0151 12345678');
+  expect(await site.reasons('phone', '+4915112345678', '015112345678')).toEqual(
+    [OK, OK],
+  );
+  expect(credentials[0].value).toBe('+4915112345678');
+});
+
 test('PINs sent all at once get no more than five tries', async () => {
   const site = await permitSite();
   const answers = await Promise.all(

@@ -36,7 +36,7 @@ test('a plate permitted only tomorrow is denied today, with every check and its 
     at: '2027-01-06T13:00:00.000Z',
   });
   expect(movement.checks).toEqual([
-    { check: 'emergency_lock', passed: true, lockName: null },
+    { check: 'emergency_lock', passed: true, lockName: null, drill: null },
     { check: 'credential', passed: true, anyOfClass: null },
     { check: 'revocation', passed: true, revoked: null },
     {
@@ -201,6 +201,23 @@ test('a refused Open on a locked barrier is a denied movement, and the lock itse
     passed: false,
     lockedBy: 'Desk 2',
   });
+});
+
+test('a drill reads as a drill in the checks and the activity log, until a real lock joins it', async () => {
+  const site = await permitSite();
+  const lockCheck = async () =>
+    (await site.detail(await site.present('rfid', 'AA01'))).checks[0];
+  await site.command({ action: 'emergency_lock', site: true, drill: true });
+  expect(await lockCheck()).toMatchObject({ passed: false, drill: true });
+  await site.command({ action: 'emergency_lock', barrierId: site.ids.north });
+  expect(await lockCheck()).toMatchObject({ passed: false, drill: false });
+  expect(
+    (
+      await site.admin.ok.get(
+        `/activity?kind=command&barrierId=${site.ids.north}`,
+      )
+    ).items,
+  ).toMatchObject([{ drill: false }, { drill: true }]);
 });
 
 test('old rows read as they did after renames and deletions', async () => {

@@ -36,6 +36,29 @@ test('bad input is refused by field, and nothing is saved', async () => {
   expect((await admin.ok.get('/permissions')).items).toEqual([]);
 });
 
+test('another program may send null for what it does not use, and the last day of 9999 for no end', async () => {
+  const site = await permitSite();
+  const { id } = await site.permit('', '', {
+    credentials: [{ id: null, method: 'rfid', value: 'AA01', revoked: null }],
+    validTo: '9999-12-31T23:59:59-05:00',
+    weeklyWindows: null,
+    vehicleClass: null,
+    anyOfClass: null,
+    revoked: null,
+  });
+  expect((await site.admin.ok.get('/permissions')).items).toMatchObject([
+    { id, status: 'active', weeklyWindows: [], revoked: false },
+  ]);
+  expect(await site.detail(await site.present('rfid', 'AA01'))).toMatchObject({
+    result: 'granted',
+  });
+
+  await site.admin.ok.put(`/permissions/${id}`, { revoked: true });
+  expect(
+    await site.admin.ok.put(`/permissions/${id}`, { revoked: null }),
+  ).toMatchObject({ revoked: true });
+});
+
 test('a tag in another spelling is in use, and the refusal names who has it', async () => {
   const site = await permitSite();
   const { id } = await site.permit('rfid', '040BA906');

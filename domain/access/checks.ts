@@ -15,7 +15,13 @@ export type NearMatch = z.infer<typeof nearMatch>;
 
 /** One step of a decision, with the facts as they were then. */
 export const check = z.discriminatedUnion('check', [
-  z.object({ check: z.literal('emergency_lock'), passed, lockName: text }),
+  z.object({
+    check: z.literal('emergency_lock'),
+    passed,
+    lockName: text,
+    /** Every lock over the barrier was a drill. */
+    drill: z.boolean().nullish(),
+  }),
   z.object({
     check: z.literal('attempts'),
     passed,

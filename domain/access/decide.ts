@@ -16,7 +16,7 @@ export interface Candidate extends Validity {
 }
 
 export interface Locks {
-  emergency: { name: string | null } | null;
+  emergency: { name: string | null; drill?: boolean } | null;
   ordinary: { by: string | null; note: string | null } | null;
 }
 
@@ -58,6 +58,7 @@ export function emergencyCheck({
     check: 'emergency_lock',
     passed: !emergency,
     lockName: emergency?.name ?? null,
+    drill: emergency?.drill ?? null,
   };
 }
 

@@ -54,6 +54,23 @@ export async function storedMovementIds(
   return (await db.read.executeQuery<{ id: string }>(statement)).rows;
 }
 
+/** Oldest first. */
+export function pinEntriesBetween(
+  db: Database,
+  from: number,
+  to: number,
+): Promise<
+  (Pick<MovementRow, 'at' | 'direction' | 'checks'> & { barrierId: string })[]
+> {
+  return rowsOf(
+    db,
+    sql`select entry.at, entry.direction, entry.checks, lanes."barrierId"
+    from movements as entry cross join lanes
+    where entry.at between ${from} and ${to} and lanes.id = entry.lane and lanes.method = 'pin'
+    order by entry.at`,
+  );
+}
+
 export function markUndelivered(
   seq: number,
   marked: Pick<MovementRow, 'lane' | 'checks'>,

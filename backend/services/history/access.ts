@@ -18,7 +18,7 @@ import { invalid } from '../../refusal';
 import { locksOf } from './barrierLocks';
 import { batchedLookup } from './batchedLookup';
 import type { CredentialFinder, Match, Recognised } from './credentialFinder';
-import { Keypads } from './keypads';
+import { keypadAt, type Keypads } from './keypads';
 import type { MovementLog, NewMovement } from './movementLog';
 import type { HistoryNeeds } from './needs';
 import { Turns } from './turns';
@@ -56,7 +56,6 @@ function presented(
 /** Turns what hubs read and report into movements, each exactly once. */
 export class Access {
   private readonly turns = new Turns();
-  private readonly keypads: Keypads;
   private readonly stored: (id: string) => Promise<unknown[]>;
 
   constructor(
@@ -64,8 +63,8 @@ export class Access {
     private readonly needs: HistoryNeeds,
     private readonly finder: CredentialFinder,
     private readonly log: MovementLog,
+    private readonly keypads: Keypads,
   ) {
-    this.keypads = new Keypads(foundation.clock);
     this.stored = batchedLookup(
       ids => storedMovementIds(foundation.db, ids),
       row => row.id,
@@ -86,7 +85,7 @@ export class Access {
       ]);
       if (earlier.length > 0) return REPEATED;
 
-      const keypad = method === 'pin' ? `${barrier.id} ${direction}` : null;
+      const keypad = method === 'pin' ? keypadAt(barrier.id, direction) : null;
       const { granted, reasonCode, checks, match } = this.judge(
         barrier,
         seen,

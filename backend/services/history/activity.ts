@@ -1,5 +1,6 @@
 import type { ActivityEntry, ActivityKind } from '../../../domain/activity';
 import type { Command, CommandResult } from '../../../domain/command';
+import { labelAmong, type OutputSetup } from '../../../domain/outputs';
 import type { Actor } from '../../actor';
 import { type Change, insert } from '../../database/change';
 import { highest } from '../../database/queries/streams';
@@ -14,7 +15,14 @@ interface Named {
 type Detail = Partial<
   Pick<
     ActivityEntry,
-    'status' | 'reason' | 'outputName' | 'durationSeconds' | 'note' | 'changes'
+    | 'status'
+    | 'reason'
+    | 'outputName'
+    | 'outputLabel'
+    | 'durationSeconds'
+    | 'note'
+    | 'drill'
+    | 'changes'
   >
 >;
 
@@ -49,7 +57,7 @@ export interface Activity {
   commandResult(outcome: {
     command: Command;
     by: string | null;
-    barrier: Named;
+    barrier: Named & { outputs?: readonly OutputSetup[] };
     result: CommandResult;
   }): Change[];
 }
@@ -75,8 +83,10 @@ export async function createActivity({
       status: detail.status ?? undefined,
       reason: detail.reason ?? undefined,
       outputName: detail.outputName ?? undefined,
+      outputLabel: detail.outputLabel ?? undefined,
       durationSeconds: detail.durationSeconds ?? undefined,
       note: detail.note ?? undefined,
+      drill: detail.drill || undefined,
       changes: detail.changes,
     });
     return [
@@ -133,8 +143,10 @@ export async function createActivity({
         status: result.status,
         reason: result.reason,
         outputName: command.outputName,
+        outputLabel: labelAmong(barrier.outputs ?? [], command.outputName),
         durationSeconds: command.durationSeconds,
         note: command.note,
+        drill: command.drill,
       }),
   };
 }

@@ -15,8 +15,10 @@ const NO_DETAIL = {
   status: null,
   reason: null,
   outputName: null,
+  outputLabel: null,
   durationSeconds: null,
   note: null,
+  drill: false,
   changes: [],
 };
 

@@ -52,7 +52,8 @@ export interface Recognised {
   matches: Match[];
 }
 
-export function callerNumber(text: string, country: string): string {
+/** In E.164 form, or unchanged if it is no number. Without a country it must be an international one. */
+export function callerNumber(text: string, country = ''): string {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
   return (
     parsePhoneNumberFromString(text, { defaultCountry, extract: false })

@@ -4,7 +4,7 @@ import type { Check, CheckOf } from '../../../domain/access/checks';
 const LAYOUTS: {
   [Name in Check['check']]: [string, ...(keyof CheckOf<Name>)[]];
 } = {
-  emergency_lock: ['e', 'lockName'],
+  emergency_lock: ['e', 'lockName', 'drill'],
   attempts: ['a', 'blockedUntil'],
   credential: ['c', 'anyOfClass'],
   revocation: ['r', 'revoked'],
@@ -29,7 +29,9 @@ export function packChecks(checks: readonly Check[]): string {
   return JSON.stringify(
     checks.map(check => {
       const [letter, ...fields] = LAYOUTS[check.check];
-      const facts = fields.map((field): unknown => Reflect.get(check, field));
+      const facts = fields.map(
+        (field): unknown => Reflect.get(check, field) ?? null,
+      );
       const mark = check.passed ? letter : letter.toUpperCase();
       return facts.every(fact => fact === null) ? mark : [mark, ...facts];
     }),

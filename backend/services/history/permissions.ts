@@ -10,7 +10,6 @@ import {
   type PermissionQuery,
 } from '../../../domain/permission';
 import { can, type Role } from '../../../domain/roles';
-import { fromIso } from '../../../domain/time';
 import type { Actor } from '../../actor';
 import { afterwards, type Change, insert } from '../../database/change';
 import {
@@ -33,6 +32,7 @@ import {
   describePermission,
   fromRow,
   keysOf,
+  storableTime,
   type StoredPermission,
   toRow,
   wordsOf,
@@ -148,7 +148,8 @@ export class Permissions {
     ) {
       throw invalid('targets', 'No such barrier or group');
     }
-    const { holderName, holderKind, revoked = false } = input;
+    const { holderName, holderKind } = input;
+    const revoked = input.revoked ?? old?.revoked ?? false;
     const id = old?.id ?? v7();
     const holder =
       old?.holderName === holderName ? old.holder : ++this.lastHolder;
@@ -165,8 +166,8 @@ export class Permissions {
         secrets,
       ),
       targets: [...new Set(input.targets)],
-      validFrom: fromIso(input.validFrom),
-      validTo: fromIso(input.validTo),
+      validFrom: storableTime(input.validFrom),
+      validTo: input.validTo ? storableTime(input.validTo) : null,
       weeklyWindows: input.weeklyWindows ?? [],
       vehicleClass: input.vehicleClass || null,
       anyOfClass: input.anyOfClass ?? false,

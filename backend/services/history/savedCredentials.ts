@@ -5,6 +5,7 @@ import { type CredentialInput, hasEnded } from '../../../domain/permission';
 import type { KeyedPermissionRow } from '../../database/queries/permissions';
 import { invalid, Refusal } from '../../refusal';
 import type { Secrets } from '../../secrets';
+import { callerNumber } from './credentialFinder';
 import {
   fromRow,
   keyOf,
@@ -31,7 +32,9 @@ export function credentialsFrom(
     if (!typed && (method !== 'qr' || (id && !old)))
       throw invalid(`credentials.${index}.value`, 'Enter a value');
 
-    const value = typed ? normaliseValue(method, typed) : newQrSecret();
+    const written = typed ? normaliseValue(method, typed) : newQrSecret();
+    // Read as a caller id is, so that +49 0151… is the number that calls.
+    const value = method === 'phone' ? callerNumber(written) : written;
     const readable = method === 'qr' ? secrets.seal(value) : value;
     return {
       id: old?.id ?? v7(),

@@ -14,7 +14,7 @@ import {
 } from '../../../domain/permission';
 import { can, type Role } from '../../../domain/roles';
 import type { WeeklyWindow } from '../../../domain/schedule';
-import { toIso } from '../../../domain/time';
+import { fromIso, toIso } from '../../../domain/time';
 import type { PermissionRow } from '../../database/tables/history';
 import type { Secrets } from '../../secrets';
 
@@ -38,6 +38,14 @@ export interface StoredPermission extends Validity {
   weeklyWindows: WeeklyWindow[];
   vehicleClass: string | null;
   anyOfClass: boolean;
+}
+
+const EARLIEST = fromIso('0001-01-02T00:00:00Z');
+const LATEST = fromIso('9999-12-30T00:00:00Z');
+
+/** Programs write "always" as the year 1 or 9999, which an offset can push out of the years that a date can name. */
+export function storableTime(instant: string): number {
+  return Math.min(Math.max(fromIso(instant), EARLIEST), LATEST);
 }
 
 export function keyOf(
