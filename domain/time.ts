@@ -13,10 +13,15 @@ export const COMMAND_EXPIRES_MS = 8 * SECOND;
 export const COMMAND_TIMEOUT_MS = 10 * SECOND;
 export const MAX_RANGE_DAYS = 366;
 
+/** Formatting is slow, and most calls in a row are for the same instant. */
+let last = { time: NaN, text: '' };
+
 export function toIso(time: number): string;
 export function toIso(time: number | null): string | null;
 export function toIso(time: number | null): string | null {
-  return time === null ? null : new Date(time).toISOString();
+  if (time === null) return null;
+  if (time !== last.time) last = { time, text: new Date(time).toISOString() };
+  return last.text;
 }
 
 export function fromIso(text: string): number;

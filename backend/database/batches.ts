@@ -1,5 +1,10 @@
 import type { Change } from './change';
-import type { Connection } from './drivers/driver';
+import {
+  executeAll,
+  type Connection,
+  type DatabaseKind,
+  type Statement,
+} from './drivers/driver';
 
 type RowChange = Extract<Change, { row: unknown }>;
 type QueryChange = Extract<Change, { kind: 'query' }>;
@@ -115,11 +120,9 @@ function statementFor(batch: Batch, count: number, numbered: boolean): string {
 const MOST_ROWS = 256;
 
 /** Statements take a power of two of rows, so that a few prepared ones serve every count. */
-export async function writeBatch(
-  connection: Connection,
-  batch: Batch,
-): Promise<void> {
+export function statementsOf(batch: Batch, kind: DatabaseKind): Statement[] {
   const { rows } = batch;
+  const parts: Statement[] = [];
   for (let start = 0; start < rows.length;) {
     const count = Math.min(
       MOST_ROWS,
@@ -128,10 +131,18 @@ export async function writeBatch(
     const parameters: unknown[] = [];
     for (const values of rows.slice(start, start + count))
       parameters.push(...values);
-    await connection.execute(
-      statementFor(batch, count, connection.kind === 'postgres'),
+    parts.push({
+      sql: statementFor(batch, count, kind === 'postgres'),
       parameters,
-    );
+    });
     start += count;
   }
+  return parts;
+}
+
+export function writeBatch(
+  connection: Connection,
+  batch: Batch,
+): Promise<void> {
+  return executeAll(connection, statementsOf(batch, connection.kind));
 }

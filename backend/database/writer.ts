@@ -1,12 +1,13 @@
 import { setImmediate as nextTick } from 'node:timers/promises';
 import type { Logger } from 'pino';
-import { batchesOf, writeBatch } from './batches';
+import { batchesOf, statementsOf } from './batches';
 import type { Change } from './change';
 import {
   inTransaction,
   isOutage,
   kyselyOver,
   type Connection,
+  type Driver,
 } from './drivers/driver';
 import type { Tables } from './tables';
 
@@ -23,23 +24,35 @@ interface Commit {
   reject(error: unknown): void;
 }
 
+/** Up to this many, writing on the spot is quicker than the trip to a thread and back. */
+const LIGHT_CHANGES = 16;
+
 /** Commits that arrive together share a transaction, and so one wait for the disk. */
-export function createWriter(connection: Connection, log: Logger): Writer {
-  const db = kyselyOver<Tables>(connection.kind, connection.execute);
+export function createWriter(
+  driver: Connection & Pick<Driver, 'background'>,
+  log: Logger,
+): Writer {
+  const background = driver.background ?? driver;
+  const db = kyselyOver<Tables>(background.kind, background.execute);
   const queue: Commit[] = [];
   let draining: Promise<void> | undefined;
   let closed = false;
 
   async function write(commits: Commit[]): Promise<void> {
-    const steps = batchesOf(commits.flatMap(commit => commit.changes));
+    const changes = commits.flatMap(commit => commit.changes);
+    const steps = batchesOf(changes);
     if (steps.length === 0) return;
-    await inTransaction(connection, async () => {
-      for (const step of steps) {
-        await (step.kind === 'query'
-          ? step.run(db)
-          : writeBatch(connection, step));
-      }
-    });
+    const isLight =
+      changes.length <= LIGHT_CHANGES &&
+      steps.every(step => step.kind !== 'query');
+    await inTransaction(
+      isLight ? driver : background,
+      ...steps.map(step =>
+        step.kind === 'query'
+          ? () => step.run(db)
+          : statementsOf(step, driver.kind),
+      ),
+    );
   }
 
   function finish(commit: Commit): void {

@@ -18,14 +18,23 @@ export type Execute = (
   parameters?: readonly unknown[],
 ) => Promise<QueryResult<unknown>>;
 
+export interface Statement {
+  sql: string;
+  parameters?: readonly unknown[];
+}
+
 export interface Connection {
   kind: DatabaseKind;
   execute: Execute;
+  /** Several statements in one trip, stopping at the first that fails. */
+  executeAll?(statements: readonly Statement[]): Promise<unknown>;
   close(): Promise<void>;
 }
 
-/** What differs between the two databases. `execute` is the one connection that writes. */
+/** What differs between the two databases. `execute` writes. */
 export interface Driver extends Connection {
+  /** A second way to write, off the event loop, where `execute` would block it. */
+  background?: Connection;
   read: Execute;
   longRead: Execute;
   scrub(): Promise<void>;
@@ -84,18 +93,38 @@ export function kyselyOver<Schema>(
   });
 }
 
+export async function executeAll(
+  connection: Connection,
+  statements: readonly Statement[],
+): Promise<void> {
+  if (connection.executeAll) await connection.executeAll(statements);
+  else
+    for (const { sql, parameters } of statements)
+      await connection.execute(sql, parameters);
+}
+
+/** Neighbouring statements travel together, so a transaction of nothing else takes one trip. */
 export async function inTransaction(
-  { kind, execute }: Connection,
-  work: () => Promise<void>,
+  connection: Connection,
+  ...steps: (readonly Statement[] | (() => Promise<unknown>))[]
 ): Promise<void> {
   // Only a transaction that asks for SQLite's write lock at its start may wait for it.
-  await execute(kind === 'sqlite' ? 'begin immediate' : 'begin');
+  const waiting: Statement[] = [
+    { sql: connection.kind === 'sqlite' ? 'begin immediate' : 'begin' },
+  ];
   try {
-    await work();
-    await execute('commit');
+    for (const step of steps) {
+      if (typeof step === 'function') {
+        await executeAll(connection, waiting.splice(0));
+        await step();
+      } else {
+        waiting.push(...step);
+      }
+    }
+    await executeAll(connection, [...waiting, { sql: 'commit' }]);
   } catch (error) {
     // A full disk or a lost connection has ended the transaction already.
-    await execute('rollback').catch(() => {});
+    await connection.execute('rollback').catch(() => {});
     throw error;
   }
 }

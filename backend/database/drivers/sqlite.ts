@@ -5,9 +5,17 @@ import { makePrivateFolder, OWNER_ONLY } from '../../files';
 import { StartupError } from '../../startupError';
 import { createCheckpoints } from './checkpoints';
 import type { Connection, Driver, Upkeep } from './driver';
-import { createThread } from './sqliteThread';
+import { CACHED_STATEMENTS, createThread } from './sqliteThread';
 
-const CACHED_STATEMENTS = 500;
+const WRITER_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  // Room for the checkpoint thread to get there first.
+  'wal_autocheckpoint = 4000',
+  `journal_size_limit = ${64 * 1024 * 1024}`,
+  // Erased personal data must not linger in free pages.
+  'secure_delete = ON',
+];
 
 function sqliteFile(dataDir: string): string {
   return path.join(dataDir, 'barrier-access.sqlite');
@@ -85,27 +93,31 @@ export function openSqlite(dataDir: string): Driver {
   const file = createPrivately(sqliteFile(dataDir));
 
   const database = new Sqlite(file);
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  // Room for the checkpoint thread to get there first.
-  database.pragma('wal_autocheckpoint = 4000');
-  database.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
-  // Erased personal data must not linger in free pages.
-  database.pragma('secure_delete = ON');
+  for (const pragma of WRITER_PRAGMAS) database.pragma(pragma);
 
   const reader = connectionTo(new Sqlite(file, { readonly: true }));
   const thread = createThread(file, { readonly: true });
   const checkpoints = createCheckpoints(file);
   const writer = connectionTo(database, checkpoints.wrote);
+  const background = createThread(
+    file,
+    {},
+    { pragmas: WRITER_PRAGMAS, wrote: checkpoints.wrote },
+  );
 
   return {
     kind: 'sqlite',
     execute: writer.execute,
+    background,
     scrub: checkpoints.scrub,
     read: reader.execute,
     longRead: thread.execute,
     async close() {
-      await Promise.all([thread.close(), checkpoints.close()]);
+      await Promise.all([
+        thread.close(),
+        background.close(),
+        checkpoints.close(),
+      ]);
       await reader.close();
       await writer.close();
       lock.close();

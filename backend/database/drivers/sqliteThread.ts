@@ -1,26 +1,44 @@
 import { Worker } from 'node:worker_threads';
 import type { Options } from 'better-sqlite3';
 import type { QueryResult } from 'kysely';
-import type { Connection } from './driver';
+import type { Connection, Statement } from './driver';
 
 // Source text, so that the thread needs no file of its own in the bundle and no TypeScript loader.
 const THREAD = `
 const { parentPort, workerData } = require('node:worker_threads');
 const database = new (require(workerData.library))(workerData.file, workerData.options);
-parentPort.on('message', request => {
-  if (!request) {
+workerData.pragmas.forEach(pragma => database.pragma(pragma));
+const prepared = new Map();
+parentPort.on('message', statements => {
+  if (!statements) {
     database.close();
     return parentPort.close();
   }
+  const answer = { rows: [], changes: 0 };
   try {
-    parentPort.postMessage({ rows: database.prepare(request.sql).all(request.parameters) });
+    for (const { sql, parameters = [] } of statements) {
+      if (prepared.size >= workerData.cached) prepared.clear();
+      if (!prepared.has(sql)) prepared.set(sql, database.prepare(sql));
+      const statement = prepared.get(sql);
+      if (statement.reader) answer.rows = statement.all(parameters);
+      else answer.changes += statement.run(parameters).changes;
+    }
+    parentPort.postMessage(answer);
   } catch ({ message, code }) {
     parentPort.postMessage({ failure: { message, code } });
   }
 });`;
 
+export const CACHED_STATEMENTS = 500;
+
+interface Extras {
+  pragmas?: readonly string[];
+  wrote?(rows: number): void;
+}
+
 interface Answer {
   rows: unknown[];
+  changes: number;
   failure?: { message: string; code?: string };
 }
 
@@ -30,7 +48,11 @@ interface Waiter {
 }
 
 /** Answers queries in order, off the event loop. The thread starts with the first one. */
-export function createThread(file: string, options: Options): Connection {
+export function createThread(
+  file: string,
+  options: Options,
+  { pragmas = [], wrote }: Extras = {},
+): Connection {
   const waiting: Waiter[] = [];
   let worker: Worker | undefined;
   let closed = false;
@@ -39,13 +61,16 @@ export function createThread(file: string, options: Options): Connection {
     const workerData = {
       file,
       options,
+      pragmas,
+      cached: CACHED_STATEMENTS,
       library: require.resolve('better-sqlite3'),
     };
     return new Worker(THREAD, { eval: true, execArgv: [], workerData })
-      .on('message', ({ rows, failure }: Answer) => {
+      .on('message', ({ rows, changes, failure }: Answer) => {
         const waiter = waiting.shift();
-        if (failure) waiter?.reject(Object.assign(new Error(), failure));
-        else waiter?.resolve({ rows });
+        if (failure) return waiter?.reject(Object.assign(new Error(), failure));
+        wrote?.(changes);
+        waiter?.resolve({ rows, numAffectedRows: BigInt(changes) });
       })
       .on('error', error => {
         worker = undefined;
@@ -53,15 +78,21 @@ export function createThread(file: string, options: Options): Connection {
       });
   }
 
+  function executeAll(
+    statements: readonly Statement[],
+  ): Promise<QueryResult<unknown>> {
+    return new Promise((resolve, reject) => {
+      if (closed) throw new Error('The database is closed');
+      worker ??= start();
+      worker.postMessage(statements);
+      waiting.push({ resolve, reject });
+    });
+  }
+
   return {
     kind: 'sqlite',
-    execute: (sql, parameters = []) =>
-      new Promise((resolve, reject) => {
-        if (closed) throw new Error('The database is closed');
-        worker ??= start();
-        worker.postMessage({ sql, parameters });
-        waiting.push({ resolve, reject });
-      }),
+    execute: (sql, parameters) => executeAll([{ sql, parameters }]),
+    executeAll,
     close: () =>
       new Promise(resolve => {
         closed = true;
