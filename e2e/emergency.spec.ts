@@ -75,6 +75,8 @@ test('the sheet names each unsecured member with its cause, and follows it to se
     .getByRole('button', { name: 'Ask again' })
     .click();
   await sheet.getByLabel('Add a note').fill('Police called');
+  await page.setViewportSize(PHONE);
+  await expect(sheet.getByLabel('Add a note')).toHaveValue('Police called');
   await sheet.getByRole('button', { name: 'Save note' }).click();
   await sheet.getByRole('button', { name: 'Timeline and report' }).click();
   for (const line of [

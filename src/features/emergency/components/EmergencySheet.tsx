@@ -42,8 +42,12 @@ function LockSheet({
   const time = useSiteTime();
   const now = useNow();
   const live = useIsLive();
-  const wide = useIsWide();
+  // Fixed as it opens: a change remounts the sheet, and turning a tablet would lose what was typed.
+  const [modal] = useState(!useIsWide());
   const flow = useCommandFlow();
+  const { cancel } = flow;
+  // "End the drill?" must not release a lock that has turned real meanwhile.
+  useEffect(() => cancel, [lock.drill, cancel]);
   const standing = locks.some(each => each.key === lock.key);
   const { record } = lock;
   const members = useMembers(lock);
@@ -54,7 +58,7 @@ function LockSheet({
 
   return (
     <DockingSheet
-      modal={!wide}
+      modal={modal}
       visible
       onClose={close}
       title={record?.name ?? lock.title}
@@ -94,7 +98,7 @@ function LockSheet({
         </>
       ) : (
         <>
-          <Notice tone="ok">{t('released')}</Notice>
+          <Notice tone="ok">{t(lock.drill ? 'drillEnded' : 'released')}</Notice>
           {record && <StillLocked record={record} />}
         </>
       )}

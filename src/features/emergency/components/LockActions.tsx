@@ -78,6 +78,7 @@ export function LockActions({
         onPress={() =>
           flow.ask({
             input: { action: 'emergency_release', ...target },
+            title: drill ? t('endDrillQuestion', { name }) : undefined,
             extra: <ReleaseEffects emergencyId={emergency.id} />,
             typedName: name,
           })

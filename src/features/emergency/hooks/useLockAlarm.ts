@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { SECOND } from '../../../../domain/time';
 import { usePreference } from '../../../store/preferences';
-import { useSession } from '../../../shared/hooks';
+import { useLiveMessage, useSession } from '../../../shared/hooks';
 import { announce } from '../../../shared/platform/device';
 import { haptic } from '../../../shared/platform/haptics';
 import { useKeepAwake } from '../../../shared/platform/keepAwake';
@@ -17,8 +17,8 @@ export function useScreenStaysOn(): [boolean, (on: boolean) => void] {
 }
 
 /** A drill that turns real is news again. */
-function newsKey({ key, drill }: StandingLock): string {
-  return `${key} ${drill}`;
+function newsKey({ key, since, drill }: StandingLock): string {
+  return `${key} ${since} ${drill}`;
 }
 
 /** Others hear and feel a lock until they silence it; whoever set it is shown its sheet instead. */
@@ -28,25 +28,44 @@ export function useLockAlarm(locks: readonly StandingLock[]): {
 } {
   const userId = useSession().user.id;
   const [staysOn] = useScreenStaysOn();
-  const [silenced, setSilenced] = useState<readonly string[]>([]);
+  const [unsilenced, setUnsilenced] = useState<readonly string[]>([]);
   const noticed = useRef(new Set<string>());
-  const sounding = locks.some(
-    lock => lock.record?.userId !== userId && !silenced.includes(newsKey(lock)),
-  );
+  /** A record names only who started it, which may not be who made its drill real. */
+  const lockedForReal = useRef(new Set<string | null>());
+  const sounding = locks.some(lock => unsilenced.includes(newsKey(lock)));
   useAlarm(sounding);
   useKeepAwake(staysOn || locks.length > 0);
 
+  useLiveMessage('command', ({ command }) => {
+    if (
+      command.action === 'emergency_lock' &&
+      command.userId === userId &&
+      !command.drill
+    )
+      lockedForReal.current.add(command.emergencyId);
+  });
+
   useEffect(() => {
-    for (const lock of locks.filter(
-      each => !noticed.current.has(newsKey(each)),
-    )) {
-      noticed.current.add(newsKey(lock));
+    for (const lock of locks) {
+      const news = newsKey(lock);
+      if (noticed.current.has(news)) continue;
+      const wasDrill = noticed.current.has(newsKey({ ...lock, drill: true }));
+      const own = wasDrill
+        ? lockedForReal.current.has(lock.key)
+        : lock.record?.userId === userId;
+      noticed.current.add(news);
       announce(lock.title);
-      if (lock.record?.userId !== userId) haptic('warning');
-      else if (serverNow() - Date.parse(lock.since) < JUST_NOW_MS)
+      if (!own) {
+        haptic('warning');
+        setUnsilenced(others => [...others, news]);
+      } else if (
+        wasDrill ||
+        serverNow() - Date.parse(lock.since) < JUST_NOW_MS
+      ) {
         showLock(lock.key);
+      }
     }
   }, [locks, userId]);
 
-  return { sounding, silence: () => setSilenced(locks.map(newsKey)) };
+  return { sounding, silence: () => setUnsilenced([]) };
 }

@@ -22,6 +22,9 @@ export interface StandingLock {
   record: Emergency | null;
 }
 
+/** A role without the records sees every lock as one, which stands until the last is released. */
+const ALL_LOCKS = 'all';
+
 export function coveredBarriers({ barriers }: SiteState): Barrier[] {
   return [...barriers.values()].filter(barrier => barrier.emergency);
 }
@@ -57,7 +60,7 @@ export function useLocks(): StandingLock[] {
     if (since)
       return [
         {
-          key: since,
+          key: ALL_LOCKS,
           title: EMERGENCY_WORDS[language][drill ? 'drill' : 'lock'],
           drill,
           since,

@@ -1,13 +1,23 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useInvalidate } from '../../../shared/api';
-import { useDebounced } from '../../../shared/hooks';
-import { useStandingEmergencies } from '../../../store/site';
+import { useLiveMessage } from '../../../shared/hooks';
 
-const SETTLE_MS = 300;
+const GATHER_MS = 300;
 
-/** Records are fetched again once a burst of live changes has passed. */
+/** Records are fetched again after live changes, once for each burst. */
 export function useRecordUpdates(): void {
   const invalidate = useInvalidate();
-  const standing = useDebounced(useStandingEmergencies(), SETTLE_MS);
-  useEffect(() => void invalidate('emergencies'), [standing, invalidate]);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const refresh = (): void => {
+    timer.current ??= setTimeout(() => {
+      timer.current = undefined;
+      void invalidate('emergencies');
+    }, GATHER_MS);
+  };
+  useLiveMessage('snapshot', refresh);
+  useLiveMessage('emergency', refresh);
+  useLiveMessage('movement', ({ movement }) => {
+    if (movement.reasonCode.startsWith('emergency')) refresh();
+  });
+  useEffect(() => () => clearTimeout(timer.current), []);
 }

@@ -6,41 +6,29 @@ import { useApiQuery } from '../../../shared/api';
 import {
   EmptyState,
   IconButton,
-  IconRow,
   Loaded,
   Screen,
 } from '../../../shared/components';
 import { useCan, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { useStandingEmergencies } from '../../../store/site';
-import { useGroupSummary } from '../hooks/useGroupSummary';
+import { GroupRow } from '../components/GroupRow';
 
 export function GroupsScreen({
   navigation,
 }: ScreenProps<'Groups'>): ReactElement {
   const { t } = useTranslation('groups');
   const query = useApiQuery<Page<Group>>('/groups');
-  const summarise = useGroupSummary();
-  const locks = useStandingEmergencies();
   const add = useCan('administer')
     ? { label: t('add'), onPress: () => navigation.navigate('GroupForm', {}) }
     : undefined;
 
-  const row = (group: Group): ReactElement => {
-    const locked = locks.some(lock => lock.site || lock.groupId === group.id);
-    return (
-      <IconRow
-        key={group.id}
-        icon={locked ? 'shield-lock' : 'select-group'}
-        tone={locked ? 'danger' : 'glow'}
-        title={group.name}
-        detail={[locked && t('locked'), summarise(group)]
-          .filter(Boolean)
-          .join(' · ')}
-        onPress={() => navigation.navigate('Group', { id: group.id })}
-      />
-    );
-  };
+  const row = (group: Group): ReactElement => (
+    <GroupRow
+      key={group.id}
+      group={group}
+      onPress={() => navigation.navigate('Group', { id: group.id })}
+    />
+  );
   return (
     <Screen
       title={t('title')}

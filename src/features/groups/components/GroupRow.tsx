@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import type { Group } from '../../../../domain/group';
+import { EMERGENCY_WORDS } from '../../../../domain/words/emergencies';
+import { IconRow } from '../../../shared/components';
+import { useLanguage } from '../../../shared/hooks';
+import { useSite, type SiteState } from '../../../store/site';
+import { useGroupSummary } from '../hooks/useGroupSummary';
+
+/** Read off the members, since not every role is told the locks' records. */
+function lockOver(
+  { barrierIds }: Group,
+  { barriers }: SiteState,
+): 'lock' | 'drill' | null {
+  const marks = barrierIds.map(id => barriers.get(id)?.emergency);
+  if (marks.length === 0 || !marks.every(Boolean)) return null;
+  return marks.every(mark => mark?.drill) ? 'drill' : 'lock';
+}
+
+export function GroupRow({
+  group,
+  onPress,
+}: {
+  group: Group;
+  onPress(): void;
+}): ReactElement {
+  const words = EMERGENCY_WORDS[useLanguage()];
+  const summarise = useGroupSummary();
+  const lock = useSite(site => lockOver(group, site));
+  return (
+    <IconRow
+      icon={lock ? 'shield-lock' : 'select-group'}
+      tone={lock ? 'danger' : 'glow'}
+      title={group.name}
+      detail={[lock && words[lock], summarise(group)]
+        .filter(Boolean)
+        .join(' · ')}
+      onPress={onPress}
+    />
+  );
+}
