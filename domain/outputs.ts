@@ -45,6 +45,14 @@ export const outputSetup = z.object({
 });
 export type OutputSetup = z.infer<typeof outputSetup>;
 
+/** Null for an output with no label of its own, and for the reserved ones. */
+export function labelAmong(
+  outputs: readonly OutputSetup[],
+  outputName: string | null,
+): string | null {
+  return outputs.find(output => output.name === outputName)?.label ?? null;
+}
+
 export const outputList = z
   .array(outputSetup)
   .max(32)

@@ -68,14 +68,14 @@ const WORDS: Record<Language, Words> = {
 
 /** An activity entry of kind `automatic` in words, such as "Night on" and "Sunset". */
 export function describeAutomatic(
-  { action, outputName, reason }: ActivityEntry,
+  { action, outputName, outputLabel, reason }: ActivityEntry,
   language: Language,
 ): { what: string; why: string } {
   const words = WORDS[language];
   const done = words.action[action as AutomaticAction];
   return {
     what: outputName
-      ? `${words.reserved[outputName] ?? outputName} ${done}`
+      ? `${words.reserved[outputName] ?? outputLabel ?? outputName} ${done}`
       : done,
     why: words.cause[reason as AutomaticCause],
   };

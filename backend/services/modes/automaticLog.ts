@@ -1,4 +1,5 @@
 import type { Barrier } from '../../../domain/barrier';
+import { labelAmong } from '../../../domain/outputs';
 import { resolvePolicy } from '../../../domain/policy';
 import { automaticChanges } from '../../../domain/policy/changes';
 import type { Change } from '../../database/change';
@@ -16,10 +17,9 @@ export async function logAutomaticChanges(
   let stopped = false;
   let saved: Promise<void> = Promise.resolve();
 
-  function entriesFor(
-    barrier: Barrier,
-    before: Pick<Barrier, 'intent' | 'lock'>,
-  ): Change[] {
+  function entriesFor(barrier: Barrier, before: Barrier): Change[] {
+    // An output that was just removed is found among the earlier ones.
+    const outputs = [...barrier.outputs, ...before.outputs];
     return automaticChanges(before, barrier, clock.now()).flatMap(
       ({ action, outputName, cause }) =>
         activity.record({
@@ -27,6 +27,7 @@ export async function logAutomaticChanges(
           action,
           barrier,
           outputName,
+          outputLabel: labelAmong(outputs, outputName),
           reason: cause,
         }),
     );

@@ -27,16 +27,26 @@ export interface DescribedActivity {
 const ANY_ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 function command(
-  { action, outputName, durationSeconds, status, reason }: ActivityEntry,
+  {
+    action,
+    outputName,
+    outputLabel,
+    durationSeconds,
+    drill,
+    status,
+    reason,
+  }: ActivityEntry,
   { t, time }: ActivityWording,
 ): DescribedActivity {
   const output =
     outputName &&
     (t(`commands:reservedOutput.${outputName}`, { defaultValue: '' }) ||
+      outputLabel ||
       outputName);
   const what = [
     [t(`commands:action.${action}.word`), output].filter(Boolean).join(': '),
     durationSeconds && time.duration(durationSeconds * SECOND),
+    drill && t('activity.drill'),
   ]
     .filter(Boolean)
     .join(' · ');
