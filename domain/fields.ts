@@ -4,10 +4,16 @@ export const id = z.guid('Not a valid id');
 export const idParams = z.object({ id });
 
 /** ISO 8601 with an offset on the wire; epoch milliseconds in logic and storage. */
-export const instant = z.iso.datetime({
-  offset: true,
-  error: 'Use a date and time with an offset',
-});
+export const instant = z.stringFormat(
+  'date-time',
+  // Java and others leave out the seconds when they are zero.
+  new RegExp(
+    [null, z.TimePrecision.Minute]
+      .map(precision => z.regexes.datetime({ offset: true, precision }).source)
+      .join('|'),
+  ),
+  'Use a date and time with an offset',
+);
 export const siteDate = z.iso.date('Use a date like 2027-01-31');
 export const clockTime = z
   .string()

@@ -82,15 +82,21 @@ export const fromHub = z.discriminatedUnion('type', [
     vehicleClass: deviceText,
   }),
   z.discriminatedUnion('kind', [
-    z.object({
-      ...event,
-      kind: z.literal('movement'),
-      method: movementMethod,
-      direction,
-      result: movementResult,
-      reasonCode,
-      value: deviceText,
-    }),
+    z
+      .object({
+        ...event,
+        kind: z.literal('movement'),
+        method: movementMethod,
+        direction,
+        result: movementResult,
+        /** A denial in the hub's own words must still be stored: it may take back a grant. */
+        reasonCode: reasonCode.catch('device_fault'),
+        value: deviceText,
+      })
+      .refine(
+        sent => sent.result === 'denied' || sent.reasonCode !== 'device_fault',
+        { path: ['reasonCode'] },
+      ),
     z.object({ ...event, kind: z.enum(['forced_open', 'panic']) }),
   ]),
   z.object({

@@ -5,10 +5,7 @@ import fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
 } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Foundation } from '../foundation';
 import { links } from '../links';
 import { ROUTES } from '../routes';
@@ -18,6 +15,7 @@ import { guardRoutes } from './access';
 import { webConsole } from './console';
 import { answerErrors, sendError } from './errors';
 import { BODY_BYTES, FRAME_BYTES, REQUEST_TIMEOUT_MS } from './limits';
+import { validatorWithNullAsAbsent } from './nulls';
 import { describeRoutes } from './openapi';
 import { limitRates } from './rates';
 
@@ -60,7 +58,7 @@ export async function buildApp({
     trustProxy: config.trustProxy,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(validatorWithNullAsAbsent);
   app.setSerializerCompiler(serializerCompiler);
   acceptEmptyJson(app);
   answerErrors(app);

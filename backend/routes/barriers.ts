@@ -16,6 +16,7 @@ export const barrierRoutes: FastifyPluginAsyncZod<{
     editableRoutes({
       path: '/barriers',
       input: barrierInput,
+      whole: true,
       entity: barrier,
       service: services.barriers,
       seenBy: barrierFor,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields';
 import type { Role } from '../../domain/roles';
 import type { Actor } from '../actor';
+import { pageFrom, shortListQuery } from './paging';
 
 export interface Editable<Input, Entity> {
   list(): Entity[];
@@ -15,6 +16,10 @@ export interface Editable<Input, Entity> {
 interface Resource<Input extends z.ZodObject, Entity> {
   path: string;
   input: Input;
+  /** When a POST may leave out more than `input` allows. */
+  newInput?: z.ZodType<z.infer<Input>>;
+  /** Never cut into pages. */
+  whole?: boolean;
   entity: z.ZodType<Entity>;
   /** When the answer to a POST holds more than the entity. */
   created?: z.ZodType;
@@ -22,10 +27,11 @@ interface Resource<Input extends z.ZodObject, Entity> {
   seenBy?: (role: Role, entity: Entity) => Entity;
 }
 
-/** The five routes of a part of the site that everyone reads whole and admins edit. */
-export function editableRoutes<Input extends z.ZodObject, Entity>(
-  resource: Resource<Input, Entity>,
-): FastifyPluginAsyncZod {
+/** The five routes of a part of the site that everyone reads and admins edit. */
+export function editableRoutes<
+  Input extends z.ZodObject,
+  Entity extends { id: string },
+>(resource: Resource<Input, Entity>): FastifyPluginAsyncZod {
   const { path, service, seenBy = (_role, same) => same } = resource;
   const entity: z.ZodType = resource.entity;
   const body: z.ZodObject = resource.input;
@@ -39,11 +45,19 @@ export function editableRoutes<Input extends z.ZodObject, Entity>(
   return async app => {
     app.get(
       path,
-      { config: reads, schema: { tags, response: { 200: pageOf(entity) } } },
-      async ({ actor }) => ({
-        items: service.list().map(item => seenBy(actor.role, item)),
-        next: null,
-      }),
+      {
+        config: reads,
+        schema: {
+          tags,
+          querystring: resource.whole ? z.object({}) : shortListQuery,
+          response: { 200: pageOf(entity) },
+        },
+      },
+      async ({ actor, query }) =>
+        pageFrom(
+          service.list().map(item => seenBy(actor.role, item)),
+          query,
+        ),
     );
     app.get(
       `${path}/:id`,
@@ -55,7 +69,11 @@ export function editableRoutes<Input extends z.ZodObject, Entity>(
       path,
       {
         config: edits,
-        schema: { tags, body, response: { 201: resource.created ?? entity } },
+        schema: {
+          tags,
+          body: resource.newInput ?? body,
+          response: { 201: resource.created ?? entity },
+        },
       },
       async (request, reply) =>
         reply

@@ -10,6 +10,10 @@ export const groupRoutes: FastifyPluginAsyncZod<{
     editableRoutes({
       path: '/groups',
       input: groupInput,
+      newInput: groupInput.extend({
+        barrierIds: groupInput.shape.barrierIds.default([]),
+      }),
+      whole: true,
       entity: group,
       service: services.groups,
     }),

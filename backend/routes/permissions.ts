@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields';
 import { accessAnswer, accessQuestion } from '../../domain/movement';
 import {
@@ -61,9 +62,12 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
       schema: {
         summary: 'Create a permission',
         // One for a whole class of vehicles has none to list.
-        body: permissionInput.safeExtend({
-          credentials: permissionInput.shape.credentials.default([]),
-        }),
+        body: z
+          .object({
+            ...permissionInput.shape,
+            credentials: permissionInput.shape.credentials.default([]),
+          })
+          .pipe(permissionInput),
         response: { 201: permission },
       },
     },

@@ -6,10 +6,18 @@ import { editableRoutes } from './editable';
 export const scheduleRoutes: FastifyPluginAsyncZod<{
   services: Services;
 }> = async (app, { services }) => {
+  const { timezone, windows, exceptions } = scheduleInput.shape;
   await app.register(
     editableRoutes({
       path: '/schedules',
       input: scheduleInput,
+      newInput: scheduleInput.extend({
+        timezone: timezone
+          .optional()
+          .transform(given => given ?? services.settings.current().timezone),
+        windows: windows.default([]),
+        exceptions: exceptions.default([]),
+      }),
       entity: schedule,
       service: services.schedules,
     }),
