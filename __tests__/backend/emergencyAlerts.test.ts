@@ -161,8 +161,8 @@ test("a service firm learns the controller's details, and no user's name or note
   const textsTo = async (to: string) =>
     JSON.stringify((await site.delivered()).filter(each => each.to === to));
   expect(await textsTo(OWNER)).toMatch(/Desk 2.*Intruder in hall 3/);
-  expect(await textsTo('firm@example.org')).toContain(
-    'Hub 1, Test hub, serial T-1, firmware 1.0',
+  expect(await textsTo('firm@example.org')).toMatch(
+    /Emergency lock.*Hub 1, Test hub, serial T-1, firmware 1.0.*Photocell.*serial T-1/,
   );
   const seen = [
     await textsTo('firm@example.org'),

@@ -14,7 +14,8 @@ import type { Wording } from './carrier';
 
 export interface Mention {
   alert: Alert;
-  controller: Controller | undefined;
+  /** Of its barrier, or of the barriers under its emergency lock. */
+  controllers: () => Controller[];
 }
 
 /** Alerts of one code that share a message. */
@@ -45,11 +46,7 @@ export function compose(
     others(mentions.length - listed.length),
     format(first.at, 'yyyy-MM-dd HH:mm:ss xxx', { in: tz(timezone) }),
     ...(isServiceProvider
-      ? new Set(
-          listed.map(({ controller }) =>
-            describeController(controller, language),
-          ),
-        )
+      ? describeControllers(listed, channel, language)
       : [
           first.by && `${words.by}: ${first.by}`,
           first.note && `${words.note}: ${first.note}`,
@@ -62,11 +59,21 @@ export function compose(
   };
 }
 
+function describeControllers(
+  mentions: readonly Mention[],
+  channel: Channel,
+  language: Language,
+): string[] {
+  const lines = mentions
+    .flatMap(({ controllers }) => controllers())
+    .map(controller => describeController(controller, language));
+  return [...new Set(lines)].slice(0, MOST_LISTED[channel]);
+}
+
 function describeController(
-  controller: Controller | undefined,
+  controller: Controller,
   language: Language,
 ): string {
-  if (!controller) return '';
   const words = ALERT_WORDS[language];
   const { name, model, serial, firmware } = controller;
   const facts = [

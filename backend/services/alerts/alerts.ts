@@ -116,6 +116,7 @@ export class Alerts {
       ...this.ledger.open(
         [finding],
         [...toldOf(earlier), ...this.announcer.audienceOf('emergency_lock')],
+        emergency.members,
       ),
     ];
   }
@@ -136,6 +137,7 @@ export class Alerts {
       ...this.ledger.open(
         [finding],
         [...told, ...this.announcer.audienceOf('emergency_released')],
+        emergency.members,
       ),
     ];
   }

@@ -1,4 +1,6 @@
 import { ALERT_RULES, type AlertCode } from '../../../domain/alert';
+import type { Controller } from '../../../domain/controller';
+import type { Emergency } from '../../../domain/emergency';
 import type { Change } from '../../database/change';
 import type { AlertRow } from '../../database/tables/alerts';
 import { compose, type Mention } from '../../delivery/compose';
@@ -29,7 +31,7 @@ export class Announcer {
   }
 
   /** Alerts of one kind that are raised together share a message; each offline controller has its own. */
-  announce(rows: readonly AlertRow[]): Change[] {
+  announce(rows: readonly AlertRow[], members: Emergency['members']): Change[] {
     const bundles = new Map<
       string,
       { told: string[]; mentions: [Mention, ...Mention[]] }
@@ -40,7 +42,8 @@ export class Announcer {
         : undefined;
       const mention = {
         alert: alertOf(row),
-        controller: barrier && this.site.controller(barrier.controllerId),
+        controllers: () =>
+          this.controllersOf(barrier ? [{ barrierId: barrier.id }] : members),
       };
       const key =
         row.code === 'controller_offline'
@@ -69,5 +72,16 @@ export class Announcer {
           ),
         );
     });
+  }
+
+  private controllersOf(
+    members: readonly { barrierId: string }[],
+  ): Controller[] {
+    const ids = new Set(
+      members.flatMap(
+        ({ barrierId }) => this.site.barrier(barrierId)?.controllerId ?? [],
+      ),
+    );
+    return [...ids].flatMap(id => this.site.controller(id) ?? []);
   }
 }

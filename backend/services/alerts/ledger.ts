@@ -1,5 +1,6 @@
 import { v7 } from 'uuid';
 import { SUPPRESSION_MS } from '../../../domain/alert';
+import type { Emergency } from '../../../domain/emergency';
 import { afterwards, insert, type Change } from '../../database/change';
 import {
   alertsAnnouncedSince,
@@ -51,7 +52,11 @@ export class Ledger {
   }
 
   /** Stores the alerts with their messages: to the given recipients, or to those who chose the severity. */
-  open(findings: readonly Finding[], audience?: readonly string[]): Change[] {
+  open(
+    findings: readonly Finding[],
+    audience?: readonly string[],
+    members: Emergency['members'] = [],
+  ): Change[] {
     const at = this.foundation.clock.now();
     const rows = findings.map((finding): AlertRow => {
       const row = rowOf(finding, v7(), at);
@@ -66,7 +71,10 @@ export class Ledger {
       ...rows.flatMap(({ code, barrierId }) =>
         code === 'fault' && barrierId ? countFault({ barrierId, at }) : [],
       ),
-      ...this.announcer.announce(rows.filter(row => !row.suppressed)),
+      ...this.announcer.announce(
+        rows.filter(row => !row.suppressed),
+        members,
+      ),
       afterwards(() => {
         for (const row of rows) {
           if (!row.suppressed) this.announcedAt.set(causeKey(row), at);

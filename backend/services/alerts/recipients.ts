@@ -102,7 +102,7 @@ export class Recipients {
     const tried = await outbox.attempt(() =>
       send(
         compose(
-          [{ alert, controller: undefined }],
+          [{ alert, controllers: () => [] }],
           recipient,
           settings.current(),
         ),
