@@ -28,3 +28,19 @@ test('a PDF shows every letter, its filter, the retention and its head on every 
   expect(pages.length).toBeGreaterThan(1);
   for (const page of pages) expect(page).toContain('Holder or plate');
 });
+
+test('a letter that the font lacks is named by its code, and the PDF says so', async () => {
+  const site = await siteWithAwkwardNames();
+  const pdfText = async () =>
+    execFileSync('pdftotext', ['-', '-'], {
+      input: (await site.admin.get('/movements/export?format=pdf&lang=de'))
+        .bytes,
+    }).toString();
+  expect(await pdfText()).not.toContain('U+');
+
+  await site.permit('rfid', 'CC01', { holderName: '李 Logistik 🚚' });
+  await site.present('rfid', 'CC01');
+  const text = await pdfText();
+  expect(text).toContain('[U+674E] Logistik [U+1F69A]');
+  expect(text).toContain('Unicode-Nummer');
+});

@@ -4,8 +4,12 @@ import type { Language } from '../../domain/vocabulary';
 
 export type CsvRow = readonly (string | number | null)[];
 
-/** A spreadsheet would drop the zeros of a tag such as 00482177, or read 04012E06 as a number and 1-2 as a date. */
-const READ_AS_NUMBER = /^(?!\d{4}-\d\d-\d\d$)\d[\d.,/-]*(e\d+)?$/i;
+/**
+ * A spreadsheet would drop the zeros of a tag such as 00482177, round a long one, or read 04012E06 as a number and
+ * 1-2 as a date. It shows an ISO date and a whole number of up to 11 digits unchanged.
+ */
+const READ_AS_NUMBER =
+  /^(?!\d{4}-\d\d-\d\d$|[1-9]\d{0,10}$)\d[\d.,/-]*(e\d+)?$/i;
 
 function optionsFor(lang: Language, bom: boolean): Options {
   const german = lang === 'de';

@@ -1,4 +1,5 @@
 import type PdfDocument from 'pdfkit';
+import type { Language } from '../../domain/vocabulary';
 
 export interface PdfColumn {
   title: string;
@@ -14,6 +15,7 @@ export interface PdfTable {
 }
 
 export interface PdfReport {
+  language: Language;
   title: string;
   lines: readonly string[];
   tables: readonly PdfTable[];
@@ -33,7 +35,7 @@ export interface Fonts {
  */
 export function drawReport(
   Document: typeof PdfDocument,
-  { title, lines, tables, landscape }: PdfReport,
+  { language, title, lines, tables, landscape }: PdfReport,
   fonts: Fonts,
 ): typeof PdfDocument {
   const MARGIN = 40;
@@ -52,6 +54,7 @@ export function drawReport(
     layout: landscape ? 'landscape' : 'portrait',
     margin: MARGIN,
     font: fonts.regular,
+    lang: language,
     info: { Title: title },
   });
   const width = doc.page.width - 2 * MARGIN;

@@ -74,6 +74,7 @@ export function emergencyReport(
   );
 
   return {
+    language,
     title: emergencyTitle(record, language),
     lines: [
       page.site(settings.siteName, settings.timezone),

@@ -154,6 +154,7 @@ export function movementReport(
     query.q && `"${query.q}"`,
   ]);
   return {
+    language: query.lang,
     title: `${page.title}: ${siteName}`,
     landscape: true,
     lines: [

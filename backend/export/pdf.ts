@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { oneAtATime } from '../services/oneAtATime';
 import { drawReport, type PdfReport } from './drawReport';
+import { spellMissing } from './spellMissing';
 
 export type { PdfColumn, PdfReport, PdfTable } from './drawReport';
 
@@ -9,7 +10,9 @@ export type { PdfColumn, PdfReport, PdfTable } from './drawReport';
 const THREAD = `
 const { parentPort, workerData: { library, report, fonts } } = require('node:worker_threads');
 const __name = value => value;
-const doc = (${drawReport.toString()})(require(library), report, fonts);
+const fontkit = require('node:module').createRequire(library)('fontkit');
+const spelled = (${spellMissing.toString()})(report, Object.values(fonts).map(file => fontkit.openSync(file)));
+const doc = (${drawReport.toString()})(require(library), spelled, fonts);
 require('node:stream/consumers').buffer(doc).then(bytes => parentPort.postMessage(bytes));`;
 
 const inTurn = oneAtATime();

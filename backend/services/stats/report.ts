@@ -46,6 +46,7 @@ export function statsPdf(
   ];
 
   return renderPdf({
+    language,
     title: `${words.title}: ${place.siteName}`,
     lines: [
       place.barrierName ?? words.allBarriers,
