@@ -7,6 +7,7 @@ import {
   DESKTOP,
   expect,
   expectAccessible,
+  NETWORK_ERRORS,
   PHONE,
   screenshot,
   signIn,
@@ -239,6 +240,46 @@ test('scrolling reaches every row once, and arrivals wait while one reads', asyn
 
   await arrivals.click();
   await expect(rows(page).first()).toHaveAccessibleName(/^K-NEW-1,/);
+});
+
+test('a link that drops and returns moves no row under the reader, and loses none', async ({
+  page,
+  site,
+  allowConsoleErrors,
+}) => {
+  allowConsoleErrors(NETWORK_ERRORS);
+  const readMany = (count: number, prefix: string, hoursAgo: number) =>
+    Promise.all(
+      Array.from({ length: count }, (_, n) =>
+        readEarlier(site, 'North gate', 'anpr', prefix + n, hoursAgo + n / 100),
+      ),
+    );
+  await readMany(60, 'M-AB-', 2);
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, site, 'operator', { path: 'history' });
+  await rows(page, /^M-AB-5,/).hover();
+  await page.mouse.wheel(0, 400);
+  await expect(rows(page, /^M-AB-0,/)).not.toBeInViewport();
+  await page.waitForTimeout(400);
+  const reading = rows(page, /^M-AB-15,/);
+  const place = await reading.boundingBox();
+
+  site.liveLink.set('dropped');
+  await expect(page.getByText(/No live link/)).toBeVisible();
+  await readMany(3, 'K-NEW-', 0);
+  site.liveLink.set('up');
+  await expect(page.getByText(/No live link/)).toBeHidden({ timeout: 15_000 });
+  await page.waitForTimeout(400);
+  expect(await reading.boundingBox()).toEqual(place);
+  await screenshot(page, 'history-behind', [DESKTOP]);
+
+  await page.getByRole('button', { name: 'Show the newest' }).click();
+  await expect(rows(page).first()).toHaveAccessibleName(/^K-NEW-0,/);
+  await expect(rows(page).nth(3)).toHaveAccessibleName(/^M-AB-0,/);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(rows(page, /^M-AB-59,/)).toBeVisible({ timeout: 300 });
+  }).toPass({ timeout: 15_000 });
 });
 
 test('"would this get in?" explains and records nothing, and the activity tab shows who changed what', async ({

@@ -284,6 +284,19 @@ test("dates are the site's, and pages hold still while movements arrive", async 
   expect(listed).toEqual(ids.slice(1, -1).reverse());
 });
 
+test('the first and last dates that can be written make an open range', async () => {
+  const site = await permitSite();
+  await site.present('rfid', 'AA01');
+  for (const range of [
+    'from=0000-01-01&to=9999-12-31',
+    'from=0001-01-01T00:00:00Z&to=9999-12-31T23:59:59-05:00',
+  ]) {
+    expect((await site.admin.ok.get(`/movements?${range}`)).items).toHaveLength(
+      1,
+    );
+  }
+});
+
 test('a bad filter or cursor is a 400 that names it', async () => {
   const { admin } = await permitSite();
   const bad = [

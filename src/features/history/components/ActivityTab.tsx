@@ -28,6 +28,8 @@ export function ActivityTab({
   const [scrolledAway, setScrolledAway] = useState(false);
   const query = usePagedQuery<ActivityEntry>('/activity', filter, {
     refetchInterval: !scrolledAway && REFRESH_MS,
+    // A link that returns must not move the rows under the reader.
+    staleTime: 'static',
   });
   const kinds = activityKindsFor(useSession().user.role).map(value => ({
     value,

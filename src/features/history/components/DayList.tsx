@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { addDays, siteDateOf } from '../../../../domain/siteTime';
@@ -25,6 +25,8 @@ interface Props<Item> {
   onScrolledAway: (away: boolean) => void;
   /** Rows held back while the reader is further down. */
   waiting?: number;
+  /** There may be more of them than that. */
+  behind?: boolean;
   /** Rows that touch, as in a table. */
   dense?: boolean;
   empty: ReactElement;
@@ -38,6 +40,7 @@ export function DayList<Item extends { id: string; at: string }>({
   renderItem,
   onScrolledAway,
   waiting = 0,
+  behind,
   dense,
   empty,
   footer,
@@ -48,6 +51,15 @@ export function DayList<Item extends { id: string; at: string }>({
   const today = useToday();
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => onScrolledAway(false), [onScrolledAway]);
+
+  // The next page waits for a refresh under way: asking at once would cancel it.
+  const [endReached, setEndReached] = useState(false);
+  const { fetchNextPage, hasNextPage, isError, isFetching } = query;
+  useEffect(() => {
+    if (!endReached || isFetching) return;
+    setEndReached(false);
+    if (hasNextPage && !isError) void fetchNextPage();
+  }, [endReached, fetchNextPage, hasNextPage, isError, isFetching]);
 
   const dayOf = (item?: Item): string | undefined =>
     item && siteDateOf(Date.parse(item.at), time.zone);
@@ -108,20 +120,17 @@ export function DayList<Item extends { id: string; at: string }>({
         onScroll={event =>
           onScrolledAway(event.nativeEvent.contentOffset.y > TOP_SLACK)
         }
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
-            void query.fetchNextPage();
-        }}
+        onEndReached={() => setEndReached(true)}
         ListEmptyComponent={whenEmpty()}
         ListFooterComponent={atEnd()}
       />
-      {waiting > 0 && (
+      {(behind || waiting > 0) && (
         <View style={styles.arrivals}>
           <Button
             compact
             kind="bright"
             icon="arrow-up"
-            label={t('waiting', { count: waiting })}
+            label={behind ? t('showNewest') : t('waiting', { count: waiting })}
             onPress={() =>
               list.current?.scrollToOffset({ offset: 0, animated: false })
             }

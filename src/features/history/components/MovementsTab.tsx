@@ -29,7 +29,7 @@ export function MovementsTab({
   const time = useSiteTime();
   const [scrolledAway, setScrolledAway] = useState(false);
   const [explained, setExplained] = useState<string | null>(null);
-  const { movements, query, waiting } = useMovements(filter, {
+  const { movements, query, waiting, behind } = useMovements(filter, {
     paused: scrolledAway,
   });
   const keptSince = query.data?.pages[0]?.keptSince;
@@ -52,6 +52,7 @@ export function MovementsTab({
         query={query}
         items={movements}
         waiting={waiting}
+        behind={behind}
         dense={wide}
         onScrolledAway={setScrolledAway}
         renderItem={movement =>

@@ -18,6 +18,7 @@ import {
   useSiteTime,
 } from '../../../shared/hooks';
 import { matcherOf, withArrivals } from '../utils/liveRows';
+import { useOutdated } from './useOutdated';
 
 const PAGE_ROWS = 50;
 /** Arrivals are drawn together, so that a busy site costs a few renders a second. */
@@ -38,6 +39,8 @@ export interface MovementList {
   query: UseInfiniteQueryResult<InfiniteData<MovementPage>>;
   /** New rows that wait for the pause to end. */
   waiting: number;
+  /** The list is fetched anew when the pause ends, so the number of new rows is not known. */
+  behind: boolean;
 }
 
 export function useMovements(
@@ -69,8 +72,11 @@ export function useMovements(
     initialPageParam: null as string | null,
     getNextPageParam: page => (limit ? null : page.next),
     enabled: useCan('readHistory'),
+    // Only this hook fetches it again: it knows when rows may move.
+    staleTime: 'static',
   });
-  const { data, isFetching, refetch } = query;
+  const { data, isEnabled, isFetching, refetch } = query;
+  const [outdated, setOutdated] = useOutdated(queryKey);
 
   const [arrivals, setArrivals] = useState(NONE);
   const gathered = useRef<Movement[]>([]);
@@ -85,33 +91,44 @@ export function useMovements(
     }, GATHER_MS);
   });
 
+  // On top of a list that failed to load, arrivals would hide a gap.
+  const failed = query.isError && !query.isFetchNextPageError;
+  const behind = outdated || arrivals.length >= (failed ? 1 : MOST_ARRIVALS);
+  // A fetch under way would overwrite any change.
+  const mayChange = isEnabled && !paused && !isFetching;
+
   useEffect(() => {
-    // A fetch under way would overwrite them.
-    if (paused || isFetching || !data || arrivals.length === 0) return;
+    if (!mayChange || !behind) return;
+    if (data) {
+      queryClient.setQueryData(queryKey, {
+        pages: data.pages.slice(0, 1),
+        pageParams: data.pageParams.slice(0, 1),
+      });
+    }
+    setOutdated(false);
+    setArrivals(NONE);
+    void refetch();
+  }, [behind, data, mayChange, queryClient, queryKey, refetch, setOutdated]);
+
+  useEffect(() => {
+    if (!mayChange || behind || !data || arrivals.length === 0) return;
     const pages = withArrivals(data.pages, arrivals, matches).map(page => ({
       ...page,
       items: page.items.slice(0, limit),
     }));
-    const overgrown =
-      !limit &&
-      Math.max(arrivals.length, pages[0]?.items.length ?? 0) >= MOST_ARRIVALS;
-    const kept = overgrown ? 1 : pages.length;
-    queryClient.setQueryData(queryKey, {
-      pages: pages.slice(0, kept),
-      pageParams: data.pageParams.slice(0, kept),
-    });
+    queryClient.setQueryData(queryKey, { ...data, pages });
     setArrivals(all => all.filter(each => !arrivals.includes(each)));
-    if (overgrown) void refetch();
+    if ((pages[0]?.items.length ?? 0) >= MOST_ARRIVALS) setOutdated(true);
   }, [
     arrivals,
+    behind,
     data,
-    isFetching,
     limit,
     matches,
-    paused,
+    mayChange,
     queryClient,
     queryKey,
-    refetch,
+    setOutdated,
   ]);
 
   const movements = useMemo(
@@ -122,5 +139,6 @@ export function useMovements(
     movements,
     query,
     waiting: paused ? arrivals.filter(each => !each.undelivered).length : 0,
+    behind: paused && behind,
   };
 }

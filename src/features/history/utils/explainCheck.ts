@@ -97,7 +97,10 @@ export function factsOf(
   switch (check.check) {
     case 'emergency_lock':
       return (
-        check.lockName && t('check.emergency_lock.on', { name: check.lockName })
+        check.lockName &&
+        t(`check.emergency_lock.${check.drill ? 'drill' : 'on'}`, {
+          name: check.lockName,
+        })
       );
     case 'attempts':
       return (
