@@ -25,7 +25,13 @@ const hermes = name => `Hermes, the phone's engine, lacks ${name}.`;
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['dist/', 'coverage/', 'android/', 'ios/', '!.eslintrc.js'],
+  ignorePatterns: [
+    'dist/',
+    'test-results/',
+    'android/',
+    'ios/',
+    '!.eslintrc.js',
+  ],
   plugins: ['import-x'],
   settings: {
     'import-x/extensions': ['.ts', '.tsx'],
