@@ -1,4 +1,3 @@
-import { v7 } from 'uuid';
 import type { Barrier } from '../../../domain/barrier';
 import {
   isSite,
@@ -12,6 +11,7 @@ import type { FromHubOf } from '../../../domain/hubMessages';
 import type { Order } from '../../../domain/policy';
 import { COMMAND_EXPIRES_MS, fromIso, toIso } from '../../../domain/time';
 import type { CommandRow, EmergencyRow } from '../../database/tables/site';
+import { newId } from '../../newId';
 import type { Sender } from './needs';
 
 export type Outcome = Pick<CommandResult, 'status' | 'reason'>;
@@ -49,11 +49,16 @@ export function newCommandRow(
     now,
   }: { members: readonly Barrier[]; lock?: EmergencyRow; now: number },
 ): CommandRow {
-  const { by: _by, ...order } = orderOf(input, sender);
+  const { action, outputName, durationSeconds, note } = orderOf(input, sender);
+  const { barrierId, groupId } = targetOf(input);
   return {
-    id: v7(),
-    ...order,
-    ...targetOf(input),
+    id: newId(now),
+    action,
+    outputName,
+    durationSeconds,
+    note,
+    barrierId,
+    groupId,
     memberIds: JSON.stringify(members.map(member => member.id)),
     direction: input.direction ?? null,
     userId: sender.id,
@@ -72,20 +77,30 @@ export function describeCommand(
   }: { row: CommandRow; results: readonly CommandResult[] },
   otherwise: Outcome,
 ): Command {
-  const { memberIds, userName: _userName, createdAt, ...asStored } = row;
   const byBarrier = new Map<string, Outcome>(
     stored.map(result => [result.barrierId, result]),
   );
-  const results = (JSON.parse(memberIds) as string[]).map(barrierId => {
-    const { status, reason } = byBarrier.get(barrierId) ?? otherwise;
-    return { barrierId, status, reason };
+  const results = (JSON.parse(row.memberIds) as string[]).map(barrierId => {
+    const own = byBarrier.get(barrierId) ?? otherwise;
+    return { barrierId, status: own.status, reason: own.reason };
   });
+  const { status, reason } = outcomeOf(results);
   return {
-    ...asStored,
+    id: row.id,
+    action: row.action,
+    barrierId: row.barrierId,
+    groupId: row.groupId,
+    outputName: row.outputName,
+    durationSeconds: row.durationSeconds,
+    direction: row.direction,
+    note: row.note,
+    userId: row.userId,
+    emergencyId: row.emergencyId,
     site: isSite(row),
     drill: row.drill === 1,
-    createdAt: toIso(createdAt),
-    ...outcomeOf(results),
+    createdAt: toIso(row.createdAt),
+    status,
+    reason,
     results,
   };
 }

@@ -1,9 +1,9 @@
-import { v7 } from 'uuid';
 import type { Barrier } from '../../../domain/barrier';
 import type { Command, CommandAction } from '../../../domain/command';
 import { standingAfter, type Order } from '../../../domain/policy';
 import { put, type Change } from '../../database/change';
 import type { CommandRow } from '../../database/tables/site';
+import { newId } from '../../newId';
 import { storedOrder, type Outcome } from './commandRecord';
 import type { ControlNeeds } from './needs';
 import { timelineEntry } from './timeline';
@@ -134,15 +134,16 @@ export class Consequences {
   }
 
   private movement(
-    { action, ...row }: CommandRow,
+    row: CommandRow,
     barrier: Barrier,
     at: number,
     refusedAs?: 'emergency_lock' | 'barrier_locked',
   ): Change[] {
+    const { action } = row;
     if (!isOpening(action) || row.userId === null) return [];
     const actor = { id: row.userId, name: row.userName };
     return this.needs.movements.ofCommand({
-      id: v7(),
+      id: newId(at),
       barrier,
       action,
       direction: row.direction ?? 'none',

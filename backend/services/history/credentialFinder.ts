@@ -90,9 +90,9 @@ export class CredentialFinder {
     ]);
     const matches = [
       ...read.matches,
-      ...ofClass.map(row => ({ ...fromRow(row), credential: null })),
+      ...ofClass.map(row => ({ credential: null, ...fromRow(row) })),
     ];
-    return { ...read, vehicleClass, matches };
+    return { vehicleClass, ...read, matches };
   }
 
   /** Looked up when asked for, so that a movement holds no second person's data. */
@@ -134,7 +134,7 @@ export class CredentialFinder {
               each.key === key &&
               (kind !== 'plate' || platesMatch(each.value ?? '', text)),
           )
-          .map(credential => ({ ...permission, credential })),
+          .map(credential => ({ credential, ...permission })),
       );
     const plate =
       kind === 'plate'

@@ -127,9 +127,9 @@ export class MovementLog {
       ...countMovement({ barrierId: barrier.id, at, method, result }),
       ...this.announce(
         {
-          ...row,
           permissionId: holder?.permissionId ?? null,
           holderName: holder?.name ?? null,
+          ...row,
         },
         lane,
       ),

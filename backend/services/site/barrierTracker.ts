@@ -10,7 +10,6 @@ const MISMATCH_AFTER_MS = 10 * SECOND;
 
 export interface Sources {
   circumstances: Circumstances;
-  resolved: Resolved;
   groupIds: string[];
   locks: EmergencyRow[];
   presence: Presence;
@@ -37,7 +36,8 @@ export class BarrierTracker {
   }
 
   view(
-    { circumstances: { setup }, resolved, groupIds, locks, presence }: Sources,
+    { circumstances: { setup }, groupIds, locks, presence }: Sources,
+    resolved: Resolved,
     now: number,
   ): Barrier {
     const { link } = presence;
@@ -70,8 +70,20 @@ export class BarrierTracker {
     const openedAs = this.openedAs(position === 'closed', now);
     const [oldestLock] = locks;
 
+    // Spelled out: V8 gives each `{ ...setup, more }` a shape of its own, which slows every reader.
     this.previous = {
-      ...setup,
+      id: setup.id,
+      controllerId: setup.controllerId,
+      channel: setup.channel,
+      name: setup.name,
+      type: setup.type,
+      lat: setup.lat,
+      lng: setup.lng,
+      scheduleId: setup.scheduleId,
+      holdSeconds: setup.holdSeconds,
+      escapeRoute: setup.escapeRoute,
+      panicTarget: setup.panicTarget,
+      night: setup.night,
       groupIds,
       state: stateOf({ link, lock, position, fault }),
       modes: resolved.modes,
@@ -90,21 +102,20 @@ export class BarrierTracker {
       fault,
       emergency: oldestLock
         ? {
+            drill: locks.every(each => each.drill),
+            since: toIso(oldestLock.startedAt),
             ...securityOf({
               link,
               status: this.lockReportInDoubt ? null : fresh,
               openedAs,
             }),
-            drill: locks.every(each => each.drill),
-            since: toIso(oldestLock.startedAt),
           }
         : null,
       intent: resolved.intent,
       nightRelay: relay(NIGHT, true),
-      outputs: setup.outputs.map(output => ({
-        ...output,
-        ...relay(output.name, output.kind === 'latch'),
-      })),
+      outputs: setup.outputs.map(output =>
+        Object.assign(relay(output.name, output.kind === 'latch'), output),
+      ),
     };
     this.disagreeingSince = disagreeing;
     return this.previous;

@@ -26,9 +26,7 @@ export class Board extends EventEmitter<BoardEvents> {
 
   constructor(
     private readonly clock: Clock,
-    private readonly sourcesOf: (
-      barrierId: string,
-    ) => Omit<Sources, 'resolved'> | undefined,
+    private readonly sourcesOf: (barrierId: string) => Sources | undefined,
   ) {
     super();
   }
@@ -80,7 +78,7 @@ export class Board extends EventEmitter<BoardEvents> {
     const resolved =
       kept?.resolved ?? resolvePolicy(sources.circumstances, now);
     const tracker = before?.tracker ?? new BarrierTracker();
-    const view = tracker.view({ ...sources, resolved }, now);
+    const view = tracker.view(sources, resolved, now);
     const json = JSON.stringify(view);
     this.entries.set(id, {
       tracker,

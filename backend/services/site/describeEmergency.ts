@@ -52,8 +52,8 @@ function releasedMember(
 ): Member {
   const unreached = now && isStillLockedOnSite(now);
   return {
-    ...member,
     secured: false,
     why: unreached ? 'still_locked_on_site' : null,
+    ...member,
   };
 }

@@ -204,7 +204,7 @@ export class Site {
     this.board.sweep();
   }
 
-  private sourcesOf(id: string): Omit<Sources, 'resolved'> | undefined {
+  private sourcesOf(id: string): Sources | undefined {
     const setup = this.layout.barriers.get(id);
     const presence =
       setup && this.controllers.get(setup.controllerId)?.presence;
