@@ -23,6 +23,8 @@ export const fieldChange = z.object({
   field: z.string(),
   from: z.string().nullable(),
   to: z.string().nullable(),
+  /** The field is a list: `from` holds only the items removed, and `to` those added. */
+  list: z.literal(true).optional(),
 });
 export type FieldChange = z.infer<typeof fieldChange>;
 

@@ -290,6 +290,7 @@ test('"would this get in?" explains and records nothing, and the activity tab sh
   await site.admin.ok.put(`/permissions/${id}`, {
     revoked: true,
     validTo: '2031-01-01T00:00:00Z',
+    targets: [site.group('Perimeter').id, site.barrier('Lobby door').id],
   });
   await site.operator.ok.post('/commands', {
     action: 'lock',
@@ -317,6 +318,9 @@ test('"would this get in?" explains and records nothing, and the activity tab sh
   await page.goto(`${site.url}/app/history?tab=activity`);
   await expect(page.getByText('South gate · by Desk 2 · spill')).toBeVisible();
   await expect(page.getByText('Revoked: no → yes')).toBeVisible();
+  await expect(
+    page.getByText('Barriers and groups: added Lobby door'),
+  ).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'activity');
   await choose(page, 'Kind', 'Commands');

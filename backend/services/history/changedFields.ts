@@ -55,7 +55,9 @@ export function changedFields(
           shown(without(from, to)),
           shown(without(to, from)),
         ];
-        return removed || added ? [{ field, from: removed, to: added }] : [];
+        return removed || added
+          ? [{ field, from: removed, to: added, list: true }]
+          : [];
       }
       return [{ field, from: shown(from), to: shown(to) }];
     },

@@ -105,7 +105,7 @@ export function describeActivity(
 }
 
 export function describeChange(
-  { field, from, to }: FieldChange,
+  { field, from, to, list }: FieldChange,
   { t, time, names }: ActivityWording,
 ): string {
   const label = field
@@ -118,6 +118,13 @@ export function describeChange(
     return instant.safeParse(value).success
       ? time.full(value)
       : value.replace(ANY_ID, id => names.get(id) ?? t('activity.deleted'));
+  }
+  if (list) {
+    const items = [
+      from && t('activity.removed', { items: shown(from) }),
+      to && t('activity.added', { items: shown(to) }),
+    ];
+    return `${label}: ${items.filter(Boolean).join(' · ')}`;
   }
   return from === null && to === null
     ? t('activity.secretChanged', { field: label })
