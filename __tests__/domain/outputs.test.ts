@@ -97,6 +97,17 @@ describe('under an emergency lock', () => {
     });
   });
 
+  test('a pulse that moves a barrier is named as off, so that the hub cuts it short', () => {
+    const strike = circumstancesOf({
+      outputs: [{ name: 'strike', kind: 'pulse', movesBarrier: true }],
+    });
+    expect(relay(strike, '12:00', 'strike')).toBeUndefined();
+    expect(relay(emergency(strike, '12:00'), '12:00', 'strike')).toEqual({
+      on: false,
+      until: null,
+    });
+  });
+
   test('a silenced siren stays silent until another emergency', () => {
     const silenced = off(emergency(site, '12:00'), '12:01', 'siren');
     expect(relay(silenced, '12:02', 'siren')?.on).toBe(false);

@@ -17,6 +17,19 @@ describe('convoy', () => {
     expect(events()).toEqual(Array(8).fill('granted convoy'));
   });
 
+  test('switched on over a vehicle on the loop, it closes 5 s after that one has gone', async () => {
+    const { gate, command, policy, wait } = await rig();
+    gate.setLoop(true);
+    await command('convoy_on');
+    await policy({ convoy: true });
+    await wait(4000);
+    gate.setLoop(false);
+    await wait(4900);
+    expect(gate.position).toBe('open');
+    await wait(200);
+    expect(gate.position).toBe('closing');
+  });
+
   test('the mode itself opens nothing, and needs a loop', async () => {
     const { gate, wait, pulses } = await rig({}, { convoy: true });
     gate.driveThrough();
@@ -39,6 +52,33 @@ describe('the exit loop', () => {
     expect([status().exitWaiting, pulses()]).toEqual([true, []]);
     await command('open');
     expect([status().exitWaiting, events()]).toEqual([false, []]);
+  });
+
+  test('the next driver in the queue, who pulls up while the barrier is still open, calls the desk too', async () => {
+    const { gate, command, policy, wait, status } = await rig(
+      {},
+      { exit: 'manual' },
+    );
+    gate.setExit(true);
+    await command('open');
+    await wait(3000);
+    gate.driveThrough();
+    await wait(1500);
+    gate.setExit(true);
+    await wait(10_000);
+    expect(status()).toMatchObject({ position: 'closed', exitWaiting: true });
+    await policy({ exit: 'free' });
+    expect(gate.position).toBe('opening');
+  });
+
+  test('a driver who stays put while another vehicle comes in is waiting again afterwards', async () => {
+    const { gate, read, wait, status } = await rig({}, { exit: 'manual' });
+    gate.setExit(true);
+    await (
+      await read()
+    )(true);
+    await wait(30_000);
+    expect(status()).toMatchObject({ position: 'closed', exitWaiting: true });
   });
 
   test('a driver who is still waiting when manual exit ends is let out', async () => {
@@ -127,6 +167,36 @@ describe('holds and outputs', () => {
     backend.reachable = true;
     await wait(5000);
     expect([gate.relays().heater!.on, pulses()]).toEqual([true, ['bell']]);
+  });
+
+  test('a restart at night does not blink the floodlight or the night relay', async () => {
+    const { hub, policy, iso, wait, writes } = await rig({
+      outputs: ['floodlight'],
+    });
+    const untilSunrise = { on: true, until: iso(3_600_000) };
+    await policy({
+      outputs: { night: untilSunrise, floodlight: untilSunrise },
+    });
+    await hub.restart();
+    await wait(60_000);
+    expect(writes.sort()).toEqual(['floodlight on', 'night on']);
+  });
+
+  test('a lock cuts short a pulse that it forces off, and no other', async () => {
+    const { gate, command, policy, wait } = await rig({
+      outputs: ['wicket', 'bell'],
+    });
+    for (const outputName of ['wicket', 'bell'])
+      await command('output_on', { outputName, pulseMs: 30_000 });
+    await policy({
+      lock: 'emergency',
+      outputs: { wicket: { on: false, until: null } },
+    });
+    await wait(100);
+    expect(gate.relays()).toMatchObject({
+      wicket: { on: false },
+      bell: { on: true },
+    });
   });
 
   test('a restart during a window does not drop the hold relay', async () => {

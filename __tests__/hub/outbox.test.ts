@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { diskStore, memoryStore } from '../../hub';
+import { OUTBOX_LIMITS } from '../../hub/link/quota';
 import { scratchFolder } from './support/folder';
 import { rig } from './support/rig';
 
@@ -63,6 +64,41 @@ test('a long backlog arrives whole and in order', async () => {
   backend.reachable = true;
   await wait(1000);
   expect(of('event').map(({ value }) => value)).toEqual(tags);
+});
+
+test('a reader that chatters through a long outage fills only its own share, and crowds out no passage or alarm', async () => {
+  const store = memoryStore();
+  const { hub, gate, backend, cutLink, wait, events, logs } = await rig(
+    {},
+    {},
+    store,
+  );
+  const chatter = (count: number) => {
+    for (let read = 0; read < count; read++)
+      hub.present('gate', { method: 'rfid', direction: 'in', value: 'AA01' });
+  };
+  await cutLink();
+  chatter(OUTBOX_LIMITS.denials);
+  await hub.restart();
+  chatter(50);
+  gate.setKeySwitch(true);
+  await wait(100);
+  gate.setPanic(true);
+  await wait(100);
+  const kept = [...store.load().keys()].filter(key => key.startsWith('outbox'));
+  expect(kept).toHaveLength(OUTBOX_LIMITS.denials + 2);
+
+  backend.reachable = true;
+  await wait(5000);
+  expect(events().slice(-2)).toEqual(['granted key_switch', 'panic']);
+  expect(logs.filter(line => line.includes('denials'))).toEqual([
+    'The outbox is full of denials: further ones are not kept',
+    '50 denials did not fit into the outbox',
+  ]);
+
+  await cutLink();
+  chatter(1);
+  expect(hub.unreported).toBe(1);
 });
 
 test('a grant that comes after 5 s opens nothing, and is reported as denied under the id of the read', async () => {

@@ -36,6 +36,10 @@ export const switchIntent = timed.extend({
 });
 export type SwitchIntent = z.infer<typeof switchIntent>;
 
+export function isForcedOff({ on, cause }: SwitchIntent): boolean {
+  return !on && (cause === 'lock' || cause === 'emergency');
+}
+
 /** What the backend wants of a barrier, why, and until when. It says nothing of what the hub did. */
 export const intent = z.object({
   /** The ordinary lock, also while an emergency lock lies over it. */

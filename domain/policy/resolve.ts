@@ -4,7 +4,12 @@ import { memo } from '../memo';
 import { NIGHT } from '../outputs';
 import { DAY, HOUR, toIso } from '../time';
 import { lockIn, type Circumstances } from './circumstances';
-import type { Intent, SwitchIntent, TimedIntent } from './intent';
+import {
+  isForcedOff,
+  type Intent,
+  type SwitchIntent,
+  type TimedIntent,
+} from './intent';
 import { scheduleTimeline } from './scheduleTimeline';
 import { stillRunning } from './standing';
 import { nextFlip, switchesOf, type Switch } from './switches';
@@ -112,8 +117,9 @@ export function resolvePolicy(
     const output = switches.outputs.get(name);
     if (!output) continue;
     outputs[name] = switchIntent(output, now);
-    // A pulse travels only as a command, so that no restart can fire one.
-    if (kind === 'latch') relays[name] = relayPolicy(outputs[name]);
+    // A pulse travels only as a command, so that no restart can fire one. A lock can only cut it short.
+    if (kind === 'latch' || isForcedOff(outputs[name]))
+      relays[name] = relayPolicy(outputs[name]);
   }
 
   const modes: BarrierMode[] = [];

@@ -89,7 +89,10 @@ export class Channel {
     orders.take(policy, backendNow);
     if (orders.lock !== 'none') {
       this.closer.restUntil(0);
-      if (orders.lock !== lock) this.closer.lockAsked();
+      if (orders.lock !== lock) {
+        this.closer.lockAsked();
+        this.outputs.lockAsked();
+      }
     }
     if (orders.held && policy?.holdOpenUntil !== before?.holdOpenUntil)
       this.motion.holdArrived();

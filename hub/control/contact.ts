@@ -88,6 +88,10 @@ export class Contact {
     return made;
   }
 
+  cutPulse(): void {
+    if (this.pulsing) void this.write(false);
+  }
+
   get busy(): boolean {
     return this.pulsing;
   }

@@ -65,7 +65,7 @@ export class Motion {
     if (!this.stands(passage)) return orders.lockReason;
     if (wiring.inputs.fault?.value && !passage.outranksLock)
       return 'device_fault';
-    if (loop.hasVehicle && this.passages.length === 0 && kind !== 'convoy')
+    if (loop.hasVehicle && (this.passages.length === 0 || kind === 'convoy'))
       passage.vehicleCame();
     this.passages.push(passage);
     const outcome = await this.open(

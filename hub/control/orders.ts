@@ -1,8 +1,11 @@
 import type { HubPolicy } from '../../domain/hubMessages';
-import { fromIso } from '../../domain/time';
+import { fromIso, SECOND } from '../../domain/time';
 import type { Lock } from '../../domain/vocabulary';
 import type { Memory } from '../memory';
 import type { Pacer } from './pacer';
+
+/** Long enough for a fresh policy to arrive, so that a restart does not blink a floodlight. */
+const START_GRACE_MS = 3 * SECOND;
 
 /**
  * A channel's policy, as it applies now. Its times become monotonic deadlines when it arrives, so they
@@ -18,6 +21,7 @@ export class Orders {
   private barredSince: number | null = null;
   private closing = false;
   private readonly key: string;
+  private readonly graceUntil: number;
 
   constructor(
     channel: string,
@@ -26,6 +30,7 @@ export class Orders {
     private readonly closeUnstored: () => boolean,
   ) {
     this.key = `policy/${channel}`;
+    this.graceUntil = pacer.now + START_GRACE_MS;
     const kept = memory.recall<HubPolicy | null>(this.key);
     this.policy = kept ?? null;
     this.known = kept !== undefined;
@@ -59,8 +64,11 @@ export class Orders {
     );
   }
 
-  outputOn(name: string): boolean {
+  /** Null: leave it as it is found. */
+  outputOn(name: string): boolean | null {
     const output = this.policy?.outputs[name];
+    const awaitsNews = output?.on && output.until && this.offset === null;
+    if (awaitsNews && !this.pacer.passed(this.graceUntil)) return null;
     return Boolean(output?.on && this.runs(output.until));
   }
 

@@ -25,8 +25,18 @@ export class Outputs {
   review(): void {
     const { orders } = this.parts;
     if (!orders.known) return;
-    for (const [name, contact] of this.contacts)
-      contact.keep(orders.outputOn(name));
+    for (const [name, contact] of this.contacts) {
+      const on = orders.outputOn(name);
+      if (on !== null) contact.keep(on);
+    }
+  }
+
+  /** A policy names a pulse only while a lock forces it off. */
+  lockAsked(): void {
+    for (const [name, contact] of this.contacts) {
+      if (this.parts.orders.policy?.outputs[name]?.on === false)
+        contact.cutPulse();
+    }
   }
 
   /** Switching itself arrives as policy. Night is a mode first, and works without its relay. */

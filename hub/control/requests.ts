@@ -11,6 +11,7 @@ const EXIT: Presented = { method: 'loop', direction: 'out' };
 
 /** What the hub decides by itself from its wired inputs, link or no link. */
 export class Requests {
+  private loopOccupied: boolean;
   /** The vehicle on the exit loop has been neither let out nor seen leaving. */
   private vehicleWaits: boolean;
   /** It was there at start-up, which opens nothing. */
@@ -22,8 +23,8 @@ export class Requests {
     private readonly motion: Motion,
     private readonly reporter: Reporter,
   ) {
-    this.vehicleWaits = this.foundWaiting =
-      parts.wiring.inputs.exit?.value === true;
+    this.loopOccupied = parts.wiring.inputs.exit?.value === true;
+    this.vehicleWaits = this.foundWaiting = this.loopOccupied;
   }
 
   get exitWaiting(): boolean {
@@ -35,6 +36,7 @@ export class Requests {
   }
 
   exitLoop(occupied: boolean): void {
+    this.loopOccupied = occupied;
     this.foundWaiting = false;
     this.vehicleWaits = occupied && !this.exit();
   }
@@ -67,6 +69,9 @@ export class Requests {
     if (this.motion.wantsOpen) {
       this.vehicleWaits = false;
       this.buttonWaitsUntil = 0;
+    } else if (this.parts.orders.policy?.exit === 'manual') {
+      // The opening may have been for the vehicle ahead, or for one coming in.
+      this.vehicleWaits = this.loopOccupied;
     } else if (this.vehicleWaits && !this.foundWaiting && this.exitIsFree) {
       // A loop does not trigger again for a driver who has been standing on it since the lock or the night.
       this.exitLoop(true);

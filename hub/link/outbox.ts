@@ -2,6 +2,7 @@ import type { Clock } from '../../domain/clock';
 import type { FromHubOf } from '../../domain/hubMessages';
 import type { Memory } from '../memory';
 import type { Link } from './link';
+import type { Quota } from './quota';
 
 const PREFIX = 'outbox/';
 /** A long backlog goes out in portions, so that reads and acknowledgements are not stuck behind it. */
@@ -31,8 +32,11 @@ export class Outbox {
     private readonly memory: Memory,
     private readonly link: Link,
     private readonly clock: Clock,
+    private readonly quota: Quota,
   ) {
-    for (const entry of memory.recallAll<Entry>(PREFIX)) this.enqueue(entry);
+    for (const entry of memory.recallAll<Entry>(PREFIX)) {
+      if (!this.enqueue(entry)) memory.forget(keyOf(entry.message));
+    }
   }
 
   get size(): number {
@@ -44,11 +48,16 @@ export class Outbox {
   }
 
   add(message: Report, closes = false): void {
+    const key = keyOf(message);
     const entry = { message, closes };
-    this.memory.keep(keyOf(message), entry);
-    this.enqueue(entry);
+    if (!this.enqueue(entry)) {
+      this.memory.forget(key);
+      this.link.send(message);
+      return;
+    }
+    this.memory.keep(key, entry);
     // What happens now overtakes any backlog: a panic cannot wait.
-    if (this.link.isUp) this.send(keyOf(message), entry);
+    if (this.link.isUp) this.send(key, entry);
   }
 
   /** Keeps a report that is sent only if the hub restarts before `remove` or `add` settles it. */
@@ -61,6 +70,7 @@ export class Outbox {
     this.waiting.delete(key);
     this.sent.delete(key);
     this.closes.delete(key);
+    this.quota.release(key);
     this.memory.forget(key);
     this.sendBacklog();
   }
@@ -77,10 +87,15 @@ export class Outbox {
     this.sendBacklog();
   }
 
-  private enqueue(entry: Entry): void {
-    const key = keyOf(entry.message);
+  /** False if there is no room. Acknowledgements always fit: without a link no more of them come. */
+  private enqueue(entry: Entry): boolean {
+    const { message } = entry;
+    const key = keyOf(message);
+    if (message.type === 'event' && !this.quota.take(key, message))
+      return false;
     this.waiting.set(key, entry);
-    if (entry.closes) this.closes.set(key, entry.message.channel);
+    if (entry.closes) this.closes.set(key, message.channel);
+    return true;
   }
 
   private sendBacklog(): void {
