@@ -1,10 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { connect, createServer, type AddressInfo } from 'node:net';
+import {
+  connect,
+  createServer,
+  type AddressInfo,
+  type NetConnectOpts,
+} from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
+
+export const OWN_NUMBER = '+4940123456';
 
 const CONFIG = `
 group = core
@@ -19,7 +26,7 @@ port = 10000
 group = smsbox
 bearerbox-host = 127.0.0.1
 sendsms-port = 13013
-global-sender = 100
+global-sender = ${OWN_NUMBER}
 
 group = sendsms-user
 username = gates
@@ -29,24 +36,48 @@ concatenation = true
 `;
 
 const DOOR = `const net = require('net');
-net.createServer(outer => outer.on('error', () => {}).pipe(net.connect(13013, '127.0.0.1')).on('error', () => {}).pipe(outer))
-  .listen('door', () => console.log('door open'))`;
+const relay = (...to) => net.createServer(from => from.on('error', () => {}).pipe(net.connect(...to)).on('error', () => {}).pipe(from));
+relay('hook').listen(8480, '127.0.0.1');
+relay(13013, '127.0.0.1').listen('door', () => console.log('door open'))`;
 
 const START = `
 await() { until ss -ltn | grep -q ":$1 "; do sleep 0.05; done; }
 ip link set lo up
 bearerbox -v 3 kannel.conf & await 13001; await 10000
 smsbox -v 3 kannel.conf & await 13013
-/usr/lib/kannel/test/fakesmsc -H 127.0.0.1 -r 10000 -m 0 "1 2 text none" &
-exec "$0" -e "$1"`;
+"$0" -e "$1" & await 8480
+exec /usr/lib/kannel/test/fakesmsc -H 127.0.0.1 -r 10000`;
+
+function relayTo(target: NetConnectOpts) {
+  const server = createServer(socket => {
+    socket
+      .on('error', () => undefined)
+      .pipe(connect(target))
+      .on('error', () => undefined)
+      .pipe(socket);
+  });
+  onTestFinished(() => void server.close());
+  return server;
+}
 
 /**
  * Debian's Kannel with its fake SMS centre. That centre can only listen on all addresses, so they run in a
- * network namespace that has nothing but loopback, and are reached through a socket file.
+ * network namespace that has nothing but loopback, and are reached through a socket file. In there, port 8480
+ * leads to a hub's `hookPort`, for the configuration in `service`.
  */
-export async function startKannel() {
+export async function startKannel(inbound?: {
+  service: string;
+  hookPort: number;
+}) {
   const folder = mkdtempSync(path.join(tmpdir(), 'kannel-'));
-  writeFileSync(path.join(folder, 'kannel.conf'), CONFIG);
+  writeFileSync(
+    path.join(folder, 'kannel.conf'),
+    `${CONFIG}\n${inbound?.service ?? ''}`,
+  );
+  if (inbound)
+    relayTo({ host: '127.0.0.1', port: inbound.hookPort }).listen(
+      path.join(folder, 'hook'),
+    );
   const confined = ['--map-root-user', '--net', '--pid', '--kill-child'];
   const kannel = spawn(
     'unshare',
@@ -60,16 +91,9 @@ export async function startKannel() {
   for (const stream of [kannel.stdout, kannel.stderr])
     stream.on('data', chunk => (output += chunk));
 
-  const outside = createServer(socket => {
-    socket
-      .on('error', () => undefined)
-      .pipe(connect(path.join(folder, 'door')))
-      .on('error', () => undefined)
-      .pipe(socket);
-  });
+  const outside = relayTo({ path: path.join(folder, 'door') });
   onTestFinished(() => {
     kannel.kill('SIGKILL');
-    outside.close();
     rmSync(folder, { recursive: true });
   });
   await once(outside.listen(0, '127.0.0.1'), 'listening');
@@ -77,6 +101,9 @@ export async function startKannel() {
 
   const { port } = outside.address() as AddressInfo;
   return {
+    /** A phone sends a text. */
+    receive: (from: string, text: string) =>
+      kannel.stdin.write(`${from} ${OWN_NUMBER} text ${text}\n`),
     smsUrl: (password = 'open-sesame') =>
       `http://127.0.0.1:${port}/cgi-bin/sendsms?username=gates&password=${password}&coding=2&charset=UTF-8&to={to}&text={text}`,
     /** The parts that reached the SMS centre, which logs them as percent-encoded UCS-2. */
