@@ -6,7 +6,8 @@ const edge = z
     [clockTime, z.enum(['sunset', 'sunrise'])],
     'Use a time like 22:00, sunset or sunrise',
   )
-  .nullable();
+  .nullable()
+  .default(null);
 
 const OFFSET_RULE = 'Use whole minutes from -240 to 240';
 const offset = z

@@ -14,7 +14,10 @@ export type ScheduleMode = z.infer<typeof scheduleMode>;
 export const weeklyWindow = z.object({
   day: z.number().int().min(0).max(6),
   start: clockTime,
-  end: clockTime,
+  end: z
+    .string()
+    .overwrite(time => (time === '24:00' ? '00:00' : time))
+    .check(...(clockTime.def.checks ?? [])),
 });
 export type WeeklyWindow = z.infer<typeof weeklyWindow>;
 

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { SECOND } from '../../domain/time';
+import { describeAutomatic } from '../../domain/words/automatic';
 import { everyDay, utc } from '../support/circumstances';
 import { scriptedSite } from '../support/scriptedSite';
 
@@ -36,6 +37,73 @@ async function openDaily(
   await admin.ok.put(`/barriers/${barrierId}`, { scheduleId: schedule.id });
   return schedule;
 }
+
+test('an API client may send null for each optional field of night and of an output', async () => {
+  const site = await scriptedSite({ gate: {} });
+  const nulls = (...fields: string[]) =>
+    Object.fromEntries(fields.map(field => [field, null]));
+  const saved = await site.admin.ok.put(
+    `/barriers/${(await site.barrier('gate')).id}`,
+    {
+      night: nulls(
+        'fromOffsetMinutes',
+        'toOffsetMinutes',
+        'suspendsOpenWindows',
+        'manualExit',
+      ),
+      outputs: [
+        {
+          name: 'bell',
+          kind: 'pulse',
+          ...nulls(
+            'icon',
+            'pulseMs',
+            'followsNight',
+            'inEmergency',
+            'movesBarrier',
+          ),
+        },
+      ],
+    },
+  );
+  expect(saved).toMatchObject({
+    night: { from: null, toOffsetMinutes: 0, suspendsOpenWindows: true },
+    outputs: [{ pulseMs: 1000, inEmergency: 'keep', movesBarrier: false }],
+  });
+});
+
+test('a window may end at 24:00, and at no later time', async () => {
+  const site = await scriptedSite({ gate: {} });
+  const { windows } = await openDaily(site, site.ids.gate, '08:00', '24:00');
+  expect(windows[0].end).toBe('00:00');
+  expect((await site.barrier('gate')).intent.hold.until).toBe(
+    utc('2027-01-07T00:00+01:00'),
+  );
+  await expect(
+    openDaily(site, site.ids.gate, '08:00', '24:01'),
+  ).rejects.toThrow('Use a time like 08:30');
+});
+
+test('the log names an output by the label that it had then', async () => {
+  const outputs = [{ ...HEATER, label: 'Ramp heater' }];
+  const site = await scriptedSite({ gate: { outputs } });
+  const { id } = await site.barrier('gate');
+  await site.admin.ok.post('/commands', {
+    action: 'output_on',
+    barrierId: id,
+    outputName: 'heater',
+  });
+  await expect.poll(() => site.hub.policy('gate').outputs.heater.on).toBe(true);
+  await site.admin.ok.put(`/barriers/${id}`, { outputs: [] });
+  await expect.poll(() => logged(site)).toEqual(['heater output_off setup']);
+
+  const [automatic, command] = (await site.operator.ok.get('/activity')).items;
+  expect(describeAutomatic(automatic, 'en').what).toBe('Ramp heater off');
+  expect(command).toMatchObject({
+    kind: 'command',
+    outputLabel: 'Ramp heater',
+  });
+});
 
 describe('night', () => {
   test('sunset lights the floodlight and imposes manual exit, and the log says why', async () => {
