@@ -1,10 +1,12 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
   within,
 } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
+import { leaveInstance } from '../../src/store/session';
 import { signIn, startSite, type Site } from './support';
 
 let site: Site;
@@ -134,6 +136,17 @@ test('a failure is still reported after the operator has moved on to another bar
     'Depot barrier · Close: failed · A vehicle is on the loop.',
   );
   expect(screen.queryByText('Close: failed')).toBeNull();
+});
+
+test('a command that was on its way at a switch of instance reports nothing there', async () => {
+  await openDetail('Lobby door');
+  fireEvent.press(button('Close'));
+  jest.mocked(trigger).mockClear();
+  confirm('Close', 'Lobby door');
+  await act(async () => leaveInstance());
+  expect(jest.mocked(trigger).mock.calls.map(([effect]) => effect)).toEqual([
+    'impactMedium',
+  ]);
 });
 
 test("a group command gives each barrier's result", async () => {

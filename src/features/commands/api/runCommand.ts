@@ -6,6 +6,7 @@ import {
   toIso,
 } from '../../../../domain/time';
 import { ApiError, type ApiClient } from '../../../shared/api';
+import { useSessionState } from '../../../store/session';
 import { serverNow, useSite } from '../../../store/site';
 import type { CommandRun } from '../types';
 
@@ -57,6 +58,11 @@ function refusalReason(error: unknown): string {
     : 'outcome_unknown';
 }
 
+/** After a sign-out or a switch, a command's outcome must not show on another site's screen. */
+export function isSignedInWith(api: ApiClient): boolean {
+  return useSessionState.getState().session?.api === api;
+}
+
 /** Sends a command once and follows it to its end. It is never queued or sent again. */
 export async function runCommand(
   api: ApiClient,
@@ -99,9 +105,13 @@ export async function runCommand(
       .finally(() => (polling = false));
   }, POLL_EVERY_MS);
 
-  while (command.status === 'pending' && Date.now() < giveUpAt) {
+  while (
+    command.status === 'pending' &&
+    Date.now() < giveUpAt &&
+    isSignedInWith(api)
+  ) {
     onProgress(runOf(command));
-    command = await inbox.next(command, giveUpAt - Date.now());
+    command = await inbox.next(command, POLL_EVERY_MS);
   }
   clearInterval(poll);
   return command.status === 'pending'

@@ -5,7 +5,7 @@ import { toast } from '../../../shared/components';
 import { useLiveMessage } from '../../../shared/hooks';
 import { haptic } from '../../../shared/platform/haptics';
 import { useSite } from '../../../store/site';
-import { CommandInbox, runCommand } from '../api/runCommand';
+import { CommandInbox, isSignedInWith, runCommand } from '../api/runCommand';
 import type { CommandFlowState, CommandRequest, CommandRun } from '../types';
 import { commandReasonText, failureTitle } from '../utils/commandWords';
 
@@ -45,6 +45,7 @@ export function useCommandFlow(): CommandFlowState {
 
       const ended = await runCommand(api, input, inbox, show);
       inboxes.current.delete(inbox);
+      if (!isSignedInWith(api)) return ended;
       haptic(ended.status === 'done' ? 'success' : 'error');
       show(ended);
       if (ended.status !== 'done' && shown.current !== inbox) {
