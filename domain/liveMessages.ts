@@ -14,7 +14,14 @@ export const liveAuth = z.object({
   token: z.string().max(200),
 });
 
-/** A list that has no live message of its own: clients fetch it again. */
+export const CHANGED_BY_ERASURE = [
+  'movements',
+  'activity',
+  'emergencies',
+  'alerts',
+] as const;
+
+/** A list whose change has no live message of its own: clients fetch it again. */
 export const changedSubject = z.enum([
   'groups',
   'schedules',
@@ -23,6 +30,7 @@ export const changedSubject = z.enum([
   'permissions',
   'users',
   'recipients',
+  ...CHANGED_BY_ERASURE,
 ]);
 export type ChangedSubject = z.infer<typeof changedSubject>;
 

@@ -22,10 +22,16 @@ test("an admin previews, exports and erases a holder's data, and spares a namesa
     { method: 'plate', value: 'HH-KL-105' },
   ]);
   await site.present('North gate', PLATE_READ);
+  await site.operator.ok.post('/commands', {
+    action: 'open',
+    barrierId: site.barrier('South gate').id,
+    note: 'Let B XY 123 out',
+  });
   await signIn(page, site, 'admin', { path: 'data-protection' });
   await field(page, 'Name or credential').fill('delivery van 4');
   await button(page, 'Find').click();
   await expect(page.getByText('1 movement')).toBeVisible();
+  await expect(page.getByText('Mentioned in 1 note')).toBeVisible();
   await page
     .getByRole('switch', { name: 'Include Delivery Van 4', exact: true })
     .click();
@@ -39,6 +45,7 @@ test("an admin previews, exports and erases a holder's data, and spares a namesa
   ).toMatchObject({
     permissions: [{ holderName: 'Delivery van 4' }],
     movements: [{ plate: 'B-XY-123', barrierName: 'North gate' }],
+    notes: ['Let B XY 123 out'],
   });
 
   await button(page, 'Erase').click();
@@ -49,12 +56,30 @@ test("an admin previews, exports and erases a holder's data, and spares a namesa
   await confirm(page, 'Erase');
   await expect(page.getByText(/^Erased/)).toBeVisible();
   expect(await movements(site)).toMatchObject([
+    { note: 'Let […] out' },
     { holderName: null, plate: null, result: 'granted' },
   ]);
   expect((await site.admin.ok.get('/permissions')).items).toMatchObject([
     { id: namesake.id },
   ]);
   expect(page.url()).not.toContain('van');
+});
+
+test("an erased name leaves another desk's open history", async ({
+  page,
+  site,
+}) => {
+  await permit(site, 'Delivery van 4', [
+    { method: 'plate', value: 'B-XY-123' },
+  ]);
+  await site.present('North gate', PLATE_READ);
+  await signIn(page, site, 'viewer', { path: 'history' });
+  await expect(page.getByText('Delivery van 4').last()).toBeVisible();
+  await site.admin.ok.post('/privacy/erase', {
+    by: 'name',
+    value: 'Delivery van 4',
+  });
+  await expect(page.getByText('Delivery van 4')).toHaveCount(0);
 });
 
 test('shortening the retention first says how much will go', async ({

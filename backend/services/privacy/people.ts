@@ -1,5 +1,6 @@
 import { isSecret } from '../../../domain/access/credentials';
 import type { ActivityEntry } from '../../../domain/activity';
+import { CHANGED_BY_ERASURE } from '../../../domain/liveMessages';
 import type { Movement } from '../../../domain/movement';
 import type { Permission } from '../../../domain/permission';
 import type {
@@ -74,7 +75,7 @@ export class People {
 
   /** The permissions go last: an erasure that is interrupted can then be found and run again. */
   async erase(actor: Actor, query: PersonQuery): Promise<PersonPreview> {
-    const { db } = this.foundation;
+    const { db, feed } = this.foundation;
     const { permissions, movements, activity } = this.needs;
     const dossier = await this.finder.find(query);
     const { included } = dossier;
@@ -106,6 +107,8 @@ export class People {
         subject: 'person',
       }),
     ]);
+    for (const subject of CHANGED_BY_ERASURE)
+      feed.publish({ type: 'changed', subject });
     await movements.forgetUnusedStems();
     await db.scrub();
     return previewOf(dossier);

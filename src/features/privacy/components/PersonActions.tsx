@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CHANGED_BY_ERASURE } from '../../../../domain/liveMessages';
 import type {
   PersonExport,
   PersonPreview,
@@ -38,13 +39,7 @@ export function PersonActions({
     });
   });
   const erase = useApiMutation(api => api.post('/privacy/erase', query), {
-    invalidates: [
-      'permissions',
-      'movements',
-      'activity',
-      'emergencies',
-      'alerts',
-    ],
+    invalidates: ['permissions', ...CHANGED_BY_ERASURE],
     onSuccess: onErased,
   });
 
