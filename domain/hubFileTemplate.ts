@@ -1,4 +1,4 @@
-export interface NewController {
+interface NewController {
   /** The instance's base URL. */
   backendUrl: string;
   key: string;

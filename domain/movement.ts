@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { exportFormat } from './exportFormat';
 import { check } from './access/checks';
 import { id, instant, line, pageOf, pageQuery, siteDate } from './fields';
 import { can, type Role } from './roles';
@@ -68,7 +69,7 @@ export const movementQuery = movementFilter.extend(pageQuery.shape);
 export type MovementQuery = z.infer<typeof movementQuery>;
 
 export const movementExportQuery = movementFilter.extend({
-  format: z.enum(['csv', 'pdf']),
+  format: exportFormat,
   lang: language.default('en'),
 });
 export type MovementExportQuery = z.infer<typeof movementExportQuery>;

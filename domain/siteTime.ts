@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { memo } from './memo';
 import type { WeeklyWindow } from './schedule';
-import { DAY, MINUTE, SECOND } from './time';
+import { DAY, MINUTE, SECOND, toIso } from './time';
 
 /** Includes its start and excludes its end. */
 export interface Span {
@@ -52,7 +52,7 @@ export function dayOfDate(date: string): number {
   return Date.parse(date) / DAY;
 }
 
-export function dateOfDay(day: number): string {
+function dateOfDay(day: number): string {
   return new Date(day * DAY).toISOString().slice(0, 10);
 }
 
@@ -93,8 +93,13 @@ export function siteDateOf(time: number, zone: string): string {
   return dateOfDay(dayAt(time, zone));
 }
 
+/** What the zone's clocks show, with no offset: `2027-01-06T14:02:11`. */
+export function wallClockOf(time: number, zone: string): string {
+  return toIso(time + offsetAt(time, zone)).slice(0, 19);
+}
+
 export function clockTimeOf(time: number, zone: string): string {
-  return new Date(time + offsetAt(time, zone)).toISOString().slice(11, 16);
+  return wallClockOf(time, zone).slice(11, 16);
 }
 
 export function instantOf(

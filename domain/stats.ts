@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { exportFormat } from './exportFormat';
 import { id, instant, siteDate } from './fields';
 import { dayOfDate } from './siteTime';
 import { MAX_RANGE_DAYS } from './time';
@@ -19,7 +20,7 @@ export const statsQuery = statsRange.extend({ by: statsGrain.default('day') });
 export type StatsQuery = z.infer<typeof statsQuery>;
 
 export const statsExportQuery = statsRange.extend({
-  format: z.enum(['csv', 'pdf']),
+  format: exportFormat,
   lang: language.default('en'),
 });
 export type StatsExportQuery = z.infer<typeof statsExportQuery>;

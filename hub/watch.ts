@@ -1,10 +1,10 @@
+import { isSecret } from '../domain/access/credentials';
 import type { Clock } from '../domain/clock';
 import type { HubFile } from './config/schema';
 import { causeOf, type Log } from './log';
 import type { Presenter } from './readers/intake';
 import type { Signal } from './signal';
 import { Site } from './site';
-import { isSecret } from './wiring';
 
 type Shown = Pick<Signal<boolean | number | string>, 'value'> & {
   watch(watcher: () => void): unknown;

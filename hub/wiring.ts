@@ -74,8 +74,3 @@ export interface Presented {
   /** How long ago the physical read was, where the reader says. */
   ageMs?: number;
 }
-
-/** These values belong on no disk and in no log. */
-export function isSecret(method: MovementMethod): boolean {
-  return method === 'pin' || method === 'qr';
-}

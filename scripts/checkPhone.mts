@@ -68,7 +68,7 @@ function checkLinking(platform: Platform): void {
         existsSync(join(folder, 'android/build.gradle')) &&
         readdirSync(folder).some(file => file.endsWith('.podspec')),
     )
-    .map(folder => folder.split('node_modules/').at(-1)!)
+    .map(folder => folder.replace(/.*node_modules\//, ''))
     .filter(name => !dependencies[name]?.platforms[platform]);
   assert.deepEqual(
     unlinked,

@@ -5,6 +5,7 @@ import { SECOND, toIso } from '../../domain/time';
 import { afterwards, insert, query, type Change } from '../database/change';
 import type { OutboxRow } from '../database/tables/alerts';
 import type { Foundation } from '../foundation';
+import { messageOf } from '../startupError';
 import { Undeliverable, type Wording } from './carrier';
 
 const LONGEST_PAUSE_MS = 15 * SECOND;
@@ -100,10 +101,7 @@ export class Outbox {
       return {
         status,
         at: at(),
-        error: (error instanceof Error ? error.message : String(error)).slice(
-          0,
-          300,
-        ),
+        error: messageOf(error).slice(0, 300),
       };
     }
   }

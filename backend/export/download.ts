@@ -1,17 +1,16 @@
 import type { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
-
-const MEDIA_TYPES = { csv: 'text/csv; charset=utf-8', pdf: 'application/pdf' };
+import { MEDIA_TYPES, type ExportFormat } from '../../domain/exportFormat';
 
 /** `name` goes into a header, so it must be the program's own and never a user's text. */
 export function sendFile(
   reply: FastifyReply,
   name: string,
-  format: keyof typeof MEDIA_TYPES,
+  format: ExportFormat,
   body: string | Buffer | Readable,
 ): FastifyReply {
   return reply
-    .type(MEDIA_TYPES[format])
+    .type(MEDIA_TYPES[format] + (format === 'csv' ? '; charset=utf-8' : ''))
     .header('content-disposition', `attachment; filename="${name}.${format}"`)
     .send(body);
 }

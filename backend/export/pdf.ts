@@ -4,7 +4,7 @@ import { oneAtATime } from '../services/oneAtATime';
 import { drawReport, type PdfReport } from './drawReport';
 import { spellMissing } from './spellMissing';
 
-export type { PdfColumn, PdfReport, PdfTable } from './drawReport';
+export type { PdfColumn, PdfReport } from './drawReport';
 
 // Source text, so that the thread needs no file of its own in the bundle. tsx wraps functions in `__name`.
 const THREAD = `

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutAccents } from '../text';
 import type { MovementMethod } from '../vocabulary';
 
 export const credentialMethod = z.enum([
@@ -33,8 +34,10 @@ export function credentialMethodOf(
   return PRESENTED[method];
 }
 
-/** Knowing the value is enough to get in, so it is never recorded. */
-export function isSecret(method: CredentialMethod): method is 'pin' | 'qr' {
+/** Knowing the value is enough to get in, so it belongs in no record and no log. */
+export function isSecret(
+  method: CredentialMethod | MovementMethod,
+): method is 'pin' | 'qr' {
   return method === 'pin' || method === 'qr';
 }
 
@@ -45,10 +48,6 @@ export function normalisePlate(text: string): string {
     .split(/[\s.:·–—-]+/u)
     .filter(Boolean)
     .join('-');
-}
-
-function withoutAccents(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '');
 }
 
 export function plateKey(plate: string): string {

@@ -4,6 +4,5 @@ export {
   standingAfter,
   standingAfterEdit,
   type Order,
-  type PolicyRefusal,
 } from './orders';
 export { resolvePolicy, type Resolved } from './resolve';

@@ -1,10 +1,11 @@
 import { v7 } from 'uuid';
+import { isSecret } from '../../domain/access/credentials';
 import type { FromHubOf } from '../../domain/hubMessages';
 import { toIso } from '../../domain/time';
 import type { MovementResult, ReasonCode } from '../../domain/vocabulary';
 import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
-import { isSecret, type Presented } from '../wiring';
+import type { Presented } from '../wiring';
 
 export type MovementEvent = Extract<FromHubOf<'event'>, { kind: 'movement' }>;
 /** Who tried to pass and when, before it is known how that ended. */

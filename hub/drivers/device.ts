@@ -7,7 +7,7 @@ import type { Log } from '../log';
 import type { Signal } from '../signal';
 import type { Relay } from '../wiring';
 
-export const ANSWER_MS = 1500;
+const ANSWER_MS = 1500;
 export const RECONNECT_MS = 1000;
 
 export interface DeviceContext {

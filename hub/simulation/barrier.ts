@@ -184,10 +184,6 @@ export class SimulatedBarrier {
     this.sensors[kind].set(value);
   }
 
-  setTravelMs(ms: number): void {
-    this.mechanism.travelMs = ms;
-  }
-
   /** The module loses power with the hub: every relay drops. */
   dropRelays(): void {
     for (const contact of this.contacts.values())

@@ -11,7 +11,7 @@ export class Mechanism {
 
   constructor(
     private readonly clock: Clock,
-    public travelMs: number,
+    readonly travelMs: number,
   ) {}
 
   moveTo(end: 'open' | 'closed'): void {

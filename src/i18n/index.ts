@@ -42,5 +42,3 @@ void i18next.use(initReactI18next).init({
 usePreferences.subscribe(({ language }) => {
   if (language !== i18next.language) void i18next.changeLanguage(language);
 });
-
-export { i18next as i18n };

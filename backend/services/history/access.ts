@@ -15,13 +15,13 @@ import { fromIso, toIso } from '../../../domain/time';
 import { storedMovementIds } from '../../database/queries/movements';
 import type { Foundation } from '../../foundation';
 import { invalid } from '../../refusal';
+import { TurnsByKey } from '../oneAtATime';
 import { locksOf } from './barrierLocks';
 import { batchedLookup } from './batchedLookup';
 import type { CredentialFinder, Match, Recognised } from './credentialFinder';
 import { keypadAt, type Keypads } from './keypads';
 import type { MovementLog, NewMovement } from './movementLog';
 import type { HistoryNeeds } from './needs';
-import { Turns } from './turns';
 
 type Envelope = 'type' | 'kind' | 'channel';
 export type Read = Omit<FromHubOf<'read'>, Envelope>;
@@ -55,7 +55,7 @@ function presented(
 
 /** Turns what hubs read and report into movements, each exactly once. */
 export class Access {
-  private readonly turns = new Turns();
+  private readonly turns = new TurnsByKey();
   private readonly stored: (id: string) => Promise<unknown[]>;
 
   constructor(

@@ -24,6 +24,7 @@ import {
 } from '../../database/queries/permissions';
 import type { Foundation } from '../../foundation';
 import { found, invalid } from '../../refusal';
+import { TurnsByKey } from '../oneAtATime';
 import { loggedView } from './loggedView';
 import type { HistoryNeeds } from './needs';
 import { badCursor } from './paging';
@@ -37,7 +38,6 @@ import {
   toRow,
   wordsOf,
 } from './storedPermission';
-import { Turns } from './turns';
 
 function searchedFor(role: Role, text: string): PermissionSearch['contains'] {
   const { words, plate } = searchTerms(text);
@@ -57,7 +57,7 @@ function searchedFor(role: Role, text: string): PermissionSearch['contains'] {
 
 /** Permissions stay in the database, so that their number costs neither start-up time nor memory. */
 export class Permissions {
-  private readonly turns = new Turns();
+  private readonly turns = new TurnsByKey();
 
   constructor(
     private readonly foundation: Foundation,

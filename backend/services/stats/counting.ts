@@ -8,7 +8,7 @@ import { add, type Change } from '../../database/change';
 import type { CountRow } from '../../database/tables/alerts';
 
 /** Every zone's offset is a multiple of this, so a count never straddles a local hour. */
-export const QUARTER = 15 * MINUTE;
+const QUARTER = 15 * MINUTE;
 
 /** The site has rows of its own, so that its year is 35,000 rows however many barriers it has. */
 export const WHOLE_SITE = 'site';
@@ -22,7 +22,7 @@ interface Place {
   at: number;
 }
 
-export const NOTHING_COUNTED = Object.fromEntries(
+const NOTHING_COUNTED = Object.fromEntries(
   ['granted', 'denied', 'faults', ...movementMethod.options].map(column => [
     column,
     0,

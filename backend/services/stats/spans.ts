@@ -2,6 +2,7 @@ import {
   datesBetween,
   dayBounds,
   offsetAt,
+  wallClockOf,
   type Span,
 } from '../../../domain/siteTime';
 import type { StatsQuery } from '../../../domain/stats';
@@ -29,5 +30,5 @@ export function siteIso(time: number, zone: string): string {
   const hoursAndMinutes = new Date(Math.abs(offset))
     .toISOString()
     .slice(11, 16);
-  return `${new Date(time + offset).toISOString().slice(0, 19)}${offset < 0 ? '-' : '+'}${hoursAndMinutes}`;
+  return `${wallClockOf(time, zone)}${offset < 0 ? '-' : '+'}${hoursAndMinutes}`;
 }

@@ -1,5 +1,5 @@
 export { createClient } from './client';
-export type { ApiClient, Params } from './client';
+export type { ApiClient } from './client';
 export { ApiError, hasCode } from './errors';
 export {
   keyOf,
@@ -8,7 +8,6 @@ export {
   useInvalidate,
   usePagedQuery,
 } from './queries';
-export type { PagedQuery } from './queries';
 export { useApi } from './session';
 export type { Session } from './session';
 export { useErrorWords, useProblemWords } from './words';

@@ -1,3 +1,4 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -18,14 +19,18 @@ interface Props<Item> {
   footer?: ReactElement | null;
 }
 
-export function PagedList<Item extends { id: string }>({
-  query,
-  items = query.items,
-  renderItem,
-  empty,
-  header,
-  footer,
-}: Props<Item>): ReactElement {
+interface ListStates {
+  ListEmptyComponent: ReactElement;
+  ListFooterComponent: ReactElement | null | undefined;
+}
+
+/** What a list shows in place of its rows and after them, while pages load or fail. */
+export function useListStates(
+  query: UseInfiniteQueryResult<unknown>,
+  rows: number,
+  empty: ReactElement,
+  footer?: ReactElement | null,
+): ListStates {
   const { t } = useTranslation();
   const errorWords = useErrorWords();
   const retry = (): void =>
@@ -38,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
   }
 
   function atEnd(): ReactElement | null | undefined {
-    if (query.isError && items.length > 0) {
+    if (query.isError && rows > 0) {
       return (
         <Notice tone="warn" action={{ label: t('retry'), onPress: retry }}>
           {errorWords(query.error)}
@@ -48,6 +53,18 @@ export function PagedList<Item extends { id: string }>({
     return query.hasNextPage ? <LoadingState /> : footer;
   }
 
+  return { ListEmptyComponent: whenEmpty(), ListFooterComponent: atEnd() };
+}
+
+export function PagedList<Item extends { id: string }>({
+  query,
+  items = query.items,
+  renderItem,
+  empty,
+  header,
+  footer,
+}: Props<Item>): ReactElement {
+  const states = useListStates(query, items.length, empty, footer);
   return (
     <FlatList
       data={items}
@@ -57,8 +74,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       initialNumToRender={15}
       ListHeaderComponent={header}
-      ListEmptyComponent={whenEmpty()}
-      ListFooterComponent={atEnd()}
+      {...states}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
           void query.fetchNextPage();

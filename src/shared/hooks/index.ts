@@ -1,6 +1,5 @@
 export { useSession } from '../api/session';
-export type { SiteTime } from '../utils/siteTimeFormat';
-export { useIsCovered, useIsWide } from './layout';
+export { useIsWide } from './layout';
 export {
   useBarrierOptions,
   useCan,

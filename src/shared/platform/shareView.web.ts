@@ -9,7 +9,8 @@ export async function shareView(
   view: RefObject<View | null>,
   fileName: string,
 ): Promise<void> {
-  const drawing = (view.current as unknown as Element).querySelector('svg')!;
+  const drawing = (view.current as unknown as Element).querySelector('svg');
+  if (!drawing) throw new Error('The view holds no drawing');
   const image = new Image();
   image.src = `data:image/svg+xml,${encodeURIComponent(new XMLSerializer().serializeToString(drawing))}`;
   await image.decode();

@@ -2,8 +2,8 @@ import { format, parseISO } from 'date-fns';
 import type { Day } from 'date-fns';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
-import { offsetAt } from '../../../domain/siteTime';
-import { DAY, HOUR, MINUTE, SECOND, toIso } from '../../../domain/time';
+import { wallClockOf } from '../../../domain/siteTime';
+import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time';
 import type { Language } from '../../../domain/vocabulary';
 
 /** ISO 8601 or epoch milliseconds. */
@@ -37,10 +37,8 @@ export function siteTimeFormat(
   now: () => number,
 ): SiteTime {
   const { locale, date, year, days } = STYLES[language];
-  const wallClock = (at: Moment): string => {
-    const instant = new Date(at).getTime();
-    return toIso(instant + offsetAt(instant, zone));
-  };
+  const wallClock = (at: Moment): string =>
+    wallClockOf(new Date(at).getTime(), zone);
   const day = (at: Moment): string => wallClock(at).slice(0, 10);
   const time = (at: Moment): string => wallClock(at).slice(11, 16);
   const seconds = (at: Moment): string => wallClock(at).slice(11, 19);

@@ -3,13 +3,10 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { addDays, siteDateOf } from '../../../../domain/siteTime';
-import { useErrorWords } from '../../../shared/api';
 import {
   Button,
-  ErrorState,
-  LoadingState,
-  Notice,
   SectionLabel,
+  useListStates,
 } from '../../../shared/components';
 import { space } from '../../../shared/constants/theme';
 import { useSiteTime } from '../../../shared/hooks';
@@ -46,7 +43,7 @@ export function DayList<Item extends { id: string; at: string }>({
   footer,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation('history');
-  const errorWords = useErrorWords();
+  const states = useListStates(query, items.length, empty, footer);
   const time = useSiteTime();
   const today = useToday();
   const list = useRef<FlatList<Item>>(null);
@@ -63,8 +60,6 @@ export function DayList<Item extends { id: string; at: string }>({
 
   const dayOf = (item?: Item): string | undefined =>
     item && siteDateOf(Date.parse(item.at), time.zone);
-  const retry = (): void =>
-    void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
 
   function headingOf(item: Item): string {
     const day = dayOf(item) ?? today;
@@ -75,23 +70,6 @@ export function DayList<Item extends { id: string; at: string }>({
     const year =
       day.slice(0, 4) === today.slice(0, 4) ? '' : ` ${day.slice(0, 4)}`;
     return near ? `${near} · ${time.date(item.at)}` : time.date(item.at) + year;
-  }
-
-  function whenEmpty(): ReactElement {
-    if (query.isError)
-      return <ErrorState error={query.error} onRetry={retry} />;
-    return query.isPending ? <LoadingState /> : empty;
-  }
-
-  function atEnd(): ReactElement | null | undefined {
-    if (query.isError && items.length > 0) {
-      return (
-        <Notice tone="warn" action={{ label: t('retry'), onPress: retry }}>
-          {errorWords(query.error)}
-        </Notice>
-      );
-    }
-    return query.hasNextPage ? <LoadingState /> : footer;
   }
 
   return (
@@ -121,8 +99,7 @@ export function DayList<Item extends { id: string; at: string }>({
           onScrolledAway(event.nativeEvent.contentOffset.y > TOP_SLACK)
         }
         onEndReached={() => setEndReached(true)}
-        ListEmptyComponent={whenEmpty()}
-        ListFooterComponent={atEnd()}
+        {...states}
       />
       {(behind || waiting > 0) && (
         <View style={styles.arrivals}>

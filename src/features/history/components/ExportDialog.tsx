@@ -1,8 +1,11 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  MEDIA_TYPES,
+  type ExportFormat,
+} from '../../../../domain/exportFormat';
+import {
   MAX_PDF_MOVEMENTS,
-  type MovementExportQuery,
   type MovementFilter,
 } from '../../../../domain/movement';
 import { DAY } from '../../../../domain/time';
@@ -19,12 +22,6 @@ import { useLanguage, useSettings, useSiteTime } from '../../../shared/hooks';
 import { serverNow } from '../../../store/site';
 import { useRangeLabel } from './RangeChip';
 
-type Format = MovementExportQuery['format'];
-
-const MIME_TYPES: Record<Format, string> = {
-  csv: 'text/csv',
-  pdf: 'application/pdf',
-};
 const FORMATS = [
   { value: 'csv', label: 'CSV' },
   { value: 'pdf', label: 'PDF' },
@@ -45,7 +42,7 @@ export function ExportDialog({
   const keptSince = time.day(
     serverNow() - (useSettings()?.retentionDays ?? 0) * DAY,
   );
-  const [format, setFormat] = useState<Format>('csv');
+  const [format, setFormat] = useState<ExportFormat>('csv');
   const [bytes, setBytes] = useState(0);
   const saving = useApiMutation(api =>
     api.save(
@@ -53,7 +50,7 @@ export function ExportDialog({
       { ...filter, format, lang },
       {
         fileName: `movements-kept-since-${keptSince}.${format}`,
-        mimeType: MIME_TYPES[format],
+        mimeType: MEDIA_TYPES[format],
         onProgress: setBytes,
       },
     ),
@@ -104,7 +101,7 @@ export function ExportDialog({
       }
     >
       <Text tone="soft">{t('exporting.scope', { range })}</Text>
-      <Segments<Format>
+      <Segments<ExportFormat>
         label={t('exporting.format')}
         options={FORMATS}
         value={format}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MovementFilter } from '../../../../domain/movement';
+import { capitalised } from '../../../../domain/text';
 import {
   movementMethod,
   movementResult,
@@ -30,7 +31,7 @@ function optionsOf<Value extends string>(
 ): Option<Value>[] {
   return values.map(value => ({
     value,
-    label: words[value].charAt(0).toUpperCase() + words[value].slice(1),
+    label: capitalised(words[value]),
   }));
 }
 

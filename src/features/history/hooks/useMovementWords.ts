@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Movement } from '../../../../domain/movement';
+import { capitalised } from '../../../../domain/text';
 import { MOVEMENT_WORDS } from '../../../../domain/words/movements';
 import { useLanguage } from '../../../shared/hooks';
 
@@ -54,9 +55,7 @@ export function useMovementWords(): MovementWords {
           reasonCode === 'opened_by_operator' ||
           reasonCode === 'emergency_passage';
         if (byHand)
-          return [reason.charAt(0).toUpperCase() + reason.slice(1), note]
-            .filter(Boolean)
-            .join(': ');
+          return [capitalised(reason), note].filter(Boolean).join(': ');
         return [`${lead}: ${reason}`, note].filter(Boolean).join(' · ');
       },
     };

@@ -16,8 +16,8 @@ export interface Insets {
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;
 /** A lone barrier is shown with its surroundings. */
-export const SITE_ZOOM = 19;
-export const WHOLE_WORLD: Camera = { x: 0.5, y: 0.4, zoom: MIN_ZOOM };
+const SITE_ZOOM = 19;
+const WHOLE_WORLD: Camera = { x: 0.5, y: 0.4, zoom: MIN_ZOOM };
 
 export function toScreen(point: Point, camera: Camera, size: Size): Point {
   const scale = worldPixels(camera.zoom);

@@ -1,4 +1,5 @@
 import type { Barrier, BarrierType } from '../../../../domain/barrier';
+import { withoutAccents } from '../../../../domain/text';
 
 /** What search, filters and layout read of a barrier. None of it changes when the barrier moves. */
 export type Listed = Pick<
@@ -28,7 +29,7 @@ export function listedAlike(a: Listed, b: Listed | undefined): boolean {
 }
 
 function folded(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  return withoutAccents(text).toLowerCase();
 }
 
 /** Every word of the query must occur in the name, in any letter case and with or without accents. */

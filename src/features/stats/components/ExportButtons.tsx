@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  statsFileName,
-  type StatsExportQuery,
-  type StatsRange,
-} from '../../../../domain/stats';
+  exportFormat,
+  MEDIA_TYPES,
+  type ExportFormat,
+} from '../../../../domain/exportFormat';
+import { statsFileName, type StatsRange } from '../../../../domain/stats';
 import { useApiMutation, useErrorWords } from '../../../shared/api';
 import { Button, Notice, Row } from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
-
-const MEDIA_TYPES = { csv: 'text/csv', pdf: 'application/pdf' };
 
 export function ExportButtons({
   range,
@@ -22,7 +21,7 @@ export function ExportButtons({
   const lang = useLanguage();
   const errorWords = useErrorWords();
   const save = useApiMutation(
-    (api, format: StatsExportQuery['format']) =>
+    (api, format: ExportFormat) =>
       api.save(
         '/stats/export',
         { ...range, format, lang },
@@ -39,7 +38,7 @@ export function ExportButtons({
     <>
       {save.error && <Notice tone="danger">{errorWords(save.error)}</Notice>}
       <Row>
-        {(['csv', 'pdf'] as const).map(format => (
+        {exportFormat.options.map(format => (
           <Button
             key={format}
             grow
