@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ApiClient } from '../__tests__/support/apiClient';
 import { serve } from '../__tests__/support/command';
-import { freePort } from '../__tests__/support/postgres';
+import { freePort } from '../__tests__/support/freePort';
 import { emptyStorage } from '../__tests__/support/storage';
 import type { Page } from '../domain/fields';
 

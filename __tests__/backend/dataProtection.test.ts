@@ -1,11 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { permittingSite } from '../support/permittingSite';
+import { privacySite } from '../support/privacySite';
 
 describe("a person's request", () => {
   test('by name: the export holds all of theirs and nothing else, and erasing leaves anonymous rows', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     await site.pass('anpr', 'GÖ AB 123');
     const { id } = await site.permit('Zyxwv Old', {
       plate: 'GÖ-AB-123',
@@ -69,7 +69,7 @@ describe("a person's request", () => {
   });
 
   test('an unknown plate is erased in every spelling, and a vehicle with the same letters is not', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     for (const plate of ['B-XY-123', 'bxy123', 'BX Y 123'])
       await site.pass('anpr', plate);
     expect(
@@ -83,7 +83,7 @@ describe("a person's request", () => {
   });
 
   test('the first letters of an erased name leave the search index, and a later holder is still found', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     await site.permit('Zyxwv Porter', { rfid: 'AA01' });
     await site.permit('Night porter', { rfid: 'BB02' });
     await site.pass('rfid', 'AA01');
@@ -99,7 +99,7 @@ describe("a person's request", () => {
   });
 
   test('a name, plate or number that the desk typed into a note is exported and blanked, and the rest of the note stays', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     const barrierId = site.ids.north;
     await site.permit('Zyxwv Żółć', {
       plate: 'GÖ-AB-123',
@@ -140,7 +140,7 @@ describe("a person's request", () => {
   });
 
   test('a plate that was taken off a permission before any read leaves the activity log', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     const { id } = await site.permit('Delivery van 4', { plate: 'B-XY-123' });
     await site.admin.ok.put(`/permissions/${id}`, {
       credentials: [{ method: 'plate', value: 'B-ZZ-9' }],
@@ -153,7 +153,7 @@ describe("a person's request", () => {
   });
 
   test('the next holder of a tag can be left out', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     const leaver = await site.permit('Leaver', { rfid: 'AA01' });
     await site.pass('rfid', 'AA01');
     await site.admin.ok.put(`/permissions/${leaver.id}`, { revoked: true });
@@ -176,7 +176,7 @@ describe("a person's request", () => {
   });
 
   test('a plate leads to the deleted permission that it was read under, but not to one for all trucks', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     const { id } = await site.permit('Former guest', { plate: 'B-XY-123' });
     await site.pass('anpr', 'B-XY-123');
     await site.admin.ok.delete(`/permissions/${id}`);
@@ -205,7 +205,7 @@ describe("a person's request", () => {
   });
 
   test('a deleted permission is still found by name, and a national number by its international form', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     const { id } = await site.permit('Former guest', { rfid: 'AA01' });
     await site.admin.ok.delete(`/permissions/${id}`);
     await site.backend.services.retention.purge();
@@ -222,7 +222,7 @@ describe("a person's request", () => {
   });
 
   test('a search of only signs erases nobody, and only admins may ask', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     await site.permit('***', { rfid: 'AA01' });
     await site.pass('rfid', 'AA01');
     for (const by of ['name', 'plate', 'rfid']) {
@@ -251,7 +251,7 @@ describe("a person's request", () => {
 });
 
 test('the log holds no token, credential, plate or phone number', async () => {
-  const site = await permittingSite();
+  const site = await privacySite();
   const credentials = {
     plate: 'B-XY-123',
     rfid: '040BA906',

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, MINUTE, toIso } from '../../domain/time';
-import { permittingSite } from '../support/permittingSite';
+import { privacySite } from '../support/privacySite';
 
 describe('retention', () => {
   test('every ended record goes after the period, as announced; what stands and the counts stay', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     const { north, south } = site.ids;
     const kept = await site.permit('Night porter', { rfid: 'AA01' });
     await site.permit(
@@ -97,7 +97,7 @@ describe('retention', () => {
   });
 
   test('a backend that was off for 91 days purges by itself, to the 90th day', async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     await site.pass('anpr', 'B-OLD-1');
     site.clock.setDate(site.clock.now() + 2 * DAY);
     await site.pass('anpr', 'B-NEW-1');
@@ -111,7 +111,7 @@ describe('retention', () => {
   });
 
   test("after a year a barrier's counts and the first letters of a guest go, and the site's counts stay", async () => {
-    const site = await permittingSite();
+    const site = await privacySite();
     const validTo = toIso(site.clock.now() + DAY);
     await site.permit('Zyxwv', { rfid: 'AA01' }, { validTo });
     await site.pass('rfid', 'AA01');

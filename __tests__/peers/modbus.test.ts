@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { scratchFolder } from '../hub/support/folder';
 import { backendFor, example, siteFrom, soon } from '../hub/support/site';
-import { freePort, program } from './support/program';
+import { freePort } from '../support/freePort';
+import { program } from './support/program';
 
 /** The gate of the example: closed, with its fault and fire contacts healthy. */
 const AT_REST = ['input 1 1', 'input 4 1', 'input 5 1'];

@@ -5,7 +5,8 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { scratchFolder } from '../hub/support/folder';
 import { example, siteFrom, soon } from '../hub/support/site';
-import { freePort, program } from './support/program';
+import { freePort } from '../support/freePort';
+import { program } from './support/program';
 
 async function mosquitto(port?: number) {
   port ??= await freePort();

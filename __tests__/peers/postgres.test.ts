@@ -3,7 +3,8 @@ import path from 'node:path';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { bundle, run, serve } from '../support/command';
-import { freePort, startPostgres } from '../support/postgres';
+import { freePort } from '../support/freePort';
+import { startPostgres } from '../support/postgres';
 import { fillSite, pinOpens, siteAsSeen } from '../support/sampleData';
 import { emptyStorage } from '../support/storage';
 

@@ -1,7 +1,7 @@
 import type { ApiClient } from './apiClient';
 import { ScriptedHub } from './scriptedHub';
 
-export const SAMPLE_PIN = '004821';
+const SAMPLE_PIN = '004821';
 
 const LISTS = [
   '/settings',

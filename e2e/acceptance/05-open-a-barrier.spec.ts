@@ -1,4 +1,5 @@
-import { button, openDetail, pin } from '../map/steps';
+import { openDetail } from '../map/steps';
+import { button, pin } from '../steps/app';
 import { expect, signIn, test } from '../support';
 
 test('an operator opens a closed barrier: pending, then open, and a cloud movement in History', async ({

@@ -1,4 +1,5 @@
-import { button, command, openDetail, pin } from '../map/steps';
+import { command, openDetail } from '../map/steps';
+import { button, pin } from '../steps/app';
 import { expect, signIn, test } from '../support';
 
 test('a controller that does not answer: timeout after 10 seconds, and the state is unchanged', async ({

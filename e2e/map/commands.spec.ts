@@ -1,3 +1,4 @@
+import { button, pin } from '../steps/app';
 import {
   expect,
   expectAccessible,
@@ -5,7 +6,7 @@ import {
   signIn,
   test,
 } from '../support';
-import { button, command, openDetail, pin } from './steps';
+import { command, openDetail } from './steps';
 
 test('the phone is offline when Open is confirmed, and online a minute later: nothing is sent', async ({
   page,

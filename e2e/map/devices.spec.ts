@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'yaml';
 import { dialBackend, SimulatedHub } from '../../hub';
+import { button } from '../steps/app';
 import { expect, expectAccessible, screenshot, signIn, test } from '../support';
-import { button, openDetail } from './steps';
+import { openDetail } from './steps';
 
 test('an admin adds a controller, connects its hub with the saved file, adds a barrier and replaces the key', async ({
   page,

@@ -1,6 +1,7 @@
+import { button, pin } from '../steps/app';
 import { expect, NETWORK_ERRORS, signIn, test } from '../support';
 import { standInForGoogle } from './googleStandIn';
-import { button, openDetail, pin } from './steps';
+import { openDetail } from './steps';
 
 const withKey = { env: { GOOGLE_MAPS_API_KEY: 'site-key' } };
 

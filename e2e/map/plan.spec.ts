@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { button, pin } from '../steps/app';
 import {
   barrierPlan,
   expect,
@@ -7,7 +8,7 @@ import {
   signIn,
   test,
 } from '../support';
-import { button, openDetail, pin } from './steps';
+import { openDetail } from './steps';
 
 const pins = (page: Page) => page.getByRole('button', { name: /, Closed$/ });
 

@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
 import { expect, PASSWORD } from '../support';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+export const button = (
+  within: Pick<Page, 'getByRole'>,
+  name: string | RegExp,
+) => within.getByRole('button', { name, exact: true });
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
+/** A barrier's pin or row, by its name and the start of what follows it. */
 export const pin = (page: Page, name: string, state = '') =>
   page.getByRole('button', { name: new RegExp(`^${name}, ${state}`) });
 export const instanceCard = (page: Page, name: string) =>
@@ -44,12 +47,12 @@ export async function fromMenu(page: Page, entry: string) {
     .click();
 }
 
-export async function confirm(page: Page, label: string) {
-  await page
-    .getByRole('dialog', { name: /\?$/ })
-    .getByRole('button', { name: label, exact: true })
-    .click();
-}
+/** The confirmation, which is the only dialog whose title asks something. */
+export const question = (page: Page) =>
+  page.getByRole('dialog', { name: /\?$/ });
+
+export const confirm = (page: Page, label: string) =>
+  button(question(page), label).click();
 
 export async function switchInstance(page: Page) {
   await fromMenu(page, 'Settings');

@@ -6,7 +6,7 @@ import { savedLogin, type LoginOptions } from './savedLogin';
 import { startSite, type Site, type SiteOptions } from './site';
 
 export { PASSWORD } from '../../__tests__/support/backend';
-export { barrierPlan, STANDARD_PLAN, type Site } from './site';
+export { barrierPlan, type Site } from './site';
 export { expect };
 
 export const PHONE = { width: 390, height: 844 };

@@ -33,7 +33,7 @@ export function barrierPlan(
   };
 }
 
-export const STANDARD_PLAN: SitePlan = {
+const STANDARD_PLAN: SitePlan = {
   hubs: [
     {
       name: 'Main hub',

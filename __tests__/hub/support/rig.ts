@@ -19,7 +19,7 @@ const USUAL: HubPolicy = {
   outputs: {},
 };
 
-export const settle = () => new Promise(setImmediate);
+const settle = () => new Promise(setImmediate);
 
 /** The real hub with one simulated barrier, and a backend played by the test, so that it can misbehave. */
 export async function rig(

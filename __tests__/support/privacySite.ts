@@ -1,7 +1,7 @@
 import { alertingSite } from './alertingSite';
 
 /** A site with holders who pass, and a view into everything that its database keeps. */
-export async function permittingSite() {
+export async function privacySite() {
   const site = await alertingSite({ north: {}, south: {} });
   return Object.assign(site, {
     permit: (
