@@ -1,5 +1,6 @@
 import { everyDay } from '../../__tests__/support/circumstances';
-import { SECOND } from '../../domain/time';
+import { ScriptedHub } from '../../__tests__/support/scriptedHub';
+import { MINUTE, SECOND } from '../../domain/time';
 import {
   DESKTOP,
   expect,
@@ -132,6 +133,81 @@ test('a jammed relay never shows as on, says so after 10 seconds, and can be cal
   await expect(page.getByText(/^Should be on/)).toBeHidden();
 });
 
+test('an output that its hub never reports can still be switched off', async ({
+  page,
+  site,
+}) => {
+  const { id, key } = await site.admin.ok.post('/controllers', {
+    name: 'Plain hub',
+  });
+  const barrier = await site.admin.ok.post('/barriers', {
+    controllerId: id,
+    channel: 'gate',
+    name: 'Side gate',
+    type: 'gate',
+    lat: 52.5,
+    lng: 13.4,
+    outputs: [{ name: 'heater', kind: 'latch' }],
+  });
+  const hub = await ScriptedHub.connect(site, key, {
+    channels: { gate: ['heater'] },
+    obedient: false,
+  });
+  hub.onMessage = message => message.type === 'command' && hub.ack(message);
+  const wanted = () => hub.policy('gate').outputs.heater.on;
+  await signIn(page, site, 'operator', {
+    path: `night-and-outputs/${barrier.id}`,
+  });
+  await hub.settle();
+  await toggle(page, 'heater').click();
+  await confirm(page, 'Switch on');
+  await expect.poll(wanted).toBe(true);
+  await expect(toggle(page, 'heater')).not.toBeChecked();
+
+  await button(page, 'heater: Switch off').click();
+  await confirm(page, 'Switch off');
+  await expect.poll(wanted).toBe(false);
+});
+
+test("an emergency lock's siren can be silenced, sounds for the next lock, and ends at the release", async ({
+  page,
+  site,
+}) => {
+  const command = (action: string) =>
+    site.admin.ok.post('/commands', {
+      action,
+      barrierId: site.barrier(NORTH).id,
+      confirmName: NORTH,
+    });
+  const siren = toggle(page, 'Siren');
+  await openSwitches(page, site);
+  await command('emergency_lock');
+  await expect(siren).toBeChecked();
+  expect(relay(site, 'siren')?.on).toBe(true);
+  await expect(page.getByText(/the exit loop opens nothing/)).toBeVisible();
+
+  await siren.click();
+  await expect(question(page)).toContainText('The lock itself stays.');
+  await confirm(page, 'Switch off');
+  await expect(siren).not.toBeChecked();
+  expect(relay(site, 'siren')?.on).toBe(false);
+  expect(site.barrier(NORTH).state).toBe('emergency_locked');
+  await screenshot(page, 'siren-silenced', [PHONE, TABLET]);
+
+  await command('emergency_release');
+  await expect(button(page, 'Siren: Back to automatic')).toBeHidden();
+  expect(relay(site, 'siren')?.on).toBe(false);
+  await command('emergency_lock');
+  await expect(siren).toBeChecked();
+  await command('emergency_release');
+  await expect(siren).not.toBeChecked();
+  expect(relay(site, 'siren')?.on).toBe(false);
+
+  await page.goto(`${site.url}/app/history?tab=activity`);
+  await expect(page.getByText('Siren off', { exact: true })).toBeVisible();
+  await expect(page.getByText('Switch off: Siren')).toBeVisible();
+});
+
 test('under manual exit a vehicle chimes on the map and waits until the desk lets it out', async ({
   page,
   site,
@@ -191,6 +267,27 @@ test('a convoy keeps the barrier open between vehicles and closes it 5 seconds a
   await expect(toggle(page, 'Convoy')).not.toBeChecked();
 });
 
+test('a switch for the whole site is one card at handover, and leads to each barrier', async ({
+  page,
+  site,
+}) => {
+  // Times are shown to the minute, and both hubs must answer within one.
+  await site.clock.skip(MINUTE - (site.clock.now() % MINUTE));
+  await site.admin.ok.post('/commands', {
+    action: 'output_on',
+    site: true,
+    outputName: 'night',
+  });
+  await signIn(page, site, 'operator', { path: 'handover' });
+  const card = page.getByRole('group', { name: 'Night on at 6 barriers' });
+  await expect(card).toContainText('by Site admin');
+  await expect(page.getByText(/Night on/)).toHaveCount(1);
+  await button(card, '2 more').click();
+  await screenshot(page, 'handover-shared');
+  await button(card, 'Yard bollard').click();
+  await expect(toggle(page, 'Night switch')).toBeChecked();
+});
+
 test('the next shift sees what was left on, and by whom; a viewer can switch nothing', async ({
   page,
   otherPage,
@@ -214,6 +311,10 @@ test('the next shift sees what was left on, and by whom; a viewer can switch not
   );
   await expect(page.getByRole('group', { name: NORTH })).toContainText(
     /Heater on.*by Site admin · until /,
+  );
+  site.machine('Lobby door').setFire(true);
+  await expect(page.getByRole('group', { name: 'Lobby door' })).toContainText(
+    'Fire input active',
   );
   await screenshot(page, 'handover');
   await expectAccessible(page);

@@ -1,8 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Barrier } from '../../../../domain/barrier';
 import { IconRow, Row, StatusCard, Text } from '../../../shared/components';
 import { StateBadge } from '../../commands';
+import { useOpenHandoverItem } from '../hooks/useOpenHandoverItem';
 import type { HandoverItem } from '../utils/handover';
 
 interface Props {
@@ -11,12 +11,7 @@ interface Props {
 }
 
 export function HandoverCard({ barrier, items }: Props): ReactElement {
-  const navigation = useNavigation();
-  const barrierId = barrier.id;
-  const open = (item: HandoverItem): void =>
-    item.changedOn === 'SiteMap'
-      ? navigation.dispatch(StackActions.popTo('SiteMap', { barrierId }))
-      : navigation.navigate('NightAndOutputs', { barrierId });
+  const open = useOpenHandoverItem();
   return (
     <StatusCard tone={items[0]?.tone} accessibilityLabel={barrier.name}>
       <Row spread wrap>
@@ -30,7 +25,7 @@ export function HandoverCard({ barrier, items }: Props): ReactElement {
           tone={item.tone}
           title={item.title}
           detail={item.detail}
-          onPress={() => open(item)}
+          onPress={() => open(item, barrier.id)}
         />
       ))}
     </StatusCard>

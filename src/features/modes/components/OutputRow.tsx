@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Barrier } from '../../../../domain/barrier';
+import { isForcedOff } from '../../../../domain/policy/intent';
 import { SECOND } from '../../../../domain/time';
 import { Button, Column, IconRow } from '../../../shared/components';
 import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
@@ -58,7 +59,7 @@ export function OutputRow({ barrier, output }: Props): ReactElement | null {
   const words = useWords();
   const intent = barrier.intent.outputs[output.name];
   if (!intent) return null;
-  const blocked = !intent.on && ['lock', 'emergency'].includes(intent.cause);
+  const blocked = isForcedOff(intent);
   if (output.kind === 'pulse') {
     return <PulseRow barrier={barrier} output={output} blocked={blocked} />;
   }

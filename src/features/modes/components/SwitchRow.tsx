@@ -57,8 +57,11 @@ export function SwitchRow({
   const on = relay ? relay.on === true : intent.on;
   // A green "done" must not stand beside a relay that has not followed.
   const awaitsRelay = flow.run?.status === 'done' && relay?.on === !intent.on;
+  // The switch shows off, so it cannot take back a wish that the relay has not followed or reported.
   const stuckOff =
-    relay?.mismatch === true && intent.on && intent.cause !== 'night';
+    (relay?.mismatch === true || relay?.on === null) &&
+    intent.on &&
+    intent.cause !== 'night';
 
   return (
     <View style={styles.rows}>
@@ -114,7 +117,7 @@ export function SwitchRow({
       {stuckOff && gate.visible && (
         <View style={styles.aside}>
           <Text variant="small" tone="soft" style={styles.asideText}>
-            {t('relay.mayComeOn')}
+            {t(relay.on === null ? 'relay.mayBeOn' : 'relay.mayComeOn')}
           </Text>
           <Button
             compact

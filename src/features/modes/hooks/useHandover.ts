@@ -1,26 +1,11 @@
 import { useMemo } from 'react';
 import type { Barrier } from '../../../../domain/barrier';
-import type { Tone } from '../../../shared/constants/theme';
 import { useStandingEmergencies } from '../../../store/site';
-import {
-  handoverItems,
-  type Author,
-  type HandoverItem,
-} from '../utils/handover';
+import { handoverItems, type Author } from '../utils/handover';
+import type { HandoverEntry } from '../utils/handoverCards';
 import { useWords } from './useWords';
 
-export interface HandoverEntry {
-  barrier: Barrier;
-  items: HandoverItem[];
-}
-
-const GRAVITY: (Tone | undefined)[] = ['danger', 'warn', 'glow'];
-
-function rank({ items }: HandoverEntry): number {
-  return GRAVITY.indexOf(items[0]?.tone);
-}
-
-/** The barriers that are not in their usual state, locked ones first. */
+/** The barriers that are not in their usual state. */
 export function useHandover(barriers: Barrier[]): HandoverEntry[] {
   const words = useWords();
   const emergencies = useStandingEmergencies();
@@ -41,8 +26,5 @@ export function useHandover(barriers: Barrier[]): HandoverEntry[] {
       return entry;
     };
   }, [words, emergencies]);
-  return barriers
-    .map(describe)
-    .filter(entry => entry.items.length > 0)
-    .sort((one, other) => rank(one) - rank(other));
+  return barriers.map(describe).filter(entry => entry.items.length > 0);
 }

@@ -14,7 +14,9 @@ import { useSiteName } from '../../../shared/hooks';
 import { useBarriers, useSite } from '../../../store/site';
 import { HandoverCard } from '../components/HandoverCard';
 import { NightTally } from '../components/NightTally';
+import { SharedHandoverCard } from '../components/SharedHandoverCard';
 import { useHandover } from '../hooks/useHandover';
+import { handoverCards } from '../utils/handoverCards';
 
 export function HandoverScreen(): ReactElement {
   const { t } = useTranslation('modes');
@@ -43,9 +45,15 @@ export function HandoverScreen(): ReactElement {
       scroll={false}
     >
       <FlatList
-        data={entries}
-        keyExtractor={entry => entry.barrier.id}
-        renderItem={({ item }) => <HandoverCard {...item} />}
+        data={handoverCards(entries)}
+        keyExtractor={card => card.key}
+        renderItem={({ item: card }) =>
+          'barrier' in card ? (
+            <HandoverCard barrier={card.barrier} items={card.items} />
+          ) : (
+            <SharedHandoverCard barriers={card.barriers} item={card.item} />
+          )
+        }
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header || null}

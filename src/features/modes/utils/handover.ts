@@ -66,6 +66,20 @@ function barrierItems(
       title: t('handover.locked'),
       detail: phrases(markText(words, intent.locked), unconfirmed),
     },
+    barrier.lock === 'none' &&
+      !barrier.lockConfirmed && {
+        icon: 'lock-alert',
+        tone: 'danger',
+        title: t('handover.stillLocked'),
+        detail: t('handover.unlockUnconfirmed'),
+      },
+    !offline &&
+      barrier.fire && {
+        icon: 'fire',
+        tone: 'danger',
+        title: t('handover.fire'),
+        detail: t('handover.fireOpens'),
+      },
     offline && {
       icon: 'lan-disconnect',
       tone: 'warn',

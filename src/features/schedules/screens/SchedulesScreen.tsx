@@ -3,12 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Page } from '../../../../domain/fields';
 import type { Schedule } from '../../../../domain/schedule';
 import { useApiQuery } from '../../../shared/api';
-import {
-  EmptyState,
-  IconButton,
-  Loaded,
-  Screen,
-} from '../../../shared/components';
+import { Button, EmptyState, Loaded, Screen } from '../../../shared/components';
 import { useCan, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { ScheduleCard } from '../components/ScheduleCard';
@@ -30,7 +25,7 @@ export function SchedulesScreen({
       title={t('title')}
       subtitle={siteName}
       width="narrow"
-      actions={isAdmin && any && <IconButton icon="plus" {...add} />}
+      footer={isAdmin && any && <Button icon="plus" {...add} />}
     >
       <Loaded query={query}>
         {({ items }) =>
