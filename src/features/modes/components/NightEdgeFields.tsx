@@ -19,7 +19,7 @@ export function NightEdgeFields({
   const { t } = useTranslation('modes');
   const name = `night.${edge}` as const;
   const offset = `night.${edge}OffsetMinutes` as const;
-  const value = useWatch({ control, name });
+  const value = useWatch({ control, name }) ?? null;
   const chosen = isSunEdge(value) ? value : 'clock';
 
   const choose = (kind: (typeof KINDS)[number]): void => {
