@@ -22,7 +22,7 @@ export const CHANGED_BY_ERASURE = [
 ] as const;
 
 /** A list whose change has no live message of its own: clients fetch it again. */
-export const changedSubject = z.enum([
+const changedSubject = z.enum([
   'groups',
   'schedules',
   'controllers',
@@ -32,7 +32,6 @@ export const changedSubject = z.enum([
   'recipients',
   ...CHANGED_BY_ERASURE,
 ]);
-export type ChangedSubject = z.infer<typeof changedSubject>;
 
 export const liveMessage = z.discriminatedUnion('type', [
   z.object({

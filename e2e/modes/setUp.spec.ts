@@ -1,14 +1,7 @@
 import { siteDateOf } from '../../domain/siteTime';
+import { button, confirm } from '../steps/app';
 import { expect, expectAccessible, screenshot, signIn, test } from '../support';
-import {
-  button,
-  confirm,
-  inHours,
-  NORTH,
-  openSwitches,
-  relay,
-  toggle,
-} from './steps';
+import { inHours, NORTH, openSwitches, relay, toggle } from './steps';
 
 test("from a group's page an admin switches an output by name and gives every member one night", async ({
   page,

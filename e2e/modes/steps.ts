@@ -19,19 +19,6 @@ export function toggle(page: Page, name: string) {
   return page.getByRole('switch', { name, exact: true });
 }
 
-export function button(within: Pick<Page, 'getByRole'>, name: string) {
-  return within.getByRole('button', { name, exact: true });
-}
-
-/** The confirmation, which is the only dialog whose title asks something. */
-export function question(page: Page) {
-  return page.getByRole('dialog', { name: /\?$/ });
-}
-
-export function confirm(page: Page, label: string) {
-  return button(question(page), label).click();
-}
-
 export function relay(site: Site, name: string, barrier = NORTH) {
   return site.machine(barrier).relays()[name];
 }

@@ -1,6 +1,7 @@
 import { everyDay } from '../../__tests__/support/circumstances';
 import { ScriptedHub } from '../../__tests__/support/scriptedHub';
 import { MINUTE, SECOND } from '../../domain/time';
+import { button, confirm, question } from '../steps/app';
 import {
   DESKTOP,
   expect,
@@ -11,16 +12,7 @@ import {
   TABLET,
   test,
 } from '../support';
-import {
-  button,
-  confirm,
-  inHours,
-  NORTH,
-  openSwitches,
-  question,
-  relay,
-  toggle,
-} from './steps';
+import { inHours, NORTH, openSwitches, relay, toggle } from './steps';
 
 test('night by hand shuts an open window and lights the floodlight, until back to automatic', async ({
   page,

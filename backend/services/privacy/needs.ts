@@ -10,12 +10,3 @@ export interface PrivacyNeeds {
   movements: Movements;
   recipients: Recipients;
 }
-
-/** Rows in one commit. On SQLite every barrier waits while it runs. */
-export const BATCH = 100;
-
-export function batchesOf<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH) }, (_, index) =>
-    items.slice(index * BATCH, (index + 1) * BATCH),
-  );
-}

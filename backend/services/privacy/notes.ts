@@ -10,7 +10,7 @@ import {
 } from '../../database/queries/notes';
 import { packChecks, unpackChecks } from '../history/packedChecks';
 import { withoutMentions } from './mentions';
-import { batchesOf } from './needs';
+import { portionsOf } from './portions';
 
 type Rewrite = (text: string) => string;
 
@@ -58,8 +58,10 @@ export async function findMentions(
   const places: Mentions['places'] = [];
   for (const column of spellings.length > 0 ? NOTE_COLUMNS : []) {
     const replacements = new Map<string, string>();
-    for (const batch of batchesOf(await distinctValues(db.longRead, column))) {
-      for (const stored of batch) {
+    for (const portion of portionsOf(
+      await distinctValues(db.longRead, column),
+    )) {
+      for (const stored of portion) {
         const blanked = REWRITERS[column.column](stored, text => {
           const rest = withoutMentions(text, spellings);
           if (rest !== text && !own.has(stored)) notes.add(text);
@@ -79,11 +81,11 @@ export async function eraseMentions(
   { places }: Mentions,
 ): Promise<void> {
   for (const { column, replacements } of places) {
-    for (const values of batchesOf([...replacements.keys()])) {
+    for (const values of portionsOf([...replacements.keys()])) {
       const rows = await rowsHolding(db.longRead, column, values);
-      for (const batch of batchesOf(rows)) {
+      for (const portion of portionsOf(rows)) {
         await db.commit(
-          batch.map(row =>
+          portion.map(row =>
             replaceValue(column, row, replacements.get(row.value) ?? row.value),
           ),
         );

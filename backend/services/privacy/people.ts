@@ -16,8 +16,9 @@ import {
 } from '../../database/queries/people';
 import type { Foundation } from '../../foundation';
 import { credentialsOf, DossierFinder, type Dossier } from './dossier';
-import { batchesOf, type PrivacyNeeds } from './needs';
+import type { PrivacyNeeds } from './needs';
 import { eraseMentions } from './notes';
+import { portionsOf } from './portions';
 
 /** Answers a person's request to see or erase their data. The log says that it was done, never for whom. */
 export class People {
@@ -39,9 +40,9 @@ export class People {
     const { settings, activity } = this.needs;
     const dossier = await this.finder.find(query);
     const movements: Movement[] = [];
-    for (const batch of batchesOf(dossier.movements)) {
+    for (const portion of portionsOf(dossier.movements)) {
       movements.push(
-        ...(await this.needs.movements.bySeq(batch.map(trace => trace.seq))),
+        ...(await this.needs.movements.bySeq(portion.map(trace => trace.seq))),
       );
     }
     await db.commit(
@@ -82,18 +83,20 @@ export class People {
     const holders = included.flatMap(each => each.holders);
 
     await eraseMentions(db, dossier.mentions);
-    for (const batch of batchesOf(dossier.movements)) {
+    for (const portion of portionsOf(dossier.movements)) {
       await db.commit([
         anonymiseMovements(
           'seq',
-          batch.map(trace => trace.seq),
+          portion.map(trace => trace.seq),
         ),
       ]);
     }
     await db.commit([
       // Whoever passed in the meantime.
-      ...batchesOf(holders).map(batch => anonymiseMovements('holder', batch)),
-      ...batchesOf(included.flatMap(each => each.edits)).map(edits =>
+      ...portionsOf(holders).map(portion =>
+        anonymiseMovements('holder', portion),
+      ),
+      ...portionsOf(included.flatMap(each => each.edits)).map(edits =>
         deleteActivity(edits.map(edit => edit.seq)),
       ),
       ...permissions.forget(included.map(each => each.id)),

@@ -16,9 +16,10 @@ import { highest } from '../../database/queries/streams';
 import type { Foundation } from '../../foundation';
 import { oneAtATime } from '../oneAtATime';
 import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from '../stats/counting';
-import { BATCH, type PrivacyNeeds } from './needs';
+import type { PrivacyNeeds } from './needs';
+import { PORTION } from './portions';
 
-const BATCHES_PER_SCRUB = 5;
+const PORTIONS_PER_SCRUB = 5;
 const HOLDERS_PER_STEP = 500;
 
 /** The others are also held elsewhere, so their services delete them. */
@@ -92,9 +93,9 @@ export class Retention {
     const { db } = this.foundation;
     const { recipients, movements } = this.needs;
     return this.inTurn(async () => {
-      await this.inBatches(() => this.deletePermissions());
+      await this.inPortions(() => this.deletePermissions());
       for (const ageing of DELETED_HERE)
-        await this.inBatches(() => this.deleteRows(ageing));
+        await this.inPortions(() => this.deleteRows(ageing));
       await db.commit(recipients.expireMessages(this.cutoff()));
 
       const lastHolder = await highest(db, 'holders', 'id');
@@ -112,16 +113,16 @@ export class Retention {
     });
   }
 
-  /** Read anew for each batch, so that lengthening the period stops a purge that is under way. */
+  /** Read anew for each portion, so that lengthening the period stops a purge that is under way. */
   private cutoff(days = this.needs.settings.current().retentionDays): number {
     return this.foundation.clock.now() - days * DAY;
   }
 
-  private async inBatches(deleteSome: () => Promise<number>): Promise<void> {
-    for (let batch = 1; !this.stopped; batch += 1) {
-      if ((await deleteSome()) < BATCH) return;
+  private async inPortions(deleteSome: () => Promise<number>): Promise<void> {
+    for (let portion = 1; !this.stopped; portion += 1) {
+      if ((await deleteSome()) < PORTION) return;
       // Or SQLite's log fills up, and is copied on the event loop.
-      if (batch % BATCHES_PER_SCRUB === 0) await this.foundation.db.scrub();
+      if (portion % PORTIONS_PER_SCRUB === 0) await this.foundation.db.scrub();
     }
   }
 
@@ -133,7 +134,7 @@ export class Retention {
     while (oldest && !this.stopped) {
       const { scope, at } = oldest;
       if (scope !== WHOLE_SITE && at < before)
-        await this.inBatches(() => this.deleteRows(countsOf(scope), before));
+        await this.inPortions(() => this.deleteRows(countsOf(scope), before));
       oldest = await oldestCountOfNextScope(db.longRead, scope);
     }
   }
@@ -145,7 +146,7 @@ export class Retention {
     let deleted = 0;
     await this.foundation.db.commit([
       query(
-        async db => (deleted = await deleteEnded(db, ageing, before, BATCH)),
+        async db => (deleted = await deleteEnded(db, ageing, before, PORTION)),
       ),
     ]);
     return deleted;
@@ -153,7 +154,7 @@ export class Retention {
 
   private async deletePermissions(): Promise<number> {
     const { db } = this.foundation;
-    const ids = await endedPermissions(db.read, this.cutoff(), BATCH);
+    const ids = await endedPermissions(db.read, this.cutoff(), PORTION);
     if (ids.length > 0) await db.commit(this.needs.permissions.forget(ids));
     return ids.length;
   }

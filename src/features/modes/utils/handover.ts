@@ -3,6 +3,7 @@ import type {
   SwitchIntent,
   TimedIntent,
 } from '../../../../domain/policy/intent';
+import { capitalised } from '../../../../domain/text';
 import type { Tone } from '../../../shared/constants/theme';
 import type { IconName } from '../../../shared/platform/Icon';
 import { labelOf, MODE_ICONS, OUTPUT_ICONS } from './outputs';
@@ -21,10 +22,6 @@ export interface HandoverItem {
 type Marked = Omit<TimedIntent, 'until'> & Partial<TimedIntent>;
 export type Author = Pick<Marked, 'by' | 'note'>;
 type Found = Omit<HandoverItem, 'changedOn'> | false | null;
-
-function capitalised(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function markText(words: Words, mark: Marked): string {
   const { t, time } = words;
