@@ -21,7 +21,7 @@ export { Screen } from './Screen';
 export { SearchInput } from './SearchInput';
 export { SectionLabel } from './SectionLabel';
 export { Segments } from './Segments';
-export { EmptyState, ErrorState, Loaded, LoadingState } from './States';
+export { EmptyState, Loaded, LoadingState } from './States';
 export { Fact, StatusCard, TitleRow } from './StatusCard';
 export { Strip } from './Strip';
 export { Table } from './Table';
