@@ -35,6 +35,8 @@ export interface ButtonProps {
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
   compact?: boolean;
+  /** The icon above the label, for three in a narrow row. */
+  stacked?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -47,6 +49,7 @@ export function Button({
   disabled = false,
   grow,
   compact,
+  stacked,
   accessibilityLabel,
 }: ButtonProps): ReactElement {
   const { fill, edge, ink } = LOOKS[kind];
@@ -62,6 +65,7 @@ export function Button({
         { backgroundColor: fill, borderColor: edge },
         compact && styles.compact,
         grow && styles.grow,
+        stacked && styles.stacked,
         disabled && styles.disabled,
       ]}
     >
@@ -95,6 +99,13 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingHorizontal: space.sm,
     minWidth: 96,
+  },
+  stacked: {
+    flexDirection: 'column',
+    gap: 0,
+    minWidth: '31%',
+    paddingHorizontal: space.xs,
+    paddingVertical: 6,
   },
   disabled: { opacity: 0.4 },
   label: { fontWeight: '700', flexShrink: 1 },

@@ -124,15 +124,10 @@ function Panel({
                 role="heading"
                 aria-level={2}
                 variant="title"
-                numberOfLines={2}
+                numberOfLines={3}
               >
                 {title}
               </Text>
-              {subtitle ? (
-                <Text variant="small" tone="soft">
-                  {subtitle}
-                </Text>
-              ) : null}
             </View>
             {badge}
             <IconButton
@@ -142,6 +137,17 @@ function Panel({
               onPress={onClose}
             />
           </Row>
+          {/* On a line of its own, so that a changing badge cannot move the buttons below. */}
+          {subtitle ? (
+            <Text
+              variant="small"
+              tone="soft"
+              numberOfLines={2}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         {scroll ? (
           <ScrollView
@@ -235,12 +241,14 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingBottom: space.sm,
   },
-  headWide: { paddingTop: space.md },
+  headWide: { paddingTop: 12 },
+  subtitle: { marginTop: -6, marginRight: 12 },
   handle: {
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginVertical: 10,
+    marginTop: 10,
+    marginBottom: space.xs,
     borderRadius: radii.round,
     backgroundColor: palette.handle,
   },

@@ -62,26 +62,28 @@ export function RoundButton({
   badge = 0,
 }: RoundButtonProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[
-        styles.disc,
-        styles.floating,
-        large && styles.large,
-        danger && styles.danger,
-        active && styles.active,
-        disabled && styles.disabled,
-      ]}
-    >
-      <Icon
-        name={icon}
-        size={large ? 28 : 22}
-        color={active ? palette.onBright : palette.text}
-      />
+    <View>
+      <Touchable
+        aria-label={label}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={[
+          styles.disc,
+          styles.floating,
+          large && styles.large,
+          danger && styles.danger,
+          active && styles.active,
+          disabled && styles.disabled,
+        ]}
+      >
+        <Icon
+          name={icon}
+          size={large ? 28 : 22}
+          color={active ? palette.onBright : palette.text}
+        />
+      </Touchable>
       {badge > 0 && (
-        <View style={styles.badge}>
+        <View aria-hidden style={styles.badge}>
           <Text
             variant="caption"
             color={palette.onBright}
@@ -92,7 +94,7 @@ export function RoundButton({
           </Text>
         </View>
       )}
-    </Touchable>
+    </View>
   );
 }
 
@@ -128,6 +130,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radii.round,
     backgroundColor: palette.warn,
+    pointerEvents: 'none',
   },
   count: { fontWeight: '700' },
 });

@@ -63,7 +63,7 @@ export function Screen({
               role="heading"
               aria-level={1}
               variant="heading"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.title}
             >
               {title}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 import { space, toneColor, typeScale } from '../constants/theme';
 import type { Tone } from '../constants/theme';
 import { Icon } from '../platform/Icon';
@@ -22,10 +23,11 @@ export function Text({
   center,
   figures,
   style,
+  children,
   ...rest
 }: TextProps): ReactElement {
   return (
-    <NativeText
+    <PaperText
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
@@ -35,7 +37,9 @@ export function Text({
         figures && styles.figures,
         style,
       ]}
-    />
+    >
+      {children}
+    </PaperText>
   );
 }
 

@@ -1,62 +1,51 @@
-import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
-import { SECOND } from '../../../domain/time';
-import { glowShadow, palette, radii, space } from '../constants/theme';
+import { glowShadow, palette, radii } from '../constants/theme';
 import { announce } from '../platform/device';
 import { Text } from './Text';
 
-const SHOWN_MS = 4 * SECOND;
-const useToast = create<{ shown: { text: string } | null }>(() => ({
-  shown: null,
+const useToast = create<{ text: string | null; count: number }>(() => ({
+  text: null,
+  count: 0,
 }));
 
 export function toast(text: string): void {
-  useToast.setState({ shown: { text } });
+  useToast.setState(({ count }) => ({ text, count: count + 1 }));
   announce(text);
 }
 
 export function clearToast(): void {
-  useToast.setState({ shown: null });
+  useToast.setState({ text: null });
 }
 
 /** It lets taps through, so that it can never stand between a finger and a command. */
-export function ToastHost(): ReactElement {
-  const shown = useToast(state => state.shown);
-  const { bottom } = useSafeAreaInsets();
-  useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(clearToast, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
-
+export function ToastHost(): ReactElement | null {
+  const { text, count } = useToast();
+  if (text === null) return null;
   return (
-    <View style={[styles.stage, { bottom: bottom + 88 }]}>
-      {shown && (
-        <View style={styles.toast}>
-          <Text variant="small" center>
-            {shown.text}
-          </Text>
-        </View>
-      )}
-    </View>
+    <Snackbar
+      key={count}
+      visible
+      duration={Snackbar.DURATION_SHORT}
+      onDismiss={clearToast}
+      pointerEvents="none"
+      // `toast` has announced it, which works on iOS too.
+      accessibilityLiveRegion="none"
+      wrapperStyle={styles.stage}
+      style={styles.toast}
+    >
+      <Text variant="small" center>
+        {text}
+      </Text>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  stage: { bottom: 80, maxWidth: 420, alignSelf: 'center' },
   toast: {
-    maxWidth: 480,
-    paddingHorizontal: 20,
-    paddingVertical: 12,
     borderRadius: radii.xl,
     borderWidth: 1,
     borderColor: palette.glow,

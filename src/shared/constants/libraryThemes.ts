@@ -1,6 +1,6 @@
 import { DarkTheme } from '@react-navigation/native';
 import type { Theme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
+import { configureFonts, MD3DarkTheme } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 import { palette } from './theme';
 
@@ -18,6 +18,7 @@ export const navigationTheme: Theme = {
 
 export const paperTheme: MD3Theme = {
   ...MD3DarkTheme,
+  fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
   colors: {
     ...MD3DarkTheme.colors,
     primary: palette.glow,

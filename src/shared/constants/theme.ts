@@ -14,6 +14,8 @@ export const palette = {
   cardLine: 'rgba(255, 255, 255, 0.1)',
   scrim: 'rgba(2, 4, 12, 0.66)',
   hover: 'rgba(255, 255, 255, 0.06)',
+  /** Grey, so that it shows on dark and on cyan. */
+  ripple: 'rgba(140, 150, 180, 0.35)',
   handle: 'rgba(255, 255, 255, 0.3)',
   text: '#ffffff',
   textSoft: '#aaaacc',
