@@ -11,6 +11,7 @@ import {
 import { clusterState } from '../../src/features/map/utils/clusterState';
 import { filtered } from '../../src/features/map/utils/filters';
 import { marksOf, revealing } from '../../src/features/map/utils/framing';
+import { labelBox } from '../../src/features/map/utils/labels';
 import { layOut, SPREAD_ZOOM } from '../../src/features/map/utils/marks';
 import {
   project,
@@ -136,7 +137,7 @@ describe('pins and clusters', () => {
     ];
     const { zoom } = fitting(site.map(project), phone, insets);
     const marks = marksOf(site)(zoom);
-    expect(marks.map(mark => mark.labelled)).toEqual([true, true, true]);
+    expect(marks.map(mark => mark.label !== null)).toEqual([true, true, true]);
     expect(closestPixels([...marks], zoom)).toBeGreaterThan(44);
   });
 
@@ -150,12 +151,59 @@ describe('pins and clusters', () => {
     expect(closestPixels(marks, SPREAD_ZOOM)).toBeGreaterThan(44);
   });
 
-  test('a name that would cover its neighbour is left off', () => {
+  test('a name that would cover its neighbour wraps or moves to a free side', () => {
     const site = [
       at('Goods inward, north lane', 0, 0),
       at('Goods inward, south lane', 22, 0),
     ];
-    expect(layOut(site, 18).map(mark => mark.labelled)).toEqual([true, false]);
+    expect(layOut(site, 18).map(mark => mark.label?.side)).toEqual([
+      'below',
+      'above',
+    ]);
+  });
+
+  test('a name never stands just under another pin, whose name it would seem to be', () => {
+    const site = [
+      at('Loading yard', 0, 0),
+      at('Warehouse door', 8, -24),
+      at('Bollard', 8, -44),
+    ];
+    expect(layOut(site, 18)[1]?.label?.side).not.toBe('above');
+  });
+
+  test('no name covers a pin or another name', () => {
+    fc.assert(
+      fc.property(sites, fc.integer({ min: 15, max: 19 }), (site, zoom) => {
+        const scale = worldPixels(zoom);
+        const marks = layOut(site, zoom).map(mark => ({
+          ...mark,
+          x: mark.x * scale,
+          y: mark.y * scale,
+        }));
+        const pins = marks.map(({ x, y }) => ({
+          left: x - 20,
+          right: x + 20,
+          top: y - 20,
+          bottom: y + 20,
+        }));
+        const names = marks.flatMap(mark =>
+          mark.label ? labelBox(mark.members[0]!.name, mark.label, mark) : [],
+        );
+        for (const a of names) {
+          expect(
+            [...pins, ...names].filter(
+              b =>
+                a !== b &&
+                a.left < b.right &&
+                b.left < a.right &&
+                a.top < b.bottom &&
+                b.top < a.bottom,
+            ),
+          ).toEqual([]);
+        }
+      }),
+      seeded,
+    );
   });
 
   test('a selected barrier ends with a pin of its own, clear of the sheet', () => {

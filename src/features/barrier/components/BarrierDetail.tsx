@@ -2,6 +2,7 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { DockingSheet } from '../../../shared/components';
+import { PANEL_WIDTH } from '../../../shared/constants/theme';
 import { useControllers, useGroups } from '../../../shared/hooks';
 import { useBarrier, useIsLive } from '../../../store/site';
 import { CommandButtons, StateBadge, typeWord } from '../../commands';
@@ -17,8 +18,8 @@ import { SetupLinks } from './SetupLinks';
 /** Ten cards need not render again each time that the barrier moves. */
 const Movements = memo(RecentMovements);
 
-/** On anything narrower the name needs the room, and the facts below say the same. */
-const BADGE_FROM = 360;
+/** A narrow window, large text or a long name needs the badge's room, and the facts below say the same. */
+const BADGE = { fromWidth: 360, upToLetters: 22 };
 
 interface Props {
   barrierId: string;
@@ -34,11 +35,14 @@ export const BarrierDetail = memo(function Detail({
   const { t } = useTranslation('barrier');
   const barrier = useBarrier(barrierId);
   const live = useIsLive();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const controllers = useControllers();
   const groups = useGroups();
   if (!barrier) return null;
 
+  const badged =
+    Math.min(width, PANEL_WIDTH) / fontScale >= BADGE.fromWidth &&
+    barrier.name.length <= BADGE.upToLetters;
   const subtitle = [
     typeWord(t, barrier.type),
     controllers.find(({ id }) => id === barrier.controllerId)?.name,
@@ -52,7 +56,7 @@ export const BarrierDetail = memo(function Detail({
       visible
       title={barrier.name}
       subtitle={subtitle.filter(Boolean).join(' · ')}
-      badge={width >= BADGE_FROM && <StateBadge barrier={barrier} />}
+      badge={badged && <StateBadge barrier={barrier} />}
       heightShare={heightShare}
       onClose={onClose}
     >

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row, Text } from '../../../shared/components';
+import { useIsWide } from '../../../shared/hooks';
 import { useBarrier } from '../../../store/site';
 import { useCommandFlow } from '../hooks/useCommandFlow';
 import { useCommandGate } from '../hooks/useCommandGate';
@@ -10,7 +11,6 @@ import { CommandFlow } from './CommandFlow';
 type Action = 'open' | 'close' | 'lock' | 'unlock';
 
 const KEEP_OPEN_SECONDS = [null, 600, 3600, 14_400];
-
 /** Open, Close, and Lock or Unlock. A group has both, as its members may differ. */
 export function CommandButtons({
   target,
@@ -20,6 +20,7 @@ export function CommandButtons({
   const { t } = useTranslation('commands');
   const barrierId = 'barrierId' in target ? target.barrierId : null;
   const barrier = useBarrier(barrierId ?? '');
+  const wide = useIsWide();
   const flow = useCommandFlow();
   const gate = useCommandGate(barrierId);
   const openGate = useCommandGate(barrierId, 'open');
@@ -46,6 +47,7 @@ export function CommandButtons({
   const button = (action: Action): ReactElement => (
     <Button
       grow
+      stacked={barrier && !wide}
       kind={action === 'open' ? 'bright' : 'outline'}
       icon={icons[action]}
       label={t(`action.${action}.word`)}

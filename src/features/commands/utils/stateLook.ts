@@ -44,8 +44,14 @@ export function stateLook({ state, type }: Pick<Barrier, 'state' | 'type'>): {
 /** A barrier on its way counts as open, but the word says which way it is going. */
 export function stateWord(
   t: TFunction,
-  { state, position }: Pick<Barrier, 'state' | 'position'>,
+  {
+    state,
+    position,
+    emergency,
+  }: Pick<Barrier, 'state' | 'position' | 'emergency'>,
 ): string {
+  if (state === 'emergency_locked' && emergency?.drill)
+    return t('commands:drillLocked');
   return state === 'open'
     ? t(`commands:position.${position}`)
     : t(`common:barrierState.${state}`);

@@ -5,8 +5,8 @@ import type { Controller } from '../../../../domain/controller';
 import type { Page } from '../../../../domain/fields';
 import { useApiQuery } from '../../../shared/api';
 import {
+  Button,
   EmptyState,
-  IconButton,
   IconRow,
   Loaded,
   Screen,
@@ -61,7 +61,7 @@ export function ControllersScreen({
       title={t('title')}
       subtitle={useSiteName()}
       scroll={false}
-      actions={add && listed && <IconButton icon="plus" {...add} />}
+      footer={add && listed && <Button icon="plus" {...add} />}
     >
       <Loaded query={query}>
         {({ items }) => (

@@ -2,19 +2,20 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBarrier } from '../../../store/site';
 import { StateDisc } from '../../commands';
+import type { LabelSpot } from '../utils/labels';
 import { signsOf, spokenName } from '../utils/signs';
 import { MarkFace } from './MarkFace';
 
 interface Props {
   id: string;
-  labelled: boolean;
+  spot: LabelSpot | null;
   selected: boolean;
   onSelect?: (id: string) => void;
 }
 
 export const BarrierPin = memo(function Pin({
   id,
-  labelled,
+  spot,
   selected,
   onSelect,
 }: Props): ReactElement | null {
@@ -25,7 +26,7 @@ export const BarrierPin = memo(function Pin({
     <MarkFace
       spoken={spokenName(t, barrier)}
       label={barrier.name}
-      labelled={labelled}
+      spot={spot}
       selected={selected}
       signs={signsOf(barrier)}
       onPress={onSelect && (() => onSelect(id))}

@@ -23,14 +23,14 @@ interface Props {
 
 function Cell({ text, wide }: { text: string; wide?: boolean }): ReactElement {
   return (
-    <Text
-      variant="small"
-      tone="soft"
-      numberOfLines={1}
-      style={wide ? columns.wide : columns.narrow}
+    <View
+      role="cell"
+      style={[wide ? columns.wide : columns.narrow, styles.inert]}
     >
-      {text}
-    </Text>
+      <Text variant="small" tone="soft" numberOfLines={1}>
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -50,15 +50,24 @@ export const BarrierRow = memo(function TableRow({
     .flatMap(groupId => names.get(groupId) ?? [])
     .join(', ');
   return (
-    <Touchable
-      wash
-      aria-label={spokenName(t, barrier)}
-      aria-expanded={selected}
-      onPress={() => onSelect(id)}
+    <View
+      role="row"
       style={[columns.row, styles.row, { height }, selected && styles.selected]}
     >
-      <StateDisc barrier={barrier} size={DISC} />
-      <View style={columns.wide}>
+      {/* The button lies under the whole row, and speaks for the disc and the name. */}
+      <View role="rowheader" style={StyleSheet.absoluteFill}>
+        <Touchable
+          wash
+          aria-label={spokenName(t, barrier)}
+          aria-expanded={selected}
+          onPress={() => onSelect(id)}
+          style={styles.button}
+        />
+      </View>
+      <View aria-hidden style={styles.inert}>
+        <StateDisc barrier={barrier} size={DISC} />
+      </View>
+      <View aria-hidden style={[columns.wide, styles.inert]}>
         <Text variant="strong" numberOfLines={1}>
           {barrier.name}
         </Text>
@@ -68,7 +77,13 @@ export const BarrierRow = memo(function TableRow({
           </Text>
         )}
       </View>
-      <View style={roomy ? [columns.wide, styles.state] : styles.stacked}>
+      <View
+        role="cell"
+        style={[
+          roomy ? [columns.wide, styles.state] : styles.stacked,
+          styles.inert,
+        ]}
+      >
         <Text
           variant="small"
           tone={STATE_TONES[barrier.state]}
@@ -86,7 +101,7 @@ export const BarrierRow = memo(function TableRow({
           <Cell wide text={names.get(barrier.controllerId) ?? ''} />
         </>
       )}
-    </Touchable>
+    </View>
   );
 });
 
@@ -104,6 +119,8 @@ export const columns = StyleSheet.create({
 
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1, borderColor: palette.line },
+  button: { flex: 1 },
+  inert: { pointerEvents: 'none' },
   selected: { backgroundColor: palette.glowWash },
   state: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stacked: { alignItems: 'flex-end', gap: 2, maxWidth: '40%' },

@@ -42,11 +42,17 @@ export const BarrierTable = memo(function Table({
   );
 
   return (
-    <View style={styles.table}>
+    <View role="table" aria-label={t('table')} style={styles.table}>
       {roomy && (
-        <View aria-hidden style={[columns.row, styles.headings]}>
+        <View role="row" style={[columns.row, styles.headings]}>
           {HEADINGS.map(([key, style]) => (
-            <Text key={key} variant="label" tone="soft" style={style}>
+            <Text
+              key={key}
+              role="columnheader"
+              variant="label"
+              tone="soft"
+              style={style}
+            >
               {t(`column.${key}`)}
             </Text>
           ))}

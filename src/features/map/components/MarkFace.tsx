@@ -1,21 +1,21 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from '../../../shared/components';
 import { palette, radii } from '../../../shared/constants/theme';
 import { useIsLive } from '../../../store/site';
-import { LABEL_WIDTH } from '../utils/marks';
+import { LABEL, LABEL_SPOTS, PIN, type LabelSpot } from '../utils/labels';
 import type { Sign } from '../utils/signs';
+import { PinLabel } from './PinLabel';
 import { SignDots } from './SignDots';
 
-/** Centred on the place. It holds all that a mark draws, as a phone's marker is cut to its box. */
-export const MARK_BOX = { width: LABEL_WIDTH + 44, height: 84 };
+/** Centred on the place. A phone's marker is cut to its box, which therefore grows with the label. */
+export const MARK_BOX = { width: LABEL.widest + PIN, height: 84 };
 const TARGET = 48;
 
 interface Props {
   spoken: string;
   label?: string;
-  /** Otherwise the label shows only under the pointer or the keyboard's focus. */
-  labelled?: boolean;
+  /** Without one the label shows only under the pointer or the keyboard's focus. */
+  spot?: LabelSpot | null;
   selected?: boolean;
   signs: readonly Sign[];
   onPress?: () => void;
@@ -26,7 +26,7 @@ interface Props {
 export function MarkFace({
   spoken,
   label,
-  labelled,
+  spot,
   selected,
   signs,
   onPress,
@@ -34,9 +34,16 @@ export function MarkFace({
 }: Props): ReactElement {
   const [noticed, setNoticed] = useState(false);
   const live = useIsLive();
+  const beside = spot?.side === 'left' || spot?.side === 'right';
   const target = [styles.target, selected && styles.selected];
   return (
-    <View style={[styles.box, !live && styles.stale]}>
+    <View
+      style={[
+        styles.box,
+        spot?.wrapped && (beside ? styles.wider : styles.taller),
+        !live && styles.stale,
+      ]}
+    >
       {onPress ? (
         <Pressable
           role="button"
@@ -60,15 +67,17 @@ export function MarkFace({
           {children}
         </View>
       )}
-      {label !== undefined && (labelled || selected || noticed) && (
-        <View aria-hidden style={styles.label}>
-          <Text variant="caption" numberOfLines={1} style={styles.name}>
-            {label}
-          </Text>
-        </View>
+      {label !== undefined && (spot || selected || noticed) && (
+        <PinLabel name={label} spot={spot ?? LABEL_SPOTS[0]} />
       )}
       {signs.length > 0 && (
-        <View aria-hidden style={styles.signs}>
+        <View
+          aria-hidden
+          style={[
+            styles.signs,
+            spot?.side === 'right' ? styles.signsLeft : styles.signsRight,
+          ]}
+        >
           <SignDots signs={signs} />
         </View>
       )}
@@ -83,6 +92,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
+  wider: { width: PIN + 2 * LABEL.widest },
+  taller: { height: MARK_BOX.height + 2 * LABEL.line },
   stale: { opacity: 0.7 },
   target: {
     width: TARGET,
@@ -98,21 +109,12 @@ const styles = StyleSheet.create({
   noticed: { transform: [{ scale: 1.08 }] },
   pressed: { transform: [{ scale: 0.94 }] },
   scenery: { opacity: 0.6, pointerEvents: 'none' },
-  label: {
-    position: 'absolute',
-    top: MARK_BOX.height / 2 + 22,
-    maxWidth: LABEL_WIDTH,
-    paddingHorizontal: 6,
-    paddingVertical: 1,
-    borderRadius: radii.sm,
-    backgroundColor: palette.sheet,
-    pointerEvents: 'none',
-  },
-  name: { fontWeight: '600' },
   signs: {
     position: 'absolute',
-    top: MARK_BOX.height / 2 - 28,
-    left: MARK_BOX.width / 2 + 8,
+    top: '50%',
+    marginTop: -28,
     pointerEvents: 'none',
   },
+  signsRight: { left: '50%', marginLeft: 8 },
+  signsLeft: { right: '50%', marginRight: 8 },
 });

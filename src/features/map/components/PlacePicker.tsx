@@ -49,7 +49,7 @@ export function PlacePicker({
     (): Mark[] =>
       lat === undefined || lng === undefined
         ? []
-        : [{ key: '', members: [], labelled: false, ...project({ lat, lng }) }],
+        : [{ key: '', members: [], label: null, ...project({ lat, lng }) }],
     [lat, lng],
   );
 
@@ -73,7 +73,7 @@ export function PlacePicker({
     const [first, second] = mark.members;
     if (second) return <ClusterPin mark={mark} />;
     return first ? (
-      <BarrierPin id={first.id} labelled={mark.labelled} selected={false} />
+      <BarrierPin id={first.id} spot={mark.label} selected={false} />
     ) : (
       <View style={styles.picked}>
         <Icon name="crosshairs-gps" size={36} color={palette.glow} />

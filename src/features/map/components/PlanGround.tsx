@@ -66,5 +66,11 @@ export function PlanGround(props: GroundProps): ReactElement {
 const styles = StyleSheet.create({
   plan: { flex: 1, overflow: 'hidden', backgroundColor: palette.plan },
   grid: { position: 'absolute', pointerEvents: 'none' },
-  mark: { position: 'absolute', pointerEvents: 'box-none' },
+  mark: {
+    ...MARK_BOX,
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
 });

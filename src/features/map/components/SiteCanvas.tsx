@@ -56,7 +56,7 @@ export const SiteCanvas = memo(function Canvas({
     return id ? (
       <BarrierPin
         id={id}
-        labelled={mark.labelled}
+        spot={mark.label}
         selected={id === selectedId}
         onSelect={onSelect}
       />

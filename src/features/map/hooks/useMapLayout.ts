@@ -12,6 +12,8 @@ export const MOVEMENTS_WIDTH = 340;
 const CLEARANCE = { top: 156, right: 104, bottom: 136, left: 56 };
 /** A phone on its side has room only between the corner buttons. */
 const SHORT_CLEARANCE = { top: 132, right: 104, bottom: 48, left: 104 };
+/** An upright phone has height to spare: below the tools, the site gets the whole width. */
+const UPRIGHT_CLEARANCE = { ...CLEARANCE, top: 300, right: CLEARANCE.left };
 const SHORT_BELOW = 400;
 const ROOMY_FROM = 640;
 const MOVEMENTS_FROM = 900;
@@ -47,7 +49,9 @@ export function useMapLayout(
     const showsMovements = readsHistory && width >= MOVEMENTS_FROM;
     const notices = showsMovements ? 0 : Math.min(noticesHeight, height / 4);
     const short = wide && height < SHORT_BELOW;
-    const clear = short ? SHORT_CLEARANCE : CLEARANCE;
+    const upright = !wide && !covered && height - notices >= 1.9 * width;
+    const usual = upright ? UPRIGHT_CLEARANCE : CLEARANCE;
+    const clear = short ? SHORT_CLEARANCE : usual;
     const left = showsMovements ? MOVEMENTS_WIDTH + space.xl : 0;
     return {
       panelWidth,

@@ -1,4 +1,5 @@
 import Supercluster from 'supercluster';
+import { LABEL_SPOTS, labelBox, PIN, roomFor, type LabelSpot } from './labels';
 import { Occupancy, type Box } from './occupancy';
 import {
   project,
@@ -17,24 +18,21 @@ export interface Place extends Coordinates {
 export interface Mark extends Point {
   key: string;
   members: readonly Place[];
-  /** False where its name would cover a neighbour. */
-  labelled: boolean;
+  /** Null where its name would cover a neighbour on every side. */
+  label: LabelSpot | null;
 }
 
 /** From this zoom on there are no clusters, so that every barrier can be reached. */
 export const SPREAD_ZOOM = 20;
-export const LABEL_WIDTH = 124;
 const CLUSTER_RADIUS = 52;
 /** A large site seen from afar gets fewer, larger clusters: hundreds can be neither read nor drawn in a frame. */
 const CROWD = { places: 150, belowZoom: 18, radius: 104 };
 /** Lanes of one entrance are shown side by side as soon as a site fills the view. */
 const LANES = { zoom: 14, most: 4 };
 const CELL = { width: 108, height: 68 };
-const PIN = 44;
-const LABEL = { top: PIN / 2, height: 18, perLetter: 6, padding: 12 };
 
 function markOf(members: readonly Place[], point: Point): Mark {
-  return { key: members[0]?.id ?? '', members, ...point, labelled: false };
+  return { key: members[0]?.id ?? '', members, ...point, label: null };
 }
 
 function clustered(
@@ -99,15 +97,24 @@ function pinBox(mark: Mark, scale: number): Box {
   return { left, top, right: left + PIN, bottom: top + PIN };
 }
 
-function labelBox(mark: Mark, scale: number): Box {
-  const letters = mark.members[0]?.name.length ?? 0;
-  const width = Math.min(
-    LABEL_WIDTH,
-    letters * LABEL.perLetter + LABEL.padding,
-  );
-  const left = mark.x * scale - width / 2;
-  const top = mark.y * scale + LABEL.top;
-  return { left, top, right: left + width, bottom: top + LABEL.height };
+/** Every pin tries the best spot before any takes a worse one. */
+function placeLabels(marks: readonly Mark[], scale: number): void {
+  const drawn = new Occupancy<Mark>();
+  for (const mark of marks) drawn.take(pinBox(mark, scale), mark);
+  const middle = marks.reduce((sum, { x }) => sum + x, 0) / marks.length;
+  for (const spot of LABEL_SPOTS) {
+    for (const mark of marks) {
+      const [place] = mark.members;
+      if (mark.label || !place || mark.members.length > 1) continue;
+      // A name that points away from the site would be cut off by the screen's edge.
+      if (spot.side === (mark.x < middle ? 'left' : 'right')) continue;
+      const pin = { x: mark.x * scale, y: mark.y * scale };
+      const box = labelBox(place.name, spot, pin);
+      if (!drawn.isFree(roomFor(box, spot), mark)) continue;
+      drawn.take(box, mark);
+      mark.label = spot;
+    }
+  }
 }
 
 /** The pins and clusters that show these places at a zoom. Barrier state plays no part in it. */
@@ -134,13 +141,6 @@ export function layOut(places: readonly Place[], zoom: number): Mark[] {
     return pins;
   });
 
-  const drawn = new Occupancy<Mark>();
-  for (const mark of marks) drawn.take(pinBox(mark, scale), mark);
-  for (const mark of marks) {
-    if (mark.members.length > 1) continue;
-    const box = labelBox(mark, scale);
-    mark.labelled = drawn.isFree(box, mark);
-    if (mark.labelled) drawn.take(box, mark);
-  }
+  placeLabels(marks, scale);
   return marks;
 }

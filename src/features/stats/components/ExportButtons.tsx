@@ -37,7 +37,7 @@ export function ExportButtons({
   return (
     <>
       {save.error && <Notice tone="danger">{errorWords(save.error)}</Notice>}
-      <Row>
+      <Row wrap>
         {exportFormat.options.map(format => (
           <Button
             key={format}

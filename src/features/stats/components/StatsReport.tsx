@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dayOfDate, weekdayOfDay } from '../../../../domain/siteTime';
 import {
   dateOf,
@@ -43,23 +43,24 @@ export function StatsReport({
       shortLabel: time.weekday(weekdayOfDay(dayOfDate(dateOf(day))), 'short'),
       value: valueOf(day) ?? 0,
     }));
+  const wide = useIsWide();
+  const totals = [
+    [words.granted, stats.granted],
+    [words.denied, stats.denied],
+    [words.denialRate, denialRateText(stats, language)],
+    [words.faults, stats.faults],
+  ] as const;
   const moved = stats.granted + stats.denied > 0;
 
   return (
     <>
       <StatusCard accessibilityLabel={words.totals}>
         <Row wrap>
-          <Row style={styles.pair}>
-            <Fact label={words.granted} value={stats.granted} />
-            <Fact label={words.denied} value={stats.denied} />
-          </Row>
-          <Row style={styles.pair}>
-            <Fact
-              label={words.denialRate}
-              value={denialRateText(stats, language)}
-            />
-            <Fact label={words.faults} value={stats.faults} />
-          </Row>
+          {totals.map(([label, value]) => (
+            <View key={label} style={[styles.total, wide && styles.quarter]}>
+              <Fact label={label} value={value} />
+            </View>
+          ))}
         </Row>
       </StatusCard>
       {!moved && <Notice>{t('empty')}</Notice>}
@@ -69,9 +70,6 @@ export function StatsReport({
             <Panel title={t('openings')}>
               <OpeningsChart range={range} days={daily(day => day.granted)} />
             </Panel>
-            <Panel title={words.byMethod}>
-              <MethodBars stats={stats} />
-            </Panel>
             <Panel title={words.denialRate}>
               <BarChart
                 label={words.denialRate}
@@ -79,6 +77,9 @@ export function StatsReport({
                 color={palette.danger}
                 unit="%"
               />
+            </Panel>
+            <Panel title={words.byMethod}>
+              <MethodBars stats={stats} />
             </Panel>
           </>
         )}
@@ -152,7 +153,8 @@ function Panel({
 }
 
 const styles = StyleSheet.create({
-  pair: { flexGrow: 1 },
+  total: { flexGrow: 1, minWidth: '40%' },
+  quarter: { minWidth: '22%' },
   panels: { alignItems: 'stretch' },
   panel: { flexGrow: 1, flexBasis: '100%', flexShrink: 1, gap: space.sm },
   half: { flexBasis: '40%' },
