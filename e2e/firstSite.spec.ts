@@ -39,7 +39,9 @@ test('an admin takes an empty instance to an opened barrier by the screens alone
   await button(page, /^Time zone/).click();
   await page.getByRole('dialog').getByRole('searchbox').fill('london');
   await page.getByRole('radio', { name: 'Europe/London' }).click();
-  await field(page, 'Country').fill('gb');
+  await button(page, 'Country: Germany').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('united k');
+  await page.getByRole('radio', { name: 'United Kingdom' }).click();
   await screenshot(page, 'site-set-up');
   await button(page, 'Save').click();
 

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { settingsInput } from '../../../../domain/settings';
@@ -6,6 +7,7 @@ import type { Settings } from '../../../../domain/settings';
 import { keyOf, useApi } from '../../../shared/api';
 import { Notice } from '../../../shared/components';
 import {
+  ChoiceField,
   FormScreen,
   LoadedForm,
   NumberField,
@@ -14,9 +16,10 @@ import {
   TimeZoneField,
   useZodForm,
 } from '../../../shared/forms';
-import { useSession } from '../../../shared/hooks';
+import { useLanguage, useSession } from '../../../shared/hooks';
 import { RetentionImpact } from '../../privacy';
 import { changesTo } from '../utils/changesTo';
+import { countryOptions } from '../utils/countries';
 
 export function SiteSettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
@@ -37,6 +40,8 @@ function SiteForm({ settings }: { settings: Settings }): ReactElement {
     settings.setUp ? settings : { ...settings, siteName: instance.name },
   );
   const { control } = form;
+  const language = useLanguage();
+  const countries = useMemo(() => countryOptions(language), [language]);
 
   return (
     <FormScreen
@@ -74,12 +79,13 @@ function SiteForm({ settings }: { settings: Settings }): ReactElement {
         label={t('site.zone')}
         hint={t('site.zoneHint')}
       />
-      <TextField
+      <ChoiceField
         control={control}
         name="country"
         label={t('site.country')}
         hint={t('site.countryHint')}
-        autoCapitalize="characters"
+        look="search"
+        options={countries}
       />
       <NumberField
         control={control}
