@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { pressByKeyboard } from './steps/app';
 import {
   DESKTOP,
   expect,
@@ -16,20 +17,6 @@ const strip = (page: Page) =>
   page.getByRole('button', { name: /\d of \d secured/ });
 const lock = (site: Site, target: object) =>
   site.admin.ok.post('/commands', { action: 'emergency_lock', ...target });
-
-async function tabTo(page: Page, control: Locator) {
-  await expect(control).toBeVisible();
-  for (let presses = 0; presses < 60; presses += 1) {
-    if (
-      await control.evaluate(
-        element => element === element.ownerDocument.activeElement,
-      )
-    )
-      return page.keyboard.press('Enter');
-    await page.keyboard.press('Tab');
-  }
-  throw new Error('The keyboard never reached it');
-}
 
 test('the sheet names each unsecured member with its cause, and follows it to secured', async ({
   page,
@@ -191,10 +178,19 @@ test('a drill can be started by keyboard alone, and says so to everyone', async 
 }) => {
   await signIn(otherPage, site, 'service');
   await signIn(page, site);
-  await tabTo(page, page.getByRole('button', { name: 'Emergency lock' }));
-  await tabTo(page, page.getByRole('switch', { name: 'Drill' }));
-  await tabTo(page, page.getByRole('button', { name: /^Whole site/ }));
-  await tabTo(page, page.getByRole('button', { name: 'Start drill' }));
+  await pressByKeyboard(
+    page,
+    page.getByRole('button', { name: 'Emergency lock' }),
+  );
+  await pressByKeyboard(page, page.getByRole('switch', { name: 'Drill' }));
+  await pressByKeyboard(
+    page,
+    page.getByRole('button', { name: /^Whole site/ }),
+  );
+  await pressByKeyboard(
+    page,
+    page.getByRole('button', { name: 'Start drill' }),
+  );
 
   await expect(
     page.getByRole('dialog', { name: 'Test site', exact: true }),

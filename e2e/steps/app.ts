@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, PASSWORD } from '../support';
 
 export const button = (
@@ -57,4 +57,15 @@ export const confirm = (page: Page, label: string) =>
 export async function switchInstance(page: Page) {
   await fromMenu(page, 'Settings');
   await button(page, /^Switch instance/).click();
+}
+
+/** Tabs until the control has the focus, and presses Enter. */
+export async function pressByKeyboard(page: Page, control: Locator) {
+  await expect(control).toBeVisible();
+  for (let tabs = 0; tabs < 60; tabs++) {
+    if (await control.and(page.locator(':focus')).count())
+      return page.keyboard.press('Enter');
+    await page.keyboard.press('Tab');
+  }
+  throw new Error('The keyboard never reached it');
 }
