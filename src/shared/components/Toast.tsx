@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
-import { glowShadow, palette, radii } from '../constants/theme';
+import { glowShadow, palette, radii, space } from '../constants/theme';
 import { announce } from '../platform/device';
 import { Text } from './Text';
 
@@ -44,8 +44,9 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  stage: { bottom: 80, maxWidth: 420, alignSelf: 'center' },
+  stage: { bottom: 92, maxWidth: 420, alignSelf: 'center' },
   toast: {
+    marginHorizontal: space.md,
     borderRadius: radii.xl,
     borderWidth: 1,
     borderColor: palette.glow,

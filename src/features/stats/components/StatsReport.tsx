@@ -153,8 +153,8 @@ function Panel({
 }
 
 const styles = StyleSheet.create({
-  total: { flexGrow: 1, minWidth: '40%' },
-  quarter: { minWidth: '22%' },
+  total: { flexGrow: 1, minWidth: '48%' },
+  quarter: { minWidth: '23%' },
   panels: { alignItems: 'stretch' },
   panel: { flexGrow: 1, flexBasis: '100%', flexShrink: 1, gap: space.sm },
   half: { flexBasis: '40%' },
