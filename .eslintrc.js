@@ -1,6 +1,6 @@
 const { readdirSync } = require('node:fs');
 
-const TESTS = ['__tests__/**', '__mocks__/**', 'e2e/**'];
+const TESTS = ['__tests__/**', '__mocks__/**', 'e2e/**', 'bench/**', 'soak/**'];
 
 /** `layer` may import itself, `domain` and packages. */
 const onlyDomain = (layer, others) => ({
@@ -146,14 +146,7 @@ module.exports = {
     },
     {
       // Bytes on a wire, and programs that are no React components.
-      files: [
-        'backend/**',
-        'hub/**',
-        'cli/**',
-        'bench/**',
-        'scripts/**',
-        ...TESTS,
-      ],
+      files: ['backend/**', 'hub/**', 'cli/**', 'scripts/**', ...TESTS],
       env: { node: true, es2022: true },
       rules: { 'no-bitwise': 'off', 'react-hooks/rules-of-hooks': 'off' },
     },

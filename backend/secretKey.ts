@@ -1,13 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Kysely } from 'kysely';
-import { v7 } from 'uuid';
 import type { Config } from './config';
 import type { Database } from './database';
 import { insert } from './database/change';
 import { readInstance } from './database/queries/accounts';
 import type { Tables } from './database/tables';
 import { writePrivateFile } from './files';
+import { newId } from './newId';
 import { createSecrets, newToken, type Secrets } from './secrets';
 import { StartupError } from './startupError';
 
@@ -55,7 +55,7 @@ export async function loadSecrets(
     writePrivateFile(secretKeyFile(config), `${key}\n`);
   }
   await db.commit([
-    insert('instance', { id: v7(), keyCheck: keyCheck(key), checkedAt: 0 }),
+    insert('instance', { id: newId(), keyCheck: keyCheck(key), checkedAt: 0 }),
   ]);
   return createSecrets(key);
 }

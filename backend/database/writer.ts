@@ -24,7 +24,7 @@ interface Commit {
   reject(error: unknown): void;
 }
 
-/** Up to this many, writing on the spot is quicker than the trip to a thread and back. */
+/** For a lone commit of up to this many, writing on the spot is quicker than the trip to a thread and back. */
 const LIGHT_CHANGES = 16;
 
 /** Commits that arrive together share a transaction, and so one wait for the disk. */

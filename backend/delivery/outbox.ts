@@ -1,10 +1,10 @@
-import { v7 } from 'uuid';
 import type { Cancel } from '../../domain/clock';
 import type { Delivery } from '../../domain/recipient';
 import { SECOND, toIso } from '../../domain/time';
 import { afterwards, insert, query, type Change } from '../database/change';
 import type { OutboxRow } from '../database/tables/alerts';
 import type { Foundation } from '../foundation';
+import { newId } from '../newId';
 import { messageOf } from '../startupError';
 import { Undeliverable, type Wording } from './carrier';
 
@@ -53,7 +53,7 @@ export class Outbox {
 
   post(recipientId: string, wording: Wording, urgent: boolean): Change[] {
     const row = {
-      id: v7(),
+      id: newId(),
       recipientId,
       urgent: Number(urgent),
       ...wording,

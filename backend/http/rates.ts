@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
-import { oneAtATime, type Turns } from '../services/oneAtATime';
+import { TurnsByKey } from '../services/oneAtATime';
 import { RATES } from './limits';
 
 declare module 'fastify' {
@@ -81,7 +81,7 @@ export function limitGuesses(
       keyGenerator: request => `${request.ip} ${accountOf(request)}`,
     }),
   ];
-  const queues = new Map<string, { inTurn: Turns; length: number }>();
+  const turns = new TurnsByKey();
 
   const guess: Guess = async (reply, check) => {
     for (const limiter of limiters) {
@@ -102,13 +102,6 @@ export function limitGuesses(
     }
   };
 
-  return (reply, check) => {
-    const { ip } = reply.request;
-    const queue = queues.get(ip) ?? { inTurn: oneAtATime(), length: 0 };
-    queues.set(ip, queue);
-    queue.length += 1;
-    return queue
-      .inTurn(() => guess(reply, check))
-      .finally(() => --queue.length === 0 && queues.delete(ip));
-  };
+  return (reply, check) =>
+    turns.take([reply.request.ip], () => guess(reply, check));
 }

@@ -12,6 +12,8 @@ export const commandRoutes: FastifyPluginAsyncZod<{
     '/commands',
     {
       config: { access: 'command' },
+      // The live link sends this same object unchecked, so a second pass through its schema only costs time.
+      serializerCompiler: () => JSON.stringify,
       schema: { tags, body: commandInput, response: { 202: command } },
     },
     async ({ body, actor }, reply) =>

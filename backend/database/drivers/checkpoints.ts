@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createThread } from './sqliteThread';
 
-const ROWS_PER_CHECKPOINT = 2000;
+const ROWS_PER_CHECKPOINT = 8000;
 const SCRUB_TRIES = 5;
 const SCRUB_PAUSE_MS = 100;
 

@@ -11,10 +11,12 @@ const WRITER_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   // Room for the checkpoint thread to get there first.
-  'wal_autocheckpoint = 4000',
+  'wal_autocheckpoint = 15000',
   `journal_size_limit = ${64 * 1024 * 1024}`,
   // Erased personal data must not linger in free pages.
   'secure_delete = ON',
+  // A statement of many rows keeps an undo log, which would otherwise spill into a new file each time.
+  'temp_store = MEMORY',
 ];
 
 function sqliteFile(dataDir: string): string {

@@ -1,3 +1,4 @@
+import { memo } from '../../../domain/memo';
 import { DAY, HOUR, SECOND } from '../../../domain/time';
 import { displayName } from '../../../domain/user';
 import type { Actor } from '../../actor';
@@ -20,6 +21,8 @@ const LIFETIME_MS = 30 * DAY;
 const STORE_USE_EVERY_MS = HOUR;
 const RECHECK_EVERY_MS = 5 * SECOND;
 const MOST_PER_USER = 200;
+/** Hashing the token anew for each request would be the dearest part of the check. */
+const REMEMBERED_DIGESTS = 500;
 
 interface Session extends SessionRow {
   actor: Actor;
@@ -50,6 +53,7 @@ export async function createSessions({
   log,
 }: Foundation): Promise<Sessions> {
   const sessions = new Map<string, Session>();
+  const digests = memo<string, string>(REMEMBERED_DIGESTS);
   const listeners: (() => void)[] = [];
 
   const users = new Map(
@@ -122,7 +126,7 @@ export async function createSessions({
 
   return {
     authenticate(token) {
-      const session = sessions.get(secrets.digest(token));
+      const session = sessions.get(digests(token, () => secrets.digest(token)));
       if (!session || expired(session)) return null;
       session.usedAt = clock.now();
       if (session.usedAt - session.storedAt >= STORE_USE_EVERY_MS) {

@@ -1,4 +1,3 @@
-import { v7 } from 'uuid';
 import type { User, UserChanges, UserInput } from '../../../domain/user';
 import type { Actor } from '../../actor';
 import { insert } from '../../database/change';
@@ -9,6 +8,7 @@ import {
   updateUser,
 } from '../../database/queries/accounts';
 import type { UserRow } from '../../database/tables/accounts';
+import { newId } from '../../newId';
 import { found, Refusal } from '../../refusal';
 import type { AccountsContext } from './context';
 import { hashPassword } from './passwords';
@@ -63,7 +63,7 @@ export function createUsers(context: AccountsContext): Users {
     async create(actor, { email, name, role, password, active = true }) {
       const passwordHash = await hashPassword(password);
       const after: UserRow = {
-        id: v7(),
+        id: newId(),
         email,
         name: name || null,
         role,

@@ -1,4 +1,3 @@
-import { v7 } from 'uuid';
 import { SUPPRESSION_MS } from '../../../domain/alert';
 import type { Emergency } from '../../../domain/emergency';
 import { afterwards, insert, type Change } from '../../database/change';
@@ -10,6 +9,7 @@ import {
 } from '../../database/queries/alerts';
 import type { AlertRow } from '../../database/tables/alerts';
 import type { Foundation } from '../../foundation';
+import { newId } from '../../newId';
 import { countFault } from '../stats/counting';
 import type { Announcer } from './announcer';
 import { alertOf, causeKey, rowOf, type Finding } from './finding';
@@ -59,7 +59,7 @@ export class Ledger {
   ): Change[] {
     const at = this.foundation.clock.now();
     const rows = findings.map((finding): AlertRow => {
-      const row = rowOf(finding, v7(), at);
+      const row = rowOf(finding, newId(), at);
       if (this.isSuppressed(finding)) return { ...row, suppressed: 1 };
       return {
         ...row,

@@ -1,4 +1,3 @@
-import { v7 } from 'uuid';
 import {
   CHANNEL_SETTING,
   recipientInput,
@@ -12,6 +11,7 @@ import type { Change } from '../../database/change';
 import { compose } from '../../delivery/compose';
 import type { Outbox } from '../../delivery/outbox';
 import type { Foundation } from '../../foundation';
+import { newId } from '../../newId';
 import { found, invalid, Refusal } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../history/activity';
@@ -98,7 +98,7 @@ export class Recipients {
       code: 'test',
       name: settings.current().siteName,
     };
-    const alert = alertOf(rowOf(finding, v7(), this.foundation.clock.now()));
+    const alert = alertOf(rowOf(finding, newId(), this.foundation.clock.now()));
     const tried = await outbox.attempt(() =>
       send(
         compose(
@@ -132,7 +132,7 @@ export class Recipients {
     const { book, outbox } = this.needs;
     const after: Setup = {
       ...input,
-      id: before?.id ?? v7(),
+      id: before?.id ?? newId(),
       isServiceProvider: input.isServiceProvider ?? false,
       language: input.language ?? 'en',
       lastDelivery:

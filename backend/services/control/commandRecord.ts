@@ -52,7 +52,7 @@ export function newCommandRow(
   const { action, outputName, durationSeconds, note } = orderOf(input, sender);
   const { barrierId, groupId } = targetOf(input);
   return {
-    id: newId(now),
+    id: newId(),
     action,
     outputName,
     durationSeconds,

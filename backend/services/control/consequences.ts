@@ -143,7 +143,7 @@ export class Consequences {
     if (!isOpening(action) || row.userId === null) return [];
     const actor = { id: row.userId, name: row.userName };
     return this.needs.movements.ofCommand({
-      id: newId(at),
+      id: newId(),
       barrier,
       action,
       direction: row.direction ?? 'none',

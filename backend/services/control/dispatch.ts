@@ -1,3 +1,4 @@
+import { setImmediate as nextTick } from 'node:timers/promises';
 import type { Barrier } from '../../../domain/barrier';
 import type { Command, CommandInput } from '../../../domain/command';
 import type { FromHubOf } from '../../../domain/hubMessages';
@@ -25,10 +26,13 @@ import {
   SUPERSEDED,
   type Outcome,
 } from './commandRecord';
-import { isOpening, type Consequences } from './consequences';
+import { isLockOrRelease, isOpening, type Consequences } from './consequences';
 import { Flights, type Ask, type Flight } from './flights';
 import { LateAcks } from './lateAcks';
 import type { ControlNeeds, Sender } from './needs';
+
+/** Most commands end sooner, and consoles are then sent only the result. */
+const ANNOUNCE_PENDING_AFTER_MS = 50;
 
 export interface Launch {
   input: CommandInput;
@@ -133,18 +137,22 @@ export class Dispatch {
 
   /** Resolves once committed, with whether the hub is waiting to hear that. */
   async acknowledge(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<boolean> {
+    const at = this.foundation.clock.now();
     const ask = this.flights.get(ack.id)?.asks.get(barrier.id);
+    if (ask && !ask.ending) {
+      if (ack.ok) this.noteOnTheSpot(ask.flight.row, barrier, at);
+      // These change nothing, so the statuses that came with them reach the screens first.
+      if (isLockOrRelease(ask.flight.row.action)) await nextTick();
+    }
     if (!ask || ask.ending) {
       await ask?.ending;
       await this.lateAcks.record(barrier, ack);
       return true;
     }
     const { row } = ask.flight;
-    const at = this.foundation.clock.now();
     const outcome: Outcome = ack.ok
       ? { status: 'done', reason: null }
       : { status: 'failed', reason: ack.reason || 'refused' };
-    if (ack.ok) this.noteOnTheSpot(row, barrier, at);
     await this.end(
       ask,
       outcome,
@@ -193,8 +201,15 @@ export class Dispatch {
         pulseMs: pulseMsOf(row, barrier),
       });
     }
-    if (flight.asks.size > 0) this.arm(flight);
-    this.foundation.feed.publish({ type: 'command', command });
+    const { clock, feed } = this.foundation;
+    // A console tells its user's own lock from another's by this message.
+    if (flight.asks.size === 0 || action === 'emergency_lock')
+      feed.publish({ type: 'command', command });
+    if (flight.asks.size === 0) return;
+    flight.cancelTimeout = clock.after(ANNOUNCE_PENDING_AFTER_MS, () => {
+      feed.publish({ type: 'command', command });
+      this.arm(flight);
+    });
   }
 
   private arm(flight: Flight): void {

@@ -1,4 +1,3 @@
-import { v7 } from 'uuid';
 import type { Barrier } from '../../../domain/barrier';
 import {
   targetOf,
@@ -9,6 +8,7 @@ import { namesMatch } from '../../../domain/emergency';
 import { afterwards, put, type Change } from '../../database/change';
 import type { EmergencyRow } from '../../database/tables/site';
 import type { Foundation } from '../../foundation';
+import { newId } from '../../newId';
 import { found, invalid, Refusal } from '../../refusal';
 import {
   describeEmergency,
@@ -69,7 +69,7 @@ export class Emergencies {
     const lock: EmergencyRow = existing
       ? { ...existing, ...(madeReal && { drill: 0, note }) }
       : {
-          id: v7(),
+          id: newId(),
           name: found(site.nameOf(target), 'target'),
           ...target,
           drill: input.drill ? 1 : 0,

@@ -1,4 +1,3 @@
-import { v7 } from 'uuid';
 import type { SensorReading } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
 import type { FromHubOf } from '../../../domain/hubMessages';
@@ -7,6 +6,7 @@ import { readingKind } from '../../../domain/vocabulary';
 import { put } from '../../database/change';
 import type { SiteTables } from '../../database/tables/site';
 import type { Foundation } from '../../foundation';
+import { newId } from '../../newId';
 
 type Row = SiteTables['readings'];
 
@@ -27,7 +27,7 @@ export class Readings {
 
   record(barrierId: string, { kind, value }: FromHubOf<'reading'>): void {
     const row = {
-      id: v7(),
+      id: newId(),
       barrierId,
       kind,
       value,

@@ -1,9 +1,9 @@
-import { v7 } from 'uuid';
 import type { Barrier } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
 import { insert, type Change } from '../../database/change';
 import type { EmergencyEntryRow } from '../../database/tables/site';
 import type { Foundation } from '../../foundation';
+import { newId } from '../../newId';
 import type { Site } from '../site';
 
 type Entry = Pick<EmergencyEntryRow, 'at' | 'kind'> &
@@ -19,7 +19,7 @@ export function timelineEntry(
   { barrier, ...entry }: Entry,
 ): Change {
   return insert('emergencyEntries', {
-    id: v7(),
+    id: newId(),
     emergencyId,
     by: null,
     barrierId: barrier?.id ?? null,

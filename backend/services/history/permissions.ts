@@ -1,4 +1,3 @@
-import { v7 } from 'uuid';
 import { matchValue } from '../../../domain/access/credentials';
 import { searchTerms } from '../../../domain/access/search';
 import type { Page } from '../../../domain/fields';
@@ -23,6 +22,7 @@ import {
   type PermissionSearch,
 } from '../../database/queries/permissions';
 import type { Foundation } from '../../foundation';
+import { newId } from '../../newId';
 import { found, invalid } from '../../refusal';
 import { TurnsByKey } from '../oneAtATime';
 import { loggedView } from './loggedView';
@@ -150,7 +150,7 @@ export class Permissions {
     }
     const { holderName, holderKind } = input;
     const revoked = input.revoked ?? old?.revoked ?? false;
-    const id = old?.id ?? v7();
+    const id = old?.id ?? newId();
     const holder =
       old?.holderName === holderName ? old.holder : ++this.lastHolder;
     const permission: StoredPermission = {

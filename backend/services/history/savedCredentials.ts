@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { v7 } from 'uuid';
 import { normaliseValue } from '../../../domain/access/credentials';
 import { type CredentialInput, hasEnded } from '../../../domain/permission';
 import type { KeyedPermissionRow } from '../../database/queries/permissions';
+import { newId } from '../../newId';
 import { invalid, Refusal } from '../../refusal';
 import type { Secrets } from '../../secrets';
 import { callerNumber } from './credentialFinder';
@@ -37,7 +37,7 @@ export function credentialsFrom(
     const value = method === 'phone' ? callerNumber(written) : written;
     const readable = method === 'qr' ? secrets.seal(value) : value;
     return {
-      id: old?.id ?? v7(),
+      id: old?.id ?? newId(),
       method,
       key: keyOf(secrets, method, value),
       value: method === 'pin' ? null : readable,

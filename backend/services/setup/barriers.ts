@@ -1,4 +1,3 @@
-import { v7 } from 'uuid';
 import {
   DEFAULT_HOLD_SECONDS,
   isEscapeRouteByDefault,
@@ -13,6 +12,7 @@ import { NOTHING_STANDING } from '../../../domain/policy/standing';
 import type { Actor } from '../../actor';
 import { afterwards, type Change } from '../../database/change';
 import { deleteById, saveDocument } from '../../database/queries/documents';
+import { newId } from '../../newId';
 import { found, invalid, Refusal } from '../../refusal';
 import {
   refuseIfUsed,
@@ -46,7 +46,7 @@ export class BarrierSetups {
 
   create(input: BarrierInput, actor: Actor): Promise<Barrier> {
     return this.editing.turns(async () => {
-      const setup = withDefaults({ id: v7(), ...input });
+      const setup = withDefaults({ id: newId(), ...input });
       await this.editing.site.standings.commit(
         this.changesFor(setup, undefined, actor),
       );

@@ -1,4 +1,3 @@
-import { v7 } from 'uuid';
 import type {
   Controller,
   ControllerInput,
@@ -7,6 +6,7 @@ import type {
 import type { Actor } from '../../actor';
 import { afterwards, put, type Change } from '../../database/change';
 import { deleteById } from '../../database/queries/documents';
+import { newId } from '../../newId';
 import { found } from '../../refusal';
 import { describeController, type ControllerRow } from '../site/controllers';
 import { refuseIfUsed, type Editing } from './editing';
@@ -28,7 +28,7 @@ export class ControllerSetup {
     actor: Actor,
   ): Promise<ControllerWithKey> {
     const { secrets, activity } = this.editing;
-    const [id, key] = [v7(), secrets.newToken()];
+    const [id, key] = [newId(), secrets.newToken()];
     await this.save(
       { id, name, keyDigest: secrets.digest(key) },
       activity.edit(actor, {

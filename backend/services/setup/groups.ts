@@ -1,9 +1,9 @@
-import { v7 } from 'uuid';
 import { targetOf } from '../../../domain/command';
 import type { Group, GroupInput } from '../../../domain/group';
 import type { Actor } from '../../actor';
 import { afterwards, type Change } from '../../database/change';
 import { deleteById, saveDocument } from '../../database/queries/documents';
+import { newId } from '../../newId';
 import { found, invalid } from '../../refusal';
 import {
   refuseIfUsed,
@@ -25,7 +25,7 @@ export class GroupSetup {
 
   create(input: GroupInput, actor: Actor): Promise<Group> {
     return this.editing.turns(() =>
-      this.save({ id: v7(), scheduleId: null, ...input }, undefined, actor),
+      this.save({ id: newId(), scheduleId: null, ...input }, undefined, actor),
     );
   }
 

@@ -1,8 +1,8 @@
-import { v7 } from 'uuid';
 import type { Schedule, ScheduleInput } from '../../../domain/schedule';
 import type { Actor } from '../../actor';
 import { afterwards } from '../../database/change';
 import { deleteById, saveDocument } from '../../database/queries/documents';
+import { newId } from '../../newId';
 import { found } from '../../refusal';
 import { refuseIfUsed, type Editing } from './editing';
 
@@ -18,7 +18,7 @@ export class ScheduleSetup {
   }
 
   create(input: ScheduleInput, actor: Actor): Promise<Schedule> {
-    return this.save({ id: v7(), ...input }, undefined, actor);
+    return this.save({ id: newId(), ...input }, undefined, actor);
   }
 
   update(

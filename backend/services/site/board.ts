@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { isDeepStrictEqual } from 'node:util';
 import type { Barrier } from '../../../domain/barrier';
 import type { Clock } from '../../../domain/clock';
 import type { HubPolicy } from '../../../domain/hubMessages';
@@ -10,7 +11,6 @@ interface Entry {
   resolved: Resolved;
   resolvedAt: number;
   view: Barrier;
-  json: string;
 }
 
 interface BoardEvents {
@@ -79,13 +79,11 @@ export class Board extends EventEmitter<BoardEvents> {
       kept?.resolved ?? resolvePolicy(sources.circumstances, now);
     const tracker = before?.tracker ?? new BarrierTracker();
     const view = tracker.view(sources, resolved, now);
-    const json = JSON.stringify(view);
     this.entries.set(id, {
       tracker,
       resolved,
       resolvedAt: kept?.resolvedAt ?? now,
       view,
-      json,
     });
 
     const moved =
@@ -94,15 +92,10 @@ export class Board extends EventEmitter<BoardEvents> {
         before.view.channel !== view.channel);
     if (moved)
       this.emit('policy', before.view.controllerId, before.view.channel);
-    if (
-      moved ||
-      (!kept &&
-        JSON.stringify(resolved.policy) !==
-          JSON.stringify(before?.resolved.policy))
-    ) {
+    if (moved || differ(resolved.policy, before?.resolved.policy)) {
       this.emit('policy', view.controllerId, view.channel);
     }
-    if (json !== before?.json) this.emit('barrier', view, before?.view);
+    if (differ(view, before?.view)) this.emit('barrier', view, before?.view);
   }
 
   private drop(view: Barrier): void {
@@ -115,4 +108,17 @@ export class Board extends EventEmitter<BoardEvents> {
 /** The second test catches a date that was set back. */
 function isOutdated({ resolved, resolvedAt }: Entry, now: number): boolean {
   return now >= (resolved.validUntil ?? Infinity) || now < resolvedAt;
+}
+
+/** Nearly every change shows in a plain field, which spares the deep comparison. */
+function differ<Facts extends object>(
+  next: Facts,
+  previous: Facts | undefined,
+): boolean {
+  if (!previous) return true;
+  for (const key in next) {
+    if (typeof next[key] !== 'object' && next[key] !== previous[key])
+      return true;
+  }
+  return !isDeepStrictEqual(next, previous);
 }
