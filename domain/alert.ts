@@ -83,6 +83,11 @@ export const alert = z.object({
 export type Alert = z.infer<typeof alert>;
 
 export const alertQuery = pageQuery.extend({
+  /** An alert's id; for those that stand, after its severity's rank. */
+  cursor: z
+    .string()
+    .regex(/^(\d\.)?[\da-f-]{36}$/, 'Pass back the "next" of the previous page')
+    .optional(),
   state: alertState.optional(),
   /** The archive holds the cleared alerts; all others still stand. */
   archived: z.stringbool().optional(),

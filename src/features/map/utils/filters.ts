@@ -1,5 +1,5 @@
+import { foldWords } from '../../../../domain/access/search';
 import type { Barrier, BarrierType } from '../../../../domain/barrier';
-import { withoutAccents } from '../../../../domain/text';
 
 /** What search, filters and layout read of a barrier. None of it changes when the barrier moves. */
 export type Listed = Pick<
@@ -28,20 +28,16 @@ export function listedAlike(a: Listed, b: Listed | undefined): boolean {
   );
 }
 
-function folded(text: string): string {
-  return withoutAccents(text).toLowerCase();
-}
-
 /** Every word of the query must occur in the name, in any letter case and with or without accents. */
 export function filtered(
   barriers: readonly Listed[],
   { query, groupId, type }: Filters,
 ): Listed[] {
-  const words = folded(query).split(/\s+/).filter(Boolean);
+  const words = foldWords(query).split(' ').filter(Boolean);
   return barriers.filter(
     barrier =>
       (!type || barrier.type === type) &&
       (!groupId || barrier.groupIds.includes(groupId)) &&
-      words.every(word => folded(barrier.name).includes(word)),
+      words.every(word => foldWords(barrier.name).includes(word)),
   );
 }
