@@ -6,6 +6,8 @@ export const commandBundle = {
   bundle: true,
   splitting: true,
   packages: 'external',
+  // Kysely is compiled in, as loading its 250 files took a quarter of the backend's start.
+  alias: { kysely: './node_modules/kysely/dist/esm/index.js' },
   platform: 'node',
   format: 'esm',
   target: 'node20',

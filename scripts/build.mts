@@ -1,5 +1,5 @@
 // Builds dist/: the web console, and then the command, whose presence marks a whole build.
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import * as esbuild from 'esbuild';
@@ -40,6 +40,7 @@ async function buildCommand(): Promise<void> {
     entryPoints: { 'barrier-access': 'cli/main.ts' },
     outdir: 'dist',
   });
+  await cp('node_modules/kysely/LICENSE', 'dist/LICENSE.kysely');
 }
 
 await rm('dist', { recursive: true, force: true });

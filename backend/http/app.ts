@@ -39,6 +39,10 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+function neverUsed(): never {
+  throw new Error('Routes declare their schemas with zod');
+}
+
 export async function buildApp({
   foundation,
   services,
@@ -57,6 +61,13 @@ export async function buildApp({
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustProxy,
     frameworkErrors: sendError,
+    // Zod does both jobs. Without these Fastify would load Ajv at every start.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: neverUsed,
+        buildSerializer: neverUsed,
+      },
+    },
   });
   app.setValidatorCompiler(validatorWithNullAsAbsent);
   app.setSerializerCompiler(serializerCompiler);
