@@ -24,7 +24,7 @@ export const STATS_WORDS: Record<Language, typeof en> = {
     totals: 'Summen',
     granted: 'Gewährt',
     denied: 'Abgelehnt',
-    denialRate: 'Ablehnquote',
+    denialRate: 'Ablehnungsquote',
     faults: 'Störungen',
     byMethod: 'Nutzung nach Methode',
     method: 'Methode',
