@@ -28,9 +28,9 @@ test('a fault reaches the SMS centre through Kannel, with every letter and the p
   expect(new Set(kannel.parts().map(part => part.to))).toEqual(
     new Set([MOBILE]),
   );
-  expect(await site.recipients()).toMatchObject([
-    { waiting: 0, lastDelivery: { status: 'sent' } },
-  ]);
+  await expect
+    .poll(site.recipients)
+    .toMatchObject([{ waiting: 0, lastDelivery: { status: 'sent' } }]);
 }, 40_000);
 
 test("with a wrong password the message waits, and the admin reads Kannel's answer", async () => {
