@@ -65,7 +65,14 @@ export function createThread(
       cached: CACHED_STATEMENTS,
       library: require.resolve('better-sqlite3'),
     };
-    return new Worker(THREAD, { eval: true, execArgv: [], workerData })
+    // Its rows are garbage at once, and V8 would let the heap grow by 48 MB for them.
+    const resourceLimits = { maxYoungGenerationSizeMb: 6 };
+    return new Worker(THREAD, {
+      eval: true,
+      execArgv: [],
+      workerData,
+      resourceLimits,
+    })
       .on('message', ({ rows, changes, failure }: Answer) => {
         const waiter = waiting.shift();
         if (failure) return waiter?.reject(Object.assign(new Error(), failure));
