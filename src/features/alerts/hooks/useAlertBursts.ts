@@ -11,10 +11,17 @@ export function useAlertBursts(handle: (alerts: Alert[]) => void): void {
     timer?: ReturnType<typeof setTimeout>;
   }>({ alerts: [] }).current;
 
+  function flush(): void {
+    clearTimeout(burst.timer);
+    if (burst.alerts.length > 0) handle(burst.alerts.splice(0));
+  }
+
   useLiveMessage('alert', ({ alert }) => {
     if (burst.alerts.push(alert) === 1)
-      burst.timer = setTimeout(() => handle(burst.alerts.splice(0)), BURST_MS);
+      burst.timer = setTimeout(flush, BURST_MS);
   });
+  // In the background Android runs no timers, but the link's messages still arrive.
+  useLiveMessage('ping', flush);
   useEffect(
     () => () => {
       clearTimeout(burst.timer);
