@@ -18,6 +18,7 @@ const site = circumstancesOf({
   outputs: [
     { name: 'flood', kind: 'latch', followsNight: true },
     { name: 'heater', kind: 'latch', maxOnSeconds: 3600 },
+    { name: 'ramp', kind: 'latch', followsNight: true, maxOnSeconds: 3600 },
     { name: 'siren', kind: 'latch', inEmergency: 'on', maxOnSeconds: 180 },
     { name: 'green', kind: 'latch', inEmergency: 'off' },
     { name: 'wicket', kind: 'latch', movesBarrier: true },
@@ -60,6 +61,39 @@ test('a heater left on goes off at its longest on-time', () => {
   expect(relay(on(site, '12:00', 'heater'), '12:00', 'heater')?.until).toBe(
     utc(t('13:00')),
   );
+});
+
+describe('the longest on-time counts from when the output came on', () => {
+  const warm = on(site, '21:30', 'ramp');
+  test.each([
+    ['switched on just before night', warm],
+    ['timed to last into the night', on(site, '21:30', 'ramp', 2400)],
+    ['with night then switched on by hand', on(warm, '21:45', 'night')],
+    ['following a night that began early', on(site, '21:30', 'night')],
+    ['switched on again while it runs', on(warm, '22:10', 'ramp', 3600)],
+  ])('%s', (_, state) => {
+    const end = utc(t('22:30'));
+    expect(relay(state, '22:15', 'ramp')).toEqual({ on: true, until: end });
+    for (const time of ['22:30', '23:30']) {
+      expect(at(state, t(time)).intent.outputs.ramp).toMatchObject({
+        on: false,
+        cause: 'timer',
+        since: end,
+        until: utc('2027-01-07T22:00+01:00'),
+      });
+    }
+  });
+
+  test('night switched on when it is on already starts no second spell', () => {
+    expect(relay(on(site, '23:30', 'night'), '23:30', 'ramp')?.on).toBe(false);
+  });
+
+  test('switched off in between, it has its whole time again', () => {
+    const rested = off(on(site, '12:00', 'ramp'), '12:20', 'ramp');
+    expect(relay(on(rested, '12:30', 'ramp'), '12:30', 'ramp')?.until).toBe(
+      utc(t('13:30')),
+    );
+  });
 });
 
 test('a floodlight lit for an hour just before night does not blink when the hour is up', () => {

@@ -10,7 +10,7 @@ import {
   type Override,
   type Standing,
 } from './standing';
-import { nextFlip, switchesOf, switchNamed } from './switches';
+import { nextFlip, spellStart, switchesOf, switchNamed } from './switches';
 import { earliest } from './timeline';
 
 export interface Order {
@@ -76,7 +76,7 @@ function endOf(
 ): number | null {
   const { on, since, until, timed, underEmergency } = override;
   const longest = on ? outputOf(circumstances.setup, name)?.maxOnSeconds : null;
-  const limit = longest ? since + longest * SECOND : null;
+  const limit = longest ? spellStart(override) + longest * SECOND : null;
   if (timed) return earliest(until, limit);
   const rule = underEmergency ? null : switchNamed(circumstances, name)?.rule;
   return rule ? earliest(nextFlip(rule, now), since + DAY, limit) : limit;
@@ -128,7 +128,10 @@ function switched(
   if (!isSwitchable(setup, name)) return standing;
   const forced =
     emergencySince !== null && outputOf(setup, name)?.inEmergency === 'on';
-  const override = forced ? { ...wish, underEmergency: true } : wish;
+  const override: Override = { ...wish };
+  if (forced) override.underEmergency = true;
+  const present = switchNamed(circumstances, name)?.course(wish.since);
+  if (wish.on && present?.on) override.onSince = spellStart(present);
   const until = endOf(circumstances, name, override, wish.since);
   const next = {
     ...standing,

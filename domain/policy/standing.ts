@@ -8,6 +8,8 @@ export interface Mark {
 export interface Override extends Mark {
   on: boolean;
   until: number | null;
+  /** When the switch came on, if it was on already. */
+  onSince?: number | null;
   /** The user chose the duration, so a change of the automatic rule does not end it. */
   timed?: boolean;
   /** A user ended it, not its time. */

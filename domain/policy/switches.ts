@@ -11,6 +11,8 @@ export interface Phase {
   on: boolean;
   cause: SwitchCause;
   since: number | null;
+  /** When it came on, if that was earlier and for another reason. */
+  onSince?: number | null;
   ends: number | null;
   override?: Override;
 }
@@ -42,13 +44,36 @@ export function nextFlip(course: Course, time: number): number | null {
   return null;
 }
 
+export function spellStart<Since extends number | null>({
+  since,
+  onSince,
+}: {
+  since: Since;
+  onSince?: number | null;
+}): Since | number {
+  return onSince ?? since;
+}
+
+/** A rule that comes on while a user has the switch on carries on that spell. */
+function continuing(rule: Course, override: Override | undefined): Course {
+  if (!override?.on) return rule;
+  const onSince = spellStart(override);
+  return time => {
+    const phase = rule(time);
+    const start = spellStart(phase) ?? -Infinity;
+    return phase.on && onSince < start && start <= (override.until ?? Infinity)
+      ? { ...phase, onSince }
+      : phase;
+  };
+}
+
 function byHand(rule: Course | null, override: Override | undefined): Switch {
   const automatic = rule ?? IDLE;
   if (!override) return { rule, course: automatic };
-  const { on, since, until } = override;
+  const { on, since, onSince, until } = override;
   const course: Course = time => {
     if (stillRunning(override, time)) {
-      return { on, cause: 'user', since, ends: until, override };
+      return { on, cause: 'user', since, onSince, ends: until, override };
     }
     const phase = automatic(time);
     const ruleChangedSince = (phase.since ?? -Infinity) >= (until ?? 0);
@@ -68,8 +93,8 @@ function limited(course: Course, maxOnSeconds: number | null): Course {
   return time => {
     const phase = course(time);
     if (!phase.on) return phase;
-    const limit =
-      phase.since === null ? null : phase.since + maxOnSeconds * SECOND;
+    const start = spellStart(phase);
+    const limit = start === null ? null : start + maxOnSeconds * SECOND;
     return limit !== null && time < limit
       ? { ...phase, ends: earliest(phase.ends, limit) }
       : { on: false, cause: 'timer', since: limit, ends: phase.ends };
@@ -78,8 +103,8 @@ function limited(course: Course, maxOnSeconds: number | null): Course {
 
 function following(night: Course): Course {
   return time => {
-    const { on, since, ends } = night(time);
-    return { on, cause: 'night', since, ends };
+    const { on, since, onSince, ends } = night(time);
+    return { on, cause: 'night', since, onSince, ends };
   };
 }
 
@@ -92,7 +117,23 @@ function nightSwitch({ setup, standing, timezone }: Circumstances): Switch {
       const edge = on ? setup.night.from : setup.night.to;
       return { on, cause: isSunEdge(edge) ? edge : 'clock', since, ends };
     });
-  return byHand(rule, standing.overrides[NIGHT]);
+  const override = standing.overrides[NIGHT];
+  return byHand(rule && continuing(rule, override), override);
+}
+
+function unforced(
+  { followsNight, maxOnSeconds }: OutputSetup,
+  night: Course,
+  override: Override | undefined,
+): Switch {
+  if (!followsNight) return byHand(null, override);
+  const follower = following(night);
+  const carriedOn = limited(continuing(follower, override), maxOnSeconds);
+  return {
+    // The next choice by hand replaces this one, so the rule that times it must not depend on this one.
+    rule: limited(follower, maxOnSeconds),
+    course: byHand(carriedOn, override).course,
+  };
 }
 
 /** A user can silence it, or sound it again; a newer emergency lock forces it anew. */
@@ -119,8 +160,9 @@ function outputSwitch(
   if (emergencySince !== null && output.inEmergency === 'on') {
     return forcedOn(output, emergencySince, override);
   }
-  const { rule, course } = byHand(
-    output.followsNight ? limited(following(night), output.maxOnSeconds) : null,
+  const { rule, course } = unforced(
+    output,
+    night,
     override?.underEmergency ? undefined : override,
   );
   const forcedOff = output.movesBarrier || output.inEmergency === 'off';
