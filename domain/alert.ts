@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { unsecuredCause } from './emergency';
 import { id, instant, pageQuery } from './fields';
+import { eventCounts } from './hubMessages';
 import { can, type Role } from './roles';
 import { MINUTE } from './time';
 import { position, severity, type Severity } from './vocabulary';
@@ -16,6 +17,7 @@ export const alertCode = z.enum([
   'loop_stuck',
   'output_mismatch',
   'keypad_blocked',
+  'history_incomplete',
   'emergency_released',
   'test',
 ]);
@@ -35,6 +37,7 @@ export const ALERT_RULES: Record<
   loop_stuck: { severity: 'warning', clearsWhen: 'cause_ends' },
   output_mismatch: { severity: 'warning', clearsWhen: 'cause_ends' },
   keypad_blocked: { severity: 'warning', clearsWhen: 'cause_ends' },
+  history_incomplete: { severity: 'warning', clearsWhen: 'acknowledged' },
   emergency_released: { severity: 'info', clearsWhen: 'acknowledged' },
   test: { severity: 'info', clearsWhen: 'acknowledged' },
 };
@@ -50,6 +53,14 @@ export const alertFacts = z.object({
   why: unsecuredCause.optional(),
   lastPosition: position.optional(),
   outputs: z.array(z.string()).optional(),
+  /** `from` and `to` are as a clock at the site showed them; null where the hub had no time. */
+  dropped: z
+    .object({
+      counts: eventCounts,
+      from: z.string().nullable(),
+      to: z.string().nullable(),
+    })
+    .optional(),
 });
 export type AlertFacts = z.infer<typeof alertFacts>;
 

@@ -52,6 +52,21 @@ const event = {
   at: instant.nullable().catch(null),
 };
 
+export const eventCounts = z.record(
+  z.enum(['passages', 'denials', 'alarms']),
+  z.int().min(0),
+);
+export type EventCounts = z.infer<typeof eventCounts>;
+
+/** Events from `at` to `lastAt` that the hub had no room to keep. */
+const droppedEvent = z.object({
+  ...event,
+  kind: z.literal('dropped'),
+  lastAt: event.at,
+  counts: eventCounts,
+});
+export type DroppedEvent = z.infer<typeof droppedEvent>;
+
 export const fromHub = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('hello'),
@@ -98,6 +113,7 @@ export const fromHub = z.discriminatedUnion('type', [
         { path: ['reasonCode'] },
       ),
     z.object({ ...event, kind: z.enum(['forced_open', 'panic']) }),
+    droppedEvent,
   ]),
   z.object({
     type: z.literal('reading'),

@@ -11,7 +11,6 @@ import { Channel } from './control/channel';
 import type { Dial } from './link/dial';
 import { Link } from './link/link';
 import { Outbox } from './link/outbox';
-import { Quota } from './link/quota';
 import type { Log } from './log';
 import { Memory } from './memory';
 import type { Store } from './store';
@@ -72,7 +71,7 @@ export class Hub {
       },
       onMessage: message => this.receive(message),
     });
-    this.outbox = new Outbox(this.memory, this.link, clock, new Quota(log));
+    this.outbox = new Outbox(this.memory, this.link, clock, log);
     const around = {
       clock,
       memory: this.memory,

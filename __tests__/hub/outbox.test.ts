@@ -66,9 +66,9 @@ test('a long backlog arrives whole and in order', async () => {
   expect(of('event').map(({ value }) => value)).toEqual(tags);
 });
 
-test('a reader that chatters through a long outage fills only its own share, and crowds out no passage or alarm', async () => {
+test('a reader that chatters through a long outage fills only its own share, crowds out no passage or alarm, and has the rest counted across a power cut', async () => {
   const store = memoryStore();
-  const { hub, gate, backend, cutLink, wait, events, logs } = await rig(
+  const { hub, gate, backend, cutLink, wait, events, of, iso } = await rig(
     {},
     {},
     store,
@@ -78,7 +78,12 @@ test('a reader that chatters through a long outage fills only its own share, and
       hub.present('gate', { method: 'rfid', direction: 'in', value: 'AA01' });
   };
   await cutLink();
-  chatter(OUTBOX_LIMITS.denials);
+  const first = iso();
+  chatter(OUTBOX_LIMITS.denials + 1);
+  await wait(1000);
+  const last = iso();
+  chatter(2);
+  await wait(0);
   await hub.restart();
   chatter(50);
   gate.setKeySwitch(true);
@@ -86,14 +91,17 @@ test('a reader that chatters through a long outage fills only its own share, and
   gate.setPanic(true);
   await wait(100);
   const kept = [...store.load().keys()].filter(key => key.startsWith('outbox'));
-  expect(kept).toHaveLength(OUTBOX_LIMITS.denials + 2);
+  expect(kept).toHaveLength(OUTBOX_LIMITS.denials + 4);
 
   backend.reachable = true;
   await wait(5000);
   expect(events().slice(-2)).toEqual(['granted key_switch', 'panic']);
-  expect(logs.filter(line => line.includes('denials'))).toEqual([
-    'The outbox is full of denials: further ones are not kept',
-    '50 denials did not fit into the outbox',
+  const dropped = of('event').filter(({ kind }) => kind === 'dropped');
+  expect(
+    dropped.sort((a, b) => a.counts.denials - b.counts.denials),
+  ).toMatchObject([
+    { counts: { passages: 0, denials: 3, alarms: 0 }, at: first, lastAt: last },
+    { counts: { passages: 0, denials: 50, alarms: 0 }, at: null },
   ]);
 
   await cutLink();

@@ -1,4 +1,5 @@
-import type { Alert, AlertCode } from '../alert';
+import type { Alert, AlertCode, AlertFacts } from '../alert';
+import type { EventCounts } from '../hubMessages';
 import type { Language, Position, Severity } from '../vocabulary';
 import { EMERGENCY_WORDS } from './emergencies';
 
@@ -8,6 +9,7 @@ interface AlertWords {
   /** Follows the name of the barrier, the locked target or the site. */
   detail: Record<AlertCode, string>;
   lastSeen: Record<Position, string>;
+  dropped: Record<keyof EventCounts | 'from' | 'to', string>;
   drill: string;
   by: string;
   note: string;
@@ -31,6 +33,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       loop_stuck: 'Loop stuck',
       output_mismatch: 'Output not switched',
       keypad_blocked: 'Keypad blocked',
+      history_incomplete: 'History incomplete',
       emergency_released: 'All clear',
       test: 'Test alert',
     },
@@ -45,6 +48,8 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       loop_stuck: 'the loop has been occupied for 10 minutes',
       output_mismatch: 'relay not in the requested state',
       keypad_blocked: 'too many wrong PINs',
+      history_incomplete:
+        'the hub ran out of room in an outage and dropped events',
       emergency_released: 'this emergency lock was released',
       test: 'this is only a test',
     },
@@ -54,6 +59,13 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       opening: 'last seen opening',
       closing: 'last seen closing',
       unknown: 'last position unknown',
+    },
+    dropped: {
+      passages: 'passages',
+      denials: 'denials',
+      alarms: 'alarms',
+      from: 'from',
+      to: 'until',
     },
     drill: 'DRILL',
     by: 'By',
@@ -76,6 +88,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       loop_stuck: 'Schleife dauerbelegt',
       output_mismatch: 'Ausgang nicht geschaltet',
       keypad_blocked: 'Tastenfeld gesperrt',
+      history_incomplete: 'Verlauf unvollständig',
       emergency_released: 'Entwarnung',
       test: 'Testalarm',
     },
@@ -90,6 +103,8 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       loop_stuck: 'die Schleife ist seit 10 Minuten belegt',
       output_mismatch: 'Relais nicht im verlangten Zustand',
       keypad_blocked: 'zu viele falsche PINs',
+      history_incomplete:
+        'der Hub hatte während eines Ausfalls keinen Platz mehr und hat Ereignisse verworfen',
       emergency_released: 'diese Notfallsperre wurde aufgehoben',
       test: 'dies ist nur ein Test',
     },
@@ -99,6 +114,13 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       opening: 'zuletzt beim Öffnen',
       closing: 'zuletzt beim Schließen',
       unknown: 'letzte Position unbekannt',
+    },
+    dropped: {
+      passages: 'Durchfahrten',
+      denials: 'Ablehnungen',
+      alarms: 'Alarme',
+      from: 'ab',
+      to: 'bis',
     },
     drill: 'ÜBUNG',
     by: 'Von',
@@ -120,6 +142,21 @@ export function alertTitle(
   return drill ? `${words.drill}: ${words.title[code]}` : words.title[code];
 }
 
+function describeDropped(
+  { counts, from, to }: NonNullable<AlertFacts['dropped']>,
+  words: AlertWords['dropped'],
+): string {
+  return [
+    ...(['passages', 'denials', 'alarms'] as const).map(
+      kind => counts[kind] > 0 && `${words[kind]}: ${counts[kind]}`,
+    ),
+    from && `${words.from} ${from}`,
+    to && `${words.to} ${to}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
 export function alertDetail(
   { code, name, facts }: Wordable,
   language: Language,
@@ -128,6 +165,7 @@ export function alertDetail(
   const particular =
     (facts.why && EMERGENCY_WORDS[language].why[facts.why]) ??
     (facts.lastPosition && words.lastSeen[facts.lastPosition]) ??
+    (facts.dropped && describeDropped(facts.dropped, words.dropped)) ??
     facts.outputs?.join(', ');
   const detail = facts.fault || words.detail[code];
   return particular

@@ -1,8 +1,10 @@
 import type { Clock } from '../../domain/clock';
 import type { FromHubOf } from '../../domain/hubMessages';
+import type { Log } from '../log';
 import type { Memory } from '../memory';
 import type { Link } from './link';
-import type { Quota } from './quota';
+import { Losses } from './losses';
+import { Quota } from './quota';
 
 const PREFIX = 'outbox/';
 /** A long backlog goes out in portions, so that reads and acknowledgements are not stuck behind it. */
@@ -27,16 +29,17 @@ export class Outbox {
   private readonly waiting = new Map<string, Entry>();
   private readonly sent = new Map<string, Entry & { at: number }>();
   private readonly closes = new Map<string, string>();
+  private readonly quota = new Quota();
+  private readonly losses: Losses;
 
   constructor(
     private readonly memory: Memory,
     private readonly link: Link,
     private readonly clock: Clock,
-    private readonly quota: Quota,
+    log: Log,
   ) {
-    for (const entry of memory.recallAll<Entry>(PREFIX)) {
-      if (!this.enqueue(entry)) memory.forget(keyOf(entry.message));
-    }
+    this.losses = new Losses(log);
+    for (const entry of memory.recallAll<Entry>(PREFIX)) this.enqueue(entry);
   }
 
   get size(): number {
@@ -51,7 +54,6 @@ export class Outbox {
     const key = keyOf(message);
     const entry = { message, closes };
     if (!this.enqueue(entry)) {
-      this.memory.forget(key);
       this.link.send(message);
       return;
     }
@@ -70,8 +72,10 @@ export class Outbox {
     this.waiting.delete(key);
     this.sent.delete(key);
     this.closes.delete(key);
-    this.quota.release(key);
     this.memory.forget(key);
+    // The backend stores again, so the counts of what was dropped are final.
+    if (this.quota.release(key))
+      for (const tally of this.losses.take()) this.add(tally);
     this.sendBacklog();
   }
 
@@ -87,12 +91,19 @@ export class Outbox {
     this.sendBacklog();
   }
 
-  /** False if there is no room. Acknowledgements always fit: without a link no more of them come. */
+  /** False if there is no room: it is then only counted. Acknowledgements and such counts always fit, as an outage adds few. */
   private enqueue(entry: Entry): boolean {
     const { message } = entry;
     const key = keyOf(message);
-    if (message.type === 'event' && !this.quota.take(key, message))
+    if (
+      message.type === 'event' &&
+      message.kind !== 'dropped' &&
+      !this.quota.take(key, message)
+    ) {
+      this.memory.forget(key);
+      this.reserve(this.losses.count(message));
       return false;
+    }
     this.waiting.set(key, entry);
     if (entry.closes) this.closes.set(key, message.channel);
     return true;

@@ -1,52 +1,36 @@
-import type { FromHubOf } from '../../domain/hubMessages';
-import type { Log } from '../log';
+import type { EventCounts, FromHubOf } from '../../domain/hubMessages';
 
 /** Each kind has its own room, so that a chattering reader cannot crowd out a passage or an alarm. */
-export const OUTBOX_LIMITS = {
+export const OUTBOX_LIMITS: EventCounts = {
   passages: 50_000,
   denials: 5000,
   alarms: 1000,
 };
-type Kind = keyof typeof OUTBOX_LIMITS;
-type Event = FromHubOf<'event'>;
+export type LimitedEvent = Exclude<FromHubOf<'event'>, { kind: 'dropped' }>;
 
-function kindOf(event: Event): Kind {
+export function shareOf(event: LimitedEvent): keyof EventCounts {
   if (event.kind !== 'movement') return 'alarms';
   return event.result === 'granted' ? 'passages' : 'denials';
 }
 
 /** Bounds the events that wait in the outbox. The oldest stay: they correct grants that the outage cut off. */
 export class Quota {
-  private readonly kinds = new Map<string, Kind>();
-  private readonly held = { passages: 0, denials: 0, alarms: 0 };
-  private readonly refused = { passages: 0, denials: 0, alarms: 0 };
-
-  constructor(private readonly log: Log) {}
+  private readonly shares = new Map<string, keyof EventCounts>();
+  private readonly held: EventCounts = { passages: 0, denials: 0, alarms: 0 };
 
   /** Whether there was room for it. */
-  take(key: string, event: Event): boolean {
-    const kind = kindOf(event);
-    if (this.held[kind] >= OUTBOX_LIMITS[kind]) {
-      if (this.refused[kind]++ === 0)
-        this.log.warn(
-          `The outbox is full of ${kind}: further ones are not kept`,
-        );
-      return false;
-    }
-    this.kinds.set(key, kind);
-    this.held[kind] += 1;
+  take(key: string, event: LimitedEvent): boolean {
+    const share = shareOf(event);
+    if (this.held[share] >= OUTBOX_LIMITS[share]) return false;
+    this.shares.set(key, share);
+    this.held[share] += 1;
     return true;
   }
 
-  release(key: string): void {
-    const kind = this.kinds.get(key);
-    if (!kind) return;
-    this.kinds.delete(key);
-    this.held[kind] -= 1;
-    if (this.refused[kind] > 0)
-      this.log.warn(
-        `${this.refused[kind]} ${kind} did not fit into the outbox`,
-      );
-    this.refused[kind] = 0;
+  /** Whether that made room. */
+  release(key: string): boolean {
+    const share = this.shares.get(key);
+    if (share) this.held[share] -= 1;
+    return this.shares.delete(key);
   }
 }

@@ -2,6 +2,7 @@ import {
   ALERT_RULES,
   SEVERITIES_WORST_FIRST,
   type Alert,
+  type AlertFacts,
   type AlertQuery,
   type AlertSummary,
 } from '../../../domain/alert';
@@ -22,7 +23,8 @@ import type { Ledger } from './ledger';
 /** What happens at a barrier without showing in its state. */
 export type Incident =
   | { code: 'forced_open' | 'panic'; barrierId: string }
-  | { code: 'keypad_blocked'; barrierId: string; until: number };
+  | { code: 'keypad_blocked'; barrierId: string; until: number }
+  | { code: 'history_incomplete'; barrierId: string; facts: AlertFacts };
 
 export class Alerts {
   constructor(
@@ -90,6 +92,9 @@ export class Alerts {
       drill: incident.code === 'forced_open' && barrier.emergency?.drill,
       endsAt: 'until' in incident ? incident.until : undefined,
     };
+    // Each has facts of its own, so one that stands cannot speak for it.
+    if ('facts' in incident)
+      return this.ledger.open([{ ...finding, facts: incident.facts }]);
     const standing = this.ledger
       .standing()
       .find(row => causeKey(row) === causeKey(finding));

@@ -1,9 +1,11 @@
 import type { Barrier } from '../../../domain/barrier';
-import type { FromHubOf } from '../../../domain/hubMessages';
+import type { DroppedEvent, FromHubOf } from '../../../domain/hubMessages';
 import { filedAt } from '../../../domain/movement';
-import { SECOND } from '../../../domain/time';
+import { fromIso, SECOND } from '../../../domain/time';
 import { insert } from '../../database/change';
+import { wallTime } from '../../export/wallTime';
 import type { Foundation } from '../../foundation';
+import type { Incident } from '../alerts/alerts';
 import { oneAtATime } from '../oneAtATime';
 import type { Emergencies } from './emergencies';
 import type { ControlNeeds } from './needs';
@@ -14,7 +16,7 @@ type HubEvent = FromHubOf<'event'>;
 /** An older event waited in an outbox, and says nothing about the present. */
 const FRESH_FOR_MS = 10 * SECOND;
 
-/** Panic inputs and barriers forced open. */
+/** Panic inputs, barriers forced open, and events that a hub had to drop. */
 export class Incidents {
   private readonly turns = oneAtATime();
 
@@ -67,7 +69,11 @@ export class Incidents {
       const { at } = filedAt(event.at, clock.now());
       const changes = [
         insert('hubEvents', { id: event.id, at: clock.now() }),
-        ...alerts.raise({ code: event.kind, barrierId: barrier.id }),
+        ...alerts.raise(
+          event.kind === 'dropped'
+            ? this.gapAt(barrier, event)
+            : { code: event.kind, barrierId: barrier.id },
+        ),
       ];
       if (locks) {
         const target = barrier.panicTarget ?? { barrierId: barrier.id };
@@ -91,6 +97,20 @@ export class Incidents {
         ),
       ]);
     });
+  }
+
+  private gapAt(
+    barrier: Barrier,
+    { counts, at, lastAt }: DroppedEvent,
+  ): Incident {
+    const { timezone } = this.needs.settings.current();
+    const onSite = (time: string | null): string | null =>
+      time && wallTime(fromIso(time), timezone);
+    return {
+      code: 'history_incomplete',
+      barrierId: barrier.id,
+      facts: { dropped: { counts, from: onSite(at), to: onSite(lastAt) } },
+    };
   }
 
   private isFresh(event: HubEvent): boolean {
