@@ -69,6 +69,27 @@ test('a phone that slept for an hour does not take its old socket for live', () 
   expect(Socket.all.map(socket => socket.closed)).toEqual([true, false]);
 });
 
+test('a message that waited in the socket while the phone slept is not taken for news', () => {
+  const link = open();
+  latest().ping();
+  vi.advanceTimersByTime(1000);
+  vi.setSystemTime(Date.now() + 3_600_000);
+
+  latest().ping();
+  link.wake();
+  expect(link.onMessages).toHaveBeenCalledOnce();
+  expect(Socket.all.map(socket => socket.closed)).toEqual([true, false]);
+});
+
+test('in the background on Android, where no timer fires, messages are still handed on', () => {
+  const link = open();
+  for (let pings = 0; pings < 10; pings += 1) {
+    latest().ping();
+    vi.setSystemTime(Date.now() + 5000);
+  }
+  expect(link.onMessages).toHaveBeenCalledTimes(10);
+});
+
 test('a return to the foreground leaves a healthy link alone', () => {
   const link = open();
   for (let pings = 0; pings < 10; pings += 1) {

@@ -4,7 +4,7 @@ import type { LiveMessage } from '../../../domain/liveMessages';
 import { applyMessages, clearSite, useSite } from '../../store/site';
 import type { Session } from '../api/session';
 import { onBackOnline } from '../platform/network';
-import { announce } from './liveFeed';
+import { publishLiveMessage } from './liveFeed';
 import { openLiveLink } from './liveLink';
 
 /** Keeps the site store and the session's queries in step with the live link, until cancelled. */
@@ -22,7 +22,7 @@ export function followSite(
       } else if (message.type === 'snapshot' && wasDown) {
         void queryClient.invalidateQueries();
       }
-      announce(message);
+      publishLiveMessage(message);
     }
   }
 

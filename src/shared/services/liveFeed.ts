@@ -16,6 +16,6 @@ export function onLiveMessage<Type extends LiveMessage['type']>(
   };
 }
 
-export function announce(message: LiveMessage): void {
+export function publishLiveMessage(message: LiveMessage): void {
   listeners.forEach(listener => listener(message));
 }

@@ -35,6 +35,7 @@ export function openLiveLink(options: LiveLinkOptions): LiveLink {
   let socket: WebSocket | null = null;
   let heardAt: number | null = null;
   let dialledAt = 0;
+  let deliveredAt = 0;
   let failures = 0;
   let waiting: LiveMessage[] = [];
   let cancelBatch: Cancel | null = null;
@@ -54,7 +55,8 @@ export function openLiveLink(options: LiveLinkOptions): LiveLink {
     dialledAt = Date.now();
     next.onopen = () =>
       next.send(JSON.stringify({ type: 'auth', token: options.token }));
-    next.onmessage = event => hear(String(event.data));
+    // What waited in the socket while the phone slept is no longer true.
+    next.onmessage = event => (isOverdue() ? wake() : hear(String(event.data)));
     // A close follows every error.
     next.onerror = () => undefined;
     next.onclose = event =>
@@ -71,7 +73,8 @@ export function openLiveLink(options: LiveLinkOptions): LiveLink {
     failures = 0;
     setTimer(GIVE_UP_AFTER_MS, drop);
     waiting = waiting.concat(messages);
-    if (!cancelBatch) deliver();
+    // In the background, Android passes on messages but fires no timer.
+    if (!cancelBatch || heardAt - deliveredAt > SECOND) deliver();
   }
 
   function deliver(): void {
@@ -80,6 +83,7 @@ export function openLiveLink(options: LiveLinkOptions): LiveLink {
     if (waiting.length === 0) return;
     const batch = waiting;
     waiting = [];
+    deliveredAt = Date.now();
     cancelBatch = after(BATCH_MS, deliver);
     options.onMessages(batch);
   }
@@ -101,13 +105,18 @@ export function openLiveLink(options: LiveLinkOptions): LiveLink {
     setTimer(pause * (0.5 + Math.random() / 2), dial);
   }
 
+  function isOverdue(): boolean {
+    return Date.now() - Math.max(heardAt ?? 0, dialledAt) > GIVE_UP_AFTER_MS;
+  }
+
+  function wake(): void {
+    if (socket && isOverdue()) drop();
+    if (!socket) dial();
+  }
+
   dial();
   return {
-    wake: () => {
-      const quietFor = Date.now() - Math.max(heardAt ?? 0, dialledAt);
-      if (socket && quietFor > GIVE_UP_AFTER_MS) drop();
-      if (!socket) dial();
-    },
+    wake,
     stop: () => {
       hangUp();
       cancelBatch?.();
