@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   AccessibilityInfo,
   I18nManager,
@@ -20,4 +21,11 @@ export function pageOrigin(): string | null {
 
 export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
+}
+
+/** A phone's screen reader, unlike a browser's, says nothing when a `role="alert"` appears. */
+export function useSpokenAlert(text: string | undefined): void {
+  useEffect(() => {
+    if (text) announce(text);
+  }, [text]);
 }

@@ -15,3 +15,6 @@ export function announce(text: string): void {
   document.getElementById('announcements')?.append(line);
   setTimeout(() => line.remove(), ANNOUNCEMENT_MS);
 }
+
+/** The alert's role is enough in a browser. */
+export function useSpokenAlert(_text: string | undefined): void {}
