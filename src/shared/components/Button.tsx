@@ -84,6 +84,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

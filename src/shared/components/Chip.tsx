@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: TOUCH,
     maxWidth: 280,
+    flexShrink: 1,
     justifyContent: 'center',
     borderRadius: radii.round,
   },
@@ -120,6 +121,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: space.sm, alignItems: 'center' },
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -41,6 +41,23 @@ export function Dialog({
   const { bottom } = useSafeAreaInsets();
   const wide = useIsWide();
   if (!visible) return null;
+  // The title scrolls too, or a long one would push the buttons off the screen.
+  const content = (
+    <>
+      <Row gap={12}>
+        {icon && <IconDisc icon={icon} tone={tone} />}
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      </Row>
+      {children}
+    </>
+  );
   return (
     <Overlay label={title} onClose={onClose}>
       <View
@@ -51,27 +68,16 @@ export function Dialog({
         ]}
       >
         <View style={[styles.dialog, tone === 'danger' && styles.danger]}>
-          <Row gap={12}>
-            {icon && <IconDisc icon={icon} tone={tone} />}
-            <Text
-              role="heading"
-              aria-level={2}
-              variant="heading"
-              style={styles.title}
-            >
-              {title}
-            </Text>
-          </Row>
-          {scroll && children ? (
+          {scroll ? (
             <ScrollView
               style={styles.scroller}
               contentContainerStyle={styles.body}
               keyboardShouldPersistTaps="handled"
             >
-              {children}
+              {content}
             </ScrollView>
           ) : (
-            children
+            content
           )}
           {actions ? <Row wrap>{actions}</Row> : null}
         </View>

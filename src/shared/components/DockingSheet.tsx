@@ -7,6 +7,7 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +29,8 @@ import { Text } from './Text';
 const DRAG_STEP = 60;
 const SLIDE_IN = 40;
 const FULL_SHARE = 0.94;
+/** A window as low as a phone on its side, or as one that is zoomed in. */
+const LOW_BELOW = 520;
 const useNativeDriver = Platform.OS !== 'web';
 
 interface Props {
@@ -41,10 +44,8 @@ interface Props {
   /** Where it docks on a wide window. */
   side?: 'left' | 'right';
   footer?: ReactNode;
-  scroll?: boolean;
   /** On a phone: the most that it takes of the height until it is dragged up. */
   heightShare?: number;
-  onHeight?: (height: number) => void;
   children?: ReactNode;
 }
 
@@ -68,19 +69,18 @@ function Panel({
   modal = false,
   side = 'right',
   footer,
-  scroll = true,
   heightShare = modal ? 0.85 : 0.65,
-  onHeight,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
+  const low = useWindowDimensions().height < LOW_BELOW;
   const covered = useIsCovered();
   const insets = useSafeAreaInsets();
   const { offset, raised, handlers } = useDrag(onClose);
   useDismissKey(!modal && !covered, onClose);
 
-  const share = raised ? FULL_SHARE : heightShare;
+  const share = raised || low ? FULL_SHARE : heightShare;
   const placement = wide
     ? [
         styles.side,
@@ -110,7 +110,6 @@ function Panel({
       <Animated.View
         role={modal ? undefined : 'dialog'}
         aria-label={modal ? undefined : title}
-        onLayout={event => onHeight?.(event.nativeEvent.layout.height)}
         style={[styles.panel, placement]}
       >
         <View
@@ -119,17 +118,18 @@ function Panel({
         >
           {!wide && <View style={styles.handle} />}
           <Row gap="xs">
-            <View style={styles.fill}>
+            <Row wrap gap="xs" style={styles.fill}>
               <Text
                 role="heading"
                 aria-level={2}
-                variant="title"
-                numberOfLines={3}
+                variant={low ? 'heading' : 'title'}
+                numberOfLines={low ? 2 : 3}
+                style={styles.title}
               >
                 {title}
               </Text>
-            </View>
-            {badge}
+              {badge}
+            </Row>
             <IconButton
               icon="close"
               tone="soft"
@@ -149,20 +149,22 @@ function Panel({
             </Text>
           ) : null}
         </View>
-        {scroll ? (
+        <ScrollView
+          style={[styles.middle, wide && styles.grow]}
+          contentContainerStyle={styles.body}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+        {footer ? (
           <ScrollView
-            style={wide ? styles.fill : styles.shrink}
-            contentContainerStyle={styles.body}
+            style={styles.end}
+            contentContainerStyle={styles.footer}
             keyboardShouldPersistTaps="handled"
           >
-            {children}
+            {footer}
           </ScrollView>
-        ) : (
-          <View style={[wide ? styles.fill : styles.shrink, styles.body]}>
-            {children}
-          </View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        ) : null}
       </Animated.View>
     </View>
   );
@@ -208,7 +210,10 @@ function useDrag(onClose: () => void): Drag {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexGrow: 0, flexShrink: 1 },
+  // The body gives way first, down to a few lines; only then does the footer scroll.
+  middle: { flexGrow: 0, flexShrink: 1e6, minHeight: 72 },
+  end: { flexGrow: 0, flexShrink: 1 },
+  grow: { flexGrow: 1 },
   over: { ...StyleSheet.absoluteFill },
   stage: {
     justifyContent: 'flex-end',
@@ -242,7 +247,8 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   headWide: { paddingTop: 12 },
-  subtitle: { marginTop: -6, marginRight: 12 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  subtitle: { marginTop: -space.xs, marginRight: 12 },
   handle: {
     alignSelf: 'center',
     width: 40,

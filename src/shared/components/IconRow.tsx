@@ -64,7 +64,7 @@ export function IconRow({
     </>
   );
   return (
-    <Row>
+    <Row wrap style={styles.row}>
       {onPress ? (
         <Touchable
           wash
@@ -91,8 +91,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: palette.glowWash,
   },
+  // A control that would squeeze the words goes below them.
+  row: { justifyContent: 'flex-end', rowGap: 0 },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

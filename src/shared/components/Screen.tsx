@@ -58,12 +58,12 @@ export function Screen({
               onPress={() => navigation.goBack()}
             />
           )}
-          <View style={[styles.fill, !canGoBack && styles.alone]}>
+          <View style={[styles.titles, !canGoBack && styles.alone]}>
             <Text
               role="heading"
               aria-level={1}
               variant="heading"
-              numberOfLines={2}
+              numberOfLines={3}
               style={styles.title}
             >
               {title}
@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
     borderBottomColor: palette.raised,
   },
   bar: { minHeight: 64, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingVertical: space.xs, paddingRight: space.xs },
   alone: { paddingLeft: 12 },
   title: { fontSize: 20, lineHeight: 26 },
   content: {

@@ -23,7 +23,7 @@ export function SectionLabel({
   action,
 }: Props): ReactElement {
   return (
-    <Row spread style={styles.row}>
+    <Row spread wrap style={styles.row}>
       <Text
         role="heading"
         aria-level={2}
@@ -45,12 +45,13 @@ export function SectionLabel({
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: space.sm },
+  row: { marginTop: space.sm, rowGap: 12 },
   label: { flexShrink: 1 },
   // A full target that takes no more room than the label beside it.
   action: {
     minHeight: TOUCH,
     minWidth: TOUCH,
+    maxWidth: '100%',
     marginVertical: -12,
     justifyContent: 'center',
     alignItems: 'flex-end',

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { hasCode } from '../api/errors';
 import { useErrorWords } from '../api/words';
 import { palette, space } from '../constants/theme';
 import type { Tone } from '../constants/theme';
@@ -62,9 +64,24 @@ interface ErrorProps {
   onRetry: () => unknown;
 }
 
+function GoneState(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="file-remove-outline"
+      tone="soft"
+      title={t('gone.title')}
+      message={t('gone.message')}
+      action={{ label: t('gone.leave'), onPress: () => navigation.goBack() }}
+    />
+  );
+}
+
 export function ErrorState({ error, onRetry }: ErrorProps): ReactElement {
   const { t } = useTranslation();
   const errorWords = useErrorWords();
+  if (hasCode(error, 'not_found')) return <GoneState />;
   return (
     <EmptyState
       icon="cloud-alert"
@@ -81,12 +98,13 @@ interface LoadedProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** What has been loaded stays on screen when a later fetch fails. */
+/** What has been loaded stays on screen when a later fetch fails, unless it has been deleted. */
 export function Loaded<Data>({
   query,
   children,
 }: LoadedProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined && !hasCode(query.error, 'not_found'))
+    return children(query.data);
   return query.error ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
   ) : (
@@ -103,5 +121,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xl,
   },
-  words: { gap: space.xs, maxWidth: 380 },
+  words: { gap: space.xs, width: '100%', maxWidth: 380 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { palette, radii, space, toneColor } from '../constants/theme';
 import type { Tone } from '../constants/theme';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -62,12 +63,12 @@ export function TitleRow({
   children?: ReactNode;
 }): ReactElement {
   return (
-    <View style={styles.titleRow}>
+    <Row wrap style={styles.titleRow}>
       <Text variant="strong" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       {children}
-    </View>
+    </Row>
   );
 }
 
@@ -100,8 +101,8 @@ const styles = StyleSheet.create({
     borderColor: palette.cardLine,
     backgroundColor: palette.card,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  titleRow: { rowGap: space.xs },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   edged: { borderLeftWidth: 3 },
   fact: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, space, TOUCH } from '../constants/theme';
 import { Icon } from '../platform/Icon';
 import type { IconName } from '../platform/Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,19 +32,21 @@ export function Strip({
   const content = (
     <>
       <Icon name={icon} size={18} color={ink} />
-      <Text
-        variant="small"
-        color={ink}
-        numberOfLines={2}
-        style={[styles.words, styles.main]}
-      >
-        {text}
-      </Text>
-      {aside ? (
-        <Text variant="small" color={ink} figures style={styles.words}>
-          {aside}
+      <Row wrap style={styles.line}>
+        <Text
+          variant="small"
+          color={ink}
+          numberOfLines={3}
+          style={[styles.words, styles.main]}
+        >
+          {text}
         </Text>
-      ) : null}
+        {aside ? (
+          <Text variant="small" color={ink} figures style={styles.words}>
+            {aside}
+          </Text>
+        ) : null}
+      </Row>{' '}
     </>
   );
   return (
@@ -69,5 +72,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   words: { fontWeight: '700' },
-  main: { flex: 1 },
+  line: { flex: 1, rowGap: 0 },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -86,7 +86,7 @@ export function Table<Item>({
       <View role="row" style={[styles.row, styles.head]}>
         {shown.map(column => (
           <View key={column.key} role="columnheader" style={cellStyle(column)}>
-            <Text variant="label" tone="faint" numberOfLines={1}>
+            <Text variant="label" tone="faint">
               {column.title}
             </Text>
           </View>

@@ -31,6 +31,7 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
+        styles.text,
         typeScale[variant],
         { color: color ?? toneColor[tone] },
         center && styles.center,
@@ -67,6 +68,8 @@ export function IconText({
 }
 
 const styles = StyleSheet.create({
+  // A phone's defaults, so that a browser wraps and overflows just where a phone would.
+  text: { minWidth: 0, maxWidth: '100%', flexShrink: 0 },
   center: { textAlign: 'center' },
   figures: { fontVariant: ['tabular-nums'] },
   line: { flexDirection: 'row', gap: space.xs + 2, flexShrink: 1 },

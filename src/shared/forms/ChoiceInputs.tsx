@@ -42,7 +42,7 @@ export function SearchChoiceInput<Value>({
         ]}
       >
         <Text
-          numberOfLines={1}
+          numberOfLines={3}
           style={[fieldStyles.value, !chosen && styles.unchosen]}
         >
           {chosen?.label ?? t('choose')}

@@ -11,4 +11,4 @@ export { useField } from './useField';
 export { useZodForm } from './useZodForm';
 export { WeekGrid } from './weekly/WeekGrid';
 export { WeeklyWindowsField } from './weekly/WeeklyWindowsField';
-export { daysInWords, patternInWords, patternsOf } from './weekly/windows';
+export { patternInWords, patternsOf } from './weekly/windows';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Controller } from '../../../../domain/controller';
 import { useApiQuery } from '../../../shared/api';
 import {
@@ -36,9 +35,9 @@ function Status({ controller }: { controller: Controller }): ReactElement {
         {presenceOf(t, controller, moment)}
       </IconText>
       {IDENTITY.map(field => (
-        <Row key={field} spread>
+        <Row key={field} spread wrap gap="xs">
           <Text tone="soft">{t(`controller.${field}`)}</Text>
-          <Text selectable style={styles.value}>
+          <Text selectable>
             {controller[field] ?? t('controller.unreported')}
           </Text>
         </Row>
@@ -96,7 +95,3 @@ export function ControllerScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { flexShrink: 1, textAlign: 'right' },
-});

@@ -56,7 +56,7 @@ export function PermissionSheet({ listed, onClose }: Props): ReactElement {
       onClose={onClose}
       footer={
         administers && (
-          <Row>
+          <Row wrap>
             <RevokeButton permission={permission} />
             <Button
               grow

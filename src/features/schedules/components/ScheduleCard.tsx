@@ -12,7 +12,7 @@ import {
   StatusCard,
   Text,
 } from '../../../shared/components';
-import { daysInWords, patternsOf, WeekGrid } from '../../../shared/forms';
+import { patternInWords, patternsOf, WeekGrid } from '../../../shared/forms';
 import { useGroups, useNow, useSiteTime } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
 import { modeOptions } from '../utils/modes';
@@ -47,7 +47,7 @@ export function ScheduleCard({ schedule, onEdit }: Props): ReactElement {
   const lines = [
     ...patternsOf(schedule.windows).map(
       each =>
-        `${daysInWords(each.days, time.weekday)} ${each.start}–${each.end} · ${t(`mode.${each.mode}`)}`,
+        `${patternInWords(each, time.weekday)} · ${t(`mode.${each.mode}`)}`,
     ),
     schedule.timezone !== time.zone && `${t('timezone')}: ${schedule.timezone}`,
     exception &&

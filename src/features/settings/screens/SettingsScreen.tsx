@@ -15,6 +15,7 @@ import {
   SectionLabel,
   StatusCard,
   Text,
+  TitleRow,
 } from '../../../shared/components';
 import { LanguageSegments } from '../../../shared/components/LanguageChoice';
 import {
@@ -46,14 +47,15 @@ export function SettingsScreen({
         <Row gap={12}>
           <IconDisc icon="account-outline" size={48} />
           <View style={styles.fill}>
-            <Text variant="heading">{displayName(user)}</Text>
+            <TitleRow title={displayName(user)}>
+              <Badge tone="glow" label={t(`role.${user.role}`)} />
+            </TitleRow>
             {user.name ? (
               <Text variant="small" tone="soft">
                 {user.email}
               </Text>
             ) : null}
           </View>
-          <Badge tone="glow" label={t(`role.${user.role}`)} />
         </Row>
       </StatusCard>
 

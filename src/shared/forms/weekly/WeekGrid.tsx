@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { palette, radii, space } from '../../constants/theme';
+import { palette, radii } from '../../constants/theme';
 import { useSiteTime } from '../../hooks/time';
 import { barsOn, WEEK } from './windows';
 import type { ModedWindow, WindowMode } from './windows';
 
 const HOURS = ['00', '06', '12', '18', '24'];
-const DAY_WIDTH = 36;
 
 interface Props {
   windows: readonly ModedWindow[];
@@ -19,18 +18,18 @@ interface Props {
 export function WeekGrid({ windows, modes }: Props): ReactElement {
   const { weekday } = useSiteTime();
   return (
-    <Column aria-hidden gap="xs">
-      {WEEK.map(day => (
-        <Row key={day} gap={0}>
-          <Text
-            variant="caption"
-            tone="soft"
-            numberOfLines={1}
-            style={styles.day}
-          >
-            {weekday(day)}
+    <Row aria-hidden style={styles.grid}>
+      <Column gap="xs">
+        {/* The blank stands beside the hours. */}
+        {[...WEEK.map(day => weekday(day)), ' '].map(name => (
+          <Text key={name} variant="caption" tone="soft">
+            {name}
           </Text>
-          <View style={styles.track}>
+        ))}
+      </Column>
+      <Column gap="xs" style={styles.tracks}>
+        {WEEK.map(day => (
+          <View key={day} style={styles.track}>
             {barsOn(day, windows).map(({ from, to, mode }, index) => (
               <View
                 key={index}
@@ -50,24 +49,24 @@ export function WeekGrid({ windows, modes }: Props): ReactElement {
               <View key={share} style={[styles.tick, { left: `${share}%` }]} />
             ))}
           </View>
-        </Row>
-      ))}
-      <Row spread style={styles.hours}>
-        {HOURS.map(hour => (
-          <Text key={hour} variant="caption" tone="faint" figures>
-            {hour}
-          </Text>
         ))}
-      </Row>
-    </Column>
+        <Row spread gap={0}>
+          {HOURS.map(hour => (
+            <Text key={hour} variant="caption" tone="faint" figures>
+              {hour}
+            </Text>
+          ))}
+        </Row>
+      </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  day: { width: DAY_WIDTH },
+  grid: { alignItems: 'stretch' },
+  tracks: { flex: 1 },
   track: {
     flex: 1,
-    height: space.md,
     overflow: 'hidden',
     borderRadius: radii.sm,
     backgroundColor: palette.line,
@@ -80,5 +79,4 @@ const styles = StyleSheet.create({
     width: 1,
     backgroundColor: palette.scrim,
   },
-  hours: { marginLeft: DAY_WIDTH },
 });

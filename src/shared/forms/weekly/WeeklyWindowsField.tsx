@@ -77,7 +77,7 @@ export function WeeklyWindowsField<Values extends FieldValues, Output>({
           const mode = modes?.find(each => each.value === pattern.mode);
           const when = patternInWords(pattern, weekday);
           return (
-            <Row key={`${when} ${pattern.mode}`} gap={0}>
+            <Row key={`${when} ${pattern.mode}`} wrap gap={0}>
               <View
                 style={[
                   styles.swatch,
@@ -133,5 +133,5 @@ export function WeeklyWindowsField<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   card: { gap: space.sm },
   swatch: { width: 12, height: 12, marginRight: 12, borderRadius: radii.round },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

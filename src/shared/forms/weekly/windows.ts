@@ -66,7 +66,7 @@ export function barsOn(day: number, windows: readonly ModedWindow[]): Bar[] {
 }
 
 /** Runs of three days or more are written as a range: "Mon–Fri, Sun". */
-export function daysInWords(
+function daysInWords(
   days: readonly number[],
   weekday: (day: number) => string,
 ): string {
