@@ -4,18 +4,22 @@ import type { LiveMessage } from '../../domain/liveMessages';
 import { movementFor } from '../../domain/movement';
 import { can, type Role } from '../../domain/roles';
 
+/** A console reads a frame in one go, and can do nothing else meanwhile. */
+const BARRIERS_PER_FRAME = 100;
+
 export interface Listener {
   role: Role;
   send(frame: Buffer): void;
 }
 
 /**
- * The one way out for changes. Within a tick a newer message replaces an older one about the same
- * thing, and the tick's frame is serialised once for each role, however many clients there are.
+ * The one way out for changes: a frame a tick, serialised once for each role. A newer message replaces
+ * an unsent one about the same thing, so most barriers of a large lock go out once, already secured.
  */
 export class Feed {
   readonly listeners = new Set<Listener>();
-  private waiting = new Map<string, () => LiveMessage>();
+  private readonly waiting = new Map<string, () => LiveMessage>();
+  private flushing = false;
 
   publish(message: LiveMessage): void {
     this.publishLatest(subjectOf(message), () => message);
@@ -23,14 +27,30 @@ export class Feed {
 
   /** For a message that is costly to build and changes many times a tick. */
   publishLatest(subject: string, build: () => LiveMessage): void {
-    if (this.listeners.size === 0) return;
-    if (this.waiting.size === 0) setImmediate(() => this.flush());
+    // What waits would be older than the next listener's snapshot.
+    if (this.listeners.size === 0) return this.waiting.clear();
     this.waiting.set(subject, build);
+    this.flushSoon();
+  }
+
+  private flushSoon(): void {
+    if (this.flushing) return;
+    this.flushing = true;
+    setImmediate(() => this.flush());
   }
 
   private flush(): void {
-    const messages = Array.from(this.waiting.values(), build => build());
-    this.waiting = new Map();
+    const messages: LiveMessage[] = [];
+    let barriers = 0;
+    for (const [subject, build] of this.waiting) {
+      const message = build();
+      if (message.type === 'barrier' && ++barriers > BARRIERS_PER_FRAME) break;
+      messages.push(message);
+      this.waiting.delete(subject);
+    }
+    this.flushing = false;
+    if (this.waiting.size > 0) this.flushSoon();
+
     const frames = new Map<Role, Buffer | null>();
     for (const listener of this.listeners) {
       if (!frames.has(listener.role))
@@ -45,7 +65,9 @@ export function frameFor(
   role: Role,
   messages: readonly LiveMessage[],
 ): Buffer | null {
-  const visible = messages.flatMap(message => seenBy(role, message) ?? []);
+  const visible = messages
+    .map(message => seenBy(role, message))
+    .filter(message => message !== null);
   return visible.length > 0
     ? Buffer.from(JSON.stringify(visible.length > 1 ? visible : visible[0]))
     : null;

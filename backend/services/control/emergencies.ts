@@ -41,17 +41,7 @@ export class Emergencies {
     private readonly dispatch: Dispatch,
     private readonly consequences: Consequences,
     private readonly securityLog: SecurityLog,
-  ) {
-    const { site } = needs;
-    site.onBarrierChange((next, previous) => {
-      if (
-        next.emergency?.why !== previous?.emergency?.why ||
-        next.name !== previous?.name
-      )
-        for (const lock of site.locks.standingOver(next.id))
-          site.announceLock(lock);
-    });
-  }
+  ) {}
 
   /** Locking a locked target keeps its record and asks the members again. */
   async lock(

@@ -6,6 +6,7 @@ import { Dispatch } from './dispatch';
 import { Emergencies } from './emergencies';
 import { EmergencyRecords } from './emergencyRecords';
 import { Incidents } from './incidents';
+import { announceLockProgress } from './lockProgress';
 import type { ControlNeeds } from './needs';
 import { Readings } from './readings';
 import { SecurityLog } from './timeline';
@@ -36,6 +37,7 @@ export async function createControl(
     consequences,
     securityLog,
   );
+  announceLockProgress(foundation.clock, site);
   const readings = new Readings(foundation);
   await dispatch.resume();
   return {

@@ -101,7 +101,10 @@ export class Site {
   }
 
   membersOf(target: Target): Barrier[] {
-    return this.layout.membersOf(target).flatMap(id => this.barrier(id) ?? []);
+    return this.layout
+      .membersOf(target)
+      .map(id => this.barrier(id))
+      .filter(member => member !== undefined);
   }
 
   nameOf(target: Target): string | undefined {

@@ -54,7 +54,9 @@ export class Layout {
     const ids = setup.scheduleId
       ? [setup.scheduleId]
       : this.groupIdsOf(setup.id).map(id => this.groups.get(id)?.scheduleId);
-    return ids.flatMap(id => (id && this.schedules.get(id)) || []);
+    return ids
+      .map(id => this.schedules.get(id ?? ''))
+      .filter(schedule => schedule !== undefined);
   }
 
   setBarrier(setup: BarrierSetup): void {
