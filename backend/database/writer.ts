@@ -38,11 +38,14 @@ export function createWriter(
   let draining: Promise<void> | undefined;
   let closed = false;
 
-  async function write(commits: Commit[]): Promise<void> {
-    const changes = commits.flatMap(commit => commit.changes);
+  async function write(commits: Commit[], alone: boolean): Promise<void> {
+    const changes: Change[] = [];
+    for (const commit of commits)
+      for (const change of commit.changes) changes.push(change);
     const steps = batchesOf(changes);
     if (steps.length === 0) return;
     const isLight =
+      alone &&
       changes.length <= LIGHT_CHANGES &&
       steps.every(step => step.kind !== 'query');
     await inTransaction(
@@ -67,27 +70,34 @@ export function createWriter(
     commit.resolve();
   }
 
-  /** A failed group is halved until the commit at fault stands alone. */
-  async function settle(commits: Commit[]): Promise<void> {
+  /** Returns those left to finish. A failed group is halved until the commit at fault stands alone. */
+  async function store(commits: Commit[], alone = false): Promise<Commit[]> {
     try {
-      await write(commits);
+      await write(commits, alone);
+      return commits;
     } catch (error) {
       if (commits.length === 1 || isOutage(error)) {
         for (const commit of commits) commit.reject(error);
-      } else {
-        const half = commits.length >> 1;
-        await settle(commits.slice(0, half));
-        await settle(commits.slice(half));
+        return [];
       }
-      return;
+      const half = commits.length >> 1;
+      (await store(commits.slice(0, half))).forEach(finish);
+      return store(commits.slice(half));
     }
-    commits.forEach(finish);
   }
 
   async function drain(): Promise<void> {
     do {
       await nextTick();
-      await settle(queue.splice(0));
+      const alone = queue.length === 1;
+      let stored = await store(queue.splice(0), alone);
+      while (queue.length > 0) {
+        // The next group goes to the disk while this one's results go out.
+        const next = store(queue.splice(0));
+        stored.forEach(finish);
+        stored = await next;
+      }
+      stored.forEach(finish);
     } while (queue.length > 0);
     draining = undefined;
   }
