@@ -7,6 +7,7 @@ import {
 } from './drivers/driver';
 
 type RowChange = Extract<Change, { row: unknown }>;
+type Row = RowChange['row'];
 type QueryChange = Extract<Change, { kind: 'query' }>;
 
 /** Rows of one table that the same statement can write. */
@@ -26,14 +27,17 @@ interface OpenBatch extends Batch {
 const NO_KEY: readonly string[] = [];
 
 function same(a: readonly string[], b: readonly string[]): boolean {
-  return a.length === b.length && a.every((name, index) => name === b[index]);
+  return (
+    a === b ||
+    (a.length === b.length && a.every((name, index) => name === b[index]))
+  );
 }
 
-function append(batch: OpenBatch, row: RowChange['row']): void {
+function append(batch: OpenBatch, row: Row, values: unknown[]): void {
   const { kind, columns, key } = batch;
-  const values = columns.map(column => row[column]);
   if (kind !== 'insert') {
-    const identity = key.map(column => row[column]).join('\0');
+    let identity = '';
+    for (const column of key) identity += `${row[column]}\0`;
     const earlier = batch.byKey.get(identity);
     if (earlier) {
       columns.forEach((column, index) => {
@@ -49,10 +53,13 @@ function append(batch: OpenBatch, row: RowChange['row']): void {
   batch.rows.push(values);
 }
 
-/** Gathers rows into batches. Each table's rows keep their order, and none moves across a query. */
+/**
+ * Gathers rows into batches. None moves across a query, and each table's rows keep their order, but
+ * for additions among themselves.
+ */
 export function batchesOf(changes: Iterable<Change>): (Batch | QueryChange)[] {
   const steps: (Batch | QueryChange)[] = [];
-  const open = new Map<string, OpenBatch>();
+  const open = new Map<string, OpenBatch[]>();
   for (const change of changes) {
     if (change.kind === 'afterwards') continue;
     if (change.kind === 'query') {
@@ -62,20 +69,26 @@ export function batchesOf(changes: Iterable<Change>): (Batch | QueryChange)[] {
     }
     const { kind, table, row } = change;
     const key = change.kind === 'insert' ? NO_KEY : change.key;
-    const columns = Object.keys(row).filter(
-      column => row[column] !== undefined,
+    let columns = Object.keys(row);
+    let values = Object.values(row);
+    if (values.includes(undefined)) {
+      columns = columns.filter(column => row[column] !== undefined);
+      values = values.filter(value => value !== undefined);
+    }
+    const others = open.get(table) ?? [];
+    let batch = others.find(
+      each =>
+        each.kind === kind &&
+        same(each.columns, columns) &&
+        same(each.key, key),
     );
-    let batch = open.get(table);
-    if (
-      batch?.kind !== kind ||
-      !same(batch.columns, columns) ||
-      !same(batch.key, key)
-    ) {
+    if (!batch) {
       batch = { kind, table, columns, key, rows: [], byKey: new Map() };
-      open.set(table, batch);
+      const commutes = kind === 'add' && others[0]?.kind === 'add';
+      open.set(table, commutes ? [...others, batch] : [batch]);
       steps.push(batch);
     }
-    append(batch, row);
+    append(batch, row, values);
   }
   return steps;
 }
@@ -102,7 +115,7 @@ const statements = new Map<string, string>();
 
 function statementFor(batch: Batch, count: number, numbered: boolean): string {
   const { kind, table, columns, key } = batch;
-  const shape = [kind, table, columns, key, count, numbered].join(' ');
+  const shape = `${kind} ${table} ${columns.join()} ${key.join()} ${count} ${numbered}`;
   let sql = statements.get(shape);
   if (!sql) {
     let position = 0;

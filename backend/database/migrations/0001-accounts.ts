@@ -1,9 +1,5 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
-
-const key = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.primaryKey();
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull();
+import type { Kysely } from 'kysely';
+import { key, required } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema

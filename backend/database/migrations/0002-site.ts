@@ -1,11 +1,9 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
+import { key, required, spellingsOf } from './columns';
 
-const key = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.primaryKey();
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull();
-
-export async function up({ schema }: Kysely<unknown>): Promise<void> {
+export async function up(db: Kysely<unknown>): Promise<void> {
+  const { schema } = db;
+  const { bytewise, clustered } = spellingsOf(db);
   for (const table of [
     'controllerReports',
     'barriers',
@@ -25,9 +23,10 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('name', 'text', required)
     .addColumn('keyDigest', 'text', required)
     .execute();
+  // A command's id begins with its time, so neither table needs an index.
   await schema
     .createTable('commands')
-    .addColumn('id', 'text', key)
+    .addColumn('id', bytewise, key)
     .addColumn('action', 'text', required)
     .addColumn('barrierId', 'text')
     .addColumn('groupId', 'text')
@@ -41,16 +40,18 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('emergencyId', 'text')
     .addColumn('drill', 'integer', required)
     .addColumn('createdAt', 'bigint', required)
+    .modifyEnd(clustered)
     .execute();
   await schema
     .createTable('commandResults')
-    .addColumn('commandId', 'text', required)
+    .addColumn('commandId', bytewise, required)
     .addColumn('barrierId', 'text', required)
     .addColumn('status', 'text', required)
     .addColumn('reason', 'text')
     .addColumn('acknowledged', 'integer', required)
     .addColumn('at', 'bigint', required)
     .addPrimaryKeyConstraint('commandResultsKey', ['commandId', 'barrierId'])
+    .modifyEnd(clustered)
     .execute();
   await schema
     .createTable('emergencies')
@@ -94,16 +95,6 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addPrimaryKeyConstraint('readingsKey', ['barrierId', 'kind'])
     .execute();
 
-  await schema
-    .createIndex('commandsByTime')
-    .on('commands')
-    .column('createdAt')
-    .execute();
-  await schema
-    .createIndex('commandResultsByTime')
-    .on('commandResults')
-    .column('at')
-    .execute();
   await schema
     .createIndex('emergencyEntriesByEmergency')
     .on('emergencyEntries')

@@ -1,22 +1,8 @@
-import {
-  type ColumnDefinitionBuilder,
-  type Kysely,
-  PostgresAdapter,
-  sql,
-} from 'kysely';
-
-const key = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.primaryKey();
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull();
+import { type Kysely, sql } from 'kysely';
+import { key, required, spellingsOf } from './columns';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  const postgres = db.getExecutor().adapter instanceof PostgresAdapter;
-  // Prefixes are searched as ranges, which needs byte order.
-  const bytewise = postgres ? sql`text collate "C"` : sql`text`;
-  // SQLite stores rows in the order of a key only if it is declared `integer`.
-  const rowNumber = postgres ? 'bigint' : 'integer';
-  const clustered = postgres ? sql`` : sql`without rowid`;
+  const { bytewise, rowNumber, clustered } = spellingsOf(db);
 
   await db.schema
     .createTable('lanes')
@@ -145,7 +131,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     ],
     ['permissionsByEnd', 'permissions', ['endsAt'], 'endsAt'],
     ['keysByPermission', 'credentialKeys', ['permissionId']],
-    ['activityByTime', 'activity', ['at']],
     ['activityByKind', 'activity', ['kind', 'at', 'seq']],
     [
       'activityByBarrier',

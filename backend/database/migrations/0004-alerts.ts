@@ -1,14 +1,5 @@
-import {
-  PostgresAdapter,
-  sql,
-  type ColumnDefinitionBuilder,
-  type Kysely,
-} from 'kysely';
-
-const key = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.primaryKey();
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull();
+import type { Kysely } from 'kysely';
+import { key, required, spellingsOf } from './columns';
 
 const COUNTED =
   'granted denied faults cloud rfid anpr pin keyswitch phone sms vehicle_ai qr remote loop'.split(
@@ -66,14 +57,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute();
 
   const counts = COUNTED.reduce(
-    (table, column) => table.addColumn(column, 'integer', required),
+    (table, column) =>
+      table.addColumn(column, 'integer', amount =>
+        amount.notNull().defaultTo(0),
+      ),
     schema
       .createTable('counts')
       .addColumn('scope', 'text', required)
       .addColumn('at', 'bigint', required)
       .addPrimaryKeyConstraint('countsKey', ['scope', 'at']),
   );
-  const postgres = db.getExecutor().adapter instanceof PostgresAdapter;
   // Rows stored in the order of their key make a year of one scope a single sweep.
-  await (postgres ? counts : counts.modifyEnd(sql`without rowid`)).execute();
+  await counts.modifyEnd(spellingsOf(db).clustered).execute();
 }

@@ -1,5 +1,6 @@
 import type { Database } from '..';
 import { MINUTE } from '../../../domain/time';
+import { idPrefixAt } from '../../newId';
 import type { CommandResultRow, CommandRow } from '../tables/site';
 
 export interface StoredCommand {
@@ -29,10 +30,13 @@ export async function findCommand(
 export async function unfinishedCommands(
   db: Database,
 ): Promise<StoredCommand[]> {
-  const { last } = await db.read
+  const last = await db.read
     .selectFrom('commands')
-    .select(({ fn }) => fn.max('createdAt').as('last'))
-    .executeTakeFirstOrThrow();
+    .select('createdAt')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!last) return [];
   const recent = await db.read
     .selectFrom('commands')
     .select(({ selectFrom }) => [
@@ -43,7 +47,7 @@ export async function unfinishedCommands(
         .whereRef('commandId', '=', 'commands.id')
         .as('ended'),
     ])
-    .where('createdAt', '>=', last - MINUTE)
+    .where('id', '>', idPrefixAt(last.createdAt - MINUTE))
     .execute();
   const open = recent.filter(
     row => (JSON.parse(row.memberIds) as string[]).length > (row.ended ?? 0),

@@ -1,15 +1,10 @@
 import { sql, type Kysely } from 'kysely';
 import type { Span } from '../../../domain/siteTime';
-import {
-  movementMethod,
-  type MovementMethod,
-} from '../../../domain/vocabulary';
+import { movementMethod } from '../../../domain/vocabulary';
 import type { Tables } from '../tables';
+import type { Counted } from '../tables/alerts';
 
-export type SpanCounts = Record<
-  'start' | 'granted' | 'denied' | 'faults' | MovementMethod,
-  number
->;
+export type SpanCounts = Record<'start' | Counted, number>;
 
 const SUMS = sql.join(
   ['granted', 'denied', 'faults', ...movementMethod.options].map(

@@ -1,5 +1,7 @@
 import { sql, type Kysely, type RawBuilder } from 'kysely';
+import { activityKind } from '../../../domain/activity';
 import type { RecordKind } from '../../../domain/privacy';
+import { idPrefixAt } from '../../newId';
 import type { Tables } from '../tables';
 
 type Db = Kysely<Tables>;
@@ -18,11 +20,29 @@ function ageing<Table extends keyof Tables>(
   return { table, key, endedBefore: time => sql`${sql.ref(endsAt)} < ${time}` };
 }
 
+/** For a table whose key begins with a command's id, which holds its time. */
+function ageingWithCommand<Table extends keyof Tables>(
+  table: Table,
+  ...key: [keyof Tables[Table] & string, ...(keyof Tables[Table] & string)[]]
+): Ageing {
+  return {
+    table,
+    key,
+    endedBefore: time => sql`${sql.ref(key[0])} < ${idPrefixAt(time)}`,
+  };
+}
+
 /** The table that holds each kind of record, and the column that says when one ended. */
 export const RECORDS: Record<RecordKind, Ageing> = {
   movements: ageing('movements', 'at', 'seq'),
-  activity: ageing('activity', 'at', 'seq'),
-  commands: ageing('commands', 'createdAt', 'id'),
+  activity: {
+    table: 'activity',
+    key: ['seq'],
+    // Its index begins with the kind.
+    endedBefore: time =>
+      sql`kind in (${sql.join(activityKind.options)}) and at < ${time}`,
+  },
+  commands: ageingWithCommand('commands', 'id'),
   readings: ageing('readings', 'at', 'barrierId', 'kind'),
   alerts: ageing('alerts', 'clearedAt', 'id'),
   messages: ageing('outbox', 'createdAt', 'id'),
@@ -32,7 +52,7 @@ export const RECORDS: Record<RecordKind, Ageing> = {
 
 /** Rows that are part of a record. They go after it, so that no record is ever seen without them. */
 export const PARTS: readonly Ageing[] = [
-  ageing('commandResults', 'at', 'commandId', 'barrierId'),
+  ageingWithCommand('commandResults', 'commandId', 'barrierId'),
   ageing('hubEvents', 'at', 'id'),
   {
     table: 'emergencyEntries',

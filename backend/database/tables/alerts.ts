@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { AlertCode, AlertState } from '../../../domain/alert';
 import type { Channel } from '../../../domain/recipient';
 import type { Language, MovementMethod } from '../../../domain/vocabulary';
@@ -49,12 +50,11 @@ export interface OutboxRow {
 }
 
 /** A quarter of an hour at one barrier or the whole site, with the attempts by each method. */
-export interface CountRow extends Record<MovementMethod, number> {
+export type Counted = 'granted' | 'denied' | 'faults' | MovementMethod;
+
+export interface CountRow extends Record<Counted, Generated<number>> {
   scope: string;
   at: number;
-  granted: number;
-  denied: number;
-  faults: number;
 }
 
 export interface AlertTables {

@@ -11,7 +11,7 @@ import type { FromHubOf } from '../../../domain/hubMessages';
 import type { Order } from '../../../domain/policy';
 import { COMMAND_EXPIRES_MS, fromIso, toIso } from '../../../domain/time';
 import type { CommandRow, EmergencyRow } from '../../database/tables/site';
-import { newId } from '../../newId';
+import { idAt } from '../../newId';
 import type { Sender } from './needs';
 
 export type Outcome = Pick<CommandResult, 'status' | 'reason'>;
@@ -52,7 +52,7 @@ export function newCommandRow(
   const { action, outputName, durationSeconds, note } = orderOf(input, sender);
   const { barrierId, groupId } = targetOf(input);
   return {
-    id: newId(),
+    id: idAt(now),
     action,
     outputName,
     durationSeconds,

@@ -1,11 +1,10 @@
 import { DAY, MAX_RANGE_DAYS, MINUTE } from '../../../domain/time';
-import {
-  movementMethod,
-  type MovementMethod,
-  type MovementResult,
+import type {
+  MovementMethod,
+  MovementResult,
 } from '../../../domain/vocabulary';
 import { add, type Change } from '../../database/change';
-import type { CountRow } from '../../database/tables/alerts';
+import type { Counted } from '../../database/tables/alerts';
 
 /** Every zone's offset is a multiple of this, so a count never straddles a local hour. */
 const QUARTER = 15 * MINUTE;
@@ -16,26 +15,20 @@ export const WHOLE_SITE = 'site';
 /** The longest range that ends today or yesterday. The site's own rows are few, and stay. */
 export const BARRIER_COUNTS_KEPT_MS = (MAX_RANGE_DAYS + 2) * DAY;
 
-type Amounts = Omit<CountRow, 'scope' | 'at'>;
 interface Place {
   barrierId: string;
   at: number;
 }
 
-const NOTHING_COUNTED = Object.fromEntries(
-  ['granted', 'denied', 'faults', ...movementMethod.options].map(column => [
-    column,
-    0,
-  ]),
-) as Amounts;
-
-function count({ barrierId, at }: Place, amounts: Partial<Amounts>): Change[] {
+function count(
+  { barrierId, at }: Place,
+  amounts: Partial<Record<Counted, number>>,
+): Change[] {
   const quarter = at - (at % QUARTER);
   return [barrierId, WHOLE_SITE].map(scope =>
     add('counts', ['scope', 'at'], {
       scope,
       at: quarter,
-      ...NOTHING_COUNTED,
       ...amounts,
     }),
   );
