@@ -6,6 +6,7 @@ import {
   isInClear,
   toScreen,
   toWorld,
+  viewOf,
   zoomedAt,
 } from '../../src/features/map/utils/camera';
 import { clusterState } from '../../src/features/map/utils/clusterState';
@@ -13,6 +14,7 @@ import { filtered } from '../../src/features/map/utils/filters';
 import { marksOf, revealing } from '../../src/features/map/utils/framing';
 import { labelBox } from '../../src/features/map/utils/labels';
 import { layOut, SPREAD_ZOOM } from '../../src/features/map/utils/marks';
+import { contains } from '../../src/features/map/utils/occupancy';
 import {
   project,
   unproject,
@@ -129,16 +131,40 @@ describe('pins and clusters', () => {
     );
   });
 
+  test('a view of a large site shows the marks that laying out all of it would', () => {
+    const site = Array.from({ length: 1500 }, (_, index) =>
+      at(
+        `Gate ${index}`,
+        ((index * 0.56984) % 1) * 2500,
+        ((index * 0.754877) % 1) * 2000,
+      ),
+    );
+    const marksInView = marksOf(site);
+    for (const zoom of [15, 17, 18, 19]) {
+      const all = layOut(site, zoom);
+      for (const place of site.slice(0, 12)) {
+        const camera = { ...project(place), zoom };
+        const view = viewOf(camera, phone, 0);
+        const seen = (marks: typeof all) =>
+          marks
+            .filter(mark => contains(view, mark))
+            .map(({ members, label }) => ({ members, label }));
+        expect(seen(all)).not.toEqual([]);
+        expect(seen(marksInView(camera, phone))).toEqual(seen(all));
+      }
+    }
+  });
+
   test('entry and exit lanes 4 m apart can each be tapped with the whole site in view', () => {
     const site = [
       at('Entry', 0, 0),
       at('Exit', 4, 0),
       at('Far gate', 300, 400),
     ];
-    const { zoom } = fitting(site.map(project), phone, insets);
-    const marks = marksOf(site)(zoom);
+    const camera = fitting(site.map(project), phone, insets);
+    const marks = marksOf(site)(camera, phone);
     expect(marks.map(mark => mark.label !== null)).toEqual([true, true, true]);
-    expect(closestPixels([...marks], zoom)).toBeGreaterThan(44);
+    expect(closestPixels(marks, camera.zoom)).toBeGreaterThan(44);
   });
 
   test('nine turnstiles saved with one position come apart', () => {
@@ -210,15 +236,15 @@ describe('pins and clusters', () => {
     const underSheet = { ...insets, bottom: 610 };
     fc.assert(
       fc.property(sites, site => {
-        const marksAt = marksOf(site);
+        const marksInView = marksOf(site);
         const camera = revealing(
-          'Gate 0',
-          marksAt,
+          site[0]!,
+          marksInView,
           fitting(site.map(project), phone, insets),
           phone,
           underSheet,
         );
-        const mark = marksAt(camera.zoom).find(({ members }) =>
+        const mark = marksInView(camera, phone).find(({ members }) =>
           members.some(({ id }) => id === 'Gate 0'),
         )!;
         expect(mark.members).toHaveLength(1);

@@ -66,7 +66,7 @@ export const BarrierTable = memo(function Table({
           length: height,
           offset: index * height,
         })}
-        initialNumToRender={14}
+        initialNumToRender={8}
         maxToRenderPerBatch={6}
         windowSize={3}
         keyboardShouldPersistTaps="handled"

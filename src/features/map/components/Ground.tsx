@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useMarksInTurn } from '../hooks/useMarksInTurn';
 import type { GoogleGroundProps } from '../types';
 import { GoogleGround } from './GoogleGround';
 import { PlanGround } from './PlanGround';
@@ -8,11 +9,12 @@ type Props = Omit<GoogleGroundProps, 'apiKey'> & { apiKey: string | null };
 
 /** With no key, Google's map is never mounted and nothing is requested from Google. */
 export function Ground({ apiKey, ...props }: Props): ReactElement {
+  const marks = useMarksInTurn(props.marks);
   return apiKey ? (
-    <GoogleGround {...props} apiKey={apiKey} />
+    <GoogleGround {...props} marks={marks} apiKey={apiKey} />
   ) : (
     <>
-      <PlanGround {...props} />
+      <PlanGround {...props} marks={marks} />
       <ScaleBar camera={props.camera} />
     </>
   );

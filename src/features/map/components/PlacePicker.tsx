@@ -9,7 +9,7 @@ import { useMapsKey } from '../hooks/useMapsKey';
 import { useSize } from '../hooks/useSize';
 import type { MapFailure } from '../types';
 import { fitting, isInClear, toScreen, zoomedAt } from '../utils/camera';
-import { marksInView, marksOf } from '../utils/framing';
+import { marksOf } from '../utils/framing';
 import type { Mark } from '../utils/marks';
 import { project, type Coordinates } from '../utils/projection';
 import { BarrierPin } from './BarrierPin';
@@ -43,7 +43,7 @@ export function PlacePicker({
     () => listed.filter(({ id }) => id !== barrierId),
     [listed, barrierId],
   );
-  const marksAt = useMemo(() => marksOf(others), [others]);
+  const marksInView = useMemo(() => marksOf(others), [others]);
   const { lat, lng } = value ?? {};
   const picked = useMemo(
     (): Mark[] =>
@@ -93,10 +93,7 @@ export function PlacePicker({
           apiKey={apiKey}
           camera={camera}
           size={size}
-          marks={[
-            ...marksInView(marksAt(camera.zoom), camera, size),
-            ...picked,
-          ]}
+          marks={[...marksInView(camera, size), ...picked]}
           renderMark={renderMark}
           onMove={jumpTo}
           onPress={onPick}

@@ -13,13 +13,13 @@ import {
 } from '../hooks/useSiteCamera';
 import { useSize } from '../hooks/useSize';
 import type { MapFailure } from '../types';
-import { marksInView, marksOf } from '../utils/framing';
+import { marksOf } from '../utils/framing';
 import type { Mark } from '../utils/marks';
 import { BarrierPin } from './BarrierPin';
 import { ClusterPin } from './ClusterPin';
 import { Ground } from './Ground';
 
-interface Props extends Omit<Framing, 'marksAt' | 'size'> {
+interface Props extends Omit<Framing, 'marksInView' | 'size'> {
   ref: Ref<SiteCameraControl>;
   apiKey: string | null;
   onSelect: (id: string) => void;
@@ -40,11 +40,19 @@ export const SiteCanvas = memo(function Canvas({
   onFailure,
 }: Props): ReactElement {
   const [size, onLayout] = useSize();
-  const marksAt = useMemo(() => marksOf(places), [places]);
+  const marksInView = useMemo(() => marksOf(places), [places]);
   const [camera, control] = useSiteCamera(
     useMemo(
-      () => ({ places, filters, marksAt, selectedId, size, insets, cramped }),
-      [places, filters, marksAt, selectedId, size, insets, cramped],
+      () => ({
+        places,
+        filters,
+        marksInView,
+        selectedId,
+        size,
+        insets,
+        cramped,
+      }),
+      [places, filters, marksInView, selectedId, size, insets, cramped],
     ),
   );
   useImperativeHandle(ref, () => control, [control]);
@@ -77,7 +85,7 @@ export const SiteCanvas = memo(function Canvas({
           apiKey={apiKey}
           camera={camera}
           size={size}
-          marks={marksInView(marksAt(camera.zoom), camera, size)}
+          marks={marksInView(camera, size)}
           renderMark={renderMark}
           onMove={control.moveByHand}
           onPress={onPressGround}

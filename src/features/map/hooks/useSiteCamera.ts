@@ -10,7 +10,7 @@ import {
   type Insets,
 } from '../utils/camera';
 import type { Filters } from '../utils/filters';
-import { revealing, type MarksAt } from '../utils/framing';
+import { revealing, type MarksInView } from '../utils/framing';
 import { SPREAD_ZOOM, type Mark, type Place } from '../utils/marks';
 import { project, type Size } from '../utils/projection';
 import { useCamera } from './useCamera';
@@ -18,7 +18,7 @@ import { useCamera } from './useCamera';
 export interface Framing {
   places: readonly Place[];
   filters: Filters;
-  marksAt: MarksAt;
+  marksInView: MarksInView;
   selectedId: string | undefined;
   size: Size | null;
   insets: Insets;
@@ -44,7 +44,7 @@ export function useSiteCamera(
   useEffect(() => {
     const before = latest.current;
     latest.current = framing;
-    const { places, marksAt, selectedId, size, insets, cramped } = framing;
+    const { places, marksInView, selectedId, size, insets, cramped } = framing;
     // What a new search or filter finds may lie outside the view.
     if (before.filters !== framing.filters) byHand.current = false;
     if (!size) return;
@@ -62,8 +62,9 @@ export function useSiteCamera(
             isInClear(toScreen(point, present, size), size, insets),
           )));
     const base = stays ? present : fitting(points, size, insets);
+    const selected = places.find(({ id }) => id === selectedId);
     flyTo(
-      selectedId ? revealing(selectedId, marksAt, base, size, insets) : base,
+      selected ? revealing(selected, marksInView, base, size, insets) : base,
     );
   }, [framing, destination, flyTo]);
 

@@ -1,3 +1,4 @@
+import type { Box } from './occupancy';
 import { clamp, worldPixels, TILE, type Point, type Size } from './projection';
 
 /** The world point in the middle of the view. */
@@ -32,6 +33,19 @@ export function toWorld(pixel: Point, camera: Camera, size: Size): Point {
   return {
     x: camera.x + (pixel.x - size.width / 2) / scale,
     y: camera.y + (pixel.y - size.height / 2) / scale,
+  };
+}
+
+/** The part of the world in view, and a margin of pixels around it. */
+export function viewOf(camera: Camera, size: Size, margin: number): Box {
+  const scale = worldPixels(camera.zoom);
+  const across = (size.width / 2 + margin) / scale;
+  const down = (size.height / 2 + margin) / scale;
+  return {
+    left: camera.x - across,
+    right: camera.x + across,
+    top: camera.y - down,
+    bottom: camera.y + down,
   };
 }
 

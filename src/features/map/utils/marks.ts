@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import { LABEL_SPOTS, labelBox, PIN, roomFor, type LabelSpot } from './labels';
-import { Occupancy, type Box } from './occupancy';
+import { contains, Occupancy, type Box } from './occupancy';
 import {
   project,
   worldPixels,
@@ -30,6 +30,18 @@ const CROWD = { places: 150, belowZoom: 18, radius: 104 };
 /** Lanes of one entrance are shown side by side as soon as a site fills the view. */
 const LANES = { zoom: 14, most: 4 };
 const CELL = { width: 108, height: 68 };
+const EVERYWHERE: Box = {
+  left: -Infinity,
+  top: -Infinity,
+  right: Infinity,
+  bottom: Infinity,
+};
+
+/** Marks regroup in steps while the zoom glides, and a large site's less often. */
+export function layoutZoom(places: readonly Place[], zoom: number): number {
+  const steps = places.length > CROWD.places ? 2 : 8;
+  return Math.floor(zoom * steps) / steps;
+}
 
 function markOf(members: readonly Place[], point: Point): Mark {
   return { key: members[0]?.id ?? '', members, ...point, label: null };
@@ -54,6 +66,11 @@ function clustered(
       geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
     })),
   );
+  // The keyboard reaches pins in the order of the list, and a cluster keeps its key.
+  const order = new Map<Place | undefined, number>(
+    places.map((place, position) => [place, position]),
+  );
+  const rank = (place?: Place): number => order.get(place) ?? 0;
   const marks = index.getClusters([-180, -90, 180, 90], level).map(feature => {
     const [lng = 0, lat = 0] = feature.geometry.coordinates;
     const members =
@@ -61,15 +78,11 @@ function clustered(
         ? [feature.properties.place as Place]
         : index
             .getLeaves(feature.properties.cluster_id, Infinity)
-            .map(leaf => leaf.properties.place);
+            .map(leaf => leaf.properties.place)
+            .sort((a, b) => rank(a) - rank(b));
     return markOf(members, project({ lat, lng }));
   });
-  // The keyboard reaches pins in the order of the list.
-  const order = new Map<Place | undefined, number>(
-    places.map((place, position) => [place, position]),
-  );
-  const rank = (mark: Mark): number => order.get(mark.members[0]) ?? 0;
-  return marks.sort((a, b) => rank(a) - rank(b));
+  return marks.sort((a, b) => rank(a.members[0]) - rank(b.members[0]));
 }
 
 /** A cluster's members in rows around it, north to south and west to east. */
@@ -98,10 +111,13 @@ function pinBox(mark: Mark, scale: number): Box {
 }
 
 /** Every pin tries the best spot before any takes a worse one. */
-function placeLabels(marks: readonly Mark[], scale: number): void {
+function placeLabels(
+  marks: readonly Mark[],
+  scale: number,
+  middle: number,
+): void {
   const drawn = new Occupancy<Mark>();
   for (const mark of marks) drawn.take(pinBox(mark, scale), mark);
-  const middle = marks.reduce((sum, { x }) => sum + x, 0) / marks.length;
   for (const spot of LABEL_SPOTS) {
     for (const mark of marks) {
       const [place] = mark.members;
@@ -117,12 +133,16 @@ function placeLabels(marks: readonly Mark[], scale: number): void {
   }
 }
 
-/** The pins and clusters that show these places at a zoom. Barrier state plays no part in it. */
-export function layOut(places: readonly Place[], zoom: number): Mark[] {
+/** The pins and clusters for the places in a part of the world. Barrier state plays no part in it. */
+export function layOut(
+  places: readonly Place[],
+  zoom: number,
+  area = EVERYWHERE,
+): Mark[] {
   const scale = worldPixels(zoom);
   const crowded = places.length > CROWD.places && zoom < CROWD.belowZoom;
   const clusters = clustered(
-    places,
+    places.filter(place => contains(area, project(place))),
     Math.min(zoom, SPREAD_ZOOM),
     crowded ? CROWD.radius : CLUSTER_RADIUS,
   );
@@ -141,6 +161,7 @@ export function layOut(places: readonly Place[], zoom: number): Mark[] {
     return pins;
   });
 
-  placeLabels(marks, scale);
+  const lng = places.reduce((sum, place) => sum + place.lng, 0) / places.length;
+  placeLabels(marks, scale, project({ lat: 0, lng }).x);
   return marks;
 }

@@ -1,3 +1,5 @@
+import type { Point } from './projection';
+
 export interface Box {
   left: number;
   right: number;
@@ -8,6 +10,10 @@ export interface Box {
 const CELL = 256;
 /** A site spans far fewer; cells that share a key only cost a comparison. */
 const ROWS = 509;
+
+export function contains(box: Box, { x, y }: Point): boolean {
+  return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
+}
 
 function overlap(a: Box, b: Box): boolean {
   return (
