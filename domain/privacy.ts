@@ -35,6 +35,8 @@ export const personQuery = z.object({
   value: line(256).min(1, 'Enter a name or a credential'),
   /** Permissions of someone else: a namesake, or the next holder of a tag. */
   except: z.array(id).max(1000).optional(),
+  /** Those of the preview's `unsureNotes` that are about this person. */
+  confirmedNotes: z.array(z.string()).max(1000).optional(),
 });
 export type PersonQuery = z.infer<typeof personQuery>;
 
@@ -57,6 +59,8 @@ export const personPreview = z.object({
   activity: z.number(),
   /** Notes of operators that mention the name or a credential. */
   notes: z.number(),
+  /** Notes with a single word of the name, which may mean someone else. */
+  unsureNotes: z.array(z.string()),
 });
 export type PersonPreview = z.infer<typeof personPreview>;
 

@@ -1,6 +1,9 @@
+import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { privacySite } from '../support/privacySite';
 
 describe("a person's request", () => {
@@ -137,6 +140,86 @@ describe("a person's request", () => {
       other,
       '[…] in […], call […] at gate 2',
     ]);
+  });
+
+  test('a surname alone is offered note by note, and blanked only where the admin confirms it', async () => {
+    const site = await privacySite();
+    await site.permit('Zyxwv Żółć', { rfid: 'AA01' });
+    const [his, hers] = ['Mr Zolc forgot his tag', 'Parcel for Eva Żółć'];
+    for (const note of [his, hers, 'Zyxwv Żółć again'])
+      await site.command({ action: 'open', barrierId: site.ids.north, note });
+    const query = { by: 'name', value: 'Zyxwv Żółć' };
+
+    expect(await site.privacy('preview', query)).toMatchObject({
+      notes: 1,
+      unsureNotes: [his, hers],
+    });
+    expect(
+      await site.privacy('erase', { by: 'name', value: 'Żółć' }),
+    ).toMatchObject({ notes: 0 });
+    const confirmed = { ...query, confirmedNotes: [his] };
+    expect((await site.privacy('export', confirmed)).notes).toEqual([
+      his,
+      'Zyxwv Żółć again',
+    ]);
+    await site.privacy('erase', confirmed);
+    expect((await site.movements()).map((each: any) => each.note)).toEqual([
+      '[…] again',
+      hers,
+      'Mr […] forgot his tag',
+    ]);
+    expect(JSON.stringify(await site.tables())).not.toContain('Mr Zolc');
+  });
+
+  test('the notes of locks that still stand and of an unsent message are blanked, and the locks stay', async () => {
+    let gatewayIsUp = false;
+    const texts: string[] = [];
+    const gateway = createServer((request, response) => {
+      if (gatewayIsUp) texts.push(decodeURIComponent(request.url ?? ''));
+      response.writeHead(gatewayIsUp ? 202 : 503).end();
+    });
+    await once(gateway.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => void gateway.close());
+    const { port } = gateway.address() as AddressInfo;
+    const site = await privacySite({
+      SMS_URL: `http://127.0.0.1:${port}/?to={to}&text={text}`,
+    });
+    const { id } = await site.addRecipient('+491701234567', { language: 'de' });
+    const { north, south } = site.ids;
+    const note = 'Threat by Zyxwv Żółć';
+    await site.command({ action: 'lock', barrierId: south, note });
+    await site.command({ action: 'emergency_lock', barrierId: north, note });
+    await expect
+      .poll(site.recipients)
+      .toMatchObject([{ lastDelivery: { status: 'retrying' } }]);
+
+    // The site's own name, in the message's first line, is not a note.
+    for (const value of ['Zyxwv Żółć', 'Test site'])
+      await site.privacy('erase', { by: 'name', value });
+    expect(JSON.stringify(await site.tables())).not.toContain('Zyxwv');
+    const blanked = { note: 'Threat by […]' };
+    expect(await site.alerts('archived=false')).toMatchObject([blanked]);
+    expect(await site.admin.ok.get(`/barriers/${south}`)).toMatchObject({
+      lock: 'locked',
+      intent: { locked: blanked },
+    });
+    expect((await site.admin.ok.get('/emergencies')).items).toMatchObject([
+      { ...blanked, releasedAt: null },
+    ]);
+    expect(await site.pass('rfid', 'FF09')).toMatchObject({
+      reasonCode: 'emergency_lock',
+    });
+
+    gatewayIsUp = true;
+    await site.admin.ok.put(`/recipients/${id}`, { language: 'en' });
+    await site.delivered();
+    expect(texts[0]).toMatch(/Test site.*Notiz: Threat by \[…\]$/s);
+    await site.command({
+      action: 'emergency_release',
+      barrierId: north,
+      confirmName: 'north',
+    });
+    expect(JSON.stringify(await site.tables())).not.toContain('Zyxwv');
   });
 
   test('a plate that was taken off a permission before any read leaves the activity log', async () => {

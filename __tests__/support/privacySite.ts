@@ -1,8 +1,8 @@
 import { alertingSite } from './alertingSite';
 
 /** A site with holders who pass, and a view into everything that its database keeps. */
-export async function privacySite() {
-  const site = await alertingSite({ north: {}, south: {} });
+export async function privacySite(env: Record<string, string> = {}) {
+  const site = await alertingSite({ north: {}, south: {} }, env);
   return Object.assign(site, {
     permit: (
       holderName: string,

@@ -59,6 +59,18 @@ export function compose(
   };
 }
 
+/** Rewrites the note in a composed text, where it is the last line, and nothing else. */
+export function rewriteNoteIn(
+  text: string,
+  rewrite: (note: string) => string,
+): string {
+  const labels = Object.values(ALERT_WORDS).map(words => words.note);
+  return text.replace(
+    new RegExp(`(?<=\\n(?:${labels.join('|')}): )[^\\n]+$`),
+    note => rewrite(note),
+  );
+}
+
 function describeControllers(
   mentions: readonly Mention[],
   channel: Channel,

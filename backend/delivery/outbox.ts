@@ -90,6 +90,12 @@ export class Outbox {
     ];
   }
 
+  /** In memory only. */
+  rewriteTexts(rewrite: (text: string) => string): void {
+    for (const { waiting } of this.lanes.values())
+      for (const message of waiting) message.text = rewrite(message.text);
+  }
+
   /** One attempt, whose result is returned and not stored. */
   async attempt(send: () => Promise<void>): Promise<Delivery> {
     const at = (): string => toIso(this.foundation.clock.now());

@@ -9,29 +9,20 @@ export type RowKey = string | number;
 export interface NoteColumn {
   table: keyof Tables;
   key: 'id' | 'seq';
-  column: 'note' | 'detail' | 'checks';
+  column: 'note' | 'detail' | 'checks' | 'text' | 'body';
   where: RawBuilder<unknown>;
 }
 
 const HAS_NOTE = sql`note is not null`;
 
-/** A lock or an alert that still stands is held in memory too, and is left until it has ended. */
 export const NOTE_COLUMNS: readonly NoteColumn[] = [
   { table: 'movements', key: 'seq', column: 'note', where: HAS_NOTE },
   { table: 'commands', key: 'id', column: 'note', where: HAS_NOTE },
   { table: 'emergencyEntries', key: 'id', column: 'note', where: HAS_NOTE },
-  {
-    table: 'emergencies',
-    key: 'id',
-    column: 'note',
-    where: sql`${HAS_NOTE} and "releasedAt" is not null`,
-  },
-  {
-    table: 'alerts',
-    key: 'id',
-    column: 'note',
-    where: sql`${HAS_NOTE} and "clearedAt" is not null`,
-  },
+  { table: 'emergencies', key: 'id', column: 'note', where: HAS_NOTE },
+  { table: 'alerts', key: 'id', column: 'note', where: HAS_NOTE },
+  { table: 'outbox', key: 'id', column: 'text', where: sql`true` },
+  { table: 'standings', key: 'id', column: 'body', where: sql`true` },
   {
     table: 'activity',
     key: 'seq',

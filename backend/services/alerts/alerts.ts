@@ -147,6 +147,11 @@ export class Alerts {
     ];
   }
 
+  /** In memory only, and unpublished: an active alert on the live link would ring again. */
+  rewriteHeldNotes(rewrite: (note: string) => string): void {
+    for (const row of this.ledger.standing()) row.note &&= rewrite(row.note);
+  }
+
   private standingPage({ state, barrierId, cursor }: AlertQuery): AlertRow[] {
     return this.ledger
       .standing()

@@ -124,6 +124,10 @@ export class Recipients {
     return this.needs.outbox.discardBefore(before);
   }
 
+  rewriteHeldMessages(rewrite: (text: string) => string): void {
+    this.needs.outbox.rewriteTexts(rewrite);
+  }
+
   private async save(
     actor: Actor,
     before: Entry | undefined,

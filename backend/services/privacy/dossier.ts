@@ -24,7 +24,7 @@ import type { ActivityRow } from '../../database/tables/history';
 import type { Foundation } from '../../foundation';
 import { callerNumber } from '../history/credentialFinder';
 import { keyOf } from '../history/storedPermission';
-import { spellingOf } from './mentions';
+import { spellingOf, wordsOfName } from './mentions';
 import type { PrivacyNeeds } from './needs';
 import { findMentions, type Mentions } from './notes';
 
@@ -62,7 +62,12 @@ export class DossierFinder {
     private readonly needs: PrivacyNeeds,
   ) {}
 
-  async find({ by, value, except = [] }: PersonQuery): Promise<Dossier> {
+  async find({
+    by,
+    value,
+    except = [],
+    confirmedNotes = [],
+  }: PersonQuery): Promise<Dossier> {
     const credential = by === 'name' ? null : this.asSaved(by, value);
     const reads = credential ? await this.readsOf(credential) : [];
     const holdings = credential
@@ -91,17 +96,21 @@ export class DossierFinder {
     ];
     // What a namesake or the tag's next holder also goes by may be about them.
     const shared = spared.flatMap(spellingsOfHolding);
-    const spellings = [
-      ...(credential ? spellingsOf(credential) : [spellingOf(value)]),
+    const sure = [
+      ...(credential ? spellingsOf(credential) : spellingsOfName(value)),
       ...included.flatMap(spellingsOfHolding),
-    ].filter(spelling => spelling !== '' && !shared.includes(spelling));
+    ].filter(spelling => !shared.includes(spelling));
+    const unsure = [
+      ...(credential ? [] : [value]),
+      ...included.flatMap(each => each.names),
+    ].flatMap(wordsOfName);
     return {
       included,
       spared,
       movements: movements.sort((a, b) => a.at - b.at),
       mentions: await findMentions(
         this.foundation.db,
-        spellings,
+        { sure, unsure, confirmedNotes },
         new Set(included.flatMap(each => each.edits).map(edit => edit.detail)),
       ),
     };
@@ -208,9 +217,14 @@ function spellingsOf({ method, value }: Credential): string[] {
     .filter(spelling => spelling.length >= SHORTEST_MENTIONED);
 }
 
+/** A name of one word is never sure: "Lee" is also in "Ann Lee". */
+function spellingsOfName(name: string): string[] {
+  return foldWords(name).includes(' ') ? [spellingOf(name)] : [];
+}
+
 function spellingsOfHolding(holding: Holding): string[] {
   return [
-    ...holding.names.map(spellingOf),
+    ...holding.names.flatMap(spellingsOfName),
     ...credentialsOf(holding).flatMap(spellingsOf),
   ];
 }

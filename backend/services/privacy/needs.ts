@@ -1,7 +1,8 @@
 import type { SiteSettings } from '../accounts/settings';
-import type { Recipients } from '../alerts';
+import type { Alerts, Recipients } from '../alerts';
 import type { Movements, Permissions } from '../history';
 import type { Activity } from '../history/activity';
+import type { Site } from '../site';
 
 export interface PrivacyNeeds {
   settings: SiteSettings;
@@ -9,4 +10,6 @@ export interface PrivacyNeeds {
   permissions: Permissions;
   movements: Movements;
   recipients: Recipients;
+  alerts: Alerts;
+  site: Site;
 }

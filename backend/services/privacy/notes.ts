@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ActivityEntry } from '../../../domain/activity';
+import type { Standing } from '../../../domain/policy/standing';
 import type { Database } from '../../database';
 import {
   distinctValues,
@@ -8,11 +9,11 @@ import {
   rowsHolding,
   type NoteColumn,
 } from '../../database/queries/notes';
+import { rewriteNoteIn } from '../../delivery/compose';
 import { packChecks, unpackChecks } from '../history/packedChecks';
-import { withoutMentions } from './mentions';
+import { withoutMentions, type Rewrite, type Signs } from './mentions';
 import { portionsOf } from './portions';
-
-type Rewrite = (text: string) => string;
+import { rewriteStanding } from './standingNotes';
 
 /** Rewrites the typed texts in a stored value. */
 const REWRITERS: Record<
@@ -20,6 +21,9 @@ const REWRITERS: Record<
   (stored: string, note: Rewrite) => string
 > = {
   note: (stored, note) => note(stored),
+  text: rewriteNoteIn,
+  body: (stored, note) =>
+    JSON.stringify(rewriteStanding(JSON.parse(stored) as Standing, note)),
   checks: (stored, note) =>
     packChecks(
       unpackChecks(stored).map(check =>
@@ -45,26 +49,38 @@ const REWRITERS: Record<
 export interface Mentions {
   /** Each text once, however many records repeat it. */
   notes: string[];
+  /** Those with an unsure sign, confirmed or not. */
+  unsureNotes: string[];
+  blank: Rewrite;
   places: { column: NoteColumn; replacements: Map<string, string> }[];
 }
 
 /** `own` are stored values that count as the person's records already. */
 export async function findMentions(
   db: Database,
-  spellings: readonly string[],
+  { sure, unsure, confirmedNotes }: Signs,
   own: ReadonlySet<string | null>,
 ): Promise<Mentions> {
   const notes = new Set<string>();
+  const unsureNotes = new Set<string>();
+  const all = [...sure, ...unsure];
+  const confirmed = new Set(confirmedNotes);
+  const blank: Rewrite = text =>
+    withoutMentions(text, confirmed.has(text) ? all : sure);
   const places: Mentions['places'] = [];
-  for (const column of spellings.length > 0 ? NOTE_COLUMNS : []) {
+  for (const column of all.length > 0 ? NOTE_COLUMNS : []) {
     const replacements = new Map<string, string>();
     for (const portion of portionsOf(
       await distinctValues(db.longRead, column),
     )) {
       for (const stored of portion) {
         const blanked = REWRITERS[column.column](stored, text => {
-          const rest = withoutMentions(text, spellings);
-          if (rest !== text && !own.has(stored)) notes.add(text);
+          const withoutAny = withoutMentions(text, all);
+          if (withoutAny === text) return text;
+          const rest = blank(text);
+          if (own.has(stored)) return rest;
+          if (rest !== text) notes.add(text);
+          if (withoutAny !== withoutMentions(text, sure)) unsureNotes.add(text);
           return rest;
         });
         if (blanked !== stored) replacements.set(stored, blanked);
@@ -73,7 +89,12 @@ export async function findMentions(
     }
     places.push({ column, replacements });
   }
-  return { notes: [...notes].sort(), places };
+  return {
+    notes: [...notes].sort(),
+    unsureNotes: [...unsureNotes].sort(),
+    blank,
+    places,
+  };
 }
 
 export async function eraseMentions(

@@ -19,6 +19,7 @@ import { credentialsOf, DossierFinder, type Dossier } from './dossier';
 import type { PrivacyNeeds } from './needs';
 import { eraseMentions } from './notes';
 import { portionsOf } from './portions';
+import { rewriteStandingNotes } from './standingNotes';
 
 /** Answers a person's request to see or erase their data. The log says that it was done, never for whom. */
 export class People {
@@ -82,6 +83,7 @@ export class People {
     const { included } = dossier;
     const holders = included.flatMap(each => each.holders);
 
+    await rewriteStandingNotes(this.needs, dossier.mentions.blank);
     await eraseMentions(db, dossier.mentions);
     for (const portion of portionsOf(dossier.movements)) {
       await db.commit([
@@ -142,6 +144,7 @@ function previewOf({
     lastMovementAt: toIso(movements.at(-1)?.at ?? null),
     activity: included.reduce((sum, each) => sum + each.edits.length, 0),
     notes: mentions.notes.length,
+    unsureNotes: mentions.unsureNotes,
   };
 }
 

@@ -1,0 +1,47 @@
+import type { Mark, Standing } from '../../../domain/policy/standing';
+import { rewriteNoteIn } from '../../delivery/compose';
+import type { Rewrite } from './mentions';
+import type { PrivacyNeeds } from './needs';
+
+/** Returns the same object if no note changes. */
+export function rewriteStanding(standing: Standing, note: Rewrite): Standing {
+  let changed = false;
+  function mark<Each extends Mark | null>(each: Each): Each {
+    if (!each?.note) return each;
+    const rewritten = note(each.note);
+    changed ||= rewritten !== each.note;
+    return { ...each, note: rewritten };
+  }
+  const after: Standing = {
+    lock: mark(standing.lock),
+    hold: mark(standing.hold),
+    convoy: mark(standing.convoy),
+    windowSuspended: mark(standing.windowSuspended),
+    overrides: Object.fromEntries(
+      Object.entries(standing.overrides).map(([name, each]) => [
+        name,
+        mark(each),
+      ]),
+    ),
+  };
+  return changed ? after : standing;
+}
+
+/** What stands is held in memory too, and would write its old note back. Only notes change: every lock stays. */
+export function rewriteStandingNotes(
+  { site, alerts, recipients }: PrivacyNeeds,
+  note: Rewrite,
+): Promise<void> {
+  for (const lock of site.locks.standing.values())
+    lock.note &&= note(lock.note);
+  site.announceLocks();
+  alerts.rewriteHeldNotes(note);
+  recipients.rewriteHeldMessages(text => rewriteNoteIn(text, note));
+  return site.standings.commit(
+    site
+      .barriers()
+      .flatMap(({ id }) =>
+        site.standings.change(id, standing => rewriteStanding(standing, note)),
+      ),
+  );
+}
