@@ -25,7 +25,7 @@ test("an admin previews, exports and erases a holder's data, and spares a namesa
   await site.operator.ok.post('/commands', {
     action: 'open',
     barrierId: site.barrier('South gate').id,
-    note: 'Let B XY 123 out',
+    note: 'Let B XY 123 out, the van',
   });
   await signIn(page, site, 'admin', { path: 'data-protection' });
   await field(page, 'Name or credential').fill('delivery van 4');
@@ -35,6 +35,7 @@ test("an admin previews, exports and erases a holder's data, and spares a namesa
   await page
     .getByRole('switch', { name: 'Include Delivery Van 4', exact: true })
     .click();
+  await page.getByRole('switch', { name: /^Include Let B XY/ }).click();
   await screenshot(page, 'data-protection');
   await expectAccessible(page);
 
@@ -45,7 +46,7 @@ test("an admin previews, exports and erases a holder's data, and spares a namesa
   ).toMatchObject({
     permissions: [{ holderName: 'Delivery van 4' }],
     movements: [{ plate: 'B-XY-123', barrierName: 'North gate' }],
-    notes: ['Let B XY 123 out'],
+    notes: ['Let B XY 123 out, the van'],
   });
 
   await button(page, 'Erase').click();
@@ -56,7 +57,7 @@ test("an admin previews, exports and erases a holder's data, and spares a namesa
   await confirm(page, 'Erase');
   await expect(page.getByText(/^Erased/)).toBeVisible();
   expect(await movements(site)).toMatchObject([
-    { note: 'Let […] out' },
+    { note: 'Let […] out, the […]' },
     { holderName: null, plate: null, result: 'granted' },
   ]);
   expect((await site.admin.ok.get('/permissions')).items).toMatchObject([

@@ -13,6 +13,7 @@ import {
 } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
 import { PersonActions } from './PersonActions';
+import { UnsureNotes } from './UnsureNotes';
 
 export function PersonRecords({
   search,
@@ -25,7 +26,8 @@ export function PersonRecords({
   const api = useApi();
   const time = useSiteTime();
   const [except, setExcept] = useState<string[]>([]);
-  const query = { ...search, except };
+  const [confirmedNotes, setConfirmedNotes] = useState<string[]>([]);
+  const query = { ...search, except, confirmedNotes };
   const preview = useQuery({
     queryKey: ['privacy', 'preview', query],
     queryFn: () => api.post<PersonPreview>('/privacy/preview', query),
@@ -35,7 +37,8 @@ export function PersonRecords({
     instant && time.calendarDate(time.day(instant));
 
   function show(held: PersonPreview): ReactElement {
-    if (held.permissions.length + held.movements + held.notes === 0)
+    const { permissions, movements, notes, unsureNotes } = held;
+    if (permissions.length + movements + notes + unsureNotes.length === 0)
       return <Notice>{t('nothingHeld', { value: search.value })}</Notice>;
     const heading = t('heldAbout', { value: search.value });
     return (
@@ -98,6 +101,11 @@ export function PersonRecords({
             detail={t('notesHint')}
           />
         )}
+        <UnsureNotes
+          notes={unsureNotes}
+          confirmed={confirmedNotes}
+          onChange={setConfirmedNotes}
+        />
         <PersonActions
           query={query}
           held={held}
