@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { toIso } from '../../domain/time';
 import { timelineRows } from '../../domain/words/emergencies';
 import { alertingSite } from '../support/alertingSite';
+import { ScriptedHub } from '../support/scriptedHub';
 import { scriptedSite } from '../support/scriptedSite';
 
 async function perimeter() {
@@ -405,6 +406,30 @@ describe('secured', () => {
       'forced_open',
       'unsecured',
       'secured',
+    ]);
+  });
+
+  test('after a restart of the backend a barrier is still named as forced open, unless it has shut since', async () => {
+    const site = await perimeter();
+    await site.lock();
+    for (const channel of ['north', 'south']) {
+      await site.hub.event(channel, { kind: 'forced_open' });
+      site.hub.status(channel, { position: 'open' });
+    }
+    site.hub.status('south', { position: 'closed' });
+    await site.hub.settle();
+
+    await site.backend.restart();
+    const hub = await ScriptedHub.connect(site.backend, site.controller.key, {
+      channels: {},
+      obedient: false,
+    });
+    for (const channel of ['north', 'south'])
+      hub.status(channel, { position: 'open', lock: 'emergency' });
+    await hub.settle();
+    expect((await site.latest()).members).toMatchObject([
+      { name: 'north', why: 'forced_open' },
+      { name: 'south', why: 'still_closing' },
     ]);
   });
 });

@@ -46,3 +46,22 @@ export function timelineOf(
     .orderBy('id')
     .execute();
 }
+
+/** The barriers that were forced open under these locks, and have not been secured since. */
+export async function stillForced(
+  db: Database,
+  emergencyIds: readonly string[],
+): Promise<string[]> {
+  if (emergencyIds.length === 0) return [];
+  const entries = await db.read
+    .selectFrom('emergencyEntries')
+    .select(['barrierId', 'kind'])
+    .where('emergencyId', 'in', emergencyIds)
+    .where('kind', 'in', ['forced_open', 'secured'])
+    .orderBy('id')
+    .execute();
+  const latest = new Map(entries.map(entry => [entry.barrierId, entry.kind]));
+  return [...latest].flatMap(([id, kind]) =>
+    id && kind === 'forced_open' ? id : [],
+  );
+}

@@ -4,6 +4,7 @@ import { filedAt } from '../../../domain/movement';
 import { fromIso, SECOND } from '../../../domain/time';
 import { insert } from '../../database/change';
 import { wallTime } from '../../export/wallTime';
+import { stillForced } from '../../database/queries/emergencies';
 import type { Foundation } from '../../foundation';
 import type { Incident } from '../alerts/alerts';
 import { oneAtATime } from '../oneAtATime';
@@ -26,6 +27,13 @@ export class Incidents {
     private readonly emergencies: Emergencies,
   ) {}
 
+  /** A barrier that was forced before a restart must not pass for one that is still closing. */
+  async resume(): Promise<void> {
+    const locks = [...this.needs.site.locks.standing.keys()];
+    for (const id of await stillForced(this.foundation.db, locks))
+      this.noteForced(id);
+  }
+
   /** Lets the screen say at once why a locked barrier is open. */
   notice(barrier: Barrier, event: HubEvent): void {
     if (barrier.lock !== 'emergency') return;
@@ -36,9 +44,7 @@ export class Incidents {
       event.kind === 'forced_open' &&
       (isFresh || barrier.position !== 'closed')
     ) {
-      board.redraw(barrier.id, tracker =>
-        tracker.noteOpening('forced_open', now + FRESH_FOR_MS),
-      );
+      this.noteForced(barrier.id);
     } else if (
       event.kind === 'movement' &&
       event.reasonCode === 'escape_route' &&
@@ -111,6 +117,13 @@ export class Incidents {
       barrierId: barrier.id,
       facts: { dropped: { counts, from: onSite(at), to: onSite(lastAt) } },
     };
+  }
+
+  private noteForced(barrierId: string): void {
+    const until = this.foundation.clock.now() + FRESH_FOR_MS;
+    this.needs.site.board.redraw(barrierId, tracker =>
+      tracker.noteOpening('forced_open', until),
+    );
   }
 
   private isFresh(event: HubEvent): boolean {

@@ -39,7 +39,9 @@ export async function createControl(
   );
   announceLockProgress(foundation.clock, site);
   const readings = new Readings(foundation);
+  const incidents = new Incidents(foundation, needs, emergencies);
   await dispatch.resume();
+  await incidents.resume();
   return {
     hubLines,
     dispatch,
@@ -52,7 +54,7 @@ export async function createControl(
       consequences,
     ),
     emergencyRecords: new EmergencyRecords(foundation, needs, securityLog),
-    incidents: new Incidents(foundation, needs, emergencies),
+    incidents,
     async stop() {
       hubLines.cutAll();
       dispatch.stop();
