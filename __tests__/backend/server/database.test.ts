@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
 import { sql, type Kysely } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { parseConfig } from '../../../backend/config';
 import { openDatabase, takeDatabase } from '../../../backend/database';
 import {
+  add,
   afterwards,
   insert,
+  put,
   query,
   type Change,
 } from '../../../backend/database/change';
@@ -111,6 +114,41 @@ test('commits that share a transaction end as they would have one by one', async
     ),
     { seed: 9, numRuns: 80 },
   );
+});
+
+test('additions to different columns share statements, but none passes a replacement', async () => {
+  const { db } = await withTallies();
+  const key = ['scope', 'at'] as const;
+  const row = { scope: 'site', at: 0 };
+  await db.commit([
+    add('counts', key, { ...row, granted: 1 }),
+    add('counts', key, { ...row, denied: 2 }),
+    add('counts', key, { ...row, granted: 4 }),
+    put('counts', key, { ...row, denied: 8 }),
+    add('counts', key, { ...row, denied: 16 }),
+  ]);
+  expect(
+    await db.read.selectFrom('counts').selectAll().execute(),
+  ).toMatchObject([{ granted: 5, denied: 24, faults: 0 }]);
+});
+
+test('commits that arrive while others are being written end in the order of their calls', async () => {
+  const { db, all } = await withTallies();
+  const told: number[] = [];
+  const commits = [];
+  for (let n = 0; n < 300; n += 1) {
+    const step = tally(n % 50 === 49 ? 'insert' : 'put', 'a', n);
+    commits.push(
+      db.commit([step, afterwards(() => told.push(n))]).then(
+        () => [n],
+        () => [],
+      ),
+    );
+    if (n % 3 === 2) await setImmediate();
+  }
+  expect((await Promise.all(commits)).flat()).toEqual(told);
+  expect(told).toEqual([...Array(300).keys()].filter(n => n % 50 !== 49));
+  expect(await all()).toEqual([{ id: 'a', n: 298 }]);
 });
 
 test('one bad commit among a thousand fails alone', async () => {
