@@ -14,6 +14,7 @@ import {
 export const HUB_PROTOCOL = 1;
 /** A hub acts on a decision only this soon after the physical read. */
 export const DECISION_WINDOW_MS = 5000;
+export const MOST_HUB_OUTPUTS = 64;
 
 const channel = hubName;
 const about = { id, channel };
@@ -75,7 +76,12 @@ export const fromHub = z.discriminatedUnion('type', [
     serial: deviceText,
     firmware: deviceText,
     channels: z
-      .array(z.object({ channel, outputs: z.array(hubName).max(64).nullish() }))
+      .array(
+        z.object({
+          channel,
+          outputs: z.array(hubName).max(MOST_HUB_OUTPUTS).nullish(),
+        }),
+      )
       .max(2000),
   }),
   z.object({ type: z.literal('ping') }),

@@ -12,8 +12,11 @@ const SOURCES = [
   'cli',
   'domain',
   'hub',
+  'package-lock.json',
   'package.json',
+  'scripts',
   'src',
+  'vite.config.mts',
   'web',
 ];
 

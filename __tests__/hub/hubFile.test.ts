@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { hubFileFor } from '../../domain/hubFileTemplate';
@@ -72,6 +72,22 @@ test.each([
     'devices:',
     'hook: { secret: replace-with-a-long-random-secret }\ndevices:',
     '3: hook.secret: Replace the',
+  ],
+  ['devices:', 'caFile: hub\ndevices:', '3: caFile: No such file'],
+  [
+    'devices:',
+    'caFile: package.json\ndevices:',
+    `3: caFile: ${resolve('package.json')} holds no certificate`,
+  ],
+  [
+    'devices:',
+    'devices:\n  b: { driver: mqtt, url: "mqtt://b", caFile: ca.pem }',
+    '4: devices.b.url: With a caFile use mqtts://',
+  ],
+  [
+    'devices:',
+    'devices:\n  b: { driver: mqtt, url: "mqtt://hub:pw@b" }',
+    '4: devices.b.url: Give "username" and "password"',
   ],
   ['https:', 'http:', '1: backend: Use the https address'],
   ['key: 0123456789\n', '', '1: key: This setting is missing'],

@@ -1,19 +1,22 @@
 import { execFile } from 'node:child_process';
+import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
+import { connect, createServer, type AddressInfo } from 'node:net';
+import { userInfo } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder } from '../hub/support/folder';
 import { example, siteFrom, soon } from '../hub/support/site';
 import { freePort } from '../support/freePort';
 import { program } from './support/program';
 
-async function mosquitto(port?: number) {
+async function mosquitto(port?: number, moreSettings = '') {
   port ??= await freePort();
   const settings = join(scratchFolder(), 'mosquitto.conf');
   writeFileSync(
     settings,
-    `listener ${port} 127.0.0.1\nallow_anonymous true\nlog_type all\n`,
+    `listener ${port} 127.0.0.1\nallow_anonymous true\nlog_type all\n${moreSettings}`,
   );
   const broker = program('/usr/sbin/mosquitto', ['-c', settings]);
   await soon(broker.output).toContain('running');
@@ -64,8 +67,8 @@ function onBroker(name: string, url: string) {
   return file;
 }
 
-async function garageAtRest(port?: number) {
-  const broker = await mosquitto(port);
+async function garageAtRest(port?: number, moreSettings?: string) {
+  const broker = await mosquitto(port, moreSettings);
   const commands = await broker.watch('+/command/door');
   await broker.retain('garage/status/door', 'closed');
   await broker.retain('garage/status/obstruction', 'clear');
@@ -97,6 +100,62 @@ test('a controller with whole commands: none is retained, and none waits for the
   const back = await garageAtRest(broker.port);
   await soon(garage).toMatchObject({ state: 'closed' });
   expect(back.commands()).toEqual([]);
+});
+
+test('over TLS the certificate is checked, and a command that a stalled network holds up is discarded by a reset', async () => {
+  const [cert, key] = ['cert.pem', 'key.pem'].map(name =>
+    join(scratchFolder(), name),
+  );
+  await promisify(execFile)('openssl', [
+    ...'req -x509 -nodes -newkey rsa:2048 -subj /CN=broker -addext subjectAltName=IP:127.0.0.1'.split(
+      ' ',
+    ),
+    ...['-out', cert, '-keyout', key],
+  ]);
+  const tlsPort = await freePort();
+  const { commands } = await garageAtRest(
+    undefined,
+    `user ${userInfo().username}\nlistener ${tlsPort} 127.0.0.1\ncertfile ${cert}\nkeyfile ${key}\n`,
+  );
+  const network = { stalled: false, errors: [] as unknown[] };
+  const relay = createServer(near => {
+    const far = connect(tlsPort, '127.0.0.1').on('error', () => {});
+    far.pipe(near);
+    near
+      .on('data', bytes => network.stalled || far.write(bytes))
+      .on(
+        'error',
+        (error: NodeJS.ErrnoException) =>
+          network.stalled && network.errors.push(error.code),
+      )
+      .on('close', () => far.destroy());
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void relay.close());
+  const { port } = relay.address() as AddressInfo;
+  const file = onBroker('mqtt-controller.yaml', `mqtts://127.0.0.1:${port}`);
+  const trusting = { ...file.devices.garage, caFile: cert };
+  file.devices = {
+    garage: trusting,
+    untrusting: file.devices.garage,
+    misnamed: { ...trusting, url: `mqtts://localhost:${port}` },
+  };
+
+  const site = await siteFrom(file);
+  const garage = () => site.barrier('garage');
+  await soon(garage).toMatchObject({ state: 'closed' });
+  expect(site.logs.join('\n')).toMatch(
+    /untrusting does not answer.*set caFile/,
+  );
+  expect(site.logs.join('\n')).toMatch(/misnamed does not answer: Hostname/);
+
+  network.stalled = true;
+  expect(await site.command('garage', 'open')).toBe('device_fault');
+  await soon(() => network.errors).toContain('ECONNRESET');
+  network.stalled = false;
+  await soon(garage).toMatchObject({ state: 'closed' });
+  expect(await site.command('garage', 'open')).toBe('done');
+  await soon(commands).toEqual(['0 0 garage/command/door open']);
 });
 
 test('a Tasmota board: reader to relay, a pulse that it times, and no read from a retained message', async () => {

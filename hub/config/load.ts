@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import {
   isMap,
@@ -8,7 +8,8 @@ import {
   parseDocument,
   type Document,
 } from 'yaml';
-import { check, type Path, type Problem } from './problem';
+import { resolveCaFiles } from './caFiles';
+import { check, type Path } from './problem';
 import { problemsOf } from './rules';
 import { hubFile, type HubFile } from './schema';
 
@@ -17,7 +18,8 @@ export class HubFileError extends Error {}
 
 /** Paths in the file are relative to the file. */
 export function loadHubFile(path: string): HubFile {
-  if (!existsSync(path)) throw new HubFileError(`${path}: No such file`);
+  if (!statSync(path, { throwIfNoEntry: false })?.isFile())
+    throw new HubFileError(`${path}: No such file`);
   let text: string;
   try {
     text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
@@ -69,8 +71,11 @@ export function parseHubFile(saved: string, path: string): HubFile {
   }
 
   const { value: file, problems } = check(hubFile, content ?? {});
-  if (file)
-    problems.push(...problemsOf(file), ...resolvePaths(file, dirname(path)));
+  if (file) {
+    const folder = dirname(path);
+    file.dataDir &&= resolve(folder, file.dataDir);
+    problems.push(...problemsOf(file), ...resolveCaFiles(file, folder));
+  }
   if (file && problems.length === 0) return file;
   return fail(
     problems.map(({ path: at, message }) => [
@@ -78,29 +83,6 @@ export function parseHubFile(saved: string, path: string): HubFile {
       `${at.join('.') || 'file'}: ${message}`,
     ]),
   );
-}
-
-function resolvePaths(file: HubFile, folder: string): Problem[] {
-  file.dataDir &&= resolve(folder, file.dataDir);
-  const holders = [
-    { holder: file, path: [] },
-    ...Object.entries(file.devices).map(([name, holder]) => ({
-      holder,
-      path: ['devices', name],
-    })),
-  ];
-  return holders.flatMap(({ holder, path }) => {
-    if (!('caFile' in holder) || !holder.caFile) return [];
-    holder.caFile = resolve(folder, holder.caFile);
-    return existsSync(holder.caFile)
-      ? []
-      : [
-          {
-            path: [...path, 'caFile'],
-            message: `No such file: ${holder.caFile}`,
-          },
-        ];
-  });
 }
 
 /** Where the setting is named, or else the nearest heading above it. */

@@ -1,6 +1,8 @@
+import { MOST_HUB_OUTPUTS } from '../../domain/hubMessages';
 import { MANUAL_EXIT } from '../../domain/outputs';
 import { POINTS } from '../drivers';
 import type { PointSchemas } from '../drivers/device';
+import type { MqttSettings } from '../drivers/mqttSettings';
 import type { ReaderSettings } from '../readers/settings';
 import { check, type Path, type Problem } from './problem';
 import type { ChannelSettings, HubFile, Point } from './schema';
@@ -64,6 +66,9 @@ export function problemsOf(file: HubFile): Problem[] {
         ],
       ],
     ),
+    ...Object.entries(file.devices).flatMap(([name, device]) =>
+      device.driver === 'mqtt' ? brokerProblems(name, device) : [],
+    ),
     ...channels.flatMap(([name, channel]) => [
       ...channelProblems(name, channel),
       ...pointsOf(name, channel).flatMap(point =>
@@ -82,6 +87,28 @@ function found(
 ): Problem[] {
   return rules.flatMap(([broken, path, message]) =>
     broken ? [{ path: [...at, ...path], message }] : [],
+  );
+}
+
+function brokerProblems(
+  name: string,
+  { url, caFile }: MqttSettings,
+): Problem[] {
+  const { protocol, username, password } = new URL(url);
+  return found(
+    ['devices', name],
+    [
+      [
+        caFile && protocol !== 'mqtts:',
+        ['url'],
+        'With a caFile use mqtts://, or nothing is encrypted',
+      ],
+      [
+        username || password,
+        ['url'],
+        'Give "username" and "password" as settings of their own',
+      ],
+    ],
   );
 }
 
@@ -124,9 +151,9 @@ function channelProblems(name: string, channel: ChannelSettings): Problem[] {
         'This name is reserved',
       ],
       [
-        Object.keys(outputs).length > 64,
+        Object.keys(outputs).length > MOST_HUB_OUTPUTS,
         ['outputs'],
-        'A channel has at most 64 outputs',
+        `A channel has at most ${MOST_HUB_OUTPUTS} outputs`,
       ],
     ],
   );

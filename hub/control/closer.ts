@@ -1,6 +1,6 @@
 import type { Memory } from '../memory';
 import type { Outcome } from './drive';
-import type { Parts } from './motion';
+import type { Parts } from './parts';
 import { CLEAR_MS, CONVOY_CLEAR_MS } from './passage';
 
 /**

@@ -2,27 +2,14 @@ import { DEFAULT_HOLD_SECONDS } from '../../domain/barrier';
 import type { CommandReason } from '../../domain/command';
 import { SECOND, SILENT_AFTER_MS } from '../../domain/time';
 import type { Direction } from '../../domain/vocabulary';
-import type { Wiring } from '../wiring';
 import type { Closer } from './closer';
 import { RETRY_MS } from './contact';
-import type { Drive, Outcome } from './drive';
-import type { Loop } from './loop';
-import type { Orders } from './orders';
-import type { Pacer } from './pacer';
+import type { Outcome } from './drive';
+import type { Parts } from './parts';
 import { Passage, type PassageKind } from './passage';
-import type { Travel } from './travel';
 
 /** How long a turnstile with no switch is assumed to stand released. */
 const TURN_MS = 5 * SECOND;
-
-export interface Parts {
-  wiring: Wiring;
-  pacer: Pacer;
-  orders: Orders;
-  travel: Travel;
-  loop: Loop;
-  drive: Drive;
-}
 
 /** Decides whether the barrier should be open: for a fire, a hold or a passage. */
 export class Motion {

@@ -1,7 +1,7 @@
 import type { CommandReason } from '../../domain/command';
 import { MANUAL_EXIT, NIGHT } from '../../domain/outputs';
 import { Contact } from './contact';
-import type { Parts } from './motion';
+import type { Parts } from './parts';
 
 /** The night relay and the named outputs: kept as the policy says, and pulsed on command. */
 export class Outputs {

@@ -3,7 +3,8 @@ import type { ReasonCode } from '../../domain/vocabulary';
 import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
 import type { Presented } from '../wiring';
-import type { Motion, Parts } from './motion';
+import type { Motion } from './motion';
+import type { Parts } from './parts';
 import type { Attempt, Reporter } from './reporter';
 
 interface Pending {

@@ -1,7 +1,8 @@
 import { MINUTE } from '../../domain/time';
 import type { ReasonCode } from '../../domain/vocabulary';
 import type { Presented } from '../wiring';
-import type { Motion, Parts } from './motion';
+import type { Motion } from './motion';
+import type { Parts } from './parts';
 import type { PassageKind } from './passage';
 import type { Reporter } from './reporter';
 

@@ -1,7 +1,7 @@
 import type { FromHubOf } from '../../domain/hubMessages';
 import type { ReadingKind } from '../../domain/vocabulary';
 import { SENSOR_NAMES } from '../wiring';
-import type { Parts } from './motion';
+import type { Parts } from './parts';
 
 type Reading = Pick<FromHubOf<'reading'>, 'kind' | 'value'>;
 

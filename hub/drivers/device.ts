@@ -1,5 +1,4 @@
-import { Socket } from 'node:net';
-import { TLSSocket } from 'node:tls';
+import type { Socket } from 'node:net';
 import type { z } from 'zod';
 import type { Clock } from '../../domain/clock';
 import type { Position } from '../../domain/vocabulary';
@@ -37,11 +36,9 @@ export interface Device {
 }
 
 /** A reset discards what is still unsent, so that a write cannot reach the relay long after it was given up. */
-export function sever(stream: { destroy(): unknown } | undefined): void {
-  const plain = stream instanceof Socket && !(stream instanceof TLSSocket);
-  if (plain && stream.readyState === 'open' && !stream.pending)
-    stream.resetAndDestroy();
-  else stream?.destroy();
+export function sever(tcp: Socket | undefined): void {
+  if (tcp?.readyState === 'open' && !tcp.pending) tcp.resetAndDestroy();
+  else tcp?.destroy();
 }
 
 export function inTime<Result>(

@@ -4,7 +4,8 @@ import { ModbusDevice } from './modbus';
 import { modbusDevice, modbusPoints } from './modbusSettings';
 import { MqttDevice } from './mqtt';
 import { mqttDevice, mqttPoints } from './mqttSettings';
-import { ShellyDevice, shellyDevice, shellyPoints } from './shelly';
+import { ShellyDevice } from './shelly';
+import { shellyDevice, shellyPoints } from './shellySettings';
 
 export const deviceSettings = z.discriminatedUnion(
   'driver',

@@ -1,21 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { Socket } from 'node:net';
-import { connect, type MqttClient } from 'mqtt';
+import type { MqttClient } from 'mqtt';
 import type { z } from 'zod';
 import type { Position } from '../../domain/vocabulary';
 import { scaled } from '../config/values';
 import { textAt } from '../fieldPath';
-import { causeOf } from '../log';
+import { causeOf, withTrustHint } from '../log';
 import { Signal } from '../signal';
 import type { Relay } from '../wiring';
-import {
-  inTime,
-  RECONNECT_MS,
-  sever,
-  silence,
-  type Device,
-  type DeviceContext,
-} from './device';
+import { inTime, silence, type Device, type DeviceContext } from './device';
+import { dialBroker, type BrokerLine } from './mqttDial';
 import { mqttPoints, type MqttSettings } from './mqttSettings';
 
 const LARGEST_PAYLOAD = 64 * 1024;
@@ -32,7 +24,7 @@ export class MqttDevice implements Device {
   readonly trouble: Signal<string>;
   private readonly handlers = new Map<string, Handler[]>();
   private readonly values: { set(value: null): void }[] = [];
-  private client: MqttClient | undefined;
+  private line: BrokerLine | undefined;
   private subscribed = false;
   private present: boolean;
   private lastCause = '';
@@ -95,27 +87,22 @@ export class MqttDevice implements Device {
   }
 
   start(): void {
-    const { url, username, password, caFile } = this.settings;
-    const client = connect(url, {
-      ...(username && { username, password }),
-      ca: caFile && readFileSync(caFile),
-      clean: true,
-      queueQoSZero: false,
-      resubscribe: false,
-      keepalive: 5,
-      connectTimeout: 5000,
-      reconnectPeriod: RECONNECT_MS,
-      reconnectOnConnackError: true,
-      // The cache of packet ids costs megabytes.
-      writeCache: false,
-    });
-    this.client = client;
+    const line = dialBroker(this.settings);
+    const { client } = line;
+    this.line = line;
     let failure: string | undefined;
-    client.on('error', error => (failure = causeOf(error)));
+    client.on(
+      'error',
+      error =>
+        (failure = withTrustHint(
+          causeOf(error),
+          "the broker's CA certificate",
+        )),
+    );
     client.on('close', () => {
       this.subscribed = false;
       this.present = !this.settings.presence;
-      if (this.client) this.lost(failure ?? 'connection closed');
+      if (this.line) this.lost(failure ?? 'connection closed');
       failure = undefined;
     });
     client.on(
@@ -123,7 +110,7 @@ export class MqttDevice implements Device {
       () =>
         void this.subscribe(client).catch(error => {
           failure = causeOf(error);
-          sever(client.stream);
+          line.cut();
         }),
     );
     client.on('message', (topic, payload, { retain }) =>
@@ -132,13 +119,12 @@ export class MqttDevice implements Device {
   }
 
   stop(): void {
-    const { client } = this;
-    this.client = undefined;
-    client?.end(true);
+    const { line } = this;
+    this.line = undefined;
+    line?.client.end(true);
   }
 
   private async subscribe(client: MqttClient): Promise<void> {
-    if (client.stream instanceof Socket) client.stream.setNoDelay();
     if (this.handlers.size > 0)
       await client.subscribeAsync([...this.handlers.keys()], { qos: 0 });
     await this.roundTrip(client);
@@ -148,16 +134,16 @@ export class MqttDevice implements Device {
 
   /** QoS 0, because neither this client nor a broker keeps it for later, and it cannot arrive twice. */
   private async publish(topic: string, payload: string): Promise<void> {
-    const { client } = this;
-    if (!client?.connected || this.trouble.value)
+    const { line } = this;
+    if (!line?.client.connected || this.trouble.value)
       throw new Error(silence(this.context.name));
     try {
       await Promise.all([
-        client.publishAsync(topic, payload, { qos: 0, retain: false }),
-        this.roundTrip(client),
+        line.client.publishAsync(topic, payload, { qos: 0, retain: false }),
+        this.roundTrip(line.client),
       ]);
     } catch (error) {
-      sever(client.stream);
+      line.cut();
       throw error;
     }
   }

@@ -1,29 +1,14 @@
-import { z } from 'zod';
-import { host, port, scaled, scaling, text, whole } from '../config/values';
+import { scaled } from '../config/values';
 import { valueAt } from '../fieldPath';
 import { derived, Signal } from '../signal';
 import type { Relay } from '../wiring';
 import type { Device, DeviceContext } from './device';
 import { Poller } from './poller';
 import { ShellyRpc } from './shellyRpc';
+import { shellyPoints, type ShellySettings } from './shellySettings';
 
 /** Changes arrive as notifications; asking only proves that the device is still there. */
 const POLL_MS = 2000;
-const component = whole(0, 299);
-
-export const shellyDevice = z.strictObject({
-  driver: z.literal('shelly'),
-  host,
-  port: port.default(80),
-  password: text.optional(),
-  pulse: z.enum(['device', 'hub']).default('device'),
-});
-
-export const shellyPoints = {
-  relay: z.strictObject({ switch: component }),
-  input: z.strictObject({ input: component }),
-  sensor: z.strictObject({ input: component, ...scaling }),
-};
 
 export class ShellyDevice implements Device {
   readonly trouble: Signal<string>;
@@ -33,7 +18,7 @@ export class ShellyDevice implements Device {
   private readonly poller: Poller<ShellyRpc>;
 
   constructor(
-    private readonly settings: z.infer<typeof shellyDevice>,
+    private readonly settings: ShellySettings,
     private readonly context: DeviceContext,
   ) {
     this.poller = new Poller(context, {

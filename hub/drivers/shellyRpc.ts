@@ -4,6 +4,7 @@ import { isIPv6, type Socket } from 'node:net';
 import WebSocket from 'ws';
 import { z } from 'zod';
 import { inTime, sever, type DeviceContext } from './device';
+import type { ShellySettings } from './shellySettings';
 
 const frameSchema = z.object({
   id: z.number().optional(),
@@ -36,11 +37,7 @@ export class ShellyRpc {
   private challenge: z.infer<typeof challengeSchema> | undefined;
 
   constructor(
-    private readonly settings: {
-      host: string;
-      port: number;
-      password?: string;
-    },
+    private readonly settings: ShellySettings,
     private readonly context: DeviceContext,
     private readonly onStatus: (status: unknown) => void,
   ) {

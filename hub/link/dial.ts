@@ -1,5 +1,5 @@
 import WebSocket from 'ws';
-import { causeOf } from '../log';
+import { causeOf, withTrustHint } from '../log';
 
 export interface Listener {
   opened(): void;
@@ -51,7 +51,5 @@ export function dialBackend({ url, key, ca }: BackendAddress): Dial {
 
 function explain(cause: string): string {
   if (cause.endsWith(': 401')) return 'the backend does not know this key';
-  return /self.signed|unable to (verify|get)/.test(cause)
-    ? `${cause}; set caFile to a copy of the backend's tls/ca.pem`
-    : cause;
+  return withTrustHint(cause, "the backend's tls/ca.pem");
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { keepNewest } from './keepNewest';
 import type { ReaderOf } from './settings';
 import { classOf, plateOf, Unreadable, type Sighting } from './sighting';
 
@@ -48,10 +49,7 @@ export class Frigate {
     const vehicleClass = classOf(after.label, classes);
     if (after.camera !== camera || !vehicleClass) return [];
     this.classes.set(after.id, vehicleClass);
-    for (const oldest of this.classes.keys()) {
-      if (this.classes.size <= REMEMBERED_OBJECTS) break;
-      this.classes.delete(oldest);
-    }
+    keepNewest(this.classes, REMEMBERED_OBJECTS);
     const arriving =
       type !== 'end' &&
       !after.stationary &&

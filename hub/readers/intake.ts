@@ -4,6 +4,7 @@ import { DAY, MINUTE, SECOND } from '../../domain/time';
 import type { MovementMethod } from '../../domain/vocabulary';
 import type { Log } from '../log';
 import type { Presented } from '../wiring';
+import { keepNewest } from './keepNewest';
 import type { ReaderSettings } from './settings';
 import type { Sighting } from './sighting';
 
@@ -15,6 +16,10 @@ const REPEAT_SECONDS: Partial<Record<MovementMethod, number>> = {
   pin: 0,
 };
 const DEFAULT_REPEAT_SECONDS = 3;
+
+function isByCamera(method: MovementMethod): boolean {
+  return method === 'anpr' || method === 'vehicle_ai';
+}
 
 export interface Presenter {
   /** The backend's time, if known. */
@@ -44,9 +49,8 @@ export class Intake {
     const readAt = this.readAt(name, sighting);
     if (readAt === null) return;
     const { method, value, vehicleClass } = sighting;
-    const byCamera = method === 'anpr' || method === 'vehicle_ai';
     if (
-      (value || !byCamera) &&
+      (value || !isByCamera(method)) &&
       (await this.once(name, reader, sighting, readAt))
     )
       return;
@@ -105,10 +109,7 @@ export class Intake {
         vehicleClass,
         ageMs: this.clock.monotonic() - readAt,
       });
-    const sameVehicle =
-      method === 'anpr' || method === 'vehicle_ai'
-        ? this.recall(vehicle)
-        : undefined;
+    const sameVehicle = isByCamera(method) ? this.recall(vehicle) : undefined;
     const opened =
       resent ??
       this.recall(credential) ??
@@ -137,9 +138,6 @@ export class Intake {
     this.recent.delete(key);
     if (ms > 0)
       this.recent.set(key, { until: this.clock.monotonic() + ms, opened });
-    for (const oldest of this.recent.keys()) {
-      if (this.recent.size <= REMEMBERED) break;
-      this.recent.delete(oldest);
-    }
+    keepNewest(this.recent, REMEMBERED);
   }
 }
