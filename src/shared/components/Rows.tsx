@@ -8,12 +8,15 @@ const ROWS_AT_ONCE = 30;
 export function Rows<Item>({
   items,
   renderRow,
+  first = ROWS_AT_ONCE,
 }: {
   items: readonly Item[];
   renderRow: (item: Item) => ReactElement;
+  /** How many rows show before more are asked for. */
+  first?: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(ROWS_AT_ONCE);
+  const [shown, setShown] = useState(first);
   return (
     <>
       {items.slice(0, shown).map(renderRow)}

@@ -17,6 +17,7 @@ export { Column, Row } from './Layout';
 export { Notice } from './Notice';
 export { PagedList, useListStates } from './PagedList';
 export { IconButton, RoundButton } from './RoundButton';
+export { Rows } from './Rows';
 export { Screen } from './Screen';
 export { SearchInput } from './SearchInput';
 export { SectionLabel } from './SectionLabel';
