@@ -13,7 +13,7 @@ import { createRef } from 'react';
 import { Platform, Settings, I18nManager } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import DateTimePicker from 'react-native-modal-datetime-picker';
-import { setItem } from 'react-native-sensitive-info';
+import { getItem, setItem } from 'react-native-sensitive-info';
 import Share from 'react-native-share';
 import Sound from 'react-native-sound';
 import '../../src/i18n';
@@ -91,6 +91,12 @@ test('a token is kept in the keychain without a fingerprint prompt', async () =>
   });
   expect(await secureStorage.get('login')).toBe('token');
   await secureStorage.remove('login');
+  expect(await secureStorage.get('login')).toBeNull();
+});
+
+test('a login that the keychain can no longer decrypt counts as none', async () => {
+  await secureStorage.set('login', 'token');
+  jest.mocked(getItem).mockRejectedValueOnce(new Error('Decryption key unavailable'));
   expect(await secureStorage.get('login')).toBeNull();
 });
 

@@ -6,7 +6,9 @@ const options = { service: 'barrier-access', accessControl: 'none' } as const;
 
 export const secureStorage: SecureStorage = {
   async get(key) {
-    return (await getItem(key, options))?.value ?? null;
+    // An entry whose key is gone, as after a move to a new phone, can only be replaced.
+    const item = await getItem(key, options).catch(() => null);
+    return item?.value ?? null;
   },
   async set(key, value) {
     await setItem(key, value, options);
