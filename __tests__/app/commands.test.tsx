@@ -30,8 +30,10 @@ const button = (name: string) =>
     .getAllByRole('button', { name })
     .find(each => each.props.accessibilityLabel === name)!;
 const question = (title: string) => within(screen.getByLabelText(title));
-const confirm = (word: string, name: string) =>
+async function confirm(word: string, name: string) {
+  await screen.findByText(`${word} ${name}?`);
   fireEvent.press(question(`${word} ${name}?`).getByLabelText(word));
+}
 const movementsAt = async (name: string) =>
   (await site.admin.ok.get(`/movements?barrierId=${site.barrierId(name)}`))
     .items;
@@ -48,7 +50,7 @@ test('Open, with a direction, a hold and a note, goes from pending to opened', a
     'crane delivery',
   );
   expect(asked.getByText(/Anyone can pass for 10 min/)).toBeTruthy();
-  confirm('Open', 'North gate');
+  await confirm('Open', 'North gate');
 
   expect(screen.getByText('Open: pending')).toBeTruthy();
   expect(button('Close')).toBeDisabled();
@@ -75,20 +77,23 @@ test('with a vehicle on the loop Close fails, and a lock says that the barrier i
   await openDetail('South gate');
   await screen.findByLabelText('Position: Open');
   fireEvent.press(button('Close'));
-  confirm('Close', 'South gate');
+  await confirm('Close', 'South gate');
   await screen.findByText('Close: failed');
   expect(screen.getByText('A vehicle is on the loop.')).toBeTruthy();
 
   fireEvent.press(button('Lock'));
-  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'spill');
-  confirm('Lock', 'South gate');
+  fireEvent.changeText(
+    await screen.findByLabelText('Note (optional)'),
+    'spill',
+  );
+  await confirm('Lock', 'South gate');
   await screen.findByText(
     /^Locked by Desk 2 at \d\d:\d\d: spill\. Still open: vehicle on the loop$/,
   );
   expect(button('Open')).toBeDisabled();
 
   fireEvent.press(button('Unlock'));
-  confirm('Unlock', 'South gate');
+  await confirm('Unlock', 'South gate');
   await screen.findByText('South gate is unlocked');
   await site.setBarrier('South gate', { loop: false });
 });
@@ -98,9 +103,10 @@ test('Cancel sends nothing, and neither does a confirmation left open while the 
   fireEvent.press(button('Open'));
   fireEvent.press(question('Open Yard bollard?').getByLabelText('Cancel'));
   fireEvent.press(button('Open'));
+  await screen.findByText('Open Yard bollard?');
   await site.setSite({ liveLink: 'dropped' });
   await question('Open Yard bollard?').findByText(/^No live link/);
-  confirm('Open', 'Yard bollard');
+  await confirm('Open', 'Yard bollard');
   fireEvent.press(question('Open Yard bollard?').getByLabelText('Cancel'));
   expect(screen.getByLabelText('Last seen: Closed')).toBeTruthy();
 
@@ -113,7 +119,7 @@ test('when the live link says nothing, polling ends the command and the position
   await openDetail('Lobby door');
   await site.setSite({ liveLink: 'silent' });
   fireEvent.press(button('Open'));
-  confirm('Open', 'Lobby door');
+  await confirm('Open', 'Lobby door');
   await screen.findByText('The controller accepted the command');
   expect(screen.getByText('Waiting for Lobby door to report')).toBeTruthy();
   await site.setSite({ liveLink: 'up' });
@@ -130,7 +136,7 @@ test('a failure is still reported after the operator has moved on to another bar
   await openDetail('Depot barrier');
   await screen.findByLabelText('Position: Open');
   fireEvent.press(button('Close'));
-  confirm('Close', 'Depot barrier');
+  await confirm('Close', 'Depot barrier');
   fireEvent.press(screen.getByLabelText(/^Lobby door, /));
   await screen.findByText(
     'Depot barrier · Close: failed · A vehicle is on the loop.',
@@ -142,7 +148,7 @@ test('a command that was on its way at a switch of instance reports nothing ther
   await openDetail('Lobby door');
   fireEvent.press(button('Close'));
   jest.mocked(trigger).mockClear();
-  confirm('Close', 'Lobby door');
+  await confirm('Close', 'Lobby door');
   await act(async () => leaveInstance());
   expect(jest.mocked(trigger).mock.calls.map(([effect]) => effect)).toEqual([
     'impactMedium',
@@ -158,7 +164,7 @@ test("a group command gives each barrier's result", async () => {
     path: `groups/${site.groupId('Perimeter')}`,
   });
   fireEvent.press(await screen.findByLabelText('Open'));
-  confirm('Open', 'Perimeter');
+  await confirm('Open', 'Perimeter');
   await screen.findByText('Open: partly done');
   expect(screen.getByText('2 of 3 accepted')).toBeTruthy();
   expect(
@@ -173,7 +179,7 @@ test('a turnstile that has closed again before its acknowledgement arrives is re
   await site.setHub('Main hub', { ackDelayMs: 5000 });
   await openDetail('Staff turnstile');
   fireEvent.press(button('Open'));
-  confirm('Open', 'Staff turnstile');
+  await confirm('Open', 'Staff turnstile');
   await screen.findByLabelText('Position: Open');
   await screen.findByLabelText('Position: Closed');
   expect(screen.getByText('Open: pending')).toBeTruthy();

@@ -50,6 +50,7 @@ const press = (label: string) => fireEvent.press(screen.getByLabelText(label));
 async function lockPerimeterInThreeTaps() {
   fireEvent.press(await screen.findByLabelText('Emergency lock'));
   fireEvent.press(await screen.findByText('3 barriers'));
+  await screen.findByText('Emergency lock Perimeter?');
   fireEvent.press(
     dialog('Emergency lock Perimeter?').getByLabelText('Emergency lock'),
   );

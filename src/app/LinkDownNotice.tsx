@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Strip } from '../shared/components';
 import { useSiteTime } from '../shared/hooks';
+import { useSpokenAlert } from '../shared/platform/device';
 import { useIsOnline } from '../shared/platform/network';
 import { serverNow, useSite } from '../store/site';
 
@@ -11,19 +12,21 @@ export function LinkDownNotice(): ReactElement | null {
   const lastUpdate = useSite(site => site.lastUpdate);
   const online = useIsOnline();
   const { day, seconds, dateTime } = useSiteTime();
-  if (!down) return null;
 
   const inWords = (at: number): string =>
     day(at) === day(serverNow()) ? seconds(at) : dateTime(at);
+  const text =
+    lastUpdate === null
+      ? t('link.never')
+      : t('link.down', { time: inWords(lastUpdate) });
+  useSpokenAlert(down ? text : undefined);
+  if (!down) return null;
+
   return (
     <Strip
       tone="warn"
       icon="lan-disconnect"
-      text={
-        lastUpdate === null
-          ? t('link.never')
-          : t('link.down', { time: inWords(lastUpdate) })
-      }
+      text={text}
       aside={t(online ? 'link.reconnecting' : 'link.noNetwork')}
     />
   );

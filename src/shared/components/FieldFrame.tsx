@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { palette, radii, space, typeScale } from '../constants/theme';
+import { useSpokenAlert } from '../platform/device';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -16,6 +17,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldWords & { children: ReactNode }): ReactElement {
+  useSpokenAlert(error && `${label}: ${error}`);
   return (
     <Column gap={6}>
       <Text variant="small" tone="soft" style={styles.label}>

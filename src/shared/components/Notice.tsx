@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { toneColor } from '../constants/theme';
 import type { Tone } from '../constants/theme';
+import { useSpokenAlert } from '../platform/device';
 import { Icon } from '../platform/Icon';
 import type { IconName } from '../platform/Icon';
 import { Button } from './Button';
@@ -30,6 +31,7 @@ export function Notice({
   children,
 }: Props): ReactElement {
   const urgent = tone === 'danger' || tone === 'warn';
+  useSpokenAlert(urgent && typeof children === 'string' ? children : undefined);
   return (
     <StatusCard outlined tone={tone === 'soft' ? undefined : tone}>
       <Row wrap>

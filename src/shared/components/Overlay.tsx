@@ -1,8 +1,10 @@
 import { useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '../constants/theme';
 import { useIsCovered } from '../hooks/layout';
+import { Modal } from '../platform/Modal';
 import { KeyboardSpace, ScreenTopContext } from './KeyboardSpace';
 
 interface Props {
@@ -19,6 +21,7 @@ export function Overlay({
   children,
 }: Props): ReactElement | null {
   const top = useContext(ScreenTopContext);
+  const { left, right } = useSafeAreaInsets();
   if (useIsCovered()) return null;
   return (
     <Modal
@@ -35,7 +38,12 @@ export function Overlay({
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => onClose()}
       />
-      <View style={[styles.scrim, { marginTop: top }]}>
+      <View
+        style={[
+          styles.scrim,
+          { marginTop: top, paddingLeft: left, paddingRight: right },
+        ]}
+      >
         <KeyboardSpace>{children}</KeyboardSpace>
       </View>
     </Modal>
