@@ -89,7 +89,9 @@ test("Android's picker chooses a credential's method, and the field's error is s
   await signIn(site, 'admin', { path: 'permissions' });
   await press('Add permission');
   await screen.findByText('Method');
-  const method = screen.UNSAFE_getByType(Picker);
+  const method = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(each => each.props['aria-label'] === 'Method')!;
   act(() => method.props.onValueChange('pin'));
   fireEvent.changeText(await screen.findByLabelText('PIN'), '12');
   await press('Save');
