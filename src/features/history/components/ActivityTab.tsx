@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type ActivityEntry,
-  type ActivityFilter,
   activityKindsFor,
 } from '../../../../domain/activity';
 import { SECOND } from '../../../../domain/time';
 import { usePagedQuery } from '../../../shared/api';
 import { ChipRow, EmptyState, FilterChip } from '../../../shared/components';
 import { useSession } from '../../../shared/hooks';
+import { type HistoryFilter, isFiltered } from '../hooks/useHistoryFilter';
 import { useNamesById } from '../hooks/useNamesById';
 import { ActivityCard } from './ActivityCard';
 import { BarrierChip } from './BarrierChip';
@@ -19,12 +19,11 @@ import { RangeChip } from './RangeChip';
 const REFRESH_MS = 5 * SECOND;
 
 export function ActivityTab({
-  barrierId,
-}: {
-  barrierId?: string;
-}): ReactElement {
+  activity: filter,
+  change,
+  clear,
+}: HistoryFilter): ReactElement {
   const { t } = useTranslation('history');
-  const [filter, setFilter] = useState<ActivityFilter>({ barrierId });
   const [scrolledAway, setScrolledAway] = useState(false);
   const query = usePagedQuery<ActivityEntry>('/activity', filter, {
     refetchInterval: !scrolledAway && REFRESH_MS,
@@ -36,8 +35,6 @@ export function ActivityTab({
     label: t(`activity.kind.${value}`),
   }));
   const names = useNamesById();
-  const change = (changed: ActivityFilter): void =>
-    setFilter({ ...filter, ...changed });
 
   return (
     <>
@@ -61,16 +58,19 @@ export function ActivityTab({
         onScrolledAway={setScrolledAway}
         renderItem={entry => <ActivityCard entry={entry} names={names} />}
         empty={
-          <EmptyState
-            icon="clipboard-text-clock-outline"
-            title={t('activity.empty')}
-            message={t('activity.emptyHint')}
-            action={
-              Object.values(filter).some(Boolean)
-                ? { label: t('clearFilters'), onPress: () => setFilter({}) }
-                : undefined
-            }
-          />
+          isFiltered(filter) ? (
+            <EmptyState
+              icon="filter-remove-outline"
+              title={t('activity.filtered')}
+              action={{ label: t('clearFilters'), onPress: clear }}
+            />
+          ) : (
+            <EmptyState
+              icon="clipboard-text-clock-outline"
+              title={t('activity.empty')}
+              message={t('activity.emptyHint')}
+            />
+          )
         }
       />
     </>

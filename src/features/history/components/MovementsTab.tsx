@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { MovementFilter } from '../../../../domain/movement';
 import { EmptyState, SearchInput, Text } from '../../../shared/components';
 import { space } from '../../../shared/constants/theme';
 import { useIsWide, useSiteTime } from '../../../shared/hooks';
-import type { HistoryFilter } from '../hooks/useHistoryFilter';
+import { type HistoryFilter, isFiltered } from '../hooks/useHistoryFilter';
 import { useMovements } from '../hooks/useMovements';
 import { DayList } from './DayList';
 import { MovementCard } from './MovementCard';
@@ -13,12 +12,8 @@ import { MovementFilters } from './MovementFilters';
 import { MovementRow, MovementTableHead } from './MovementRow';
 import { WhySheet } from './WhySheet';
 
-function isFiltered(filter: MovementFilter): boolean {
-  return Object.values(filter).some(Boolean);
-}
-
 export function MovementsTab({
-  filter,
+  movements: filter,
   text,
   setText,
   change,

@@ -1,52 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type MovementFilter,
-  movementFilter,
-} from '../../../../domain/movement';
 import { IconButton, Screen } from '../../../shared/components';
 import { useCan, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { ActivityTab } from '../components/ActivityTab';
 import { ExportDialog } from '../components/ExportDialog';
-import { HistoryTabs, type HistoryTab } from '../components/HistoryTabs';
+import { HistoryTabs } from '../components/HistoryTabs';
 import { MovementsTab } from '../components/MovementsTab';
 import { useHistoryFilter } from '../hooks/useHistoryFilter';
 
-export function HistoryScreen({
-  route,
-  navigation,
-}: ScreenProps<'History'>): ReactElement {
-  // An address can be typed by hand.
-  const opened = movementFilter.safeParse(route.params ?? {}).data ?? {};
-  return (
-    <History
-      key={JSON.stringify(opened)}
-      opened={opened}
-      tab={route.params?.tab === 'activity' ? 'activity' : 'movements'}
-      onTab={tab =>
-        navigation.setParams({ tab: tab === 'activity' ? tab : undefined })
-      }
-      onCheck={barrierId =>
-        navigation.navigate(
-          'AccessCheck',
-          barrierId ? { barrierId } : undefined,
-        )
-      }
-    />
-  );
-}
-
-interface Props {
-  opened: MovementFilter;
-  tab: HistoryTab;
-  onTab: (tab: HistoryTab) => void;
-  onCheck: (barrierId?: string) => void;
-}
-
-function History({ opened, tab, onTab, onCheck }: Props): ReactElement {
+export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
   const { t } = useTranslation('history');
-  const state = useHistoryFilter(opened);
+  const filter = useHistoryFilter(props);
+  const { tab, movements } = filter;
   const [exporting, setExporting] = useState(false);
   const mayCheck = useCan('readPermissions');
   return (
@@ -61,7 +27,11 @@ function History({ opened, tab, onTab, onCheck }: Props): ReactElement {
             <IconButton
               icon="account-question-outline"
               label={t('ask.title')}
-              onPress={() => onCheck(state.filter.barrierId)}
+              onPress={() =>
+                props.navigation.navigate('AccessCheck', {
+                  barrierId: movements.barrierId,
+                })
+              }
             />
           )}
           {tab === 'movements' && (
@@ -74,17 +44,14 @@ function History({ opened, tab, onTab, onCheck }: Props): ReactElement {
         </>
       }
     >
-      <HistoryTabs value={tab} onChange={onTab} />
+      <HistoryTabs value={tab} onChange={filter.setTab} />
       {tab === 'movements' ? (
-        <MovementsTab {...state} />
+        <MovementsTab {...filter} />
       ) : (
-        <ActivityTab barrierId={state.filter.barrierId} />
+        <ActivityTab {...filter} />
       )}
       {exporting && (
-        <ExportDialog
-          filter={state.filter}
-          onClose={() => setExporting(false)}
-        />
+        <ExportDialog filter={movements} onClose={() => setExporting(false)} />
       )}
     </Screen>
   );
