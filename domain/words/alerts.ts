@@ -117,7 +117,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
     },
     dropped: {
       passages: 'Durchfahrten',
-      denials: 'Ablehnungen',
+      denials: 'Abweisungen',
       alarms: 'Alarme',
       from: 'ab',
       to: 'bis',

@@ -8,6 +8,7 @@ import {
   alertDetail,
   alertTitle,
 } from '../../../../domain/words/alerts';
+import { phrases } from '../../../../domain/words/phrases';
 import { useApiMutation, useErrorWords } from '../../../shared/api';
 import {
   Badge,
@@ -17,6 +18,7 @@ import {
   Row,
   StatusCard,
   Text,
+  TitleRow,
 } from '../../../shared/components';
 import { useCan, useLanguage, useSiteTime } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
@@ -43,20 +45,15 @@ export const AlertCard = memo(function AlertCardContent({
       tone={alert.state === 'cleared' ? 'faint' : look.tone}
       accessibilityLabel={`${title}, ${alert.name}`}
     >
-      <Row wrap>
-        <Text variant="strong" style={styles.title}>
-          {title}
-        </Text>
+      <TitleRow title={title}>
         <Badge
           {...look}
           label={ALERT_WORDS[language].severity[alert.severity]}
         />
-      </Row>
+      </TitleRow>
       <Text variant="small">{alertDetail(alert, language)}</Text>
       <Text variant="small" tone="soft" figures>
-        {[time.dateTime(alert.at), alert.by, alert.note]
-          .filter(Boolean)
-          .join(' · ')}
+        {phrases(time.dateTime(alert.at), alert.by, alert.note)}
       </Text>
       {alert.suppressed && (
         <IconText icon="email-off-outline">{t('suppressed')}</IconText>
@@ -131,6 +128,5 @@ function SourceButton({
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexShrink: 1 },
   actions: { justifyContent: 'flex-end' },
 });

@@ -8,6 +8,7 @@ import {
   type Recipient,
 } from '../../../../domain/recipient';
 import { ALERT_WORDS } from '../../../../domain/words/alerts';
+import { phrases } from '../../../../domain/words/phrases';
 import { useApiMutation, useErrorWords } from '../../../shared/api';
 import {
   Button,
@@ -59,12 +60,10 @@ export function RecipientCard({
       <IconRow
         icon={channel === 'email' ? 'email-outline' : 'message-text-outline'}
         title={address}
-        detail={[
+        detail={phrases(
           severities.join(', '),
           recipient.isServiceProvider && t('recipients.provider'),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        )}
       />
       <IconText {...STATUS_LOOK[status]}>
         {t(`recipients.status.${status}`, {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Group } from '../../../../domain/group';
 import { EMERGENCY_WORDS } from '../../../../domain/words/emergencies';
+import { phrases } from '../../../../domain/words/phrases';
 import { IconRow } from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
 import { useSite, type SiteState } from '../../../store/site';
@@ -31,9 +32,7 @@ export function GroupRow({
       icon={lock ? 'shield-lock' : 'select-group'}
       tone={lock ? 'danger' : 'glow'}
       title={group.name}
-      detail={[lock && words[lock], summarise(group)]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={phrases(lock && words[lock], summarise(group))}
       onPress={onPress}
     />
   );

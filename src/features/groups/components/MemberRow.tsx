@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Row, StatusCard, Text } from '../../../shared/components';
+import { StatusCard, TitleRow } from '../../../shared/components';
 import { useBarrier } from '../../../store/site';
 import { StateBadge, stateWord } from '../../commands';
 
@@ -20,14 +19,9 @@ export const MemberRow = memo(function Member({
       accessibilityLabel={`${barrier.name}, ${stateWord(t, barrier)}`}
       onPress={() => onPress(id)}
     >
-      <Row spread>
-        <Text variant="strong" style={styles.name}>
-          {barrier.name}
-        </Text>
+      <TitleRow title={barrier.name}>
         <StateBadge barrier={barrier} />
-      </Row>
+      </TitleRow>
     </StatusCard>
   );
 });
-
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });

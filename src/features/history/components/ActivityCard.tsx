@@ -2,12 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ActivityEntry } from '../../../../domain/activity';
+import { phrases } from '../../../../domain/words/phrases';
 import {
   Column,
   IconDisc,
   Row,
   StatusCard,
   Text,
+  TitleRow,
 } from '../../../shared/components';
 import { useLanguage, useSiteTime } from '../../../shared/hooks';
 import { describeActivity, describeChange } from '../utils/describeActivity';
@@ -21,29 +23,24 @@ function ActivityCardView({ entry, names }: Props): ReactElement {
   const { t } = useTranslation('history');
   const wording = { t, time: useSiteTime(), language: useLanguage(), names };
   const { icon, tone, what, outcome } = describeActivity(entry, wording);
-  const about = [
+  const about = phrases(
     entry.name,
     entry.userName &&
       (entry.name
         ? t('activity.by', { name: entry.userName })
         : entry.userName),
     entry.note,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return (
     <StatusCard>
       <Row gap={12} style={styles.top}>
         <IconDisc icon={icon} tone={tone} size={36} />
         <Column gap={2} style={styles.fill}>
-          <Row style={styles.top}>
-            <Text variant="strong" style={styles.fill}>
-              {what}
-            </Text>
+          <TitleRow title={what}>
             <Text variant="small" tone="soft" figures>
               {wording.time.seconds(entry.at)}
             </Text>
-          </Row>
+          </TitleRow>
           {about ? (
             <Text variant="small" tone="soft">
               {about}

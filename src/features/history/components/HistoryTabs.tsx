@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../../shared/components';
 import { palette, space, TOUCH } from '../../../shared/constants/theme';
+import { useIsWide } from '../../../shared/hooks';
 
 const TABS = ['movements', 'activity'] as const;
-export type HistoryTab = (typeof TABS)[number];
+type HistoryTab = (typeof TABS)[number];
 
 interface Props {
   value: HistoryTab;
@@ -14,6 +15,7 @@ interface Props {
 
 export function HistoryTabs({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation('history');
+  const wide = useIsWide();
   return (
     <View role="tablist" style={styles.tabs}>
       {TABS.map(tab => (
@@ -23,7 +25,11 @@ export function HistoryTabs({ value, onChange }: Props): ReactElement {
           role="tab"
           aria-selected={tab === value}
           onPress={() => onChange(tab)}
-          style={[styles.tab, tab === value && styles.chosen]}
+          style={[
+            styles.tab,
+            wide && styles.wideTab,
+            tab === value && styles.chosen,
+          ]}
         >
           <Text variant="strong" tone={tab === value ? 'glow' : 'soft'}>
             {t(`tab.${tab}`)}
@@ -37,19 +43,21 @@ export function HistoryTabs({ value, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   tabs: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     marginTop: -12,
     marginBottom: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: palette.line,
   },
   tab: {
-    flex: 1,
-    maxWidth: 200,
+    flexGrow: 1,
+    paddingHorizontal: space.xs,
     minHeight: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,
     borderBottomColor: palette.transparent,
   },
+  wideTab: { flexGrow: 0, minWidth: 200 },
   chosen: { borderBottomColor: palette.glow },
 });

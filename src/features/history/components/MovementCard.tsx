@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Movement } from '../../../../domain/movement';
-import { Row, StatusCard, Text } from '../../../shared/components';
+import { phrases } from '../../../../domain/words/phrases';
+import { StatusCard, Text, TitleRow } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
 import { useMovementWords } from '../hooks/useMovementWords';
 import { useToday } from '../hooks/useToday';
@@ -28,13 +28,11 @@ function MovementCardView({
   const who = words.whoOf(movement);
   const when =
     hideDate || time.day(at) === today ? time.seconds(at) : time.dateTime(at);
-  const where = [
+  const where = phrases(
     !hideBarrier && movement.barrierName,
     direction !== 'none' && words.direction[direction],
     words.method[movement.method],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const outcome = words.outcomeOf(movement);
   return (
     <StatusCard
@@ -42,15 +40,12 @@ function MovementCardView({
       onPress={onPress && (() => onPress(movement.id))}
       accessibilityLabel={[who, when, where, outcome].join(', ')}
     >
-      <Row spread>
-        <Text variant="strong" numberOfLines={1} style={styles.who}>
-          {who}
-        </Text>
+      <TitleRow title={who}>
         <Text variant="small" tone="soft" figures>
           {when}
         </Text>
-      </Row>
-      <Text variant="small" tone="soft" numberOfLines={2}>
+      </TitleRow>
+      <Text variant="small" tone="soft">
         {where}
       </Text>
       <Outcome result={result}>{outcome}</Outcome>
@@ -59,7 +54,3 @@ function MovementCardView({
 }
 
 export const MovementCard = memo(MovementCardView);
-
-const styles = StyleSheet.create({
-  who: { flex: 1 },
-});

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Movement } from '../../../../domain/movement';
+import { phrases } from '../../../../domain/words/phrases';
 import { Text, Touchable } from '../../../shared/components';
 import { palette, space, TOUCH } from '../../../shared/constants/theme';
 import { useSiteTime } from '../../../shared/hooks';
@@ -23,13 +24,7 @@ export function MovementTableHead(): ReactElement {
   return (
     <View aria-hidden style={[styles.row, styles.head]}>
       {COLUMNS.map(column => (
-        <Text
-          key={column}
-          variant="label"
-          tone="faint"
-          numberOfLines={1}
-          style={styles[column]}
-        >
+        <Text key={column} variant="label" tone="faint" style={styles[column]}>
           {t(`column.${column}`)}
         </Text>
       ))}
@@ -50,9 +45,7 @@ function MovementRowView({ movement, onPress }: Props): ReactElement {
   const method = words.method[movement.method];
   const who = words.whoOf(movement);
   const outcome = words.outcomeOf(movement);
-  const where = [movement.barrierName, direction, method]
-    .filter(Boolean)
-    .join(' · ');
+  const where = phrases(movement.barrierName, direction, method);
   return (
     <Touchable
       wash
@@ -63,7 +56,7 @@ function MovementRowView({ movement, onPress }: Props): ReactElement {
       <Text variant="small" tone="soft" figures style={styles.time}>
         {when}
       </Text>
-      <Text variant="small" numberOfLines={2} style={styles.barrier}>
+      <Text variant="small" style={styles.barrier}>
         {movement.barrierName}
       </Text>
       <Text variant="small" tone="soft" style={styles.direction}>
@@ -72,7 +65,7 @@ function MovementRowView({ movement, onPress }: Props): ReactElement {
       <Text variant="small" tone="soft" style={styles.method}>
         {method}
       </Text>
-      <Text variant="small" numberOfLines={2} style={[styles.who, styles.bold]}>
+      <Text variant="small" style={[styles.who, styles.bold]}>
         {who}
       </Text>
       <View style={styles.reason}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MovementDetail } from '../../../../domain/movement';
 import { SECOND } from '../../../../domain/time';
+import { phrases } from '../../../../domain/words/phrases';
 import { useApiQuery } from '../../../shared/api';
 import { DockingSheet, IconText, Loaded } from '../../../shared/components';
 import { useLiveMessage, useSiteTime } from '../../../shared/hooks';
@@ -46,17 +47,17 @@ function Why({
     const who = shown.method === 'cloud' ? null : words.nameOf(shown);
     const name = who ?? barrierName;
     const fits = name.length <= LONGEST_NAME_IN_TITLE;
-    const about = [
-      !fits && who,
-      barrierName,
-      `${time.date(at)}, ${time.seconds(at)}`,
-      plate && holderName,
-    ];
     return {
       title: fits
         ? t(who ? `why.${result}` : `why.barrier_${result}`, { name })
         : t(`why.it_${result}`),
-      subtitle: about.filter(Boolean).join(' · '),
+      // The time leads, since long names are cut off.
+      subtitle: phrases(
+        `${time.date(at)}, ${time.seconds(at)}`,
+        barrierName,
+        !fits && who,
+        plate && holderName,
+      ),
     };
   }
 

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Movement } from '../../../../domain/movement';
 import { capitalised } from '../../../../domain/text';
 import { MOVEMENT_WORDS } from '../../../../domain/words/movements';
+import { phrases } from '../../../../domain/words/phrases';
 import { useLanguage } from '../../../shared/hooks';
 
-export type Who = Pick<
+type Who = Pick<
   Movement,
   | 'method'
   | 'holderName'
@@ -15,7 +16,7 @@ export type Who = Pick<
   | 'permissionId'
 > &
   Partial<Pick<Movement, 'userName'>>;
-export type Outcome = Pick<Movement, 'result' | 'reasonCode'> &
+type Outcome = Pick<Movement, 'result' | 'reasonCode'> &
   Partial<Pick<Movement, 'note' | 'undelivered'>>;
 
 export type MovementWords = (typeof MOVEMENT_WORDS)['en'] & {
@@ -42,9 +43,7 @@ export function useMovementWords(): MovementWords {
       classOf,
       nameOf,
       whoOf: who =>
-        [nameOf(who), who.plate && who.holderName]
-          .filter(Boolean)
-          .join(' · ') ||
+        phrases(nameOf(who), who.plate && who.holderName) ||
         (who.vehicleClass
           ? classOf(who.vehicleClass)
           : t(`nameless.${who.method}`)),
@@ -56,7 +55,7 @@ export function useMovementWords(): MovementWords {
           reasonCode === 'emergency_passage';
         if (byHand)
           return [capitalised(reason), note].filter(Boolean).join(': ');
-        return [`${lead}: ${reason}`, note].filter(Boolean).join(' · ');
+        return phrases(`${lead}: ${reason}`, note);
       },
     };
   }, [t, words]);

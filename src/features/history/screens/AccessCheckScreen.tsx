@@ -7,6 +7,7 @@ import {
   accessQuestion,
 } from '../../../../domain/movement';
 import { VEHICLE_CLASSES } from '../../../../domain/vocabulary';
+import { phrases } from '../../../../domain/words/phrases';
 import { useApiMutation, useErrorWords } from '../../../shared/api';
 import {
   Button,
@@ -150,11 +151,11 @@ function AnswerSheet({
       title={t(`ask.${answer.result}`, {
         reason: words.reason[answer.reasonCode],
       })}
-      subtitle={[
-        words.whoOf(answer),
-        answer.barrierName,
+      subtitle={phrases(
         time.dateTime(answer.at),
-      ].join(' · ')}
+        answer.barrierName,
+        words.whoOf(answer),
+      )}
     >
       <CheckList movement={answer} />
       <Text variant="caption" tone="faint">

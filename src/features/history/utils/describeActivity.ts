@@ -4,6 +4,7 @@ import { instant } from '../../../../domain/fields';
 import { SECOND } from '../../../../domain/time';
 import type { Language } from '../../../../domain/vocabulary';
 import { describeAutomatic } from '../../../../domain/words/automatic';
+import { phrases } from '../../../../domain/words/phrases';
 import type { IconName } from '../../../shared/components';
 import type { Tone } from '../../../shared/constants/theme';
 import type { SiteTime } from '../../../shared/utils/siteTimeFormat';
@@ -43,13 +44,11 @@ function command(
     (t(`commands:reservedOutput.${outputName}`, { defaultValue: '' }) ||
       outputLabel ||
       outputName);
-  const what = [
+  const what = phrases(
     [t(`commands:action.${action}.word`), output].filter(Boolean).join(': '),
     durationSeconds && time.duration(durationSeconds * SECOND),
     drill && t('activity.drill'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   if (status === 'done')
     return {
       icon: 'gesture-tap-button',

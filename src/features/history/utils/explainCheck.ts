@@ -5,8 +5,9 @@ import {
   isSecret,
 } from '../../../../domain/access/credentials';
 import type { AccessAnswer, Movement } from '../../../../domain/movement';
-import type { WeeklyWindow } from '../../../../domain/schedule';
 import { DAY } from '../../../../domain/time';
+import { phrases } from '../../../../domain/words/phrases';
+import { patternInWords, patternsOf } from '../../../shared/forms';
 import type { SiteTime } from '../../../shared/utils/siteTimeFormat';
 import type { MovementWords } from '../hooks/useMovementWords';
 
@@ -43,24 +44,6 @@ function validity(
   return validTo && at >= validTo
     ? t('check.validity.ended', facts(validTo))
     : t('check.validity.starts', facts(validFrom));
-}
-
-/** Days with the same hours are named together, Monday first. */
-function windowsInWords(
-  windows: readonly WeeklyWindow[],
-  time: SiteTime,
-): string {
-  const days = new Map<string, string[]>();
-  for (const { day, start, end } of [...windows].sort(
-    (a, b) => (a.day || 7) - (b.day || 7),
-  )) {
-    const hours = `${start}–${end}`;
-    days.set(hours, [...(days.get(hours) ?? []), time.weekday(day, 'short')]);
-  }
-  return Array.from(
-    days,
-    ([hours, names]) => `${names.join(', ')} ${hours}`,
-  ).join('; ');
 }
 
 function credential(
@@ -123,7 +106,11 @@ export function factsOf(
         check.passed
           ? 'check.weekly_window.within'
           : 'check.weekly_window.only',
-        { windows: windowsInWords(check.windows, time) },
+        {
+          windows: patternsOf(check.windows)
+            .map(pattern => patternInWords(pattern, time.weekday))
+            .join('; '),
+        },
       );
     case 'coverage':
       if (check.groupName)
@@ -133,7 +120,7 @@ export function factsOf(
         { name: movement.barrierName },
       );
     case 'vehicle_class':
-      return [
+      return phrases(
         check.required &&
           t('check.vehicle_class.required', {
             required: words.classOf(check.required),
@@ -141,9 +128,7 @@ export function factsOf(
         check.seen
           ? t('check.vehicle_class.seen', { seen: words.classOf(check.seen) })
           : t('check.vehicle_class.unseen'),
-      ]
-        .filter(Boolean)
-        .join(' · ');
+      );
     case 'barrier_lock':
       return (
         [
@@ -155,9 +140,10 @@ export function factsOf(
           .join(': ') || null
       );
     case 'operator':
-      return [t(`commands:action.${check.action}.word`), movement.userName]
-        .filter(Boolean)
-        .join(' · ');
+      return phrases(
+        t(`commands:action.${check.action}.word`),
+        movement.userName,
+      );
     case 'hub':
     case 'delivery':
       return t(`onSite.${movement.reasonCode}`, {

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Barrier } from '../../../../domain/barrier';
+import { phrases } from '../../../../domain/words/phrases';
 import { Column, IconRow } from '../../../shared/components';
 import { useBarrier } from '../../../store/site';
 import { useWords } from '../hooks/useWords';
 import { labelOf } from '../utils/outputs';
-import { fewNames, phrases, type Words } from '../utils/words';
+import { fewNames, type Words } from '../utils/words';
 import { ConvoyRow } from './ConvoyRow';
 import { NightRow } from './NightRow';
 import { WaitingVehicle } from './WaitingVehicle';

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import type { Barrier } from '../../../../domain/barrier';
+import { phrases } from '../../../../domain/words/phrases';
 import { Column, IconRow, Toggle } from '../../../shared/components';
 import { useNow } from '../../../shared/hooks';
 import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
 import { useWords } from '../hooks/useWords';
 import { MODE_ICONS } from '../utils/outputs';
 import { convoyRequest, scopeOf } from '../utils/requests';
-import { nextChange, phrases, stateWord, whoAndWhen } from '../utils/words';
+import { nextChange, stateWord, whoAndWhen } from '../utils/words';
 
 export function ConvoyRow({ barrier }: { barrier: Barrier }): ReactElement {
   const words = useWords();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Barrier } from '../../../../domain/barrier';
 import { MANUAL_EXIT } from '../../../../domain/outputs';
-import { Column, IconRow } from '../../../shared/components';
+import { Column, IconRow, SectionLabel } from '../../../shared/components';
 import { useCan, useGroups } from '../../../shared/hooks';
 import { useBarriers } from '../../../store/site';
 import { useWords } from '../hooks/useWords';
@@ -58,6 +58,7 @@ export function GroupModeRows({
 
   return (
     <Column gap="sm">
+      <SectionLabel>{t('title')}</SectionLabel>
       <NightTally scope={scope} />
       <TallyRow
         icon={MODE_ICONS.manualExit}

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import type { Barrier } from '../../../../domain/barrier';
 import { isForcedOff } from '../../../../domain/policy/intent';
 import { SECOND } from '../../../../domain/time';
+import { phrases } from '../../../../domain/words/phrases';
 import { Button, Column, IconRow } from '../../../shared/components';
 import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
 import { useWords } from '../hooks/useWords';
 import { labelOf, OUTPUT_ICONS, type Output } from '../utils/outputs';
 import { outputRequest, scopeOf } from '../utils/requests';
-import { phrases } from '../utils/words';
 import { SwitchRow } from './SwitchRow';
 
 interface Props {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Barrier } from '../../../../domain/barrier';
+import { phrases } from '../../../../domain/words/phrases';
 import { Button, Column, IconRow } from '../../../shared/components';
 import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
 import { useWords } from '../hooks/useWords';
-import { phrases, whoAndWhen, type Words } from '../utils/words';
+import { whoAndWhen, type Words } from '../utils/words';
 
 /** Why a barrier in an open window is not being held open. */
 function obstacle(words: Words, { intent, lock }: Barrier): string | null {

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Barrier } from '../../../../domain/barrier';
 import type { SwitchIntent } from '../../../../domain/policy/intent';
-import { Button, IconRow, Text, Toggle } from '../../../shared/components';
-import { space } from '../../../shared/constants/theme';
+import { phrases } from '../../../../domain/words/phrases';
+import { Button, Column, IconRow, Toggle } from '../../../shared/components';
 import { useNow } from '../../../shared/hooks';
 import type { IconName } from '../../../shared/platform/Icon';
 import {
@@ -16,7 +15,8 @@ import {
 import { useWords } from '../hooks/useWords';
 import { relayCaveat } from '../utils/relayReport';
 import { resumeRequest, scopeOf } from '../utils/requests';
-import { phrases, switchText } from '../utils/words';
+import { switchText } from '../utils/words';
+import { RowRemark } from './RowRemark';
 
 interface Props {
   barrier: Barrier;
@@ -64,7 +64,7 @@ export function SwitchRow({
     intent.cause !== 'night';
 
   return (
-    <View style={styles.rows}>
+    <Column>
       <IconRow
         icon={icon}
         title={title}
@@ -92,12 +92,14 @@ export function SwitchRow({
       />
       {children}
       {intent.overriding && (
-        <View style={styles.aside}>
-          <Text variant="small" tone="glow" style={styles.asideText}>
-            {intent.overrideUntil
+        <RowRemark
+          tone="glow"
+          text={
+            intent.overrideUntil
               ? t('resume.until', { time: time.moment(intent.overrideUntil) })
-              : t('resume.untilRelease')}
-          </Text>
+              : t('resume.untilRelease')
+          }
+        >
           {gate.visible && (
             <Button
               compact
@@ -112,13 +114,13 @@ export function SwitchRow({
               }
             />
           )}
-        </View>
+        </RowRemark>
       )}
       {stuckOff && gate.visible && (
-        <View style={styles.aside}>
-          <Text variant="small" tone="soft" style={styles.asideText}>
-            {t(relay.on === null ? 'relay.mayBeOn' : 'relay.mayComeOn')}
-          </Text>
+        <RowRemark
+          tone="soft"
+          text={t(relay.on === null ? 'relay.mayBeOn' : 'relay.mayComeOn')}
+        >
           <Button
             compact
             kind="outline"
@@ -127,16 +129,10 @@ export function SwitchRow({
             disabled={!idle}
             onPress={() => flow.ask(request(false))}
           />
-        </View>
+        </RowRemark>
       )}
       <CommandDialog flow={flow} />
       {!awaitsRelay && <CommandProgress flow={flow} />}
-    </View>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { gap: space.sm },
-  aside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  asideText: { flex: 1 },
-});

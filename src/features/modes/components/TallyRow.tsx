@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { phrases } from '../../../../domain/words/phrases';
 import { Button, Column, IconRow, Row } from '../../../shared/components';
 import type { IconName } from '../../../shared/platform/Icon';
 import {
@@ -8,7 +9,7 @@ import {
   type CommandRequest,
 } from '../../commands';
 import { useWords } from '../hooks/useWords';
-import { phrases } from '../utils/words';
+import { RowRemark } from './RowRemark';
 
 interface Props {
   icon: IconName;
@@ -68,7 +69,11 @@ export function TallyRow({
           )
         }
       />
-      {gate.visible && resume && button(t('resume.action'), resume)}
+      {resume && (
+        <RowRemark tone="glow" text={t('tally.byHand')}>
+          {gate.visible && button(t('resume.action'), resume)}
+        </RowRemark>
+      )}
       <CommandFlow flow={flow} />
     </Column>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, Text, toast } from '../../../shared/components';
+import { Button, Icon, Row, Text, toast } from '../../../shared/components';
 import { palette, radii, space } from '../../../shared/constants/theme';
 import { useNow } from '../../../shared/hooks';
 import { useBarrier } from '../../../store/site';
@@ -53,7 +53,7 @@ export function WaitingVehicle({
 
   return (
     <View style={styles.card}>
-      <View style={styles.row}>
+      <Row wrap style={styles.row}>
         <Icon name="car" size={22} color={palette.warn} />
         <View style={styles.words}>
           {named && <Text variant="strong">{name}</Text>}
@@ -71,7 +71,7 @@ export function WaitingVehicle({
             onPress={letOut}
           />
         )}
-      </View>
+      </Row>
       {gate.visible && gate.reason !== null && (
         <Text variant="small" tone="soft">
           {gate.reason}
@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: palette.sheet,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  row: { justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

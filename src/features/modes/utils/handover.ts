@@ -4,11 +4,13 @@ import type {
   TimedIntent,
 } from '../../../../domain/policy/intent';
 import { capitalised } from '../../../../domain/text';
+import { EMERGENCY_WORDS } from '../../../../domain/words/emergencies';
+import { phrases } from '../../../../domain/words/phrases';
 import type { Tone } from '../../../shared/constants/theme';
 import type { IconName } from '../../../shared/platform/Icon';
 import { labelOf, MODE_ICONS, OUTPUT_ICONS } from './outputs';
 import { relayCaveat } from './relayReport';
-import { phrases, whoAndWhen, type Words } from './words';
+import { whoAndWhen, type Words } from './words';
 
 export interface HandoverItem {
   icon: IconName;
@@ -46,7 +48,8 @@ function barrierItems(
     emergency && {
       icon: 'shield-lock',
       tone: 'danger',
-      title: t('handover.emergency'),
+      title:
+        EMERGENCY_WORDS[words.language][emergency.drill ? 'drill' : 'lock'],
       detail: phrases(
         markText(words, {
           by: null,

@@ -78,7 +78,7 @@ export function outputRequest(
   const input = switching(scope, output.name, on);
   const moves = namesakes.some(each => each.movesBarrier);
   const caution = moves ? `${t('output.moves')} ` : '';
-  if (output.kind === 'pulse' && on) {
+  if (on && namesakes.every(each => each.kind === 'pulse')) {
     return {
       input,
       title: t('output.askPulse', {

@@ -4,17 +4,14 @@ import type {
   TimedIntent,
 } from '../../../../domain/policy/intent';
 import { HOUR, MINUTE, SECOND } from '../../../../domain/time';
+import type { Language } from '../../../../domain/vocabulary';
+import { phrases } from '../../../../domain/words/phrases';
 import type { SiteTime } from '../../../shared/utils/siteTimeFormat';
 
 export interface Words {
   t: TFunction<'modes'>;
   time: SiteTime;
-}
-
-export function phrases(
-  ...parts: (string | false | null | undefined)[]
-): string {
-  return parts.filter(Boolean).join(' · ');
+  language: Language;
 }
 
 export function stateWord({ t }: Words, on: boolean): string {

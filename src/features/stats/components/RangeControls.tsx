@@ -46,7 +46,7 @@ export function RangeControls({
         />
       </ChipRow>
       {period === 'custom' && (
-        <Row>
+        <Row wrap>
           {(['from', 'to'] as const).map(end => (
             <View key={end} style={styles.date}>
               <DateInput
@@ -73,4 +73,6 @@ export function RangeControls({
   );
 }
 
-const styles = StyleSheet.create({ date: { flex: 1, maxWidth: 240 } });
+const styles = StyleSheet.create({
+  date: { flexGrow: 1, flexBasis: 150, maxWidth: 240 },
+});
