@@ -194,6 +194,10 @@ test('filters and search narrow the list, and the export follows them', async ({
 
   await choose(page, 'Result', 'Denied');
   await expect(page.getByText('No movements match')).toBeVisible();
+  // All but the search comes back.
+  await page.reload();
+  await expect(rows(page)).toHaveText([/North gate.*M-AB-77/]);
+  await page.getByRole('searchbox').fill('b xy');
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await expect(rows(page)).toHaveCount(5);
 });
