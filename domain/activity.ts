@@ -19,12 +19,13 @@ export function activityKindsFor(role: Role): ActivityKind[] {
     : ['command', 'automatic'];
 }
 
+/** Of a list, `from` holds only the items removed and `to` those added. Of a secret, both are null. */
 export const fieldChange = z.object({
   field: z.string(),
-  from: z.string().nullable(),
-  to: z.string().nullable(),
-  /** The field is a list: `from` holds only the items removed, and `to` those added. */
-  list: z.literal(true).optional(),
+  /** Which item of a list changed within, such as an output. */
+  item: z.string().optional(),
+  from: z.unknown(),
+  to: z.unknown(),
 });
 export type FieldChange = z.infer<typeof fieldChange>;
 

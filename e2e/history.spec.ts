@@ -392,3 +392,64 @@ test('in German, a grant that the hub did not carry out turns into a denial whil
   );
   await screenshot(page, 'history-de', [PHONE, TABLET]);
 });
+
+test("the values of an edit are in the reader's language, and typed text stays as typed", async ({
+  page,
+  site,
+}) => {
+  const { put, post } = site.admin.ok;
+  const { id } = await permit(site, 'Van 4', 'plate', 'B-XY-123');
+  await put(`/permissions/${id}`, {
+    holderName: 'true',
+    vehicleClass: 'truck',
+    credentials: [{ method: 'plate', value: 'B-XY-124' }],
+    weeklyWindows: [1, 2, 3].map(day => ({
+      day,
+      start: '07:00',
+      end: '24:00',
+    })),
+  });
+  const door = `/barriers/${site.barrier('Lobby door').id}`;
+  const lamp = { name: 'lamp', label: 'Hoflicht', kind: 'latch' };
+  await put(door, {
+    type: 'gate',
+    panicTarget: { site: true },
+    night: { from: 'sunset', to: '06:00' },
+    outputs: [lamp],
+  });
+  await put(door, {
+    panicTarget: { groupId: site.group('Perimeter').id },
+    outputs: [{ ...lamp, inEmergency: 'on' }],
+  });
+  const schedule = await post('/schedules', {
+    name: 'Werktage',
+    timezone: ZONE,
+    windows: [],
+    exceptions: [],
+  });
+  await put(`/schedules/${schedule.id}`, {
+    exceptions: [{ date: '2030-12-24', mode: 'access_only' }],
+  });
+  await put(`/users/${site.viewer.id}`, { role: 'service' });
+
+  await signIn(page, site, 'admin', {
+    path: 'history?tab=activity&kind=edit',
+    language: 'de',
+  });
+  await expect(page.getByText(/→|entfernt|hinzugefügt/)).toHaveText([
+    'Rolle: Betrachter → Dienstleister',
+    'Ausnahmen: 24. Dez. 2030 (Nur mit Berechtigung) hinzugefügt',
+    'Paniktaster sperrt: Gesamter Standort → Perimeter',
+    'Hoflicht, bei Notfallsperre: Unverändert → Immer ein',
+    'Typ: Tür → Tor',
+    'Paniktaster sperrt: (leer) → Gesamter Standort',
+    'Nacht, von: (leer) → Sonnenuntergang',
+    'Nacht, bis: (leer) → 06:00',
+    'Ausgänge: Hoflicht hinzugefügt',
+    'Inhaber: Van 4 → true',
+    'Zugangsmittel: Kennzeichen B-XY-123 entfernt',
+    'Zugangsmittel: Kennzeichen B-XY-124 hinzugefügt',
+    'Wochenfenster: Mo–Mi 07:00–24:00 hinzugefügt',
+    'Fahrzeugklasse: (leer) → Lkw',
+  ]);
+});

@@ -254,7 +254,7 @@ test('the activity log says who changed what, and keeps edits from operators', a
       userName: 'Site admin',
       changes: [
         { field: 'secret', from: null, to: null },
-        { field: 'targets', from: 'North gate', to: 'South gate' },
+        { field: 'targets', from: ['North gate'], to: ['South gate'] },
       ],
     },
     { action: 'created', name: 'Delivery van 4' },

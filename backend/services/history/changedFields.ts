@@ -2,34 +2,42 @@ import { isDeepStrictEqual } from 'node:util';
 import type { FieldChange } from '../../../domain/activity';
 
 const SECRET_FIELD = /password|secret|hash|digest|token|key$/i;
-const MAX_VALUE_LENGTH = 500;
 
 function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function describe(value: unknown): string {
-  if (Array.isArray(value)) return value.map(describe).join('; ');
-  if (!isRecord(value)) return String(value);
-  return Object.entries(value)
-    .filter(([, each]) => each !== null && each !== undefined)
-    .map(([field, each]) => `${field} ${describe(each)}`)
-    .join(', ');
-}
-
-function shown(value: unknown): string | null {
-  const text = value === null ? '' : describe(value);
-  return text.length > MAX_VALUE_LENGTH
-    ? `${text.slice(0, MAX_VALUE_LENGTH)}…`
-    : text || null;
+function isNamed(value: unknown): value is { name: string; label?: string } {
+  return isRecord(value) && typeof value.name === 'string';
 }
 
 function without(list: unknown[], others: unknown[]): unknown[] {
-  const known = new Set(others.map(describe));
-  return list.filter(item => !known.has(describe(item)));
+  const identity = (item: unknown): string =>
+    JSON.stringify(isNamed(item) ? item.name : item);
+  const known = new Set(others.map(identity));
+  return list.filter(item => !known.has(identity(item)));
 }
 
-/** What differs, by dotted path. Of a list only the items removed and added; of a secret only that it changed. */
+/** The items removed and added, and what changed within one that kept its name, such as an output. */
+function changedItems(
+  field: string,
+  before: unknown[],
+  after: unknown[],
+): FieldChange[] {
+  const [from, to] = [without(before, after), without(after, before)];
+  const within = after.filter(isNamed).flatMap(item => {
+    const old = before.filter(isNamed).find(({ name }) => name === item.name);
+    return changedFields(old ?? item, item, `${field}.`).map(change => ({
+      ...change,
+      item: item.label ?? item.name,
+    }));
+  });
+  return from.length + to.length > 0
+    ? [{ field, from, to }, ...within]
+    : within;
+}
+
+/** What differs, by dotted path. Of a secret, only that it changed. */
 export function changedFields(
   before: object,
   after: object,
@@ -48,18 +56,12 @@ export function changedFields(
       ];
       if (isDeepStrictEqual(from, to)) return [];
       if (SECRET_FIELD.test(key)) return [{ field, from: null, to: null }];
-      if (isRecord(from) && isRecord(to))
+      if (Array.isArray(from) && Array.isArray(to))
+        return changedItems(field, from, to);
+      // An object of one field, such as a panic target, is a single value.
+      if (isRecord(from) && isRecord(to) && Object.keys(to).length > 1)
         return changedFields(from, to, `${field}.`);
-      if (Array.isArray(from) && Array.isArray(to)) {
-        const [removed, added] = [
-          shown(without(from, to)),
-          shown(without(to, from)),
-        ];
-        return removed || added
-          ? [{ field, from: removed, to: added, list: true }]
-          : [];
-      }
-      return [{ field, from: shown(from), to: shown(to) }];
+      return [{ field, from, to }];
     },
   );
 }

@@ -2,8 +2,6 @@ import { isSecret } from '../../../domain/access/credentials';
 import { toIso } from '../../../domain/time';
 import type { StoredPermission } from './storedPermission';
 
-const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-
 /** A permission as the activity log compares it. The log shows no value of a field named `secret`. */
 export function loggedView(
   permission: StoredPermission,
@@ -12,20 +10,18 @@ export function loggedView(
   return {
     holderName: permission.holderName,
     holderKind: permission.holderKind,
-    credentials: permission.credentials.map(({ method, value, revoked }) =>
-      [method, !isSecret(method) && value, revoked && '(revoked)']
-        .filter(Boolean)
-        .join(' '),
-    ),
+    credentials: permission.credentials.map(({ method, value, revoked }) => ({
+      method,
+      value: isSecret(method) ? null : value,
+      revoked,
+    })),
     secret: permission.credentials
       .filter(({ method }) => isSecret(method))
       .map(({ key }) => key),
     targets: permission.targets.map(target => nameOf(target) ?? target),
     validFrom: toIso(permission.validFrom),
     validTo: toIso(permission.validTo),
-    weeklyWindows: permission.weeklyWindows.map(
-      ({ day, start, end }) => `${WEEKDAYS[day] ?? day} ${start}–${end}`,
-    ),
+    weeklyWindows: permission.weeklyWindows,
     vehicleClass: permission.vehicleClass,
     anyOfClass: permission.anyOfClass,
     revoked: permission.revoked,

@@ -38,8 +38,9 @@ const REWRITERS: Record<
     // The only trace of a credential that was taken off a permission before it was ever read.
     for (const change of detail.changes ?? []) {
       if (change.field !== 'credentials') continue;
-      change.from &&= note(change.from);
-      change.to &&= note(change.to);
+      const credentials = [change.from, change.to].flat();
+      for (const each of credentials as { value: string | null }[])
+        each.value &&= note(each.value);
     }
     return JSON.stringify(detail);
   },

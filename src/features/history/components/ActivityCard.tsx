@@ -12,7 +12,9 @@ import {
   TitleRow,
 } from '../../../shared/components';
 import { useLanguage, useSiteTime } from '../../../shared/hooks';
-import { describeActivity, describeChange } from '../utils/describeActivity';
+import { useMovementWords } from '../hooks/useMovementWords';
+import { describeActivity } from '../utils/describeActivity';
+import { describeChanges } from '../utils/describeChange';
 
 interface Props {
   entry: ActivityEntry;
@@ -21,7 +23,13 @@ interface Props {
 
 function ActivityCardView({ entry, names }: Props): ReactElement {
   const { t } = useTranslation('history');
-  const wording = { t, time: useSiteTime(), language: useLanguage(), names };
+  const wording = {
+    t,
+    time: useSiteTime(),
+    language: useLanguage(),
+    words: useMovementWords(),
+    names,
+  };
   const { icon, tone, what, outcome } = describeActivity(entry, wording);
   const about = phrases(
     entry.name,
@@ -51,9 +59,9 @@ function ActivityCardView({ entry, names }: Props): ReactElement {
               {outcome}
             </Text>
           ) : null}
-          {entry.changes.map(change => (
-            <Text key={change.field} variant="small">
-              {describeChange(change, wording)}
+          {describeChanges(entry, wording).map((line, index) => (
+            <Text key={index} variant="small">
+              {line}
             </Text>
           ))}
         </Column>

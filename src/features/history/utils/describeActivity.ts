@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ActivityEntry, FieldChange } from '../../../../domain/activity';
-import { instant } from '../../../../domain/fields';
+import type { ActivityEntry } from '../../../../domain/activity';
 import { SECOND } from '../../../../domain/time';
 import type { Language } from '../../../../domain/vocabulary';
 import { describeAutomatic } from '../../../../domain/words/automatic';
@@ -9,11 +8,13 @@ import type { IconName } from '../../../shared/components';
 import type { Tone } from '../../../shared/constants/theme';
 import type { SiteTime } from '../../../shared/utils/siteTimeFormat';
 import { commandReasonText } from '../../commands';
+import type { MovementWords } from '../hooks/useMovementWords';
 
 export interface ActivityWording {
   t: TFunction;
   time: SiteTime;
   language: Language;
+  words: MovementWords;
   names: ReadonlyMap<string, string>;
 }
 
@@ -24,8 +25,6 @@ export interface DescribedActivity {
   /** How it ended, or what caused it. */
   outcome?: string;
 }
-
-const ANY_ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 function command(
   {
@@ -101,31 +100,4 @@ export function describeActivity(
         }),
       };
   }
-}
-
-export function describeChange(
-  { field, from, to, list }: FieldChange,
-  { t, time, names }: ActivityWording,
-): string {
-  const label = field
-    .split('.')
-    .map(part => t(`activity.field.${part}`, { defaultValue: part }))
-    .join(', ');
-  function shown(value: string | null): string {
-    if (value === null) return t('activity.nothing');
-    if (value === 'true' || value === 'false') return t(`activity.${value}`);
-    return instant.safeParse(value).success
-      ? time.full(value)
-      : value.replace(ANY_ID, id => names.get(id) ?? t('activity.deleted'));
-  }
-  if (list) {
-    const items = [
-      from && t('activity.removed', { items: shown(from) }),
-      to && t('activity.added', { items: shown(to) }),
-    ];
-    return `${label}: ${items.filter(Boolean).join(' · ')}`;
-  }
-  return from === null && to === null
-    ? t('activity.secretChanged', { field: label })
-    : `${label}: ${shown(from)} → ${shown(to)}`;
 }

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { outputIcon, type OutputSetup } from '../../../../domain/outputs';
+import {
+  outputIcon,
+  outputSetup,
+  type OutputSetup,
+} from '../../../../domain/outputs';
 import {
   Chip,
   Column,
@@ -106,10 +110,10 @@ export function OutputFields({
         <FieldFrame label={t('outputSetup.kind')}>
           <Segments
             label={t('outputSetup.kind')}
-            options={[
-              { value: 'latch', label: t('outputSetup.latch') },
-              { value: 'pulse', label: t('output.pulse') },
-            ]}
+            options={outputSetup.shape.kind.options.map(value => ({
+              value,
+              label: t(`outputSetup.kinds.${value}`),
+            }))}
             value={kind}
             onChange={setKind}
           />
