@@ -35,6 +35,8 @@ test('a fault shows on the bell, is acknowledged, and moves to the archive when 
   await expect(fault).toBeHidden();
   await page.getByRole('radio', { name: 'Archive' }).click();
   await expect(fault).toContainText('Ended');
+  await page.reload();
+  await expect(fault).toContainText('Ended');
 });
 
 test('an admin adds recipients, sends a test, and sees which channel is not configured', async ({

@@ -41,6 +41,8 @@ test("a viewer on the other side of the world sees the site's days and hours, fo
   await page.getByText('Other dates').click();
   await page.getByLabel('First day').fill(addDays(today, -365));
   await expect(totals).toContainText('Granted17');
+  await page.reload();
+  await expect(totals).toContainText('Granted17');
   await screenshot(page, 'statistics-year');
   await page.getByLabel('First day').fill(addDays(today, -366));
   await expect(page.getByText('Choose at most 366 days')).toBeVisible();

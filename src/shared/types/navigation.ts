@@ -1,7 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { ActivityKind } from '../../../domain/activity';
+import type { MovementFilter } from '../../../domain/movement';
 import type { Ability } from '../../../domain/roles';
-import type { MovementResult } from '../../../domain/vocabulary';
+import type { StatsRange } from '../../../domain/stats';
 
 type Edit = { id?: string } | undefined;
 
@@ -11,16 +13,7 @@ export type Routes = {
   SignIn: { instanceId: string };
   SiteMap: { barrierId?: string } | undefined;
   History:
-    | {
-        barrierId?: string;
-        groupId?: string;
-        permissionId?: string;
-        q?: string;
-        from?: string;
-        result?: MovementResult;
-        tab?: string;
-      }
-    | undefined;
+    (MovementFilter & { tab?: 'activity'; kind?: ActivityKind }) | undefined;
   AccessCheck: { barrierId?: string } | undefined;
   NightAndOutputs: { barrierId: string };
   NightSetup: { barrierId: string; groupId?: string };
@@ -39,10 +32,10 @@ export type Routes = {
   Controller: { id: string };
   ControllerForm: Edit;
   BarrierForm: { id?: string; controllerId?: string } | undefined;
-  Alerts: undefined;
+  Alerts: { tab?: 'active' | 'archive' } | undefined;
   Recipients: undefined;
   RecipientForm: Edit;
-  Statistics: undefined;
+  Statistics: (Partial<StatsRange> & { days?: string }) | undefined;
   Privacy: undefined;
   Settings: undefined;
   SiteSettings: undefined;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Alert } from '../../../../domain/alert';
 import { usePagedQuery } from '../../../shared/api';
@@ -16,12 +16,14 @@ import { AlertCard } from '../components/AlertCard';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
 const TABS = ['active', 'archive'] as const;
+type Tab = (typeof TABS)[number];
 
 export function AlertsScreen({
   navigation,
+  route,
 }: ScreenProps<'Alerts'>): ReactElement {
   const { t } = useTranslation('alerts');
-  const [tab, setTab] = useState<(typeof TABS)[number]>('active');
+  const tab = route.params?.tab === 'archive' ? 'archive' : 'active';
   const alerts = usePagedQuery<Alert>('/alerts', {
     archived: tab === 'archive',
   });
@@ -43,11 +45,11 @@ export function AlertsScreen({
         )
       }
     >
-      <Segments
+      <Segments<Tab>
         label={t('title')}
         options={TABS.map(value => ({ value, label: t(`${value}.tab`) }))}
         value={tab}
-        onChange={setTab}
+        onChange={next => navigation.setParams({ tab: next })}
       />
       <PagedList
         key={tab}

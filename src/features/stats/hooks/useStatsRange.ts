@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { addDays, siteDateOf } from '../../../../domain/siteTime';
 import {
   problemWithRange,
@@ -6,7 +5,8 @@ import {
   type StatsRange,
 } from '../../../../domain/stats';
 import { MINUTE } from '../../../../domain/time';
-import { useNow } from '../../../shared/hooks';
+import { useNow, useSiteTime } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
 
 /** Days that end today. */
 export const PERIODS = [7, 1, 30, 90, 366] as const;
@@ -24,26 +24,30 @@ export interface RangeChoice {
   chooseBarrier: (id: string | undefined) => void;
 }
 
-export function useStatsRange(zone: string): RangeChoice {
-  const today = siteDateOf(useNow(MINUTE), zone);
-  const [choice, setChoice] = useState<Exclude<Period, 'custom'> | Dates>(
-    PERIODS[0],
-  );
-  const [barrierId, chooseBarrier] = useState<string>();
-  const dates =
-    typeof choice === 'number'
-      ? { from: addDays(today, 1 - choice), to: today }
-      : choice;
-  const range = { ...dates, barrierId };
+/** Kept in the route, so that a reload or a link brings it back. */
+export function useStatsRange({
+  route,
+  navigation,
+}: ScreenProps<'Statistics'>): RangeChoice {
+  const today = siteDateOf(useNow(MINUTE), useSiteTime().zone);
+  const { days, from, to, barrierId } = route.params ?? {};
+  const custom = from !== undefined || to !== undefined;
+  const length = PERIODS.find(each => `${each}` === days) ?? PERIODS[0];
+  const range = custom
+    ? { from: from ?? '', to: to ?? '', barrierId }
+    : { from: addDays(today, 1 - length), to: today, barrierId };
 
   return {
-    period: typeof choice === 'number' ? choice : 'custom',
+    period: custom ? 'custom' : length,
     range,
     problem: statsRange.safeParse(range).success
       ? problemWithRange(range)?.message
       : 'Choose both days',
-    choosePeriod: period => setChoice(period === 'custom' ? dates : period),
-    chooseDates: changed => setChoice({ ...dates, ...changed }),
-    chooseBarrier,
+    choosePeriod: period =>
+      navigation.replaceParams(
+        period === 'custom' ? range : { days: `${period}`, barrierId },
+      ),
+    chooseDates: dates => navigation.setParams(dates),
+    chooseBarrier: id => navigation.setParams({ barrierId: id }),
   };
 }

@@ -4,16 +4,19 @@ import type { Stats } from '../../../../domain/stats';
 import { STATS_WORDS } from '../../../../domain/words/stats';
 import { useApiQuery, useProblemWords } from '../../../shared/api';
 import { Loaded, Notice, Screen } from '../../../shared/components';
-import { useLanguage, useSiteName, useSiteTime } from '../../../shared/hooks';
+import { useLanguage, useSiteName } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/types/navigation';
 import { ExportButtons } from '../components/ExportButtons';
 import { RangeControls } from '../components/RangeControls';
 import { StatsReport } from '../components/StatsReport';
 import { useStatsRange } from '../hooks/useStatsRange';
 
-export function StatisticsScreen(): ReactElement {
+export function StatisticsScreen(
+  props: ScreenProps<'Statistics'>,
+): ReactElement {
   const { t } = useTranslation('stats');
   const problemWords = useProblemWords();
-  const choice = useStatsRange(useSiteTime().zone);
+  const choice = useStatsRange(props);
   const { range, problem } = choice;
   const query = useApiQuery<Stats>(
     '/stats',
