@@ -82,6 +82,13 @@ test('an admin adds a controller, connects its hub with the saved file, adds a b
     ).toBeVisible();
     await expect(page.getByText(key)).toHaveCount(0);
     await expect.poll(() => hub.connected).toBe(false);
+
+    await button(page, 'Back').click();
+    const leaving = page.getByRole('dialog', { name: /^Leave without saving/ });
+    await button(leaving, 'Cancel').click();
+    await button(page, 'I have saved the key').click();
+    await button(page, 'Back').click();
+    await expect(page.getByText('Depot hub')).toBeVisible();
   } finally {
     await hub.stop();
   }

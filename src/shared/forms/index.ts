@@ -8,6 +8,7 @@ export { NumberField, PasswordField, TextField } from './TextFields';
 export { DateField, DateInput, DateTimeField, TimeField } from './TimeFields';
 export { TimeZoneField } from './TimeZoneField';
 export { useField } from './useField';
+export { useLeaveGuard } from './useLeaveGuard';
 export { useZodForm } from './useZodForm';
 export { WeekGrid } from './weekly/WeekGrid';
 export { WeeklyWindowsField } from './weekly/WeeklyWindowsField';

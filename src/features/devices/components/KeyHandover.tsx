@@ -1,31 +1,35 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { hubFileFor } from '../../../../domain/hubFileTemplate';
-import { useApi } from '../../../shared/api';
+import { useApi, useApiMutation } from '../../../shared/api';
 import {
   Button,
   Column,
+  Confirmation,
   Notice,
   SectionLabel,
   StatusCard,
   Text,
 } from '../../../shared/components';
+import { useLeaveGuard } from '../../../shared/forms';
 import { saveText } from '../../../shared/platform/files';
 
 const FILE_NAME = 'site.yaml';
 
+interface Props {
+  hubKey: string;
+  onKept: () => void;
+}
+
 /** The backend keeps only a hash of the key, so this is the one time that it can be read. */
-export function KeyHandover({ hubKey }: { hubKey: string }): ReactElement {
+export function KeyHandover({ hubKey, onKept }: Props): ReactElement {
   const { t } = useTranslation('devices');
   const text = hubFileFor({ backendUrl: useApi().baseUrl, key: hubKey });
-  const [unsaved, setUnsaved] = useState(false);
-  const save = (): void => {
-    setUnsaved(false);
-    saveText({ fileName: FILE_NAME, mimeType: 'application/yaml', text }).catch(
-      () => setUnsaved(true),
-    );
-  };
+  const file = useApiMutation(() =>
+    saveText({ fileName: FILE_NAME, mimeType: 'application/yaml', text }),
+  );
+  const guard = useLeaveGuard(!file.isSuccess);
   return (
     <Column>
       <Notice tone="warn" icon="key-variant">
@@ -52,9 +56,25 @@ export function KeyHandover({ hubKey }: { hubKey: string }): ReactElement {
         kind="outline"
         icon="download"
         label={t('key.save')}
-        onPress={save}
+        onPress={file.mutate}
       />
-      {unsaved && <Notice tone="danger">{t('key.notSaved')}</Notice>}
+      {file.isError && <Notice tone="danger">{t('key.notSaved')}</Notice>}
+      <Button
+        label={t('key.kept')}
+        onPress={() => {
+          guard.allow();
+          onKept();
+        }}
+      />
+      <Confirmation
+        danger
+        visible={guard.asking}
+        title={t('key.leaveQuestion')}
+        message={t('key.leaveEffect')}
+        confirmLabel={t('key.leave')}
+        onConfirm={guard.leave}
+        onCancel={guard.stay}
+      />
     </Column>
   );
 }

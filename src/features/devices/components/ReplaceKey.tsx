@@ -19,7 +19,10 @@ export function ReplaceKey({
     api => api.post<ControllerWithKey>(`/controllers/${controller.id}/key`),
     { invalidates: ['controllers'], onSuccess: () => setAsking(false) },
   );
-  if (replacement.data) return <KeyHandover hubKey={replacement.data.key} />;
+  if (replacement.data)
+    return (
+      <KeyHandover hubKey={replacement.data.key} onKept={replacement.reset} />
+    );
   return (
     <>
       <Button

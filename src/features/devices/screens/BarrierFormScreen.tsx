@@ -137,10 +137,7 @@ export function BarrierFormScreen({
   const { id, controllerId = '' } = route.params ?? {};
   const title = t(id ? 'barrier.edit' : 'barrier.add');
   return (
-    <LoadedForm<Barrier>
-      title={title}
-      path={id && `/barriers/${encodeURIComponent(id)}`}
-    >
+    <LoadedForm<Barrier> title={title} path={id && `/barriers/${id}`}>
       {barrier => (
         <BarrierForm
           title={title}

@@ -6,7 +6,7 @@ import {
   type ControllerWithKey,
 } from '../../../../domain/controller';
 import { useApi } from '../../../shared/api';
-import { Button, Screen } from '../../../shared/components';
+import { Screen } from '../../../shared/components';
 import {
   FormScreen,
   LoadedForm,
@@ -66,18 +66,14 @@ export function ControllerFormScreen({
         title={created.name}
         subtitle={t('controller.added')}
         width="narrow"
-        footer={<Button label={t('key.kept')} onPress={proceed} />}
       >
-        <KeyHandover hubKey={created.key} />
+        <KeyHandover hubKey={created.key} onKept={proceed} />
       </Screen>
     );
   }
   const title = t(id ? 'controller.rename' : 'controller.add');
   return (
-    <LoadedForm<Controller>
-      title={title}
-      path={id && `/controllers/${encodeURIComponent(id)}`}
-    >
+    <LoadedForm<Controller> title={title} path={id && `/controllers/${id}`}>
       {controller => (
         <NameForm
           title={title}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Controller } from '../../../../domain/controller';
-import { useApiQuery } from '../../../shared/api';
+import { hasCode, useApiQuery } from '../../../shared/api';
 import {
   Column,
   DeleteButton,
@@ -54,15 +54,16 @@ export function ControllerScreen({
 }: ScreenProps<'Controller'>): ReactElement {
   const { t } = useTranslation('devices');
   const administers = useCan('administer');
-  const path = `/controllers/${encodeURIComponent(id)}`;
+  const path = `/controllers/${id}`;
   const query = useApiQuery<Controller>(path);
   return (
     <Screen
       title={query.data?.name ?? t('controller.title')}
-      subtitle={t('controller.title')}
+      subtitle={query.data && t('controller.title')}
       width="narrow"
       actions={
-        administers && (
+        administers &&
+        !hasCode(query.error, 'not_found') && (
           <IconButton
             icon="pencil-outline"
             label={t('controller.rename')}

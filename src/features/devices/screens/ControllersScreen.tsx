@@ -60,6 +60,7 @@ export function ControllersScreen({
     <Screen
       title={t('title')}
       subtitle={useSiteName()}
+      width="narrow"
       scroll={false}
       footer={add && listed && <Button icon="plus" {...add} />}
     >
