@@ -6,6 +6,7 @@ import { palette } from '../constants/theme';
 import { useIsCovered } from '../hooks/layout';
 import { Modal } from '../platform/Modal';
 import { KeyboardSpace, ScreenTopContext } from './KeyboardSpace';
+import { useIsOverlaid } from './overlaid';
 
 interface Props {
   /** Names the dialog. */
@@ -15,20 +16,21 @@ interface Props {
 }
 
 /** A scrim over the screen, which leaves the strips above it bright. Escape, Android's Back and a tap outside close it. */
-export function Overlay({
-  label,
-  onClose,
-  children,
-}: Props): ReactElement | null {
+export function Overlay(props: Props): ReactElement | null {
+  return useIsCovered() ? null : <Scrim {...props} />;
+}
+
+function Scrim({ label, onClose, children }: Props): ReactElement {
+  const overlaid = useIsOverlaid();
   const top = useContext(ScreenTopContext);
   const { left, right } = useSafeAreaInsets();
-  if (useIsCovered()) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={overlaid}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
