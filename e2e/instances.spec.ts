@@ -120,6 +120,9 @@ test('a link to a screen that the role lacks, or with a broken id, opens the map
   site,
 }) => {
   await signIn(page, site, 'service', { path: 'permissions' });
+  await expect(page.locator('#announcements')).toHaveText(
+    'Your role cannot open that screen.',
+  );
   await expect(pin(page, 'North gate')).toBeVisible();
   await button(page, 'Menu').click();
   await expect(button(page, /^Alerts/).last()).toBeVisible();

@@ -10,12 +10,13 @@ import { needsSetUp } from '../features/settings';
 import { createQueryClient } from '../shared/api/queryClient';
 import { SessionContext } from '../shared/api/session';
 import type { Session } from '../shared/api/session';
+import { toast } from '../shared/components';
 import { navigationTheme } from '../shared/constants/libraryThemes';
 import type { Routes } from '../shared/types/navigation';
 import { useInstances } from '../store/instances';
 import { AppFrame } from './AppFrame';
 import { linkingFor, stateOfUrl } from './linking';
-import { screensFor } from './screens';
+import { screensFor, SIGNED_IN } from './screens';
 import { startUrl } from './startUp';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -59,8 +60,11 @@ export function Navigator({
 
   // A link to a signed-in screen waits for the sign-in.
   useEffect(() => {
-    if (linked || session) startUrl.current = null;
-  }, [linked, session]);
+    if (!linked && !session) return;
+    if (!linked && stateOfUrl(startUrl.current, linkingFor(SIGNED_IN)))
+      toast(t('notForRole'));
+    startUrl.current = null;
+  }, [linked, session, t]);
 
   return (
     <SessionContext value={session}>

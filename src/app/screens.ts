@@ -17,7 +17,7 @@ import { statsScreens } from '../features/stats';
 import type { ScreenEntry } from '../shared/types/navigation';
 
 const SIGNED_OUT = [...instancesScreens, ...signInScreens];
-const SIGNED_IN = [
+export const SIGNED_IN = [
   ...mapScreens,
   ...historyScreens,
   ...emergencyScreens,

@@ -37,7 +37,10 @@ export function ChoiceField<Values extends FieldValues, Output>({
   look?: 'segments' | 'menu' | 'search';
   noneLabel?: string;
 }): ReactElement {
-  const { value, onChange, error } = useField({ control, name });
+  const { t } = useTranslation();
+  const { value, onChange, ...field } = useField({ control, name });
+  // The schema's words for an empty choice are meant for programs.
+  const error = field.error && value === '' ? t('invalid.choice') : field.error;
   const choice = {
     label,
     options: noneLabel

@@ -81,6 +81,8 @@ export function MenuInput<Value>(props: Props<Value>): ReactElement {
       >
         <Picker
           aria-label={label}
+          // Android's picker passes on only this one.
+          accessibilityLabel={label}
           mode="dropdown"
           dropdownIconColor={palette.textSoft}
           selectedValue={chosen ? String(value) : ''}
