@@ -1,4 +1,11 @@
-import { button, heading, pin, pressByKeyboard, question } from './steps/app';
+import {
+  button,
+  confirm,
+  heading,
+  pin,
+  pressByKeyboard,
+  question,
+} from './steps/app';
 import { expect, expectAccessible, PHONE, signIn, test } from './support';
 import { doubleText, expectTextToFit } from './support/layout';
 import { fillWithLongNames, LONG_NAMES, unbroken } from './support/longNames';
@@ -84,6 +91,37 @@ for (const [area, pathsOf] of Object.entries(AREAS)) {
   });
 }
 
+test('a question over a sheet, and the signed-out screens, are accessible and fit the longest names', async ({
+  page,
+  startSite,
+}) => {
+  const site = await startSite(LONG_NAMES);
+  await fillWithLongNames(site);
+  await page.setViewportSize(PHONE);
+  await signIn(page, site, 'admin', {
+    path: 'permissions',
+    name: unbroken('Instance'),
+  });
+  await button(page, /^Holder/).click();
+  await expect(button(page, 'Revoke permission')).toBeVisible();
+  await doubleText(page);
+  await expectTextToFit(page);
+  await button(page, 'Revoke permission').click();
+  await expect(button(question(page), 'Revoke')).toBeInViewport({ ratio: 1 });
+  await expectTextToFit(page);
+  await expectAccessible(page);
+
+  await page.setViewportSize(NARROWEST);
+  await page.goto(`${site.url}/app/settings`);
+  await button(page, 'Sign out').click();
+  await confirm(page, 'Sign out');
+  await expect(page.getByText('Reachable')).toBeVisible();
+  await expectTextToFit(page);
+  await button(page, /^Instance/).click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expectTextToFit(page);
+});
+
 test("the browser's Back and Forward and a reload keep the place", async ({
   page,
   site,
@@ -100,6 +138,22 @@ test("the browser's Back and Forward and a reload keep the place", async ({
   await page.goBack();
   await page.reload();
   await expect(detail).toBeVisible();
+});
+
+test('a controller that is deleted says so, on an open screen and by its link, and leads back', async ({
+  page,
+  site,
+  allowConsoleErrors,
+}) => {
+  allowConsoleErrors(/status of 404/);
+  const { id } = await site.admin.ok.post('/controllers', { name: 'Quay hub' });
+  await signIn(page, site, 'service', { path: `controllers/${id}` });
+  await expect(page.getByText('Never connected')).toBeVisible();
+  await site.admin.ok.delete(`/controllers/${id}`);
+  await expect(page.getByText('This no longer exists')).toBeVisible();
+  await page.reload();
+  await button(page, 'Go back').click();
+  await expect(pin(page, 'North gate')).toBeVisible();
 });
 
 test('an operator opens a barrier from the list by keyboard alone', async ({

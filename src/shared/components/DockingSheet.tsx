@@ -248,7 +248,7 @@ const styles = StyleSheet.create({
   },
   headWide: { paddingTop: 12 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
-  subtitle: { marginTop: -space.xs, marginRight: 12 },
+  subtitle: { marginRight: 12 },
   handle: {
     alignSelf: 'center',
     width: 40,

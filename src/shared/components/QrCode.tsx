@@ -1,7 +1,11 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modules from 'react-native-qrcode-svg';
 import { palette, radii } from '../constants/theme';
+
+const SIZE = 240;
+/** What a dialog takes of the window's width. */
+const MARGINS = 66;
 
 interface Props {
   value: string;
@@ -10,6 +14,7 @@ interface Props {
 }
 
 export function QrCode({ value, label, ref }: Props): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.frame}>
       <View
@@ -21,7 +26,7 @@ export function QrCode({ value, label, ref }: Props): ReactElement {
       >
         <Modules
           value={value}
-          size={240}
+          size={Math.min(SIZE, width - MARGINS)}
           quietZone={32}
           color={palette.ink}
           backgroundColor={palette.paper}

@@ -36,7 +36,8 @@ export function Strip({
         <Text
           variant="small"
           color={ink}
-          numberOfLines={3}
+          // A strip that leads to the whole text may cut it short.
+          numberOfLines={onPress ? 2 : undefined}
           style={[styles.words, styles.main]}
         >
           {text}

@@ -62,11 +62,10 @@ export const stateColor: Record<BarrierState, string> = {
   offline: palette.neutral,
 };
 
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 export const radii = { sm: 6, md: 12, lg: 20, xl: 24, round: 999 } as const;
 
 export const typeScale = {
-  display: { fontSize: 32, lineHeight: 38, fontWeight: '700' },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },

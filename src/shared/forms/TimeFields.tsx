@@ -136,8 +136,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
     field.error && Number.isNaN(at) ? t('invalid.dateTime') : field.error;
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Row>
-        <View style={styles.date}>
+      <Row wrap>
+        <View style={styles.part}>
           <CalendarBox
             mode="date"
             label={t('dateOf', { label })}
@@ -146,23 +146,25 @@ export function DateTimeField<Values extends FieldValues, Output>({
             onChange={next => enter(next, time || '00:00')}
           />
         </View>
-        <View style={styles.time}>
-          <CalendarBox
-            mode="time"
-            label={t('timeOf', { label })}
-            value={time}
-            invalid={Boolean(error)}
-            onChange={next => enter(date, next)}
-          />
-        </View>
-        {clearable && value !== null && (
-          <IconButton
-            icon="close"
-            tone="soft"
-            label={t('clearOf', { label })}
-            onPress={() => enter('', '')}
-          />
-        )}
+        <Row gap={0} style={styles.part}>
+          <View style={styles.part}>
+            <CalendarBox
+              mode="time"
+              label={t('timeOf', { label })}
+              value={time}
+              invalid={Boolean(error)}
+              onChange={next => enter(date, next)}
+            />
+          </View>
+          {clearable && value !== null && (
+            <IconButton
+              icon="close"
+              tone="soft"
+              label={t('clearOf', { label })}
+              onPress={() => enter('', '')}
+            />
+          )}
+        </Row>
       </Row>
     </FieldFrame>
   );
@@ -171,13 +173,15 @@ export function DateTimeField<Values extends FieldValues, Output>({
 const styles = StyleSheet.create({
   box: { flexDirection: 'column', alignItems: 'stretch' },
   value: {
+    // As wide as its text, so that a row wraps before an hour or a year is cut off.
+    width: 'auto',
     minHeight: 46,
-    paddingHorizontal: 12,
+    paddingLeft: 12,
+    paddingRight: 6,
     borderRadius: radii.sm,
     fontSize: typeScale.body.fontSize,
     color: palette.text,
     backgroundColor: palette.transparent,
   },
-  date: { flex: 5 },
-  time: { flex: 4 },
+  part: { flexGrow: 1, flexShrink: 1 },
 });

@@ -15,6 +15,10 @@ import { space } from '../../../shared/constants/theme';
 import { PasswordField, TextField } from '../../../shared/forms';
 import type { Instance } from '../../../shared/types/instance';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import {
+  INSTANCE_ICONS,
+  shortAddress,
+} from '../../../shared/utils/instanceLook';
 import { useInstance, useInstances } from '../../../store/instances';
 import { useSessionState } from '../../../store/session';
 import { EnrolmentCode } from '../components/EnrolmentCode';
@@ -45,17 +49,12 @@ function SignIn({ instance }: { instance: Instance }): ReactElement {
     <Screen title={t('signIn')} width="narrow">
       <Column gap="md" style={styles.form}>
         <Column gap="xs" style={styles.site}>
-          <IconDisc
-            icon={
-              instance.kind === 'cloud' ? 'cloud-outline' : 'server-network'
-            }
-            size={64}
-          />
-          <Text variant="title" center>
+          <IconDisc icon={INSTANCE_ICONS[instance.kind]} size={64} />
+          <Text variant="title" center numberOfLines={3}>
             {instance.name}
           </Text>
           <Text variant="small" tone="soft" center>
-            {instance.baseUrl.replace('https://', '')}
+            {shortAddress(instance)}
           </Text>
         </Column>
         {resuming ? (

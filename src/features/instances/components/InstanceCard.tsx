@@ -15,6 +15,10 @@ import {
 } from '../../../shared/components';
 import { palette, radii, space } from '../../../shared/constants/theme';
 import type { Instance } from '../../../shared/types/instance';
+import {
+  INSTANCE_ICONS,
+  shortAddress,
+} from '../../../shared/utils/instanceLook';
 import { useReachability } from '../hooks/useReachability';
 
 const LOOKS = {
@@ -53,19 +57,13 @@ export function InstanceCard({
           onPress={onOpen}
           style={({ pressed }) => [styles.main, pressed && styles.pressed]}
         >
-          <IconDisc
-            icon={
-              instance.kind === 'cloud' ? 'cloud-outline' : 'server-network'
-            }
-            size={48}
-          />
+          <IconDisc icon={INSTANCE_ICONS[instance.kind]} size={48} />
           <View style={styles.words}>
             <Text variant="heading" numberOfLines={2}>
               {instance.name}
             </Text>
-            <Text variant="small" tone="soft" numberOfLines={1}>
-              {t(`kind.${instance.kind}`)} ·{' '}
-              {instance.baseUrl.replace('https://', '')}
+            <Text variant="small" tone="soft">
+              {t(`kind.${instance.kind}`)} · {shortAddress(instance)}
             </Text>
             <IconText icon={icon} tone={tone}>
               {t(`reach.${reachability}`)}
@@ -138,13 +136,14 @@ const styles = StyleSheet.create({
   main: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 12,
     padding: 12,
     cursor: 'pointer',
   },
   pressed: { opacity: 0.65 },
-  words: { flex: 1, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
   actions: { flexDirection: 'row', gap: space.xs, paddingLeft: space.xs },
   action: {
     width: 80,

@@ -69,7 +69,7 @@ export function PermissionEditor({ saved, seen }: Props): ReactElement {
     )?.value;
     if (value) return setGenerated({ permission, value });
     toast(t('savedFor', { name: permission.holderName }));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

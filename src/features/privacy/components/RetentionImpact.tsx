@@ -2,32 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   recordKind,
-  retentionQuery,
   type RetentionImpact as Impact,
 } from '../../../../domain/privacy';
 import { useApiQuery } from '../../../shared/api';
 import { Notice } from '../../../shared/components';
-import { useDebounced, useSettings, useSiteTime } from '../../../shared/hooks';
+import { useSiteTime } from '../../../shared/hooks';
 
-/** Says how much would be deleted, if `days` is shorter than the saved retention. */
-export function RetentionImpact({
-  days,
-}: {
-  days: number | null | undefined;
-}): ReactElement | null {
+/** Says how much a retention of `days` would delete. */
+export function RetentionImpact({ days }: { days: number }): ReactElement {
   const { t } = useTranslation('privacy');
   const time = useSiteTime();
-  const saved = useSettings()?.retentionDays ?? 0;
-  const shorter =
-    retentionQuery.safeParse({ days }).success && Number(days) < saved;
-  const settled = useDebounced(days, 300) === days;
-  const { data, isError, refetch } = useApiQuery<Impact>(
-    '/privacy/retention',
-    { days },
-    { enabled: shorter && settled },
-  );
+  const { data, isError, refetch } = useApiQuery<Impact>('/privacy/retention', {
+    days,
+  });
 
-  if (!shorter) return null;
   if (isError)
     return (
       <Notice

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import type { ScheduleInput } from '../../../../domain/schedule';
 import {
   Button,
+  FieldFrame,
   IconButton,
   Row,
   StatusCard,
 } from '../../../shared/components';
 import { space } from '../../../shared/constants/theme';
-import { ChoiceField, DateField, FieldFrame } from '../../../shared/forms';
+import { ChoiceField, DateField } from '../../../shared/forms';
 import { modeOptions } from '../utils/modes';
 
 export function ExceptionsField({
@@ -31,7 +32,7 @@ export function ExceptionsField({
           accessibilityLabel={t('exception', { number: index + 1 })}
           style={styles.card}
         >
-          <Row style={styles.top}>
+          <Row wrap gap="xs" style={styles.top}>
             <View style={styles.date}>
               <DateField
                 control={control}
@@ -69,6 +70,6 @@ export function ExceptionsField({
 
 const styles = StyleSheet.create({
   card: { gap: space.sm },
-  top: { alignItems: 'flex-start' },
-  date: { flex: 1 },
+  top: { alignItems: 'flex-start', justifyContent: 'flex-end' },
+  date: { flexGrow: 1, flexShrink: 1 },
 });

@@ -70,7 +70,7 @@ export function PatternDialog({
           ))}
         </Row>
       </FieldFrame>
-      <Row style={styles.times}>
+      <Row wrap style={styles.times}>
         <View style={styles.half}>
           <TimeInput
             label={t('weekly.start')}
@@ -108,5 +108,5 @@ export function PatternDialog({
 const styles = StyleSheet.create({
   days: { rowGap: 0 },
   times: { alignItems: 'flex-start' },
-  half: { flex: 1 },
+  half: { flexGrow: 1, flexShrink: 1 },
 });
