@@ -16,13 +16,16 @@ const { values } = parseArgs({
   },
 });
 
+function whole(option: 'kills' | 'hubs' | 'seed'): number {
+  if (/^\d+$/.test(values[option])) return Number(values[option]);
+  console.error(`--${option} takes a whole number`);
+  return process.exit(1);
+}
+
 async function main(): Promise<void> {
+  const [kills, hubs, seed] = [whole('kills'), whole('hubs'), whole('seed')];
   const [command, hub] = [bundle(), bundle('soak/hubProcess.ts')];
-  const killing = {
-    hubFile: hub.file,
-    kills: Number(values.kills),
-    seed: Number(values.seed),
-  };
+  const killing = { hubFile: hub.file, kills, seed };
   const faults: Record<string, () => Promise<Findings>> = {
     kills: () => withRig(command.file, rig => killUnderTraffic(rig, killing)),
     // Always on SQLite, where it is the backend that writes the disk.
@@ -30,8 +33,7 @@ async function main(): Promise<void> {
     'stalled-link': () => withRig(command.file, stalledLink),
     'deaf-client': () => withRig(command.file, deafClient),
     'noisy-hub': () => withRig(command.file, noisyHub),
-    reconnect: () =>
-      withRig(command.file, rig => reconnectStorm(rig, Number(values.hubs))),
+    reconnect: () => withRig(command.file, rig => reconnectStorm(rig, hubs)),
   };
 
   for (const name of values.only?.split(',') ?? Object.keys(faults)) {
