@@ -23,8 +23,8 @@ import type { HistoryNeeds } from './needs';
 import { rangeOf } from './paging';
 
 const FOUND_AT_ONCE = 2000;
-/** Few enough that they never hold up a barrier, and are garbage before the heap grows for them. */
-const WRITTEN_AT_ONCE = 200;
+/** Few enough that they never hold up a barrier, and are garbage so soon that V8 keeps them out of its old heap. */
+const WRITTEN_AT_ONCE = 100;
 /** The range may hold a day of 25 hours. */
 const LONGEST_RANGE = MAX_RANGE_DAYS * DAY + HOUR;
 
