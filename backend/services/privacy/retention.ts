@@ -19,7 +19,7 @@ import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from '../stats/counting';
 import type { PrivacyNeeds } from './needs';
 import { PORTION } from './portions';
 
-const PORTIONS_PER_SCRUB = 5;
+const PORTIONS_PER_SCRUB = 20;
 const HOLDERS_PER_STEP = 500;
 
 /** The others are also held elsewhere, so their services delete them. */
@@ -121,7 +121,7 @@ export class Retention {
   private async inPortions(deleteSome: () => Promise<number>): Promise<void> {
     for (let portion = 1; !this.stopped; portion += 1) {
       if ((await deleteSome()) < PORTION) return;
-      // Or SQLite's log fills up, and is copied on the event loop.
+      // Or SQLite's log fills up, and a barrier's commit has to copy it.
       if (portion % PORTIONS_PER_SCRUB === 0) await this.foundation.db.scrub();
     }
   }
