@@ -113,18 +113,25 @@ function onConflict({ kind, table, columns, key }: Batch): string {
 
 const statements = new Map<string, string>();
 
-function statementFor(batch: Batch, count: number, numbered: boolean): string {
+function statementFor(
+  batch: Batch,
+  count: number,
+  database: DatabaseKind,
+): string {
   const { kind, table, columns, key } = batch;
-  const shape = `${kind} ${table} ${columns.join()} ${key.join()} ${count} ${numbered}`;
+  const shape = `${kind} ${table} ${columns.join()} ${key.join()} ${count} ${database}`;
   let sql = statements.get(shape);
   if (!sql) {
+    const numbered = database === 'postgres';
+    // A failure undoes the whole transaction, so SQLite need keep no undo log for the statement.
+    const verb = database === 'sqlite' ? 'insert or fail' : 'insert';
     let position = 0;
     const tuples = Array.from(
       { length: count },
       () =>
         `(${columns.map(() => (numbered ? `$${++position}` : '?')).join()})`,
     );
-    sql = `insert into ${quoted(table)} (${columns.map(quoted).join()}) values ${tuples.join()}${onConflict(batch)}`;
+    sql = `${verb} into ${quoted(table)} (${columns.map(quoted).join()}) values ${tuples.join()}${onConflict(batch)}`;
     statements.set(shape, sql);
   }
   return sql;
@@ -145,7 +152,7 @@ export function statementsOf(batch: Batch, kind: DatabaseKind): Statement[] {
     for (const values of rows.slice(start, start + count))
       parameters.push(...values);
     parts.push({
-      sql: statementFor(batch, count, kind === 'postgres'),
+      sql: statementFor(batch, count, kind),
       parameters,
     });
     start += count;

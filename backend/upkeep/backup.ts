@@ -16,8 +16,6 @@ import { messageOf, StartupError } from '../startupError';
 import { storedCa } from '../tls/certificates';
 import type { BackupHeader, BackupMarker } from './backupFormat';
 
-const CHUNK_LENGTH = 64 * 1024;
-
 function lineOf(value: BackupHeader | BackupMarker | unknown[]): string {
   return `${JSON.stringify(value)}\n`;
 }
@@ -37,20 +35,17 @@ export async function writeBackup(
     source: Upkeep,
     header: BackupHeader,
   ): AsyncGenerator<string> {
-    let chunk = lineOf(header);
+    yield lineOf(header);
     for (const table of await tableNames(source)) {
       if (table === 'migrations') continue;
       const rowsBefore = rows;
-      for await (const row of source.scan(`select * from ${quoted(table)}`)) {
-        if (rows++ === rowsBefore)
-          chunk += lineOf({ table, columns: Object.keys(row) });
-        chunk += lineOf(Object.values(row));
-        if (chunk.length < CHUNK_LENGTH) continue;
-        yield chunk;
-        chunk = '';
+      for await (const page of source.scan(`select * from ${quoted(table)}`)) {
+        if (rows === rowsBefore) yield lineOf({ table, columns: page.columns });
+        rows += page.rows.length;
+        yield page.rows.map(lineOf).join('');
       }
     }
-    yield chunk + lineOf({ rows });
+    yield lineOf({ rows });
   }
 
   try {

@@ -19,6 +19,8 @@ import { storeCa, storedCa } from '../tls/certificates';
 import { backupHeader, backupMarker, type BackupHeader } from './backupFormat';
 
 const ROWS_AT_ONCE = 2048;
+/** Room for the busy pages of every index, which would otherwise be written over and over. */
+const SQLITE_CACHE_KB = 128 * 1024;
 
 async function* valuesIn(file: string): AsyncGenerator<unknown, void> {
   // An error on the way reaches the reader through the last stream.
@@ -84,6 +86,8 @@ async function fill(
     header.migrations.includes(name),
   );
   await applyMigrations(connection, Object.fromEntries(ofThen));
+  if (connection.kind === 'sqlite')
+    await connection.execute(`pragma cache_size = -${SQLITE_CACHE_KB}`);
   const rows = await loadRows(connection, values);
   await applyMigrations(connection);
   if (connection.kind === 'postgres') await connection.execute('analyze');

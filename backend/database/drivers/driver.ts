@@ -40,12 +40,20 @@ export interface Driver extends Connection {
   scrub(): Promise<void>;
 }
 
+export const SCAN_PAGE_ROWS = 1000;
+
+/** At least one row. Arrays, as objects take twice as long to build. */
+export interface ScanPage {
+  columns: string[];
+  rows: unknown[][];
+}
+
 /** A connection that leaves a running backend undisturbed. */
 export interface Upkeep extends Connection {
   /** From here on every read sees the same moment. */
   beginSnapshot(): Promise<unknown>;
   /** The rows of a query, in bounded memory. */
-  scan(sql: string): Iterable<object> | AsyncIterable<object>;
+  scan(sql: string): Iterable<ScanPage> | AsyncIterable<ScanPage>;
 }
 
 const DIALECTS = {

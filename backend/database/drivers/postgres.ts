@@ -4,7 +4,13 @@ import pg from 'pg';
 import { SECOND } from '../../../domain/time';
 import { oneAtATime } from '../../services/oneAtATime';
 import { messageOf, StartupError } from '../../startupError';
-import type { Connection, Driver, Execute, Upkeep } from './driver';
+import {
+  SCAN_PAGE_ROWS,
+  type Connection,
+  type Driver,
+  type Execute,
+  type Upkeep,
+} from './driver';
 
 /** Advisory locks belong to one database, so any fixed number will do. */
 const ACTIVE_BACKEND_LOCK = 0x42414321;
@@ -86,9 +92,13 @@ export async function besidePostgres(url: string): Promise<Upkeep> {
     async *scan(sql) {
       await execute(`declare scan no scroll cursor for ${sql}`);
       for (;;) {
-        const { rows } = await execute('fetch 2000 from scan');
-        if (rows.length === 0) break;
-        yield* rows as object[];
+        const { rows } = await execute(`fetch ${SCAN_PAGE_ROWS} from scan`);
+        const [first] = rows;
+        if (!first) break;
+        yield {
+          columns: Object.keys(first),
+          rows: (rows as object[]).map(Object.values),
+        };
       }
       await execute('close scan');
     },

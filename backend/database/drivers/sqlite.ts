@@ -4,7 +4,12 @@ import Sqlite from 'better-sqlite3';
 import { makePrivateFolder, OWNER_ONLY } from '../../files';
 import { StartupError } from '../../startupError';
 import { createCheckpoints } from './checkpoints';
-import type { Connection, Driver, Upkeep } from './driver';
+import {
+  SCAN_PAGE_ROWS,
+  type Connection,
+  type Driver,
+  type Upkeep,
+} from './driver';
 import { CACHED_STATEMENTS, createThread } from './sqliteThread';
 
 const WRITER_PRAGMAS = [
@@ -66,7 +71,16 @@ export function besideSqlite(dataDir: string): Upkeep {
   return {
     ...connection,
     beginSnapshot: () => connection.execute('begin'),
-    scan: sql => database.prepare<[], object>(sql).iterate(),
+    *scan(sql) {
+      const statement = database.prepare<[], unknown[]>(sql).raw();
+      const columns = statement.columns().map(column => column.name);
+      const rows: unknown[][] = [];
+      for (const row of statement.iterate()) {
+        if (rows.push(row) === SCAN_PAGE_ROWS)
+          yield { columns, rows: rows.splice(0) };
+      }
+      if (rows.length > 0) yield { columns, rows };
+    },
   };
 }
 
@@ -104,7 +118,7 @@ export function openSqlite(dataDir: string): Driver {
   const background = createThread(
     file,
     {},
-    { pragmas: WRITER_PRAGMAS, wrote: checkpoints.wrote },
+    { pragmas: WRITER_PRAGMAS, wrote: checkpoints.wrote, eager: true },
   );
 
   return {

@@ -34,6 +34,8 @@ export const CACHED_STATEMENTS = 500;
 interface Extras {
   pragmas?: readonly string[];
   wrote?(rows: number): void;
+  /** Start the thread now, so that its first query need not wait for it. */
+  eager?: boolean;
 }
 
 interface Answer {
@@ -47,14 +49,14 @@ interface Waiter {
   reject(error: unknown): void;
 }
 
-/** Answers queries in order, off the event loop. The thread starts with the first one. */
+/** Answers queries in order, off the event loop. The thread starts with the first. */
 export function createThread(
   file: string,
   options: Options,
-  { pragmas = [], wrote }: Extras = {},
+  { pragmas = [], wrote, eager }: Extras = {},
 ): Connection {
   const waiting: Waiter[] = [];
-  let worker: Worker | undefined;
+  let worker = eager ? start() : undefined;
   let closed = false;
 
   function start(): Worker {
