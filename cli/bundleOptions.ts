@@ -6,8 +6,11 @@ export const commandBundle = {
   bundle: true,
   splitting: true,
   packages: 'external',
-  // Kysely is compiled in, as loading its 250 files took a quarter of the backend's start.
-  alias: { kysely: './node_modules/kysely/dist/esm/index.js' },
+  // These are compiled in, as loading their 300 files took a third of the backend's start.
+  alias: {
+    kysely: './node_modules/kysely/dist/esm/index.js',
+    'libphonenumber-js/min': './node_modules/libphonenumber-js/min/index.js',
+  },
   platform: 'node',
   format: 'esm',
   target: 'node20',

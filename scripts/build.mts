@@ -40,7 +40,13 @@ async function buildCommand(): Promise<void> {
     entryPoints: { 'barrier-access': 'cli/main.ts' },
     outdir: 'dist',
   });
-  await cp('node_modules/kysely/LICENSE', 'dist/LICENSE.kysely');
+  // Of the packages that are compiled in.
+  for (const licence of [
+    'kysely/LICENSE',
+    'libphonenumber-js/LICENSE',
+    'libphonenumber-js/LICENSE.Apache',
+  ])
+    await cp(join('node_modules', licence), join('dist/licences', licence));
 }
 
 await rm('dist', { recursive: true, force: true });
