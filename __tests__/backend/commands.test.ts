@@ -140,6 +140,7 @@ describe('a command for one barrier', () => {
       barrierId,
     });
     await site.wait(12_000);
+    await site.ended(close.id);
     const hold = await site.operator.ok.post('/commands', {
       action: 'open',
       barrierId,
