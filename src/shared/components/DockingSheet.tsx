@@ -1,10 +1,7 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  PanResponder,
-  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -20,18 +17,16 @@ import {
 } from '../constants/theme';
 import { useDismissKey } from '../hooks/dismissKey';
 import { useIsCovered, useIsWide } from '../hooks/layout';
+import { KeyboardSpace } from './KeyboardSpace';
 import { Row } from './Layout';
 import { Overlay } from './Overlay';
 import { IconButton } from './RoundButton';
 import { Text } from './Text';
+import { useSheetDrag } from './useSheetDrag';
 
-/** How far a drag must go to close the sheet, or to raise it. */
-const DRAG_STEP = 60;
-const SLIDE_IN = 40;
 const FULL_SHARE = 0.94;
 /** A window as low as a phone on its side, or as one that is zoomed in. */
 const LOW_BELOW = 520;
-const useNativeDriver = Platform.OS !== 'web';
 
 interface Props {
   visible: boolean;
@@ -57,7 +52,11 @@ export function DockingSheet(props: Props): ReactElement | null {
       <Panel {...props} />
     </Overlay>
   ) : (
-    <Panel {...props} />
+    <View style={styles.over}>
+      <KeyboardSpace>
+        <Panel {...props} />
+      </KeyboardSpace>
+    </View>
   );
 }
 
@@ -77,7 +76,7 @@ function Panel({
   const low = useWindowDimensions().height < LOW_BELOW;
   const covered = useIsCovered();
   const insets = useSafeAreaInsets();
-  const { offset, raised, handlers } = useDrag(onClose);
+  const { offset, raised, handlers } = useSheetDrag(onClose);
   useDismissKey(!modal && !covered, onClose);
 
   const share = raised || low ? FULL_SHARE : heightShare;
@@ -101,7 +100,6 @@ function Panel({
   return (
     <View
       style={[
-        modal ? styles.fill : styles.over,
         styles.stage,
         wide && styles.stageWide,
         wide && side === 'left' && styles.stageLeft,
@@ -170,52 +168,15 @@ function Panel({
   );
 }
 
-interface Drag {
-  offset: Animated.Value;
-  raised: boolean;
-  handlers: ReturnType<typeof PanResponder.create>['panHandlers'];
-}
-
-function useDrag(onClose: () => void): Drag {
-  const [offset] = useState(() => new Animated.Value(SLIDE_IN));
-  const [raised, setRaised] = useState(false);
-  const latest = useRef({ onClose, raised });
-  useEffect(() => {
-    latest.current = { onClose, raised };
-  });
-
-  const { settle, handlers } = useMemo(() => {
-    const rest = (): void =>
-      Animated.timing(offset, {
-        toValue: 0,
-        duration: 140,
-        useNativeDriver,
-      }).start();
-    const { panHandlers } = PanResponder.create({
-      onMoveShouldSetPanResponder: (_, { dy }) => Math.abs(dy) > space.sm,
-      onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(dy, 0)),
-      onPanResponderTerminate: rest,
-      onPanResponderRelease: (_, { dy }) => {
-        if (dy > DRAG_STEP && !latest.current.raised) latest.current.onClose();
-        else if (Math.abs(dy) > DRAG_STEP) setRaised(dy < 0);
-        rest();
-      },
-    });
-    return { settle: rest, handlers: panHandlers };
-  }, [offset]);
-  useEffect(settle, [settle]);
-
-  return { offset, raised, handlers };
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // The body gives way first, down to a few lines; only then does the footer scroll.
   middle: { flexGrow: 0, flexShrink: 1e6, minHeight: 72 },
   end: { flexGrow: 0, flexShrink: 1 },
   grow: { flexGrow: 1 },
-  over: { ...StyleSheet.absoluteFill },
+  over: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   stage: {
+    flex: 1,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     pointerEvents: 'box-none',

@@ -22,8 +22,6 @@ export interface ScreenFrameProps {
   width?: keyof typeof WIDTHS;
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
-  /** Lies over the content, as a sheet does. */
-  overlay?: ReactNode;
   children?: ReactNode;
 }
 
@@ -34,7 +32,6 @@ export function Screen({
   scroll = true,
   width = 'normal',
   footer,
-  overlay,
   children,
 }: ScreenFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -109,7 +106,6 @@ export function Screen({
             <View style={[column, styles.footerContent]}>{footer}</View>
           </View>
         ) : null}
-        {overlay}
       </View>
     </KeyboardSpace>
   );
