@@ -11,6 +11,7 @@ import { CommandFlow } from './CommandFlow';
 type Action = 'open' | 'close' | 'lock' | 'unlock';
 
 const KEEP_OPEN_SECONDS = [null, 600, 3600, 14_400];
+
 /** Open, Close, and Lock or Unlock. A group has both, as its members may differ. */
 export function CommandButtons({
   target,
@@ -19,7 +20,7 @@ export function CommandButtons({
 }): ReactElement | null {
   const { t } = useTranslation('commands');
   const barrierId = 'barrierId' in target ? target.barrierId : null;
-  const barrier = useBarrier(barrierId ?? '');
+  const barrier = useBarrier(barrierId);
   const wide = useIsWide();
   const flow = useCommandFlow();
   const gate = useCommandGate(barrierId);
@@ -64,7 +65,7 @@ export function CommandButtons({
         {barrier && button(barrier.intent.locked ? 'unlock' : 'lock')}
       </Row>
       {!barrier && (
-        <Row>
+        <Row wrap>
           {button('lock')}
           {button('unlock')}
         </Row>

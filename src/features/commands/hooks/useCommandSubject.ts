@@ -9,7 +9,7 @@ export function useCommandSubject(input: CommandInput): {
   output: string;
 } {
   const { t } = useTranslation('commands');
-  const barrier = useBarrier(input.barrierId ?? '');
+  const barrier = useBarrier(input.barrierId);
   const group = useGroups().find(({ id }) => id === input.groupId);
   const siteName = useSiteName();
   const outputName = input.outputName ?? '';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { lockedBy } from '../../../../domain/words/emergencies';
 import {
   Badge,
@@ -17,6 +18,7 @@ import {
   useNow,
   useSiteTime,
 } from '../../../shared/hooks';
+import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import { useIsLive } from '../../../store/site';
 import { CommandProgress, useCommandFlow } from '../../commands';
 import { useLocks, useMembers, type StandingLock } from '../hooks/useLocks';
@@ -44,6 +46,8 @@ function LockSheet({
   const live = useIsLive();
   // Fixed as it opens: a change remounts the sheet, and turning a tablet would lose what was typed.
   const [modal] = useState(!useIsWide());
+  const panel = useRef<View>(null);
+  usePanelFocus(panel, lock.key);
   const flow = useCommandFlow();
   const { cancel } = flow;
   // "End the drill?" must not release a lock that has turned real meanwhile.
@@ -56,7 +60,7 @@ function LockSheet({
     ago: time.ago(lock.since, now),
   };
 
-  return (
+  const sheet = (
     <DockingSheet
       modal={modal}
       visible
@@ -117,6 +121,13 @@ function LockSheet({
       )}
     </DockingSheet>
   );
+  return modal ? (
+    sheet
+  ) : (
+    <View ref={panel} style={styles.panel}>
+      {sheet}
+    </View>
+  );
 }
 
 /** It stays open through a release, to say which members are still locked on site. */
@@ -140,3 +151,7 @@ export function EmergencySheet(): ReactElement | null {
     <LockSheet key={last.key} lock={last} locks={locks} />
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  panel: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Barrier } from '../../../../domain/barrier';
 import type { Emergency } from '../../../../domain/emergency';
 import { Button, ChoiceDialog, Column, Row } from '../../../shared/components';
+import { useIsWide } from '../../../shared/hooks';
 import {
   CommandDialog,
   useCommandGate,
@@ -24,6 +25,7 @@ export function LockActions({
 }: Props): ReactElement | null {
   const { t } = useTranslation('emergency');
   const gate = useCommandGate();
+  const wide = useIsWide();
   const [choosing, setChoosing] = useState(false);
   if (!gate.visible) return null;
 
@@ -43,9 +45,10 @@ export function LockActions({
 
   return (
     <Column>
-      <Row>
+      <Row wrap>
         <Button
           grow
+          stacked={!wide}
           kind="outline"
           icon="refresh"
           label={t('askAgain')}
@@ -61,6 +64,7 @@ export function LockActions({
         />
         <Button
           grow
+          stacked={!wide}
           kind="outline"
           icon="ambulance"
           label={t('letThrough')}

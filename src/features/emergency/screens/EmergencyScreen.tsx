@@ -52,7 +52,7 @@ function Record({ record }: { record: EmergencyRecord }): ReactElement {
           {t('unsecuredAtRelease', { names: summarise(unsecured) })}
         </Notice>
       )}
-      <Row>
+      <Row wrap>
         {!record.releasedAt && (
           <Button
             grow

@@ -10,3 +10,7 @@ export const useEmergencySheet = create<SheetState>(() => ({ lockKey: null }));
 export function showLock(lockKey: string | null): void {
   useEmergencySheet.setState({ lockKey });
 }
+
+export function useIsLockSheetOpen(): boolean {
+  return useEmergencySheet(sheet => sheet.lockKey !== null);
+}

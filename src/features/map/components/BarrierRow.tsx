@@ -10,11 +10,13 @@ import { SignDots } from './SignDots';
 
 export const DISC = 36;
 
+/** From the widest: a column for each fact; type and groups under the name; only the state under it. */
+export type RowShape = 'columns' | 'twoLines' | 'nameAndState';
+
 interface Props {
   id: string;
   height: number;
-  /** Room for the type, groups and controller in columns of their own. */
-  roomy: boolean;
+  shape: RowShape;
   selected: boolean;
   /** Of groups and controllers, by id. */
   names: ReadonlyMap<string, string>;
@@ -37,7 +39,7 @@ function Cell({ text, wide }: { text: string; wide?: boolean }): ReactElement {
 export const BarrierRow = memo(function TableRow({
   id,
   height,
-  roomy,
+  shape,
   selected,
   names,
   onSelect,
@@ -49,6 +51,20 @@ export const BarrierRow = memo(function TableRow({
   const groups = barrier.groupIds
     .flatMap(groupId => names.get(groupId) ?? [])
     .join(', ');
+  const roomy = shape === 'columns';
+  const state = (
+    <>
+      <Text
+        variant="small"
+        tone={STATE_TONES[barrier.state]}
+        numberOfLines={1}
+        style={styles.word}
+      >
+        {stateWord(t, barrier)}
+      </Text>
+      <SignDots signs={signsOf(barrier)} />
+    </>
+  );
   return (
     <View
       role="row"
@@ -68,32 +84,27 @@ export const BarrierRow = memo(function TableRow({
         <StateDisc barrier={barrier} size={DISC} />
       </View>
       <View aria-hidden style={[columns.wide, styles.inert]}>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={roomy ? 2 : 1}>
           {barrier.name}
         </Text>
-        {!roomy && (
+        {shape === 'twoLines' && (
           <Text variant="small" tone="soft" numberOfLines={1}>
             {groups ? `${type} · ${groups}` : type}
           </Text>
         )}
+        {shape === 'nameAndState' && <View style={styles.state}>{state}</View>}
       </View>
-      <View
-        role="cell"
-        style={[
-          roomy ? [columns.wide, styles.state] : styles.stacked,
-          styles.inert,
-        ]}
-      >
-        <Text
-          variant="small"
-          tone={STATE_TONES[barrier.state]}
-          numberOfLines={1}
-          style={styles.word}
+      {shape !== 'nameAndState' && (
+        <View
+          role="cell"
+          style={[
+            roomy ? [columns.wide, styles.state] : styles.stacked,
+            styles.inert,
+          ]}
         >
-          {stateWord(t, barrier)}
-        </Text>
-        <SignDots signs={signsOf(barrier)} />
-      </View>
+          {state}
+        </View>
+      )}
       {roomy && (
         <>
           <Cell text={type} />

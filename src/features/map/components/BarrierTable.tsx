@@ -1,11 +1,12 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components';
 import { palette, radii, space } from '../../../shared/constants/theme';
 import { useControllers, useGroups } from '../../../shared/hooks';
 import type { Listed } from '../utils/filters';
-import { BarrierRow, columns, DISC } from './BarrierRow';
+import { BarrierRow, columns, DISC, type RowShape } from './BarrierRow';
+import { TextScaleProbe } from './TextScaleProbe';
 
 const ROW_HEIGHT = 60;
 const HEADINGS = [
@@ -16,9 +17,15 @@ const HEADINGS = [
   ['controller', columns.wide],
 ] as const;
 
+/** By the width that the table would have at the usual size of text. */
+function shapeFor(width: number): RowShape {
+  if (width >= 640) return 'columns';
+  return width >= 320 ? 'twoLines' : 'nameAndState';
+}
+
 interface Props {
   barriers: readonly Listed[];
-  roomy: boolean;
+  width: number;
   selectedId: string | undefined;
   onSelect: (id: string) => void;
 }
@@ -26,14 +33,14 @@ interface Props {
 /** Each row reads its own barrier, so one change renders one row. */
 export const BarrierTable = memo(function Table({
   barriers,
-  roomy,
+  width,
   selectedId,
   onSelect,
 }: Props): ReactElement {
   const { t } = useTranslation('map');
-  const height = Math.round(
-    ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale),
-  );
+  const [textScale, setTextScale] = useState(1);
+  const height = Math.round(ROW_HEIGHT * textScale);
+  const shape = shapeFor(width / textScale);
   const groups = useGroups();
   const controllers = useControllers();
   const names = useMemo(
@@ -43,7 +50,8 @@ export const BarrierTable = memo(function Table({
 
   return (
     <View role="table" aria-label={t('table')} style={styles.table}>
-      {roomy && (
+      <TextScaleProbe onScale={setTextScale} />
+      {shape === 'columns' && (
         <View role="row" style={[columns.row, styles.headings]}>
           {HEADINGS.map(([key, style]) => (
             <Text
@@ -74,7 +82,7 @@ export const BarrierTable = memo(function Table({
           <BarrierRow
             id={id}
             height={height}
-            roomy={roomy}
+            shape={shape}
             selected={id === selectedId}
             names={names}
             onSelect={onSelect}

@@ -5,6 +5,9 @@ import { GoogleGround } from './GoogleGround';
 import { PlanGround } from './PlanGround';
 import { ScaleBar } from './ScaleBar';
 
+/** Below this the scale would lie under the corner buttons. */
+const SCALE_FROM_WIDTH = 290;
+
 type Props = Omit<GoogleGroundProps, 'apiKey'> & { apiKey: string | null };
 
 /** With no key, Google's map is never mounted and nothing is requested from Google. */
@@ -15,7 +18,9 @@ export function Ground({ apiKey, ...props }: Props): ReactElement {
   ) : (
     <>
       <PlanGround {...props} marks={marks} />
-      <ScaleBar camera={props.camera} />
+      {props.size.width >= SCALE_FROM_WIDTH && (
+        <ScaleBar camera={props.camera} />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../shared/components';
 import { palette, radii } from '../../../shared/constants/theme';
-import { SIGN_ICONS, type Sign } from '../utils/signs';
+import { SIGN_ICONS, WARNING_SIGNS, type Sign } from '../utils/signs';
 
 export function SignDots({ signs }: { signs: readonly Sign[] }): ReactElement {
   return (
@@ -10,12 +10,14 @@ export function SignDots({ signs }: { signs: readonly Sign[] }): ReactElement {
       {signs.map(sign => (
         <View
           key={sign}
-          style={[styles.dot, sign === 'waiting' && styles.waiting]}
+          style={[styles.dot, WARNING_SIGNS.includes(sign) && styles.warning]}
         >
           <Icon
             name={SIGN_ICONS[sign]}
             size={13}
-            color={sign === 'waiting' ? palette.onBright : palette.glow}
+            color={
+              WARNING_SIGNS.includes(sign) ? palette.onBright : palette.glow
+            }
           />
         </View>
       ))}
@@ -36,5 +38,5 @@ const styles = StyleSheet.create({
     borderColor: palette.glowLine,
     backgroundColor: palette.sheet,
   },
-  waiting: { borderColor: palette.sheet, backgroundColor: palette.warn },
+  warning: { borderColor: palette.sheet, backgroundColor: palette.warn },
 });

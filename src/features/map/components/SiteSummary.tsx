@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { BarrierState } from '../../../../domain/barrier';
 import { Text } from '../../../shared/components';
@@ -25,8 +26,12 @@ export function SiteSummary({
     counts[index] ? t(`summary.${state}`, { count: counts[index] }) : [],
   );
   return (
-    <Text variant="small" tone="soft" figures>
+    <Text variant="small" tone="soft" figures style={styles.summary}>
       {[t('summary.all', { count: barriers.length }), ...troubles].join(' · ')}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -12,10 +12,11 @@ const TALL_FROM = 600;
 
 interface Props {
   view: SiteView;
-  camera: RefObject<SiteCameraControl | null>;
+  /** Null while no map is drawn. */
+  camera: RefObject<SiteCameraControl | null> | null;
 }
 
-/** The round buttons at the right: a column over the map, a row over the list. */
+/** The round buttons at the right: a column over the map, and otherwise a row. */
 export function ViewTools({ view, camera }: Props): ReactElement {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
@@ -25,7 +26,7 @@ export function ViewTools({ view, camera }: Props): ReactElement {
   const zoomButtons = width >= WIDE_FROM && height >= TALL_FROM;
   const onMap = view.side === 'map';
   return (
-    <View style={[styles.tools, !onMap && styles.across]}>
+    <View style={[styles.tools, camera ? styles.down : styles.across]}>
       {view.failure === null && (
         <RoundButton
           icon={onMap ? 'format-list-bulleted' : 'map-outline'}
@@ -33,7 +34,7 @@ export function ViewTools({ view, camera }: Props): ReactElement {
           onPress={view.toggle}
         />
       )}
-      {onMap && (
+      {camera && (
         <RoundButton
           icon="fit-to-screen-outline"
           label={t('fit')}
@@ -47,7 +48,7 @@ export function ViewTools({ view, camera }: Props): ReactElement {
           onPress={() => navigation.navigate('History')}
         />
       )}
-      {onMap && zoomButtons && (
+      {camera && zoomButtons && (
         <View style={styles.zoom}>
           <RoundButton
             icon="plus"
@@ -67,6 +68,8 @@ export function ViewTools({ view, camera }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tools: { gap: 10, pointerEvents: 'box-none' },
+  // A low window takes a second column, and not the red button's place.
+  down: { flexShrink: 1, flexWrap: 'wrap-reverse' },
   across: { flexDirection: 'row-reverse' },
   zoom: { gap: 10, marginTop: space.md },
 });

@@ -19,7 +19,7 @@ const ROOMY_FROM = 640;
 const MOVEMENTS_FROM = 900;
 
 export interface MapLayout {
-  /** What the docked detail panel takes from the right. */
+  /** What a docked panel takes from the right. */
   panelWidth: number;
   /** The width left for the map or the list. */
   width: number;
@@ -27,25 +27,36 @@ export interface MapLayout {
   roomy: boolean;
   /** A sheet covers the lower part. */
   covered: boolean;
+  /** The lock's panel has docked in the detail's place. */
+  detailHidden: boolean;
   showsMapTools: boolean;
   showsMovements: boolean;
   bottom: number;
   insets: Insets;
 }
 
-export function useMapLayout(
-  selected: boolean,
-  height: number,
-  noticesHeight: number,
-): MapLayout {
+interface Contents {
+  detailOpen: boolean;
+  lockSheetOpen: boolean;
+  height: number;
+  noticesHeight: number;
+}
+
+export function useMapLayout({
+  detailOpen,
+  lockSheetOpen,
+  height,
+  noticesHeight,
+}: Contents): MapLayout {
   const window = useWindowDimensions();
   const wide = useIsWide();
   const safe = useSafeAreaInsets();
   const readsHistory = useCan('readHistory');
   return useMemo(() => {
-    const panelWidth = selected && wide ? PANEL_WIDTH + space.md : 0;
+    const docked = wide && (detailOpen || lockSheetOpen);
+    const panelWidth = docked ? PANEL_WIDTH + space.md : 0;
     const width = window.width - panelWidth;
-    const covered = selected && !wide;
+    const covered = detailOpen && !wide;
     const showsMovements = readsHistory && width >= MOVEMENTS_FROM;
     const notices = showsMovements ? 0 : Math.min(noticesHeight, height / 4);
     const short = wide && height < SHORT_BELOW;
@@ -58,6 +69,7 @@ export function useMapLayout(
       width,
       roomy: width >= ROOMY_FROM,
       covered,
+      detailHidden: wide && lockSheetOpen,
       showsMapTools: !covered && !(short && width < ROOMY_FROM),
       showsMovements,
       bottom: safe.bottom,
@@ -71,7 +83,8 @@ export function useMapLayout(
       },
     };
   }, [
-    selected,
+    detailOpen,
+    lockSheetOpen,
     wide,
     window.width,
     height,

@@ -7,14 +7,15 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Notice } from '../../../shared/components';
-import { palette, space, TOUCH } from '../../../shared/constants/theme';
+import { palette, space } from '../../../shared/constants/theme';
 import { useGroups } from '../../../shared/hooks';
+import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { AlertBell } from '../../alerts';
 import { BarrierDetail } from '../../barrier';
-import { EmergencyButton } from '../../emergency';
+import { EmergencyButton, useIsLockSheetOpen } from '../../emergency';
 import { LiveMovementsPanel } from '../../history';
 import { ExitWaitingNotices } from '../../modes';
 import { BarrierTable } from '../components/BarrierTable';
@@ -23,7 +24,6 @@ import { NothingToShow } from '../components/NothingToShow';
 import { SiteCanvas } from '../components/SiteCanvas';
 import { SiteSummary } from '../components/SiteSummary';
 import { ViewTools } from '../components/ViewTools';
-import { useDetailFocus } from '../hooks/useDetailFocus';
 import { useListedBarriers } from '../hooks/useListedBarriers';
 import {
   MOVEMENTS_WIDTH,
@@ -67,15 +67,22 @@ export function SiteMapScreen({
   );
   const deselect = useCallback(() => select(), [select]);
   const [noticesHeight, setNoticesHeight] = useState(0);
-  const layout = useMapLayout(
-    selectedId !== undefined,
-    size?.height ?? 0,
+  const lockSheetOpen = useIsLockSheetOpen();
+  const layout = useMapLayout({
+    detailOpen: selectedId !== undefined,
+    lockSheetOpen,
+    height: size?.height ?? 0,
     noticesHeight,
-  );
+  });
   const sheet = useRef<View>(null);
-  useDetailFocus(sheet, selectedId);
+  usePanelFocus(sheet, selectedId);
   const onMap = view.side === 'map';
   const empty = shown.length === 0;
+  const showsCanvas = onMap && !empty;
+  const showsTable = !onMap && !empty;
+  const tools = (!showsCanvas || layout.showsMapTools) && (
+    <ViewTools view={view} camera={showsCanvas ? camera : null} />
+  );
 
   return (
     <View style={styles.screen} onLayout={onLayout}>
@@ -92,17 +99,12 @@ export function SiteMapScreen({
           onChange={setFilters}
           onSubmit={() => select(filtered(listed, filters)[0]?.id)}
         />
-        {(!onMap || layout.showsMapTools) && (
-          <View style={layout.roomy ? styles.toolsBeside : styles.toolsBelow}>
-            <ViewTools view={view} camera={camera} />
-          </View>
-        )}
+        {layout.roomy && <View style={styles.toolsBeside}>{tools}</View>}
         <View style={styles.body}>
-          {!onMap && !empty && (
-            <View style={[styles.summary, !layout.roomy && styles.besideTools]}>
-              <SiteSummary barriers={shown} />
-            </View>
-          )}
+          <View style={showsCanvas ? styles.overCanvas : styles.overTable}>
+            {showsTable && <SiteSummary barriers={shown} />}
+            {!layout.roomy && tools}
+          </View>
           {view.failure && (
             <Notice
               tone="warn"
@@ -112,18 +114,23 @@ export function SiteMapScreen({
               {t(`failure.${view.failure}`)}
             </Notice>
           )}
-          {onMap && !empty && layout.showsMovements && (
+          {showsCanvas && layout.showsMovements && (
             <View style={styles.movements}>
               <LiveMovementsPanel />
             </View>
           )}
           {empty && (
-            <NothingToShow onClearFilters={() => setFilters(NO_FILTERS)} />
+            <ScrollView
+              contentContainerStyle={styles.nothing}
+              keyboardShouldPersistTaps="handled"
+            >
+              <NothingToShow onClearFilters={() => setFilters(NO_FILTERS)} />
+            </ScrollView>
           )}
-          {!onMap && !empty && (
+          {showsTable && (
             <BarrierTable
               barriers={shown}
-              roomy={layout.roomy}
+              width={layout.width}
               selectedId={selectedId}
               onSelect={select}
             />
@@ -148,7 +155,7 @@ export function SiteMapScreen({
           <EmergencyButton />
         </View>
       </View>
-      {onMap && !empty && (
+      {showsCanvas && (
         <SiteCanvas
           ref={camera}
           apiKey={apiKey}
@@ -163,7 +170,10 @@ export function SiteMapScreen({
         />
       )}
       {selectedId && (
-        <View ref={sheet} style={styles.sheet}>
+        <View
+          ref={sheet}
+          style={[styles.sheet, layout.detailHidden && styles.hidden]}
+        >
           <BarrierDetail
             barrierId={selectedId}
             heightShare={SHEET_SHARE}
@@ -186,16 +196,17 @@ const styles = StyleSheet.create({
     top: space.md + 3,
     right: space.md,
   },
-  toolsBelow: {
-    ...through,
-    position: 'absolute',
-    zIndex: 1,
-    top: 120,
-    right: space.md,
-  },
   body: { ...through, flex: 1, gap: space.xs, marginTop: space.sm },
-  summary: { justifyContent: 'center' },
-  besideTools: { minHeight: TOUCH, marginRight: 2 * TOUCH + space.lg },
+  overCanvas: { ...through, position: 'absolute', top: 0, right: 0, bottom: 0 },
+  overTable: {
+    ...through,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+  },
+  nothing: { flexGrow: 1 },
   movements: {
     ...through,
     flexShrink: 1,

@@ -18,6 +18,8 @@ export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;
 /** A lone barrier is shown with its surroundings. */
 const SITE_ZOOM = 19;
+/** In pixels. Controls can fill a tiny window, which is no reason to show a continent. */
+const LEAST_ROOM = 64;
 const WHOLE_WORLD: Camera = { x: 0.5, y: 0.4, zoom: MIN_ZOOM };
 
 export function toScreen(point: Point, camera: Camera, size: Size): Point {
@@ -109,8 +111,8 @@ export function fitting(
   const across = extent(points.map(point => point.x));
   const down = extent(points.map(point => point.y));
   const scale = Math.min(
-    Math.max(1, size.width - insets.left - insets.right) / across.span,
-    Math.max(1, size.height - insets.top - insets.bottom) / down.span,
+    Math.max(LEAST_ROOM, size.width - insets.left - insets.right) / across.span,
+    Math.max(LEAST_ROOM, size.height - insets.top - insets.bottom) / down.span,
   );
   return placing(
     { x: across.middle, y: down.middle },

@@ -4,19 +4,25 @@ import type { IconName } from '../../../shared/components';
 import { stateWord } from '../../commands';
 
 /** What a pin shows beside its state. */
-export type Sign = BarrierMode | 'waiting';
+export type Sign = BarrierMode | 'waiting' | 'silent';
 
 export const SIGN_ICONS: Record<Sign, IconName> = {
+  silent: 'lan-disconnect',
   waiting: 'car',
   night: 'weather-night',
   convoy: 'truck-fast',
   manual_exit: 'hand-back-right',
 };
 
+/** These ask for attention, where a mode only informs. */
+export const WARNING_SIGNS: readonly Sign[] = ['silent', 'waiting'];
+
 export function signsOf(barrier: Barrier): Sign[] {
-  return barrier.exitWaitingSince
-    ? ['waiting', ...barrier.modes]
-    : barrier.modes;
+  const signs: Sign[] = [];
+  // For the minute until it counts as offline, its state is only the last one heard.
+  if (barrier.link === 'silent') signs.push('silent');
+  if (barrier.exitWaitingSince) signs.push('waiting');
+  return [...signs, ...barrier.modes];
 }
 
 /** Everything that a pin or row shows by colour and icon, in words. */

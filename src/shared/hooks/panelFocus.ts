@@ -2,7 +2,7 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
 /** A phone has no keyboard focus to move. */
-export const useDetailFocus: (
+export const usePanelFocus: (
   holder: RefObject<View | null>,
-  barrierId: string | undefined,
+  subject: string | undefined,
 ) => void = () => undefined;

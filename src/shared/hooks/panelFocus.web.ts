@@ -1,10 +1,10 @@
 import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-/** Takes the focus to the detail, past all other pins, and gives it back when the detail closes. */
-export function useDetailFocus(
+/** Takes the focus to a panel that has no scrim, again for each new subject, and gives it back at the end. */
+export function usePanelFocus(
   holder: RefObject<View | null>,
-  barrierId: string | undefined,
+  subject: string | undefined,
 ): void {
   useEffect(() => {
     const element = holder.current as unknown as HTMLElement | null;
@@ -17,5 +17,5 @@ export function useDetailFocus(
       if (document.activeElement !== document.body) return;
       opener?.focus({ preventScroll: true });
     };
-  }, [holder, barrierId]);
+  }, [holder, subject]);
 }
