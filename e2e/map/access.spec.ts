@@ -34,7 +34,7 @@ test('by keyboard alone: find a barrier, open it with a reason, lock the site an
   await page.keyboard.press('Enter');
   await expect(detail.getByRole('status')).toContainText('South gate opened');
   await expect(detail).toContainText('Courier');
-  await expect(detail.locator(':focus')).toHaveCount(1);
+  await expect(detail).toBeFocused();
 
   await page.keyboard.press('Escape');
   await pressWithin(page, button(page, 'Clear search'), 1);

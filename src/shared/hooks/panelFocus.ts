@@ -1,8 +1,12 @@
-import type { RefObject } from 'react';
-import type { View } from 'react-native';
+import { useEffect, type RefObject } from 'react';
+import { Keyboard, type View } from 'react-native';
 
-/** A phone has no keyboard focus to move. */
-export const usePanelFocus: (
-  holder: RefObject<View | null>,
+/** A phone has no focus to move, only a keyboard that would cover the sheet. */
+export function usePanelFocus(
+  _holder: RefObject<View | null>,
   subject: string | undefined,
-) => void = () => undefined;
+): void {
+  useEffect(() => {
+    if (subject) Keyboard.dismiss();
+  }, [subject]);
+}

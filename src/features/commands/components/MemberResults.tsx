@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CommandResult } from '../../../../domain/command';
-import { Button, Column, IconText } from '../../../shared/components';
+import { Column, IconText, Rows } from '../../../shared/components';
 import { useSite } from '../../../store/site';
 import { commandReasonText } from '../utils/commandWords';
 
-const PAGE = 8;
+const ROWS_AT_FIRST = 8;
 const ORDER = ['failed', 'timeout', 'pending', 'done'] as const;
 const LOOKS = {
   failed: { icon: 'close-circle', tone: 'danger' },
@@ -34,24 +34,18 @@ export function MemberResults({
 }: {
   results: readonly CommandResult[];
 }): ReactElement {
-  const { t } = useTranslation('commands');
-  const [shown, setShown] = useState(PAGE);
   const ordered = ORDER.flatMap(status =>
     results.filter(result => result.status === status),
   );
   return (
     <Column gap="xs">
-      {ordered.slice(0, shown).map(result => (
-        <MemberResult key={result.barrierId} result={result} />
-      ))}
-      {results.length > shown && (
-        <Button
-          kind="quiet"
-          compact
-          label={t('member.more', { count: results.length - shown })}
-          onPress={() => setShown(shown + 5 * PAGE)}
-        />
-      )}
+      <Rows
+        first={ROWS_AT_FIRST}
+        items={ordered}
+        renderRow={result => (
+          <MemberResult key={result.barrierId} result={result} />
+        )}
+      />
     </Column>
   );
 }

@@ -17,7 +17,8 @@ import {
   commandReasonText,
   useCommandGate,
 } from '../../commands';
-import { useLockFlow, type LockTarget } from '../hooks/useLockFlow';
+import { useLockFlow } from '../hooks/useLockFlow';
+import type { LockTarget } from '../utils/lockTarget';
 
 function TargetSheet({
   onPick,

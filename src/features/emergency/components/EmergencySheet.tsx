@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../shared/components';
 import {
+  useCan,
   useIsWide,
   useLanguage,
   useNow,
@@ -20,13 +21,14 @@ import {
 } from '../../../shared/hooks';
 import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import { useIsLive } from '../../../store/site';
-import { CommandProgress, useCommandFlow } from '../../commands';
-import { useLocks, useMembers, type StandingLock } from '../hooks/useLocks';
+import { CommandFlow, useCommandFlow } from '../../commands';
+import { useLocks, type StandingLock } from '../hooks/useLocks';
 import { showLock, useEmergencySheet } from '../utils/sheetStore';
 import { DeniedAttempts } from './DeniedAttempts';
 import { LockActions } from './LockActions';
 import { MemberList } from './MemberList';
 import { NoteForm } from './NoteForm';
+import { ReleaseButton } from './ReleaseButton';
 import { StillLocked } from './StillLocked';
 
 const close = (): void => showLock(null);
@@ -54,7 +56,7 @@ function LockSheet({
   useEffect(() => cancel, [lock.drill, cancel]);
   const standing = locks.some(each => each.key === lock.key);
   const { record } = lock;
-  const members = useMembers(lock);
+  const commandable = useCan('command') && standing ? record : null;
   const when = {
     time: time.moment(lock.since),
     ago: time.ago(lock.since, now),
@@ -73,10 +75,7 @@ function LockSheet({
       }
       badge={lock.drill && <Badge tone="warn" label={t('drill')} />}
       footer={
-        standing &&
-        record && (
-          <LockActions emergency={record} members={members} flow={flow} />
-        )
+        commandable && <ReleaseButton emergency={commandable} flow={flow} />
       }
     >
       {locks.some(other => other.key !== lock.key) && (
@@ -96,8 +95,9 @@ function LockSheet({
       {!live && <Notice tone="warn">{t('notLive')}</Notice>}
       {standing ? (
         <>
-          <CommandProgress flow={flow} />
-          <MemberList members={members} live={live} />
+          <CommandFlow flow={flow} />
+          <MemberList record={record} />
+          {commandable && <LockActions emergency={commandable} flow={flow} />}
           {record && <DeniedAttempts emergency={record} />}
         </>
       ) : (

@@ -1,36 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Barrier } from '../../../../domain/barrier';
 import type { Emergency } from '../../../../domain/emergency';
-import { Button, ChoiceDialog, Column, Row } from '../../../shared/components';
+import { Button, ChoiceDialog, Row } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks';
-import {
-  CommandDialog,
-  useCommandGate,
-  type CommandFlowState,
-} from '../../commands';
-import { ReleaseEffects } from './ReleaseEffects';
+import { useCommandGate, type CommandFlowState } from '../../commands';
+import { useMembers } from '../hooks/useLocks';
+import { lockTarget } from '../utils/lockTarget';
 
 interface Props {
   emergency: Emergency;
-  members: readonly Barrier[];
   flow: CommandFlowState;
 }
 
-/** Ask again, let one through, release. None waits for another's answer. */
-export function LockActions({
-  emergency,
-  members,
-  flow,
-}: Props): ReactElement | null {
+/** Ask again, and let one through. Neither waits for the other's answer. */
+export function LockActions({ emergency, flow }: Props): ReactElement {
   const { t } = useTranslation('emergency');
   const gate = useCommandGate();
+  const members = useMembers(emergency);
   const wide = useIsWide();
   const [choosing, setChoosing] = useState(false);
-  if (!gate.visible) return null;
 
-  const { barrierId, groupId, site, drill, name } = emergency;
-  const target = { barrierId, groupId, site };
+  const { drill, name } = emergency;
   const reachable = members.filter(member => member.link !== 'offline');
   const letThrough = (id: string | undefined): void => {
     setChoosing(false);
@@ -44,7 +34,7 @@ export function LockActions({
   const canAsk = gate.allowed && reachable.length > 0;
 
   return (
-    <Column>
+    <>
       <Row wrap>
         <Button
           grow
@@ -55,7 +45,11 @@ export function LockActions({
           disabled={!canAsk}
           onPress={() =>
             flow.ask({
-              input: { action: 'emergency_lock', ...target, drill },
+              input: {
+                action: 'emergency_lock',
+                ...lockTarget(emergency),
+                drill,
+              },
               title: t('askAgainQuestion', { name }),
               text: t('askAgainText'),
               confirmLabel: t('askAgain'),
@@ -74,32 +68,19 @@ export function LockActions({
           }
         />
       </Row>
-      <Button
-        kind="dangerOutline"
-        icon="lock-open-variant"
-        label={t('release')}
-        disabled={!gate.allowed}
-        onPress={() =>
-          flow.ask({
-            input: { action: 'emergency_release', ...target },
-            title: drill ? t('endDrillQuestion', { name }) : undefined,
-            extra: <ReleaseEffects emergencyId={emergency.id} />,
-            typedName: name,
-          })
-        }
-      />
-      <ChoiceDialog
-        visible={choosing}
-        title={t('letThroughWhere')}
-        options={reachable.map(member => ({
-          value: member.id,
-          label: member.name,
-        }))}
-        selected={[]}
-        onPick={letThrough}
-        onClose={() => setChoosing(false)}
-      />
-      <CommandDialog flow={flow} />
-    </Column>
+      {choosing && (
+        <ChoiceDialog
+          visible
+          title={t('letThroughWhere')}
+          options={reachable.map(member => ({
+            value: member.id,
+            label: member.name,
+          }))}
+          selected={[]}
+          onPick={letThrough}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
   );
 }

@@ -4,8 +4,7 @@ import type { Emergency } from '../../../../domain/emergency';
 import { isStillLockedOnSite } from '../../../../domain/security';
 import { SectionLabel } from '../../../shared/components';
 import { useMembers } from '../hooks/useLocks';
-import { CauseRow } from './MemberList';
-import { Rows } from '../../../shared/components/Rows';
+import { CauseRows } from './CauseRows';
 
 /** The members of a released lock whose hubs have not yet let go. */
 export function StillLocked({
@@ -14,21 +13,12 @@ export function StillLocked({
   record: Emergency;
 }): ReactElement | null {
   const { t } = useTranslation('emergency');
-  const unreached = useMembers({ record }).filter(isStillLockedOnSite);
+  const unreached = useMembers(record).filter(isStillLockedOnSite);
   if (unreached.length === 0) return null;
   return (
     <>
       <SectionLabel tone="warn">{t('notReached')}</SectionLabel>
-      <Rows
-        items={unreached}
-        renderRow={member => (
-          <CauseRow
-            key={member.id}
-            barrier={member}
-            why="still_locked_on_site"
-          />
-        )}
-      />
+      <CauseRows barriers={unreached} causeOf={() => 'still_locked_on_site'} />
     </>
   );
 }

@@ -6,10 +6,15 @@ import type {
   TimelineEntry,
 } from '../../../../domain/emergency';
 import { timelineRows } from '../../../../domain/words/emergencies';
-import { Column, Row, StatusCard, Text } from '../../../shared/components';
+import {
+  Column,
+  Row,
+  Rows,
+  StatusCard,
+  Text,
+} from '../../../shared/components';
 import type { Tone } from '../../../shared/constants/theme';
 import { useLanguage, useSiteTime } from '../../../shared/hooks';
-import { Rows } from '../../../shared/components/Rows';
 
 const TONES: Record<TimelineEntry['kind'] | 'attempt', Tone> = {
   locked: 'danger',

@@ -62,7 +62,8 @@ export function useLockAlarm(locks: readonly StandingLock[]): {
         wasDrill ||
         serverNow() - Date.parse(lock.since) < JUST_NOW_MS
       ) {
-        showLock(lock.key);
+        // In a task of its own: this one has already redrawn every pin.
+        setTimeout(showLock, 0, lock.key);
       }
     }
   }, [locks, userId]);

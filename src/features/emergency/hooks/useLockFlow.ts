@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import {
-  isSameTarget,
-  targetOf,
-  type CommandInput,
-} from '../../../../domain/command';
+import { isSameTarget, targetOf } from '../../../../domain/command';
 import { useSite } from '../../../store/site';
 import { useCommandFlow, type CommandFlowState } from '../../commands';
+import type { LockTarget } from '../utils/lockTarget';
 import { showLock } from '../utils/sheetStore';
-
-export type LockTarget = Pick<CommandInput, 'barrierId' | 'groupId' | 'site'>;
 
 interface LockFlow {
   flow: CommandFlowState;

@@ -8,6 +8,7 @@ import {
 } from '../../../../domain/words/emergencies';
 import { useCan, useLanguage } from '../../../shared/hooks';
 import {
+  useBarriers,
   useSite,
   useStandingEmergencies,
   type SiteState,
@@ -77,22 +78,14 @@ export function useLocks(): StandingLock[] {
   }, [records, since, drill, language]);
 }
 
-/** A lock's members by name, with their live state. */
-export function useMembers({
-  record,
-}: Pick<StandingLock, 'record'>): Barrier[] {
+/** A lock's members by name, with their live state. With no record, all that any lock covers. */
+export function useMembers(record: Emergency | null): Barrier[] {
+  const barriers = useBarriers();
   const ids = useMemo(
     () => record && new Set(record.members.map(member => member.barrierId)),
     [record],
   );
-  return useSite(
-    useShallow(site =>
-      site.barrierIds.flatMap(id => {
-        const barrier = site.barriers.get(id);
-        return barrier && (ids ? ids.has(id) : barrier.emergency)
-          ? barrier
-          : [];
-      }),
-    ),
+  return barriers.filter(({ id, emergency }) =>
+    ids ? ids.has(id) : emergency,
   );
 }

@@ -7,7 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Notice } from '../../../shared/components';
 import { palette, space } from '../../../shared/constants/theme';
 import { useGroups } from '../../../shared/hooks';
@@ -59,10 +59,7 @@ export function SiteMapScreen({
     ({ id }) => id === route.params?.barrierId,
   )?.id;
   const select = useCallback(
-    (barrierId?: string) => {
-      Keyboard.dismiss();
-      navigation.setParams({ barrierId });
-    },
+    (barrierId?: string) => navigation.setParams({ barrierId }),
     [navigation],
   );
   const deselect = useCallback(() => select(), [select]);
