@@ -68,7 +68,7 @@ const PDF_WORDS = {
     holder: 'ein Inhaber',
   },
 } satisfies Record<Language, unknown>;
-const COLUMN_WIDTHS = [14, 15, 7.5, 11, 28, 9, 24];
+const COLUMN_WIDTHS = [14, 20, 7.5, 11, 24, 9, 23];
 
 function joined(
   parts: readonly (string | null | undefined | false)[],

@@ -4,9 +4,9 @@ import type { Page } from '../../../../domain/fields';
 import type { Group } from '../../../../domain/group';
 import { useApiQuery } from '../../../shared/api';
 import {
+  EmptyState,
   IconButton,
   Loaded,
-  Notice,
   Screen,
   SectionLabel,
 } from '../../../shared/components';
@@ -30,7 +30,12 @@ export function GroupScreen({
   const group = query.data?.items.find(each => each.id === id);
   const summarise = useGroupSummary();
   const idsByName = useBarrierIds();
-  const edits = useCan('administer');
+  const edit = useCan('administer')
+    ? {
+        label: t('editTitle'),
+        onPress: () => navigation.navigate('GroupForm', { id }),
+      }
+    : undefined;
   const history = useCan('readHistory')
     ? {
         label: t('history'),
@@ -44,7 +49,15 @@ export function GroupScreen({
 
   const page = ({ barrierIds }: Group): ReactElement => {
     const members = new Set(barrierIds);
-    if (members.size === 0) return <Notice>{t('noMembers')}</Notice>;
+    if (members.size === 0)
+      return (
+        <EmptyState
+          icon="select-group"
+          title={t('noMembers')}
+          message={t('noMembersHint')}
+          action={edit}
+        />
+      );
     return (
       <>
         <CommandButtons target={{ groupId: id }} />
@@ -64,19 +77,16 @@ export function GroupScreen({
     <Screen
       title={group?.name ?? t('group')}
       subtitle={group && summarise(group)}
-      actions={
-        edits &&
-        group && (
-          <IconButton
-            icon="pencil"
-            label={t('editTitle')}
-            onPress={() => navigation.navigate('GroupForm', { id })}
-          />
-        )
-      }
+      actions={edit && group && <IconButton icon="pencil" {...edit} />}
     >
       <Loaded query={query}>
-        {() => (group ? page(group) : <Notice>{t('gone')}</Notice>)}
+        {() =>
+          group ? (
+            page(group)
+          ) : (
+            <EmptyState icon="select-group" title={t('gone')} />
+          )
+        }
       </Loaded>
     </Screen>
   );

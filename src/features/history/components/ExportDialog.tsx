@@ -20,7 +20,7 @@ import {
 } from '../../../shared/components';
 import { useLanguage, useSettings, useSiteTime } from '../../../shared/hooks';
 import { serverNow } from '../../../store/site';
-import { useRangeLabel } from './RangeChip';
+import { useRangeLabel } from '../hooks/useRangeLabel';
 
 const FORMATS = [
   { value: 'csv', label: 'CSV' },

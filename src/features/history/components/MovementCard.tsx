@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import type { Movement } from '../../../../domain/movement';
-import { phrases } from '../../../../domain/words/phrases';
 import { StatusCard, Text, TitleRow } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
 import { useMovementWords } from '../hooks/useMovementWords';
@@ -24,15 +23,11 @@ function MovementCardView({
   const words = useMovementWords();
   const time = useSiteTime();
   const today = useToday();
-  const { at, direction, result } = movement;
+  const { at, result } = movement;
   const who = words.whoOf(movement);
   const when =
     hideDate || time.day(at) === today ? time.seconds(at) : time.dateTime(at);
-  const where = phrases(
-    !hideBarrier && movement.barrierName,
-    direction !== 'none' && words.direction[direction],
-    words.method[movement.method],
-  );
+  const where = words.whereOf(movement, hideBarrier);
   const outcome = words.outcomeOf(movement);
   return (
     <StatusCard

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Movement } from '../../../../domain/movement';
-import { phrases } from '../../../../domain/words/phrases';
 import { Text, Touchable } from '../../../shared/components';
 import { palette, space, TOUCH } from '../../../shared/constants/theme';
 import { useSiteTime } from '../../../shared/hooks';
@@ -45,11 +44,10 @@ function MovementRowView({ movement, onPress }: Props): ReactElement {
   const method = words.method[movement.method];
   const who = words.whoOf(movement);
   const outcome = words.outcomeOf(movement);
-  const where = phrases(movement.barrierName, direction, method);
   return (
     <Touchable
       wash
-      aria-label={[who, when, where, outcome].join(', ')}
+      aria-label={[who, when, words.whereOf(movement), outcome].join(', ')}
       onPress={() => onPress(movement.id)}
       style={styles.row}
     >

@@ -1,8 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MovementDetail } from '../../../../domain/movement';
-import { Button, IconRow, Row, Text } from '../../../shared/components';
+import { Button, Row, Text } from '../../../shared/components';
 import { useCan } from '../../../shared/hooks';
 import type { Routes } from '../../../shared/types/navigation';
 import { useBarrier } from '../../../store/site';
@@ -71,27 +71,5 @@ export function NextSteps({ movement, onLeave }: Props): ReactElement {
         )}
       </Row>
     </>
-  );
-}
-
-export function HolderLink({
-  movement: { permissionId, holderName, plate },
-  onLeave,
-}: Props): ReactElement | null {
-  const { t } = useTranslation('history');
-  const navigation = useNavigation();
-  const name = holderName ?? plate;
-  if (!name) return null;
-
-  function show(): void {
-    const params: Routes['History'] = permissionId
-      ? { permissionId }
-      : { q: plate ?? undefined };
-    onLeave();
-    navigation.dispatch(StackActions.push('History', params));
-  }
-
-  return (
-    <IconRow icon="history" title={t('step.allOf', { name })} onPress={show} />
   );
 }

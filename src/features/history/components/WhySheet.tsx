@@ -8,7 +8,8 @@ import { DockingSheet, IconText, Loaded } from '../../../shared/components';
 import { useLiveMessage, useSiteTime } from '../../../shared/hooks';
 import { useMovementWords } from '../hooks/useMovementWords';
 import { CheckList } from './CheckList';
-import { HolderLink, NextSteps } from './NextSteps';
+import { HolderLink } from './HolderLink';
+import { NextSteps } from './NextSteps';
 
 /** A report that took longer than this waited somewhere, which is worth saying. */
 const NOTABLE_DELAY = 15 * SECOND;

@@ -23,6 +23,7 @@ export type MovementWords = (typeof MOVEMENT_WORDS)['en'] & {
   /** The plate or name by which the desk knows it, if there is one. */
   nameOf(movement: Who): string | null;
   whoOf(movement: Who): string;
+  whereOf(movement: Movement, hideBarrier?: boolean): string;
   outcomeOf(movement: Outcome): string;
   classOf(vehicleClass: string): string;
 };
@@ -47,6 +48,12 @@ export function useMovementWords(): MovementWords {
         (who.vehicleClass
           ? classOf(who.vehicleClass)
           : t(`nameless.${who.method}`)),
+      whereOf: ({ barrierName, direction, method }, hideBarrier) =>
+        phrases(
+          !hideBarrier && barrierName,
+          direction !== 'none' && words.direction[direction],
+          words.method[method],
+        ),
       outcomeOf({ result, reasonCode, note, undelivered }) {
         const reason = words.reason[reasonCode];
         const lead = undelivered ? t('notCarriedOut') : words.result[result];

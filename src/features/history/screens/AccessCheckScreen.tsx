@@ -7,28 +7,17 @@ import {
   accessQuestion,
 } from '../../../../domain/movement';
 import { VEHICLE_CLASSES } from '../../../../domain/vocabulary';
-import { phrases } from '../../../../domain/words/phrases';
 import { useApiMutation, useErrorWords } from '../../../shared/api';
-import {
-  Button,
-  DockingSheet,
-  Notice,
-  Screen,
-  Text,
-} from '../../../shared/components';
+import { Button, Notice, Screen, Text } from '../../../shared/components';
 import {
   ChoiceField,
   DateTimeField,
   TextField,
   useZodForm,
 } from '../../../shared/forms';
-import {
-  useBarrierOptions,
-  useSiteName,
-  useSiteTime,
-} from '../../../shared/hooks';
+import { useBarrierOptions, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { CheckList } from '../components/CheckList';
+import { AnswerSheet } from '../components/AnswerSheet';
 import { useMovementWords } from '../hooks/useMovementWords';
 
 export function AccessCheckScreen({
@@ -130,37 +119,5 @@ export function AccessCheckScreen({
         <AnswerSheet answer={asking.data} onClose={asking.reset} />
       )}
     </Screen>
-  );
-}
-
-function AnswerSheet({
-  answer,
-  onClose,
-}: {
-  answer: AccessAnswer;
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation('history');
-  const words = useMovementWords();
-  const time = useSiteTime();
-  return (
-    <DockingSheet
-      visible
-      modal
-      onClose={onClose}
-      title={t(`ask.${answer.result}`, {
-        reason: words.reason[answer.reasonCode],
-      })}
-      subtitle={phrases(
-        time.dateTime(answer.at),
-        answer.barrierName,
-        words.whoOf(answer),
-      )}
-    >
-      <CheckList movement={answer} />
-      <Text variant="caption" tone="faint">
-        {t('ask.locksNow')}
-      </Text>
-    </DockingSheet>
   );
 }

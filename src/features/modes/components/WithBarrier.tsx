@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Barrier } from '../../../../domain/barrier';
 import { EmptyState, LoadingState, Screen } from '../../../shared/components';
-import { useSettings } from '../../../shared/hooks';
 import { useBarrier, useSite } from '../../../store/site';
 
 interface Props {
@@ -11,7 +10,7 @@ interface Props {
   children: (barrier: Barrier) => ReactElement;
 }
 
-/** Stands in for a barrier's screen until the barrier and the site's zone are known. */
+/** Stands in for a barrier's screen until the barrier is known. */
 export function WithBarrier({
   barrierId,
   title,
@@ -20,11 +19,10 @@ export function WithBarrier({
   const { t } = useTranslation('modes');
   const barrier = useBarrier(barrierId);
   const loaded = useSite(site => site.loaded);
-  const settings = useSettings();
-  if (barrier && settings) return children(barrier);
+  if (barrier) return children(barrier);
   return (
     <Screen title={title}>
-      {loaded && !barrier ? (
+      {loaded ? (
         <EmptyState icon="map-marker-question-outline" title={t('gone')} />
       ) : (
         <LoadingState />

@@ -134,6 +134,12 @@ function modeItems(words: Words, barrier: Barrier): Found[] {
     };
   };
   return [
+    barrier.exitWaitingSince !== null && {
+      icon: 'car',
+      tone: 'warn',
+      title: t('handover.waiting'),
+      detail: t('since', { time: words.time.moment(barrier.exitWaitingSince) }),
+    },
     intent.convoy && {
       icon: MODE_ICONS.convoy,
       tone: 'warn',
