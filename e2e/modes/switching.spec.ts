@@ -308,6 +308,16 @@ test('the next shift sees what was left on, and by whom; a viewer can switch not
   await expect(page.getByRole('group', { name: 'Lobby door' })).toContainText(
     'Fire input active',
   );
+  await site.admin.ok.post('/commands', {
+    action: 'output_on',
+    barrierId: site.barrier(NORTH).id,
+    outputName: 'manual_exit',
+  });
+  await expect(page.getByText('Manual exit on')).toBeVisible();
+  site.machine(NORTH).setExit(true);
+  await expect(page.getByRole('group', { name: NORTH })).toContainText(
+    'Vehicle waiting at the exit',
+  );
   await screenshot(page, 'handover');
   await expectAccessible(page);
 
@@ -320,4 +330,11 @@ test('the next shift sees what was left on, and by whom; a viewer can switch not
   await expect(otherPage.getByText(/^On · follows night/)).toBeVisible();
   await expect(otherPage.getByRole('switch')).toHaveCount(0);
   await expect(button(otherPage, 'Bell: Pulse')).toHaveCount(0);
+
+  await site.admin.ok.post('/commands', {
+    action: 'emergency_lock',
+    barrierId: site.barrier('Depot barrier').id,
+    drill: true,
+  });
+  await expect(button(page, /^Emergency drill Since/)).toBeVisible();
 });

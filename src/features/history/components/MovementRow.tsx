@@ -88,9 +88,9 @@ const styles = StyleSheet.create({
   head: { minHeight: 32 },
   bold: { fontWeight: '600' },
   time: { flex: 2, minWidth: 64 },
-  barrier: { flex: 5 },
+  barrier: { flex: 6 },
   direction: { flex: 2.4, minWidth: 76 },
   method: { flex: 3.4, minWidth: 84 },
-  who: { flex: 7 },
-  reason: { flex: 8 },
+  who: { flex: 6.5 },
+  reason: { flex: 7.5 },
 });

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { EmptyState, SearchInput, Text } from '../../../shared/components';
-import { space } from '../../../shared/constants/theme';
-import { useIsWide, useSiteTime } from '../../../shared/hooks';
+import { space, WIDE_FROM } from '../../../shared/constants/theme';
+import { useSiteTime } from '../../../shared/hooks';
 import { type HistoryFilter, isFiltered } from '../hooks/useHistoryFilter';
 import { useMovements } from '../hooks/useMovements';
 import { DayList } from './DayList';
@@ -20,7 +20,9 @@ export function MovementsTab({
   clear,
 }: HistoryFilter): ReactElement {
   const { t } = useTranslation('history');
-  const wide = useIsWide();
+  const { width, fontScale } = useWindowDimensions();
+  // Large text needs as much more room for the table's six columns.
+  const wide = width >= WIDE_FROM * Math.max(fontScale, 1);
   const time = useSiteTime();
   const [scrolledAway, setScrolledAway] = useState(false);
   const [explained, setExplained] = useState<string | null>(null);

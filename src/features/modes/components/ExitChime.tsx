@@ -7,7 +7,7 @@ import { announce } from '../../../shared/platform/device';
 import { playChime } from '../../../shared/platform/tones';
 import { useIsLive, useSite } from '../../../store/site';
 import {
-  areWaitingVehiclesInView,
+  isWaitingVehicleInView,
   useExitChimePreference,
   useWaitingBarrierIds,
 } from '../hooks/waiting';
@@ -28,7 +28,7 @@ export function ExitChime(): null {
     known.current = ids;
     if (!arrival || !atDesk) return;
     const name = useSite.getState().barriers.get(arrival)?.name;
-    const tell = areWaitingVehiclesInView() ? announce : toast;
+    const tell = isWaitingVehicleInView(arrival) ? announce : toast;
     tell(t('waiting.arrived', { name }));
     if (chimes) playChime();
   }, [ids, atDesk, chimes, t]);

@@ -54,11 +54,13 @@ export function WaitingVehicle({
   return (
     <View style={styles.card}>
       <Row wrap style={styles.row}>
-        <Icon name="car" size={22} color={palette.warn} />
-        <View style={styles.words}>
-          {named && <Text variant="strong">{name}</Text>}
-          <Wait since={barrier.exitWaitingSince} />
-        </View>
+        <Row style={styles.main}>
+          <Icon name="car" size={22} color={palette.warn} />
+          <View style={styles.words}>
+            {named && <Text variant="strong">{name}</Text>}
+            <Wait since={barrier.exitWaitingSince} />
+          </View>
+        </Row>
         {aside}
         {gate.visible && (
           <Button
@@ -93,5 +95,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.sheet,
   },
   row: { justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { flex: 1 },
 });

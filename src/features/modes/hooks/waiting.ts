@@ -21,20 +21,19 @@ export function useExitChimePreference(): [boolean, (on: boolean) => void] {
   return usePreference('exitChime', true);
 }
 
-let noticesInView = 0;
+/** A barrier's id, or undefined for all of them. */
+const inView: (string | undefined)[] = [];
 
-/** For as long as its screen is in front, the caller shows the waiting vehicles itself. */
-export function useShowsWaitingVehicles(): void {
+/** For as long as its screen is in front, the caller shows the vehicles waiting at one barrier, or at all. */
+export function useShowsWaitingVehicles(barrierId?: string): void {
   useFocusEffect(
     useCallback(() => {
-      noticesInView += 1;
-      return () => {
-        noticesInView -= 1;
-      };
-    }, []),
+      inView.push(barrierId);
+      return () => void inView.splice(inView.indexOf(barrierId), 1);
+    }, [barrierId]),
   );
 }
 
-export function areWaitingVehiclesInView(): boolean {
-  return noticesInView > 0;
+export function isWaitingVehicleInView(barrierId: string): boolean {
+  return inView.includes(undefined) || inView.includes(barrierId);
 }

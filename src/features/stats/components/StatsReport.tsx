@@ -124,7 +124,6 @@ export function StatsReport({
               key: 'rate',
               title: t('rate'),
               right: true,
-              flex: 0.8,
               render: day => denialRateText(day, language),
             },
           ]}
