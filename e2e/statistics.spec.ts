@@ -23,6 +23,9 @@ test("a viewer on the other side of the world sees the site's days and hours, fo
   const totals = page.getByRole('group', { name: 'Totals' });
   await signIn(page, site, 'viewer', { path: 'statistics' });
   await expect(totals).toHaveText(/Granted14Denied7Denial rate33\.3%Faults0/);
+  await expect(page.getByRole('img', { name: /^Denial rate/ })).toHaveText(
+    /^40%20%0%/,
+  );
   expect(await daysOnScreen(page)).toEqual(
     days.slice(1).map(day => `${day},2,1,33.3`),
   );

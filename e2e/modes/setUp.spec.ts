@@ -1,5 +1,5 @@
 import { siteDateOf } from '../../domain/siteTime';
-import { button, confirm } from '../steps/app';
+import { button, confirm, question } from '../steps/app';
 import { expect, expectAccessible, screenshot, signIn, test } from '../support';
 import { inHours, NORTH, openSwitches, relay, toggle } from './steps';
 
@@ -14,6 +14,14 @@ test("from a group's page an admin switches an output by name and gives every me
   await confirm(page, 'Switch on');
   await expect(page.getByText('On at 1 of 1')).toBeVisible();
   await screenshot(page, 'group-modes');
+
+  // One member's bell would stay on, so the question must not promise a pulse.
+  await site.admin.ok.put(`/barriers/${site.barrier('South gate').id}`, {
+    outputs: [{ name: 'bell', kind: 'latch' }],
+  });
+  await button(page, 'Bell: On').click();
+  await expect(question(page)).toContainText('stays on');
+  await confirm(page, 'Cancel');
 
   await page.getByRole('button', { name: /Night set-up/ }).click();
   await page.getByRole('radio', { name: 'Automatically' }).click();

@@ -20,9 +20,6 @@ export function openingsByHour({ buckets }: Stats): Bar[] {
 
 /** A round figure at or above the highest bar, whose half is a whole number too. */
 export function scaleTop(highest: number): number {
-  const unit = Math.max(
-    2,
-    10 ** Math.floor(Math.log10(Math.max(highest, 1))) / 5,
-  );
+  const unit = Math.max(2, 10 ** Math.floor(Math.log10(highest)));
   return Math.max(1, Math.ceil(highest / unit)) * unit;
 }
