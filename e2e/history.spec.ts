@@ -200,6 +200,11 @@ test('filters and search narrow the list, and the export follows them', async ({
   await page.getByRole('searchbox').fill('b xy');
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await expect(rows(page)).toHaveCount(5);
+
+  await page.goto(`${site.url}/app/history?groupId=${v7()}`);
+  await page.getByRole('button', { name: 'Group: Deleted group' }).click();
+  await page.getByText('All', { exact: true }).click();
+  await expect(rows(page)).toHaveCount(5);
 });
 
 test('scrolling reaches every row once, and arrivals wait while one reads', async ({

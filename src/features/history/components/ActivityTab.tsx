@@ -11,8 +11,8 @@ import { useSession } from '../../../shared/hooks';
 import { type HistoryFilter, isFiltered } from '../hooks/useHistoryFilter';
 import { useNamesById } from '../hooks/useNamesById';
 import { ActivityCard } from './ActivityCard';
-import { BarrierChip } from './BarrierChip';
 import { DayList } from './DayList';
+import { BarrierChip } from './PlaceChips';
 import { RangeChip } from './RangeChip';
 
 /** The live link does not carry the log. */

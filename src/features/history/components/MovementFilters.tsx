@@ -13,9 +13,8 @@ import {
   FilterChip,
   type Option,
 } from '../../../shared/components';
-import { useGroups } from '../../../shared/hooks';
 import { useMovementWords } from '../hooks/useMovementWords';
-import { BarrierChip } from './BarrierChip';
+import { BarrierChip, GroupChip } from './PlaceChips';
 import { RangeChip } from './RangeChip';
 
 interface Props {
@@ -42,10 +41,6 @@ export function MovementFilters({
 }: Props): ReactElement {
   const { t } = useTranslation('history');
   const words = useMovementWords();
-  const groups = useGroups().map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
   const holder = holderName ?? t('oneHolder');
   return (
     <ChipRow>
@@ -64,14 +59,10 @@ export function MovementFilters({
         value={filter.barrierId}
         onChange={barrierId => onChange({ barrierId })}
       />
-      {groups.length > 0 && (
-        <FilterChip
-          label={t('group')}
-          options={groups}
-          value={filter.groupId}
-          onChange={groupId => onChange({ groupId })}
-        />
-      )}
+      <GroupChip
+        value={filter.groupId}
+        onChange={groupId => onChange({ groupId })}
+      />
       <FilterChip
         label={t('column.result')}
         options={optionsOf(movementResult.options, words.result)}
