@@ -109,6 +109,16 @@ test('a second demo on the same port ends with one line that names it', async ()
   rmSync(DATA_DIR, { recursive: true });
 });
 
+test('a reset is refused while the demo runs, and deletes nothing', async () => {
+  const second = run(COMMAND, ['demo', '--reset'], {
+    PORT: '0',
+    DATA_DIR: dataDir,
+  });
+  await second.says(/Another backend is running/);
+  expect(await second.exited).toBe(1);
+  expect(readdirSync(join(dataDir, 'demo/cloud'))).toContain('hub-keys.json');
+});
+
 test("the console's first load stays under 700 kB", async ({ page }) => {
   await page.goto(demo.cloud);
   await expect(page.getByText('Add your first site')).toBeVisible();

@@ -85,7 +85,7 @@ export function besideSqlite(dataDir: string): Upkeep {
 }
 
 /** The operating system releases this lock when the process ends, however it ends. */
-function lockFolder(dataDir: string): Sqlite.Database {
+export function lockFolder(dataDir: string): Sqlite.Database {
   const lock = new Sqlite(createPrivately(path.join(dataDir, 'backend.lock')), {
     timeout: 0,
   });
