@@ -11,7 +11,7 @@ import { createSettings, type SiteSettings } from './settings';
 import { createSignIn, type SignIn } from './signIn';
 import { createUsers, type Users } from './users';
 
-export type { Sessions, SiteSettings, Users };
+export type { Sessions };
 
 export interface Accounts {
   sessions: Sessions;

@@ -16,7 +16,7 @@ import { MovementReader } from './movementReader';
 import type { HistoryNeeds } from './needs';
 import { Permissions } from './permissions';
 
-export type { Access, Permissions };
+export type { Permissions };
 
 export interface Movements
   extends
