@@ -45,7 +45,8 @@ export class HubLine {
   private flushSoon(): void {
     if (this.flushing) return;
     this.flushing = true;
-    process.nextTick(() => this.flush());
+    // Sooner than `nextTick`, so that a command leaves before the answer to its sender is written.
+    queueMicrotask(() => this.flush());
   }
 
   /** Policies lead the frame, so a lock reaches the hub before any grant or command of the same tick. */
