@@ -68,6 +68,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlatList
       data={items}
+      tabIndex={0}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
       contentContainerStyle={styles.list}

@@ -77,6 +77,8 @@ export function Screen({
       <View style={styles.fill}>
         {scroll ? (
           <ScrollView
+            // A keyboard must be able to scroll a screen that has no controls.
+            tabIndex={0}
             style={footerFollows && styles.hug}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[

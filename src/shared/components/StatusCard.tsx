@@ -64,7 +64,7 @@ export function TitleRow({
 }): ReactElement {
   return (
     <Row wrap style={styles.titleRow}>
-      <Text variant="strong" numberOfLines={2} style={styles.title}>
+      <Text variant="strong" style={styles.title}>
         {title}
       </Text>
       {children}
