@@ -168,6 +168,26 @@ test('a half-entered or early end is refused, and a weekly window is saved for e
     ]);
 });
 
+test('renaming a holder does not undo an end date that another admin has set meanwhile', async ({
+  page,
+  site,
+}) => {
+  const { id } = await permit(site, 'Van 4', [
+    { method: 'plate', value: 'B-XY-123' },
+    { method: 'pin', value: '4711' },
+  ]);
+  await signIn(page, site, 'admin', { path: `permission-form/${id}` });
+  await field(page, 'Holder name').fill('Van 5');
+  const validTo = '2021-01-01T00:00:00.000Z';
+  await site.admin.ok.put(`/permissions/${id}`, { validTo });
+  const saving = page.waitForRequest(request => request.method() === 'PUT');
+  await button(page, 'Save').click();
+  expect((await saving).postDataJSON()).toEqual({ holderName: 'Van 5' });
+  await expect
+    .poll(() => savedPermissions(site))
+    .toMatchObject([{ holderName: 'Van 5', validTo }]);
+});
+
 test("the browser's Back asks before it drops what was typed", async ({
   page,
   site,

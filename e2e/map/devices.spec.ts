@@ -94,7 +94,7 @@ test('an admin adds a controller, connects its hub with the saved file, adds a b
   }
 });
 
-test('renaming a barrier keeps its outputs, and deleting it takes it off the map', async ({
+test("renaming a barrier keeps its outputs and another admin's change, and deleting it takes it off the map", async ({
   page,
   site,
 }) => {
@@ -102,10 +102,12 @@ test('renaming a barrier keeps its outputs, and deleting it takes it off the map
   await signIn(page, site, 'admin');
   await button(await openDetail(page, 'North gate'), 'Edit barrier').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Main gate');
+  await site.admin.ok.put(`/barriers/${before.id}`, { holdSeconds: 45 });
   await button(page, 'Save').click();
   const detail = page.getByRole('dialog', { name: 'Main gate' });
   await expect(detail).toBeVisible();
   expect(site.barrier('Main gate')).toMatchObject({
+    holdSeconds: 45,
     outputs: before.outputs,
     night: before.night,
     lat: before.lat,

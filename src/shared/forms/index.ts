@@ -1,4 +1,5 @@
 export { FieldFrame } from '../components/FieldFrame';
+export { changesTo } from './changesTo';
 export { ChoiceField, MultiChoiceField, SwitchField } from './ChoiceFields';
 export { MenuInput } from './ChoiceInputs';
 export { FormScreen } from './FormScreen';

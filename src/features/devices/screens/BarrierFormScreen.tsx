@@ -8,6 +8,7 @@ import {
 import { useApi } from '../../../shared/api';
 import { DeleteButton, type Option } from '../../../shared/components';
 import {
+  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -39,7 +40,8 @@ function BarrierForm({
 }: FormProps): ReactElement {
   const { t } = useTranslation('devices');
   const api = useApi();
-  const form = useZodForm(barrierForm, valuesOf(barrier, controllerId));
+  const defaults = valuesOf(barrier, controllerId);
+  const form = useZodForm(barrierForm, defaults);
   const { control } = form;
   const controllers = useControllers();
   const schedules = useSchedules();
@@ -72,7 +74,10 @@ function BarrierForm({
       invalidates={['barriers']}
       onSave={values =>
         barrier
-          ? api.put(`/barriers/${barrier.id}`, inputOf(values))
+          ? api.put(
+              `/barriers/${barrier.id}`,
+              changesTo(inputOf(defaults), inputOf(values)),
+            )
           : api.post('/barriers', inputOf(values))
       }
     >

@@ -14,6 +14,7 @@ import { hasCode, useApi } from '../../../shared/api';
 import type { ApiError } from '../../../shared/api';
 import { Notice, SectionLabel, toast } from '../../../shared/components';
 import {
+  changesTo,
   ChoiceField,
   FormScreen,
   MultiChoiceField,
@@ -54,7 +55,10 @@ export function PermissionEditor({ saved, seen }: Props): ReactElement {
   async function save(values: PermissionInput): Promise<Permission> {
     try {
       return await (saved
-        ? api.put<Permission>(`/permissions/${saved.id}`, values)
+        ? api.put<Permission>(
+            `/permissions/${saved.id}`,
+            changesTo(defaults, values),
+          )
         : api.post<Permission>('/permissions', values));
     } catch (error) {
       setDuplicate(hasCode(error, 'credential_in_use') ? error : null);

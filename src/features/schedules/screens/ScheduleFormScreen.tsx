@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scheduleInput, type Schedule } from '../../../../domain/schedule';
+import type { Settings } from '../../../../domain/settings';
 import { useApi } from '../../../shared/api';
 import { DeleteButton } from '../../../shared/components';
 import {
+  changesTo,
   FormScreen,
   LoadedForm,
   TextField,
@@ -12,7 +14,6 @@ import {
   WeeklyWindowsField,
 } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import type { Settings } from '../../../../domain/settings';
 import { ExceptionsField } from '../components/ExceptionsField';
 import { modeOptions } from '../utils/modes';
 
@@ -38,7 +39,7 @@ function ScheduleForm({ title, schedule, timezone }: Props): ReactElement {
       invalidates={['schedules']}
       onSave={values =>
         schedule
-          ? api.put(`/schedules/${schedule.id}`, values)
+          ? api.put(`/schedules/${schedule.id}`, changesTo(schedule, values))
           : api.post('/schedules', values)
       }
     >

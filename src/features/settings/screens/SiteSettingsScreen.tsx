@@ -7,6 +7,7 @@ import type { Settings } from '../../../../domain/settings';
 import { keyOf, useApi } from '../../../shared/api';
 import { Notice } from '../../../shared/components';
 import {
+  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -18,7 +19,6 @@ import {
 } from '../../../shared/forms';
 import { useLanguage, useSession } from '../../../shared/hooks';
 import { RetentionImpact } from '../../privacy';
-import { changesTo } from '../utils/changesTo';
 import { countryOptions } from '../utils/countries';
 
 export function SiteSettingsScreen(): ReactElement {

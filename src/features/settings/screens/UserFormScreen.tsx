@@ -7,6 +7,7 @@ import type { User } from '../../../../domain/user';
 import { useApi } from '../../../shared/api';
 import { ConfirmedButton, DeleteButton } from '../../../shared/components';
 import {
+  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -17,7 +18,6 @@ import {
 } from '../../../shared/forms';
 import { useSession } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { changesTo } from '../utils/changesTo';
 
 /** An empty password leaves the present one. */
 const userEdit = userInput.extend({

@@ -2,6 +2,9 @@
 export function changesTo(saved: object, values: object): object {
   const before = new Map<string, unknown>(Object.entries(saved));
   return Object.fromEntries(
-    Object.entries(values).filter(([key, value]) => value !== before.get(key)),
+    Object.entries(values).filter(
+      ([key, value]) =>
+        JSON.stringify(value) !== JSON.stringify(before.get(key)),
+    ),
   );
 }
