@@ -14,6 +14,10 @@ export default class MapView extends Component<PropsWithChildren> {
   }
 }
 
-export function Marker(props: PropsWithChildren) {
-  return <View {...props} />;
+export class Marker extends Component<PropsWithChildren> {
+  redraw = jest.fn();
+
+  render() {
+    return <View {...this.props} />;
+  }
 }

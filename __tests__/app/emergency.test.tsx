@@ -5,7 +5,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { activate } from '@thehale/react-native-keep-awake';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import Sound from 'react-native-sound';
 import type { Emergency } from '../../domain/emergency';
@@ -176,4 +176,22 @@ test('an open record gains each denied attempt', async () => {
     value: '040BA906',
   });
   await screen.findByText('Denied: North gate');
+});
+
+test('on iOS, leaving from a denied attempt closes its sheet before the one beneath', async () => {
+  await lock(perimeter());
+  await site.present('North gate', {
+    method: 'anpr',
+    direction: 'in',
+    value: 'B-XY-123',
+  });
+  await signIn(site, 'viewer');
+  fireEvent.press(await screen.findByText('Emergency lock: Perimeter'));
+  fireEvent.press(await dialog('Perimeter').findByText('B-XY-123'));
+  const step = await screen.findByText(/^All .*B-XY-123/);
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(2);
+
+  fireEvent.press(step);
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  await waitFor(() => expect(screen.UNSAFE_queryByType(Modal)).toBeNull());
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { buildConfig } from '../../src/shared/platform/buildConfig';
 import { signIn, startSite, type Site } from './support';
@@ -18,6 +19,11 @@ async function openMap() {
   await screen.findByLabelText('North gate, Closed');
 }
 
+const markerOf = (label: string) =>
+  screen
+    .UNSAFE_getAllByType(Marker)
+    .find(each => each.findAllByProps({ 'aria-label': label }).length > 0)!;
+
 test('a phone built with no key never mounts the native map, which would crash it', async () => {
   await openMap();
   expect(screen.getByLabelText(/^Site plan/)).toBeTruthy();
@@ -28,16 +34,26 @@ test("a phone built with a key puts markers at the barriers' coordinates, and a 
   jest.replaceProperty(buildConfig, 'googleMapsKey', 'phone-key');
   await openMap();
   expect(screen.getByTestId('google-map').props.provider).toBe('google');
-  const marker = screen
-    .UNSAFE_getAllByType(Marker)
-    .find(
-      each =>
-        each.findAllByProps({ 'aria-label': 'North gate, Closed' }).length > 0,
-    )!;
+  const marker = markerOf('North gate, Closed');
   expect(marker.props.coordinate).toEqual({
     latitude: expect.closeTo(52.5, 6),
     longitude: expect.closeTo(13.4, 6),
   });
   fireEvent.press(marker);
   await screen.findByText('Barrier · Main hub · Perimeter');
+});
+
+test("Android's picture of a pin is drawn again when its barrier changes", async () => {
+  jest.replaceProperty(buildConfig, 'googleMapsKey', 'phone-key');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await openMap();
+  const { redraw } = markerOf('North gate, Closed').instance;
+  redraw.mockClear();
+
+  await site.operator.ok.post('/commands', {
+    action: 'lock',
+    barrierId: site.barrierId('North gate'),
+  });
+  await screen.findByLabelText(/^North gate, Locked/);
+  await waitFor(() => expect(redraw).toHaveBeenCalled());
 });

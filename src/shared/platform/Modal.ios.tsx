@@ -5,6 +5,11 @@ import { Modal as NativeModal, type ModalProps } from 'react-native';
 /** A modal that is unmounted reports no end of its dismissal. */
 const DISMISSAL_MS = 150;
 
+/** For closing a modal after the one over it. If both go at once, the lower one stays and blocks all taps. */
+export function afterDismissal(run: () => void): void {
+  setTimeout(run, DISMISSAL_MS);
+}
+
 /** For the screen, or the modal around this one: how to show each modal that it is asked for, oldest first. */
 const QueueContext = createContext<(() => void)[]>([]);
 
@@ -23,10 +28,10 @@ export function Modal(props: Omit<ModalProps, 'visible'>): ReactElement | null {
     if (queue.push(show) === 1) show();
     return () => {
       if (queue[0] !== show) return leave();
-      setTimeout(() => {
+      afterDismissal(() => {
         leave();
         queue[0]?.();
-      }, DISMISSAL_MS);
+      });
     };
   }, [queue]);
 

@@ -20,6 +20,7 @@ import {
   useSiteTime,
 } from '../../../shared/hooks';
 import { usePanelFocus } from '../../../shared/hooks/panelFocus';
+import { afterDismissal } from '../../../shared/platform/Modal';
 import { useIsLive } from '../../../store/site';
 import { CommandFlow, useCommandFlow } from '../../commands';
 import { useLocks, type StandingLock } from '../hooks/useLocks';
@@ -140,7 +141,10 @@ export function EmergencySheet(): ReactElement | null {
   if (standing && standing !== last) setLast(standing);
 
   useEffect(() => {
-    const stopListening = navigation.addListener('state', close);
+    const stopListening = navigation.addListener('state', () => {
+      // The step may have come from a sheet over this one, which is still leaving.
+      if (useEmergencySheet.getState().lockKey) afterDismissal(close);
+    });
     return () => {
       stopListening();
       close();

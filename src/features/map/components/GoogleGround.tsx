@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, {
-  Marker,
   PROVIDER_GOOGLE,
   type Camera as NativeCamera,
   type LatLng,
   type Region,
 } from 'react-native-maps';
+import { NativeMarker } from '../../../shared/platform/NativeMarker';
 import { useTileWatch } from '../hooks/useTileWatch';
 import type { GoogleGroundProps } from '../types';
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../utils/camera';
@@ -79,14 +79,14 @@ export function GoogleGround({
       }}
     >
       {marks.map(mark => (
-        <Marker
+        <NativeMarker
           key={mark.key}
           coordinate={latLngOf(mark)}
           anchor={MIDDLE}
           onPress={() => onPressMark(mark)}
         >
           {renderMark(mark)}
-        </Marker>
+        </NativeMarker>
       ))}
     </MapView>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { palette, radii } from '../../../shared/constants/theme';
+import { useMarkerRedraw } from '../../../shared/platform/markerRedraw';
 import { useIsLive } from '../../../store/site';
 import { LABEL, LABEL_SPOTS, PIN, type LabelSpot } from '../utils/labels';
 import type { Sign } from '../utils/signs';
@@ -34,6 +35,7 @@ export function MarkFace({
 }: Props): ReactElement {
   const [noticed, setNoticed] = useState(false);
   const live = useIsLive();
+  useMarkerRedraw();
   const beside = spot?.side === 'left' || spot?.side === 'right';
   const target = [styles.target, selected && styles.selected];
   return (
