@@ -1,10 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
-import { pressByKeyboard } from './steps/app';
+import { button, pin, pressByKeyboard } from './steps/app';
 import {
   DESKTOP,
   expect,
   expectAccessible,
+  NETWORK_ERRORS,
   PHONE,
   screenshot,
   signIn,
@@ -220,7 +221,7 @@ test('a panic input locks, and the strip claims nothing once the live link is do
   site,
   allowConsoleErrors,
 }) => {
-  allowConsoleErrors(/net::ERR_|WebSocket connection to/);
+  allowConsoleErrors(NETWORK_ERRORS);
   await site.admin.ok.put(`/barriers/${site.barrier('Lobby door').id}`, {
     panicTarget: { groupId: site.group('Perimeter').id },
   });
@@ -234,5 +235,24 @@ test('a panic input locks, and the strip claims nothing once the live link is do
   await expect(page.getByText('State unknown')).toBeVisible();
   await expect(page.getByText('Closed and confirmed')).toHaveCount(0);
   await expect(page.getByRole('button', { name: 'Release' })).toBeDisabled();
+  await pin(page, 'North gate').click();
+  await expect(page.getByRole('dialog', { name: 'North gate' })).toContainText(
+    'Secured at the last update',
+  );
   await site.start();
+});
+
+test('groups that failed to load are not passed off as none', async ({
+  page,
+  site,
+  allowConsoleErrors,
+}) => {
+  allowConsoleErrors(NETWORK_ERRORS);
+  await page.route('**/groups', route => route.abort());
+  await signIn(page, site);
+  await button(page, 'Emergency lock').click();
+  await expect(page.getByText('The groups could not be loaded')).toBeVisible();
+  await page.unroute('**/groups');
+  await button(page.getByRole('dialog'), 'Try again').click();
+  await expect(button(page, /^Perimeter/)).toBeVisible();
 });

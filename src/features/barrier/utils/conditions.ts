@@ -76,6 +76,7 @@ function linkCause({ t, moment }: Wording, barrier: Barrier): Cause | null {
 function emergencyCause(
   { t, language, moment }: Wording,
   barrier: Barrier,
+  live: boolean,
 ): Cause | null {
   if (!barrier.emergency) return null;
   const { drill, since, secured, why } = barrier.emergency;
@@ -84,7 +85,7 @@ function emergencyCause(
   });
   const reason = EMERGENCY_WORDS[language].why[why ?? 'no_answer'];
   let tail = t('cause.notSecured', { reason });
-  if (secured) tail = t('cause.secured');
+  if (secured) tail = t(live ? 'cause.secured' : 'emergency:securedEarlier');
   else if (why === 'position_not_sensed') tail = reason;
   return { icon: 'shield-lock', tone: 'danger', text: `${head} ${tail}` };
 }
@@ -157,9 +158,13 @@ function deviceCauses({ t }: Wording, barrier: Barrier): Cause[] {
 }
 
 /** Why the barrier is as it is, gravest first. Empty when nothing is out of the ordinary. */
-export function causesOf(wording: Wording, barrier: Barrier): Cause[] {
+export function causesOf(
+  wording: Wording,
+  barrier: Barrier,
+  live: boolean,
+): Cause[] {
   return [
-    emergencyCause(wording, barrier),
+    emergencyCause(wording, barrier, live),
     linkCause(wording, barrier),
     ...deviceCauses(wording, barrier),
     lockCause(wording, barrier),

@@ -3,14 +3,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Dialog,
-  DockingSheet,
-  IconRow,
   Notice,
   RoundButton,
-  SectionLabel,
-  Toggle,
 } from '../../../shared/components';
-import { useGroups, useSiteName } from '../../../shared/hooks';
+import { useGroups } from '../../../shared/hooks';
 import { useBarrierIds } from '../../../store/site';
 import {
   CommandDialog,
@@ -18,64 +14,7 @@ import {
   useCommandGate,
 } from '../../commands';
 import { useLockFlow } from '../hooks/useLockFlow';
-import type { LockTarget } from '../utils/lockTarget';
-
-function TargetSheet({
-  onPick,
-  onClose,
-}: {
-  onPick(target: LockTarget, drill?: { name: string }): void;
-  onClose(): void;
-}): ReactElement {
-  const { t } = useTranslation('emergency');
-  const gate = useCommandGate();
-  const groups = useGroups();
-  const siteName = useSiteName();
-  const barrierCount = useBarrierIds().length;
-  const [drill, setDrill] = useState(false);
-  const pick = (target: LockTarget, name: string): void =>
-    onPick(target, drill ? { name } : undefined);
-
-  return (
-    <DockingSheet
-      modal
-      visible
-      title={t(drill ? 'whatToDrill' : 'whatToLock')}
-      onClose={onClose}
-      footer={
-        <IconRow
-          icon="school"
-          tone="warn"
-          title={t('drill')}
-          detail={t('drillHint')}
-          right={
-            <Toggle label={t('drill')} value={drill} onRequest={setDrill} />
-          }
-        />
-      }
-    >
-      {gate.reason !== null && <Notice tone="warn">{gate.reason}</Notice>}
-      <IconRow
-        icon="shield-lock"
-        tone="danger"
-        title={t('wholeSite')}
-        detail={`${siteName} · ${t('barrierCount', { count: barrierCount })}`}
-        onPress={() => pick({ site: true }, siteName)}
-      />
-      {groups.length > 0 && <SectionLabel>{t('groups')}</SectionLabel>}
-      {groups.map(({ id, name, barrierIds }) => (
-        <IconRow
-          key={id}
-          icon="select-group"
-          tone="danger"
-          title={name}
-          detail={t('barrierCount', { count: barrierIds.length })}
-          onPress={() => pick({ groupId: id }, name)}
-        />
-      ))}
-    </DockingSheet>
-  );
-}
+import { TargetSheet } from './TargetSheet';
 
 /** Three taps: this button, the target, the confirmation. */
 export function EmergencyButton(): ReactElement | null {
@@ -83,6 +22,7 @@ export function EmergencyButton(): ReactElement | null {
   const gate = useCommandGate();
   const { flow, refused, askToLock } = useLockFlow();
   const [choosing, setChoosing] = useState(false);
+  const nothingToLock = useBarrierIds().length === 0;
   // Fetched ahead, so that the targets are there at the first tap.
   useGroups();
   if (!gate.visible) return null;
@@ -98,7 +38,7 @@ export function EmergencyButton(): ReactElement | null {
         danger
         icon="shield-lock"
         label={t('lock')}
-        disabled={!gate.allowed}
+        disabled={!gate.allowed || nothingToLock}
         onPress={() => setChoosing(true)}
       />
       {choosing && (

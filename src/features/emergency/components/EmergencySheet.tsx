@@ -1,137 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { lockedBy } from '../../../../domain/words/emergencies';
-import {
-  Badge,
-  Chip,
-  ChipRow,
-  DockingSheet,
-  IconRow,
-  Notice,
-  Text,
-} from '../../../shared/components';
-import {
-  useCan,
-  useIsWide,
-  useLanguage,
-  useNow,
-  useSiteTime,
-} from '../../../shared/hooks';
-import { usePanelFocus } from '../../../shared/hooks/panelFocus';
+import { useEffect, useState, type ReactElement } from 'react';
 import { afterDismissal } from '../../../shared/platform/Modal';
-import { useIsLive } from '../../../store/site';
-import { CommandFlow, useCommandFlow } from '../../commands';
-import { useLocks, type StandingLock } from '../hooks/useLocks';
-import { showLock, useEmergencySheet } from '../utils/sheetStore';
-import { DeniedAttempts } from './DeniedAttempts';
-import { LockActions } from './LockActions';
-import { MemberList } from './MemberList';
-import { NoteForm } from './NoteForm';
-import { ReleaseButton } from './ReleaseButton';
-import { StillLocked } from './StillLocked';
+import { useLocks } from '../hooks/useLocks';
+import { hideLock, useEmergencySheet } from '../utils/sheetStore';
+import { LockSheet } from './LockSheet';
 
-const close = (): void => showLock(null);
-
-function LockSheet({
-  lock,
-  locks,
-}: {
-  lock: StandingLock;
-  locks: readonly StandingLock[];
-}): ReactElement {
-  const { t } = useTranslation('emergency');
-  const navigation = useNavigation();
-  const language = useLanguage();
-  const time = useSiteTime();
-  const now = useNow();
-  const live = useIsLive();
-  // Fixed as it opens: a change remounts the sheet, and turning a tablet would lose what was typed.
-  const [modal] = useState(!useIsWide());
-  const panel = useRef<View>(null);
-  usePanelFocus(panel, lock.key);
-  const flow = useCommandFlow();
-  const { cancel } = flow;
-  // "End the drill?" must not release a lock that has turned real meanwhile.
-  useEffect(() => cancel, [lock.drill, cancel]);
-  const standing = locks.some(each => each.key === lock.key);
-  const { record } = lock;
-  const commandable = useCan('command') && standing ? record : null;
-  const when = {
-    time: time.moment(lock.since),
-    ago: time.ago(lock.since, now),
-  };
-
-  const sheet = (
-    <DockingSheet
-      modal={modal}
-      visible
-      onClose={close}
-      title={record?.name ?? lock.title}
-      subtitle={
-        record
-          ? t('lockedBy', { ...when, by: lockedBy(record, language) })
-          : t('lockedAt', when)
-      }
-      badge={lock.drill && <Badge tone="warn" label={t('drill')} />}
-      footer={
-        commandable && <ReleaseButton emergency={commandable} flow={flow} />
-      }
-    >
-      {locks.some(other => other.key !== lock.key) && (
-        <ChipRow>
-          {locks.map(each => (
-            <Chip
-              key={each.key}
-              icon="shield-lock"
-              label={each.record?.name ?? each.title}
-              selected={each.key === lock.key}
-              onPress={() => showLock(each.key)}
-            />
-          ))}
-        </ChipRow>
-      )}
-      {record?.note ? <Text>{record.note}</Text> : null}
-      {!live && <Notice tone="warn">{t('notLive')}</Notice>}
-      {standing ? (
-        <>
-          <CommandFlow flow={flow} />
-          <MemberList record={record} />
-          {commandable && <LockActions emergency={commandable} flow={flow} />}
-          {record && <DeniedAttempts emergency={record} />}
-        </>
-      ) : (
-        <>
-          <Notice tone="ok">{t(lock.drill ? 'drillEnded' : 'released')}</Notice>
-          {record && <StillLocked record={record} />}
-        </>
-      )}
-      {record && (
-        <>
-          <NoteForm emergencyId={record.id} />
-          <IconRow
-            icon="timeline-text"
-            title={t('openRecord')}
-            onPress={() => {
-              close();
-              navigation.navigate('Emergency', { id: record.id });
-            }}
-          />
-        </>
-      )}
-    </DockingSheet>
-  );
-  return modal ? (
-    sheet
-  ) : (
-    <View ref={panel} style={styles.panel}>
-      {sheet}
-    </View>
-  );
-}
-
-/** It stays open through a release, to say which members are still locked on site. */
+/** Shows the lock that any screen asks for. It stays open through a release, to say which members are still locked on site. */
 export function EmergencySheet(): ReactElement | null {
   const locks = useLocks();
   const navigation = useNavigation();
@@ -143,11 +17,11 @@ export function EmergencySheet(): ReactElement | null {
   useEffect(() => {
     const stopListening = navigation.addListener('state', () => {
       // The step may have come from a sheet over this one, which is still leaving.
-      if (useEmergencySheet.getState().lockKey) afterDismissal(close);
+      if (useEmergencySheet.getState().lockKey) afterDismissal(hideLock);
     });
     return () => {
       stopListening();
-      close();
+      hideLock();
     };
   }, [navigation]);
 
@@ -155,7 +29,3 @@ export function EmergencySheet(): ReactElement | null {
     <LockSheet key={last.key} lock={last} locks={locks} />
   ) : null;
 }
-
-const styles = StyleSheet.create({
-  panel: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});

@@ -7,8 +7,12 @@ interface SheetState {
 
 export const useEmergencySheet = create<SheetState>(() => ({ lockKey: null }));
 
-export function showLock(lockKey: string | null): void {
+export function showLock(lockKey: string): void {
   useEmergencySheet.setState({ lockKey });
+}
+
+export function hideLock(): void {
+  useEmergencySheet.setState({ lockKey: null });
 }
 
 export function useIsLockSheetOpen(): boolean {

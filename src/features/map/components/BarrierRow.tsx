@@ -83,7 +83,7 @@ export const BarrierRow = memo(function TableRow({
       <View aria-hidden style={styles.inert}>
         <StateDisc barrier={barrier} size={DISC} />
       </View>
-      <View aria-hidden style={[columns.wide, styles.inert]}>
+      <View aria-hidden style={[columns.name, styles.inert]}>
         <Text variant="strong" numberOfLines={roomy ? 2 : 1}>
           {barrier.name}
         </Text>
@@ -124,6 +124,7 @@ export const columns = StyleSheet.create({
     gap: 12,
     paddingHorizontal: 12,
   },
+  name: { flex: 5 },
   wide: { flex: 3 },
   narrow: { flex: 2 },
 });

@@ -10,7 +10,7 @@ import { TextScaleProbe } from './TextScaleProbe';
 
 const ROW_HEIGHT = 60;
 const HEADINGS = [
-  ['barrier', columns.wide],
+  ['barrier', columns.name],
   ['state', columns.wide],
   ['type', columns.narrow],
   ['groups', columns.wide],

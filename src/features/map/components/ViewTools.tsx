@@ -69,7 +69,7 @@ export function ViewTools({ view, camera }: Props): ReactElement {
 const styles = StyleSheet.create({
   tools: { gap: 10, pointerEvents: 'box-none' },
   // A low window takes a second column, and not the red button's place.
-  down: { flexShrink: 1, flexWrap: 'wrap-reverse' },
+  down: { flexShrink: 1, flexWrap: 'wrap-reverse', alignItems: 'flex-start' },
   across: { flexDirection: 'row-reverse' },
   zoom: { gap: 10, marginTop: space.md },
 });

@@ -1,16 +1,8 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Notice } from '../../../shared/components';
 import { palette, space } from '../../../shared/constants/theme';
-import { useGroups } from '../../../shared/hooks';
 import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { AlertBell } from '../../alerts';
@@ -24,6 +16,7 @@ import { NothingToShow } from '../components/NothingToShow';
 import { SiteCanvas } from '../components/SiteCanvas';
 import { SiteSummary } from '../components/SiteSummary';
 import { ViewTools } from '../components/ViewTools';
+import { useFilters } from '../hooks/useFilters';
 import { useListedBarriers } from '../hooks/useListedBarriers';
 import {
   MOVEMENTS_WIDTH,
@@ -46,14 +39,7 @@ export function SiteMapScreen({
   const camera = useRef<SiteCameraControl>(null);
   const [size, onLayout] = useSize();
   const listed = useListedBarriers();
-  const groups = useGroups();
-  const [filters, setFilters] = useState(NO_FILTERS);
-  // The chip of a deleted group reads as unset, so it must not go on filtering.
-  if (filters.groupId && !groups.some(({ id }) => id === filters.groupId)) {
-    setFilters({ ...filters, groupId: undefined });
-  }
-  const applied = useDeferredValue(filters);
-  const shown = useMemo(() => filtered(listed, applied), [listed, applied]);
+  const { filters, setFilters, applied, shown } = useFilters(listed);
 
   const selectedId = listed.find(
     ({ id }) => id === route.params?.barrierId,
@@ -194,7 +180,7 @@ const styles = StyleSheet.create({
     right: space.md,
   },
   body: { ...through, flex: 1, gap: space.xs, marginTop: space.sm },
-  overCanvas: { ...through, position: 'absolute', top: 0, right: 0, bottom: 0 },
+  overCanvas: { ...through, position: 'absolute', inset: 0 },
   overTable: {
     ...through,
     flexDirection: 'row',

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Page } from '../../../../domain/fields';
+import type { Group } from '../../../../domain/group';
+import { useApiQuery } from '../../../shared/api';
+import {
+  DockingSheet,
+  IconRow,
+  Notice,
+  SectionLabel,
+  Toggle,
+} from '../../../shared/components';
+import { useSiteName } from '../../../shared/hooks';
+import { useBarrierIds } from '../../../store/site';
+import { useCommandGate } from '../../commands';
+import type { LockTarget } from '../utils/lockTarget';
+
+export function TargetSheet({
+  onPick,
+  onClose,
+}: {
+  onPick(target: LockTarget, drill?: { name: string }): void;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation('emergency');
+  const gate = useCommandGate();
+  const query = useApiQuery<Page<Group>>('/groups');
+  const groups = query.data?.items ?? [];
+  const siteName = useSiteName();
+  const barrierCount = useBarrierIds().length;
+  const [drill, setDrill] = useState(false);
+  const pick = (target: LockTarget, name: string): void =>
+    onPick(target, drill ? { name } : undefined);
+
+  return (
+    <DockingSheet
+      modal
+      visible
+      title={t(drill ? 'whatToDrill' : 'whatToLock')}
+      onClose={onClose}
+      footer={
+        <IconRow
+          icon="school"
+          tone="warn"
+          title={t('drill')}
+          detail={t('drillHint')}
+          right={
+            <Toggle label={t('drill')} value={drill} onRequest={setDrill} />
+          }
+        />
+      }
+    >
+      {gate.reason !== null && <Notice tone="warn">{gate.reason}</Notice>}
+      <IconRow
+        icon="shield-lock"
+        tone="danger"
+        title={t('wholeSite')}
+        detail={`${siteName} · ${t('barrierCount', { count: barrierCount })}`}
+        onPress={() => pick({ site: true }, siteName)}
+      />
+      {query.isError && !query.data && (
+        <Notice
+          tone="warn"
+          action={{ label: t('retry'), onPress: () => void query.refetch() }}
+        >
+          {t('groupsUnknown')}
+        </Notice>
+      )}
+      {groups.length > 0 && <SectionLabel>{t('groups')}</SectionLabel>}
+      {groups.map(({ id, name, barrierIds }) => (
+        <IconRow
+          key={id}
+          icon="select-group"
+          tone="danger"
+          title={name}
+          detail={t('barrierCount', { count: barrierIds.length })}
+          onPress={() => pick({ groupId: id }, name)}
+        />
+      ))}
+    </DockingSheet>
+  );
+}
