@@ -4,7 +4,7 @@ export async function lastActivityAt(db: Database): Promise<number | null> {
   const row = await db.read
     .selectFrom('activity')
     .select('at')
-    .orderBy('at', 'desc')
+    .orderBy('seq', 'desc')
     .limit(1)
     .executeTakeFirst();
   return row?.at ?? null;
