@@ -20,6 +20,9 @@ const HEARTBEAT_MS = SECOND;
 const MISSED_HEARTBEATS = 8;
 const LOCK_EXPIRES = '12s';
 const PREPARED_STATEMENTS = 200;
+/** Reads are index walks of a few milliseconds, which compiling, helper processes or a table scan only delay. */
+const READ_SETTINGS =
+  '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
 export interface Succession {
   /** Called once if another backend is active. Throw to give up, or return to wait for its end. */
@@ -165,10 +168,12 @@ export async function openPostgres(
 
   // Two pools, so that long reads cannot take every connection from short ones.
   const [short, long] = [4, 2].map(max =>
-    new pg.Pool({ ...clientOptions(url), max, connectionTimeoutMillis: 0 }).on(
-      'error',
-      () => {},
-    ),
+    new pg.Pool({
+      ...clientOptions(url),
+      options: READ_SETTINGS,
+      max,
+      connectionTimeoutMillis: 0,
+    }).on('error', () => {}),
   ) as [pg.Pool, pg.Pool];
   const over =
     (pool: pg.Pool): Execute =>
