@@ -217,6 +217,10 @@ test('scrolling reaches every row once, and arrivals wait while one reads', asyn
       readEarlier(site, 'North gate', 'anpr', `M-AB-${n}`, 1 + n / 2),
     ),
   );
+  // As on a machine that is too busy ever to be idle.
+  await page.addInitScript(() => {
+    window.requestIdleCallback = () => 1;
+  });
   await page.setViewportSize(DESKTOP);
   await signIn(page, site, 'operator', { path: 'history' });
   await rows(page, /^M-AB-5,/).hover();
