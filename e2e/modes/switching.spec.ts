@@ -330,6 +330,8 @@ test('the next shift sees what was left on, and by whom; a viewer can switch not
   await expect(otherPage.getByText(/^On · follows night/)).toBeVisible();
   await expect(otherPage.getByRole('switch')).toHaveCount(0);
   await expect(button(otherPage, 'Bell: Pulse')).toHaveCount(0);
+  await otherPage.setViewportSize({ width: 390, height: 600 });
+  await expectAccessible(otherPage);
 
   await site.admin.ok.post('/commands', {
     action: 'emergency_lock',

@@ -21,7 +21,7 @@ export function LiveMovementsPanel(): ReactElement | null {
         onPress={() => setOpen(!open)}
         style={styles.head}
       >
-        <Text variant="label" tone="faint">
+        <Text variant="label" tone="faint" style={styles.title}>
           {t('live')}
         </Text>
         <Icon
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: 12,
   },
+  title: { flex: 1 },
   scroller: { flexGrow: 0, flexShrink: 1 },
   rows: { gap: space.sm, paddingHorizontal: 12, paddingBottom: 12 },
 });
