@@ -94,14 +94,23 @@ test('an admin adds a controller, connects its hub with the saved file, adds a b
   }
 });
 
-test("renaming a barrier keeps its outputs and another admin's change, and deleting it takes it off the map", async ({
+test("renaming a barrier keeps its outputs and another admin's change, also past a list that failed to load, and deleting it takes it off the map", async ({
   page,
   site,
+  allowConsoleErrors,
 }) => {
+  allowConsoleErrors(/ERR_FAILED.*schedules/);
   const before = site.barrier('North gate');
+  await page.route(`${site.url}/schedules`, route => route.abort());
   await signIn(page, site, 'admin');
   await button(await openDetail(page, 'North gate'), 'Edit barrier').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Main gate');
+  const missing = page.getByText('Choices for the next field could not be');
+  await missing.scrollIntoViewIfNeeded();
+  await screenshot(page, 'missing-choices');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(missing).toHaveCount(0);
   await site.admin.ok.put(`/barriers/${before.id}`, { holdSeconds: 45 });
   await button(page, 'Save').click();
   const detail = page.getByRole('dialog', { name: 'Main gate' });

@@ -4,6 +4,7 @@ export { ChoiceField, MultiChoiceField, SwitchField } from './ChoiceFields';
 export { MenuInput } from './ChoiceInputs';
 export { FormScreen } from './FormScreen';
 export { LoadedForm } from './LoadedForm';
+export { MissingChoices } from './MissingChoices';
 export { showServerProblems } from './problems';
 export { NumberField, PasswordField, TextField } from './TextFields';
 export { DateField, DateInput, DateTimeField, TimeField } from './TimeFields';

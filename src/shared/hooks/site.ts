@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import type { Controller } from '../../../domain/controller';
 import type { Page } from '../../../domain/fields';
@@ -30,9 +31,16 @@ export function useSiteName(): string {
   return useSettings()?.siteName ?? instance.name;
 }
 
-function useWholeList<Item>(path: string): Item[] {
-  const { data } = useApiQuery<Page<Item>>(path, undefined, KEPT_FRESH);
-  return data?.items ?? NONE;
+export type WholeList = '/groups' | '/schedules' | '/controllers';
+
+export function useWholeListQuery<Item>(
+  path: WholeList,
+): UseQueryResult<Page<Item>> {
+  return useApiQuery<Page<Item>>(path, undefined, KEPT_FRESH);
+}
+
+function useWholeList<Item>(path: WholeList): Item[] {
+  return useWholeListQuery<Item>(path).data?.items ?? NONE;
 }
 
 export function useGroups(): Group[] {

@@ -12,6 +12,7 @@ import {
   ChoiceField,
   FormScreen,
   LoadedForm,
+  MissingChoices,
   NumberField,
   SwitchField,
   TextField,
@@ -92,6 +93,7 @@ function BarrierForm({
           label: typeWord(t, value),
         }))}
       />
+      <MissingChoices list="/controllers" />
       <ChoiceField
         control={control}
         name="controllerId"
@@ -101,6 +103,7 @@ function BarrierForm({
       />
       <ChannelField form={form} />
       <PlaceField form={form} barrierId={barrier?.id} />
+      <MissingChoices list="/schedules" />
       <ChoiceField
         control={control}
         name="scheduleId"
@@ -121,6 +124,7 @@ function BarrierForm({
         label={t('barrier.escapeRoute')}
         hint={t('barrier.escapeRouteHint')}
       />
+      <MissingChoices list="/groups" />
       <PanicField form={form} barrierId={barrier?.id} />
       {barrier && (
         <DeleteButton

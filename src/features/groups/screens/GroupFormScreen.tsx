@@ -7,6 +7,7 @@ import {
   ChoiceField,
   FormScreen,
   LoadedForm,
+  MissingChoices,
   MultiChoiceField,
   TextField,
   useZodForm,
@@ -54,6 +55,7 @@ function GroupForm({
         label={t('members')}
         options={barriers}
       />
+      <MissingChoices list="/schedules" />
       <ChoiceField
         control={control}
         name="scheduleId"

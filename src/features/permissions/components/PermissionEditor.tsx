@@ -17,6 +17,7 @@ import {
   changesTo,
   ChoiceField,
   FormScreen,
+  MissingChoices,
   MultiChoiceField,
   SwitchField,
   TextField,
@@ -107,6 +108,7 @@ export function PermissionEditor({ saved, seen }: Props): ReactElement {
       <CredentialFields form={form} saved={saved} duplicate={duplicate} />
 
       <SectionLabel>{t('where')}</SectionLabel>
+      <MissingChoices list="/groups" />
       <MultiChoiceField
         control={control}
         name="targets"
