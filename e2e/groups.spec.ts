@@ -1,6 +1,9 @@
 import { expect, expectAccessible, screenshot, signIn, test } from './support';
 
-test('an admin creates, edits and deletes a group', async ({ page, site }) => {
+test('an admin creates a group, edits it without undoing a rename made meanwhile, and deletes it', async ({
+  page,
+  site,
+}) => {
   await signIn(page, site, 'admin', { path: 'groups' });
   await page.getByRole('button', { name: 'Add group' }).click();
   await page.getByRole('checkbox', { name: 'Lobby door' }).click();
@@ -18,19 +21,22 @@ test('an admin creates, edits and deletes a group', async ({ page, site }) => {
   await page.getByRole('button', { name: /Building/ }).click();
   await page.getByRole('button', { name: 'Edit group' }).click();
   await page.getByRole('checkbox', { name: 'Staff turnstile' }).click();
+  const { id } = site.group('Building');
+  await site.admin.ok.put(`/groups/${id}`, { name: 'Main building' });
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(
     page.getByRole('button', { name: 'Staff turnstile, Closed' }),
   ).toBeVisible();
+  expect(site.group('Main building').id).toBe(id);
 
   await page.getByRole('button', { name: 'Edit group' }).click();
   await page.getByRole('button', { name: 'Delete group' }).click();
   await page
-    .getByRole('dialog', { name: 'Delete Building?' })
+    .getByRole('dialog', { name: 'Delete Main building?' })
     .getByRole('button', { name: /^Delete/ })
     .click();
   await expect(page.getByRole('button', { name: /Perimeter/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /Building/ })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /building/i })).toHaveCount(0);
 });
 
 test("a group command shows each barrier's result, and the page has the emergency lock", async ({

@@ -12,6 +12,7 @@ import { ALERT_WORDS } from '../../../../domain/words/alerts';
 import { useApi } from '../../../shared/api';
 import { DeleteButton } from '../../../shared/components';
 import {
+  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -66,7 +67,7 @@ function RecipientForm({
       invalidates={['recipients']}
       onSave={values =>
         recipient
-          ? api.put(`/recipients/${recipient.id}`, values)
+          ? api.put(`/recipients/${recipient.id}`, changesTo(recipient, values))
           : api.post('/recipients', values)
       }
     >

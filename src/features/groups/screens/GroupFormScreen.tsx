@@ -4,6 +4,7 @@ import { groupInput, type Group } from '../../../../domain/group';
 import { useApi } from '../../../shared/api';
 import { DeleteButton } from '../../../shared/components';
 import {
+  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -44,7 +45,7 @@ function GroupForm({
       invalidates={['groups']}
       onSave={values =>
         group
-          ? api.put(`/groups/${group.id}`, values)
+          ? api.put(`/groups/${group.id}`, changesTo(group, values))
           : api.post('/groups', values)
       }
     >
