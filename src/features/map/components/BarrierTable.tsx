@@ -74,7 +74,7 @@ export const BarrierTable = memo(function Table({
           length: height,
           offset: index * height,
         })}
-        initialNumToRender={8}
+        initialNumToRender={6}
         maxToRenderPerBatch={6}
         windowSize={3}
         keyboardShouldPersistTaps="handled"

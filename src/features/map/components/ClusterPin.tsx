@@ -6,7 +6,7 @@ import { Text } from '../../../shared/components';
 import { palette, radii, stateColor } from '../../../shared/constants/theme';
 import { useSite } from '../../../store/site';
 import { StateDisc } from '../../commands';
-import { clusterState } from '../utils/clusterState';
+import { clusterState, type ClusterState } from '../utils/clusterState';
 import type { Mark } from '../utils/marks';
 import { MarkFace } from './MarkFace';
 
@@ -14,6 +14,40 @@ interface Props {
   mark: Mark;
   onPress?: (mark: Mark) => void;
 }
+
+/** Most changes among the members alter only the spoken count, and leave this as it is. */
+const ClusterRing = memo(function Ring({
+  total,
+  worst,
+  emergency,
+}: { total: number } & Pick<
+  ClusterState,
+  'worst' | 'emergency'
+>): ReactElement {
+  return (
+    <>
+      <View
+        style={[
+          styles.ring,
+          { borderColor: stateColor[worst] },
+          emergency && styles.halo,
+        ]}
+      >
+        <Text variant={total > 99 ? 'caption' : 'strong'} figures>
+          {total}
+        </Text>
+      </View>
+      {worst !== 'closed' && (
+        <View style={styles.worst}>
+          <StateDisc
+            barrier={{ state: worst, type: 'barrier', lock: 'none' }}
+            size={22}
+          />
+        </View>
+      )}
+    </>
+  );
+});
 
 /** Several barriers as one mark, in the colour and with the icon of the worst state among them. */
 export const ClusterPin = memo(function Cluster({
@@ -34,25 +68,7 @@ export const ClusterPin = memo(function Cluster({
       signs={waiting ? ['waiting'] : []}
       onPress={onPress && (() => onPress(mark))}
     >
-      <View
-        style={[
-          styles.ring,
-          { borderColor: stateColor[worst] },
-          emergency && styles.halo,
-        ]}
-      >
-        <Text variant={total > 99 ? 'caption' : 'strong'} figures>
-          {total}
-        </Text>
-      </View>
-      {worst !== 'closed' && (
-        <View style={styles.worst}>
-          <StateDisc
-            barrier={{ state: worst, type: 'barrier', lock: 'none' }}
-            size={22}
-          />
-        </View>
-      )}
+      <ClusterRing total={total} worst={worst} emergency={emergency} />
     </MarkFace>
   );
 });

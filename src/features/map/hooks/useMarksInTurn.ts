@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useRef } from 'react';
 import type { Mark } from '../utils/marks';
 
-const NEW_PER_FRAME = 12;
+const NEW_PER_FRAME = 10;
 
 /** Lets new marks appear over several frames: drawing a hundred at once would stall a zoom. */
 export function useMarksInTurn(marks: readonly Mark[]): readonly Mark[] {

@@ -44,7 +44,9 @@ export function layoutZoom(places: readonly Place[], zoom: number): number {
 }
 
 function markOf(members: readonly Place[], point: Point): Mark {
-  return { key: members[0]?.id ?? '', members, ...point, label: null };
+  // A cluster that gains or loses members is a new mark.
+  const key = `${members[0]?.id} ${members.length}`;
+  return { key, members, ...point, label: null };
 }
 
 function clustered(
