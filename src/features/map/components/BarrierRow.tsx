@@ -84,7 +84,7 @@ export const BarrierRow = memo(function TableRow({
         <StateDisc barrier={barrier} size={DISC} />
       </View>
       <View aria-hidden style={[columns.name, styles.inert]}>
-        <Text variant="strong" numberOfLines={roomy ? 2 : 1}>
+        <Text variant="strong" numberOfLines={shape === 'twoLines' ? 1 : 2}>
           {barrier.name}
         </Text>
         {shape === 'twoLines' && (

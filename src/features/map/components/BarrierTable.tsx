@@ -8,7 +8,11 @@ import type { Listed } from '../utils/filters';
 import { BarrierRow, columns, DISC, type RowShape } from './BarrierRow';
 import { TextScaleProbe } from './TextScaleProbe';
 
-const ROW_HEIGHT = 60;
+const ROW_HEIGHTS: Record<RowShape, number> = {
+  columns: 60,
+  twoLines: 60,
+  nameAndState: 72,
+};
 const HEADINGS = [
   ['barrier', columns.name],
   ['state', columns.wide],
@@ -39,8 +43,8 @@ export const BarrierTable = memo(function Table({
 }: Props): ReactElement {
   const { t } = useTranslation('map');
   const [textScale, setTextScale] = useState(1);
-  const height = Math.round(ROW_HEIGHT * textScale);
   const shape = shapeFor(width / textScale);
+  const height = Math.round(ROW_HEIGHTS[shape] * textScale);
   const groups = useGroups();
   const controllers = useControllers();
   const names = useMemo(
