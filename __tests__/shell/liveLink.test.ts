@@ -121,3 +121,12 @@ test('a link that was stopped hands on nothing more, and never dials again', () 
   expect(link.onMessages).toHaveBeenCalledOnce();
   expect(Socket.all).toHaveLength(1);
 });
+
+test('a large frame is read in one task, and handed on in the next', () => {
+  const link = open();
+  const ping = { type: 'ping', now: new Date().toISOString() };
+  latest().onmessage!({ data: JSON.stringify(Array(1000).fill(ping)) });
+  expect(link.onMessages).not.toHaveBeenCalled();
+  vi.advanceTimersByTime(0);
+  expect(link.onMessages.mock.calls[0][0]).toHaveLength(1000);
+});

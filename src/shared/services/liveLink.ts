@@ -10,6 +10,8 @@ const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 10 * SECOND;
 /** A lone change shows at once; a stream of them renders at most this often. */
 const BATCH_MS = 50;
+/** Reading this many characters is work enough for one task, so rendering gets the next. */
+const LARGE_FRAME = 20_000;
 
 interface LiveLinkOptions {
   baseUrl: string;
@@ -73,8 +75,9 @@ export function openLiveLink(options: LiveLinkOptions): LiveLink {
     failures = 0;
     setTimer(GIVE_UP_AFTER_MS, drop);
     waiting = waiting.concat(messages);
+    if (text.length > LARGE_FRAME) cancelBatch ??= after(0, deliver);
     // In the background, Android passes on messages but fires no timer.
-    if (!cancelBatch || heardAt - deliveredAt > SECOND) deliver();
+    else if (!cancelBatch || heardAt - deliveredAt > SECOND) deliver();
   }
 
   function deliver(): void {
