@@ -9,6 +9,7 @@ import { signsOf, spokenName } from '../utils/signs';
 import { SignDots } from './SignDots';
 
 export const DISC = 36;
+const SMALL_DISC = 24;
 
 /** From the widest: a column for each fact; type and groups under the name; only the state under it. */
 export type RowShape = 'columns' | 'twoLines' | 'nameAndState';
@@ -81,7 +82,10 @@ export const BarrierRow = memo(function TableRow({
         />
       </View>
       <View aria-hidden style={styles.inert}>
-        <StateDisc barrier={barrier} size={DISC} />
+        <StateDisc
+          barrier={barrier}
+          size={shape === 'nameAndState' ? SMALL_DISC : DISC}
+        />
       </View>
       <View aria-hidden style={[columns.name, styles.inert]}>
         <Text variant="strong" numberOfLines={shape === 'twoLines' ? 1 : 2}>
