@@ -1,4 +1,3 @@
-import { setImmediate as nextTick } from 'node:timers/promises';
 import type { Barrier } from '../../../domain/barrier';
 import type { Command, CommandInput } from '../../../domain/command';
 import type { FromHubOf } from '../../../domain/hubMessages';
@@ -142,7 +141,8 @@ export class Dispatch {
     if (ask && !ask.ending) {
       if (ack.ok) this.noteOnTheSpot(ask.flight.row, barrier, at);
       // These change nothing, so the statuses that came with them reach the screens first.
-      if (isLockOrRelease(ask.flight.row.action)) await nextTick();
+      if (isLockOrRelease(ask.flight.row.action))
+        await this.foundation.feed.caughtUp();
     }
     if (!ask || ask.ending) {
       await ask?.ending;
