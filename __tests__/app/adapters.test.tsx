@@ -96,7 +96,9 @@ test('a token is kept in the keychain without a fingerprint prompt', async () =>
 
 test('a login that the keychain can no longer decrypt counts as none', async () => {
   await secureStorage.set('login', 'token');
-  jest.mocked(getItem).mockRejectedValueOnce(new Error('Decryption key unavailable'));
+  jest
+    .mocked(getItem)
+    .mockRejectedValueOnce(new Error('Decryption key unavailable'));
   expect(await secureStorage.get('login')).toBeNull();
 });
 

@@ -12,7 +12,10 @@ export function MissingChoices({
   const { t } = useTranslation();
   const { isLoadingError, refetch } = useWholeListQuery(list);
   return isLoadingError ? (
-    <Notice tone="warn" action={{ label: t('retry'), onPress: refetch }}>
+    <Notice
+      tone="warn"
+      action={{ label: t('retry'), onPress: () => void refetch() }}
+    >
       {t('choicesNotLoaded')}
     </Notice>
   ) : null;
