@@ -105,12 +105,9 @@ export async function openDatabase(
     scrub: driver.scrub,
     async close() {
       // A hub's message goes from read to commit in several steps, which get a moment to finish.
-      for (
-        let round = 0;
-        round < CLOSE_ROUNDS && (reading > 0 || writer.busy());
-        round += 1
-      )
-        await sleep(CLOSE_ROUND_MS);
+      let round = 0;
+      do await sleep(CLOSE_ROUND_MS);
+      while ((reading > 0 || writer.busy()) && ++round < CLOSE_ROUNDS);
       await writer.close();
       await driver.close();
     },
