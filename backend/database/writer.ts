@@ -1,4 +1,3 @@
-import { setImmediate as nextTick } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { batchesOf, statementsOf } from './batches';
 import type { Change } from './change';
@@ -26,6 +25,8 @@ interface Commit {
 
 /** For a lone commit of up to this many, writing on the spot is quicker than the trip to a thread and back. */
 const LIGHT_CHANGES = 16;
+/** A group of this size leaves before its tick ends, so that the disk works while the rest is handled. */
+const ENOUGH_COMMITS = 8;
 
 /** Commits that arrive together share a transaction, and so one wait for the disk. */
 export function createWriter(
@@ -37,6 +38,7 @@ export function createWriter(
   const queue: Commit[] = [];
   let draining: Promise<void> | undefined;
   let closed = false;
+  let stopGathering = (): void => {};
 
   async function write(commits: Commit[], alone: boolean): Promise<void> {
     const changes: Change[] = [];
@@ -88,7 +90,10 @@ export function createWriter(
 
   async function drain(): Promise<void> {
     do {
-      await nextTick();
+      await new Promise<void>(resolve => {
+        stopGathering = resolve;
+        setImmediate(resolve);
+      });
       const alone = queue.length === 1;
       let stored = await store(queue.splice(0), alone);
       while (queue.length > 0) {
@@ -108,6 +113,7 @@ export function createWriter(
         if (closed) throw new Error('The database is closed');
         queue.push({ changes, resolve, reject });
         draining ??= drain();
+        if (queue.length === ENOUGH_COMMITS) stopGathering();
       }),
     busy: () => draining !== undefined,
     async close() {
