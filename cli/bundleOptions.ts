@@ -1,16 +1,22 @@
 import type { BuildOptions } from 'esbuild';
+import { dependencies, devDependencies } from '../package.json';
+
+/** Loading their 400 files one by one took two fifths of the backend's start. */
+export const COMPILED_IN = [
+  'fastify-type-provider-zod',
+  'kysely',
+  'libphonenumber-js',
+  'zod',
+];
 
 /** How the command is bundled, for a release and for the tests that run it as a process. */
 export const commandBundle = {
   outExtension: { '.js': '.mjs' },
   bundle: true,
   splitting: true,
-  packages: 'external',
-  // These are compiled in, as loading their 300 files took a third of the backend's start.
-  alias: {
-    kysely: './node_modules/kysely/dist/esm/index.js',
-    'libphonenumber-js/min': './node_modules/libphonenumber-js/min/index.js',
-  },
+  external: Object.keys({ ...dependencies, ...devDependencies }).filter(
+    name => !COMPILED_IN.includes(name),
+  ),
   platform: 'node',
   format: 'esm',
   target: 'node20',

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import * as esbuild from 'esbuild';
 import * as vite from 'vite';
-import { commandBundle } from '../cli/bundleOptions';
+import { commandBundle, COMPILED_IN } from '../cli/bundleOptions';
 
 const CONSOLE = 'dist/console';
 
@@ -40,13 +40,13 @@ async function buildCommand(): Promise<void> {
     entryPoints: { 'barrier-access': 'cli/main.ts' },
     outdir: 'dist',
   });
-  // Of the packages that are compiled in.
-  for (const licence of [
-    'kysely/LICENSE',
-    'libphonenumber-js/LICENSE',
-    'libphonenumber-js/LICENSE.Apache',
-  ])
-    await cp(join('node_modules', licence), join('dist/licences', licence));
+  for (const name of COMPILED_IN) {
+    const folder = join('node_modules', name);
+    for (const file of await readdir(folder)) {
+      if (file.startsWith('LICENSE'))
+        await cp(join(folder, file), join('dist/licences', name, file));
+    }
+  }
 }
 
 await rm('dist', { recursive: true, force: true });
