@@ -28,7 +28,7 @@ export function doubleText(page: Page) {
  * Texts that cannot be read in full. What can be scrolled to counts as readable,
  * and only one of the long names may end in an ellipsis.
  */
-export function misfits(page: Page) {
+function misfits(page: Page) {
   return page.evaluate(longName => {
     // Rows reach into their parent's padding with a negative margin.
     const REACH = 8;

@@ -4,7 +4,7 @@ const LONGEST_NAME = 100;
 /** Marks a text as holding one of these names. */
 export const FILLER = /Zufahrt am Westhafen|Werksgelaendezufahrt/;
 
-export const spaced = (start: string) =>
+const spaced = (start: string) =>
   start.padEnd(LONGEST_NAME - 1, ' Zufahrt am Westhafen') + '.';
 export const unbroken = (start: string, length = LONGEST_NAME) =>
   start.padEnd(length, 'Werksgelaendezufahrt');
