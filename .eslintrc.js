@@ -49,7 +49,7 @@ module.exports = {
         basePath: __dirname,
         zones: [
           ...['src', 'backend', 'hub', 'domain'].map(layer =>
-            onlyDomain(layer, ['src', 'backend', 'hub', 'cli']),
+            onlyDomain(layer, ['src', 'backend', 'hub', 'cli', 'demo']),
           ),
           ...features.map(throughIndex),
           {
@@ -146,7 +146,14 @@ module.exports = {
     },
     {
       // Bytes on a wire, and programs that are no React components.
-      files: ['backend/**', 'hub/**', 'cli/**', 'scripts/**', ...TESTS],
+      files: [
+        'backend/**',
+        'hub/**',
+        'cli/**',
+        'demo/**',
+        'scripts/**',
+        ...TESTS,
+      ],
       env: { node: true, es2022: true },
       rules: { 'no-bitwise': 'off', 'react-hooks/rules-of-hooks': 'off' },
     },

@@ -7,7 +7,7 @@ import { HOUR } from '../domain/time';
 import type { Config } from './config';
 import { openDatabase } from './database';
 import { kyselyOver, tableNames } from './database/drivers/driver';
-import type { Foundation } from './foundation';
+import type { Context } from './context';
 import { buildApp } from './http/app';
 import { listen } from './http/listen';
 import { Feed } from './links/feed';
@@ -38,7 +38,7 @@ export interface Backend {
   ca?: string;
   app: FastifyInstance;
   services: Services;
-  foundation: Foundation;
+  context: Context;
   stop(): Promise<void>;
 }
 
@@ -84,7 +84,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
     const secrets = await loadSecrets(config, db);
     const keyPair = await loadCertificates(config, tell);
-    const foundation: Foundation = {
+    const context: Context = {
       config,
       db,
       clock,
@@ -92,10 +92,10 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       secrets,
       feed: new Feed(),
     };
-    const services = await createServices(foundation);
+    const services = await createServices(context);
     started.push(() => services.stop());
 
-    const app = await buildApp({ foundation, services, keyPair, consoleDir });
+    const app = await buildApp({ context, services, keyPair, consoleDir });
     await options.extend?.(app);
 
     started.push(() => app.close());
@@ -122,7 +122,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       ca: keyPair.ca,
       app,
       services,
-      foundation,
+      context,
       stop,
     };
   } catch (error) {

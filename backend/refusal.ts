@@ -1,7 +1,7 @@
 import type { ErrorBody } from '../domain/fields';
 import type { SignInRefusal } from '../domain/user';
 
-/** An answer that the caller is meant to read: the error handler sends it as it is. */
+/** An answer that the caller is meant to read: the error handler sends it is. */
 export class Refusal extends Error {
   constructor(
     readonly status: 400 | 401 | 403 | 404 | 409 | 413 | 429 | 500 | 503,

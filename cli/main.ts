@@ -23,7 +23,7 @@ program
     'start again from the sample data, losing your changes to the demo',
   )
   .action(async (options: { reset?: boolean }) =>
-    (await import('./demo')).demo(options),
+    (await import('../demo')).demo(options),
   );
 
 program

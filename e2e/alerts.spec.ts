@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { startInbox } from '../cli/demo/inbox';
+import { startInbox } from '../demo/inbox';
 import { button, confirm, field, fromMenu, heading } from './steps/app';
 import { expect, expectAccessible, screenshot, signIn, test } from './support';
 

@@ -12,7 +12,7 @@ import type { Dial } from './link/dial';
 import { Link } from './link/link';
 import { Outbox } from './link/outbox';
 import type { Log } from './log';
-import { Memory } from './memory';
+import { PersistentState } from './persistentState';
 import type { Store } from './store';
 import type { Presented, Wiring } from './wiring';
 
@@ -40,7 +40,7 @@ export interface HubOptions {
 /** One run of the hub: it controls its channels from the moment it is made, and dials the backend. */
 export class Hub {
   private readonly channels = new Map<string, Channel>();
-  private readonly memory: Memory;
+  private readonly memory: PersistentState;
   private readonly link: Link;
   private readonly outbox: Outbox;
   /** Commands already taken, with when each expires. */
@@ -49,7 +49,7 @@ export class Hub {
   private stopped = false;
 
   constructor({ identity, wirings, clock, store, dial, log }: HubOptions) {
-    this.memory = new Memory(store, log, () => this.flushSoon());
+    this.memory = new PersistentState(store, log, () => this.flushSoon());
     const channels = [...wirings].map(([channel, { outputs }]) => ({
       channel,
       outputs: [...outputs.keys()],

@@ -23,7 +23,7 @@ async function buildConsole(): Promise<void> {
 async function buildSimulatorPage(): Promise<void> {
   await esbuild.build({
     entryPoints: ['main.tsx', 'page.css', 'index.html'].map(file =>
-      join('cli/demo/page', file),
+      join('demo/page', file),
     ),
     outdir: 'dist/simulator',
     loader: { '.html': 'copy' },

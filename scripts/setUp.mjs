@@ -10,6 +10,7 @@ const SOURCES = [
   'assets',
   'backend',
   'cli',
+  'demo',
   'domain',
   'hub',
   'package-lock.json',

@@ -75,7 +75,7 @@ test('a PIN keeps its leading zeros, and no PIN or QR secret shows anywhere', as
     reasonCode: 'controller_offline',
   });
 
-  const { read } = site.backend.foundation.db;
+  const { read } = site.backend.context.db;
   const everything = JSON.stringify([
     await Promise.all(
       (await site.movements()).map((row: any) => site.detail(row)),

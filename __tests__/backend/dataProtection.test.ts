@@ -48,7 +48,7 @@ describe("a person's request", () => {
     const traces =
       /Zyxwv|Żółć(?! Transport)|zolc(?! transport)|AB.?123|040BA906|04:0b:a9|1701234567/i;
     expect(JSON.stringify(await site.tables())).not.toMatch(traces);
-    if (site.backend.foundation.db.kind === 'sqlite') {
+    if (site.backend.context.db.kind === 'sqlite') {
       const { dataDir } = site.backend;
       for (const file of readdirSync(dataDir).filter(name =>
         /sqlite(-wal)?$/.test(name),

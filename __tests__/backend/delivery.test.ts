@@ -12,7 +12,7 @@ import {
 } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { startInbox } from '../../cli/demo/inbox';
+import { startInbox } from '../../demo/inbox';
 import { DAY, SECOND } from '../../domain/time';
 import { alertingSite } from '../support/alertingSite';
 
@@ -151,10 +151,7 @@ describe('a mail server in trouble', () => {
       .poll(site.recipients)
       .toMatchObject([{ waiting: 1 }, { waiting: 1 }]);
     const stored = () =>
-      site.backend.foundation.db.read
-        .selectFrom('outbox')
-        .select('id')
-        .execute();
+      site.backend.context.db.read.selectFrom('outbox').select('id').execute();
 
     await site.admin.ok.delete(`/recipients/${leaver.id}`);
     expect(await stored()).toHaveLength(1);

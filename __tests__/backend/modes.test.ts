@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { SECOND } from '../../domain/time';
 import { describeAutomatic } from '../../domain/words/automatic';
-import { everyDay, utc } from '../support/circumstances';
+import { everyDay, utc } from '../support/policyInputs';
 import { scriptedSite } from '../support/scriptedSite';
 
 const FLOOD = { name: 'flood', kind: 'latch', followsNight: true };

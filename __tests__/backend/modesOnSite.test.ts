@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { SECOND } from '../../domain/time';
 import { dialBackend, SimulatedHub } from '../../hub';
 import { startTestBackend } from '../support/backend';
-import { everyDay } from '../support/circumstances';
+import { everyDay } from '../support/policyInputs';
 import { FakeClock } from '../support/fakeClock';
 
 /** The real backend and the real hub, down to simulated relays, a minute before 22:00. */

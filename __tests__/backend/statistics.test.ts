@@ -143,7 +143,7 @@ test.each([
         })
         .map(ms => Date.parse(date) + ms),
     );
-    await site.backend.foundation.db.commit(
+    await site.backend.context.db.commit(
       times.flatMap(at =>
         countMovement({
           barrierId: site.ids.north,

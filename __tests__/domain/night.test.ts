@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { nightSetup } from '../../domain/night';
-import { standingAfterEdit } from '../../domain/policy';
+import { manualStateAfterEdit } from '../../domain/policy';
 import { MINUTE } from '../../domain/time';
-import { after, at, circumstancesOf, utc } from '../support/circumstances';
+import { after, at, circumstancesOf, utc } from '../support/policyInputs';
 
 const NIGHT = { outputName: 'night' };
 const DUSK_TO_DAWN = { from: 'sunset', to: 'sunrise' };
@@ -156,8 +156,13 @@ describe('by hand', () => {
       overriding: false,
     });
     const edited = { ...on, setup: site.setup };
-    const standing = standingAfterEdit(edited, Date.parse('2027-02-06T12:00Z'));
-    expect(at({ ...edited, standing }, '2027-02-06T12:00Z').modes).toEqual([]);
+    const standing = manualStateAfterEdit(
+      edited,
+      Date.parse('2027-02-06T12:00Z'),
+    );
+    expect(
+      at({ ...edited, manual: standing }, '2027-02-06T12:00Z').modes,
+    ).toEqual([]);
   });
 
   test('manual exit imposed by night can be lifted for the rest of that night', () => {

@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { outputList } from '../../domain/outputs';
 import {
   refusalOf,
-  standingAfterEdit,
-  type Circumstances,
+  manualStateAfterEdit,
+  type PolicyInputs,
 } from '../../domain/policy';
 import {
   after,
@@ -11,7 +11,7 @@ import {
   circumstancesOf,
   orderOf,
   utc,
-} from '../support/circumstances';
+} from '../support/policyInputs';
 
 const site = circumstancesOf({
   night: { from: '22:00', to: '06:00' },
@@ -26,21 +26,21 @@ const site = circumstancesOf({
   ],
 });
 const t = (time: string) => `2027-01-06T${time}+01:00`;
-const relay = (state: Circumstances, time: string, name: string) =>
+const relay = (state: PolicyInputs, time: string, name: string) =>
   at(state, t(time)).policy.outputs[name];
 const on = (
-  state: Circumstances,
+  state: PolicyInputs,
   time: string,
   outputName: string,
   durationSeconds: number | null = null,
 ) => after(state, t(time), 'output_on', { outputName, durationSeconds });
-const off = (state: Circumstances, time: string, outputName: string) =>
+const off = (state: PolicyInputs, time: string, outputName: string) =>
   after(state, t(time), 'output_off', { outputName });
-const emergency = (state: Circumstances, time: string) => ({
+const emergency = (state: PolicyInputs, time: string) => ({
   ...state,
   emergencySince: Date.parse(t(time)),
 });
-const released = (state: Circumstances, time: string) => ({
+const released = (state: PolicyInputs, time: string) => ({
   ...after(state, t(time), 'emergency_release'),
   emergencySince: null,
 });
@@ -111,15 +111,15 @@ test('a floodlight switched off by hand follows night again once night is switch
 
 test('a pulse leaves nothing standing and is in no policy', () => {
   const rung = on(site, '12:00', 'bell');
-  expect(rung.standing).toBe(site.standing);
+  expect(rung.manual).toBe(site.manual);
   expect(relay(rung, '12:00', 'bell')).toBeUndefined();
 });
 
 test('an output that is removed and set up again starts off', () => {
   const lit = on(site, '12:00', 'green');
   const removed = { ...lit, setup: { ...lit.setup, outputs: [] } };
-  const standing = standingAfterEdit(removed, Date.parse(t('12:05')));
-  expect(relay({ ...lit, standing }, '12:10', 'green')?.on).toBe(false);
+  const standing = manualStateAfterEdit(removed, Date.parse(t('12:05')));
+  expect(relay({ ...lit, manual: standing }, '12:10', 'green')?.on).toBe(false);
 });
 
 describe('under an emergency lock', () => {
@@ -161,7 +161,7 @@ describe('under an emergency lock', () => {
       on(on(site, '11:00', 'green'), '11:00', 'wicket'),
       '12:00',
     );
-    const both = (each: Circumstances) =>
+    const both = (each: PolicyInputs) =>
       ['green', 'wicket'].map(name => relay(each, '12:30', name)?.on);
     expect(both(state)).toEqual([false, false]);
     expect(both(released(state, '12:30'))).toEqual([true, false]);

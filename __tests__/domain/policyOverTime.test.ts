@@ -3,14 +3,14 @@ import { expect, test, vi } from 'vitest';
 import {
   refusalOf,
   resolvePolicy,
-  standingAfter,
-  type Circumstances,
+  manualStateAfter,
+  type PolicyInputs,
   type Resolved,
 } from '../../domain/policy';
 import { scheduleInput, scheduleMode } from '../../domain/schedule';
 import { addDays } from '../../domain/siteTime';
 import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time';
-import { circumstancesOf, orderOf, scheduleOf } from '../support/circumstances';
+import { circumstancesOf, orderOf, scheduleOf } from '../support/policyInputs';
 
 const SITES = [
   { timezone: 'Europe/Berlin', place: { lat: 52.52, lng: 13.4 } },
@@ -176,7 +176,7 @@ const story = fc
       now += seconds * SECOND;
       const given = orderOf(action, fields);
       if (refusalOf(state, given)) continue;
-      state = { ...state, standing: standingAfter(state, given, now) };
+      state = { ...state, manual: manualStateAfter(state, given, now) };
       if (action === 'emergency_lock') state.emergencySince = now;
       if (action === 'emergency_release') state.emergencySince = null;
     }
@@ -184,7 +184,7 @@ const story = fc
   });
 
 /** What a backend that never stops holds: it looks again only when a result says so. */
-function uninterrupted(state: Circumstances, from: number, to: number) {
+function uninterrupted(state: PolicyInputs, from: number, to: number) {
   const steps = [{ time: from, ...resolvePolicy(state, from) }];
   for (let next = steps[0]!.validUntil; next !== null && next <= to;) {
     expect(next).toBeGreaterThan(steps.at(-1)!.time);

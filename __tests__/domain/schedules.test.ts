@@ -8,7 +8,7 @@ import {
   everyDay,
   scheduleOf,
   utc,
-} from '../support/circumstances';
+} from '../support/policyInputs';
 
 const under = (fields: Partial<Schedule>, night?: object) =>
   circumstancesOf({ schedules: [scheduleOf(fields)], night });

@@ -8,7 +8,7 @@ test('pdftotext finds the figures of /stats in a PDF of 366 days, and every lett
   const name = 'Tor Süd; Łukasz Żółć (=1+1)';
   const site = await scriptedSite({ north: { name } });
   const barrierId = site.ids.north;
-  await site.backend.foundation.db.commit(
+  await site.backend.context.db.commit(
     Array.from({ length: 1500 }, (_, index) =>
       countMovement({
         barrierId,

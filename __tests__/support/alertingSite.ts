@@ -1,5 +1,5 @@
 import { expect, onTestFinished } from 'vitest';
-import { startInbox } from '../../cli/demo/inbox';
+import { startInbox } from '../../demo/inbox';
 import { scriptedSite } from './scriptedSite';
 
 /** A scripted site whose mails and texts arrive at real servers on loopback. */
@@ -24,7 +24,7 @@ export async function alertingSite<Channel extends string>(
   /** Commits run in order, and the alerts of one moment take at most two. */
   async function stored() {
     for (let round = 0; round < 2; round += 1)
-      await site.backend.foundation.db.commit([]);
+      await site.backend.context.db.commit([]);
   }
 
   return Object.assign(site, {

@@ -164,8 +164,8 @@ export async function startTestBackend<TestClock extends Clock = Clock>(
     get services() {
       return running.services;
     },
-    get foundation() {
-      return running.foundation;
+    get context() {
+      return running.context;
     },
     client,
     anonymous: client(),

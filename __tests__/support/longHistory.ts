@@ -3,11 +3,11 @@ import type { Check } from '../../domain/access/checks';
 import { matchKey } from '../../domain/access/credentials';
 import { DAY, toIso } from '../../domain/time';
 import { highest } from '../../backend/database/queries/streams';
-import { Lanes } from '../../backend/services/history/lanes';
+import { Lanes } from '../../backend/services/movements/categories';
 import {
   MovementLog,
   type NewMovement,
-} from '../../backend/services/history/movementLog';
+} from '../../backend/services/movements/movementLog';
 import type { TestBackend } from './backend';
 
 const FLEETS = ['Delivery van', 'Tanker', 'Pool car', 'Shuttle'];
@@ -95,8 +95,8 @@ export async function fillHistory(
   backend: TestBackend,
   sizes: { barriers: number; permissions: number; movements: number },
 ) {
-  const { admin, services, foundation } = backend;
-  const { db, clock } = foundation;
+  const { admin, services, context } = backend;
+  const { db, clock } = context;
   const controller = await admin.ok.post('/controllers', { name: 'Hub 1' });
   const barriers: { id: string; name: string; channel: string }[] = [];
   for (let n = 0; n < sizes.barriers; n += 1) {
@@ -206,7 +206,7 @@ export async function fillHistory(
   }
 
   const log = new MovementLog(
-    foundation,
+    context,
     services.site,
     await Lanes.load(db),
     await highest(db, 'movements', 'seq'),

@@ -36,9 +36,9 @@ export class MemoryLink {
     this.hangUp = hangUp;
     later(() => {
       if (this.down) return hangUp();
-      const { foundation, services } = this.backend;
+      const { context, services } = this.backend;
       session = new HubSession(
-        foundation,
+        context,
         services,
         services.site.controllers.get(this.controllerId)!,
         {

@@ -26,7 +26,7 @@ export async function privacySite(env: Record<string, string> = {}) {
       site.admin.ok.post(`/privacy/${action}`, query),
     /** Every row of every table, so that a table added later is searched too. */
     async tables(): Promise<Record<string, any[]>> {
-      const { db } = site.backend.foundation;
+      const { db } = site.backend.context;
       const tables = await db.read.introspection.getTables();
       return Object.fromEntries(
         await Promise.all(

@@ -3,7 +3,7 @@ import type { Delivery } from '../../domain/recipient';
 import { SECOND, toIso } from '../../domain/time';
 import { afterwards, insert, query, type Change } from '../database/change';
 import type { OutboxRow } from '../database/tables/alerts';
-import type { Foundation } from '../foundation';
+import type { Context } from '../context';
 import { newId } from '../newId';
 import { messageOf } from '../startupError';
 import { Undeliverable, type Wording } from './carrier';
@@ -32,12 +32,12 @@ export class Outbox {
   private stopped = false;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly context: Context,
     private readonly addressees: Addressees,
   ) {}
 
   async start(): Promise<void> {
-    const stored = await this.foundation.db.read
+    const stored = await this.context.db.read
       .selectFrom('outbox')
       .selectAll()
       .orderBy('id')
@@ -57,7 +57,7 @@ export class Outbox {
       recipientId,
       urgent: Number(urgent),
       ...wording,
-      createdAt: this.foundation.clock.now(),
+      createdAt: this.context.clock.now(),
     };
     return [insert('outbox', row), afterwards(() => this.queue(row))];
   }
@@ -98,7 +98,7 @@ export class Outbox {
 
   /** One attempt, whose result is returned and not stored. */
   async attempt(send: () => Promise<void>): Promise<Delivery> {
-    const at = (): string => toIso(this.foundation.clock.now());
+    const at = (): string => toIso(this.context.clock.now());
     try {
       await send();
       return { status: 'sent', at: at(), error: null };
@@ -133,7 +133,7 @@ export class Outbox {
   }
 
   private async drain(recipientId: string, lane: Lane): Promise<void> {
-    const { clock, log } = this.foundation;
+    const { clock, log } = this.context;
     for (;;) {
       const message = lane.waiting.find(each => each.urgent) ?? lane.waiting[0];
       const send = this.addressees.senderFor(recipientId);
@@ -174,10 +174,10 @@ export class Outbox {
         ),
       );
     }
-    await this.foundation.db
+    await this.context.db
       .commit(changes)
       .catch((err: unknown) =>
-        this.foundation.log.error(
+        this.context.log.error(
           { err },
           'The result of a delivery was not stored',
         ),

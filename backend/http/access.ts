@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { can, type Ability } from '../../domain/roles';
-import type { Actor } from '../actor';
+import type { Principal } from '../principal';
 import { Refusal } from '../refusal';
 import type { Sessions } from '../services/accounts';
 
@@ -13,7 +13,7 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
-    actor: Actor;
+    principal: Principal;
   }
 }
 
@@ -42,17 +42,21 @@ export function guardRoutes(app: FastifyInstance, sessions: Sessions): void {
     const { access = 'signedIn' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return done();
 
-    const actor = sessions.authenticate(bearerToken(request));
-    if (!actor) {
+    const principal = sessions.authenticate(bearerToken(request));
+    if (!principal) {
       reply.header('www-authenticate', 'Bearer');
       return done(new Refusal(401, 'unauthorized', 'Sign in first'));
     }
-    if (access !== 'signedIn' && !can(actor.role, access)) {
+    if (access !== 'signedIn' && !can(principal.role, access)) {
       return done(
-        new Refusal(403, 'forbidden', `The ${actor.role} role may not do this`),
+        new Refusal(
+          403,
+          'forbidden',
+          `The ${principal.role} role may not do this`,
+        ),
       );
     }
-    request.actor = actor;
+    request.principal = principal;
     done();
   });
 }

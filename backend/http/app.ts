@@ -6,7 +6,7 @@ import fastify, {
   type FastifyInstance,
 } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
-import type { Foundation } from '../foundation';
+import type { Context } from '../context';
 import { links } from '../links';
 import { ROUTES } from '../routes';
 import type { Services } from '../services';
@@ -20,7 +20,7 @@ import { describeRoutes } from './openapi';
 import { limitRates } from './rates';
 
 export interface AppOptions {
-  foundation: Foundation;
+  context: Context;
   services: Services;
   keyPair: KeyPair;
   /** The built web console. Without it only the API is served. */
@@ -44,13 +44,13 @@ function neverUsed(): never {
 }
 
 export async function buildApp({
-  foundation,
+  context,
   services,
   keyPair,
   consoleDir,
 }: AppOptions): Promise<FastifyInstance> {
-  const { config } = foundation;
-  const log: FastifyBaseLogger = foundation.log;
+  const { config } = context;
+  const log: FastifyBaseLogger = context.log;
   const app: FastifyInstance = fastify({
     https: { cert: keyPair.cert, key: keyPair.key },
     loggerInstance: log,
@@ -103,7 +103,7 @@ export async function buildApp({
   await describeRoutes(app);
 
   for (const routes of ROUTES) app.register(routes, { services });
-  app.register(links, { services, foundation });
+  app.register(links, { services, context });
   if (consoleDir)
     app.register(webConsole, {
       folder: consoleDir,

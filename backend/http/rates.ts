@@ -43,12 +43,13 @@ export async function limitRates(
   rates = RATES,
 ): Promise<void> {
   await app.register(rateLimit, { global: false });
-  const keyGenerator = (request: FastifyRequest): string => request.actor.id;
+  const keyGenerator = (request: FastifyRequest): string =>
+    request.principal.id;
   const ordinary = app.createRateLimit({ ...rates.requests, keyGenerator });
   const costly = app.createRateLimit({ ...rates.costly, keyGenerator });
 
   app.addHook('preHandler', async (request, reply) => {
-    if (!request.actor || isEmergencyLock(request)) return;
+    if (!request.principal || isEmergencyLock(request)) return;
     const limiter = request.routeOptions.config.costly ? costly : ordinary;
     refuseIfExceeded(await limiter(request), reply, 'rate_limited', 'requests');
   });

@@ -70,7 +70,7 @@ export class HubLines {
   private readonly lines = new Map<string, HubLine>();
 
   constructor(private readonly site: Site) {
-    site.board.on('policy', (controllerId, channel) =>
+    site.states.on('policy', (controllerId, channel) =>
       this.lines.get(controllerId)?.sendPolicy(channel),
     );
   }
@@ -80,7 +80,7 @@ export class HubLines {
     this.cut(controllerId);
     const line = new HubLine(socket, channel => {
       const barrierId = this.site.layout.barrierIdAt(controllerId, channel);
-      return barrierId ? this.site.board.policy(barrierId) : null;
+      return barrierId ? this.site.states.policy(barrierId) : null;
     });
     this.lines.set(controllerId, line);
     return line;
@@ -106,7 +106,7 @@ export class HubLines {
     line.socket.terminate();
     const known = this.site.controllers.get(controllerId);
     if (!known) return;
-    known.presence.disconnect();
+    known.connection.disconnect();
     this.site.showLink(known);
   }
 }

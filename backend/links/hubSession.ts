@@ -6,41 +6,41 @@ import {
   type FromHubOf,
 } from '../../domain/hubMessages';
 import { MINUTE, toIso } from '../../domain/time';
-import type { Foundation } from '../foundation';
+import type { Context } from '../context';
 import type { Services } from '../services';
-import type { KnownController } from '../services/site/controllers';
+import type { KnownController } from '../services/barriers/controllers';
 import type { HubLine, HubSocket } from './hubLines';
-import { Pacer } from './pacer';
+import { Backpressure } from './backpressure';
 
 const MAX_COMPLAINTS_PER_MINUTE = 20;
 
 /** The incoming side of one hub's connection. A hub speaks only for its own controller's channels. */
 export class HubSession {
   private readonly line: HubLine;
-  private readonly pacer: Pacer;
+  private readonly backpressure: Backpressure;
   private readonly controllerId: string;
   private complaints = { minute: 0, count: 0 };
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly context: Context,
     private readonly services: Services,
     private readonly controller: KnownController,
     socket: HubSocket,
   ) {
     this.controllerId = controller.row.id;
     this.line = services.hubLines.open(this.controllerId, socket);
-    this.pacer = new Pacer(socket, foundation.clock);
+    this.backpressure = new Backpressure(socket, context.clock);
   }
 
   receive(text: string): void {
     if (!this.isCurrent()) return;
-    this.controller.presence.heard();
+    this.controller.connection.heard();
     let skipped = 0;
     const messages = readFrame(text, fromHub, fault => {
       skipped += 1;
       this.complain(fault);
     });
-    this.pacer.charge({
+    this.backpressure.charge({
       bytes: text.length,
       messages: messages.length,
       skipped,
@@ -71,16 +71,18 @@ export class HubSession {
       case 'ping':
         return this.line.send({
           type: 'pong',
-          now: toIso(this.foundation.clock.now()),
+          now: toIso(this.context.clock.now()),
         });
       case 'status': {
-        this.controller.presence.record(message);
+        this.controller.connection.record(message);
         const barrierId = site.layout.barrierIdAt(
           this.controllerId,
           message.channel,
         );
         if (barrierId)
-          site.board.redraw(barrierId, tracker => tracker.trustLockReport());
+          site.states.refreshStatus(barrierId, tracker =>
+            tracker.trustLockReport(),
+          );
         return;
       }
       case 'reading': {
@@ -95,7 +97,7 @@ export class HubSession {
       case 'read':
       case 'event':
         // A failure is left unanswered: the hub keeps the message and sends it again.
-        this.pacer
+        this.backpressure
           .during(this.answer(message))
           .catch((error: unknown) => this.logFailure(message, error));
     }
@@ -103,12 +105,12 @@ export class HubSession {
 
   private greet(hello: FromHubOf<'hello'>): void {
     const { site } = this.services;
-    this.controller.presence.greet(hello);
-    this.line.welcome(toIso(this.foundation.clock.now()));
+    this.controller.connection.greet(hello);
+    this.line.welcome(toIso(this.context.clock.now()));
     for (const { channel } of hello.channels) this.line.sendPolicy(channel);
     for (const channel of site.layout.channelsOf(this.controllerId).keys())
       this.line.sendPolicy(channel);
-    this.foundation.feed.publish({ type: 'changed', subject: 'controllers' });
+    this.context.feed.publish({ type: 'changed', subject: 'controllers' });
   }
 
   private async answer(
@@ -147,7 +149,7 @@ export class HubSession {
     if (!granted || lock === 'none') return { granted, reasonCode };
     // A lock came while the grant was being committed: it is withheld, and its row marked undelivered.
     const withheld = lock === 'emergency' ? 'emergency_lock' : 'barrier_locked';
-    const at = toIso(this.foundation.clock.now());
+    const at = toIso(this.context.clock.now());
     await access.recordEvent(barrier, {
       ...read,
       at,
@@ -158,19 +160,19 @@ export class HubSession {
   }
 
   private complain(skipped: Skipped): void {
-    const minute = Math.floor(this.foundation.clock.monotonic() / MINUTE);
+    const minute = Math.floor(this.context.clock.monotonic() / MINUTE);
     if (minute !== this.complaints.minute)
       this.complaints = { minute, count: 0 };
     this.complaints.count += 1;
     if (this.complaints.count > MAX_COMPLAINTS_PER_MINUTE) return;
-    this.foundation.log.warn(
+    this.context.log.warn(
       { controllerId: this.controllerId, ...skipped },
       'hub message skipped',
     );
   }
 
   private logFailure({ type }: FromHub, err: unknown): void {
-    this.foundation.log.error(
+    this.context.log.error(
       { controllerId: this.controllerId, type, err },
       'hub message failed',
     );

@@ -1,24 +1,24 @@
 import type {} from '@fastify/websocket';
 import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
-import type { Foundation } from '../foundation';
+import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import type { KnownController } from '../services/site/controllers';
+import type { KnownController } from '../services/barriers/controllers';
 import { HubSession } from './hubSession';
 import { LiveClients } from './liveClients';
 
 /** Both links check their own credentials: a controller key, or a token in the first message. */
 export const links: FastifyPluginAsync<{
-  foundation: Foundation;
+  context: Context;
   services: Services;
-}> = async (app, { foundation, services }) => {
+}> = async (app, { context, services }) => {
   const options = {
     websocket: true,
     config: { access: 'public' },
     schema: { hide: true },
   } as const;
 
-  const liveClients = new LiveClients(foundation, services);
+  const liveClients = new LiveClients(context, services);
   app.addHook('onClose', async () => liveClients.stop());
   app.get('/events', options, socket => liveClients.accept(socket));
 
@@ -35,7 +35,7 @@ export const links: FastifyPluginAsync<{
     { ...options, onRequest: async request => void controllerOf(request) },
     (socket, request) => {
       const session = new HubSession(
-        foundation,
+        context,
         services,
         controllerOf(request),
         socket,

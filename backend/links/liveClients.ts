@@ -3,7 +3,7 @@ import type { Cancel } from '../../domain/clock';
 import { readFrame } from '../../domain/frames';
 import { LIVE_UNAUTHORIZED, liveAuth } from '../../domain/liveMessages';
 import { PING_EVERY_MS, SECOND, toIso } from '../../domain/time';
-import type { Foundation } from '../foundation';
+import type { Context } from '../context';
 import type { Services } from '../services';
 import { frameFor, type Listener } from './feed';
 
@@ -23,21 +23,21 @@ export class LiveClients {
   readonly stop: Cancel;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly context: Context,
     private readonly services: Services,
   ) {
     services.sessions.onEnded(() => this.dropUnauthorized());
-    this.stop = foundation.clock.every(PING_EVERY_MS, () => {
+    this.stop = context.clock.every(PING_EVERY_MS, () => {
       this.dropUnauthorized();
-      foundation.feed.publish({
+      context.feed.publish({
         type: 'ping',
-        now: toIso(foundation.clock.now()),
+        now: toIso(context.clock.now()),
       });
     });
   }
 
   accept(socket: WebSocket): void {
-    const cancelDeadline = this.foundation.clock.after(AUTH_WITHIN_MS, () =>
+    const cancelDeadline = this.context.clock.after(AUTH_WITHIN_MS, () =>
       socket.terminate(),
     );
     let [bytes, complaints] = [0, 0];
@@ -47,7 +47,7 @@ export class LiveClients {
       const [auth] = readFrame(data.toString(), liveAuth, skipped => {
         complaints += 1;
         if (complaints <= MAX_COMPLAINTS)
-          this.foundation.log.warn(skipped, 'live message skipped');
+          this.context.log.warn(skipped, 'live message skipped');
       });
       if (!auth) return;
       socket.off('message', onMessage);
@@ -63,27 +63,27 @@ export class LiveClients {
 
   private admit(socket: WebSocket, token: string): void {
     const { sessions, site } = this.services;
-    const actor = sessions.authenticate(token);
-    if (!actor) return socket.close(LIVE_UNAUTHORIZED);
+    const principal = sessions.authenticate(token);
+    if (!principal) return socket.close(LIVE_UNAUTHORIZED);
     const client: Client = {
       token,
-      role: actor.role,
+      role: principal.role,
       send: frame =>
         socket.bufferedAmount > MAX_UNSENT_BYTES
           ? socket.terminate()
           : socket.send(frame, { binary: false }),
     };
-    const snapshot = frameFor(actor.role, [
+    const snapshot = frameFor(principal.role, [
       {
         type: 'snapshot',
-        now: toIso(this.foundation.clock.now()),
+        now: toIso(this.context.clock.now()),
         barriers: site.barriers(),
         emergencies: site.standingEmergencies(),
       },
     ]);
     if (snapshot) client.send(snapshot);
     this.clients.set(socket, client);
-    this.foundation.feed.listeners.add(client);
+    this.context.feed.listeners.add(client);
   }
 
   /** Checking a token also counts as using it, so a connected console is never signed out. */
@@ -97,7 +97,7 @@ export class LiveClients {
 
   private forget(socket: WebSocket): void {
     const client = this.clients.get(socket);
-    if (client) this.foundation.feed.listeners.delete(client);
+    if (client) this.context.feed.listeners.delete(client);
     this.clients.delete(socket);
   }
 }

@@ -19,9 +19,9 @@ export const alertRoutes: FastifyPluginAsyncZod<{
         response: { 200: pageOf(alert) },
       },
     },
-    async ({ actor, query }) => {
+    async ({ principal, query }) => {
       const { items, next } = await alerts.list(query);
-      return { items: items.map(each => alertFor(actor.role, each)), next };
+      return { items: items.map(each => alertFor(principal.role, each)), next };
     },
   );
 
@@ -47,7 +47,7 @@ export const alertRoutes: FastifyPluginAsyncZod<{
         response: { 200: alert },
       },
     },
-    async ({ actor, params }) =>
-      alertFor(actor.role, await alerts.acknowledge(actor, params.id)),
+    async ({ principal, params }) =>
+      alertFor(principal.role, await alerts.acknowledge(principal, params.id)),
   );
 };

@@ -24,7 +24,7 @@ export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     app,
     request => (request.body as SignInInput).email,
   );
-  const guessOwn = limitGuesses(app, request => request.actor.id);
+  const guessOwn = limitGuesses(app, request => request.principal.id);
   const config = { access: 'signedIn' } as const;
 
   app.post(
@@ -52,7 +52,7 @@ export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
   app.get(
     '/auth/me',
     { config, schema: { response: { 200: user } } },
-    request => users.get(request.actor.id),
+    request => users.get(request.principal.id),
   );
 
   app.post(
@@ -64,7 +64,7 @@ export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     async (request, reply) => {
       await guessOwn(reply, () =>
         ownAccount.changePassword(
-          request.actor,
+          request.principal,
           bearerToken(request),
           request.body,
         ),
@@ -79,21 +79,21 @@ export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
       config,
       schema: { body: passwordCheck, response: { 200: codeEnrolment } },
     },
-    ({ actor, body }, reply) =>
-      guessOwn(reply, () => ownAccount.offerCodes(actor, body.password)),
+    ({ principal, body }, reply) =>
+      guessOwn(reply, () => ownAccount.offerCodes(principal, body.password)),
   );
 
   app.post(
     '/auth/codes/confirm',
     { config, schema: { body: codeCheck, response: { 200: user } } },
-    ({ actor, body }, reply) =>
-      guessOwn(reply, () => ownAccount.confirmCodes(actor, body.code)),
+    ({ principal, body }, reply) =>
+      guessOwn(reply, () => ownAccount.confirmCodes(principal, body.code)),
   );
 
   app.post(
     '/auth/codes/remove',
     { config, schema: { body: passwordCheck, response: { 200: user } } },
-    ({ actor, body }, reply) =>
-      guessOwn(reply, () => ownAccount.removeCodes(actor, body.password)),
+    ({ principal, body }, reply) =>
+      guessOwn(reply, () => ownAccount.removeCodes(principal, body.password)),
   );
 };

@@ -16,8 +16,8 @@ export const commandRoutes: FastifyPluginAsyncZod<{
       serializerCompiler: () => JSON.stringify,
       schema: { tags, body: commandInput, response: { 202: command } },
     },
-    async ({ body, actor }, reply) =>
-      reply.code(202).send(await services.commands.send(body, actor)),
+    async ({ body, principal }, reply) =>
+      reply.code(202).send(await services.commands.send(body, principal)),
   );
 
   app.get(

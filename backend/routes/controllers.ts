@@ -32,6 +32,7 @@ export const controllerRoutes: FastifyPluginAsyncZod<{
         response: { 200: controllerWithKey },
       },
     },
-    ({ params, actor }) => services.controllers.replaceKey(params.id, actor),
+    ({ params, principal }) =>
+      services.controllers.replaceKey(params.id, principal),
   );
 };

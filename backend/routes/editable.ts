@@ -2,15 +2,19 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields';
 import type { Role } from '../../domain/roles';
-import type { Actor } from '../actor';
+import type { Principal } from '../principal';
 import { pageFrom, shortListQuery } from './paging';
 
 export interface Editable<Input, Entity> {
   list(): Entity[];
   get(id: string): Entity;
-  create(input: Input, actor: Actor): Promise<Entity>;
-  update(id: string, input: Partial<Input>, actor: Actor): Promise<Entity>;
-  remove(id: string, actor: Actor): Promise<void>;
+  create(input: Input, principal: Principal): Promise<Entity>;
+  update(
+    id: string,
+    input: Partial<Input>,
+    principal: Principal,
+  ): Promise<Entity>;
+  remove(id: string, principal: Principal): Promise<void>;
 }
 
 interface Resource<Input extends z.ZodObject, Entity> {
@@ -53,9 +57,9 @@ export function editableRoutes<
           response: { 200: pageOf(entity) },
         },
       },
-      async ({ actor, query }) =>
+      async ({ principal, query }) =>
         pageFrom(
-          service.list().map(item => seenBy(actor.role, item)),
+          service.list().map(item => seenBy(principal.role, item)),
           query,
         ),
     );
@@ -63,7 +67,7 @@ export function editableRoutes<
       `${path}/:id`,
       { config: reads, schema: { tags, params, response: { 200: entity } } },
       async request =>
-        seenBy(request.actor.role, service.get(request.params.id)),
+        seenBy(request.principal.role, service.get(request.params.id)),
     );
     app.post(
       path,
@@ -79,7 +83,10 @@ export function editableRoutes<
         reply
           .code(201)
           .send(
-            await service.create(request.body as z.infer<Input>, request.actor),
+            await service.create(
+              request.body as z.infer<Input>,
+              request.principal,
+            ),
           ),
     );
     app.put(
@@ -97,14 +104,14 @@ export function editableRoutes<
         service.update(
           request.params.id,
           request.body as Partial<z.infer<Input>>,
-          request.actor,
+          request.principal,
         ),
     );
     app.delete(
       `${path}/:id`,
       { config: edits, schema: { tags, params, response: { 204: z.null() } } },
       async (request, reply) => {
-        await service.remove(request.params.id, request.actor);
+        await service.remove(request.params.id, request.principal);
         return reply.code(204).send(null);
       },
     );

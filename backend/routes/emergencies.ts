@@ -37,7 +37,7 @@ export const emergencyRoutes: FastifyPluginAsyncZod<{
       config: { access: 'readHistory' },
       schema: { tags, params, response: { 200: emergencyRecord } },
     },
-    request => emergencyRecords.get(request.params.id, request.actor),
+    request => emergencyRecords.get(request.params.id, request.principal),
   );
 
   app.post(
@@ -58,7 +58,7 @@ export const emergencyRoutes: FastifyPluginAsyncZod<{
           await emergencyRecords.addNote(
             request.params.id,
             request.body.note,
-            request.actor,
+            request.principal,
           ),
         ),
   );
@@ -75,7 +75,10 @@ export const emergencyRoutes: FastifyPluginAsyncZod<{
       },
     },
     async request => ({
-      items: emergencyRecords.releaseEffects(request.params.id, request.actor),
+      items: emergencyRecords.releaseEffects(
+        request.params.id,
+        request.principal,
+      ),
       next: null,
     }),
   );
@@ -99,7 +102,7 @@ export const emergencyRoutes: FastifyPluginAsyncZod<{
         await emergencyRecords.report(
           request.params.id,
           request.query.lang,
-          request.actor,
+          request.principal,
         ),
       ),
   );

@@ -24,7 +24,7 @@ export const movementRoutes: FastifyPluginAsyncZod<{
         response: { 200: movementPage },
       },
     },
-    ({ actor, query }) => movements.list(actor.role, query),
+    ({ principal, query }) => movements.list(principal.role, query),
   );
 
   app.get(
@@ -36,8 +36,8 @@ export const movementRoutes: FastifyPluginAsyncZod<{
         querystring: movementExportQuery,
       },
     },
-    async ({ actor, query }, reply) => {
-      const { name, body } = await movements.export(actor, query);
+    async ({ principal, query }, reply) => {
+      const { name, body } = await movements.export(principal, query);
       return sendFile(reply, name, query.format, body);
     },
   );
@@ -52,6 +52,6 @@ export const movementRoutes: FastifyPluginAsyncZod<{
         response: { 200: movementDetail },
       },
     },
-    ({ actor, params }) => movements.get(actor.role, params.id),
+    ({ principal, params }) => movements.get(principal.role, params.id),
   );
 };

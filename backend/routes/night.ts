@@ -16,9 +16,9 @@ export const nightRoutes: FastifyPluginAsyncZod<{
         response: { 200: groupNightInput },
       },
     },
-    async ({ body, actor }) => {
+    async ({ body, principal }) => {
       const { barrierIds } = found(site.group(body.groupId), 'group');
-      await barriers.updateAll(barrierIds, { night: body.night }, actor);
+      await barriers.updateAll(barrierIds, { night: body.night }, principal);
       return body;
     },
   );

@@ -26,7 +26,7 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
         response: { 200: pageOf(permission) },
       },
     },
-    ({ actor, query }) => permissions.list(actor.role, query),
+    ({ principal, query }) => permissions.list(principal.role, query),
   );
 
   app.get(
@@ -39,7 +39,7 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
         response: { 200: permission },
       },
     },
-    ({ actor, params }) => permissions.get(actor.role, params.id),
+    ({ principal, params }) => permissions.get(principal.role, params.id),
   );
 
   app.post(
@@ -71,8 +71,8 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
         response: { 201: permission },
       },
     },
-    async ({ actor, body }, reply) =>
-      reply.code(201).send(await permissions.create(actor, body)),
+    async ({ principal, body }, reply) =>
+      reply.code(201).send(await permissions.create(principal, body)),
   );
 
   app.put(
@@ -86,7 +86,8 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
         response: { 200: permission },
       },
     },
-    ({ actor, params, body }) => permissions.update(actor, params.id, body),
+    ({ principal, params, body }) =>
+      permissions.update(principal, params.id, body),
   );
 
   app.delete(
@@ -98,8 +99,8 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
         params: idParams,
       },
     },
-    async ({ actor, params }, reply) => {
-      await permissions.remove(actor, params.id);
+    async ({ principal, params }, reply) => {
+      await permissions.remove(principal, params.id);
       return reply.code(204).send();
     },
   );

@@ -49,7 +49,7 @@ export const privacyRoutes: FastifyPluginAsyncZod<{
         response: { 200: personExport },
       },
     },
-    ({ actor, body }) => people.export(actor, body),
+    ({ principal, body }) => people.export(principal, body),
   );
 
   app.post(
@@ -62,6 +62,6 @@ export const privacyRoutes: FastifyPluginAsyncZod<{
         response: { 200: personPreview },
       },
     },
-    ({ actor, body }) => people.erase(actor, body),
+    ({ principal, body }) => people.erase(principal, body),
   );
 };

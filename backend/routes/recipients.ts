@@ -49,8 +49,8 @@ export const recipientRoutes: FastifyPluginAsyncZod<{
         response: { 201: recipient },
       },
     },
-    async ({ actor, body }, reply) =>
-      reply.code(201).send(await recipients.create(actor, body)),
+    async ({ principal, body }, reply) =>
+      reply.code(201).send(await recipients.create(principal, body)),
   );
 
   app.put(
@@ -64,7 +64,8 @@ export const recipientRoutes: FastifyPluginAsyncZod<{
         response: { 200: recipient },
       },
     },
-    ({ actor, params, body }) => recipients.update(actor, params.id, body),
+    ({ principal, params, body }) =>
+      recipients.update(principal, params.id, body),
   );
 
   app.delete(
@@ -76,8 +77,8 @@ export const recipientRoutes: FastifyPluginAsyncZod<{
         params: idParams,
       },
     },
-    async ({ actor, params }, reply) => {
-      await recipients.remove(actor, params.id);
+    async ({ principal, params }, reply) => {
+      await recipients.remove(principal, params.id);
       return reply.code(204).send();
     },
   );

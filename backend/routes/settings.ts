@@ -19,6 +19,6 @@ export const settingsRoutes: FastifyPluginAsyncZod<{
       config: { access: 'administer' },
       schema: { body: settingsInput.partial(), response },
     },
-    ({ actor, body }) => services.settings.update(actor, body),
+    ({ principal, body }) => services.settings.update(principal, body),
   );
 };

@@ -35,8 +35,8 @@ export const statsRoutes: FastifyPluginAsyncZod<{
         querystring: statsExportQuery,
       },
     },
-    async ({ actor, query }, reply) => {
-      const file = await services.stats.export(actor, query);
+    async ({ principal, query }, reply) => {
+      const file = await services.stats.export(principal, query);
       return sendFile(reply, statsFileName(query), query.format, file);
     },
   );

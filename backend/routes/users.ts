@@ -33,9 +33,9 @@ export const userRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
   app.post(
     '/users',
     { config, schema: { body: userInput, response: { 201: user } } },
-    ({ actor, body }, reply) => {
+    ({ principal, body }, reply) => {
       reply.code(201);
-      return users.create(actor, body);
+      return users.create(principal, body);
     },
   );
 
@@ -45,16 +45,20 @@ export const userRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
       config,
       schema: { params: idParams, body: userChanges, response: { 200: user } },
     },
-    ({ actor, params, body }) => users.update(actor, params.id, body),
+    ({ principal, params, body }) => users.update(principal, params.id, body),
   );
 
-  app.delete('/users/:id', removal, async ({ actor, params }, reply) => {
-    await users.remove(actor, params.id);
+  app.delete('/users/:id', removal, async ({ principal, params }, reply) => {
+    await users.remove(principal, params.id);
     reply.code(204);
   });
 
-  app.delete('/users/:id/codes', removal, async ({ actor, params }, reply) => {
-    await users.resetCodes(actor, params.id);
-    reply.code(204);
-  });
+  app.delete(
+    '/users/:id/codes',
+    removal,
+    async ({ principal, params }, reply) => {
+      await users.resetCodes(principal, params.id);
+      reply.code(204);
+    },
+  );
 };

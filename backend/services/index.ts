@@ -1,9 +1,9 @@
-import type { Foundation } from '../foundation';
+import type { Context } from '../context';
 import { createAccounts } from './accounts';
 import { createAlerts } from './alerts';
 import { createControl, type Control } from './control';
 import { createHistory } from './history';
-import { createActivity, type Activity } from './history/activity';
+import { createActivity, type Activity } from './activity/activity';
 import { createModes } from './modes';
 import { createPrivacy } from './privacy';
 import { createSetup, type Setup } from './setup';
@@ -26,9 +26,7 @@ export type Services = { activity: Activity; site: Site } & Made<
   Setup;
 
 /** Builds the services in order of need, and stops them in the reverse. */
-export async function createServices(
-  foundation: Foundation,
-): Promise<Services> {
+export async function createServices(context: Context): Promise<Services> {
   const started: { stop?(): unknown }[] = [];
   async function start<Part extends object>(
     making: Part | Promise<Part>,
@@ -38,30 +36,30 @@ export async function createServices(
     return part;
   }
 
-  const activity = await createActivity(foundation);
+  const activity = await createActivity(context);
   const accounts = {
     activity,
-    ...(await start(createAccounts(foundation, { activity }))),
+    ...(await start(createAccounts(context, { activity }))),
   };
   const site = {
     ...accounts,
-    site: await start(createSite(foundation, accounts)),
+    site: await start(createSite(context, accounts)),
   };
-  const alerts = { ...site, ...(await start(createAlerts(foundation, site))) };
+  const alerts = { ...site, ...(await start(createAlerts(context, site))) };
   const history = {
     ...alerts,
-    ...(await start(createHistory(foundation, alerts))),
+    ...(await start(createHistory(context, alerts))),
   };
   const control = {
     ...history,
-    ...(await start(createControl(foundation, history))),
+    ...(await start(createControl(context, history))),
   };
-  await start(createModes(foundation, control));
+  await start(createModes(context, control));
   return {
     ...control,
-    ...createSetup(foundation, control),
-    ...(await start(createStats(foundation, control))),
-    ...(await start(createPrivacy(foundation, control))),
+    ...createSetup(context, control),
+    ...(await start(createStats(context, control))),
+    ...(await start(createPrivacy(context, control))),
     async stop() {
       for (const part of started) await part.stop?.();
     },

@@ -1,8 +1,8 @@
-export type { Circumstances } from './circumstances';
+export type { PolicyInputs } from './inputs';
 export {
   refusalOf,
-  standingAfter,
-  standingAfterEdit,
+  manualStateAfter,
+  manualStateAfterEdit,
   type Order,
 } from './orders';
 export { resolvePolicy, type Resolved } from './resolve';

@@ -2,14 +2,14 @@ import type { BarrierSetup } from '../barrier';
 import type { CommandAction } from '../command';
 import { MANUAL_EXIT, NIGHT, type OutputSetup } from '../outputs';
 import { DAY, SECOND } from '../time';
-import { lockIn, type Circumstances } from './circumstances';
+import { lockIn, type PolicyInputs } from './inputs';
 import { scheduleTimeline } from './scheduleTimeline';
 import {
   stillRunning,
   type Mark,
   type Override,
-  type Standing,
-} from './standing';
+  type ManualState,
+} from './manualState';
 import { nextFlip, spellStart, switchesOf, switchNamed } from './switches';
 import { earliest } from './timeline';
 
@@ -43,10 +43,10 @@ function isSwitchable(setup: BarrierSetup, name: string): boolean {
 }
 
 export function refusalOf(
-  circumstances: Circumstances,
+  inputs: PolicyInputs,
   { action, outputName, durationSeconds }: Order,
 ): PolicyRefusal | null {
-  const { setup } = circumstances;
+  const { setup } = inputs;
   const output = outputOf(setup, outputName);
   const namesOutput = ['output_on', 'output_off', 'resume'].includes(action);
   if (namesOutput && outputName !== null) {
@@ -55,7 +55,7 @@ export function refusalOf(
   const switchedOn = action === 'output_on' ? output : undefined;
   const opens =
     action === 'open' || action === 'convoy_on' || switchedOn?.movesBarrier;
-  const lock = lockIn(circumstances);
+  const lock = lockIn(inputs);
   if (lock === 'emergency' && (opens || switchedOn?.inEmergency === 'off')) {
     return 'emergency_lock';
   }
@@ -69,42 +69,42 @@ export function refusalOf(
 
 /** A rule takes over again at its next change, within a day; an output also has its longest on-time. */
 function endOf(
-  circumstances: Circumstances,
+  inputs: PolicyInputs,
   name: string,
   override: Override,
   now: number,
 ): number | null {
   const { on, since, until, timed, underEmergency } = override;
-  const longest = on ? outputOf(circumstances.setup, name)?.maxOnSeconds : null;
+  const longest = on ? outputOf(inputs.setup, name)?.maxOnSeconds : null;
   const limit = longest ? spellStart(override) + longest * SECOND : null;
   if (timed) return earliest(until, limit);
-  const rule = underEmergency ? null : switchNamed(circumstances, name)?.rule;
+  const rule = underEmergency ? null : switchNamed(inputs, name)?.rule;
   return rule ? earliest(nextFlip(rule, now), since + DAY, limit) : limit;
 }
 
 function withOverrides(
-  standing: Standing,
+  standing: ManualState,
   edit: (override: Override, name: string) => Override | null,
-): Standing {
+): ManualState {
   const before = Object.entries(standing.overrides);
   const after = before.map(([name, each]) => [name, edit(each, name)] as const);
   if (after.every(([name, each]) => each === standing.overrides[name])) {
     return standing;
   }
-  const overrides: Standing['overrides'] = {};
+  const overrides: ManualState['overrides'] = {};
   for (const [name, each] of after) if (each) overrides[name] = each;
   return { ...standing, overrides };
 }
 
 /** Night switched by hand is a change of the rule for all that follows night. */
 function afterNightChange(
-  circumstances: Circumstances,
-  standing: Standing,
+  inputs: PolicyInputs,
+  standing: ManualState,
   now: number,
-): Standing {
-  const next = { ...circumstances, standing };
+): ManualState {
+  const next = { ...inputs, standing };
   const flipped =
-    switchesOf(circumstances).night.course(now).on !==
+    switchesOf(inputs).night.course(now).on !==
     switchesOf(next).night.course(now).on;
   return withOverrides(standing, (override, name) => {
     const yields =
@@ -120,51 +120,49 @@ function afterNightChange(
 }
 
 function switched(
-  circumstances: Circumstances,
+  inputs: PolicyInputs,
   name: string,
   wish: Override,
-): Standing {
-  const { setup, standing, emergencySince } = circumstances;
+): ManualState {
+  const { setup, manual: standing, emergencySince } = inputs;
   if (!isSwitchable(setup, name)) return standing;
   const forced =
     emergencySince !== null && outputOf(setup, name)?.inEmergency === 'on';
   const override: Override = { ...wish };
   if (forced) override.underEmergency = true;
-  const present = switchNamed(circumstances, name)?.course(wish.since);
+  const present = switchNamed(inputs, name)?.course(wish.since);
   if (wish.on && present?.on) override.onSince = spellStart(present);
-  const until = endOf(circumstances, name, override, wish.since);
+  const until = endOf(inputs, name, override, wish.since);
   const next = {
     ...standing,
     overrides: { ...standing.overrides, [name]: { ...override, until } },
   };
-  return name === NIGHT
-    ? afterNightChange(circumstances, next, wish.since)
-    : next;
+  return name === NIGHT ? afterNightChange(inputs, next, wish.since) : next;
 }
 
 function resumed(
-  circumstances: Circumstances,
+  inputs: PolicyInputs,
   only: string | null,
   now: number,
-): Standing {
-  const next = withOverrides(circumstances.standing, (override, name) =>
+): ManualState {
+  const next = withOverrides(inputs.manual, (override, name) =>
     (only ?? name) === name && stillRunning(override, now)
       ? { ...override, until: now, resumed: true }
       : override,
   );
-  if (only === NIGHT) return afterNightChange(circumstances, next, now);
+  if (only === NIGHT) return afterNightChange(inputs, next, now);
   return only === null && next.windowSuspended
     ? { ...next, windowSuspended: null }
     : next;
 }
 
-function closed(circumstances: Circumstances, mark: Mark): Standing {
-  const { setup, standing, schedules } = circumstances;
+function closed(inputs: PolicyInputs, mark: Mark): ManualState {
+  const { setup, manual: standing, schedules } = inputs;
   const schedule = scheduleTimeline(schedules)(mark.since);
   // A Close in the small hours must not cancel the day that follows the night.
   const cutByNight =
     setup.night.suspendsOpenWindows &&
-    switchesOf(circumstances).night.course(mark.since).on;
+    switchesOf(inputs).night.course(mark.since).on;
   if (schedule.value === 'permanently_open' && !cutByNight) {
     const windowSuspended = { ...mark, until: schedule.until };
     return { ...standing, hold: null, windowSuspended };
@@ -173,7 +171,7 @@ function closed(circumstances: Circumstances, mark: Mark): Standing {
 }
 
 /** What a lock has stopped does not start again by itself. */
-function stopped({ setup, standing }: Circumstances): Standing {
+function stopped({ setup, manual: standing }: PolicyInputs): ManualState {
   const next = withOverrides(standing, (override, name) =>
     override.on && outputOf(setup, name)?.movesBarrier ? null : override,
   );
@@ -183,12 +181,12 @@ function stopped({ setup, standing }: Circumstances): Standing {
 }
 
 /** The standing state once an order is acknowledged; the same object if it changes nothing. */
-export function standingAfter(
-  circumstances: Circumstances,
+export function manualStateAfter(
+  inputs: PolicyInputs,
   { action, outputName, durationSeconds, by, note }: Order,
   now: number,
-): Standing {
-  const { standing } = circumstances;
+): ManualState {
+  const { manual: standing } = inputs;
   const mark = { by, note, since: now };
   const until =
     durationSeconds === null ? null : now + durationSeconds * SECOND;
@@ -198,27 +196,27 @@ export function standingAfter(
         ? standing
         : { ...standing, hold: { ...mark, until } };
     case 'close':
-      return closed(circumstances, mark);
+      return closed(inputs, mark);
     case 'lock':
-      return { ...stopped(circumstances), lock: mark };
+      return { ...stopped(inputs), lock: mark };
     case 'unlock':
       return standing.lock ? { ...standing, lock: null } : standing;
     case 'emergency_release':
-      return stopped(circumstances);
+      return stopped(inputs);
     case 'convoy_on':
       return { ...standing, convoy: { ...mark, until } };
     case 'convoy_off':
       return standing.convoy ? { ...standing, convoy: null } : standing;
     case 'output_on':
     case 'output_off':
-      return switched(circumstances, outputName ?? '', {
+      return switched(inputs, outputName ?? '', {
         ...mark,
         on: action === 'output_on',
         until,
         timed: until !== null,
       });
     case 'resume':
-      return resumed(circumstances, outputName, now);
+      return resumed(inputs, outputName, now);
     case 'emergency_lock':
     case 'emergency_passage':
       return standing;
@@ -229,20 +227,20 @@ export function standingAfter(
  * The standing state under an edited set-up. Without this, a switch once set by
  * hand would outlast a rule added later, or return with a re-added output.
  */
-export function standingAfterEdit(
-  edited: Circumstances,
+export function manualStateAfterEdit(
+  edited: PolicyInputs,
   now: number,
-): Standing {
-  const retime = (standing: Standing, night: boolean): Standing =>
+): ManualState {
+  const retime = (standing: ManualState, night: boolean): ManualState =>
     withOverrides(standing, (override, name) => {
       if (!isSwitchable(edited.setup, name)) return null;
       if ((name === NIGHT) !== night || !stillRunning(override, now)) {
         return override;
       }
-      const until = endOf({ ...edited, standing }, name, override, now);
+      const until = endOf({ ...edited, manual: standing }, name, override, now);
       if (until === override.until) return override;
       return { ...override, until: until && Math.max(until, now) };
     });
   // Night first, since the others may follow it.
-  return retime(retime(edited.standing, true), false);
+  return retime(retime(edited.manual, true), false);
 }

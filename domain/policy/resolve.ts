@@ -3,7 +3,7 @@ import type { HubPolicy } from '../hubMessages';
 import { memo } from '../memo';
 import { NIGHT } from '../outputs';
 import { DAY, HOUR, toIso } from '../time';
-import { lockIn, type Circumstances } from './circumstances';
+import { lockIn, type PolicyInputs } from './inputs';
 import {
   isForcedOff,
   type Intent,
@@ -11,7 +11,7 @@ import {
   type TimedIntent,
 } from './intent';
 import { scheduleTimeline } from './scheduleTimeline';
-import { stillRunning } from './standing';
+import { stillRunning } from './manualState';
 import { nextFlip, switchesOf, type Switch } from './switches';
 import { earliest } from './timeline';
 
@@ -78,17 +78,14 @@ function lease(
 }
 
 /** What the hub should enforce now, and why. It depends on nothing but its arguments. */
-export function resolvePolicy(
-  circumstances: Circumstances,
-  now: number,
-): Resolved {
-  const { setup, standing } = circumstances;
-  const lock = lockIn(circumstances);
+export function resolvePolicy(inputs: PolicyInputs, now: number): Resolved {
+  const { setup, manual: standing } = inputs;
+  const lock = lockIn(inputs);
   const free = lock === 'none';
-  const switches = switchesOf(circumstances);
+  const switches = switchesOf(inputs);
   const night = switchIntent(switches.night, now);
   const manualExit = switchIntent(switches.manualExit, now);
-  const schedule = scheduleTimeline(circumstances.schedules)(now);
+  const schedule = scheduleTimeline(inputs.schedules)(now);
 
   const inOpenWindow = schedule.value === 'permanently_open';
   const closed = stillRunning(standing.windowSuspended, now);

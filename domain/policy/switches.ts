@@ -1,9 +1,9 @@
 import { MANUAL_EXIT, NIGHT, type OutputSetup } from '../outputs';
 import { SECOND } from '../time';
-import type { Circumstances } from './circumstances';
+import type { PolicyInputs } from './inputs';
 import type { SwitchCause } from './intent';
 import { isSunEdge, nightTimeline } from './nightTimeline';
-import { stillRunning, type Override } from './standing';
+import { stillRunning, type Override } from './manualState';
 import { earliest } from './timeline';
 
 /** A switch's state for as long as its reason stays the same. */
@@ -108,7 +108,11 @@ function following(night: Course): Course {
   };
 }
 
-function nightSwitch({ setup, standing, timezone }: Circumstances): Switch {
+function nightSwitch({
+  setup,
+  manual: standing,
+  timezone,
+}: PolicyInputs): Switch {
   const timeline = nightTimeline(setup.night, setup, timezone);
   const rule: Course | null =
     timeline &&
@@ -152,7 +156,7 @@ function forcedOn(
 }
 
 function outputSwitch(
-  { standing, emergencySince }: Circumstances,
+  { manual: standing, emergencySince }: PolicyInputs,
   output: OutputSetup,
   night: Course,
 ): Switch {
@@ -181,9 +185,9 @@ export interface Switches {
   outputs: Map<string, Switch>;
 }
 
-export function switchesOf(circumstances: Circumstances): Switches {
-  const { setup, standing } = circumstances;
-  const night = nightSwitch(circumstances);
+export function switchesOf(inputs: PolicyInputs): Switches {
+  const { setup, manual: standing } = inputs;
+  const night = nightSwitch(inputs);
   return {
     night,
     manualExit: byHand(
@@ -193,17 +197,17 @@ export function switchesOf(circumstances: Circumstances): Switches {
     outputs: new Map(
       setup.outputs.map(output => [
         output.name,
-        outputSwitch(circumstances, output, night.course),
+        outputSwitch(inputs, output, night.course),
       ]),
     ),
   };
 }
 
 export function switchNamed(
-  circumstances: Circumstances,
+  inputs: PolicyInputs,
   name: string,
 ): Switch | undefined {
-  const { night, manualExit, outputs } = switchesOf(circumstances);
+  const { night, manualExit, outputs } = switchesOf(inputs);
   if (name === NIGHT) return night;
   return name === MANUAL_EXIT ? manualExit : outputs.get(name);
 }

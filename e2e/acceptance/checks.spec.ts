@@ -1,5 +1,5 @@
 // The twelve acceptance checks. Each runs in a browser, against a real backend and real hubs on simulated barriers.
-import { startInbox } from '../../cli/demo/inbox';
+import { startInbox } from '../../demo/inbox';
 import { SECOND } from '../../domain/time';
 import { command, openDetail } from '../map/steps';
 import {

@@ -1,4 +1,4 @@
-import { everyDay } from '../../__tests__/support/circumstances';
+import { everyDay } from '../../__tests__/support/policyInputs';
 import { ScriptedHub } from '../../__tests__/support/scriptedHub';
 import { MINUTE, SECOND } from '../../domain/time';
 import { button, confirm, question } from '../steps/app';

@@ -7,11 +7,11 @@ import {
   type TestBackendOptions,
 } from '../../__tests__/support/backend';
 import { createCa, issueCertificate } from '../../backend/tls/privateCa';
-import { Hardware } from '../../cli/demo/hardware';
-import { layOut } from '../../cli/demo/layOut';
-import { LiveLink } from '../../cli/demo/liveLink';
-import { named, type BarrierPlan, type SitePlan } from '../../cli/demo/plan';
-import { simulator } from '../../cli/demo/simulator';
+import { Hardware } from '../../demo/hardware';
+import { layOut } from '../../demo/layOut';
+import { LiveLink } from '../../demo/liveLink';
+import { named, type BarrierPlan, type SitePlan } from '../../demo/plan';
+import { simulator } from '../../demo/simulator';
 import { SkippingClock } from './skippingClock';
 
 const CONNECT_MS = 20_000;

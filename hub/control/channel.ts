@@ -3,15 +3,15 @@ import type { CommandReason } from '../../domain/command';
 import type { HubPolicy, HubStatus, ToHubOf } from '../../domain/hubMessages';
 import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
-import type { Memory } from '../memory';
+import type { PersistentState } from '../persistentState';
 import type { InputName, Wiring } from '../wiring';
 import { Closer } from './closer';
 import { Drive } from './drive';
 import { Loop } from './loop';
 import { Motion } from './motion';
-import { Orders } from './orders';
+import { ActivePolicy } from './activePolicy';
 import { Outputs } from './outputs';
-import { Pacer } from './pacer';
+import { ReviewScheduler } from './reviewScheduler';
 import type { Parts } from './parts';
 import { Reads } from './reads';
 import { Reporter } from './reporter';
@@ -21,7 +21,7 @@ import { Travel } from './travel';
 
 export interface Surroundings {
   clock: Clock;
-  memory: Memory;
+  memory: PersistentState;
   link: Link;
   outbox: Outbox;
 }
@@ -29,7 +29,7 @@ export interface Surroundings {
 /** The control of one barrier of any type: joins its points, its policy and the link. */
 export class Channel {
   readonly reads: Reads;
-  readonly orders: Orders;
+  readonly orders: ActivePolicy;
   private readonly parts: Parts;
   private readonly closer: Closer;
   private readonly motion: Motion;
@@ -48,9 +48,11 @@ export class Channel {
     const { clock, memory, link, outbox } = around;
     const owedKey = `owesClose/${name}`;
     const owesClose = memory.recall<boolean>(owedKey) ?? false;
-    const pacer = new Pacer(clock, () => this.review());
+    const pacer = new ReviewScheduler(clock, () => this.review());
     const travel = new Travel(wiring, pacer, owesClose ? 'open' : 'closed');
-    this.orders = new Orders(name, memory, pacer, () => outbox.hasClose(name));
+    this.orders = new ActivePolicy(name, memory, pacer, () =>
+      outbox.hasClose(name),
+    );
     this.parts = {
       wiring,
       pacer,

@@ -1,4 +1,4 @@
-import type { Memory } from '../memory';
+import type { PersistentState } from '../persistentState';
 import type { Outcome } from './drive';
 import type { Parts } from './parts';
 import { CLEAR_MS, CONVOY_CLEAR_MS } from './passage';
@@ -19,7 +19,7 @@ export class Closer {
 
   constructor(
     private readonly parts: Parts,
-    private readonly memory: Memory,
+    private readonly memory: PersistentState,
     private readonly key: string,
     owedAtStart: boolean,
   ) {

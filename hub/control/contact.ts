@@ -1,5 +1,5 @@
 import type { Relay } from '../wiring';
-import type { Pacer } from './pacer';
+import type { ReviewScheduler } from './reviewScheduler';
 
 export const RETRY_MS = 2000;
 /** Rest after a pulse, so that the operator counts two pulses as two. */
@@ -20,7 +20,7 @@ export class Contact {
 
   constructor(
     private readonly relay: Relay,
-    private readonly pacer: Pacer,
+    private readonly pacer: ReviewScheduler,
   ) {}
 
   get reachable(): boolean {

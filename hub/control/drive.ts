@@ -1,7 +1,7 @@
 import type { Direction } from '../../domain/vocabulary';
 import { isPassive, RELAY_NAMES, type RelayName, type Wiring } from '../wiring';
 import { Contact } from './contact';
-import type { Pacer } from './pacer';
+import type { ReviewScheduler } from './reviewScheduler';
 import type { Travel } from './travel';
 
 /** `withdrawn`: no longer wanted when its turn came. `later`: a step contact must wait for the gate to stop. */
@@ -26,7 +26,7 @@ export class Drive {
   constructor(
     private readonly wiring: Wiring,
     private readonly travel: Travel,
-    private readonly pacer: Pacer,
+    private readonly pacer: ReviewScheduler,
   ) {
     for (const name of RELAY_NAMES) {
       const relay = wiring.relays[name];

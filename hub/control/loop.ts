@@ -1,5 +1,5 @@
 import type { Signal } from '../signal';
-import type { Pacer } from './pacer';
+import type { ReviewScheduler } from './reviewScheduler';
 
 /** The safety loop. One that cannot be read counts as occupied; with none, the way counts as clear. */
 export class Loop {
@@ -7,7 +7,7 @@ export class Loop {
 
   constructor(
     private readonly input: Signal<boolean> | undefined,
-    private readonly pacer: Pacer,
+    private readonly pacer: ReviewScheduler,
   ) {
     this.clearSince = input ? pacer.now : -Infinity;
   }

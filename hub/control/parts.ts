@@ -1,15 +1,15 @@
 import type { Wiring } from '../wiring';
 import type { Drive } from './drive';
 import type { Loop } from './loop';
-import type { Orders } from './orders';
-import type { Pacer } from './pacer';
+import type { ActivePolicy } from './activePolicy';
+import type { ReviewScheduler } from './reviewScheduler';
 import type { Travel } from './travel';
 
 /** What all of a channel's control logic shares. */
 export interface Parts {
   wiring: Wiring;
-  pacer: Pacer;
-  orders: Orders;
+  pacer: ReviewScheduler;
+  orders: ActivePolicy;
   travel: Travel;
   loop: Loop;
   drive: Drive;

@@ -1,6 +1,6 @@
 import type { Direction, Position } from '../../domain/vocabulary';
 import type { Loop } from './loop';
-import type { Pacer } from './pacer';
+import type { ReviewScheduler } from './reviewScheduler';
 
 export const CLEAR_MS = 2000;
 export const CONVOY_CLEAR_MS = 5000;
@@ -37,7 +37,7 @@ export class Passage {
     position: Position,
     loop: Loop,
     convoy: boolean,
-    pacer: Pacer,
+    pacer: ReviewScheduler,
   ): boolean {
     this.stoodOpen ||= position === 'open';
     this.closedAgain ||= this.stoodOpen && position === 'closed';

@@ -1,6 +1,6 @@
 import type { Position } from '../../domain/vocabulary';
 import { isPassive, type Wiring } from '../wiring';
-import type { Pacer } from './pacer';
+import type { ReviewScheduler } from './reviewScheduler';
 
 export type End = 'open' | 'closed';
 
@@ -22,7 +22,7 @@ export class Travel {
 
   constructor(
     private readonly wiring: Wiring,
-    private readonly pacer: Pacer,
+    private readonly pacer: ReviewScheduler,
     private assumed: End,
   ) {
     this.review();

@@ -1,7 +1,7 @@
 import type { Clock } from '../../domain/clock';
 import type { FromHubOf } from '../../domain/hubMessages';
 import type { Log } from '../log';
-import type { Memory } from '../memory';
+import type { PersistentState } from '../persistentState';
 import type { Link } from './link';
 import { Losses } from './losses';
 import { Quota } from './quota';
@@ -33,7 +33,7 @@ export class Outbox {
   private readonly losses: Losses;
 
   constructor(
-    private readonly memory: Memory,
+    private readonly memory: PersistentState,
     private readonly link: Link,
     private readonly clock: Clock,
     log: Log,

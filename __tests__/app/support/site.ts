@@ -7,8 +7,8 @@ import type {
   PresentedCredential,
   SimulatorView,
   SiteControls,
-} from '../../../cli/demo/controls';
-import { named } from '../../../cli/demo/plan';
+} from '../../../demo/controls';
+import { named } from '../../../demo/plan';
 import type { Barrier } from '../../../domain/barrier';
 import type { Group } from '../../../domain/group';
 import type { Role } from '../../../domain/roles';

@@ -85,10 +85,7 @@ test('an enrolment that was never confirmed locks nobody out, and its secret is 
   expect((await signIn(backend, operator.email)).status).toBe(200);
   expect(
     JSON.stringify(
-      await backend.foundation.db.read
-        .selectFrom('users')
-        .selectAll()
-        .execute(),
+      await backend.context.db.read.selectFrom('users').selectAll().execute(),
     ),
   ).not.toContain(secret);
 });

@@ -75,7 +75,7 @@ test('a password typed with composed accents fits one saved with decomposed ones
 test('neither a token nor a password is stored or logged', async () => {
   const backend = await backendForTest();
   const { token } = (await signIn(backend, backend.admin.email)).body;
-  const { read } = backend.foundation.db;
+  const { read } = backend.context.db;
   const tables = await Promise.all(
     (['users', 'sessions', 'activity'] as const).map(table =>
       read.selectFrom(table).selectAll().execute(),

@@ -47,7 +47,7 @@ test('a running instance is restored with its data, locks, tokens, PINs and CA',
 
 test('a back-up taken under traffic holds one moment', async () => {
   const backend = await backendForTest();
-  const { db } = backend.foundation;
+  const { db } = backend.context;
   const pair = (id: string) => [
     insert('hubEvents', { id, at: 0 }),
     insert('standings', { id, body: '{}' }),

@@ -1,10 +1,10 @@
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 
-import type { Activity } from '../history/activity';
+import type { Activity } from '../activity/activity';
 import type { Turns } from '../oneAtATime';
 import type { Sessions } from './sessions';
 
-export interface AccountsContext extends Foundation {
+export interface AccountsContext extends Context {
   activity: Activity;
   sessions: Sessions;
   instanceId: string;

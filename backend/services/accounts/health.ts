@@ -1,6 +1,6 @@
 import { SECOND } from '../../../domain/time';
 import { touchInstance } from '../../database/queries/accounts';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 
 export interface Health {
   databaseWorks(): Promise<boolean>;
@@ -9,7 +9,7 @@ export interface Health {
 /** Anyone may ask, so an answer is shared for a moment. */
 const FRESH_MS = SECOND;
 
-export function createHealth({ db, clock }: Foundation): Health {
+export function createHealth({ db, clock }: Context): Health {
   let latest: { at: number; works: Promise<boolean> } | undefined;
   return {
     databaseWorks() {

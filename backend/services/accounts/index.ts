@@ -1,8 +1,8 @@
 import { readInstance } from '../../database/queries/accounts';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 
 import { found } from '../../refusal';
-import type { Activity } from '../history/activity';
+import type { Activity } from '../activity/activity';
 import { oneAtATime } from '../oneAtATime';
 import { createHealth, type Health } from './health';
 import { createOwnAccount, type OwnAccount } from './ownAccount';
@@ -24,26 +24,26 @@ export interface Accounts {
 }
 
 export async function createAccounts(
-  foundation: Foundation,
+  context: Context,
   { activity }: { activity: Activity },
 ): Promise<Accounts> {
-  const instance = found(await readInstance(foundation.db.read), 'instance');
-  const sessions = await createSessions(foundation);
-  const context = {
-    ...foundation,
+  const instance = found(await readInstance(context.db.read), 'instance');
+  const sessions = await createSessions(context);
+  const shared = {
+    ...context,
     activity,
     sessions,
     instanceId: instance.id,
     inTurn: oneAtATime(),
   };
-  const settings = await createSettings(context);
+  const settings = await createSettings(shared);
   return {
     sessions,
     settings,
-    users: createUsers(context),
-    signIn: createSignIn(context, settings),
-    ownAccount: createOwnAccount(context, settings),
-    health: createHealth(foundation),
+    users: createUsers(shared),
+    signIn: createSignIn(shared, settings),
+    ownAccount: createOwnAccount(shared, settings),
+    health: createHealth(shared),
     stop: sessions.stop,
   };
 }

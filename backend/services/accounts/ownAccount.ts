@@ -1,5 +1,5 @@
 import type { CodeEnrolment, PasswordChange, User } from '../../../domain/user';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import type { Change } from '../../database/change';
 import { readUser, updateUser } from '../../database/queries/accounts';
 import type { UserRow } from '../../database/tables/accounts';
@@ -14,13 +14,13 @@ import { describeUser, NO_CODES, recordUserEdit } from './userRecords';
 export interface OwnAccount {
   /** Ends every session but the one that asks. */
   changePassword(
-    actor: Actor,
+    principal: Principal,
     token: string,
     change: PasswordChange,
   ): Promise<void>;
-  offerCodes(actor: Actor, password: string): Promise<CodeEnrolment>;
-  confirmCodes(actor: Actor, code: string): Promise<User>;
-  removeCodes(actor: Actor, password: string): Promise<User>;
+  offerCodes(principal: Principal, password: string): Promise<CodeEnrolment>;
+  confirmCodes(principal: Principal, code: string): Promise<User>;
+  removeCodes(principal: Principal, password: string): Promise<User>;
 }
 
 async function requirePassword(
@@ -39,16 +39,16 @@ export function createOwnAccount(
   const { db, sessions, instanceId, inTurn } = context;
 
   function withUser<Result>(
-    actor: Actor,
+    principal: Principal,
     work: (user: UserRow) => Promise<Result>,
   ): Promise<Result> {
     return inTurn(async () =>
-      work(found(await readUser(db.read, 'id', actor.id), 'user')),
+      work(found(await readUser(db.read, 'id', principal.id), 'user')),
     );
   }
 
   async function save(
-    actor: Actor,
+    principal: Principal,
     before: UserRow,
     columns: Partial<UserRow>,
     more: Change[] = [],
@@ -57,37 +57,37 @@ export function createOwnAccount(
     await db.commit([
       updateUser(before.id, columns),
       ...more,
-      ...recordUserEdit(context, actor, { before, after }),
+      ...recordUserEdit(context, principal, { before, after }),
     ]);
     return describeUser(after, instanceId);
   }
 
   return {
-    changePassword: (actor, token, { currentPassword, password }) =>
-      withUser(actor, async user => {
+    changePassword: (principal, token, { currentPassword, password }) =>
+      withUser(principal, async user => {
         await requirePassword(user, 'currentPassword', currentPassword);
         const columns = {
           passwordHash: await hashPassword(password),
           offeredCodeSecret: null,
         };
-        await save(actor, user, columns, sessions.endAllOf(user.id, token));
+        await save(principal, user, columns, sessions.endAllOf(user.id, token));
       }),
 
-    offerCodes: (actor, password) =>
-      withUser(actor, async user => {
+    offerCodes: (principal, password) =>
+      withUser(principal, async user => {
         await requirePassword(user, 'password', password);
         return offerCodes(context, user, settings.current().siteName);
       }),
 
-    confirmCodes: (actor, code) =>
-      withUser(actor, async user => {
+    confirmCodes: (principal, code) =>
+      withUser(principal, async user => {
         const spent = spendCode(context, user, 'offeredCodeSecret', code);
         if (!spent) throw invalid('code', WRONG_CODE);
-        return save(actor, user, spent);
+        return save(principal, user, spent);
       }),
 
-    removeCodes: (actor, password) =>
-      withUser(actor, async user => {
+    removeCodes: (principal, password) =>
+      withUser(principal, async user => {
         await requirePassword(user, 'password', password);
         if (settings.current().requireOneTimeCodes)
           throw new Refusal(
@@ -95,7 +95,7 @@ export function createOwnAccount(
             'codes_required',
             'This site requires one-time codes',
           );
-        return save(actor, user, NO_CODES);
+        return save(principal, user, NO_CODES);
       }),
   };
 }

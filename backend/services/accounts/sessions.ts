@@ -1,7 +1,7 @@
 import { memo } from '../../../domain/memo';
 import { DAY, HOUR, SECOND } from '../../../domain/time';
 import { displayName } from '../../../domain/user';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import { afterwards, insert, type Change } from '../../database/change';
 import {
   countSessions,
@@ -13,7 +13,7 @@ import {
   touchSession,
 } from '../../database/queries/accounts';
 import type { SessionRow, UserRow } from '../../database/tables/accounts';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { found } from '../../refusal';
 
 const LIFETIME_MS = 30 * DAY;
@@ -25,13 +25,13 @@ const MOST_PER_USER = 200;
 const REMEMBERED_DIGESTS = 500;
 
 interface Session extends SessionRow {
-  actor: Actor;
+  principal: Principal;
   storedAt: number;
 }
 
 export interface Sessions {
   /** Counts as a use of the token. */
-  authenticate(token: string): Actor | null;
+  authenticate(token: string): Principal | null;
   onEnded(listener: () => void): void;
   /** A token with no password asked, for callers inside this process. */
   issue(userId: string): Promise<string>;
@@ -42,7 +42,7 @@ export interface Sessions {
   stop(): void;
 }
 
-export function actorOf(user: UserRow): Actor {
+export function actorOf(user: UserRow): Principal {
   return { id: user.id, name: displayName(user), role: user.role };
 }
 
@@ -51,7 +51,7 @@ export async function createSessions({
   clock,
   secrets,
   log,
-}: Foundation): Promise<Sessions> {
+}: Context): Promise<Sessions> {
   const sessions = new Map<string, Session>();
   const digests = memo<string, string>(REMEMBERED_DIGESTS);
   const listeners: (() => void)[] = [];
@@ -67,7 +67,7 @@ export async function createSessions({
   function remember(row: SessionRow, user: UserRow): void {
     sessions.set(row.tokenHash, {
       ...row,
-      actor: actorOf(user),
+      principal: actorOf(user),
       storedAt: row.usedAt,
     });
   }
@@ -133,7 +133,7 @@ export async function createSessions({
         session.storedAt = session.usedAt;
         db.commit([touchSession(session)]).catch(report);
       }
-      return session.actor;
+      return session.principal;
     },
     onEnded: listener => void listeners.push(listener),
     begin,
@@ -159,7 +159,7 @@ export async function createSessions({
     rename: user =>
       afterwards(() => {
         for (const session of sessionsOf(user.id))
-          session.actor = actorOf(user);
+          session.principal = actorOf(user);
       }),
     stop: clock.every(RECHECK_EVERY_MS, () => void recheck().catch(report)),
   };

@@ -4,7 +4,7 @@ import {
   type Settings,
   type SettingsInput,
 } from '../../../domain/settings';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import { afterwards, put } from '../../database/change';
 import { readSettings } from '../../database/queries/accounts';
 import { invalid } from '../../refusal';
@@ -23,7 +23,7 @@ export interface SiteSettings {
   current(): Settings;
   onChange(listener: (settings: Settings) => void): void;
   update(
-    actor: Actor | null,
+    principal: Principal | null,
     changes: Partial<SettingsInput>,
   ): Promise<Settings>;
 }
@@ -53,7 +53,7 @@ export async function createSettings({
   return {
     current: () => current,
     onChange: listener => void listeners.push(listener),
-    update: (actor, changes) =>
+    update: (principal, changes) =>
       inTurn(async () => {
         const after = { ...saved, ...changes };
         // Caller ids are read in this country, so "UK" for GB would deny every national call.
@@ -65,7 +65,7 @@ export async function createSettings({
             ...after,
             requireOneTimeCodes: Number(after.requireOneTimeCodes),
           }),
-          ...activity.edit(actor, {
+          ...activity.edit(principal, {
             subject: 'settings',
             id: instanceId,
             name: after.siteName,

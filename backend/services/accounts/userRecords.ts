@@ -1,5 +1,5 @@
 import { displayName, type User } from '../../../domain/user';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import { afterwards, type Change } from '../../database/change';
 import type { UserRow } from '../../database/tables/accounts';
 import type { AccountsContext } from './context';
@@ -26,7 +26,7 @@ export function describeUser(row: UserRow, instanceId: string): User {
 /** The activity entry and the live message for an edit. They tell that a password changed, and no more. */
 export function recordUserEdit(
   { activity, feed }: Pick<AccountsContext, 'activity' | 'feed'>,
-  actor: Actor | null,
+  principal: Principal | null,
   edit:
     | { before: UserRow; after?: UserRow }
     | { before?: undefined; after: UserRow },
@@ -42,7 +42,7 @@ export function recordUserEdit(
     password: row.passwordHash === before?.passwordHash ? 'old' : 'new',
   });
   return [
-    ...activity.edit(actor, {
+    ...activity.edit(principal, {
       subject: 'user',
       id: user.id,
       name: displayName(user),

@@ -1,5 +1,5 @@
 import type { User, UserChanges, UserInput } from '../../../domain/user';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import { insert } from '../../database/change';
 import {
   deleteUser,
@@ -17,11 +17,11 @@ import { describeUser, NO_CODES, recordUserEdit } from './userRecords';
 export interface Users {
   list(): Promise<User[]>;
   get(id: string): Promise<User>;
-  create(actor: Actor | null, input: UserInput): Promise<User>;
-  update(actor: Actor, id: string, changes: UserChanges): Promise<User>;
-  remove(actor: Actor, id: string): Promise<void>;
+  create(principal: Principal | null, input: UserInput): Promise<User>;
+  update(principal: Principal, id: string, changes: UserChanges): Promise<User>;
+  remove(principal: Principal, id: string): Promise<void>;
   /** For a lost phone. If the instance requires codes, the user enrols again at the next sign-in. */
-  resetCodes(actor: Actor, id: string): Promise<void>;
+  resetCodes(principal: Principal, id: string): Promise<void>;
 }
 
 function administers(user: UserRow): boolean {
@@ -60,7 +60,7 @@ export function createUsers(context: AccountsContext): Users {
       (await readUsers(db.read)).map(row => describeUser(row, instanceId)),
     get: async id => describeUser(await load(id), instanceId),
 
-    async create(actor, { email, name, role, password, active = true }) {
+    async create(principal, { email, name, role, password, active = true }) {
       const passwordHash = await hashPassword(password);
       const after: UserRow = {
         id: newId(),
@@ -75,13 +75,13 @@ export function createUsers(context: AccountsContext): Users {
         await requireOwnEmail(after);
         await db.commit([
           insert('users', after),
-          ...recordUserEdit(context, actor, { after }),
+          ...recordUserEdit(context, principal, { after }),
         ]);
         return describeUser(after, instanceId);
       });
     },
 
-    async update(actor, id, changes) {
+    async update(principal, id, changes) {
       const passwordHash =
         changes.password && (await hashPassword(changes.password));
       return inTurn(async () => {
@@ -103,31 +103,31 @@ export function createUsers(context: AccountsContext): Users {
         await db.commit([
           updateUser(id, after),
           ...(endsSessions ? sessions.endAllOf(id) : [sessions.rename(after)]),
-          ...recordUserEdit(context, actor, { before, after }),
+          ...recordUserEdit(context, principal, { before, after }),
         ]);
         return describeUser(after, instanceId);
       });
     },
 
-    remove: (actor, id) =>
+    remove: (principal, id) =>
       inTurn(async () => {
         const before = await load(id);
         await requireAnotherAdmin(before);
         await db.commit([
           deleteUser(id),
           ...sessions.endAllOf(id),
-          ...recordUserEdit(context, actor, { before }),
+          ...recordUserEdit(context, principal, { before }),
         ]);
       }),
 
-    resetCodes: (actor, id) =>
+    resetCodes: (principal, id) =>
       inTurn(async () => {
         const before = await load(id);
         await db.commit([
           updateUser(id, NO_CODES),
           // The lost phone may be signed in too.
-          ...(id === actor.id ? [] : sessions.endAllOf(id)),
-          ...recordUserEdit(context, actor, {
+          ...(id === principal.id ? [] : sessions.endAllOf(id)),
+          ...recordUserEdit(context, principal, {
             before,
             after: { ...before, ...NO_CODES },
           }),

@@ -5,7 +5,7 @@ import type { RecipientRow } from '../../database/tables/alerts';
 import type { Carriers } from '../../delivery';
 import type { Wording } from '../../delivery/carrier';
 import type { Addressees } from '../../delivery/outbox';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 
 export type Entry = Omit<Recipient, 'waiting'>;
 export type Setup = Omit<Entry, 'configured'>;
@@ -15,12 +15,12 @@ export class AddressBook implements Addressees {
   private readonly entries = new Map<string, Entry>();
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly context: Context,
     private readonly carriers: Carriers,
   ) {}
 
   async load(): Promise<void> {
-    const rows = await this.foundation.db.read
+    const rows = await this.context.db.read
       .selectFrom('recipients')
       .selectAll()
       .orderBy('id')
@@ -79,7 +79,7 @@ export class AddressBook implements Addressees {
   private whenCommitted(apply: () => void): Change {
     return afterwards(() => {
       apply();
-      this.foundation.feed.publish({ type: 'changed', subject: 'recipients' });
+      this.context.feed.publish({ type: 'changed', subject: 'recipients' });
     });
   }
 }

@@ -9,11 +9,11 @@ import {
 import type { Emergency } from '../../../domain/emergency';
 import type { Page } from '../../../domain/fields';
 import { severity } from '../../../domain/vocabulary';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import type { Change } from '../../database/change';
 import { alertById, alertPage } from '../../database/queries/alerts';
 import type { AlertRow } from '../../database/tables/alerts';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { found } from '../../refusal';
 import type { Site } from '../site';
 import type { Announcer } from './announcer';
@@ -28,7 +28,7 @@ export type Incident =
 
 export class Alerts {
   constructor(
-    private readonly foundation: Foundation,
+    private readonly context: Context,
     private readonly site: Site,
     private readonly ledger: Ledger,
     private readonly announcer: Announcer,
@@ -39,7 +39,7 @@ export class Alerts {
     const standing = filter.archived === false;
     const rows = standing
       ? this.standingPage(filter)
-      : await alertPage(this.foundation.db.longRead, filter);
+      : await alertPage(this.context.db.longRead, filter);
     const last =
       rows.length > filter.limit ? rows[filter.limit - 1] : undefined;
     return {
@@ -61,8 +61,8 @@ export class Alerts {
   }
 
   /** An alert that is already acknowledged or cleared is returned as it is. */
-  async acknowledge(actor: Actor, id: string): Promise<Alert> {
-    const { db, clock } = this.foundation;
+  async acknowledge(principal: Principal, id: string): Promise<Alert> {
+    const { db, clock } = this.context;
     const row = found(await alertById(db.read, id), 'alert');
     if (row.state !== 'active') return alertOf(row);
 
@@ -75,8 +75,8 @@ export class Alerts {
       this.ledger.update(id, {
         ...outcome,
         ackAt,
-        ackBy: actor.id,
-        ackByName: actor.name,
+        ackBy: principal.id,
+        ackByName: principal.name,
       }),
     );
     return alertOf(found(await alertById(db.read, id), 'alert'));

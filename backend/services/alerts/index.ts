@@ -1,8 +1,8 @@
 import { carriersFor } from '../../delivery';
 import { Outbox } from '../../delivery/outbox';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import type { SiteSettings } from '../accounts/settings';
-import type { Activity } from '../history/activity';
+import type { Activity } from '../activity/activity';
 import type { Site } from '../site';
 import { AddressBook } from './addressBook';
 import { Alerts } from './alerts';
@@ -14,21 +14,18 @@ import { Watch } from './watch';
 export type { Alerts, Recipients };
 
 export async function createAlerts(
-  foundation: Foundation,
+  context: Context,
   {
     site,
     settings,
     activity,
   }: { site: Site; settings: SiteSettings; activity: Activity },
 ): Promise<{ alerts: Alerts; recipients: Recipients; stop(): Promise<void> }> {
-  const book = new AddressBook(
-    foundation,
-    await carriersFor(foundation.config),
-  );
-  const outbox = new Outbox(foundation, book);
+  const book = new AddressBook(context, await carriersFor(context.config));
+  const outbox = new Outbox(context, book);
   const announcer = new Announcer(site, settings, book, outbox);
-  const ledger = new Ledger(foundation, announcer);
-  const watch = new Watch(foundation, site, ledger);
+  const ledger = new Ledger(context, announcer);
+  const watch = new Watch(context, site, ledger);
 
   await book.load();
   await ledger.load();
@@ -36,8 +33,8 @@ export async function createAlerts(
   watch.start();
 
   return {
-    alerts: new Alerts(foundation, site, ledger, announcer),
-    recipients: new Recipients(foundation, {
+    alerts: new Alerts(context, site, ledger, announcer),
+    recipients: new Recipients(context, {
       book,
       outbox,
       ledger,

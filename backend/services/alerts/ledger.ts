@@ -8,7 +8,7 @@ import {
   updateStandingAlert,
 } from '../../database/queries/alerts';
 import type { AlertRow } from '../../database/tables/alerts';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { countFault } from '../stats/counting';
 import type { Announcer } from './announcer';
@@ -20,12 +20,12 @@ export class Ledger {
   private readonly announcedAt = new Map<string, number>();
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly context: Context,
     private readonly announcer: Announcer,
   ) {}
 
   async load(): Promise<void> {
-    const { db, clock } = this.foundation;
+    const { db, clock } = this.context;
     for (const row of await standingAlerts(db.read)) this.byId.set(row.id, row);
     for (const row of await alertsAnnouncedSince(
       db.read,
@@ -47,7 +47,7 @@ export class Ledger {
     // Either way, so that a date set back by a year does not silence a year.
     return (
       last !== undefined &&
-      Math.abs(this.foundation.clock.now() - last) < SUPPRESSION_MS
+      Math.abs(this.context.clock.now() - last) < SUPPRESSION_MS
     );
   }
 
@@ -57,7 +57,7 @@ export class Ledger {
     audience?: readonly string[],
     members: Emergency['members'] = [],
   ): Change[] {
-    const at = this.foundation.clock.now();
+    const at = this.context.clock.now();
     const rows = findings.map((finding): AlertRow => {
       const row = rowOf(finding, newId(), at);
       if (this.isSuppressed(finding)) return { ...row, suppressed: 1 };
@@ -97,7 +97,7 @@ export class Ledger {
   /** Clears what matches when the commit runs, which includes alerts that are still being committed. */
   clear(column: 'id' | 'emergencyId', values: readonly string[]): Change[] {
     if (values.length === 0) return [];
-    const clearedAt = this.foundation.clock.now();
+    const clearedAt = this.context.clock.now();
     const wanted = new Set<string | null>(values);
     return [
       clearAlerts(column, values, clearedAt),
@@ -113,6 +113,6 @@ export class Ledger {
   private keep(row: AlertRow): void {
     if (row.clearedAt === null) this.byId.set(row.id, row);
     else this.byId.delete(row.id);
-    this.foundation.feed.publish({ type: 'alert', alert: alertOf(row) });
+    this.context.feed.publish({ type: 'alert', alert: alertOf(row) });
   }
 }

@@ -6,15 +6,15 @@ import {
   type RecipientChanges,
   type RecipientInput,
 } from '../../../domain/recipient';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import type { Change } from '../../database/change';
 import { compose } from '../../delivery/compose';
 import type { Outbox } from '../../delivery/outbox';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found, invalid, Refusal } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
-import type { Activity } from '../history/activity';
+import type { Activity } from '../activity/activity';
 import { oneAtATime } from '../oneAtATime';
 import type { AddressBook, Entry, Setup } from './addressBook';
 import { alertOf, rowOf, type Finding } from './finding';
@@ -33,27 +33,27 @@ export class Recipients {
   private readonly inTurn = oneAtATime();
 
   constructor(
-    private readonly foundation: Foundation,
-    private readonly needs: Needs,
+    private readonly context: Context,
+    private readonly deps: Needs,
   ) {}
 
   list(): Recipient[] {
-    return this.needs.book.all().map(entry => this.get(entry.id));
+    return this.deps.book.all().map(entry => this.get(entry.id));
   }
 
   get(id: string): Recipient {
     return {
-      ...found(this.needs.book.get(id), 'recipient'),
-      waiting: this.needs.outbox.waitingFor(id),
+      ...found(this.deps.book.get(id), 'recipient'),
+      waiting: this.deps.outbox.waitingFor(id),
     };
   }
 
-  create(actor: Actor, input: RecipientInput): Promise<Recipient> {
-    return this.inTurn(() => this.save(actor, undefined, input));
+  create(principal: Principal, input: RecipientInput): Promise<Recipient> {
+    return this.inTurn(() => this.save(principal, undefined, input));
   }
 
   update(
-    actor: Actor,
+    principal: Principal,
     id: string,
     changes: RecipientChanges,
   ): Promise<Recipient> {
@@ -65,25 +65,25 @@ export class Recipients {
           'address',
           merged.error.issues.map(issue => issue.message).join(', '),
         );
-      return this.save(actor, before, merged.data);
+      return this.save(principal, before, merged.data);
     });
   }
 
-  remove(actor: Actor, id: string): Promise<void> {
-    const { book, outbox } = this.needs;
+  remove(principal: Principal, id: string): Promise<void> {
+    const { book, outbox } = this.deps;
     return this.inTurn(() => {
       const before = this.get(id);
-      return this.foundation.db.commit([
+      return this.context.db.commit([
         ...book.remove(id),
         ...outbox.discard(id),
-        ...this.logEdit(actor, before, before),
+        ...this.logEdit(principal, before, before),
       ]);
     });
   }
 
   /** Tries once and waits for the answer, so that the admin sees at once whether the channel works. */
   async sendTest(id: string): Promise<Recipient> {
-    const { book, outbox, ledger, settings } = this.needs;
+    const { book, outbox, ledger, settings } = this.deps;
     const recipient = this.get(id);
     const send = book.senderFor(id);
     if (!send) {
@@ -98,7 +98,7 @@ export class Recipients {
       code: 'test',
       name: settings.current().siteName,
     };
-    const alert = alertOf(rowOf(finding, newId(), this.foundation.clock.now()));
+    const alert = alertOf(rowOf(finding, newId(), this.context.clock.now()));
     const tried = await outbox.attempt(() =>
       send(
         compose(
@@ -112,7 +112,7 @@ export class Recipients {
       ...tried,
       status: tried.status === 'sent' ? 'sent' : 'failed',
     };
-    await this.foundation.db.commit([
+    await this.context.db.commit([
       ...ledger.open([finding], []),
       ...book.delivered(id, result),
     ]);
@@ -121,19 +121,19 @@ export class Recipients {
   }
 
   expireMessages(before: number): Change[] {
-    return this.needs.outbox.discardBefore(before);
+    return this.deps.outbox.discardBefore(before);
   }
 
   rewriteHeldMessages(rewrite: (text: string) => string): void {
-    this.needs.outbox.rewriteTexts(rewrite);
+    this.deps.outbox.rewriteTexts(rewrite);
   }
 
   private async save(
-    actor: Actor,
+    principal: Principal,
     before: Entry | undefined,
     input: RecipientInput,
   ): Promise<Recipient> {
-    const { book, outbox } = this.needs;
+    const { book, outbox } = this.deps;
     const after: Setup = {
       ...input,
       id: before?.id ?? newId(),
@@ -153,16 +153,16 @@ export class Recipients {
       });
     }
 
-    await this.foundation.db.commit([
+    await this.context.db.commit([
       ...book.save(after),
-      ...this.logEdit(actor, after, before, after),
+      ...this.logEdit(principal, after, before, after),
     ]);
     outbox.wake(after.id);
     return this.get(after.id);
   }
 
   private logEdit(
-    actor: Actor,
+    principal: Principal,
     { id, address }: Setup,
     before?: Setup,
     after?: Setup,
@@ -173,7 +173,10 @@ export class Recipients {
       before: before && editable(before),
       after: after && editable(after),
     };
-    return this.needs.activity.edit(actor, { subject: 'recipient', ...edit });
+    return this.deps.activity.edit(principal, {
+      subject: 'recipient',
+      ...edit,
+    });
   }
 }
 

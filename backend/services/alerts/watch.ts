@@ -2,7 +2,7 @@ import type { Barrier } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
 import { OFFLINE_AFTER_MS, SECOND } from '../../../domain/time';
 import type { Change } from '../../database/change';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import type { Site } from '../site';
 import { CONDITIONS, type Condition } from './conditions';
 import { causeKey, type Finding } from './finding';
@@ -34,14 +34,14 @@ export class Watch {
   private graceEndsAt = 0;
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly context: Context,
     private readonly site: Site,
     private readonly ledger: Ledger,
   ) {}
 
   start(): void {
-    this.graceEndsAt = this.foundation.clock.monotonic() + OFFLINE_AFTER_MS;
-    this.cancelTimer = this.foundation.clock.every(SECOND, () => this.tick());
+    this.graceEndsAt = this.context.clock.monotonic() + OFFLINE_AFTER_MS;
+    this.cancelTimer = this.context.clock.every(SECOND, () => this.tick());
     for (const { code, drill, barrierId } of this.ledger.standing()) {
       const track = this.tracks.find(
         ({ condition }) =>
@@ -72,7 +72,7 @@ export class Watch {
       else if (holds === undefined) track.due.delete(barrier.id);
       else if (!track.raised.has(barrier.id)) {
         const { patienceMs, waitsAfterStart } = track.condition;
-        const now = this.foundation.clock.monotonic();
+        const now = this.context.clock.monotonic();
         const due = Math.max(
           now + (patienceMs?.(barrier) ?? 0),
           atStart || waitsAfterStart ? this.graceEndsAt : now,
@@ -84,7 +84,7 @@ export class Watch {
   }
 
   private tick(): void {
-    const { clock } = this.foundation;
+    const { clock } = this.context;
     const now = clock.monotonic();
     for (const track of this.tracks) {
       for (const [id, due] of track.due) {
@@ -134,7 +134,7 @@ export class Watch {
 
   /** What a failed commit leaves noted is written at the next tick. */
   private async write(): Promise<void> {
-    const { db, log } = this.foundation;
+    const { db, log } = this.context;
     // All the barriers of one controller change in one go, and are to share a message.
     await Promise.resolve();
     try {

@@ -1,15 +1,15 @@
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { HubLines } from '../../links/hubLines';
-import { Commands } from './commands';
-import { Consequences } from './consequences';
-import { Dispatch } from './dispatch';
-import { Emergencies } from './emergencies';
-import { EmergencyRecords } from './emergencyRecords';
-import { Incidents } from './incidents';
-import { announceLockProgress } from './lockProgress';
-import type { ControlNeeds } from './needs';
-import { Readings } from './readings';
-import { SecurityLog } from './timeline';
+import { Commands } from '../commands/commands';
+import { CommandEffects } from '../commands/commandEffects';
+import { Dispatch } from '../commands/dispatch';
+import { Emergencies } from '../emergency/emergencies';
+import { EmergencyRecords } from '../emergency/emergencyRecords';
+import { Incidents } from '../emergency/incidents';
+import { announceLockProgress } from '../emergency/lockProgress';
+import type { ControlDeps } from './deps';
+import { Readings } from '../barriers/readings';
+import { SecurityLog } from '../emergency/timeline';
 
 export interface Control {
   hubLines: HubLines;
@@ -22,38 +22,32 @@ export interface Control {
 }
 
 export async function createControl(
-  foundation: Foundation,
-  needs: ControlNeeds,
+  context: Context,
+  deps: ControlDeps,
 ): Promise<Control> {
-  const { site } = needs;
+  const { site } = deps;
   const hubLines = new HubLines(site);
-  const consequences = new Consequences(needs);
-  const securityLog = new SecurityLog(foundation, site);
-  const dispatch = new Dispatch(foundation, needs, hubLines, consequences);
+  const effects = new CommandEffects(deps);
+  const securityLog = new SecurityLog(context, site);
+  const dispatch = new Dispatch(context, deps, hubLines, effects);
   const emergencies = new Emergencies(
-    foundation,
-    needs,
+    context,
+    deps,
     dispatch,
-    consequences,
+    effects,
     securityLog,
   );
-  announceLockProgress(foundation.clock, site);
-  const readings = new Readings(foundation);
-  const incidents = new Incidents(foundation, needs, emergencies);
+  announceLockProgress(context.clock, site);
+  const readings = new Readings(context);
+  const incidents = new Incidents(context, deps, emergencies);
   await dispatch.resume();
   await incidents.resume();
   return {
     hubLines,
     dispatch,
     readings,
-    commands: new Commands(
-      foundation,
-      site,
-      dispatch,
-      emergencies,
-      consequences,
-    ),
-    emergencyRecords: new EmergencyRecords(foundation, needs, securityLog),
+    commands: new Commands(context, site, dispatch, emergencies, effects),
+    emergencyRecords: new EmergencyRecords(context, deps, securityLog),
     incidents,
     async stop() {
       hubLines.cutAll();

@@ -4,17 +4,17 @@ import type { Role } from '../../../domain/roles';
 import type { Change } from '../../database/change';
 import { forgetUnusedHolders } from '../../database/queries/movements';
 import { highest } from '../../database/queries/streams';
-import type { Foundation } from '../../foundation';
-import { Access } from './access';
-import { listActivity } from './activityReader';
-import { CredentialFinder } from './credentialFinder';
-import { Keypads } from './keypads';
-import { Lanes } from './lanes';
-import { MovementExport } from './movementExport';
-import { MovementLog } from './movementLog';
-import { MovementReader } from './movementReader';
-import type { HistoryNeeds } from './needs';
-import { Permissions } from './permissions';
+import type { Context } from '../../context';
+import { Access } from '../access/access';
+import { listActivity } from '../activity/activityReader';
+import { CredentialFinder } from '../access/credentialFinder';
+import { Keypads } from '../access/keypads';
+import { Lanes } from '../movements/categories';
+import { MovementExport } from '../movements/movementExport';
+import { MovementLog } from '../movements/movementLog';
+import { MovementReader } from '../movements/movementReader';
+import type { HistoryDeps } from './deps';
+import { Permissions } from '../permissions/permissions';
 
 export type { Permissions };
 
@@ -39,20 +39,20 @@ export interface History {
 }
 
 export async function createHistory(
-  foundation: Foundation,
-  needs: HistoryNeeds,
+  context: Context,
+  deps: HistoryDeps,
 ): Promise<History> {
-  const { db } = foundation;
+  const { db } = context;
   const lanes = await Lanes.load(db);
-  const finder = new CredentialFinder(foundation, needs.settings);
+  const finder = new CredentialFinder(context, deps.settings);
   const log = new MovementLog(
-    foundation,
-    needs.site,
+    context,
+    deps.site,
     lanes,
     await highest(db, 'movements', 'seq'),
   );
-  const reader = new MovementReader(foundation, needs, lanes, finder);
-  const exporter = new MovementExport(foundation, needs, reader);
+  const reader = new MovementReader(context, deps, lanes, finder);
+  const exporter = new MovementExport(context, deps, reader);
 
   return {
     movements: {
@@ -65,20 +65,14 @@ export async function createHistory(
       forgetUnusedStems: () => lanes.forgetUnusedStems(db),
     },
     permissions: new Permissions(
-      foundation,
-      needs,
+      context,
+      deps,
       await highest(db, 'holders', 'id'),
     ),
-    access: new Access(
-      foundation,
-      needs,
-      finder,
-      log,
-      await Keypads.load(foundation),
-    ),
+    access: new Access(context, deps, finder, log, await Keypads.load(context)),
     activityLog: {
       list: (role, query) =>
-        listActivity(db, needs.settings.current().timezone, role, query),
+        listActivity(db, deps.settings.current().timezone, role, query),
     },
   };
 }

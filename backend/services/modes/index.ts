@@ -1,11 +1,11 @@
-import type { Foundation } from '../../foundation';
-import type { Activity } from '../history/activity';
+import type { Context } from '../../context';
+import type { Activity } from '../activity/activity';
 import type { Site } from '../site';
-import { logAutomaticChanges } from './automaticLog';
+import { logAutomaticChanges } from '../activity/automaticLog';
 
 export async function createModes(
-  foundation: Foundation,
+  context: Context,
   { site, activity }: { site: Site; activity: Activity },
 ): Promise<{ stop(): Promise<void> }> {
-  return { stop: await logAutomaticChanges(foundation, site, activity) };
+  return { stop: await logAutomaticChanges(context, site, activity) };
 }

@@ -21,11 +21,11 @@ import {
   type Read,
 } from '../../database/queries/people';
 import type { ActivityRow } from '../../database/tables/history';
-import type { Foundation } from '../../foundation';
-import { callerNumber } from '../history/credentialFinder';
-import { keyOf } from '../history/storedPermission';
+import type { Context } from '../../context';
+import { callerNumber } from '../access/credentialFinder';
+import { keyOf } from '../permissions/storedPermission';
 import { spellingOf, wordsOfName } from './mentions';
-import type { PrivacyNeeds } from './needs';
+import type { PrivacyDeps } from './deps';
 import { findMentions, type Mentions } from './notes';
 
 /** A shorter credential, such as key switch 1, cannot be told from the other words of a note. */
@@ -58,8 +58,8 @@ interface Credential {
 
 export class DossierFinder {
   constructor(
-    private readonly foundation: Foundation,
-    private readonly needs: PrivacyNeeds,
+    private readonly context: Context,
+    private readonly deps: PrivacyDeps,
   ) {}
 
   async find({
@@ -82,7 +82,7 @@ export class DossierFinder {
     const traces = await Promise.all([
       ...included
         .flatMap(each => each.holders)
-        .map(holder => movementsOfHolder(this.foundation.db.longRead, holder)),
+        .map(holder => movementsOfHolder(this.context.db.longRead, holder)),
       // Reads of their credentials from before the permission was made.
       ...included
         .flatMap(credentialsOf)
@@ -109,7 +109,7 @@ export class DossierFinder {
       spared,
       movements: movements.sort((a, b) => a.at - b.at),
       mentions: await findMentions(
-        this.foundation.db,
+        this.context.db,
         { sure, unsure, confirmedNotes },
         new Set(included.flatMap(each => each.edits).map(edit => edit.detail)),
       ),
@@ -121,14 +121,14 @@ export class DossierFinder {
       method,
       value:
         method === 'phone'
-          ? callerNumber(value, this.needs.settings.current().country)
+          ? callerNumber(value, this.deps.settings.current().country)
           : value,
     };
   }
 
   /** The whole name must match: erasing "Ann" must not reach "Anna". */
   private async named(name: string): Promise<Holding[]> {
-    const { longRead } = this.foundation.db;
+    const { longRead } = this.context.db;
     const words = foldWords(name);
     // Folding leaves nothing of a name that has no letters.
     const matches = (other: string | null): boolean =>
@@ -151,7 +151,7 @@ export class DossierFinder {
     { method, value }: Credential,
     reads: readonly Read[],
   ): Promise<Holding[]> {
-    const { db, secrets } = this.foundation;
+    const { db, secrets } = this.context;
     // A permission for a whole class of vehicles is not about any one of them.
     const readers = new Set(
       reads.flatMap(read =>
@@ -175,7 +175,7 @@ export class DossierFinder {
   private async readsOf({ method, value }: Credential): Promise<Read[]> {
     if (isSecret(method)) return [];
     const reads = await movementsWithKey(
-      this.foundation.db.longRead,
+      this.context.db.longRead,
       matchKey(method, value),
       method === 'plate',
     );
@@ -186,9 +186,9 @@ export class DossierFinder {
   }
 
   private async load(id: string): Promise<Holding> {
-    const { read, longRead } = this.foundation.db;
+    const { read, longRead } = this.context.db;
     const permission = (await permissionExists(read, id))
-      ? await this.needs.permissions.get('admin', id)
+      ? await this.deps.permissions.get('admin', id)
       : null;
     const holders = await holdersOf(longRead, id);
     const edits = await editsOf(longRead, id);

@@ -1,17 +1,17 @@
-import type { Foundation } from '../../foundation';
-import type { PrivacyNeeds } from './needs';
+import type { Context } from '../../context';
+import type { PrivacyDeps } from './deps';
 import { People } from './people';
 import { Retention } from './retention';
 
 export async function createPrivacy(
-  foundation: Foundation,
-  needs: PrivacyNeeds,
+  context: Context,
+  deps: PrivacyDeps,
 ): Promise<{ retention: Retention; people: People; stop(): Promise<void> }> {
-  const retention = new Retention(foundation, needs);
+  const retention = new Retention(context, deps);
   retention.start();
   return {
     retention,
-    people: new People(foundation, needs),
+    people: new People(context, deps),
     stop: () => retention.stop(),
   };
 }

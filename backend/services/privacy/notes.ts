@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ActivityEntry } from '../../../domain/activity';
-import type { Standing } from '../../../domain/policy/standing';
+import type { ManualState } from '../../../domain/policy/manualState';
 import type { Database } from '../../database';
 import {
   distinctValues,
@@ -10,7 +10,7 @@ import {
   type NoteColumn,
 } from '../../database/queries/notes';
 import { rewriteNoteIn } from '../../delivery/compose';
-import { packChecks, unpackChecks } from '../history/packedChecks';
+import { packChecks, unpackChecks } from '../movements/packedChecks';
 import { withoutMentions, type Rewrite, type Signs } from './mentions';
 import { portionsOf } from './portions';
 import { rewriteStanding } from './standingNotes';
@@ -23,7 +23,7 @@ const REWRITERS: Record<
   note: (stored, note) => note(stored),
   text: rewriteNoteIn,
   body: (stored, note) =>
-    JSON.stringify(rewriteStanding(JSON.parse(stored) as Standing, note)),
+    JSON.stringify(rewriteStanding(JSON.parse(stored) as ManualState, note)),
   checks: (stored, note) =>
     packChecks(
       unpackChecks(stored).map(check =>

@@ -9,14 +9,14 @@ import type {
   PersonQuery,
 } from '../../../domain/privacy';
 import { toIso } from '../../../domain/time';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import {
   anonymiseMovements,
   deleteActivity,
 } from '../../database/queries/people';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { credentialsOf, DossierFinder, type Dossier } from './dossier';
-import type { PrivacyNeeds } from './needs';
+import type { PrivacyDeps } from './deps';
 import { eraseMentions } from './notes';
 import { portionsOf } from './portions';
 import { rewriteStandingNotes } from './standingNotes';
@@ -26,31 +26,34 @@ export class People {
   private readonly finder: DossierFinder;
 
   constructor(
-    private readonly foundation: Foundation,
-    private readonly needs: PrivacyNeeds,
+    private readonly context: Context,
+    private readonly deps: PrivacyDeps,
   ) {
-    this.finder = new DossierFinder(foundation, needs);
+    this.finder = new DossierFinder(context, deps);
   }
 
   async preview(query: PersonQuery): Promise<PersonPreview> {
     return previewOf(await this.finder.find(query));
   }
 
-  async export(actor: Actor, query: PersonQuery): Promise<PersonExport> {
-    const { db, clock } = this.foundation;
-    const { settings, activity } = this.needs;
+  async export(
+    principal: Principal,
+    query: PersonQuery,
+  ): Promise<PersonExport> {
+    const { db, clock } = this.context;
+    const { settings, activity } = this.deps;
     const dossier = await this.finder.find(query);
     const movements: Movement[] = [];
     for (const portion of portionsOf(dossier.movements)) {
       movements.push(
-        ...(await this.needs.movements.bySeq(portion.map(trace => trace.seq))),
+        ...(await this.deps.movements.bySeq(portion.map(trace => trace.seq))),
       );
     }
     await db.commit(
       activity.record({
         kind: 'export',
         action: 'json',
-        by: actor,
+        by: principal,
         subject: 'person',
       }),
     );
@@ -76,14 +79,17 @@ export class People {
   }
 
   /** The permissions go last: an erasure that is interrupted can then be found and run again. */
-  async erase(actor: Actor, query: PersonQuery): Promise<PersonPreview> {
-    const { db, feed } = this.foundation;
-    const { permissions, movements, activity } = this.needs;
+  async erase(
+    principal: Principal,
+    query: PersonQuery,
+  ): Promise<PersonPreview> {
+    const { db, feed } = this.context;
+    const { permissions, movements, activity } = this.deps;
     const dossier = await this.finder.find(query);
     const { included } = dossier;
     const holders = included.flatMap(each => each.holders);
 
-    await rewriteStandingNotes(this.needs, dossier.mentions.blank);
+    await rewriteStandingNotes(this.deps, dossier.mentions.blank);
     await eraseMentions(db, dossier.mentions);
     for (const portion of portionsOf(dossier.movements)) {
       await db.commit([
@@ -108,7 +114,7 @@ export class People {
       ...activity.record({
         kind: 'edit',
         action: 'erased',
-        by: actor,
+        by: principal,
         subject: 'person',
       }),
     ]);

@@ -13,10 +13,10 @@ import {
   type Ageing,
 } from '../../database/queries/retention';
 import { highest } from '../../database/queries/streams';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { oneAtATime } from '../oneAtATime';
 import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from '../stats/counting';
-import type { PrivacyNeeds } from './needs';
+import type { PrivacyDeps } from './deps';
 import { PORTION } from './portions';
 
 const PORTIONS_PER_SCRUB = 20;
@@ -40,13 +40,13 @@ export class Retention {
   private stopped = false;
 
   constructor(
-    private readonly foundation: Foundation,
-    private readonly needs: PrivacyNeeds,
+    private readonly context: Context,
+    private readonly deps: PrivacyDeps,
   ) {}
 
   start(): void {
-    const { clock, log } = this.foundation;
-    const { settings } = this.needs;
+    const { clock, log } = this.context;
+    const { settings } = this.deps;
     const purge = (): void =>
       void this.purge().catch((err: unknown) =>
         log.error({ err }, 'Old records could not be deleted'),
@@ -74,11 +74,7 @@ export class Retention {
         async kind =>
           [
             kind,
-            await countEnded(
-              this.foundation.db.longRead,
-              RECORDS[kind],
-              before,
-            ),
+            await countEnded(this.context.db.longRead, RECORDS[kind], before),
           ] as const,
       ),
     );
@@ -90,8 +86,8 @@ export class Retention {
   }
 
   purge(): Promise<void> {
-    const { db } = this.foundation;
-    const { recipients, movements } = this.needs;
+    const { db } = this.context;
+    const { recipients, movements } = this.deps;
     return this.inTurn(async () => {
       await this.inPortions(() => this.deletePermissions());
       for (const ageing of DELETED_HERE)
@@ -114,21 +110,21 @@ export class Retention {
   }
 
   /** Read anew for each portion, so that lengthening the period stops a purge that is under way. */
-  private cutoff(days = this.needs.settings.current().retentionDays): number {
-    return this.foundation.clock.now() - days * DAY;
+  private cutoff(days = this.deps.settings.current().retentionDays): number {
+    return this.context.clock.now() - days * DAY;
   }
 
   private async inPortions(deleteSome: () => Promise<number>): Promise<void> {
     for (let portion = 1; !this.stopped; portion += 1) {
       if ((await deleteSome()) < PORTION) return;
       // Or SQLite's log fills up, and a barrier's commit has to copy it.
-      if (portion % PORTIONS_PER_SCRUB === 0) await this.foundation.db.scrub();
+      if (portion % PORTIONS_PER_SCRUB === 0) await this.context.db.scrub();
     }
   }
 
   /** One barrier at a time, since the counts' only index begins with the barrier. */
   private async deleteBarrierCounts(): Promise<void> {
-    const { db, clock } = this.foundation;
+    const { db, clock } = this.context;
     const before = clock.now() - BARRIER_COUNTS_KEPT_MS;
     let oldest = await oldestCountOfNextScope(db.longRead, '');
     while (oldest && !this.stopped) {
@@ -144,7 +140,7 @@ export class Retention {
     before = this.cutoff(),
   ): Promise<number> {
     let deleted = 0;
-    await this.foundation.db.commit([
+    await this.context.db.commit([
       query(
         async db => (deleted = await deleteEnded(db, ageing, before, PORTION)),
       ),
@@ -153,9 +149,9 @@ export class Retention {
   }
 
   private async deletePermissions(): Promise<number> {
-    const { db } = this.foundation;
+    const { db } = this.context;
     const ids = await endedPermissions(db.read, this.cutoff(), PORTION);
-    if (ids.length > 0) await db.commit(this.needs.permissions.forget(ids));
+    if (ids.length > 0) await db.commit(this.deps.permissions.forget(ids));
     return ids.length;
   }
 }

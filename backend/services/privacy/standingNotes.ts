@@ -1,10 +1,13 @@
-import type { Mark, Standing } from '../../../domain/policy/standing';
+import type { Mark, ManualState } from '../../../domain/policy/manualState';
 import { rewriteNoteIn } from '../../delivery/compose';
 import type { Rewrite } from './mentions';
-import type { PrivacyNeeds } from './needs';
+import type { PrivacyDeps } from './deps';
 
 /** Returns the same object if no note changes. */
-export function rewriteStanding(standing: Standing, note: Rewrite): Standing {
+export function rewriteStanding(
+  standing: ManualState,
+  note: Rewrite,
+): ManualState {
   let changed = false;
   function mark<Each extends Mark | null>(each: Each): Each {
     if (!each?.note) return each;
@@ -12,7 +15,7 @@ export function rewriteStanding(standing: Standing, note: Rewrite): Standing {
     changed ||= rewritten !== each.note;
     return { ...each, note: rewritten };
   }
-  const after: Standing = {
+  const after: ManualState = {
     lock: mark(standing.lock),
     hold: mark(standing.hold),
     convoy: mark(standing.convoy),
@@ -29,7 +32,7 @@ export function rewriteStanding(standing: Standing, note: Rewrite): Standing {
 
 /** What stands is held in memory too, and would write its old note back. Only notes change: every lock stays. */
 export function rewriteStandingNotes(
-  { site, alerts, recipients }: PrivacyNeeds,
+  { site, alerts, recipients }: PrivacyDeps,
   note: Rewrite,
 ): Promise<void> {
   for (const lock of site.locks.standing.values())
@@ -37,11 +40,13 @@ export function rewriteStandingNotes(
   site.announceLocks();
   alerts.rewriteHeldNotes(note);
   recipients.rewriteHeldMessages(text => rewriteNoteIn(text, note));
-  return site.standings.commit(
+  return site.manualStates.commit(
     site
       .barriers()
       .flatMap(({ id }) =>
-        site.standings.change(id, standing => rewriteStanding(standing, note)),
+        site.manualStates.change(id, standing =>
+          rewriteStanding(standing, note),
+        ),
       ),
   );
 }

@@ -7,9 +7,9 @@ import {
 } from '../../../domain/barrier';
 import { targetOf } from '../../../domain/command';
 import { NIGHT_BY_HAND } from '../../../domain/night';
-import { standingAfterEdit } from '../../../domain/policy';
-import { NOTHING_STANDING } from '../../../domain/policy/standing';
-import type { Actor } from '../../actor';
+import { manualStateAfterEdit } from '../../../domain/policy';
+import { NO_MANUAL_STATE } from '../../../domain/policy/manualState';
+import type { Principal } from '../../principal';
 import { afterwards, type Change } from '../../database/change';
 import { deleteById, saveDocument } from '../../database/queries/documents';
 import { newId } from '../../newId';
@@ -44,11 +44,11 @@ export class BarrierSetups {
     return found(this.editing.site.barrier(id), 'barrier');
   }
 
-  create(input: BarrierInput, actor: Actor): Promise<Barrier> {
+  create(input: BarrierInput, principal: Principal): Promise<Barrier> {
     return this.editing.turns(async () => {
       const setup = withDefaults({ id: newId(), ...input });
-      await this.editing.site.standings.commit(
-        this.changesFor(setup, undefined, actor),
+      await this.editing.site.manualStates.commit(
+        this.changesFor(setup, undefined, principal),
       );
       return this.get(setup.id);
     });
@@ -57,9 +57,9 @@ export class BarrierSetups {
   async update(
     id: string,
     input: Partial<BarrierInput>,
-    actor: Actor,
+    principal: Principal,
   ): Promise<Barrier> {
-    await this.updateAll([id], input, actor);
+    await this.updateAll([id], input, principal);
     return this.get(id);
   }
 
@@ -67,24 +67,24 @@ export class BarrierSetups {
   updateAll(
     ids: readonly string[],
     input: Partial<BarrierInput>,
-    actor: Actor,
+    principal: Principal,
   ): Promise<void> {
     const { turns, site } = this.editing;
     return turns(() =>
-      site.standings.commit(
+      site.manualStates.commit(
         ids.flatMap(id => {
           const before = this.setup(id);
           return this.changesFor(
             withDefaults({ ...before, ...input }),
             before,
-            actor,
+            principal,
           );
         }),
       ),
     );
   }
 
-  remove(id: string, actor: Actor): Promise<void> {
+  remove(id: string, principal: Principal): Promise<void> {
     const { turns, site, db, activity, feed } = this.editing;
     return turns(async () => {
       const before = this.setup(id);
@@ -107,9 +107,9 @@ export class BarrierSetups {
         }));
       await db.commit([
         deleteById('barriers', id),
-        ...site.standings.remove(id),
+        ...site.manualStates.remove(id),
         ...groups.map(group => saveDocument('groups', group.id, group)),
-        ...activity.edit(actor, {
+        ...activity.edit(principal, {
           subject: 'barrier',
           id,
           name: before.name,
@@ -132,7 +132,7 @@ export class BarrierSetups {
   private changesFor(
     after: BarrierSetup,
     before: BarrierSetup | undefined,
-    actor: Actor,
+    principal: Principal,
   ): Change[] {
     const { site, activity } = this.editing;
     const { id, name } = after;
@@ -148,7 +148,13 @@ export class BarrierSetups {
       );
     return [
       saveDocument('barriers', id, after),
-      ...activity.edit(actor, { subject: 'barrier', id, name, before, after }),
+      ...activity.edit(principal, {
+        subject: 'barrier',
+        id,
+        name,
+        before,
+        after,
+      }),
       afterwards(() => site.layout.setBarrier(after)),
       ...(before ? this.carryOver(after, moved) : []),
       afterwards(() => site.reconsider([id])),
@@ -186,14 +192,14 @@ export class BarrierSetups {
   private carryOver(setup: BarrierSetup, moved: boolean): Change[] {
     const { site, clock } = this.editing;
     const edited = {
-      ...site.circumstances(setup.id),
+      ...site.policyInputs(setup.id),
       setup,
       schedules: site.layout.schedulesOf(setup),
     };
-    return site.standings.change(setup.id, standing =>
+    return site.manualStates.change(setup.id, standing =>
       moved
-        ? { ...NOTHING_STANDING, lock: standing.lock }
-        : standingAfterEdit({ ...edited, standing }, clock.now()),
+        ? { ...NO_MANUAL_STATE, lock: standing.lock }
+        : manualStateAfterEdit({ ...edited, manual: standing }, clock.now()),
     );
   }
 }

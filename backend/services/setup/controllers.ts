@@ -3,12 +3,15 @@ import type {
   ControllerInput,
   ControllerWithKey,
 } from '../../../domain/controller';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import { afterwards, put, type Change } from '../../database/change';
 import { deleteById } from '../../database/queries/documents';
 import { newId } from '../../newId';
 import { found } from '../../refusal';
-import { describeController, type ControllerRow } from '../site/controllers';
+import {
+  describeController,
+  type ControllerRow,
+} from '../barriers/controllers';
 import { refuseIfUsed, type Editing } from './editing';
 
 export class ControllerSetup {
@@ -25,13 +28,13 @@ export class ControllerSetup {
   /** Only a digest of the key is kept, so this is the one time that it can be shown. */
   async create(
     { name }: ControllerInput,
-    actor: Actor,
+    principal: Principal,
   ): Promise<ControllerWithKey> {
     const { secrets, activity } = this.editing;
     const [id, key] = [newId(), secrets.newToken()];
     await this.save(
       { id, name, keyDigest: secrets.digest(key) },
-      activity.edit(actor, {
+      activity.edit(principal, {
         subject: 'controller',
         id,
         name,
@@ -44,7 +47,7 @@ export class ControllerSetup {
   update(
     id: string,
     input: Partial<ControllerInput>,
-    actor: Actor,
+    principal: Principal,
   ): Promise<Controller> {
     const { turns, activity } = this.editing;
     return turns(async () => {
@@ -52,7 +55,7 @@ export class ControllerSetup {
       const name = input.name ?? row.name;
       await this.save(
         { ...row, name },
-        activity.edit(actor, {
+        activity.edit(principal, {
           subject: 'controller',
           id,
           name,
@@ -64,13 +67,13 @@ export class ControllerSetup {
     });
   }
 
-  replaceKey(id: string, actor: Actor): Promise<ControllerWithKey> {
+  replaceKey(id: string, principal: Principal): Promise<ControllerWithKey> {
     const { turns, secrets, activity, hubLines } = this.editing;
     return turns(async () => {
       const row = this.row(id);
       const key = secrets.newToken();
       await this.save({ ...row, keyDigest: secrets.digest(key) }, [
-        ...activity.edit(actor, {
+        ...activity.edit(principal, {
           subject: 'controller',
           id,
           name: row.name,
@@ -83,7 +86,7 @@ export class ControllerSetup {
     });
   }
 
-  remove(id: string, actor: Actor): Promise<void> {
+  remove(id: string, principal: Principal): Promise<void> {
     const { turns, site, db, activity, hubLines, feed } = this.editing;
     return turns(async () => {
       const row = this.row(id);
@@ -93,7 +96,7 @@ export class ControllerSetup {
       await db.commit([
         deleteById('controllers', id),
         deleteById('controllerReports', id),
-        ...activity.edit(actor, {
+        ...activity.edit(principal, {
           subject: 'controller',
           id,
           name: row.name,

@@ -1,13 +1,13 @@
 import type { ErrorBody } from '../../../domain/fields';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import type { HubLines } from '../../links/hubLines';
 import { inUse, invalid, Refusal } from '../../refusal';
 import type { Permissions } from '../history';
-import type { Activity } from '../history/activity';
+import type { Activity } from '../activity/activity';
 import type { Turns } from '../oneAtATime';
 import type { Site } from '../site';
 
-export interface SetupNeeds {
+export interface SetupDeps {
   site: Site;
   activity: Activity;
   hubLines: HubLines;
@@ -15,7 +15,7 @@ export interface SetupNeeds {
 }
 
 /** Edits take turns, so that each is checked against all that came before it. */
-export type Editing = Foundation & SetupNeeds & { turns: Turns };
+export type Editing = Context & SetupDeps & { turns: Turns };
 
 export function requireSchedule(
   { site }: Editing,

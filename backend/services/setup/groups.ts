@@ -1,6 +1,6 @@
 import { targetOf } from '../../../domain/command';
 import type { Group, GroupInput } from '../../../domain/group';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import { afterwards, type Change } from '../../database/change';
 import { deleteById, saveDocument } from '../../database/queries/documents';
 import { newId } from '../../newId';
@@ -23,19 +23,27 @@ export class GroupSetup {
     return found(this.editing.site.group(id), 'group');
   }
 
-  create(input: GroupInput, actor: Actor): Promise<Group> {
+  create(input: GroupInput, principal: Principal): Promise<Group> {
     return this.editing.turns(() =>
-      this.save({ id: newId(), scheduleId: null, ...input }, undefined, actor),
+      this.save(
+        { id: newId(), scheduleId: null, ...input },
+        undefined,
+        principal,
+      ),
     );
   }
 
-  update(id: string, input: Partial<GroupInput>, actor: Actor): Promise<Group> {
+  update(
+    id: string,
+    input: Partial<GroupInput>,
+    principal: Principal,
+  ): Promise<Group> {
     return this.editing.turns(() =>
-      this.save({ ...this.get(id), ...input }, this.get(id), actor),
+      this.save({ ...this.get(id), ...input }, this.get(id), principal),
     );
   }
 
-  remove(id: string, actor: Actor): Promise<void> {
+  remove(id: string, principal: Principal): Promise<void> {
     const { turns, site, db, permissions } = this.editing;
     return turns(async () => {
       const before = this.get(id);
@@ -56,7 +64,7 @@ export class GroupSetup {
       await db.commit([
         deleteById('groups', id),
         afterwards(() => site.layout.removeGroup(id)),
-        ...this.aftermath(before, before, undefined, actor),
+        ...this.aftermath(before, before, undefined, principal),
       ]);
     });
   }
@@ -64,7 +72,7 @@ export class GroupSetup {
   private async save(
     input: Group,
     before: Group | undefined,
-    actor: Actor,
+    principal: Principal,
   ): Promise<Group> {
     const { site, db } = this.editing;
     const members = new Set(input.barrierIds);
@@ -81,7 +89,7 @@ export class GroupSetup {
     await db.commit([
       saveDocument('groups', after.id, after),
       afterwards(() => site.layout.setGroup(after)),
-      ...this.aftermath(after, before, after, actor),
+      ...this.aftermath(after, before, after, principal),
     ]);
     return after;
   }
@@ -90,11 +98,17 @@ export class GroupSetup {
     { id, name }: Group,
     before: Group | undefined,
     after: Group | undefined,
-    actor: Actor,
+    principal: Principal,
   ): Change[] {
     const { site, activity, feed } = this.editing;
     return [
-      ...activity.edit(actor, { subject: 'group', id, name, before, after }),
+      ...activity.edit(principal, {
+        subject: 'group',
+        id,
+        name,
+        before,
+        after,
+      }),
       afterwards(() => {
         site.reconsider(
           new Set([

@@ -1,8 +1,8 @@
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { oneAtATime } from '../oneAtATime';
 import { BarrierSetups } from './barriers';
 import { ControllerSetup } from './controllers';
-import type { SetupNeeds } from './editing';
+import type { SetupDeps } from './editing';
 import { GroupSetup } from './groups';
 import { ScheduleSetup } from './schedules';
 
@@ -13,8 +13,8 @@ export interface Setup {
   schedules: ScheduleSetup;
 }
 
-export function createSetup(foundation: Foundation, needs: SetupNeeds): Setup {
-  const editing = { ...foundation, ...needs, turns: oneAtATime() };
+export function createSetup(context: Context, deps: SetupDeps): Setup {
+  const editing = { ...context, ...deps, turns: oneAtATime() };
   return {
     controllers: new ControllerSetup(editing),
     barriers: new BarrierSetups(editing),

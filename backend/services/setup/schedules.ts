@@ -1,5 +1,5 @@
 import type { Schedule, ScheduleInput } from '../../../domain/schedule';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import { afterwards } from '../../database/change';
 import { deleteById, saveDocument } from '../../database/queries/documents';
 import { newId } from '../../newId';
@@ -17,21 +17,21 @@ export class ScheduleSetup {
     return found(this.editing.site.schedule(id), 'schedule');
   }
 
-  create(input: ScheduleInput, actor: Actor): Promise<Schedule> {
-    return this.save({ id: newId(), ...input }, undefined, actor);
+  create(input: ScheduleInput, principal: Principal): Promise<Schedule> {
+    return this.save({ id: newId(), ...input }, undefined, principal);
   }
 
   update(
     id: string,
     input: Partial<ScheduleInput>,
-    actor: Actor,
+    principal: Principal,
   ): Promise<Schedule> {
     return this.editing.turns(() =>
-      this.save({ ...this.get(id), ...input }, this.get(id), actor),
+      this.save({ ...this.get(id), ...input }, this.get(id), principal),
     );
   }
 
-  remove(id: string, actor: Actor): Promise<void> {
+  remove(id: string, principal: Principal): Promise<void> {
     const { turns, site, db, activity, feed } = this.editing;
     return turns(async () => {
       const before = this.get(id);
@@ -41,7 +41,7 @@ export class ScheduleSetup {
       });
       await db.commit([
         deleteById('schedules', id),
-        ...activity.edit(actor, {
+        ...activity.edit(principal, {
           subject: 'schedule',
           id,
           name: before.name,
@@ -58,13 +58,19 @@ export class ScheduleSetup {
   private async save(
     after: Schedule,
     before: Schedule | undefined,
-    actor: Actor,
+    principal: Principal,
   ): Promise<Schedule> {
     const { site, db, activity, feed } = this.editing;
     const { id, name } = after;
     await db.commit([
       saveDocument('schedules', id, after),
-      ...activity.edit(actor, { subject: 'schedule', id, name, before, after }),
+      ...activity.edit(principal, {
+        subject: 'schedule',
+        id,
+        name,
+        before,
+        after,
+      }),
       afterwards(() => {
         site.layout.schedules.set(id, after);
         if (before) site.reconsiderAll();

@@ -4,26 +4,26 @@ import { isSite, type Target } from '../../../domain/command';
 import type { Controller } from '../../../domain/controller';
 import type { Emergency } from '../../../domain/emergency';
 import type { Group } from '../../../domain/group';
-import type { Circumstances } from '../../../domain/policy';
+import type { PolicyInputs } from '../../../domain/policy';
 import type { Schedule } from '../../../domain/schedule';
 import type { Settings } from '../../../domain/settings';
 import type { Lock } from '../../../domain/vocabulary';
 import { standingEmergencies } from '../../database/queries/emergencies';
 import type { EmergencyRow } from '../../database/tables/site';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { found } from '../../refusal';
-import type { Sources } from './barrierTracker';
-import { Board } from './board';
+import type { Sources } from '../barriers/barrierTracker';
+import { BarrierStates } from '../barriers/barrierStates';
 import {
   Controllers,
   describeController,
-  SAVE_PRESENCE_EVERY_MS,
+  SAVE_CONNECTIONS_EVERY_MS,
   type KnownController,
-} from './controllers';
-import { describeEmergency } from './describeEmergency';
-import { Layout } from './layout';
-import { Locks } from './locks';
-import { Standings } from './standings';
+} from '../barriers/controllers';
+import { describeEmergency } from '../emergency/describeEmergency';
+import { Layout } from '../setup/layout';
+import { Locks } from '../emergency/locks';
+import { ManualStates } from '../barriers/manualStates';
 
 const SWEEP_EVERY_MS = 250;
 
@@ -37,26 +37,26 @@ export class Site {
   readonly layout = new Layout();
   readonly locks = new Locks(this.layout);
   readonly controllers: Controllers;
-  readonly standings: Standings;
-  readonly board: Board;
+  readonly manualStates: ManualStates;
+  readonly states: BarrierStates;
   private timers: Cancel[] = [];
 
   constructor(
-    private readonly foundation: Foundation,
+    private readonly context: Context,
     private readonly settings: SettingsSource,
   ) {
-    this.controllers = new Controllers(foundation);
-    this.standings = new Standings(foundation.db, id =>
-      this.board.reconsider(id),
+    this.controllers = new Controllers(context);
+    this.manualStates = new ManualStates(context.db, id =>
+      this.states.recomputePolicy(id),
     );
-    this.board = new Board(foundation.clock, id => this.sourcesOf(id));
+    this.states = new BarrierStates(context.clock, id => this.sourcesOf(id));
   }
 
   async start(): Promise<void> {
-    const { db, clock, feed, log } = this.foundation;
+    const { db, clock, feed, log } = this.context;
     await this.layout.load(db);
     await this.controllers.load();
-    await this.standings.load();
+    await this.manualStates.load();
     for (const lock of await standingEmergencies(db))
       this.locks.standing.set(lock.id, lock);
     this.reconsiderAll();
@@ -64,17 +64,17 @@ export class Site {
       this.reconsiderAll();
       this.announceLocks();
     });
-    this.board.on('barrier', barrier =>
+    this.states.on('barrier', barrier =>
       feed.publish({ type: 'barrier', barrier }),
     );
-    this.board.on('removed', ({ id }) =>
+    this.states.on('removed', ({ id }) =>
       feed.publish({ type: 'barrier_removed', id }),
     );
     this.timers = [
       clock.every(SWEEP_EVERY_MS, () => this.sweep()),
-      clock.every(SAVE_PRESENCE_EVERY_MS, () => {
+      clock.every(SAVE_CONNECTIONS_EVERY_MS, () => {
         this.controllers
-          .savePresence()
+          .saveConnections()
           .catch((err: unknown) =>
             log.error({ err }, 'controller reports not saved'),
           );
@@ -84,11 +84,11 @@ export class Site {
 
   async stop(): Promise<void> {
     this.timers.forEach(cancel => cancel());
-    await this.controllers.savePresence();
+    await this.controllers.saveConnections();
   }
 
   barrier(id: string): Barrier | undefined {
-    return this.board.view(id);
+    return this.states.view(id);
   }
 
   barrierAt(controllerId: string, channel: string): Barrier | undefined {
@@ -97,7 +97,7 @@ export class Site {
   }
 
   barriers(): Barrier[] {
-    return this.board.views();
+    return this.states.views();
   }
 
   membersOf(target: Target): Barrier[] {
@@ -136,11 +136,11 @@ export class Site {
   /** For decisions: it counts an emergency lock that is still being committed. */
   lockOf(barrierId: string): Lock {
     if (this.locks.anyOver(barrierId)) return 'emergency';
-    return this.standings.of(barrierId).lock ? 'locked' : 'none';
+    return this.manualStates.of(barrierId).lock ? 'locked' : 'none';
   }
 
-  circumstances(barrierId: string): Circumstances {
-    return found(this.sourcesOf(barrierId), 'barrier').circumstances;
+  policyInputs(barrierId: string): PolicyInputs {
+    return found(this.sourcesOf(barrierId), 'barrier').policyInputs;
   }
 
   standingEmergencies(): Emergency[] {
@@ -163,7 +163,7 @@ export class Site {
   }
 
   announceLock(lock: EmergencyRow): void {
-    this.foundation.feed.publishLatest(`emergency ${lock.id}`, () => ({
+    this.context.feed.publishLatest(`emergency ${lock.id}`, () => ({
       type: 'emergency',
       emergency: describeEmergency(lock, this),
     }));
@@ -177,15 +177,15 @@ export class Site {
   onBarrierChange(
     listener: (next: Barrier, previous: Barrier | undefined) => void,
   ): void {
-    this.board.on('barrier', listener);
+    this.states.on('barrier', listener);
   }
 
   onBarrierRemoved(listener: (id: string) => void): void {
-    this.board.on('removed', ({ id }) => listener(id));
+    this.states.on('removed', ({ id }) => listener(id));
   }
 
   reconsider(barrierIds: Iterable<string>): void {
-    for (const id of barrierIds) this.board.reconsider(id);
+    for (const id of barrierIds) this.states.recomputePolicy(id);
   }
 
   reconsiderAll(): void {
@@ -194,46 +194,46 @@ export class Site {
 
   /** Shows a controller's link on its barriers, if it has changed. */
   showLink(known: KnownController): void {
-    const { link } = known.presence;
+    const { link } = known.connection;
     if (link === known.shownLink) return;
     known.shownLink = link;
     for (const id of this.layout.channelsOf(known.row.id).values())
-      this.board.redraw(id);
-    this.foundation.feed.publish({ type: 'changed', subject: 'controllers' });
+      this.states.refreshStatus(id);
+    this.context.feed.publish({ type: 'changed', subject: 'controllers' });
   }
 
   private sweep(): void {
     for (const known of this.controllers.all()) this.showLink(known);
-    this.board.sweep();
+    this.states.sweep();
   }
 
   private sourcesOf(id: string): Sources | undefined {
     const setup = this.layout.barriers.get(id);
-    const presence =
-      setup && this.controllers.get(setup.controllerId)?.presence;
-    if (!setup || !presence) return undefined;
+    const connection =
+      setup && this.controllers.get(setup.controllerId)?.connection;
+    if (!setup || !connection) return undefined;
     const locks = this.locks.standingOver(id);
-    const circumstances = {
+    const policyInputs = {
       setup,
-      standing: this.standings.of(id),
+      manual: this.manualStates.of(id),
       emergencySince: locks.at(-1)?.startedAt ?? null,
       schedules: this.layout.schedulesOf(setup),
       timezone: this.settings.current().timezone,
     };
     return {
-      circumstances,
+      policyInputs,
       groupIds: this.layout.groupIdsOf(id),
       locks,
-      presence,
+      connection,
     };
   }
 }
 
 export async function createSite(
-  foundation: Foundation,
+  context: Context,
   { settings }: { settings: SettingsSource },
 ): Promise<Site> {
-  const site = new Site(foundation, settings);
+  const site = new Site(context, settings);
   await site.start();
   return site;
 }

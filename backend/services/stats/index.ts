@@ -7,12 +7,12 @@ import {
 } from '../../../domain/stats';
 import { MAX_RANGE_DAYS } from '../../../domain/time';
 import { movementMethod } from '../../../domain/vocabulary';
-import type { Actor } from '../../actor';
+import type { Principal } from '../../principal';
 import { countsIn, type SpanCounts } from '../../database/queries/counts';
-import type { Foundation } from '../../foundation';
+import type { Context } from '../../context';
 import { found, invalid } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
-import type { Activity } from '../history/activity';
+import type { Activity } from '../activity/activity';
 import type { Site } from '../site';
 import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from './counting';
 import { statsCsv, statsPdf } from './report';
@@ -20,11 +20,14 @@ import { siteIso, spansOf } from './spans';
 
 export interface Statistics {
   read(query: StatsQuery): Promise<Stats>;
-  export(actor: Actor, query: StatsExportQuery): Promise<string | Buffer>;
+  export(
+    principal: Principal,
+    query: StatsExportQuery,
+  ): Promise<string | Buffer>;
 }
 
 export async function createStats(
-  { db, clock }: Foundation,
+  { db, clock }: Context,
   {
     settings,
     site,
@@ -78,7 +81,7 @@ export async function createStats(
   }
 
   async function exportFile(
-    actor: Actor,
+    principal: Principal,
     { format, lang, ...range }: StatsExportQuery,
   ): Promise<string | Buffer> {
     const stats = await read({ ...range, by: 'day' });
@@ -86,7 +89,7 @@ export async function createStats(
       activity.record({
         kind: 'export',
         action: format,
-        by: actor,
+        by: principal,
         subject: 'statistics',
       }),
     );

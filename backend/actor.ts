@@ -1,8 +1,0 @@
-import type { Role } from '../domain/roles';
-
-/** The signed-in user behind a request, named as history will keep them. */
-export interface Actor {
-  id: string;
-  name: string;
-  role: Role;
-}

@@ -1,0 +1,106 @@
+import type { Link } from '../../../domain/barrier';
+import type { Controller } from '../../../domain/controller';
+import { SECOND, toIso } from '../../../domain/time';
+import { loadDocuments, saveDocument } from '../../database/queries/documents';
+import type { SiteTables } from '../../database/tables/site';
+import type { Context } from '../../context';
+import {
+  ControllerConnection,
+  type SavedConnection,
+} from './controllerConnection';
+
+export type ControllerRow = SiteTables['controllers'];
+
+export interface KnownController {
+  row: ControllerRow;
+  connection: ControllerConnection;
+  /** The link as the barriers last showed it. */
+  shownLink: Link;
+  savedLastSeen: number | null;
+}
+
+export const SAVE_CONNECTIONS_EVERY_MS = 15 * SECOND;
+
+/** The site's controllers, in memory. */
+export class Controllers {
+  private readonly byId = new Map<string, KnownController>();
+  private readonly idByKey = new Map<string, string>();
+
+  constructor(private readonly context: Context) {}
+
+  async load(): Promise<void> {
+    const { db } = this.context;
+    const saved = await loadDocuments<SavedConnection>(db, 'controllerReports');
+    for (const row of await db.read
+      .selectFrom('controllers')
+      .selectAll()
+      .orderBy('id')
+      .execute()) {
+      this.set(row, saved.get(row.id));
+    }
+  }
+
+  get(id: string): KnownController | undefined {
+    return this.byId.get(id);
+  }
+
+  all(): Iterable<KnownController> {
+    return this.byId.values();
+  }
+
+  withKey(key: string): KnownController | undefined {
+    return this.byId.get(
+      this.idByKey.get(this.context.secrets.digest(key)) ?? '',
+    );
+  }
+
+  set(row: ControllerRow, saved?: SavedConnection): void {
+    const known = this.byId.get(row.id);
+    if (known) {
+      this.idByKey.delete(known.row.keyDigest);
+      known.row = row;
+    } else {
+      const connection = new ControllerConnection(this.context.clock, saved);
+      this.byId.set(row.id, {
+        row,
+        connection,
+        shownLink: connection.link,
+        savedLastSeen: connection.lastSeen,
+      });
+    }
+    this.idByKey.set(row.keyDigest, row.id);
+  }
+
+  remove({ id, keyDigest }: ControllerRow): void {
+    this.byId.delete(id);
+    this.idByKey.delete(keyDigest);
+  }
+
+  /** Reports are too frequent to commit one by one, and a hub repeats them when it reconnects. */
+  async saveConnections(): Promise<void> {
+    const unsaved = [...this.all()].filter(
+      known => known.savedLastSeen !== known.connection.lastSeen,
+    );
+    if (unsaved.length === 0) return;
+    for (const known of unsaved)
+      known.savedLastSeen = known.connection.lastSeen;
+    await this.context.db.commit(
+      unsaved.map(({ row, connection }) =>
+        saveDocument('controllerReports', row.id, connection.toSaved()),
+      ),
+    );
+  }
+}
+
+export function describeController({
+  row,
+  connection,
+}: KnownController): Controller {
+  return {
+    id: row.id,
+    name: row.name,
+    ...connection.identity,
+    lastSeen: toIso(connection.lastSeen),
+    online: connection.link !== 'offline',
+  };
+}

@@ -1,0 +1,143 @@
+import type { Barrier } from '../../../domain/barrier';
+import {
+  targetOf,
+  type Command,
+  type CommandInput,
+} from '../../../domain/command';
+import { refusalOf, type Order } from '../../../domain/policy';
+import { fromIso } from '../../../domain/time';
+import type { EmergencyRow } from '../../database/tables/site';
+import type { Context } from '../../context';
+import { found, invalid, Refusal } from '../../refusal';
+import type { Site } from '../site';
+import { newCommandRow, orderOf } from './commandRecord';
+import type { CommandEffects } from './commandEffects';
+import type { Dispatch } from './dispatch';
+import { requireName, type Emergencies } from '../emergency/emergencies';
+import type { Sender } from '../control/deps';
+
+const CONFLICTS = {
+  controller_offline: 'The controller is offline. Commands are never queued',
+  emergency_lock: 'An emergency lock stands over this barrier',
+  barrier_locked: 'This barrier is locked',
+  busy: 'This barrier has not yet answered another command',
+};
+type Conflict = keyof typeof CONFLICTS;
+
+/** Decides who can be asked, and refuses the rest with a reason. */
+export class Commands {
+  constructor(
+    private readonly context: Context,
+    private readonly site: Site,
+    private readonly dispatch: Dispatch,
+    private readonly emergencies: Emergencies,
+    private readonly effects: CommandEffects,
+  ) {}
+
+  get(id: string): Promise<Command> {
+    return this.dispatch.get(id);
+  }
+
+  async send(input: CommandInput, sender: Sender): Promise<Command> {
+    if (input.notAfter && this.context.clock.now() > fromIso(input.notAfter)) {
+      throw new Refusal(
+        409,
+        'expired',
+        'The command arrived too late to be carried out',
+      );
+    }
+    if (input.action === 'emergency_release')
+      return this.emergencies.release(input, sender);
+    const target = targetOf(input);
+    const name = found(
+      this.site.nameOf(target),
+      target.barrierId ? 'barrier' : 'group',
+    );
+    const order = orderOf(input, sender);
+    const members = this.membersFor(order, this.site.membersOf(target));
+    const only = target.barrierId ? members[0] : undefined;
+    const lock =
+      only && input.action === 'emergency_passage'
+        ? this.lockToPass(only, input, name)
+        : undefined;
+
+    const conflict = only && this.conflictAt(only, order);
+    if (only && conflict) {
+      const now = this.context.clock.now();
+      const denial = this.effects.refused(
+        newCommandRow(input, sender, { members, now }),
+        only,
+        conflict,
+        now,
+      );
+      if (denial.length > 0) await this.context.db.commit(denial);
+      throw new Refusal(409, conflict, CONFLICTS[conflict]);
+    }
+    if (input.action === 'emergency_lock')
+      return this.emergencies.lock(input, sender);
+    return this.dispatch.launch({
+      input,
+      sender,
+      members,
+      lock,
+      refusalAt: member => this.conflictAt(member, order),
+    });
+  }
+
+  /** An output is switched on the members that have it; a duration must suit all of those. */
+  private membersFor(order: Order, all: Barrier[]): Barrier[] {
+    if (order.outputName === null && order.durationSeconds === null) return all;
+    const refusals = all.map(member =>
+      refusalOf(this.site.policyInputs(member.id), order),
+    );
+    if (refusals.includes('duration_out_of_range')) {
+      throw invalid(
+        'durationSeconds',
+        'This output cannot stay on for that long',
+        'duration_out_of_range',
+      );
+    }
+    const members = all.filter(
+      (_, index) => refusals[index] !== 'unknown_output',
+    );
+    if (members.length === 0 && order.outputName !== null) {
+      throw invalid(
+        'outputName',
+        `No output is named "${order.outputName}" here`,
+        'unknown_output',
+      );
+    }
+    return members;
+  }
+
+  private lockToPass(
+    barrier: Barrier,
+    input: CommandInput,
+    name: string,
+  ): EmergencyRow {
+    const locks = this.site.locks.standingOver(barrier.id);
+    const lock = locks.findLast(each => !each.drill) ?? locks.at(-1);
+    if (!lock)
+      throw new Refusal(
+        409,
+        'no_such_lock',
+        'No emergency lock stands over this barrier',
+      );
+    requireName(input, name);
+    return lock;
+  }
+
+  private conflictAt(barrier: Barrier, order: Order): Conflict | null {
+    if (barrier.link === 'offline') return 'controller_offline';
+    if (order.action === 'emergency_lock') return null;
+    const arriving = this.site.locks.anyOver(barrier.id);
+    const policyInputs = {
+      ...this.site.policyInputs(barrier.id),
+      emergencySince: arriving?.startedAt ?? null,
+    };
+    const refusal = refusalOf(policyInputs, order);
+    if (refusal === 'emergency_lock' || refusal === 'barrier_locked')
+      return refusal;
+    return this.dispatch.pending.isBusy(barrier.id) ? 'busy' : null;
+  }
+}

@@ -1,0 +1,281 @@
+import type { Barrier } from '../../../domain/barrier';
+import type { Command, CommandInput } from '../../../domain/command';
+import type { FromHubOf } from '../../../domain/hubMessages';
+import {
+  COMMAND_EXPIRES_MS,
+  COMMAND_TIMEOUT_MS,
+  SECOND,
+  toIso,
+} from '../../../domain/time';
+import { afterwards, insert, type Change } from '../../database/change';
+import {
+  findCommand,
+  unfinishedCommands,
+} from '../../database/queries/commands';
+import type { CommandRow, EmergencyRow } from '../../database/tables/site';
+import type { Context } from '../../context';
+import type { HubLines } from '../../links/hubLines';
+import { found } from '../../refusal';
+import {
+  describeCommand,
+  newCommandRow,
+  NO_ANSWER,
+  obeyedAt,
+  PENDING,
+  SUPERSEDED,
+  type Outcome,
+} from './commandRecord';
+import {
+  isLockOrRelease,
+  isOpening,
+  type CommandEffects,
+} from './commandEffects';
+import {
+  PendingCommands,
+  type PendingAck,
+  type PendingCommand,
+} from './pendingCommands';
+import { LateAcks } from './lateAcks';
+import type { ControlDeps, Sender } from '../control/deps';
+
+/** Most commands end sooner, and consoles are then sent only the result. */
+const ANNOUNCE_PENDING_AFTER_MS = 50;
+
+export interface Launch {
+  input: CommandInput;
+  sender: Sender;
+  members: readonly Barrier[];
+  /** Why a member cannot be asked. */
+  refusalAt(member: Barrier): string | null;
+  /** The emergency lock that it sets, releases or passes. */
+  lock?: EmergencyRow;
+  /** Committed with the command, and in effect before it is sent. */
+  alongside?: readonly Change[];
+}
+
+/** A command's life: stored, sent once and never again, then ended by an acknowledgement or the timeout. */
+export class Dispatch {
+  readonly pending = new PendingCommands();
+  private readonly lateAcks: LateAcks;
+
+  constructor(
+    private readonly context: Context,
+    private readonly deps: ControlDeps,
+    private readonly lines: HubLines,
+    private readonly effects: CommandEffects,
+  ) {
+    this.lateAcks = new LateAcks(context, deps.site, effects);
+  }
+
+  /** Commands cut off by a stop wait out the rest of their time. They are not sent again. */
+  async resume(): Promise<void> {
+    for (const stored of await unfinishedCommands(this.context.db)) {
+      this.arm(this.pending.add(stored.row, describeCommand(stored, PENDING)));
+    }
+  }
+
+  stop(): void {
+    for (const pendingCommand of this.pending.all())
+      pendingCommand.cancelTimeout?.();
+  }
+
+  async get(id: string): Promise<Command> {
+    return (
+      this.pending.get(id)?.command ??
+      describeCommand(
+        found(await findCommand(this.context.db, id), 'command'),
+        NO_ANSWER,
+      )
+    );
+  }
+
+  async launch({
+    input,
+    sender,
+    members,
+    refusalAt,
+    lock,
+    alongside = [],
+  }: Launch): Promise<Command> {
+    const at = this.context.clock.now();
+    const row = newCommandRow(input, sender, { members, lock, now: at });
+    const refused = members.flatMap(member => {
+      const reason = refusalAt(member);
+      return reason
+        ? { member, barrierId: member.id, status: 'failed' as const, reason }
+        : [];
+    });
+    const command = describeCommand({ row, results: refused }, PENDING);
+    const changes = [
+      ...alongside,
+      insert('commands', row),
+      ...refused.flatMap(({ member, status, reason }) => [
+        ...this.effects.result(
+          row,
+          command,
+          member.id,
+          { status, reason },
+          { acknowledged: false, at },
+        ),
+        ...this.effects.refused(row, member, reason, at),
+      ]),
+    ];
+    const pendingCommand = this.pending.add(row, command);
+    try {
+      await this.deps.site.manualStates.commit([
+        ...changes,
+        afterwards(() => this.send(pendingCommand)),
+      ]);
+    } catch (error) {
+      for (const ask of pendingCommand.asks.values())
+        this.pending.end(ask, NO_ANSWER);
+      throw error;
+    }
+    return command;
+  }
+
+  /** An emergency lock never waits for another command. */
+  supersede(members: readonly Barrier[]): void {
+    for (const ask of members.flatMap(member =>
+      this.pending.asksAt(member.id),
+    )) {
+      if (ask.pendingCommand.row.action !== 'emergency_lock')
+        this.giveUp(ask, SUPERSEDED);
+    }
+  }
+
+  /** Resolves once committed, with whether the hub is waiting to hear that. */
+  async acknowledge(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<boolean> {
+    const at = this.context.clock.now();
+    const ask = this.pending.get(ack.id)?.asks.get(barrier.id);
+    if (ask && !ask.ending) {
+      if (ack.ok) this.noteOnTheSpot(ask.pendingCommand.row, barrier, at);
+      // These change nothing, so the statuses that came with them reach the screens first.
+      if (isLockOrRelease(ask.pendingCommand.row.action))
+        await this.context.feed.caughtUp();
+    }
+    if (!ask || ask.ending) {
+      await ask?.ending;
+      await this.lateAcks.record(barrier, ack);
+      return true;
+    }
+    const { row } = ask.pendingCommand;
+    const outcome: Outcome = ack.ok
+      ? { status: 'done', reason: null }
+      : { status: 'failed', reason: ack.reason || 'refused' };
+    await this.end(
+      ask,
+      outcome,
+      true,
+      ack.ok
+        ? this.effects.obeyed(row, barrier, at, obeyedAt(row, ack, at))
+        : this.effects.refused(row, barrier, outcome.reason, at),
+    );
+    return (
+      isOpening(row.action) ||
+      row.action === 'close' ||
+      pulseMsOf(row, barrier) !== undefined
+    );
+  }
+
+  private noteOnTheSpot(
+    { action }: CommandRow,
+    barrier: Barrier,
+    at: number,
+  ): void {
+    const { states } = this.deps.site;
+    if (action === 'emergency_passage') {
+      states.refreshStatus(barrier.id, tracker =>
+        tracker.noteOpening('passage', at + barrier.holdSeconds * SECOND),
+      );
+    } else if (action === 'emergency_lock' && !barrier.lockConfirmed) {
+      states.refreshStatus(barrier.id, tracker => tracker.trustLockReport());
+    }
+  }
+
+  private send(pendingCommand: PendingCommand): void {
+    const { row, command } = pendingCommand;
+    const { id, action, direction, outputName } = row;
+    const expiresAt = toIso(row.createdAt + COMMAND_EXPIRES_MS);
+    for (const [barrierId, ask] of pendingCommand.asks) {
+      const barrier = this.deps.site.barrier(barrierId);
+      if (!barrier || ask.ending) continue;
+      this.lines.send(barrier.controllerId, {
+        type: 'command',
+        id,
+        channel: barrier.channel,
+        action,
+        expiresAt,
+        direction: direction ?? undefined,
+        outputName: outputName ?? undefined,
+        pulseMs: pulseMsOf(row, barrier),
+      });
+    }
+    const { clock, feed } = this.context;
+    // A console tells its user's own lock from another's by this message.
+    if (pendingCommand.asks.size === 0 || action === 'emergency_lock')
+      feed.publish({ type: 'command', command });
+    if (pendingCommand.asks.size === 0) return;
+    pendingCommand.cancelTimeout = clock.after(
+      ANNOUNCE_PENDING_AFTER_MS,
+      () => {
+        feed.publish({ type: 'command', command });
+        this.arm(pendingCommand);
+      },
+    );
+  }
+
+  private arm(pendingCommand: PendingCommand): void {
+    const { clock } = this.context;
+    const age = Math.max(0, clock.now() - pendingCommand.row.createdAt);
+    pendingCommand.cancelTimeout = clock.after(
+      Math.max(0, COMMAND_TIMEOUT_MS - age),
+      () => {
+        for (const ask of pendingCommand.asks.values())
+          this.giveUp(ask, NO_ANSWER);
+      },
+    );
+  }
+
+  private giveUp(ask: PendingAck, outcome: Outcome): void {
+    if (ask.ending) return;
+    this.end(ask, outcome, false, []).catch((err: unknown) =>
+      this.context.log.error({ err }, 'command result not saved'),
+    );
+  }
+
+  private end(
+    ask: PendingAck,
+    outcome: Outcome,
+    acknowledged: boolean,
+    effects: readonly Change[],
+  ): Promise<void> {
+    const { row, command } = ask.pendingCommand;
+    const show = (shown: Outcome): void => {
+      this.pending.end(ask, shown);
+      this.context.feed.publish({ type: 'command', command });
+    };
+    const committed = this.deps.site.manualStates.commit([
+      ...this.effects.result(row, command, ask.result.barrierId, outcome, {
+        acknowledged,
+        at: this.context.clock.now(),
+      }),
+      ...effects,
+      afterwards(() => show(outcome)),
+    ]);
+    // With no stored result a member reads as timed out, so memory says the same.
+    ask.ending = committed.catch(() => show(NO_ANSWER));
+    return committed;
+  }
+}
+
+function pulseMsOf(
+  { action, outputName }: CommandRow,
+  barrier: Barrier,
+): number | undefined {
+  const output =
+    action === 'output_on'
+      ? barrier.outputs.find(each => each.name === outputName)
+      : undefined;
+  return output?.kind === 'pulse' ? output.pulseMs : undefined;
+}

@@ -1,0 +1,56 @@
+import type { Barrier } from '../../../domain/barrier';
+import type { FromHubOf } from '../../../domain/hubMessages';
+import { findCommand } from '../../database/queries/commands';
+import type { Context } from '../../context';
+import { oneAtATime } from '../oneAtATime';
+import type { Site } from '../site';
+import {
+  describeCommand,
+  NO_ANSWER,
+  obeyedAt,
+  SUPERSEDED,
+} from './commandRecord';
+import type { CommandEffects } from './commandEffects';
+
+/** Acknowledgements of ended commands. The result stays as reported, but the barrier did move, and a Close must not be undone. */
+export class LateAcks {
+  private readonly turns = oneAtATime();
+
+  constructor(
+    private readonly context: Context,
+    private readonly site: Site,
+    private readonly effects: CommandEffects,
+  ) {}
+
+  /** They take turns, so that a repeated one counts once. */
+  record(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<void> {
+    return this.turns(() => this.commit(barrier, ack));
+  }
+
+  private async commit(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<void> {
+    const { db, clock } = this.context;
+    const stored = ack.ok ? await findCommand(db, ack.id) : undefined;
+    if (!stored || !this.site.barrier(barrier.id)) return;
+    const { row } = stored;
+    const ended = describeCommand(stored, NO_ANSWER).results.find(
+      result => result.barrierId === barrier.id,
+    );
+    const wasAsked =
+      ended?.status === 'timeout' || ended?.reason === SUPERSEDED.reason;
+    if (
+      !ended ||
+      !wasAsked ||
+      stored.results.some(
+        result => result.barrierId === barrier.id && result.acknowledged,
+      )
+    )
+      return;
+    const at = obeyedAt(row, ack, clock.now());
+    const endsHold = row.action === 'close' && ended.status === 'timeout';
+    await this.site.manualStates.commit([
+      this.effects.resultRow(row, barrier.id, ended, true, at),
+      ...this.effects.moved(row, barrier, at),
+      ...(endsHold ? this.effects.closedLate(row, barrier.id, at) : []),
+    ]);
+  }
+}

@@ -1,0 +1,84 @@
+import type { Cancel } from '../../../domain/clock';
+import {
+  outcomeOf,
+  type Command,
+  type CommandResult,
+} from '../../../domain/command';
+import type { CommandRow } from '../../database/tables/site';
+import type { Outcome } from './commandRecord';
+import { isLockOrRelease } from './commandEffects';
+
+/** A command with members that have yet to answer. */
+export interface PendingCommand {
+  row: CommandRow;
+  command: Command;
+  asks: Map<string, PendingAck>;
+  cancelTimeout?: Cancel;
+}
+
+/** One member's part in a flight. */
+export interface PendingAck {
+  pendingCommand: PendingCommand;
+  /** The entry of `command.results`, updated in place. */
+  result: CommandResult;
+  /** Set while an outcome is being committed, so that only one can win. It never rejects. */
+  ending: Promise<unknown> | null;
+}
+
+/** The pending commands, by id and by barrier. */
+export class PendingCommands {
+  private readonly byId = new Map<string, PendingCommand>();
+  private readonly byBarrier = new Map<string, Set<PendingAck>>();
+
+  get(id: string): PendingCommand | undefined {
+    return this.byId.get(id);
+  }
+
+  all(): Iterable<PendingCommand> {
+    return this.byId.values();
+  }
+
+  asksAt(barrierId: string): PendingAck[] {
+    return [...(this.byBarrier.get(barrierId) ?? [])];
+  }
+
+  /** A lock or release has already taken effect, so waiting for its acknowledgement holds nobody up. */
+  isBusy(barrierId: string): boolean {
+    return this.asksAt(barrierId).some(
+      ask => !isLockOrRelease(ask.pendingCommand.row.action),
+    );
+  }
+
+  add(row: CommandRow, command: Command): PendingCommand {
+    const pendingCommand: PendingCommand = { row, command, asks: new Map() };
+    for (const result of command.results) {
+      if (result.status !== 'pending') continue;
+      const ask = { pendingCommand, result, ending: null };
+      pendingCommand.asks.set(result.barrierId, ask);
+      this.byBarrier.set(
+        result.barrierId,
+        (this.byBarrier.get(result.barrierId) ?? new Set<PendingAck>()).add(
+          ask,
+        ),
+      );
+    }
+    if (pendingCommand.asks.size > 0) this.byId.set(row.id, pendingCommand);
+    return pendingCommand;
+  }
+
+  end(ask: PendingAck, outcome: Outcome): void {
+    const { pendingCommand, result } = ask;
+    Object.assign(result, outcome);
+    pendingCommand.asks.delete(result.barrierId);
+    const others = this.byBarrier.get(result.barrierId);
+    others?.delete(ask);
+    if (others?.size === 0) this.byBarrier.delete(result.barrierId);
+    if (pendingCommand.asks.size > 0) return;
+    Object.assign(
+      pendingCommand.command,
+      outcomeOf(pendingCommand.command.results),
+    );
+    pendingCommand.cancelTimeout?.();
+    this.byId.delete(pendingCommand.row.id);
+  }
+}

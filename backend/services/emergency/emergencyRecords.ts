@@ -1,0 +1,195 @@
+import type { z } from 'zod';
+import type { Barrier } from '../../../domain/barrier';
+import type {
+  Emergency,
+  EmergencyRecord,
+  ReleaseEffect,
+} from '../../../domain/emergency';
+import type { Page, pageQuery } from '../../../domain/fields';
+import type { Movement } from '../../../domain/movement';
+import { resolvePolicy, manualStateAfter } from '../../../domain/policy';
+import type { Role } from '../../../domain/roles';
+import { toIso } from '../../../domain/time';
+import type { Language } from '../../../domain/vocabulary';
+import type { Principal } from '../../principal';
+import { afterwards } from '../../database/change';
+import {
+  emergenciesBefore,
+  findEmergency,
+  timelineOf,
+} from '../../database/queries/emergencies';
+import type { EmergencyRow } from '../../database/tables/site';
+import { emergencyReport } from '../../export/emergency';
+import { renderPdf } from '../../export/pdf';
+import type { Context } from '../../context';
+import { found, Refusal } from '../../refusal';
+import { describeEmergency } from './describeEmergency';
+import { orderOf } from '../commands/commandRecord';
+import type { ControlDeps } from '../control/deps';
+import { timelineEntry, type SecurityLog } from './timeline';
+
+const MAX_ATTEMPTS = 500;
+
+/** Reading about emergencies, standing or past. */
+export class EmergencyRecords {
+  constructor(
+    private readonly context: Context,
+    private readonly deps: ControlDeps,
+    private readonly securityLog: SecurityLog,
+  ) {}
+
+  async list({
+    cursor,
+    limit,
+  }: z.infer<typeof pageQuery>): Promise<Page<Emergency>> {
+    const rows = await emergenciesBefore(this.context.db, cursor, limit + 1);
+    const items = rows
+      .slice(0, limit)
+      .map(row => describeEmergency(row, this.deps.site));
+    return {
+      items,
+      next: rows.length > limit ? (items.at(-1)?.id ?? null) : null,
+    };
+  }
+
+  async get(id: string, { role }: Principal): Promise<EmergencyRecord> {
+    await this.securityLog.save();
+    const entries = await timelineOf(this.context.db, id);
+    const timeline = entries.map(
+      ({ id: _id, emergencyId: _emergencyId, at, ...entry }) => ({
+        ...entry,
+        at: toIso(at),
+      }),
+    );
+    const emergency = describeEmergency(await this.row(id), this.deps.site);
+    return {
+      ...emergency,
+      timeline,
+      ...(await this.attemptsDuring(emergency, role)),
+    };
+  }
+
+  async addNote(
+    id: string,
+    note: string,
+    principal: Principal,
+  ): Promise<EmergencyRecord> {
+    const { db, clock } = this.context;
+    await this.row(id);
+    await db.commit([
+      timelineEntry(id, {
+        at: clock.now(),
+        kind: 'note',
+        by: principal.name,
+        note,
+      }),
+      afterwards(() => {
+        const standing = this.deps.site.locks.standing.get(id);
+        if (standing) this.deps.site.announceLock(standing);
+      }),
+    ]);
+    return this.get(id, principal);
+  }
+
+  async report(
+    id: string,
+    language: Language,
+    principal: Principal,
+  ): Promise<Buffer> {
+    const { db, clock } = this.context;
+    const { settings, activity } = this.deps;
+    const record = await this.get(id, principal);
+    const pdf = await renderPdf(
+      emergencyReport(record, {
+        language,
+        settings: settings.current(),
+        by: principal.name,
+        at: clock.now(),
+      }),
+    );
+    await db.commit(
+      activity.record({
+        kind: 'export',
+        action: 'pdf',
+        by: principal,
+        subject: 'emergency',
+      }),
+    );
+    return pdf;
+  }
+
+  releaseEffects(id: string, principal: Principal): ReleaseEffect[] {
+    const lock = this.deps.site.locks.standing.get(id);
+    if (!lock)
+      throw new Refusal(
+        409,
+        'no_such_lock',
+        'This emergency lock no longer stands',
+      );
+    return this.deps.site.membersOf(lock).map(member => ({
+      barrierId: member.id,
+      name: member.name,
+      ...this.effectOn(member, lock, principal),
+    }));
+  }
+
+  /** By the members that the lock had, since its group may have been edited or deleted since. */
+  private async attemptsDuring(
+    emergency: Emergency,
+    role: Role,
+  ): Promise<Pick<EmergencyRecord, 'attempts' | 'moreAttempts'>> {
+    const members = new Set(emergency.members.map(member => member.barrierId));
+    const attempts: Movement[] = [];
+    let cursor: string | undefined;
+    do {
+      const { items, next } = await this.deps.movements.list(role, {
+        barrierId: emergency.barrierId ?? undefined,
+        from: emergency.startedAt,
+        to: emergency.releasedAt ?? undefined,
+        reasonCode: 'emergency_lock',
+        limit: MAX_ATTEMPTS,
+        cursor,
+      });
+      attempts.push(...items.filter(each => members.has(each.barrierId)));
+      cursor = next ?? undefined;
+    } while (cursor && attempts.length <= MAX_ATTEMPTS);
+    return {
+      attempts: attempts.slice(0, MAX_ATTEMPTS).reverse(),
+      moreAttempts: attempts.length > MAX_ATTEMPTS,
+    };
+  }
+
+  private effectOn(
+    member: Barrier,
+    lock: EmergencyRow,
+    principal: Principal,
+  ): Pick<ReleaseEffect, 'effect' | 'keptBy'> {
+    const other = this.deps.site
+      .emergenciesOver(member.id)
+      .find(each => each.id !== lock.id);
+    if (other) return { effect: 'stays_emergency_locked', keptBy: other.name };
+    const now = this.context.clock.now();
+    const locked = this.deps.site.policyInputs(member.id);
+    const standing = manualStateAfter(
+      locked,
+      orderOf({ action: 'emergency_release' }, principal),
+      now,
+    );
+    const { policy } = resolvePolicy(
+      { ...locked, manual: standing, emergencySince: null },
+      now,
+    );
+    if (policy.lock !== 'none') return { effect: 'stays_locked', keptBy: null };
+    return {
+      effect: policy.holdOpenUntil ? 'reopens' : 'normal',
+      keptBy: null,
+    };
+  }
+
+  private async row(id: string): Promise<EmergencyRow> {
+    return (
+      this.deps.site.locks.standing.get(id) ??
+      found(await findEmergency(this.context.db, id), 'emergency')
+    );
+  }
+}

@@ -1,0 +1,114 @@
+import { searchTerms } from '../../../domain/access/search';
+import {
+  type Movement,
+  type MovementDetail,
+  type MovementFilter,
+  movementFor,
+  type MovementPage,
+  type MovementQuery,
+} from '../../../domain/movement';
+import { can, type Role } from '../../../domain/roles';
+import type { Span } from '../../../domain/siteTime';
+import { DAY, toIso } from '../../../domain/time';
+import {
+  findMovements,
+  type MovementSearch,
+} from '../../database/queries/movementSearch';
+import { movementById, movementsBySeq } from '../../database/queries/movements';
+import type { Position } from '../../database/queries/streams';
+import type { Context } from '../../context';
+import { found, invalid } from '../../refusal';
+import type { CredentialFinder } from '../access/credentialFinder';
+import type { Lanes } from './categories';
+import { describeMovement } from './movementLog';
+import type { HistoryDeps } from '../history/deps';
+import { unpackChecks } from './packedChecks';
+import { cutPage, positionOf, rangeOf, stretchOf } from '../paging';
+
+export class MovementReader {
+  constructor(
+    private readonly context: Context,
+    private readonly deps: HistoryDeps,
+    private readonly lanes: Lanes,
+    private readonly finder: CredentialFinder,
+  ) {}
+
+  keptSince(): number {
+    return (
+      this.context.clock.now() -
+      this.deps.settings.current().retentionDays * DAY
+    );
+  }
+
+  async list(role: Role, query: MovementQuery): Promise<MovementPage> {
+    const range = rangeOf(query, this.deps.settings.current().timezone);
+    const { rows, next } = cutPage(
+      await this.find(query, range, query.limit + 1, positionOf(query.cursor)),
+      query.limit,
+    );
+    const movements = await this.bySeq(rows.map(row => row.seq));
+    return {
+      items: movements.map(each => movementFor(role, each)),
+      next,
+      keptSince: toIso(this.keptSince()),
+    };
+  }
+
+  async get(role: Role, id: string): Promise<MovementDetail> {
+    const row = found(await movementById(this.context.db, id), 'movement');
+    const stored = unpackChecks(row.checks);
+    const checks = can(role, 'readPermissions')
+      ? await this.finder.withNearMatch(stored, row.plate)
+      : stored;
+    return movementFor(role, {
+      ...describeMovement(row, this.lanes.get(row.lane)),
+      checks,
+    });
+  }
+
+  find(
+    filter: MovementFilter,
+    range: Span,
+    limit: number,
+    after?: Position,
+  ): Promise<Position[]> {
+    return findMovements(
+      this.context.db,
+      this.searchOf(filter),
+      stretchOf(range, limit, after),
+    );
+  }
+
+  /** Newest first, with nothing hidden. */
+  async bySeq(seqs: readonly number[]): Promise<Movement[]> {
+    const rows =
+      seqs.length > 0 ? await movementsBySeq(this.context.db, seqs) : [];
+    return rows.map(row => describeMovement(row, this.lanes.get(row.lane)));
+  }
+
+  private searchOf(filter: MovementFilter): MovementSearch {
+    const { method, result, reasonCode, q } = filter;
+    return {
+      lanes: this.lanes.matching({
+        barrierIds: this.barriersOf(filter),
+        method,
+        result,
+        reasonCode,
+      }),
+      terms: q ? searchTerms(q) : null,
+      permissionId: filter.permissionId ?? null,
+    };
+  }
+
+  private barriersOf({
+    barrierId,
+    groupId,
+  }: MovementFilter): Set<string> | undefined {
+    if (!groupId) return barrierId ? new Set([barrierId]) : undefined;
+    const group = this.deps.site.group(groupId);
+    if (!group) throw invalid('groupId', 'No such group');
+    return new Set(
+      group.barrierIds.filter(id => !barrierId || id === barrierId),
+    );
+  }
+}

@@ -1,0 +1,42 @@
+import type { z } from 'zod';
+import type { barrierInput } from '../domain/barrier';
+import type { ScheduleInput } from '../domain/schedule';
+import type { SimulatedSetup } from '../hub';
+
+// A site written down with names in place of ids.
+
+export interface BarrierPlan extends Omit<
+  z.input<typeof barrierInput>,
+  'controllerId' | 'scheduleId'
+> {
+  schedule?: string;
+  hardware?: Omit<SimulatedSetup, 'type' | 'outputs'>;
+}
+
+export interface HubPlan {
+  name: string;
+  barriers: BarrierPlan[];
+}
+
+export interface GroupPlan {
+  name: string;
+  barriers: string[];
+  schedule?: string;
+}
+
+export interface SitePlan {
+  hubs: HubPlan[];
+  groups?: GroupPlan[];
+  schedules?: ScheduleInput[];
+}
+
+export function named<Thing extends { name: string }>(
+  things: readonly Thing[],
+  name: string,
+): Thing {
+  const thing = things.find(each => each.name === name);
+  if (!thing) {
+    throw new Error(`Nothing is named "${name}"`);
+  }
+  return thing;
+}

@@ -1,0 +1,35 @@
+import type { Permissions } from '../backend/services/history';
+import type { SampleCredential } from './controls';
+import type { SampleSite } from './sites/sampleSite';
+import { READERS } from './visits';
+
+const MOST_HOLDERS = 100;
+
+/** What the simulator offers to present: the site's credentials as they now stand, the user's own included. */
+export async function sampleCredentials(
+  permissions: Permissions,
+  site: SampleSite,
+): Promise<SampleCredential[]> {
+  const { items } = await permissions.list('admin', { limit: MOST_HOLDERS });
+  return items.flatMap(
+    ({
+      holderName: holder,
+      credentials,
+      anyOfClass,
+      vehicleClass,
+    }): SampleCredential[] => {
+      if (anyOfClass && vehicleClass) {
+        return [{ holder, method: 'vehicle_ai', vehicleClass }];
+      }
+      // The backend never gives a PIN back.
+      const seededPin = site.holders
+        .find(each => each.holderName === holder)
+        ?.credentials.find(each => each.method === 'pin')?.value;
+      return credentials.map(({ method, value }) => ({
+        holder,
+        method: READERS[method],
+        value: value ?? seededPin ?? '',
+      }));
+    },
+  );
+}
