@@ -102,7 +102,7 @@ function afterNightChange(
   standing: ManualState,
   now: number,
 ): ManualState {
-  const next = { ...inputs, standing };
+  const next = { ...inputs, manual: standing };
   const flipped =
     switchesOf(inputs).night.course(now).on !==
     switchesOf(next).night.course(now).on;
