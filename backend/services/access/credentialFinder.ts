@@ -1,7 +1,4 @@
-import {
-  isSupportedCountry,
-  parsePhoneNumberFromString,
-} from 'libphonenumber-js/min';
+import { callerNumber } from '../../../domain/access/callerNumber';
 import type { Check, NearMatch } from '../../../domain/access/checks';
 import {
   classKey,
@@ -50,15 +47,6 @@ export interface Recognised {
   reading: string | null;
   vehicleClass: string | null;
   matches: Match[];
-}
-
-/** In E.164 form, or unchanged if it is no number. Without a country it must be an international one. */
-export function callerNumber(text: string, country = ''): string {
-  const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  return (
-    parsePhoneNumberFromString(text, { defaultCountry, extract: false })
-      ?.number ?? text
-  );
 }
 
 export class CredentialFinder {

@@ -5,7 +5,7 @@ import type { KeyedPermissionRow } from '../../database/queries/permissions';
 import { newId } from '../../newId';
 import { invalid, Refusal } from '../../refusal';
 import type { Secrets } from '../../secrets';
-import { callerNumber } from '../access/credentialFinder';
+import { callerNumber } from '../../../domain/access/callerNumber';
 import {
   fromRow,
   keyOf,

@@ -22,7 +22,7 @@ import {
 } from '../../database/queries/people';
 import type { ActivityRow } from '../../database/tables/history';
 import type { Context } from '../../context';
-import { callerNumber } from '../access/credentialFinder';
+import { callerNumber } from '../../../domain/access/callerNumber';
 import { keyOf } from '../permissions/storedPermission';
 import { spellingOf, wordsOfName } from './mentions';
 import type { PrivacyDeps } from './deps';
