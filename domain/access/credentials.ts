@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { withoutAccents } from '../text';
+import { asTyped, withoutAccents, withoutInvisibles } from '../text';
 import type { MovementMethod } from '../vocabulary';
 
 export const credentialMethod = z.enum([
@@ -42,16 +42,24 @@ export function isSecret(
 }
 
 export function normalisePlate(text: string): string {
-  return text
-    .normalize()
+  return asTyped(text)
     .toUpperCase()
-    .split(/[\s.:·–—-]+/u)
+    .split(/[\s.:·•・-]+/u)
     .filter(Boolean)
     .join('-');
 }
 
+/** Greek and Cyrillic plates use the capitals that look like Latin ones, and cameras report either. */
+const GREEK_AND_CYRILLIC = 'ΑΒΕΖΗΙΚΜΝΟΡΤΥΧ' + 'АВЕКМНОРСТУХІЈЅ';
+const LATIN_TWINS = 'ABEZHIKMNOPTYX' + 'ABEKMHOPCTYXIJS';
+const HAS_TWIN = new RegExp(`[${GREEK_AND_CYRILLIC}]`, 'g');
+
 export function plateKey(plate: string): string {
-  return withoutAccents(normalisePlate(plate)).replace(/-/g, '');
+  return withoutAccents(normalisePlate(plate))
+    .replace(/-/g, '')
+    .replace(HAS_TWIN, letter =>
+      LATIN_TWINS.charAt(GREEK_AND_CYRILLIC.indexOf(letter)),
+    );
 }
 
 function separatorsOf(plate: string): number[] {
@@ -76,16 +84,20 @@ export function platesMatch(first: string, second: string): boolean {
 /** The form in which a value is saved. */
 export function normaliseValue(method: CredentialMethod, text: string): string {
   if (method === 'plate') return normalisePlate(text);
-  if (method === 'phone') return text.replace(/\(0\)|[\s()./-]/g, '');
-  return text.trim();
+  if (method === 'phone') return asTyped(text).replace(/\(0\)|[\s()./-]/g, '');
+  return (method === 'qr' ? withoutInvisibles(text) : asTyped(text)).trim();
 }
 
 /** What two spellings of one credential have in common. A phone number must already be in E.164 form. */
 export function matchValue(method: CredentialMethod, text: string): string {
   if (method === 'plate') return plateKey(text);
-  if (method === 'phone' || isSecret(method))
+  // A code that is already printed must keep matching, whatever characters it has.
+  if (method === 'qr') return text.trim();
+  if (method === 'phone' || method === 'pin')
     return normaliseValue(method, text);
-  return text.toUpperCase().replace(/[\s:-]/g, '');
+  return asTyped(text)
+    .toUpperCase()
+    .replace(/[\s:-]/g, '');
 }
 
 /** Unique among active permissions. For a secret, pass its keyed hash as the text. */
@@ -102,7 +114,11 @@ const ID_RULE = [
   'Use an id of up to 64 characters',
 ] as const;
 const VALUE_RULES: Record<CredentialMethod, readonly [RegExp, string]> = {
-  plate: [/^[\p{Lu}\d-]{2,12}$/u, 'Use 2 to 12 letters, digits and hyphens'],
+  // Thai, Chinese, Arabic and many other scripts have no capitals.
+  plate: [
+    /^[\p{Lu}\p{Lo}\p{M}\p{Nd}-]{2,12}$/u,
+    'Use 2 to 12 letters, digits and hyphens',
+  ],
   pin: [/^\d{4,8}$/, 'A PIN has 4 to 8 digits'],
   phone: [
     /^\+[1-9]\d{4,14}$/,
