@@ -145,6 +145,39 @@ module.exports = {
       },
     },
     {
+      files: ['src/features/**'],
+      excludedFiles: ['src/features/*/api/**'],
+      rules: {
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {
+                group: ['**/shared/api', '**/shared/api/*'],
+                importNamePattern:
+                  '^(createClient|keyOf|use(?!ErrorWords|ProblemWords))',
+                message: "Call the backend through the feature's api/ hooks.",
+              },
+              {
+                group: ['axios', '@tanstack/react-query'],
+                importNamePattern: '^(default|use(Infinite)?Query)',
+                message: "Call the backend through the feature's api/ hooks.",
+              },
+            ],
+          },
+        ],
+      },
+    },
+    {
+      files: ['src/features/*/screens/**', 'src/features/*/components/**'],
+      rules: {
+        '@typescript-eslint/consistent-type-assertions': [
+          'error',
+          { assertionStyle: 'never' },
+        ],
+      },
+    },
+    {
       // Bytes on a wire, and programs that are no React components.
       files: [
         'backend/**',

@@ -6,7 +6,7 @@ import { RecipientsScreen } from './screens/RecipientsScreen';
 export { AlertBell } from './components/AlertBell';
 export { AlertNotifier } from './components/AlertNotifier';
 export { NotificationPreferences } from './components/NotificationPreferences';
-export { useActiveAlertCount } from './hooks/useActiveAlertCount';
+export { useActiveAlertCount } from './api/useActiveAlertCount';
 
 export const alertsScreens: ScreenEntry[] = [
   {

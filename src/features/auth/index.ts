@@ -3,7 +3,7 @@ import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
 import { OneTimeCodesScreen } from './screens/OneTimeCodesScreen';
 import { SignInScreen } from './screens/SignInScreen';
 
-export { useOwnUser } from './hooks/useOwnUser';
+export { useOwnUser } from './api/useOwnUser';
 
 export const signInScreens: ScreenEntry[] = [
   { name: 'SignIn', component: SignInScreen, path: 'sign-in/:instanceId' },

@@ -4,7 +4,7 @@ export { CommandFlow } from './components/CommandFlow';
 export { CommandProgress } from './components/CommandProgress';
 export { STATE_TONES, StateBadge } from './components/StateBadge';
 export { StateDisc } from './components/StateDisc';
-export { useCommandFlow } from './hooks/useCommandFlow';
+export { useCommandFlow } from './api/useCommandFlow';
 export { useCommandGate } from './hooks/useCommandGate';
 export type { CommandFlowState, CommandRequest } from './types';
 export { commandReasonText } from './utils/commandWords';

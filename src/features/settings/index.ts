@@ -5,7 +5,7 @@ import { SiteSettingsScreen } from './screens/SiteSettingsScreen';
 import { UserFormScreen } from './screens/UserFormScreen';
 import { UsersScreen } from './screens/UsersScreen';
 
-export { needsSetUp } from './utils/needsSetUp';
+export { needsSetUp } from './api/needsSetUp';
 
 export const settingsScreens: ScreenEntry[] = [
   { name: 'Settings', component: SettingsScreen, path: 'settings' },

@@ -1,3 +1,4 @@
+export { changesTo } from './changesTo';
 export { createClient } from './client';
 export type { ApiClient } from './client';
 export { ApiError, hasCode } from './errors';
@@ -7,7 +8,11 @@ export {
   useApiQuery,
   useInvalidate,
   usePagedQuery,
+  useWrite,
 } from './queries';
+export type { Mutation, PagedQuery, Query } from './queries';
+export { useDeleteRecord, useFormRecord, useSaveRecord } from './records';
+export type { Delete, FormRecord, Save } from './records';
 export { useApi } from './session';
 export type { Session } from './session';
 export { useErrorWords, useProblemWords } from './words';

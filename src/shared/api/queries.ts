@@ -18,6 +18,13 @@ import type { Page } from '../../../domain/fields';
 import type { ApiClient, Params } from './client';
 import { useApi } from './session';
 
+export type Query<Answer> = UseQueryResult<Answer>;
+export type Mutation<Answer, Input = void> = UseMutationResult<
+  Answer,
+  Error,
+  Input
+>;
+
 /** A key starts with its URL root, so that invalidating `groups` covers `/groups/…`. */
 export function keyOf(path: string, params: Params = {}): QueryKey {
   return [...path.split('/').filter(Boolean), params];
@@ -27,7 +34,7 @@ export function useApiQuery<Answer>(
   path: string,
   params?: Params,
   options?: Omit<UseQueryOptions<Answer>, 'queryKey' | 'queryFn'>,
-): UseQueryResult<Answer> {
+): Query<Answer> {
   const api = useApi();
   return useQuery({
     queryKey: keyOf(path, params),
@@ -89,13 +96,14 @@ export function useInvalidate(): (...roots: string[]) => void {
   );
 }
 
+/** For a control that shows its own progress and failure. */
 export function useApiMutation<Answer, Input = void>(
   write: (api: ApiClient, input: Input) => Promise<Answer>,
   options: {
     invalidates?: string[];
     onSuccess?: (answer: Answer, input: Input) => void;
   } = {},
-): UseMutationResult<Answer, Error, Input> {
+): Mutation<Answer, Input> {
   const api = useApi();
   const invalidate = useInvalidate();
   return useMutation({
@@ -105,4 +113,18 @@ export function useApiMutation<Answer, Input = void>(
       invalidate(...(options.invalidates ?? []));
     },
   });
+}
+
+/** For a form or a `ConfirmedButton`, which show progress and failure themselves. */
+export function useWrite<Input extends unknown[], Answer>(
+  write: (api: ApiClient, ...input: Input) => Promise<Answer>,
+  invalidates: string[] = [],
+): (...input: Input) => Promise<Answer> {
+  const api = useApi();
+  const invalidate = useInvalidate();
+  return async (...input) => {
+    const answer = await write(api, ...input);
+    invalidate(...invalidates);
+    return answer;
+  };
 }

@@ -1,6 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useApiMutation } from '../api/queries';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
 import { Confirmation } from './Confirmation';
@@ -10,7 +10,6 @@ interface Props extends Omit<ButtonProps, 'onPress' | 'busy'> {
   message: string;
   confirmLabel: string;
   write: () => Promise<unknown>;
-  invalidates: string[];
   onDone?: () => void;
 }
 
@@ -20,14 +19,13 @@ export function ConfirmedButton({
   message,
   confirmLabel,
   write,
-  invalidates,
   onDone,
   kind = 'outline',
   ...button
 }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
-  const writing = useApiMutation(write, {
-    invalidates,
+  const writing = useMutation({
+    mutationFn: write,
     onSuccess: () => {
       setAsking(false);
       onDone?.();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../api/session';
 import { FormContext } from '../forms/formContext';
 import { ConfirmedButton } from './ConfirmedButton';
 
@@ -10,20 +9,17 @@ interface Props {
   label: string;
   question: string;
   message?: string;
-  path: string;
-  invalidates: string[];
+  write: () => Promise<void>;
   /** By default the screen is left. */
   onDeleted?: () => void;
 }
 
 export function DeleteButton({
   message,
-  path,
   onDeleted,
   ...rest
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const api = useApi();
   const navigation = useNavigation();
   const form = useContext(FormContext);
   return (
@@ -33,7 +29,6 @@ export function DeleteButton({
       icon="delete-outline"
       message={message ?? t('cannotBeUndone')}
       confirmLabel={t('delete')}
-      write={() => api.delete(path)}
       onDone={() => {
         form?.allowLeaving();
         if (onDeleted) onDeleted();

@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useInvalidate } from '../api/queries';
 import { useErrorWords, useProblemWords } from '../api/words';
 import { Button } from '../components/Button';
 import { Confirmation } from '../components/Confirmation';
@@ -31,7 +30,6 @@ interface Props<Values extends FieldValues, Output, Result> {
   onSaved?: (result: Result) => void;
   /** For values that would do lasting harm: asked before they are saved. */
   question?: (values: Output) => Question | null;
-  invalidates?: string[];
   saveLabel?: string;
   actions?: ReactNode;
   children: ReactNode;
@@ -44,14 +42,13 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   onSave,
   onSaved,
   question,
-  invalidates = [],
+
   saveLabel,
   actions,
   children,
 }: Props<Values, Output, Result>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const invalidate = useInvalidate();
   const errorWords = useErrorWords();
   const problemWords = useProblemWords();
   const { errors, isDirty, isSubmitting } = useFormState({
@@ -66,7 +63,6 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   async function save(values: Output): Promise<void> {
     try {
       const result = await onSave(values);
-      invalidate(...invalidates);
       guard.allow();
       if (onSaved) onSaved(result);
       else if (navigation.isFocused()) navigation.goBack();

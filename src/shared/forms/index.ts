@@ -1,5 +1,4 @@
 export { FieldFrame } from '../components/FieldFrame';
-export { changesTo } from './changesTo';
 export { ChoiceField, MultiChoiceField, SwitchField } from './ChoiceFields';
 export { MenuInput } from './ChoiceInputs';
 export { FormScreen } from './FormScreen';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../shared/components';
 import { useCan } from '../../../shared/hooks';
-import { useActiveAlertCount } from '../hooks/useActiveAlertCount';
+import { useActiveAlertCount } from '../api/useActiveAlertCount';
 
 export function AlertBell(): ReactElement | null {
   const { t } = useTranslation('alerts');

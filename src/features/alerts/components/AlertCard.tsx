@@ -9,7 +9,7 @@ import {
   alertTitle,
 } from '../../../../domain/words/alerts';
 import { phrases } from '../../../../domain/words/phrases';
-import { useApiMutation, useErrorWords } from '../../../shared/api';
+import { useErrorWords } from '../../../shared/api';
 import {
   Badge,
   Button,
@@ -22,6 +22,7 @@ import {
 } from '../../../shared/components';
 import { useCan, useLanguage, useSiteTime } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
+import { useAcknowledge } from '../api/alerts';
 import { SEVERITY_LOOK } from '../utils/severityLook';
 
 export const AlertCard = memo(function AlertCardContent({
@@ -33,10 +34,7 @@ export const AlertCard = memo(function AlertCardContent({
   const language = useLanguage();
   const time = useSiteTime();
   const errorWords = useErrorWords();
-  const acknowledge = useApiMutation(
-    api => api.post<Alert>(`/alerts/${alert.id}/ack`),
-    { invalidates: ['alerts'] },
-  );
+  const acknowledge = useAcknowledge(alert.id);
   const look = SEVERITY_LOOK[alert.severity];
   const title = alertTitle(alert, language);
 

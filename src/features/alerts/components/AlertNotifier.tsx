@@ -6,9 +6,9 @@ import {
   alertDetail,
   alertTitle,
 } from '../../../../domain/words/alerts';
-import { useInvalidate } from '../../../shared/api';
 import { useLanguage, useSiteName } from '../../../shared/hooks';
 import { pushGateway } from '../../../shared/platform/pushGateway';
+import { useRefreshAlerts } from '../api/alerts';
 import {
   useNotificationSound,
   useNotifiedSeverities,
@@ -18,14 +18,14 @@ import { useAlertBursts } from '../hooks/useAlertBursts';
 /** Keeps the bell and the list fresh, and shows new alerts as notifications of the device. */
 export function AlertNotifier(): null {
   const navigation = useNavigation();
-  const invalidate = useInvalidate();
+  const refresh = useRefreshAlerts();
   const language = useLanguage();
   const siteName = useSiteName();
   const [severities] = useNotifiedSeverities();
   const [sound] = useNotificationSound();
 
   useAlertBursts(alerts => {
-    invalidate('alerts');
+    refresh();
     const wanted = SEVERITIES_WORST_FIRST.filter(severity =>
       severities.includes(severity),
     );

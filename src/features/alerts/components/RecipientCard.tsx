@@ -9,7 +9,7 @@ import {
 } from '../../../../domain/recipient';
 import { ALERT_WORDS } from '../../../../domain/words/alerts';
 import { phrases } from '../../../../domain/words/phrases';
-import { useApiMutation, useErrorWords } from '../../../shared/api';
+import { useErrorWords } from '../../../shared/api';
 import {
   Button,
   IconRow,
@@ -21,6 +21,7 @@ import {
 import type { Tone } from '../../../shared/constants/theme';
 import { useLanguage, useSiteTime } from '../../../shared/hooks';
 import type { IconName } from '../../../shared/platform/Icon';
+import { useTestMessage } from '../api/recipients';
 
 type Status = Delivery['status'] | 'unused' | 'notConfigured';
 
@@ -44,10 +45,7 @@ export function RecipientCard({
   const time = useSiteTime();
   const errorWords = useErrorWords();
   const { id, address, channel, configured, lastDelivery, waiting } = recipient;
-  const test = useApiMutation(
-    api => api.post<Recipient>(`/recipients/${id}/test`),
-    { invalidates: ['recipients'] },
-  );
+  const test = useTestMessage(id);
 
   const status: Status = configured
     ? (lastDelivery?.status ?? 'unused')

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Alert } from '../../../../domain/alert';
-import { usePagedQuery } from '../../../shared/api';
 import {
   EmptyState,
   IconButton,
@@ -12,6 +10,7 @@ import {
 } from '../../../shared/components';
 import { useCan, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useAlerts } from '../api/alerts';
 import { AlertCard } from '../components/AlertCard';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
@@ -24,9 +23,7 @@ export function AlertsScreen({
 }: ScreenProps<'Alerts'>): ReactElement {
   const { t } = useTranslation('alerts');
   const tab = route.params?.tab === 'archive' ? 'archive' : 'active';
-  const alerts = usePagedQuery<Alert>('/alerts', {
-    archived: tab === 'archive',
-  });
+  const alerts = useAlerts(tab === 'archive');
   const administers = useCan('administer');
   const { permission, ask } = useNotificationPermission();
 

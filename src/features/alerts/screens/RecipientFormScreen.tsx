@@ -9,10 +9,8 @@ import {
 } from '../../../../domain/recipient';
 import { language } from '../../../../domain/vocabulary';
 import { ALERT_WORDS } from '../../../../domain/words/alerts';
-import { useApi } from '../../../shared/api';
 import { DeleteButton } from '../../../shared/components';
 import {
-  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -23,6 +21,11 @@ import {
 } from '../../../shared/forms';
 import { useLanguage } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import {
+  useDeleteRecipient,
+  useRecipientToEdit,
+  useSaveRecipient,
+} from '../api/recipients';
 
 export function RecipientFormScreen({
   route,
@@ -30,8 +33,9 @@ export function RecipientFormScreen({
   const { t } = useTranslation('alerts');
   const id = route.params?.id;
   const title = t(id ? 'form.edit' : 'recipients.add');
+  const record = useRecipientToEdit(id);
   return (
-    <LoadedForm<Recipient> title={title} path={id && `/recipients/${id}`}>
+    <LoadedForm title={title} record={record}>
       {recipient => <RecipientForm title={title} recipient={recipient} />}
     </LoadedForm>
   );
@@ -45,7 +49,8 @@ function RecipientForm({
   recipient: Recipient | undefined;
 }): ReactElement {
   const { t } = useTranslation('alerts');
-  const api = useApi();
+  const save = useSaveRecipient(recipient);
+  const remove = useDeleteRecipient();
   const ownLanguage = useLanguage();
   const form = useZodForm(
     recipientInput,
@@ -61,16 +66,7 @@ function RecipientForm({
   const chosen = useWatch({ control, name: 'channel' });
 
   return (
-    <FormScreen
-      title={title}
-      form={form}
-      invalidates={['recipients']}
-      onSave={values =>
-        recipient
-          ? api.put(`/recipients/${recipient.id}`, changesTo(recipient, values))
-          : api.post('/recipients', values)
-      }
-    >
+    <FormScreen title={title} form={form} onSave={save}>
       <ChoiceField
         control={control}
         name="channel"
@@ -121,8 +117,7 @@ function RecipientForm({
           label={t('form.remove')}
           question={t('form.removeQuestion', { address: recipient.address })}
           message={t('form.removeHint')}
-          path={`/recipients/${recipient.id}`}
-          invalidates={['recipients']}
+          write={() => remove(recipient.id)}
         />
       )}
     </FormScreen>

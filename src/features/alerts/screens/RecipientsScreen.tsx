@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Recipient } from '../../../../domain/recipient';
-import { usePagedQuery } from '../../../shared/api';
 import {
   Button,
   EmptyState,
@@ -10,13 +8,14 @@ import {
 } from '../../../shared/components';
 import { useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useRecipientList } from '../api/recipients';
 import { RecipientCard } from '../components/RecipientCard';
 
 export function RecipientsScreen({
   navigation,
 }: ScreenProps<'Recipients'>): ReactElement {
   const { t } = useTranslation('alerts');
-  const recipients = usePagedQuery<Recipient>('/recipients');
+  const recipients = useRecipientList();
   return (
     <Screen
       title={t('recipients.title')}

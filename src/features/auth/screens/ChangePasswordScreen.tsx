@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { passwordChange } from '../../../../domain/user';
-import { useApi } from '../../../shared/api';
 import { Notice, toast } from '../../../shared/components';
 import { FormScreen, PasswordField, useZodForm } from '../../../shared/forms';
+import { useChangePassword } from '../api/account';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation('auth');
-  const api = useApi();
+  const change = useChangePassword();
   const form = useZodForm(passwordChange, {
     currentPassword: '',
     password: '',
@@ -17,7 +17,7 @@ export function ChangePasswordScreen(): ReactElement {
       title={t('changePassword')}
       form={form}
       onSave={async values => {
-        await api.post('/auth/password', values);
+        await change(values);
         toast(t('passwordChanged'));
       }}
     >

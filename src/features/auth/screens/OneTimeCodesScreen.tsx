@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { codeCheck, passwordCheck } from '../../../../domain/user';
 import type { CodeEnrolment } from '../../../../domain/user';
-import { useApi } from '../../../shared/api';
 import { Notice, Screen, Text, toast } from '../../../shared/components';
 import {
   FormScreen,
@@ -12,8 +11,9 @@ import {
   useZodForm,
 } from '../../../shared/forms';
 import { useSettings } from '../../../shared/hooks';
+import { useBeginCodes, useConfirmCodes, useRemoveCodes } from '../api/account';
 import { EnrolmentCode } from '../components/EnrolmentCode';
-import { useOwnUser } from '../hooks/useOwnUser';
+import { useOwnUser } from '../api/useOwnUser';
 
 export function OneTimeCodesScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -38,14 +38,14 @@ function BeginEnrolment({
   onBegun: (enrolment: CodeEnrolment) => void;
 }): ReactElement {
   const { t } = useTranslation('auth');
-  const api = useApi();
+  const begin = useBeginCodes();
   const form = useZodForm(passwordCheck, { password: '' });
   return (
     <FormScreen
       title={t('codes.title')}
       form={form}
       saveLabel={t('codes.begin')}
-      onSave={values => api.post<CodeEnrolment>('/auth/codes', values)}
+      onSave={begin}
       onSaved={onBegun}
     >
       <Text tone="soft">{t('codes.about')}</Text>
@@ -64,16 +64,15 @@ function ConfirmCode({
   enrolment: CodeEnrolment;
 }): ReactElement {
   const { t } = useTranslation('auth');
-  const api = useApi();
+  const confirm = useConfirmCodes();
   const form = useZodForm(codeCheck, { code: '' });
   return (
     <FormScreen
       title={t('codes.title')}
       form={form}
       saveLabel={t('codes.turnOn')}
-      invalidates={['auth', 'users']}
       onSave={async values => {
-        await api.post('/auth/codes/confirm', values);
+        await confirm(values);
         toast(t('codes.areOn'));
       }}
     >
@@ -92,16 +91,15 @@ function ConfirmCode({
 
 function TurnOff(): ReactElement {
   const { t } = useTranslation('auth');
-  const api = useApi();
+  const remove = useRemoveCodes();
   const form = useZodForm(passwordCheck, { password: '' });
   return (
     <FormScreen
       title={t('codes.title')}
       form={form}
       saveLabel={t('codes.turnOff')}
-      invalidates={['auth', 'users']}
       onSave={async values => {
-        await api.post('/auth/codes/remove', values);
+        await remove(values);
         toast(t('codes.areOff'));
       }}
     >

@@ -23,7 +23,7 @@ import { useInstance, useInstances } from '../../../store/instances';
 import { useSessionState } from '../../../store/session';
 import { EnrolmentCode } from '../components/EnrolmentCode';
 import { SignInFailure } from '../components/SignInFailure';
-import { useSignIn } from '../hooks/useSignIn';
+import { useSignIn } from '../api/useSignIn';
 
 export function SignInScreen({
   route,

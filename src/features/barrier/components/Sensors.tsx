@@ -4,7 +4,7 @@ import type { Barrier } from '../../../../domain/barrier';
 import { MINUTE } from '../../../../domain/time';
 import { useNow, useSiteTime } from '../../../shared/hooks';
 import { useIsLive } from '../../../store/site';
-import { useSensorReadings } from '../hooks/useSensorReadings';
+import { useSensorReadings } from '../api/useSensorReadings';
 import type { Reading } from '../utils/conditions';
 import { ReadingStrip } from './ReadingStrip';
 

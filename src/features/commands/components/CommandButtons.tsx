@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, Row, Text } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks';
 import { useBarrier } from '../../../store/site';
-import { useCommandFlow } from '../hooks/useCommandFlow';
+import { useCommandFlow } from '../api/useCommandFlow';
 import { useCommandGate } from '../hooks/useCommandGate';
 import { TYPE_ICONS } from '../utils/stateLook';
 import { CommandFlow } from './CommandFlow';

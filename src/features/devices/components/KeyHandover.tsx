@@ -1,8 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { hubFileFor } from '../../../../domain/hubFileTemplate';
-import { useApi, useApiMutation } from '../../../shared/api';
 import {
   Button,
   Column,
@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../shared/components';
 import { useLeaveGuard } from '../../../shared/forms';
+import { useSession } from '../../../shared/hooks';
 import { saveText } from '../../../shared/platform/files';
 
 const FILE_NAME = 'site.yaml';
@@ -25,10 +26,14 @@ interface Props {
 /** The backend keeps only a hash of the key, so this is the one time that it can be read. */
 export function KeyHandover({ hubKey, onKept }: Props): ReactElement {
   const { t } = useTranslation('devices');
-  const text = hubFileFor({ backendUrl: useApi().baseUrl, key: hubKey });
-  const file = useApiMutation(() =>
-    saveText({ fileName: FILE_NAME, mimeType: 'application/yaml', text }),
-  );
+  const text = hubFileFor({
+    backendUrl: useSession().instance.baseUrl,
+    key: hubKey,
+  });
+  const file = useMutation({
+    mutationFn: () =>
+      saveText({ fileName: FILE_NAME, mimeType: 'application/yaml', text }),
+  });
   const guard = useLeaveGuard(!file.isSuccess);
   return (
     <Column>

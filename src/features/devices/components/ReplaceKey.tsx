@@ -1,11 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type {
-  Controller,
-  ControllerWithKey,
-} from '../../../../domain/controller';
-import { useApiMutation } from '../../../shared/api';
+import type { Controller } from '../../../../domain/controller';
 import { Button, Confirmation } from '../../../shared/components';
+import { useReplaceKey } from '../api/controllers';
 import { KeyHandover } from './KeyHandover';
 
 export function ReplaceKey({
@@ -15,10 +12,7 @@ export function ReplaceKey({
 }): ReactElement {
   const { t } = useTranslation('devices');
   const [asking, setAsking] = useState(false);
-  const replacement = useApiMutation(
-    api => api.post<ControllerWithKey>(`/controllers/${controller.id}/key`),
-    { invalidates: ['controllers'], onSuccess: () => setAsking(false) },
-  );
+  const replacement = useReplaceKey(controller.id, () => setAsking(false));
   if (replacement.data)
     return (
       <KeyHandover hubKey={replacement.data.key} onKept={replacement.reset} />

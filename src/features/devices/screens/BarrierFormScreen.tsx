@@ -5,10 +5,8 @@ import {
   isEscapeRouteByDefault,
   type Barrier,
 } from '../../../../domain/barrier';
-import { useApi } from '../../../shared/api';
 import { DeleteButton, type Option } from '../../../shared/components';
 import {
-  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -22,11 +20,16 @@ import { useControllers, useSchedules } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { typeWord } from '../../commands';
 import {
+  useBarrierToEdit,
+  useDeleteBarrier,
+  useSaveBarrier,
+} from '../api/barriers';
+import {
   ChannelField,
   PanicField,
   PlaceField,
 } from '../components/BarrierFields';
-import { barrierForm, inputOf, valuesOf } from '../utils/barrierForm';
+import { barrierForm, valuesOf } from '../utils/barrierForm';
 
 interface FormProps {
   title: string;
@@ -40,8 +43,9 @@ function BarrierForm({
   controllerId,
 }: FormProps): ReactElement {
   const { t } = useTranslation('devices');
-  const api = useApi();
   const defaults = valuesOf(barrier, controllerId);
+  const save = useSaveBarrier(barrier, defaults);
+  const remove = useDeleteBarrier();
   const form = useZodForm(barrierForm, defaults);
   const { control } = form;
   const controllers = useControllers();
@@ -72,15 +76,7 @@ function BarrierForm({
       title={title}
       subtitle={barrier?.name}
       form={form}
-      invalidates={['barriers']}
-      onSave={values =>
-        barrier
-          ? api.put(
-              `/barriers/${barrier.id}`,
-              changesTo(inputOf(defaults), inputOf(values)),
-            )
-          : api.post('/barriers', inputOf(values))
-      }
+      onSave={save}
     >
       <TextField control={control} name="name" label={t('name')} />
       <ChoiceField
@@ -131,8 +127,7 @@ function BarrierForm({
           label={t('barrier.delete')}
           question={t('deleteQuestion', { name: barrier.name })}
           message={t('barrier.deleteEffect')}
-          path={`/barriers/${barrier.id}`}
-          invalidates={['groups']}
+          write={() => remove(barrier.id)}
         />
       )}
     </FormScreen>
@@ -145,8 +140,9 @@ export function BarrierFormScreen({
   const { t } = useTranslation('devices');
   const { id, controllerId = '' } = route.params ?? {};
   const title = t(id ? 'barrier.edit' : 'barrier.add');
+  const record = useBarrierToEdit(id);
   return (
-    <LoadedForm<Barrier> title={title} path={id && `/barriers/${id}`}>
+    <LoadedForm title={title} record={record}>
       {barrier => (
         <BarrierForm
           title={title}

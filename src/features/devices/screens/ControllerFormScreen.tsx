@@ -5,7 +5,6 @@ import {
   type Controller,
   type ControllerWithKey,
 } from '../../../../domain/controller';
-import { useApi } from '../../../shared/api';
 import { Screen } from '../../../shared/components';
 import {
   FormScreen,
@@ -14,6 +13,7 @@ import {
   useZodForm,
 } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useControllerToEdit, useSaveController } from '../api/controllers';
 import { KeyHandover } from '../components/KeyHandover';
 
 interface FormProps {
@@ -24,18 +24,13 @@ interface FormProps {
 
 function NameForm({ title, controller, onCreated }: FormProps): ReactElement {
   const { t } = useTranslation('devices');
-  const api = useApi();
+  const save = useSaveController(controller);
   const form = useZodForm(controllerInput, { name: controller?.name ?? '' });
   return (
     <FormScreen
       title={title}
       form={form}
-      invalidates={['controllers']}
-      onSave={values =>
-        controller
-          ? api.put<ControllerWithKey>(`/controllers/${controller.id}`, values)
-          : api.post<ControllerWithKey>('/controllers', values)
-      }
+      onSave={save}
       onSaved={controller ? undefined : onCreated}
     >
       <TextField
@@ -72,8 +67,9 @@ export function ControllerFormScreen({
     );
   }
   const title = t(id ? 'controller.rename' : 'controller.add');
+  const record = useControllerToEdit(id);
   return (
-    <LoadedForm<Controller> title={title} path={id && `/controllers/${id}`}>
+    <LoadedForm title={title} record={record}>
       {controller => (
         <NameForm
           title={title}

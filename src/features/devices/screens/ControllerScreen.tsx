@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Controller } from '../../../../domain/controller';
-import { hasCode, useApiQuery } from '../../../shared/api';
+import { hasCode } from '../../../shared/api';
 import {
   Column,
   DeleteButton,
@@ -16,6 +16,7 @@ import {
 } from '../../../shared/components';
 import { useCan, useSiteTime } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useController, useDeleteController } from '../api/controllers';
 import { ControllerBarriers } from '../components/ControllerBarriers';
 import { ReplaceKey } from '../components/ReplaceKey';
 import { presenceOf } from '../utils/controllerWords';
@@ -54,8 +55,8 @@ export function ControllerScreen({
 }: ScreenProps<'Controller'>): ReactElement {
   const { t } = useTranslation('devices');
   const administers = useCan('administer');
-  const path = `/controllers/${id}`;
-  const query = useApiQuery<Controller>(path);
+  const query = useController(id);
+  const remove = useDeleteController();
   return (
     <Screen
       title={query.data?.name ?? t('controller.title')}
@@ -85,8 +86,7 @@ export function ControllerScreen({
                   label={t('controller.delete')}
                   question={t('deleteQuestion', { name: controller.name })}
                   message={t('controller.deleteEffect')}
-                  path={path}
-                  invalidates={['controllers']}
+                  write={() => remove(id)}
                 />
               </Column>
             )}

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Controller } from '../../../../domain/controller';
-import type { Page } from '../../../../domain/fields';
-import { useApiQuery } from '../../../shared/api';
 import {
   Button,
   EmptyState,
@@ -14,6 +12,7 @@ import {
 import { space } from '../../../shared/constants/theme';
 import { useCan, useSiteName, useSiteTime } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useControllerList } from '../api/controllers';
 import { useControllerBarriers } from '../hooks/useControllerBarriers';
 import { presenceOf } from '../utils/controllerWords';
 
@@ -48,7 +47,7 @@ export function ControllersScreen({
 }: ScreenProps<'Controllers'>): ReactElement {
   const { t } = useTranslation('devices');
   const administers = useCan('administer');
-  const query = useApiQuery<Page<Controller>>('/controllers');
+  const query = useControllerList();
   const add = administers
     ? {
         label: t('controller.add'),

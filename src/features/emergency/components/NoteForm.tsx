@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, useErrorWords } from '../../../shared/api';
+import { useErrorWords } from '../../../shared/api';
 import { Button, Column, Input, toast } from '../../../shared/components';
 import { useCan } from '../../../shared/hooks';
+import { useAddNote } from '../api/emergencies';
 
 export function NoteForm({
   emergencyId,
@@ -12,17 +13,10 @@ export function NoteForm({
   const { t } = useTranslation('emergency');
   const errorWords = useErrorWords();
   const [note, setNote] = useState('');
-  const saving = useApiMutation(
-    (api, text: string) =>
-      api.post(`/emergencies/${emergencyId}/notes`, { note: text }),
-    {
-      invalidates: ['emergencies'],
-      onSuccess() {
-        setNote('');
-        toast(t('noteSaved'));
-      },
-    },
-  );
+  const saving = useAddNote(emergencyId, () => {
+    setNote('');
+    toast(t('noteSaved'));
+  });
   if (!useCan('command')) return null;
 
   const written = note.trim() !== '';

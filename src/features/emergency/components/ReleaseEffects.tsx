@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReleaseEffect } from '../../../../domain/emergency';
-import type { Page } from '../../../../domain/fields';
-import { SECOND } from '../../../../domain/time';
-import { useApiQuery } from '../../../shared/api';
 import { Column, IconText, Loaded } from '../../../shared/components';
+import { useReleaseEffects } from '../api/emergencies';
 import { useNameSummary } from '../hooks/useNameSummary';
 
 const LOOKS = {
@@ -22,11 +19,7 @@ export function ReleaseEffects({
 }): ReactElement {
   const { t } = useTranslation('emergency');
   const summarise = useNameSummary();
-  const query = useApiQuery<Page<ReleaseEffect>>(
-    `/emergencies/${emergencyId}/release-effects`,
-    undefined,
-    { gcTime: 0, refetchInterval: 2 * SECOND },
-  );
+  const query = useReleaseEffects(emergencyId);
 
   return (
     <Loaded query={query}>

@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Page } from '../../../../domain/fields';
-import type { Group } from '../../../../domain/group';
-import { useApiQuery } from '../../../shared/api';
 import {
   DockingSheet,
   IconRow,
@@ -13,6 +10,7 @@ import {
 import { useSiteName } from '../../../shared/hooks';
 import { useBarrierIds } from '../../../store/site';
 import { useCommandGate } from '../../commands';
+import { useLockTargets } from '../api/useLockTargets';
 import type { LockTarget } from '../utils/lockTarget';
 
 export function TargetSheet({
@@ -24,7 +22,7 @@ export function TargetSheet({
 }): ReactElement {
   const { t } = useTranslation('emergency');
   const gate = useCommandGate();
-  const query = useApiQuery<Page<Group>>('/groups');
+  const query = useLockTargets();
   const groups = query.data?.items ?? [];
   const siteName = useSiteName();
   const barrierCount = useBarrierIds().length;

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Emergency } from '../../../../domain/emergency';
 import { emergencyTitle } from '../../../../domain/words/emergencies';
-import { usePagedQuery } from '../../../shared/api';
 import {
   EmptyState,
   PagedList,
@@ -12,16 +10,15 @@ import {
 } from '../../../shared/components';
 import { useLanguage, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useEmergencies } from '../api/emergencies';
 import { RecordSummary, recordTone } from '../components/RecordSummary';
-import { useRecordUpdates } from '../hooks/useRecordUpdates';
 
 export function EmergenciesScreen({
   navigation,
 }: ScreenProps<'Emergencies'>): ReactElement {
   const { t } = useTranslation('emergency');
   const language = useLanguage();
-  const query = usePagedQuery<Emergency>('/emergencies', { limit: 20 });
-  useRecordUpdates();
+  const query = useEmergencies();
 
   return (
     <Screen title={t('list')} subtitle={useSiteName()} scroll={false}>

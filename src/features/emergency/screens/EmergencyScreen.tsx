@@ -2,11 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EmergencyRecord } from '../../../../domain/emergency';
 import { emergencyTitle } from '../../../../domain/words/emergencies';
-import {
-  useApiMutation,
-  useApiQuery,
-  useErrorWords,
-} from '../../../shared/api';
+import { useErrorWords } from '../../../shared/api';
 import {
   Button,
   Loaded,
@@ -18,26 +14,19 @@ import {
 } from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useEmergencyRecord, useSaveReport } from '../api/emergencies';
 import { NoteForm } from '../components/NoteForm';
 import { RecordSummary, recordTone } from '../components/RecordSummary';
 import { StillLocked } from '../components/StillLocked';
 import { Timeline } from '../components/Timeline';
 import { useNameSummary } from '../hooks/useNameSummary';
-import { useRecordUpdates } from '../hooks/useRecordUpdates';
 import { showLock } from '../utils/sheetStore';
 
 function Record({ record }: { record: EmergencyRecord }): ReactElement {
   const { t } = useTranslation('emergency');
-  const lang = useLanguage();
   const errorWords = useErrorWords();
   const summarise = useNameSummary();
-  const report = useApiMutation(api =>
-    api.save(
-      `/emergencies/${record.id}/report`,
-      { lang },
-      { fileName: 'emergency-lock.pdf', mimeType: 'application/pdf' },
-    ),
-  );
+  const report = useSaveReport(record.id);
   const unsecured = record.members.filter(
     member => member.securedAtRelease === false,
   );
@@ -87,8 +76,7 @@ export function EmergencyScreen({
 }: ScreenProps<'Emergency'>): ReactElement {
   const { t } = useTranslation('emergency');
   const language = useLanguage();
-  const query = useApiQuery<EmergencyRecord>(`/emergencies/${route.params.id}`);
-  useRecordUpdates();
+  const query = useEmergencyRecord(route.params.id);
   return (
     <Screen
       title={query.data ? emergencyTitle(query.data, language) : t('lock')}

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupInput, type Group } from '../../../../domain/group';
-import { useApi } from '../../../shared/api';
 import { DeleteButton } from '../../../shared/components';
 import {
-  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -15,6 +13,7 @@ import {
 } from '../../../shared/forms';
 import { useBarrierOptions, useSchedules } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useDeleteGroup, useGroupToEdit, useSaveGroup } from '../api/groups';
 
 function GroupForm({
   title,
@@ -26,7 +25,8 @@ function GroupForm({
   onDeleted(): void;
 }): ReactElement {
   const { t } = useTranslation('groups');
-  const api = useApi();
+  const save = useSaveGroup(group);
+  const remove = useDeleteGroup();
   const barriers = useBarrierOptions();
   const schedules = useSchedules().map(({ id, name }) => ({
     value: id,
@@ -39,16 +39,7 @@ function GroupForm({
   const { control } = form;
 
   return (
-    <FormScreen
-      title={title}
-      form={form}
-      invalidates={['groups']}
-      onSave={values =>
-        group
-          ? api.put(`/groups/${group.id}`, changesTo(group, values))
-          : api.post('/groups', values)
-      }
-    >
+    <FormScreen title={title} form={form} onSave={save}>
       <TextField control={control} name="name" label={t('name')} />
       <MultiChoiceField
         control={control}
@@ -71,8 +62,7 @@ function GroupForm({
           label={t('deleteGroup')}
           question={t('deleteQuestion', { name: group.name })}
           message={t('deleteText')}
-          path={`/groups/${group.id}`}
-          invalidates={['groups']}
+          write={() => remove(group.id)}
           onDeleted={onDeleted}
         />
       )}
@@ -87,8 +77,9 @@ export function GroupFormScreen({
   const { t } = useTranslation('groups');
   const id = route.params?.id;
   const title = t(id ? 'editTitle' : 'add');
+  const record = useGroupToEdit(id);
   return (
-    <LoadedForm<Group> title={title} path={id && `/groups/${id}`}>
+    <LoadedForm title={title} record={record}>
       {group => (
         <GroupForm
           title={title}

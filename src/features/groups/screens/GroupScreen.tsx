@@ -1,8 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Page } from '../../../../domain/fields';
 import type { Group } from '../../../../domain/group';
-import { useApiQuery } from '../../../shared/api';
 import {
   EmptyState,
   IconButton,
@@ -17,6 +15,7 @@ import { useBarrierIds } from '../../../store/site';
 import { CommandButtons } from '../../commands';
 import { EmergencyLockAction } from '../../emergency';
 import { GroupModeRows } from '../../modes';
+import { useGroupList } from '../api/groups';
 import { MemberRow } from '../components/MemberRow';
 import { useGroupSummary } from '../hooks/useGroupSummary';
 
@@ -26,7 +25,7 @@ export function GroupScreen({
 }: ScreenProps<'Group'>): ReactElement {
   const { t } = useTranslation('groups');
   const { id } = route.params;
-  const query = useApiQuery<Page<Group>>('/groups');
+  const query = useGroupList();
   const group = query.data?.items.find(each => each.id === id);
   const summarise = useGroupSummary();
   const idsByName = useBarrierIds();

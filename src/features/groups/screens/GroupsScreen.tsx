@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Page } from '../../../../domain/fields';
 import type { Group } from '../../../../domain/group';
-import { useApiQuery } from '../../../shared/api';
 import {
   EmptyState,
   IconButton,
@@ -11,13 +9,14 @@ import {
 } from '../../../shared/components';
 import { useCan, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useGroupList } from '../api/groups';
 import { GroupRow } from '../components/GroupRow';
 
 export function GroupsScreen({
   navigation,
 }: ScreenProps<'Groups'>): ReactElement {
   const { t } = useTranslation('groups');
-  const query = useApiQuery<Page<Group>>('/groups');
+  const query = useGroupList();
   const add = useCan('administer')
     ? { label: t('add'), onPress: () => navigation.navigate('GroupForm', {}) }
     : undefined;

@@ -1,22 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type ActivityEntry,
-  activityKindsFor,
-} from '../../../../domain/activity';
-import { SECOND } from '../../../../domain/time';
-import { usePagedQuery } from '../../../shared/api';
+import { activityKindsFor } from '../../../../domain/activity';
 import { ChipRow, EmptyState, FilterChip } from '../../../shared/components';
 import { useSession } from '../../../shared/hooks';
+import { useActivity } from '../api/history';
 import { type HistoryFilter, isFiltered } from '../hooks/useHistoryFilter';
 import { useNamesById } from '../hooks/useNamesById';
 import { ActivityCard } from './ActivityCard';
 import { DayList } from './DayList';
 import { BarrierChip } from './PlaceChips';
 import { RangeChip } from './RangeChip';
-
-/** The live link does not carry the log. */
-const REFRESH_MS = 5 * SECOND;
 
 export function ActivityTab({
   activity: filter,
@@ -25,11 +18,7 @@ export function ActivityTab({
 }: HistoryFilter): ReactElement {
   const { t } = useTranslation('history');
   const [scrolledAway, setScrolledAway] = useState(false);
-  const query = usePagedQuery<ActivityEntry>('/activity', filter, {
-    refetchInterval: !scrolledAway && REFRESH_MS,
-    // A link that returns must not move the rows under the reader.
-    staleTime: 'static',
-  });
+  const query = useActivity(filter, !scrolledAway);
   const kinds = activityKindsFor(useSession().user.role).map(value => ({
     value,
     label: t(`activity.kind.${value}`),

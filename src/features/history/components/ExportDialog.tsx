@@ -1,15 +1,12 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  MEDIA_TYPES,
-  type ExportFormat,
-} from '../../../../domain/exportFormat';
+import { type ExportFormat } from '../../../../domain/exportFormat';
 import {
   MAX_PDF_MOVEMENTS,
   type MovementFilter,
 } from '../../../../domain/movement';
 import { DAY } from '../../../../domain/time';
-import { useApiMutation, useErrorWords } from '../../../shared/api';
+import { useErrorWords } from '../../../shared/api';
 import {
   Button,
   Dialog,
@@ -20,6 +17,7 @@ import {
 } from '../../../shared/components';
 import { useLanguage, useSettings, useSiteTime } from '../../../shared/hooks';
 import { serverNow } from '../../../store/site';
+import { useExportMovements } from '../api/history';
 import { useRangeLabel } from '../hooks/useRangeLabel';
 
 const FORMATS = [
@@ -44,17 +42,12 @@ export function ExportDialog({
   );
   const [format, setFormat] = useState<ExportFormat>('csv');
   const [bytes, setBytes] = useState(0);
-  const saving = useApiMutation(api =>
-    api.save(
-      '/movements/export',
-      { ...filter, format, lang },
-      {
-        fileName: `movements-kept-since-${keptSince}.${format}`,
-        mimeType: MEDIA_TYPES[format],
-        onProgress: setBytes,
-      },
-    ),
-  );
+  const saving = useExportMovements({
+    filter,
+    format,
+    keptSince,
+    onProgress: setBytes,
+  });
   const hidden = useRef(false);
 
   function start(): void {

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorWords } from '../../../shared/api';
 import { LoadingState, Notice, Text } from '../../../shared/components';
-import { useMovements } from '../hooks/useMovements';
+import { useMovements } from '../api/useMovements';
 import { MovementCard } from './MovementCard';
 import { WhySheet } from './WhySheet';
 

@@ -5,7 +5,7 @@ import { EmptyState, SearchInput, Text } from '../../../shared/components';
 import { space, WIDE_FROM } from '../../../shared/constants/theme';
 import { useSiteTime } from '../../../shared/hooks';
 import { type HistoryFilter, isFiltered } from '../hooks/useHistoryFilter';
-import { useMovements } from '../hooks/useMovements';
+import { useMovements } from '../api/useMovements';
 import { DayList } from './DayList';
 import { MovementCard } from './MovementCard';
 import { MovementFilters } from './MovementFilters';

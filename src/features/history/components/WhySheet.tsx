@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { MovementDetail } from '../../../../domain/movement';
 import { SECOND } from '../../../../domain/time';
 import { phrases } from '../../../../domain/words/phrases';
-import { useApiQuery } from '../../../shared/api';
 import { DockingSheet, IconText, Loaded } from '../../../shared/components';
-import { useLiveMessage, useSiteTime } from '../../../shared/hooks';
+import { useSiteTime } from '../../../shared/hooks';
+import { useMovement } from '../api/history';
 import { useMovementWords } from '../hooks/useMovementWords';
 import { CheckList } from './CheckList';
 import { HolderLink } from './HolderLink';
@@ -37,10 +37,7 @@ function Why({
   const { t } = useTranslation('history');
   const words = useMovementWords();
   const time = useSiteTime();
-  const query = useApiQuery<MovementDetail>(`/movements/${id}`);
-  useLiveMessage('movement', message => {
-    if (message.movement.id === id) void query.refetch();
-  });
+  const query = useMovement(id);
   const movement = query.data;
 
   function headOf(shown: MovementDetail): { title: string; subtitle: string } {

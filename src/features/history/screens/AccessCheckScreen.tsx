@@ -1,13 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  type AccessAnswer,
-  type AccessQuestion,
-  accessQuestion,
-} from '../../../../domain/movement';
+import { accessQuestion } from '../../../../domain/movement';
 import { VEHICLE_CLASSES } from '../../../../domain/vocabulary';
-import { useApiMutation, useErrorWords } from '../../../shared/api';
+import { useErrorWords } from '../../../shared/api';
 import { Button, Notice, Screen, Text } from '../../../shared/components';
 import {
   ChoiceField,
@@ -17,6 +13,7 @@ import {
 } from '../../../shared/forms';
 import { useBarrierOptions, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useAccessCheck } from '../api/history';
 import { AnswerSheet } from '../components/AnswerSheet';
 import { useMovementWords } from '../hooks/useMovementWords';
 
@@ -41,9 +38,7 @@ export function AccessCheckScreen({
     if (method === 'vehicle_ai') setValue('value', '');
   }, [method, seesClass, setValue]);
 
-  const asking = useApiMutation((api, question: AccessQuestion) =>
-    api.post<AccessAnswer>('/permissions/check', question),
-  );
+  const asking = useAccessCheck();
   const ask = (): void =>
     void handleSubmit(question => asking.mutate(question))();
 

@@ -19,7 +19,7 @@ import {
   INSTANCE_ICONS,
   shortAddress,
 } from '../../../shared/utils/instanceLook';
-import { useReachability } from '../hooks/useReachability';
+import { useReachability } from '../api/useReachability';
 
 const LOOKS = {
   checking: { tone: 'faint', icon: 'timer-sand' },

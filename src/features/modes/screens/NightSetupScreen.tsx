@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Barrier } from '../../../../domain/barrier';
 import { nightSetup } from '../../../../domain/night';
-import { useApi } from '../../../shared/api';
 import {
   Column,
   Notice,
@@ -18,6 +17,7 @@ import {
 } from '../../../shared/forms';
 import { useGroups } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useSaveNight } from '../api/setup';
 import { NightEdgeFields } from '../components/NightEdgeFields';
 import { NightPreview } from '../components/NightPreview';
 import { WithBarrier } from '../components/WithBarrier';
@@ -30,7 +30,7 @@ interface Props {
 
 function NightSetupForm({ barrier, groupId }: Props): ReactElement {
   const { t } = useTranslation('modes');
-  const api = useApi();
+  const save = useSaveNight(barrier);
   const form = useZodForm(nightForm, { groupId, night: barrier.night });
   const { control } = form;
   const [night, chosenId] = useWatch({ control, name: ['night', 'groupId'] });
@@ -56,11 +56,7 @@ function NightSetupForm({ barrier, groupId }: Props): ReactElement {
       title={t('nightSetup.title')}
       subtitle={group?.name ?? barrier.name}
       form={form}
-      onSave={values =>
-        values.groupId
-          ? api.put('/night', values)
-          : api.put(`/barriers/${barrier.id}`, { night: values.night })
-      }
+      onSave={save}
     >
       <Segments
         label={t('nightSetup.switched')}

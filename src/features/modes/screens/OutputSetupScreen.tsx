@@ -3,7 +3,6 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Barrier } from '../../../../domain/barrier';
 import { outputSetup } from '../../../../domain/outputs';
-import { useApi } from '../../../shared/api';
 import {
   Button,
   Column,
@@ -14,13 +13,14 @@ import {
 import { FormScreen, useZodForm } from '../../../shared/forms';
 import { useControllers } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useSaveOutputs } from '../api/setup';
 import { OutputFields } from '../components/OutputFields';
 import { WithBarrier } from '../components/WithBarrier';
 import { outputsForm } from '../utils/forms';
 
 function OutputSetupForm({ barrier }: { barrier: Barrier }): ReactElement {
   const { t } = useTranslation('modes');
-  const api = useApi();
+  const save = useSaveOutputs(barrier);
   const form = useZodForm(outputsForm, {
     outputs: barrier.outputs.map(output => outputSetup.parse(output)),
   });
@@ -44,7 +44,7 @@ function OutputSetupForm({ barrier }: { barrier: Barrier }): ReactElement {
       title={t('outputSetup.title')}
       subtitle={barrier.name}
       form={form}
-      onSave={values => api.put(`/barriers/${barrier.id}`, values)}
+      onSave={save}
     >
       {fields.map(({ id, name }, index) => (
         <OutputFields

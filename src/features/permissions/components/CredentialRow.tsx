@@ -2,9 +2,9 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Credential, Permission } from '../../../../domain/permission';
-import { useApi } from '../../../shared/api';
 import { ConfirmedButton, IconRow } from '../../../shared/components';
 import { useCan } from '../../../shared/hooks';
+import { useSetCredentialRevoked } from '../api/permissions';
 import { usePermissionWords } from '../hooks/usePermissionWords';
 import { METHOD_ICONS } from '../utils/looks';
 import { QrDialog } from './QrDialog';
@@ -16,7 +16,7 @@ interface Props {
 
 export function CredentialRow({ permission, credential }: Props): ReactElement {
   const { t } = useTranslation('permissions');
-  const api = useApi();
+  const setRevoked = useSetCredentialRevoked(permission.id);
   const administers = useCan('administer');
   const name = usePermissionWords().credential(credential);
   const [showingQr, setShowingQr] = useState(false);
@@ -24,19 +24,6 @@ export function CredentialRow({ permission, credential }: Props): ReactElement {
   const qrValue = method === 'qr' && !revoked ? credential.value : null;
   const kind = t(`method.${method}`);
   const verb = revoked ? 'restore' : 'revoke';
-
-  async function toggle(): Promise<void> {
-    const path = `/permissions/${permission.id}`;
-    // The list is saved whole, so it must not be an old one.
-    const { credentials } = await api.get<Permission>(path);
-    await api.put(path, {
-      credentials: credentials.map(each => ({
-        id: each.id,
-        method: each.method,
-        revoked: each.id === credential.id ? !revoked : undefined,
-      })),
-    });
-  }
 
   function detail(): string | null {
     if (revoked) return t('status.revoked');
@@ -63,8 +50,7 @@ export function CredentialRow({ permission, credential }: Props): ReactElement {
               question={t(`${verb}.credentialQuestion`, { name })}
               message={t(`${verb}.credentialMessage`)}
               confirmLabel={t(`${verb}.label`)}
-              write={toggle}
-              invalidates={['permissions']}
+              write={() => setRevoked(credential.id, !revoked)}
             />
           ) : undefined
         }

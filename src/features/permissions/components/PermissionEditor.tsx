@@ -10,11 +10,10 @@ import type {
   PermissionInput,
 } from '../../../../domain/permission';
 import { VEHICLE_CLASSES } from '../../../../domain/vocabulary';
-import { hasCode, useApi } from '../../../shared/api';
+import { hasCode } from '../../../shared/api';
 import type { ApiError } from '../../../shared/api';
 import { Notice, SectionLabel, toast } from '../../../shared/components';
 import {
-  changesTo,
   ChoiceField,
   FormScreen,
   MissingChoices,
@@ -25,6 +24,7 @@ import {
   WeeklyWindowsField,
 } from '../../../shared/forms';
 import { serverNow } from '../../../store/site';
+import { useSavePermission } from '../api/permissions';
 import { usePermissionWords } from '../hooks/usePermissionWords';
 import { useTargetOptions } from '../hooks/useTargetOptions';
 import { newValues, valuesOf } from '../utils/formValues';
@@ -41,10 +41,10 @@ interface Props {
 export function PermissionEditor({ saved, seen }: Props): ReactElement {
   const { t } = useTranslation('permissions');
   const navigation = useNavigation();
-  const api = useApi();
   const [defaults] = useState(() =>
     saved ? valuesOf(saved) : newValues(serverNow(), seen),
   );
+  const write = useSavePermission(saved, defaults);
   const form = useZodForm(permissionInput, defaults);
   const [duplicate, setDuplicate] = useState<ApiError | null>(null);
   const [generated, setGenerated] = useState<{
@@ -55,12 +55,7 @@ export function PermissionEditor({ saved, seen }: Props): ReactElement {
 
   async function save(values: PermissionInput): Promise<Permission> {
     try {
-      return await (saved
-        ? api.put<Permission>(
-            `/permissions/${saved.id}`,
-            changesTo(defaults, values),
-          )
-        : api.post<Permission>('/permissions', values));
+      return await write(values);
     } catch (error) {
       setDuplicate(hasCode(error, 'credential_in_use') ? error : null);
       throw error;
@@ -82,7 +77,6 @@ export function PermissionEditor({ saved, seen }: Props): ReactElement {
       title={t(saved ? 'editPermission' : 'addPermission')}
       subtitle={saved?.holderName}
       form={form}
-      invalidates={['permissions']}
       onSave={save}
       onSaved={finish}
     >

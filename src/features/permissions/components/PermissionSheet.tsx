@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Permission } from '../../../../domain/permission';
-import { hasCode, useApi, useApiQuery } from '../../../shared/api';
+import { hasCode } from '../../../shared/api';
 import {
   Badge,
   Button,
@@ -14,6 +14,7 @@ import {
 } from '../../../shared/components';
 import { patternInWords, patternsOf } from '../../../shared/forms';
 import { useCan, useSiteTime } from '../../../shared/hooks';
+import { usePermission, useSetRevoked } from '../api/permissions';
 import { usePermissionWords } from '../hooks/usePermissionWords';
 import { useTargetOptions } from '../hooks/useTargetOptions';
 import { STATUS_TONES } from '../utils/looks';
@@ -32,9 +33,7 @@ export function PermissionSheet({ listed, onClose }: Props): ReactElement {
   const { weekday } = useSiteTime();
   const targetOptions = useTargetOptions();
   const administers = useCan('administer');
-  const { data: permission = listed, error } = useApiQuery<Permission>(
-    `/permissions/${listed.id}`,
-  );
+  const { data: permission = listed, error } = usePermission(listed.id);
   const { id, holderName, holderKind, status, vehicleClass } = permission;
 
   const targets = targetOptions
@@ -121,7 +120,7 @@ function RevokeButton({
   permission: Permission;
 }): ReactElement {
   const { t } = useTranslation('permissions');
-  const api = useApi();
+  const setRevoked = useSetRevoked(id);
   const verb = revoked ? 'restore' : 'revoke';
   return (
     <ConfirmedButton
@@ -133,8 +132,7 @@ function RevokeButton({
       question={t(`${verb}.question`, { name: holderName })}
       message={t(`${verb}.message`)}
       confirmLabel={t(`${verb}.label`)}
-      write={() => api.put(`/permissions/${id}`, { revoked: !revoked })}
-      invalidates={['permissions']}
+      write={() => setRevoked(!revoked)}
     />
   );
 }

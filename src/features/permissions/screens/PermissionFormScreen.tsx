@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Movement } from '../../../../domain/movement';
-import type { Permission } from '../../../../domain/permission';
 import { LoadedForm } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { usePermissionToEdit, useSeenMovement } from '../api/permissions';
 import { PermissionEditor } from '../components/PermissionEditor';
 
 export function PermissionFormScreen({
@@ -11,20 +10,14 @@ export function PermissionFormScreen({
 }: ScreenProps<'PermissionForm'>): ReactElement {
   const { t } = useTranslation('permissions');
   const { id, movementId } = route.params ?? {};
+  const record = usePermissionToEdit(id);
+  const movement = useSeenMovement(id ? undefined : movementId);
   return id ? (
-    <LoadedForm<Permission>
-      key={id}
-      title={t('editPermission')}
-      path={`/permissions/${id}`}
-    >
+    <LoadedForm key={id} title={t('editPermission')} record={record}>
       {saved => <PermissionEditor saved={saved} />}
     </LoadedForm>
   ) : (
-    <LoadedForm<Movement>
-      key={movementId}
-      title={t('addPermission')}
-      path={movementId && `/movements/${movementId}`}
-    >
+    <LoadedForm key={movementId} title={t('addPermission')} record={movement}>
       {seen => <PermissionEditor seen={seen} />}
     </LoadedForm>
   );

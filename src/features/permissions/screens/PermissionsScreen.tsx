@@ -1,9 +1,7 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Permission } from '../../../../domain/permission';
-import { usePagedQuery } from '../../../shared/api';
 import {
   Button,
   EmptyState,
@@ -13,6 +11,7 @@ import {
 } from '../../../shared/components';
 import { useCan, useDebounced, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { usePermissions } from '../api/permissions';
 import { PermissionCard } from '../components/PermissionCard';
 import { PermissionSheet } from '../components/PermissionSheet';
 
@@ -24,11 +23,7 @@ export function PermissionsScreen({
   const [search, setSearch] = useState('');
   const [opened, setOpened] = useState<Permission | null>(null);
   const q = useDebounced(search.trim()) || undefined;
-  const permissions = usePagedQuery<Permission>(
-    '/permissions',
-    { q },
-    { placeholderData: keepPreviousData },
-  );
+  const permissions = usePermissions(q);
 
   return (
     <Screen

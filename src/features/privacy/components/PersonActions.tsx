@@ -1,15 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CHANGED_BY_ERASURE } from '../../../../domain/liveMessages';
-import type {
-  PersonExport,
-  PersonPreview,
-  PersonQuery,
-} from '../../../../domain/privacy';
-import { useApiMutation, useErrorWords } from '../../../shared/api';
+import type { PersonPreview, PersonQuery } from '../../../../domain/privacy';
+import { useErrorWords } from '../../../shared/api';
 import { Button, Confirmation, Notice, Row } from '../../../shared/components';
-import { useSiteTime } from '../../../shared/hooks';
-import { saveText } from '../../../shared/platform/files';
+import { useErasePerson, useExportPerson } from '../api/privacy';
 
 interface Props {
   query: PersonQuery;
@@ -26,22 +20,10 @@ export function PersonActions({
   onErased,
 }: Props): ReactElement {
   const { t } = useTranslation('privacy');
-  const time = useSiteTime();
   const errorWords = useErrorWords();
   const [confirming, setConfirming] = useState(false);
-  const save = useApiMutation(async api => {
-    const data = await api.post<PersonExport>('/privacy/export', query);
-    const fileName = `personal-data-${time.day(data.exportedAt)}.json`;
-    await saveText({
-      fileName,
-      mimeType: 'application/json',
-      text: JSON.stringify(data, null, 2),
-    });
-  });
-  const erase = useApiMutation(api => api.post('/privacy/erase', query), {
-    invalidates: ['permissions', ...CHANGED_BY_ERASURE],
-    onSuccess: onErased,
-  });
+  const save = useExportPerson(query);
+  const erase = useErasePerson(query, onErased);
 
   const permissions = held.permissions.filter(each => each.included);
   const disabled =

@@ -1,8 +1,6 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PersonPreview, PersonQuery } from '../../../../domain/privacy';
-import { useApi } from '../../../shared/api';
 import {
   IconRow,
   Loaded,
@@ -12,6 +10,7 @@ import {
   Toggle,
 } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
+import { usePersonPreview } from '../api/privacy';
 import { PersonActions } from './PersonActions';
 import { UnsureNotes } from './UnsureNotes';
 
@@ -23,16 +22,11 @@ export function PersonRecords({
   onErased: () => void;
 }): ReactElement {
   const { t } = useTranslation('privacy');
-  const api = useApi();
   const time = useSiteTime();
   const [except, setExcept] = useState<string[]>([]);
   const [confirmedNotes, setConfirmedNotes] = useState<string[]>([]);
   const query = { ...search, except, confirmedNotes };
-  const preview = useQuery({
-    queryKey: ['privacy', 'preview', query],
-    queryFn: () => api.post<PersonPreview>('/privacy/preview', query),
-    placeholderData: keepPreviousData,
-  });
+  const preview = usePersonPreview(query);
   const date = (instant: string | null): string | null =>
     instant && time.calendarDate(time.day(instant));
 

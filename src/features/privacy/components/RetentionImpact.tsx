@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  recordKind,
-  type RetentionImpact as Impact,
-} from '../../../../domain/privacy';
-import { useApiQuery } from '../../../shared/api';
+import { recordKind } from '../../../../domain/privacy';
 import { Notice } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
+import { useRetentionImpact } from '../api/privacy';
 
 /** Says how much a retention of `days` would delete. */
 export function RetentionImpact({ days }: { days: number }): ReactElement {
   const { t } = useTranslation('privacy');
   const time = useSiteTime();
-  const { data, isError, refetch } = useApiQuery<Impact>('/privacy/retention', {
-    days,
-  });
+  const { data, isError, refetch } = useRetentionImpact(days);
 
   if (isError)
     return (

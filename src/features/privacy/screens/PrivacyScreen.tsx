@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PersonQuery } from '../../../../domain/privacy';
-import { useInvalidate } from '../../../shared/api';
 import {
   Column,
   IconRow,
@@ -12,6 +11,7 @@ import {
 } from '../../../shared/components';
 import { useSettings, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useRefreshPreview } from '../api/privacy';
 import { PersonRecords } from '../components/PersonRecords';
 import { PersonSearch } from '../components/PersonSearch';
 
@@ -20,11 +20,11 @@ export function PrivacyScreen({
 }: ScreenProps<'Privacy'>): ReactElement {
   const { t } = useTranslation('privacy');
   const settings = useSettings();
-  const invalidate = useInvalidate();
+  const refresh = useRefreshPreview();
   const [search, setSearch] = useState<PersonQuery | 'erased'>();
 
   function find(query: PersonQuery): void {
-    invalidate('privacy');
+    refresh();
     setSearch(query);
   }
 

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scheduleInput, type Schedule } from '../../../../domain/schedule';
-import type { Settings } from '../../../../domain/settings';
-import { useApi } from '../../../shared/api';
 import { DeleteButton } from '../../../shared/components';
 import {
-  changesTo,
   FormScreen,
   LoadedForm,
   TextField,
@@ -14,6 +11,12 @@ import {
   WeeklyWindowsField,
 } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import {
+  useDeleteSchedule,
+  useScheduleToEdit,
+  useSaveSchedule,
+  useScheduleDefaults,
+} from '../api/schedules';
 import { ExceptionsField } from '../components/ExceptionsField';
 import { modeOptions } from '../utils/modes';
 
@@ -26,23 +29,15 @@ interface Props {
 
 function ScheduleForm({ title, schedule, timezone }: Props): ReactElement {
   const { t } = useTranslation('schedules');
-  const api = useApi();
+  const save = useSaveSchedule(schedule);
+  const remove = useDeleteSchedule();
   const form = useZodForm(
     scheduleInput,
     schedule ?? { name: '', timezone, windows: [], exceptions: [] },
   );
   const { control } = form;
   return (
-    <FormScreen
-      title={title}
-      form={form}
-      invalidates={['schedules']}
-      onSave={values =>
-        schedule
-          ? api.put(`/schedules/${schedule.id}`, changesTo(schedule, values))
-          : api.post('/schedules', values)
-      }
-    >
+    <FormScreen title={title} form={form} onSave={save}>
       <TextField control={control} name="name" label={t('common:name')} />
       <WeeklyWindowsField
         control={control}
@@ -58,8 +53,7 @@ function ScheduleForm({ title, schedule, timezone }: Props): ReactElement {
         <DeleteButton
           label={t('delete')}
           question={t('deleteQuestion', { name: schedule.name })}
-          path={`/schedules/${schedule.id}`}
-          invalidates={['schedules']}
+          write={() => remove(schedule.id)}
         />
       )}
     </FormScreen>
@@ -72,12 +66,14 @@ export function ScheduleFormScreen({
   const { t } = useTranslation('schedules');
   const id = route.params?.id;
   const title = t(id ? 'edit' : 'new');
+  const record = useScheduleToEdit(id);
+  const defaults = useScheduleDefaults(!id);
   return id ? (
-    <LoadedForm<Schedule> title={title} path={`/schedules/${id}`}>
+    <LoadedForm title={title} record={record}>
       {schedule => <ScheduleForm title={title} schedule={schedule} />}
     </LoadedForm>
   ) : (
-    <LoadedForm<Settings> title={title} path="/settings">
+    <LoadedForm title={title} record={defaults}>
       {settings => <ScheduleForm title={title} timezone={settings?.timezone} />}
     </LoadedForm>
   );

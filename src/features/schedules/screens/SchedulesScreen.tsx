@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Page } from '../../../../domain/fields';
-import type { Schedule } from '../../../../domain/schedule';
-import { useApiQuery } from '../../../shared/api';
 import { Button, EmptyState, Loaded, Screen } from '../../../shared/components';
 import { useCan, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useScheduleList } from '../api/schedules';
 import { ScheduleCard } from '../components/ScheduleCard';
 
 export function SchedulesScreen({
@@ -14,7 +12,7 @@ export function SchedulesScreen({
   const { t } = useTranslation('schedules');
   const isAdmin = useCan('administer');
   const siteName = useSiteName();
-  const query = useApiQuery<Page<Schedule>>('/schedules');
+  const query = useScheduleList();
   const add = {
     label: t('new'),
     onPress: () => navigation.navigate('ScheduleForm'),

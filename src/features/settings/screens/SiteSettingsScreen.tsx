@@ -1,13 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { settingsInput } from '../../../../domain/settings';
 import type { Settings } from '../../../../domain/settings';
-import { keyOf, useApi } from '../../../shared/api';
 import { Notice } from '../../../shared/components';
 import {
-  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -19,12 +16,14 @@ import {
 } from '../../../shared/forms';
 import { useLanguage, useSession } from '../../../shared/hooks';
 import { RetentionImpact } from '../../privacy';
+import { useSaveSettings, useSettingsToEdit } from '../api/settings';
 import { countryOptions } from '../utils/countries';
 
 export function SiteSettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
+  const record = useSettingsToEdit();
   return (
-    <LoadedForm<Settings> title={t('site.title')} path="/settings">
+    <LoadedForm title={t('site.title')} record={record}>
       {settings => settings && <SiteForm settings={settings} />}
     </LoadedForm>
   );
@@ -32,8 +31,7 @@ export function SiteSettingsScreen(): ReactElement {
 
 function SiteForm({ settings }: { settings: Settings }): ReactElement {
   const { t } = useTranslation('settings');
-  const api = useApi();
-  const queryClient = useQueryClient();
+  const save = useSaveSettings(settings);
   const { instance } = useSession();
   const form = useZodForm(
     settingsInput,
@@ -56,15 +54,7 @@ function SiteForm({ settings }: { settings: Settings }): ReactElement {
             }
           : null
       }
-      onSave={async values => {
-        queryClient.setQueryData(
-          keyOf('/settings'),
-          await api.put<Settings>(
-            '/settings',
-            settings.setUp ? changesTo(settings, values) : values,
-          ),
-        );
-      }}
+      onSave={save}
     >
       {!settings.setUp && <Notice tone="glow">{t('site.first')}</Notice>}
       <TextField

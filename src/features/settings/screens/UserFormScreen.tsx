@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { role } from '../../../../domain/roles';
 import { displayName, newPassword, userInput } from '../../../../domain/user';
-import type { User } from '../../../../domain/user';
-import { useApi } from '../../../shared/api';
+import type { User, UserChanges } from '../../../../domain/user';
 import { ConfirmedButton, DeleteButton } from '../../../shared/components';
 import {
-  changesTo,
   ChoiceField,
   FormScreen,
   LoadedForm,
@@ -18,6 +17,12 @@ import {
 } from '../../../shared/forms';
 import { useSession } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import {
+  useDeleteUser,
+  useResetCodes,
+  useSaveUser,
+  useUserToEdit,
+} from '../api/users';
 
 /** An empty password leaves the present one. */
 const userEdit = userInput.extend({
@@ -29,8 +34,9 @@ export function UserFormScreen({
 }: ScreenProps<'UserForm'>): ReactElement {
   const { t } = useTranslation('settings');
   const id = route.params?.id;
+  const record = useUserToEdit(id);
   return (
-    <LoadedForm<User> title={t('users.edit')} path={id && `/users/${id}`}>
+    <LoadedForm title={t('users.edit')} record={record}>
       {user => <UserForm user={user} />}
     </LoadedForm>
   );
@@ -38,29 +44,28 @@ export function UserFormScreen({
 
 function UserForm({ user }: { user: User | undefined }): ReactElement {
   const { t } = useTranslation('settings');
-  const api = useApi();
+  const save = useSaveUser(user);
+  const remove = useDeleteUser();
+  const resetCodes = useResetCodes();
   const isSelf = useSession().user.id === user?.id;
+  const schema: z.ZodType<UserChanges, z.input<typeof userEdit>> = user
+    ? userEdit
+    : userInput;
   const form = useZodForm(
-    (user ? userEdit : userInput) as typeof userEdit,
+    schema,
     user
       ? { ...user, password: null }
       : { email: '', name: '', password: '', role: 'viewer', active: true },
   );
   const [hasCodes, setHasCodes] = useState(user?.hasOneTimeCodes);
   const { control } = form;
-  const path = `/users/${user?.id}`;
 
   return (
     <FormScreen
       title={t(user ? 'users.edit' : 'users.add')}
       subtitle={user && displayName(user)}
       form={form}
-      invalidates={['users', 'auth']}
-      onSave={values =>
-        user
-          ? api.put(path, changesTo(user, values))
-          : api.post('/users', values)
-      }
+      onSave={save}
     >
       <TextField
         control={control}
@@ -110,9 +115,8 @@ function UserForm({ user }: { user: User | undefined }): ReactElement {
           question={t('users.resetQuestion', { name: displayName(user) })}
           message={t('users.resetMessage')}
           confirmLabel={t('users.reset')}
-          write={() => api.delete(`${path}/codes`)}
+          write={() => resetCodes(user.id)}
           onDone={() => setHasCodes(false)}
-          invalidates={['users', 'auth']}
         />
       )}
       {user && !isSelf && (
@@ -120,8 +124,7 @@ function UserForm({ user }: { user: User | undefined }): ReactElement {
           label={t('users.delete')}
           question={t('users.deleteQuestion', { name: displayName(user) })}
           message={t('users.deleteMessage')}
-          path={path}
-          invalidates={['users']}
+          write={() => remove(user.id)}
         />
       )}
     </FormScreen>

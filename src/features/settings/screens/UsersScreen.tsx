@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { displayName } from '../../../../domain/user';
-import type { User } from '../../../../domain/user';
-import { usePagedQuery } from '../../../shared/api';
 import {
   Button,
   EmptyState,
@@ -16,12 +14,13 @@ import {
 } from '../../../shared/components';
 import { useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useUserList } from '../api/users';
 
 export function UsersScreen({
   navigation,
 }: ScreenProps<'Users'>): ReactElement {
   const { t } = useTranslation('settings');
-  const users = usePagedQuery<User>('/users');
+  const users = useUserList();
   return (
     <Screen
       title={t('users.title')}

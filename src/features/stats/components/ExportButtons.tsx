@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  exportFormat,
-  MEDIA_TYPES,
-  type ExportFormat,
-} from '../../../../domain/exportFormat';
-import { statsFileName, type StatsRange } from '../../../../domain/stats';
-import { useApiMutation, useErrorWords } from '../../../shared/api';
+import { exportFormat } from '../../../../domain/exportFormat';
+import { type StatsRange } from '../../../../domain/stats';
+import { useErrorWords } from '../../../shared/api';
 import { Button, Notice, Row } from '../../../shared/components';
-import { useLanguage } from '../../../shared/hooks';
+import { useExportStats } from '../api/stats';
 
 export function ExportButtons({
   range,
@@ -18,21 +14,8 @@ export function ExportButtons({
   disabled: boolean;
 }): ReactElement {
   const { t } = useTranslation('stats');
-  const lang = useLanguage();
   const errorWords = useErrorWords();
-  const save = useApiMutation(
-    (api, format: ExportFormat) =>
-      api.save(
-        '/stats/export',
-        { ...range, format, lang },
-        {
-          fileName: `${statsFileName(range)}.${format}`,
-          mimeType: MEDIA_TYPES[format],
-        },
-      ),
-    // Movements may have come in since the screen was loaded, and the file counts them.
-    { invalidates: ['stats'] },
-  );
+  const save = useExportStats(range);
 
   return (
     <>

@@ -2,13 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   statsGrain,
-  type Stats,
   type StatsGrain,
   type StatsRange,
 } from '../../../../domain/stats';
-import { useApiQuery } from '../../../shared/api';
 import { Loaded, Segments } from '../../../shared/components';
 import { palette } from '../../../shared/constants/theme';
+import { useStats } from '../api/stats';
 import { openingsByHour, type Bar } from '../utils/bars';
 import { BarChart } from './BarChart';
 
@@ -21,11 +20,7 @@ export function OpeningsChart({
 }): ReactElement {
   const { t } = useTranslation('stats');
   const [by, setBy] = useState<StatsGrain>('day');
-  const hours = useApiQuery<Stats>(
-    '/stats',
-    { ...range, by: 'hour' },
-    { enabled: by === 'hour' },
-  );
+  const hours = useStats(range, 'hour', by === 'hour');
   const chartOf = (bars: readonly Bar[]): ReactElement => (
     <BarChart label={t('openings')} bars={bars} color={palette.ok} />
   );

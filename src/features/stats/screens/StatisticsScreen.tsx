@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Stats } from '../../../../domain/stats';
 import { STATS_WORDS } from '../../../../domain/words/stats';
-import { useApiQuery, useProblemWords } from '../../../shared/api';
+import { useProblemWords } from '../../../shared/api';
 import { Loaded, Notice, Screen } from '../../../shared/components';
 import { useLanguage, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { useStats } from '../api/stats';
 import { ExportButtons } from '../components/ExportButtons';
 import { RangeControls } from '../components/RangeControls';
 import { StatsReport } from '../components/StatsReport';
@@ -18,11 +18,7 @@ export function StatisticsScreen(
   const problemWords = useProblemWords();
   const choice = useStatsRange(props);
   const { range, problem } = choice;
-  const query = useApiQuery<Stats>(
-    '/stats',
-    { ...range, by: 'day' },
-    { enabled: !problem },
-  );
+  const query = useStats(range, 'day', !problem);
 
   return (
     <Screen

@@ -5,7 +5,7 @@ import { toast } from '../../../shared/components';
 import { useLiveMessage } from '../../../shared/hooks';
 import { haptic } from '../../../shared/platform/haptics';
 import { useSite } from '../../../store/site';
-import { CommandInbox, isSignedInWith, runCommand } from '../api/runCommand';
+import { CommandInbox, isSignedInWith, runCommand } from './runCommand';
 import type { CommandFlowState, CommandRequest, CommandRun } from '../types';
 import { commandReasonText, failureTitle } from '../utils/commandWords';
 

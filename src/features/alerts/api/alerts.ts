@@ -1,0 +1,22 @@
+import type { Alert } from '../../../../domain/alert';
+import {
+  useApiMutation,
+  useInvalidate,
+  usePagedQuery,
+} from '../../../shared/api';
+import type { Mutation, PagedQuery } from '../../../shared/api';
+
+export function useAlerts(archived: boolean): PagedQuery<Alert> {
+  return usePagedQuery('/alerts', { archived });
+}
+
+export function useAcknowledge(id: string): Mutation<Alert> {
+  return useApiMutation(api => api.post<Alert>(`/alerts/${id}/ack`), {
+    invalidates: ['alerts'],
+  });
+}
+
+export function useRefreshAlerts(): () => void {
+  const invalidate = useInvalidate();
+  return () => invalidate('alerts');
+}
