@@ -33,6 +33,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       loop_stuck: 'Loop stuck',
       output_mismatch: 'Output not switched',
       keypad_blocked: 'Keypad blocked',
+      blocked_credential: 'Blocked credential',
       history_incomplete: 'History incomplete',
       emergency_released: 'All clear',
       test: 'Test alert',
@@ -48,6 +49,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       loop_stuck: 'the loop has been occupied for 10 minutes',
       output_mismatch: 'relay not in the requested state',
       keypad_blocked: 'too many wrong PINs',
+      blocked_credential: 'a blocked credential was presented and denied',
       history_incomplete:
         'the hub ran out of room in an outage and dropped events',
       emergency_released: 'this emergency lock was released',
@@ -88,6 +90,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       loop_stuck: 'Schleife dauerbelegt',
       output_mismatch: 'Ausgang nicht geschaltet',
       keypad_blocked: 'Tastenfeld gesperrt',
+      blocked_credential: 'Gesperrtes Zugangsmittel',
       history_incomplete: 'Verlauf unvollständig',
       emergency_released: 'Entwarnung',
       test: 'Testalarm',
@@ -103,6 +106,8 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       loop_stuck: 'die Schleife ist seit 10 Minuten belegt',
       output_mismatch: 'Relais nicht im verlangten Zustand',
       keypad_blocked: 'zu viele falsche PINs',
+      blocked_credential:
+        'ein Zugangsmittel von der Sperrliste wurde abgewiesen',
       history_incomplete:
         'der Hub hatte während eines Ausfalls keinen Platz mehr und hat Ereignisse verworfen',
       emergency_released: 'diese Notfallsperre wurde aufgehoben',
