@@ -13,6 +13,15 @@ import {
   type ReasonCode,
 } from './vocabulary';
 
+/** What followed a grant. `opened` means that no sensor can tell whether anybody passed. */
+export const movementOutcome = z.enum([
+  'passed',
+  'nobody_passed',
+  'opened',
+  'did_not_open',
+]);
+export type MovementOutcome = z.infer<typeof movementOutcome>;
+
 export const movement = z.object({
   id,
   barrierId: id,
@@ -20,13 +29,20 @@ export const movement = z.object({
   at: instant,
   receivedAt: instant,
   direction,
-  method: movementMethod,
-  result: movementResult,
+  /** Null, like `result`, for an opening that nobody asked for. */
+  method: movementMethod.nullable(),
+  result: movementResult.nullable(),
+  /** Null while it is not known, and for a denial. */
+  outcome: movementOutcome.nullable(),
+  decidedBy: z.enum(['backend', 'hub']),
+  /** The denied movement that this grant answers. */
+  denialId: id.nullable(),
   /** The code with spaces, such as "outside validity". */
   reason: z.string(),
   reasonCode,
   permissionId: id.nullable(),
   holderName: z.string().nullable(),
+  company: z.string().nullable(),
   plate: z.string().nullable(),
   /** What the reader sent. Never a PIN or a QR secret; other than plates, for admins only. */
   reading: z.string().nullable(),
@@ -112,21 +128,21 @@ export const accessQuestion = z
   });
 export type AccessQuestion = z.infer<typeof accessQuestion>;
 
-export const accessAnswer = movementDetail.pick({
-  barrierId: true,
-  barrierName: true,
-  at: true,
-  method: true,
-  result: true,
-  reason: true,
-  reasonCode: true,
-  permissionId: true,
-  holderName: true,
-  plate: true,
-  reading: true,
-  vehicleClass: true,
-  checks: true,
-});
+export const accessAnswer = movementDetail
+  .pick({
+    barrierId: true,
+    barrierName: true,
+    at: true,
+    reason: true,
+    reasonCode: true,
+    permissionId: true,
+    holderName: true,
+    plate: true,
+    reading: true,
+    vehicleClass: true,
+    checks: true,
+  })
+  .extend({ method: movementMethod, result: movementResult });
 export type AccessAnswer = z.infer<typeof accessAnswer>;
 
 export function reasonOf(code: ReasonCode): string {

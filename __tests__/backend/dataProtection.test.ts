@@ -85,20 +85,25 @@ describe("a person's request", () => {
     ]);
   });
 
-  test('the first letters of an erased name leave the search index, and a later holder is still found', async () => {
+  test('an erased name leaves the search index, and a later holder is still found', async () => {
     const site = await privacySite();
     await site.permit('Zyxwv Porter', { rfid: 'AA01' });
     await site.permit('Night porter', { rfid: 'BB02' });
     await site.pass('rfid', 'AA01');
     await site.pass('rfid', 'BB02');
-    const stems = async () =>
-      (await site.tables()).laneStems!.map(row => row.stem).sort();
+    const phrases = async () =>
+      (await site.tables()).holderPhrases!.map(row => row.phrase).sort();
 
     await site.privacy('erase', { by: 'name', value: 'Zyxwv Porter' });
-    expect(await stems()).toEqual(['nig', 'por']);
+    expect(await phrases()).toEqual(['night porter', 'porter']);
     await site.permit('Zyx Haulage', { rfid: 'CC03' });
     await site.pass('rfid', 'CC03');
-    expect(await stems()).toEqual(['hau', 'nig', 'por', 'zyx']);
+    expect(await phrases()).toEqual([
+      'haulage',
+      'night porter',
+      'porter',
+      'zyx haulage',
+    ]);
   });
 
   test('a name, plate or number that the desk typed into a note is exported and blanked, and the rest of the note stays', async () => {

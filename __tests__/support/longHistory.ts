@@ -3,7 +3,7 @@ import type { Check } from '../../domain/access/checks';
 import { matchKey } from '../../domain/access/credentials';
 import { DAY, toIso } from '../../domain/time';
 import { highest } from '../../backend/database/queries/streams';
-import { Lanes } from '../../backend/services/movements/categories';
+import { MovementCategories } from '../../backend/services/movements/categories';
 import {
   MovementLog,
   type NewMovement,
@@ -208,7 +208,7 @@ export async function fillHistory(
   const log = new MovementLog(
     context,
     services.site,
-    await Lanes.load(db),
+    await MovementCategories.load(db),
     await highest(db, 'movements', 'seq'),
   );
   for (let first = 0; first < sizes.movements; first += BATCH) {

@@ -14,7 +14,7 @@ import {
 } from './drivers/driver';
 import type { Succession } from './drivers/postgres';
 import { besideSqlite, openSqlite } from './drivers/sqlite';
-import { appliedMigrations, migrate, refuseNewer } from './migrate';
+import { appliedMigrations, migrate, MIGRATIONS, refuseNewer } from './migrate';
 import type { Tables } from './tables';
 import { createWriter } from './writer';
 
@@ -88,7 +88,9 @@ export async function openDatabase(
   log: Logger,
   succession: Succession = {},
 ): Promise<Database> {
-  const driver = await takeDatabase(location, succession, migrate);
+  const driver = await takeDatabase(location, succession, connection =>
+    migrate(connection, MIGRATIONS, progress => log.info(progress)),
+  );
   const writer = createWriter(driver, log);
 
   let reading = 0;

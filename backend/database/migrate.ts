@@ -10,9 +10,12 @@ import * as accounts from './migrations/0001-accounts';
 import * as site from './migrations/0002-site';
 import * as history from './migrations/0003-history';
 import * as alerts from './migrations/0004-alerts';
+import * as movements from './migrations/0005-movements';
+
+type Report = (progress: string) => void;
 
 export type Migrations = Readonly<
-  Record<string, { up(db: Kysely<unknown>): Promise<void> }>
+  Record<string, { up(db: Kysely<unknown>, report: Report): Promise<void> }>
 >;
 
 /** In the order that they run. */
@@ -21,6 +24,7 @@ export const MIGRATIONS: Migrations = {
   '0002-site': site,
   '0003-history': history,
   '0004-alerts': alerts,
+  '0005-movements': movements,
 };
 
 export async function appliedMigrations(
@@ -49,6 +53,7 @@ export function refuseNewer(
 export async function applyMigrations(
   connection: Connection,
   migrations = MIGRATIONS,
+  report: Report = () => {},
 ): Promise<void> {
   await connection.execute(
     'create table if not exists migrations (name text primary key)',
@@ -61,7 +66,7 @@ export async function applyMigrations(
   );
   for (const [name, migration] of Object.entries(migrations)) {
     if (applied.includes(name)) continue;
-    await migration.up(db as Kysely<unknown>);
+    await migration.up(db as Kysely<unknown>, report);
     await db.insertInto('migrations').values({ name }).execute();
   }
 }
@@ -70,8 +75,9 @@ export async function applyMigrations(
 export function migrate(
   connection: Connection,
   migrations = MIGRATIONS,
+  report: Report = () => {},
 ): Promise<void> {
   return inTransaction(connection, () =>
-    applyMigrations(connection, migrations),
+    applyMigrations(connection, migrations, report),
   );
 }

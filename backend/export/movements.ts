@@ -172,10 +172,10 @@ export function movementReport(
           wallTime(Date.parse(each.at), timezone),
           each.barrierName,
           each.direction === 'none' ? '' : words.direction[each.direction],
-          words.method[each.method],
+          each.method ? words.method[each.method] : '',
           joined([each.holderName, each.plate, each.userName]) ||
             (each.reading ?? ''),
-          words.result[each.result],
+          each.result ? words.result[each.result] : '',
           joined([
             words.reason[each.reasonCode],
             each.note,

@@ -138,7 +138,7 @@ export function timelineRows(
       attempt.holderName,
       attempt.plate,
       attempt.userName,
-      method[attempt.method],
+      attempt.method && method[attempt.method],
     ],
   }));
   return [...entries, ...denials]

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import type { Database } from '..';
 import type { SearchTerms } from '../../../domain/access/search';
 import { MINUTE } from '../../../domain/time';
-import { lanesWith, plateStem, wordStem } from './laneStems';
 import {
   ALWAYS,
   type Fragment,
@@ -20,31 +19,34 @@ import {
 } from './streams';
 
 export interface MovementSearch {
-  /** Null for every lane. */
-  lanes: number[] | null;
+  /** Null for every category. */
+  categories: number[] | null;
   terms: SearchTerms | null;
   permissionId: string | null;
 }
 
 interface TextSearch {
-  lanes: number[] | null;
+  categories: number[] | null;
   terms: SearchTerms;
   /** Up to this many movements, a text is read whole from its index. */
   few: number;
 }
 
 const BY_TIME = { table: 'movements', index: 'movementsByTime' } as const;
-const BY_LANE = {
+const BY_CATEGORY = {
   table: 'movements',
-  index: 'movementsByLane',
-  column: 'lane',
+  index: 'movementsByCategory',
+  column: 'category',
 } as const;
 const BY_HOLDER = {
   table: 'movements',
   index: 'movementsByHolder',
   column: 'holder',
 } as const;
-const BY_PLATE = { table: 'movements', index: 'movementsByPlate' } as const;
+const BY_PLATE = {
+  table: 'movements',
+  index: 'movementsByCredential',
+} as const;
 
 /** How many streams are merged without first trying the newest rows. */
 const FEW_STREAMS = 500;
@@ -53,8 +55,8 @@ const GLANCE = 40;
 /** Testing a row for a text costs about as much as reading this many entries of the text's own index. */
 const TEST_COST = 5;
 
-function inLanes(db: Database, lanes: number[] | null): Fragment {
-  return lanes ? isAmong(db, sql`entry.lane`, lanes) : ALWAYS;
+function inCategories(db: Database, categories: number[] | null): Fragment {
+  return categories ? isAmong(db, sql`entry.category`, categories) : ALWAYS;
 }
 
 function hasPlate({ plate }: SearchTerms): Fragment {
@@ -112,7 +114,7 @@ async function breakEven(db: Database, limit: number): Promise<number> {
 /** The page, if the newest rows alone fill it or are all there is. */
 async function glance(
   db: Database,
-  { lanes, terms }: MovementSearch,
+  { categories, terms }: MovementSearch,
   stretch: Stretch,
 ): Promise<Position[] | null> {
   const [edge] = await rowsOf<Position>(
@@ -122,21 +124,21 @@ async function glance(
   );
   const found = await byTime(
     db,
-    sql`${inLanes(db, lanes)} and ${hasText(terms)}`,
+    sql`${inCategories(db, categories)} and ${hasText(terms)}`,
     { ...stretch, from: edge?.at ?? stretch.from },
   );
   return !edge || found.length === stretch.limit ? found : null;
 }
 
-/** Tests the lanes' rows, newest first, in growing spans of time: a lane without a match is not read to its end. */
+/** Tests the categories' rows, newest first, in growing spans of time: a category without a match is not read to its end. */
 async function walk(
   db: Database,
-  lanes: number[] | null,
+  categories: number[] | null,
   where: Fragment,
   stretch: Stretch,
 ): Promise<Position[]> {
-  if (!lanes) return byTime(db, where, stretch);
-  const source = { ...BY_LANE, streams: listOf(db, lanes) };
+  if (!categories) return byTime(db, where, stretch);
+  const source = { ...BY_CATEGORY, streams: listOf(db, categories) };
   const [newest] = await newestOfStreams(db, source, { ...stretch, limit: 1 });
   const found: Position[] = [];
   let before = newest ? { at: newest.at, seq: newest.seq + 1 } : null;
@@ -163,19 +165,16 @@ async function byPlate(
   search: TextSearch,
   stretch: Stretch,
 ): Promise<Position[]> {
-  const { terms, few } = search;
+  const { categories, terms, few } = search;
   if (!terms.plate) return [];
-  const lanes =
-    search.lanes && (await lanesWith(db, plateStem(terms.plate), search.lanes));
-  if (lanes?.length === 0) return [];
-  const rows = sql`select entry.at, entry.seq, entry.lane from ${through(db, BY_PLATE)} where ${hasPlate(terms)}`;
+  const rows = sql`select entry.at, entry.seq, entry.category from ${through(db, BY_PLATE)} where ${hasPlate(terms)}`;
   if (!(await isFew(db, rows, few)))
-    return walk(db, lanes, hasPlate(terms), stretch);
+    return walk(db, categories, hasPlate(terms), stretch);
   // The limit keeps PostgreSQL from reading by time in the hope of meeting the plate early.
   return rowsOf(
     db,
     sql`select entry.at, entry.seq from (${rows} limit ${2 * few}) as entry
-    where ${within(stretch)} and ${inLanes(db, lanes)} ${NEWEST_FIRST} limit ${stretch.limit}`,
+    where ${within(stretch)} and ${inCategories(db, categories)} ${NEWEST_FIRST} limit ${stretch.limit}`,
   );
 }
 
@@ -184,21 +183,18 @@ async function byName(
   search: TextSearch,
   stretch: Stretch,
 ): Promise<Position[]> {
-  const { terms, few } = search;
+  const { categories, terms, few } = search;
   if (!terms.words) return [];
-  const lanes =
-    search.lanes && (await lanesWith(db, wordStem(terms.words), search.lanes));
-  if (lanes?.length === 0) return [];
   const holders = holdersNamed(terms);
   const rows = sql`select 1 from (${holders}) as stream cross join ${through(db, BY_HOLDER)} where entry.holder = stream.value`;
   const merges =
-    (!lanes && (await isFew(db, holders, FEW_STREAMS))) ||
+    (!categories && (await isFew(db, holders, FEW_STREAMS))) ||
     (await isFew(db, rows, few));
-  if (!merges) return walk(db, lanes, hasName(terms), stretch);
+  if (!merges) return walk(db, categories, hasName(terms), stretch);
   const streams = sql`select distinct value from (${holders}) as named`;
   return newestOfStreams(
     db,
-    { ...BY_HOLDER, streams, where: inLanes(db, lanes) },
+    { ...BY_HOLDER, streams, where: inCategories(db, categories) },
     stretch,
   );
 }
@@ -209,8 +205,8 @@ export async function findMovements(
   search: MovementSearch,
   stretch: Stretch,
 ): Promise<Position[]> {
-  const { lanes, terms, permissionId } = search;
-  if (lanes?.length === 0) return [];
+  const { categories, terms, permissionId } = search;
+  if (categories?.length === 0) return [];
   if (permissionId) {
     const streams = sql`select id as value from holders where "permissionId" = ${permissionId}`;
     return newestOfStreams(
@@ -218,23 +214,29 @@ export async function findMovements(
       {
         ...BY_HOLDER,
         streams,
-        where: sql`${inLanes(db, lanes)} and ${hasText(terms)}`,
+        where: sql`${inCategories(db, categories)} and ${hasText(terms)}`,
       },
       stretch,
     );
   }
   if (!terms) {
-    if (!lanes) return byTime(db, ALWAYS, stretch);
+    if (!categories) return byTime(db, ALWAYS, stretch);
     const glanced =
-      lanes.length > FEW_STREAMS ? await glance(db, search, stretch) : null;
+      categories.length > FEW_STREAMS
+        ? await glance(db, search, stretch)
+        : null;
     return (
       glanced ??
-      newestOfStreams(db, { ...BY_LANE, streams: listOf(db, lanes) }, stretch)
+      newestOfStreams(
+        db,
+        { ...BY_CATEGORY, streams: listOf(db, categories) },
+        stretch,
+      )
     );
   }
   const glanced = await glance(db, search, stretch);
   if (glanced) return glanced;
-  const text = { lanes, terms, few: await breakEven(db, stretch.limit) };
+  const text = { categories, terms, few: await breakEven(db, stretch.limit) };
   const found = await Promise.all([
     byPlate(db, text, stretch),
     byName(db, text, stretch),

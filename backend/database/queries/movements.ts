@@ -10,12 +10,14 @@ export type MovementWithHolder = Omit<
 > & {
   permissionId: string | null;
   holderName: string | null;
+  company: string | null;
 };
 
 const COLUMNS: Fragment =
-  sql.raw(`entry.seq, entry.id, entry.at, entry.lane, entry.plate, entry.reading,
+  sql.raw(`entry.seq, entry.id, entry.at, entry.category, entry.plate, entry.reading,
   entry."vehicleClass", entry.direction, entry.delay, entry.flagged, entry.undelivered, entry."userId",
-  entry."userName", entry.note, holders."permissionId", holders.name as "holderName"`);
+  entry."userName", entry.note, entry.outcome, entry."denialId", entry."decidedBy",
+  holders.company, holders."permissionId", holders.name as "holderName"`);
 const JOINED: Fragment = sql`movements as entry left join holders on holders.id = entry.holder`;
 
 export function movementsBySeq(
@@ -64,16 +66,16 @@ export function pinEntriesBetween(
 > {
   return rowsOf(
     db,
-    sql`select entry.at, entry.direction, entry.checks, lanes."barrierId"
-    from movements as entry cross join lanes
-    where entry.at between ${from} and ${to} and lanes.id = entry.lane and lanes.method = 'pin'
+    sql`select entry.at, entry.direction, entry.checks, categories."barrierId"
+    from movements as entry cross join "movementCategories" as categories
+    where entry.at between ${from} and ${to} and categories.id = entry.category and categories.method = 'pin'
     order by entry.at`,
   );
 }
 
 export function markUndelivered(
   seq: number,
-  marked: Pick<MovementRow, 'lane' | 'checks'>,
+  marked: Pick<MovementRow, 'category' | 'checks'>,
 ): Change {
   return query(db =>
     db

@@ -33,8 +33,7 @@ export const NOTE_COLUMNS: readonly NoteColumn[] = [
     table: 'movements',
     key: 'seq',
     column: 'checks',
-    // The packed check of a lock that has facts, among which is its note.
-    where: sql`lower(checks) like '%["l",%'`,
+    where: sql`checks like '%"lockNote":"%'`,
   },
 ];
 

@@ -96,7 +96,7 @@ export function movementsWithKey(
 ): Promise<Read[]> {
   const select = db
     .selectFrom('movements')
-    .leftJoin('lanes', 'lanes.id', 'lane')
+    .leftJoin('movementCategories', 'movementCategories.id', 'category')
     .leftJoin('holders', 'holders.id', 'holder')
     .select([...TRACE, 'method', 'permissionId'])
     .where('credentialKey', '=', key);

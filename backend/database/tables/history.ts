@@ -1,4 +1,5 @@
 import type { ActivityKind } from '../../../domain/activity';
+import type { Movement, MovementOutcome } from '../../../domain/movement';
 import type { HolderKind } from '../../../domain/permission';
 import type {
   Direction,
@@ -8,15 +9,16 @@ import type {
 } from '../../../domain/vocabulary';
 
 /**
- * What many movements have in common: a barrier under one name, a method and an outcome.
- * Any mix of those filters is a set of lanes, so one index serves them all.
+ * What many movements have in common: a barrier under one name, a method, a result and its reason.
+ * Any mix of those filters is a set of categories, so one index serves them all.
  */
-export interface LaneRow {
+export interface CategoryRow {
   id: number;
   barrierId: string;
   barrierName: string;
-  method: MovementMethod;
-  result: MovementResult;
+  /** Null, like `result`, for an opening that nobody asked for. */
+  method: MovementMethod | null;
+  result: MovementResult | null;
   reasonCode: ReasonCode;
 }
 
@@ -27,13 +29,18 @@ export interface HolderRow {
   name: string;
   /** The folded name, after a leading space. */
   words: string;
+  company: string | null;
+  /** The company in lower case, as filters compare it. */
+  companyKey: string | null;
+  /** The id of this person's first row. A corrected name keeps it, and a successor begins a new one. */
+  person: number;
 }
 
 export interface MovementRow {
   seq: number;
   id: string;
   at: number;
-  lane: number;
+  category: number;
   holder: number | null;
   /** The match key of what was read, known or not. Null for PINs and QR codes. */
   credentialKey: string | null;
@@ -48,7 +55,11 @@ export interface MovementRow {
   userId: string | null;
   userName: string | null;
   note: string | null;
-  /** Packed. They name groups, locks and users, never a holder or a credential. */
+  outcome: MovementOutcome | null;
+  /** The id of the denied movement that this grant answers. */
+  denialId: string | null;
+  decidedBy: Movement['decidedBy'];
+  /** JSON. They name groups, locks and users, never a holder or a credential. */
   checks: string;
 }
 
@@ -90,9 +101,7 @@ export interface ActivityRow {
 }
 
 export interface HistoryTables {
-  lanes: LaneRow;
-  /** How the names and plates met in a lane begin, so that a search can pass over the other lanes. */
-  laneStems: { stem: string; lane: number };
+  movementCategories: CategoryRow;
   holders: HolderRow;
   /** A holder's folded name from each of its words on. */
   holderPhrases: { phrase: string; holder: number };

@@ -1,9 +1,9 @@
+import type { Check } from '../../../domain/access/checks';
 import type { Clock } from '../../../domain/clock';
 import { MINUTE } from '../../../domain/time';
 import type { Direction } from '../../../domain/vocabulary';
 import { pinEntriesBetween } from '../../database/queries/movements';
 import type { Context } from '../../context';
-import { unpackChecks } from '../movements/packedChecks';
 
 const WRONG_PINS_ALLOWED = 5;
 
@@ -24,7 +24,10 @@ export class Keypads {
     const [now, monotonic] = [clock.now(), clock.monotonic()];
     for (const entry of await pinEntriesBetween(db, now - 2 * MINUTE, now)) {
       const passed = new Map(
-        unpackChecks(entry.checks).map(each => [each.check, each.passed]),
+        (JSON.parse(entry.checks) as Check[]).map(each => [
+          each.check,
+          each.passed,
+        ]),
       );
       if (passed.get('attempts') && !passed.get('credential')) {
         keypads.count(

@@ -9,7 +9,7 @@ import { Access } from '../access/access';
 import { listActivity } from '../activity/activityReader';
 import { CredentialFinder } from '../access/credentialFinder';
 import { Keypads } from '../access/keypads';
-import { Lanes } from '../movements/categories';
+import { MovementCategories } from '../movements/categories';
 import { MovementExport } from '../movements/movementExport';
 import { MovementLog } from '../movements/movementLog';
 import { MovementReader } from '../movements/movementReader';
@@ -25,8 +25,6 @@ export interface Movements
   export: MovementExport['create'];
   /** To be committed after movements or permissions were deleted or made anonymous. */
   forgetUnusedHolders(from?: number, to?: number): Change[];
-  /** Takes the first letters of forgotten holders out of the search index. */
-  forgetUnusedStems(): Promise<void>;
 }
 
 export interface History {
@@ -43,15 +41,15 @@ export async function createHistory(
   deps: HistoryDeps,
 ): Promise<History> {
   const { db } = context;
-  const lanes = await Lanes.load(db);
+  const categories = await MovementCategories.load(db);
   const finder = new CredentialFinder(context, deps.settings);
   const log = new MovementLog(
     context,
     deps.site,
-    lanes,
+    categories,
     await highest(db, 'movements', 'seq'),
   );
-  const reader = new MovementReader(context, deps, lanes, finder);
+  const reader = new MovementReader(context, deps, categories, finder);
   const exporter = new MovementExport(context, deps, reader);
 
   return {
@@ -62,7 +60,6 @@ export async function createHistory(
       bySeq: reader.bySeq.bind(reader),
       export: exporter.create.bind(exporter),
       forgetUnusedHolders: (from, to) => [forgetUnusedHolders(from, to)],
-      forgetUnusedStems: () => lanes.forgetUnusedStems(db),
     },
     permissions: new Permissions(
       context,

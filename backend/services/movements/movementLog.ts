@@ -1,7 +1,11 @@
 import type { Check } from '../../../domain/access/checks';
 import { emergencyCheck, lockCheck } from '../../../domain/access/decide';
 import type { Barrier } from '../../../domain/barrier';
-import { type Movement, reasonOf } from '../../../domain/movement';
+import {
+  type Movement,
+  type MovementOutcome,
+  reasonOf,
+} from '../../../domain/movement';
 import { toIso } from '../../../domain/time';
 import type {
   Direction,
@@ -15,13 +19,12 @@ import {
   movementById,
   type MovementWithHolder,
 } from '../../database/queries/movements';
-import type { LaneRow } from '../../database/tables/history';
+import type { CategoryRow } from '../../database/tables/history';
 import type { Context } from '../../context';
 import type { Site } from '../site';
 import { countMovement, countUndelivered } from '../stats/counting';
 import { locksOf } from '../access/barrierLocks';
-import type { Lanes } from './categories';
-import { packChecks, unpackChecks } from './packedChecks';
+import type { MovementCategories } from './categories';
 
 export interface NewMovement {
   id: string;
@@ -30,11 +33,20 @@ export interface NewMovement {
   receivedAt: number;
   flagged?: boolean;
   direction: Direction;
-  method: MovementMethod;
-  result: MovementResult;
+  method: MovementMethod | null;
+  result: MovementResult | null;
+  outcome?: MovementOutcome | null;
+  denialId?: string | null;
+  /** By default the hub if the checks say so, otherwise the backend. */
+  decidedBy?: Movement['decidedBy'];
   reasonCode: ReasonCode;
   checks: Check[];
-  holder?: { id: number; permissionId: string; name: string } | null;
+  holder?: {
+    id: number;
+    permissionId: string;
+    name: string;
+    company?: string | null;
+  } | null;
   credentialKey?: string | null;
   plate?: string | null;
   reading?: string | null;
@@ -57,22 +69,26 @@ export interface CommandMovement {
 
 export function describeMovement(
   row: MovementWithHolder,
-  lane: LaneRow,
+  category: CategoryRow,
 ): Movement {
   const at = toIso(row.at);
   return {
     id: row.id,
-    barrierId: lane.barrierId,
-    barrierName: lane.barrierName,
+    barrierId: category.barrierId,
+    barrierName: category.barrierName,
     at,
     receivedAt: row.delay === 0 ? at : toIso(row.at + row.delay),
     direction: row.direction,
-    method: lane.method,
-    result: lane.result,
-    reason: reasonOf(lane.reasonCode),
-    reasonCode: lane.reasonCode,
+    method: category.method,
+    result: category.result,
+    outcome: row.outcome,
+    decidedBy: row.decidedBy,
+    denialId: row.denialId,
+    reason: reasonOf(category.reasonCode),
+    reasonCode: category.reasonCode,
     permissionId: row.permissionId,
     holderName: row.holderName,
+    company: row.company,
     plate: row.plate,
     reading: row.reading,
     vehicleClass: row.vehicleClass,
@@ -89,13 +105,13 @@ export class MovementLog {
   constructor(
     private readonly context: Context,
     private readonly site: Site,
-    private readonly lanes: Lanes,
+    private readonly categories: MovementCategories,
     private lastSeq: number,
   ) {}
 
   record(entry: NewMovement): Change[] {
     const { barrier, at, method, result, reasonCode, holder } = entry;
-    const { lane, changes } = this.lanes.enter({
+    const { category, changes } = this.categories.findOrAdd({
       barrierId: barrier.id,
       barrierName: barrier.name,
       method,
@@ -106,7 +122,7 @@ export class MovementLog {
       seq: ++this.lastSeq,
       id: entry.id,
       at,
-      lane: lane.id,
+      category: category.id,
       holder: holder?.id ?? null,
       credentialKey: entry.credentialKey ?? null,
       plate: entry.plate ?? null,
@@ -119,19 +135,27 @@ export class MovementLog {
       userId: entry.user?.id ?? null,
       userName: entry.user?.name ?? null,
       note: entry.note || null,
-      checks: packChecks(entry.checks),
+      outcome: entry.outcome ?? null,
+      denialId: entry.denialId ?? null,
+      decidedBy:
+        entry.decidedBy ??
+        (entry.checks.some(({ check }) => check === 'hub') ? 'hub' : 'backend'),
+      checks: JSON.stringify(entry.checks),
     };
     return [
       ...changes,
       insert('movements', row),
-      ...countMovement({ barrierId: barrier.id, at, method, result }),
-      ...this.announce(
+      ...(method && result
+        ? countMovement({ barrierId: barrier.id, at, method, result })
+        : []),
+      this.announce(
         {
           permissionId: holder?.permissionId ?? null,
           holderName: holder?.name ?? null,
+          company: holder?.company ?? null,
           ...row,
         },
-        lane,
+        category,
       ),
     ];
   }
@@ -181,7 +205,7 @@ export class MovementLog {
     reasonCode: ReasonCode,
   ): Promise<Change[]> {
     const row = await movementById(this.context.db, id);
-    const was = row && this.lanes.get(row.lane);
+    const was = row && this.categories.get(row.category);
     if (
       !row ||
       was?.barrierId !== barrierId ||
@@ -189,33 +213,32 @@ export class MovementLog {
       was.result !== 'granted'
     )
       return [];
-    const { lane, changes } = this.lanes.enter({
+    const { category, changes } = this.categories.findOrAdd({
       ...was,
       result: 'denied',
       reasonCode,
     });
-    const checks = packChecks([
-      ...unpackChecks(row.checks),
+    const checks = JSON.stringify([
+      ...(JSON.parse(row.checks) as Check[]),
       { check: 'delivery', passed: false },
     ]);
     return [
       ...changes,
-      markUndelivered(row.seq, { lane: lane.id, checks }),
+      markUndelivered(row.seq, { category: category.id, checks }),
       ...countUndelivered({ barrierId, at: row.at }),
-      ...this.announce({ ...row, lane: lane.id, undelivered: 1 }, lane),
+      this.announce(
+        { ...row, category: category.id, undelivered: 1 },
+        category,
+      ),
     ];
   }
 
-  /** Makes the row known to searches and to live clients. */
-  private announce(row: MovementWithHolder, lane: LaneRow): Change[] {
-    return [
-      ...this.lanes.noteStems(row),
-      afterwards(() =>
-        this.context.feed.publish({
-          type: 'movement',
-          movement: describeMovement(row, lane),
-        }),
-      ),
-    ];
+  private announce(row: MovementWithHolder, category: CategoryRow): Change {
+    return afterwards(() =>
+      this.context.feed.publish({
+        type: 'movement',
+        movement: describeMovement(row, category),
+      }),
+    );
   }
 }

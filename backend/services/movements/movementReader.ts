@@ -1,3 +1,4 @@
+import type { Check } from '../../../domain/access/checks';
 import { searchTerms } from '../../../domain/access/search';
 import {
   type Movement,
@@ -19,17 +20,16 @@ import type { Position } from '../../database/queries/streams';
 import type { Context } from '../../context';
 import { found, invalid } from '../../refusal';
 import type { CredentialFinder } from '../access/credentialFinder';
-import type { Lanes } from './categories';
+import type { MovementCategories } from './categories';
 import { describeMovement } from './movementLog';
 import type { HistoryDeps } from '../history/deps';
-import { unpackChecks } from './packedChecks';
 import { cutPage, positionOf, rangeOf, stretchOf } from '../paging';
 
 export class MovementReader {
   constructor(
     private readonly context: Context,
     private readonly deps: HistoryDeps,
-    private readonly lanes: Lanes,
+    private readonly categories: MovementCategories,
     private readonly finder: CredentialFinder,
   ) {}
 
@@ -56,12 +56,12 @@ export class MovementReader {
 
   async get(role: Role, id: string): Promise<MovementDetail> {
     const row = found(await movementById(this.context.db, id), 'movement');
-    const stored = unpackChecks(row.checks);
+    const stored = JSON.parse(row.checks) as Check[];
     const checks = can(role, 'readPermissions')
       ? await this.finder.withNearMatch(stored, row.plate)
       : stored;
     return movementFor(role, {
-      ...describeMovement(row, this.lanes.get(row.lane)),
+      ...describeMovement(row, this.categories.get(row.category)),
       checks,
     });
   }
@@ -83,13 +83,15 @@ export class MovementReader {
   async bySeq(seqs: readonly number[]): Promise<Movement[]> {
     const rows =
       seqs.length > 0 ? await movementsBySeq(this.context.db, seqs) : [];
-    return rows.map(row => describeMovement(row, this.lanes.get(row.lane)));
+    return rows.map(row =>
+      describeMovement(row, this.categories.get(row.category)),
+    );
   }
 
   private searchOf(filter: MovementFilter): MovementSearch {
     const { method, result, reasonCode, q } = filter;
     return {
-      lanes: this.lanes.matching({
+      categories: this.categories.matching({
         barrierIds: this.barriersOf(filter),
         method,
         result,

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Check } from '../../../domain/access/checks';
 import type { ActivityEntry } from '../../../domain/activity';
 import type { ManualState } from '../../../domain/policy/manualState';
 import type { Database } from '../../database';
@@ -10,7 +11,6 @@ import {
   type NoteColumn,
 } from '../../database/queries/notes';
 import { rewriteNoteIn } from '../../delivery/compose';
-import { packChecks, unpackChecks } from '../movements/packedChecks';
 import { withoutMentions, type Rewrite, type Signs } from './mentions';
 import { portionsOf } from './portions';
 import { rewriteStanding } from './standingNotes';
@@ -25,8 +25,8 @@ const REWRITERS: Record<
   body: (stored, note) =>
     JSON.stringify(rewriteStanding(JSON.parse(stored) as ManualState, note)),
   checks: (stored, note) =>
-    packChecks(
-      unpackChecks(stored).map(check =>
+    JSON.stringify(
+      (JSON.parse(stored) as Check[]).map(check =>
         check.check === 'barrier_lock' && check.lockNote
           ? { ...check, lockNote: note(check.lockNote) }
           : check,

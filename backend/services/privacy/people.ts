@@ -120,7 +120,6 @@ export class People {
     ]);
     for (const subject of CHANGED_BY_ERASURE)
       feed.publish({ type: 'changed', subject });
-    await movements.forgetUnusedStems();
     await db.scrub();
     return previewOf(dossier);
   }

@@ -104,7 +104,6 @@ export class Retention {
           movements.forgetUnusedHolders(from, from + HOLDERS_PER_STEP - 1),
         );
       }
-      if (!this.stopped) await movements.forgetUnusedStems();
       await this.deleteBarrierCounts();
     });
   }

@@ -4,7 +4,7 @@ import { StatusCard, Text, TitleRow } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
 import { useMovementWords } from '../hooks/useMovementWords';
 import { useToday } from '../hooks/useToday';
-import { Outcome, RESULT_LOOKS } from './Outcome';
+import { Outcome, lookOf } from './Outcome';
 
 interface Props {
   movement: Movement;
@@ -31,7 +31,7 @@ function MovementCardView({
   const outcome = words.outcomeOf(movement);
   return (
     <StatusCard
-      tone={RESULT_LOOKS[result].tone}
+      tone={lookOf(result).tone}
       onPress={onPress && (() => onPress(movement.id))}
       accessibilityLabel={[who, when, where, outcome].join(', ')}
     >

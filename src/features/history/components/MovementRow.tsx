@@ -41,7 +41,7 @@ function MovementRowView({ movement, onPress }: Props): ReactElement {
   const when = useSiteTime().seconds(movement.at);
   const direction =
     movement.direction === 'none' ? '' : words.direction[movement.direction];
-  const method = words.method[movement.method];
+  const method = movement.method && words.method[movement.method];
   const who = words.whoOf(movement);
   const outcome = words.outcomeOf(movement);
   return (

@@ -11,12 +11,20 @@ export const RESULT_LOOKS: Record<
   denied: { icon: 'close-circle', tone: 'danger' },
 };
 
+/** An opening that nobody asked for has no result. */
+export function lookOf(result: MovementResult | null): {
+  icon: IconName;
+  tone: Tone;
+} {
+  return result ? RESULT_LOOKS[result] : { icon: 'alert', tone: 'danger' };
+}
+
 export function Outcome({
   result,
   children,
 }: {
-  result: MovementResult;
+  result: MovementResult | null;
   children: string;
 }): ReactElement {
-  return <IconText {...RESULT_LOOKS[result]}>{children}</IconText>;
+  return <IconText {...lookOf(result)}>{children}</IconText>;
 }

@@ -89,7 +89,7 @@ function Remarks({ movement }: { movement: MovementDetail }): ReactElement {
   const readingShown = checks.some(({ check }) => check === 'credential');
   return (
     <>
-      {reading && !readingShown ? (
+      {reading && method && !readingShown ? (
         <IconText icon="card-account-details-outline">
           {t('check.credential.readAs', {
             method: words.method[method],

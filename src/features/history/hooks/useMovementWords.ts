@@ -52,10 +52,11 @@ export function useMovementWords(): MovementWords {
         phrases(
           !hideBarrier && barrierName,
           direction !== 'none' && words.direction[direction],
-          words.method[method],
+          method && words.method[method],
         ),
       outcomeOf({ result, reasonCode, note, undelivered }) {
         const reason = words.reason[reasonCode];
+        if (!result) return capitalised(reason);
         const lead = undelivered ? t('notCarriedOut') : words.result[result];
         const byHand =
           reasonCode === 'opened_by_operator' ||

@@ -12,7 +12,9 @@ import type { SiteTime } from '../../../shared/utils/siteTimeFormat';
 import type { MovementWords } from '../hooks/useMovementWords';
 
 /** A recorded movement, or the answer to "Would this get in?". */
-export type Explained = AccessAnswer & Partial<Pick<Movement, 'userName'>>;
+export type Explained = Omit<AccessAnswer, 'method' | 'result'> &
+  Pick<Movement, 'method'> &
+  Partial<Pick<Movement, 'userName'>>;
 
 export interface Wording {
   t: TFunction;
@@ -52,7 +54,7 @@ function credential(
   { t, words }: Wording,
 ): string {
   const { method, reading, vehicleClass } = movement;
-  const kind = credentialMethodOf(method);
+  const kind = method && credentialMethodOf(method);
   if (anyOfClass)
     return t('check.credential.anyOfClass', {
       name: words.classOf(anyOfClass),
@@ -60,13 +62,13 @@ function credential(
   if (kind && isSecret(kind)) return t(`check.credential.${kind}`);
   if (reading)
     return t('check.credential.readAs', {
-      method: words.method[method],
+      method: method && words.method[method],
       reading,
     });
   if (vehicleClass)
     return t('check.vehicle_class.seen', { seen: words.classOf(vehicleClass) });
   return t(passed ? 'check.credential.matched' : 'check.credential.unmatched', {
-    method: words.method[method],
+    method: method && words.method[method],
   });
 }
 

@@ -21,7 +21,7 @@ export type PermissionForm = UseFormReturn<
 
 /** `seen` is a denied movement whose credential and barrier the new permission is for. */
 export function newValues(now: number, seen?: Movement): PermissionValues {
-  const method = (seen && credentialMethodOf(seen.method)) ?? 'plate';
+  const method = (seen?.method && credentialMethodOf(seen.method)) ?? 'plate';
   return {
     holderName: '',
     holderKind: method === 'plate' ? 'vehicle' : 'person',
