@@ -1,31 +1,101 @@
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import pg from 'pg';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { parseConfig } from '../../../backend/config';
+import { restoreBackup } from '../../../backend/upkeep/restore';
+import { startInbox } from '../../../demo/inbox';
 import { version } from '../../../package.json';
+import { SECRET_KEY } from '../../fixtures/releases/secrets';
+import { depotHub, recordsAsSeen } from '../../fixtures/releases/usedSite';
 import { FakeClock } from '../../support/fakeClock';
-import { pinOpens, siteAsSeen } from '../../support/sampleData';
+import { pinOpens } from '../../support/sampleData';
 import { emptyStorage } from '../../support/storage';
 import { backendForTest, signIn } from './support';
 
 const RELEASES = path.join(__dirname, '../../fixtures/releases');
 const stored = readdirSync(RELEASES).filter(name => /^\d/.test(name));
+const KIND = process.env.TEST_DATABASE_URL ? 'postgres' : 'sqlite';
 
-test.each([...new Set([...stored, version])])(
-  'the data folder of release %s opens with everything in it',
-  async release => {
-    const { env, dataDir, remove } = await emptyStorage('');
+const expectedIn = (folder: string) =>
+  JSON.parse(readFileSync(path.join(folder, 'expected.json'), 'utf8'));
+
+/** The release's own data folder, or its PostgreSQL database where the tests run on that. */
+async function upgraded(release: string, more = {}) {
+  const { env, dataDir, remove } = await emptyStorage();
+  onTestFinished(remove);
+  cpSync(path.join(RELEASES, release, KIND), dataDir, { recursive: true });
+  if (KIND === 'postgres') {
+    const client = new pg.Client(env.DATABASE_URL);
+    await client.connect();
+    await client
+      .query(readFileSync(path.join(dataDir, 'dump.sql'), 'utf8'))
+      .finally(() => client.end());
+  }
+  const expected = expectedIn(dataDir);
+  const backend = await backendForTest({
+    existing: { ...env, ...(KIND === 'postgres' && { SECRET_KEY }), ...more },
+    clock: new FakeClock(expected.now),
+  });
+  return { ...expected, backend, admin: backend.client(expected.token) };
+}
+
+describe.each([...new Set([...stored, version])])('release %s', release => {
+  test('its database opens with everything in it', async () => {
+    const { backend, admin, seen, controllerKey } = await upgraded(release);
+    expect(await recordsAsSeen(admin)).toMatchObject(seen);
+    expect((await signIn(backend, 'operator@example.org')).status).toBe(200);
+    expect(await pinOpens(backend, controllerKey)).toBe(true);
+  });
+
+  test('the messages that waited in it are sent', async () => {
+    const inbox = await startInbox();
+    onTestFinished(() => inbox.stop());
+    const { seen } = await upgraded(release, { SMTP_URL: inbox.smtpUrl });
+    for (const { address, waiting } of seen['/recipients']) {
+      expect(waiting).toBeGreaterThan(1);
+      await expect
+        .poll(() => inbox.messages.filter(each => each.to === address).length)
+        .toBe(waiting);
+    }
+  });
+
+  test("its hub's folder still holds the lock, and the events of the outage", async () => {
+    const { backend, admin, depot } = await upgraded(release);
+    await backend.halt();
+    const folder = path.join(backend.dataDir, 'hub');
+    const { hub, stop } = depotHub(backend, depot.key, folder);
+    onTestFinished(stop);
+    expect(hub.unreported).toBe(2);
+    await expect
+      .poll(() => hub.barrier('depot').relays().inhibit?.on)
+      .toBe(true);
+
+    await backend.start();
+    await hub.restart();
+    await expect.poll(() => hub.unreported).toBe(0);
+    const { items } = await admin.ok.get(`/movements?barrierId=${depot.id}`);
+    expect(items).toMatchObject([
+      { method: 'rfid', result: 'denied' },
+      { method: 'rfid', result: 'denied' },
+    ]);
+    await expect
+      .poll(() => admin.ok.get(`/barriers/${depot.id}`))
+      .toMatchObject({ lock: 'emergency', lockConfirmed: true });
+  });
+
+  test('its back-up restores with everything in it', async () => {
+    const folder = path.join(RELEASES, release, 'sqlite');
+    const { now, token, seen, controllerKey } = expectedIn(folder);
+    const { env, remove } = await emptyStorage();
     onTestFinished(remove);
-    cpSync(path.join(RELEASES, release), dataDir, { recursive: true });
-    const { now, token, controllerKey, seen } = JSON.parse(
-      readFileSync(path.join(dataDir, 'expected.json'), 'utf8'),
-    );
+    await restoreBackup(parseConfig(env), path.join(folder, 'site.backup'));
 
     const backend = await backendForTest({
       existing: env,
       clock: new FakeClock(now),
     });
-    expect(await siteAsSeen(backend.client(token))).toMatchObject(seen);
-    expect((await signIn(backend, 'operator@example.org')).status).toBe(200);
+    expect(await recordsAsSeen(backend.client(token))).toMatchObject(seen);
     expect(await pinOpens(backend, controllerKey)).toBe(true);
-  },
-);
+  });
+});
