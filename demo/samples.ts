@@ -1,4 +1,4 @@
-import type { Permissions } from '../backend/services/history';
+import type { Permissions } from '../backend/services/permissions/permissions';
 import type { SampleCredential } from './controls';
 import type { SampleSite } from './sites/sampleSite';
 import { READERS } from './visits';

@@ -111,12 +111,12 @@ describe('locking', () => {
 
   test('a read that arrives as the lock commits is never granted ahead of the lock', async () => {
     const site = await perimeter();
-    const { commands, access, site: state } = site.backend.services;
+    const { commands, access, states } = site.backend.services;
     const locking = commands.send(
       { action: 'emergency_lock', groupId: site.group.id },
       site.operator,
     );
-    const decision = access.decide(state.barrier(site.ids.north), {
+    const decision = access.decide(states.get(site.ids.north), {
       id: randomUUID(),
       method: 'rfid',
       direction: 'in',

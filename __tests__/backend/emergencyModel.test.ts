@@ -319,7 +319,7 @@ async function play(steps: [any, boolean][]) {
   function checkClaims() {
     for (const name of CHANNELS) {
       const { id, link, hub, steel, toldToLock, fire, stalledAt } = parts[name];
-      const { lock, emergency } = backend.services.site.barrier(id)!;
+      const { lock, emergency } = backend.services.states.get(id)!;
       if ((lock === 'emergency') !== covered(name))
         violations.push(`${name} shows the lock as ${lock}`);
       if (emergency) seen[emergency.secured ? 'secured' : 'unsecured'] += 1;
@@ -354,7 +354,7 @@ async function play(steps: [any, boolean][]) {
     await clock.advance(45_000, settle);
     checkClaims();
     for (const name of CHANNELS.filter(covered)) {
-      const { emergency } = backend.services.site.barrier(parts[name].id)!;
+      const { emergency } = backend.services.states.get(parts[name].id)!;
       if (!emergency?.secured)
         violations.push(
           `${name} stays unsecured once all is well: ${emergency?.why}`,

@@ -207,7 +207,7 @@ export async function fillHistory(
 
   const log = new MovementLog(
     context,
-    services.site,
+    services.states,
     await MovementCategories.load(db),
     await highest(db, 'movements', 'seq'),
   );

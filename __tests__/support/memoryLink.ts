@@ -40,7 +40,7 @@ export class MemoryLink {
       session = new HubSession(
         context,
         services,
-        services.site.controllers.get(this.controllerId)!,
+        services.connections.get(this.controllerId)!,
         {
           bufferedAmount: 0,
           pause() {},

@@ -1,4 +1,3 @@
-import { setImmediate as nextTick } from 'node:timers/promises';
 import { alertFor } from '../../domain/alert';
 import { barrierFor } from '../../domain/barrier';
 import type { LiveMessage } from '../../domain/liveMessages';
@@ -7,7 +6,6 @@ import { can, type Role } from '../../domain/roles';
 
 /** A console reads a frame in one go, and can do nothing else meanwhile. */
 const BARRIERS_PER_FRAME = 100;
-const MOST_TICKS_AWAITED = 50;
 
 export interface Listener {
   role: Role;
@@ -22,7 +20,6 @@ export class Feed {
   readonly listeners = new Set<Listener>();
   private readonly waiting = new Map<string, () => LiveMessage>();
   private flushing = false;
-  private catchingUp: Promise<void> | undefined;
 
   publish(message: LiveMessage): void {
     this.publishLatest(subjectOf(message), () => message);
@@ -34,18 +31,6 @@ export class Feed {
     if (this.listeners.size === 0) return this.waiting.clear();
     this.waiting.set(subject, build);
     this.flushSoon();
-  }
-
-  /** For work that should let waiting messages go first. A feed that never empties holds it up only briefly. */
-  caughtUp(): Promise<void> {
-    return (this.catchingUp ??= this.catchUp());
-  }
-
-  private async catchUp(): Promise<void> {
-    let ticks = 0;
-    do await nextTick();
-    while (this.waiting.size > 0 && ++ticks < MOST_TICKS_AWAITED);
-    this.catchingUp = undefined;
   }
 
   private flushSoon(): void {

@@ -1,5 +1,13 @@
 import type { HubPolicy, ToHub } from '../../domain/hubMessages';
-import type { Site } from '../services/site';
+import type { BarrierStates } from '../services/barriers/barrierStates';
+import type { Connections } from '../services/barriers/connections';
+import type { Layout } from '../services/setup/layout';
+
+interface Deps {
+  layout: Layout;
+  states: BarrierStates;
+  connections: Connections;
+}
 
 /** The part of a WebSocket that a hub's line needs. */
 export interface HubSocket {
@@ -45,7 +53,6 @@ export class HubLine {
   private flushSoon(): void {
     if (this.flushing) return;
     this.flushing = true;
-    // Sooner than `nextTick`, so that a command leaves before the answer to its sender is written.
     queueMicrotask(() => this.flush());
   }
 
@@ -69,8 +76,8 @@ export class HubLine {
 export class HubLines {
   private readonly lines = new Map<string, HubLine>();
 
-  constructor(private readonly site: Site) {
-    site.states.on('policy', (controllerId, channel) =>
+  constructor(private readonly deps: Deps) {
+    deps.states.on('policy', (controllerId, channel) =>
       this.lines.get(controllerId)?.sendPolicy(channel),
     );
   }
@@ -79,8 +86,8 @@ export class HubLines {
   open(controllerId: string, socket: HubSocket): HubLine {
     this.cut(controllerId);
     const line = new HubLine(socket, channel => {
-      const barrierId = this.site.layout.barrierIdAt(controllerId, channel);
-      return barrierId ? this.site.states.policy(barrierId) : null;
+      const barrierId = this.deps.layout.barrierIdAt(controllerId, channel);
+      return barrierId ? this.deps.states.policy(barrierId) : null;
     });
     this.lines.set(controllerId, line);
     return line;
@@ -95,7 +102,7 @@ export class HubLines {
     if (line?.greeted) line.send(message);
   }
 
-  cutAll(): void {
+  stop(): void {
     for (const controllerId of this.lines.keys()) this.cut(controllerId);
   }
 
@@ -104,9 +111,9 @@ export class HubLines {
     if (!line) return;
     this.lines.delete(controllerId);
     line.socket.terminate();
-    const known = this.site.controllers.get(controllerId);
+    const known = this.deps.connections.get(controllerId);
     if (!known) return;
     known.connection.disconnect();
-    this.site.showLink(known);
+    this.deps.connections.checkLink(known);
   }
 }

@@ -8,7 +8,7 @@ import {
 import { MINUTE, toIso } from '../../domain/time';
 import type { Context } from '../context';
 import type { Services } from '../services';
-import type { KnownController } from '../services/barriers/controllers';
+import type { KnownController } from '../services/barriers/connections';
 import type { HubLine, HubSocket } from './hubLines';
 import { Backpressure } from './backpressure';
 
@@ -52,7 +52,7 @@ export class HubSession {
         this.logFailure(message, error);
       }
     }
-    this.services.site.showLink(this.controller);
+    this.services.connections.checkLink(this.controller);
   }
 
   closed(): void {
@@ -64,7 +64,7 @@ export class HubSession {
   }
 
   private handle(message: FromHub): void {
-    const { site, readings } = this.services;
+    const { layout, states, readings } = this.services;
     switch (message.type) {
       case 'hello':
         return this.greet(message);
@@ -75,18 +75,16 @@ export class HubSession {
         });
       case 'status': {
         this.controller.connection.record(message);
-        const barrierId = site.layout.barrierIdAt(
+        const barrierId = layout.barrierIdAt(
           this.controllerId,
           message.channel,
         );
         if (barrierId)
-          site.states.refreshStatus(barrierId, tracker =>
-            tracker.trustLockReport(),
-          );
+          states.refreshStatus(barrierId, tracker => tracker.trustLockReport());
         return;
       }
       case 'reading': {
-        const barrierId = site.layout.barrierIdAt(
+        const barrierId = layout.barrierIdAt(
           this.controllerId,
           message.channel,
         );
@@ -104,11 +102,11 @@ export class HubSession {
   }
 
   private greet(hello: FromHubOf<'hello'>): void {
-    const { site } = this.services;
+    const { layout } = this.services;
     this.controller.connection.greet(hello);
     this.line.welcome(toIso(this.context.clock.now()));
     for (const { channel } of hello.channels) this.line.sendPolicy(channel);
-    for (const channel of site.layout.channelsOf(this.controllerId).keys())
+    for (const channel of layout.channelsOf(this.controllerId).keys())
       this.line.sendPolicy(channel);
     this.context.feed.publish({ type: 'changed', subject: 'controllers' });
   }
@@ -116,9 +114,9 @@ export class HubSession {
   private async answer(
     message: FromHubOf<'ack' | 'read' | 'event'>,
   ): Promise<void> {
-    const { site, dispatch, access, incidents } = this.services;
+    const { states, dispatch, access, incidents } = this.services;
     const { id, channel } = message;
-    const barrier = site.barrierAt(this.controllerId, channel);
+    const barrier = states.at(this.controllerId, channel);
     if (message.type === 'read') {
       return this.line.send({
         type: 'decision',
@@ -143,9 +141,9 @@ export class HubSession {
     read: FromHubOf<'read'>,
   ): Promise<{ granted: boolean; reasonCode: string }> {
     if (!barrier) return { granted: false, reasonCode: 'barrier_not_covered' };
-    const { site, access } = this.services;
+    const { states, access } = this.services;
     const { granted, reasonCode } = await access.decide(barrier, read);
-    const lock = site.lockOf(barrier.id);
+    const lock = states.lockOf(barrier.id);
     if (!granted || lock === 'none') return { granted, reasonCode };
     // A lock came while the grant was being committed: it is withheld, and its row marked undelivered.
     const withheld = lock === 'emergency' ? 'emergency_lock' : 'barrier_locked';

@@ -3,7 +3,7 @@ import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import type { KnownController } from '../services/barriers/controllers';
+import type { KnownController } from '../services/barriers/connections';
 import { HubSession } from './hubSession';
 import { LiveClients } from './liveClients';
 
@@ -24,7 +24,7 @@ export const links: FastifyPluginAsync<{
 
   function controllerOf(request: FastifyRequest): KnownController {
     const key = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const controller = key && services.site.controllers.withKey(key);
+    const controller = key && services.connections.withKey(key);
     if (!controller)
       throw new Refusal(401, 'unknown_key', 'No controller has this key');
     return controller;

@@ -62,7 +62,7 @@ export class LiveClients {
   }
 
   private admit(socket: WebSocket, token: string): void {
-    const { sessions, site } = this.services;
+    const { sessions, states, emergencyRecords } = this.services;
     const principal = sessions.authenticate(token);
     if (!principal) return socket.close(LIVE_UNAUTHORIZED);
     const client: Client = {
@@ -77,8 +77,8 @@ export class LiveClients {
       {
         type: 'snapshot',
         now: toIso(this.context.clock.now()),
-        barriers: site.barriers(),
-        emergencies: site.standingEmergencies(),
+        barriers: states.all(),
+        emergencies: emergencyRecords.active(),
       },
     ]);
     if (snapshot) client.send(snapshot);

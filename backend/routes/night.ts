@@ -5,7 +5,7 @@ import type { Services } from '../services';
 
 export const nightRoutes: FastifyPluginAsyncZod<{
   services: Services;
-}> = async (app, { services: { site, barriers } }) => {
+}> = async (app, { services: { layout, barriers } }) => {
   app.put(
     '/night',
     {
@@ -17,7 +17,7 @@ export const nightRoutes: FastifyPluginAsyncZod<{
       },
     },
     async ({ body, principal }) => {
-      const { barrierIds } = found(site.group(body.groupId), 'group');
+      const { barrierIds } = found(layout.group(body.groupId), 'group');
       await barriers.updateAll(barrierIds, { night: body.night }, principal);
       return body;
     },

@@ -1,67 +1,227 @@
+import type { ActivityQuery } from '../../domain/activity';
+import type { Role } from '../../domain/roles';
 import type { Context } from '../context';
+import { highest } from '../database/queries/streams';
+import { HubLines } from '../links/hubLines';
+import { Access } from './access/access';
+import { CredentialFinder } from './access/credentialFinder';
+import { Keypads } from './access/keypads';
 import { createAccounts } from './accounts';
+import { createActivity } from './activity/activity';
+import { listActivity } from './activity/activityReader';
+import { logAutomaticChanges } from './activity/automaticLog';
 import { createAlerts } from './alerts';
-import { createControl, type Control } from './control';
-import { createHistory } from './history';
-import { createActivity, type Activity } from './activity/activity';
-import { createModes } from './modes';
+import { BarrierStates } from './barriers/barrierStates';
+import { Connections } from './barriers/connections';
+import { ManualStates } from './barriers/manualStates';
+import { Readings } from './barriers/readings';
+import { CommandEffects } from './commands/commandEffects';
+import { Commands } from './commands/commands';
+import { Dispatch } from './commands/dispatch';
+import { ActiveLocks } from './emergency/activeLocks';
+import { Emergencies } from './emergency/emergencies';
+import { EmergencyRecords } from './emergency/emergencyRecords';
+import { Incidents } from './emergency/incidents';
+import { LockAnnouncer } from './emergency/lockAnnouncer';
+import { Timeline } from './emergency/timeline';
+import { createMovements } from './movements';
+import { Edits } from './oneAtATime';
+import { Permissions } from './permissions/permissions';
 import { createPrivacy } from './privacy';
-import { createSetup, type Setup } from './setup';
-import { createSite, type Site } from './site';
+import { BarrierSetups } from './setup/barriers';
+import { ControllerSetup } from './setup/controllers';
+import { GroupSetup } from './setup/groups';
+import { Layout } from './setup/layout';
+import { ScheduleSetup } from './setup/schedules';
 import { createStats } from './stats';
 
-type Made<Factory extends (...args: never[]) => unknown> = Omit<
-  Awaited<ReturnType<Factory>>,
-  'stop'
->;
+export type Services = Awaited<ReturnType<typeof createServices>>;
 
-export type Services = { activity: Activity; site: Site } & Made<
-  typeof createAccounts
-> &
-  Made<typeof createAlerts> &
-  Made<typeof createHistory> &
-  Made<typeof createStats> &
-  Made<typeof createPrivacy> &
-  Control &
-  Setup;
-
-/** Builds the services in order of need, and stops them in the reverse. */
-export async function createServices(context: Context): Promise<Services> {
-  const started: { stop?(): unknown }[] = [];
-  async function start<Part extends object>(
-    making: Part | Promise<Part>,
-  ): Promise<Part> {
-    const part = await making;
-    started.unshift(part);
-    return part;
+/** Names each service and what it gets. They start in this order and stop in the reverse. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `Services` is this list
+export async function createServices(context: Context) {
+  const { db } = context;
+  const running: { stop(): unknown }[] = [];
+  function run<Service extends { stop(): unknown }>(service: Service): Service {
+    running.unshift(service);
+    return service;
   }
 
   const activity = await createActivity(context);
-  const accounts = {
+  const accounts = run(await createAccounts(context, { activity }));
+  const { settings } = accounts;
+  const activityLog = {
+    list: (role: Role, query: ActivityQuery) =>
+      listActivity(db, settings.current().timezone, role, query),
+  };
+  const edits = new Edits();
+
+  // The site as it is now, in memory.
+  const layout = await Layout.load(context, { settings });
+  const connections = run(await Connections.load(context));
+  const manualStates = await ManualStates.load(context);
+  const activeLocks = await ActiveLocks.load(context, { layout });
+  const states = run(
+    new BarrierStates(context, {
+      layout,
+      connections,
+      manualStates,
+      activeLocks,
+      settings,
+    }),
+  );
+  const readings = run(new Readings(context));
+  const { alerts, recipients } = run(
+    await createAlerts(context, { states, connections, settings, activity }),
+  );
+
+  // Reads and their history.
+  const finder = new CredentialFinder(context, settings);
+  const { movements, movementLog } = await createMovements(context, {
+    layout,
+    states,
+    finder,
+    settings,
     activity,
-    ...(await start(createAccounts(context, { activity }))),
-  };
-  const site = {
-    ...accounts,
-    site: await start(createSite(context, accounts)),
-  };
-  const alerts = { ...site, ...(await start(createAlerts(context, site))) };
-  const history = {
-    ...alerts,
-    ...(await start(createHistory(context, alerts))),
-  };
-  const control = {
-    ...history,
-    ...(await start(createControl(context, history))),
-  };
-  await start(createModes(context, control));
+  });
+  const permissions = new Permissions(
+    context,
+    { layout, edits, activity },
+    await highest(db, 'holders', 'id'),
+  );
+  const access = new Access(
+    context,
+    { layout, states, settings, alerts },
+    finder,
+    movementLog,
+    await Keypads.load(context),
+  );
+
+  // Commands and emergency locks.
+  const timeline = run(new Timeline(context, { states, activeLocks }));
+  const hubLines = new HubLines({ layout, states, connections });
+  const effects = new CommandEffects({
+    states,
+    activeLocks,
+    movements,
+    activity,
+  });
+  const dispatch = run(
+    new Dispatch(context, { states, manualStates, hubLines, effects }),
+  );
+  run(hubLines);
+  const announcer = new LockAnnouncer(context, {
+    layout,
+    states,
+    activeLocks,
+    settings,
+  });
+  const emergencies = new Emergencies(context, {
+    layout,
+    states,
+    activeLocks,
+    dispatch,
+    effects,
+    timeline,
+    alerts,
+  });
+  const emergencyRecords = new EmergencyRecords(context, {
+    layout,
+    states,
+    activeLocks,
+    timeline,
+    announcer,
+    movements,
+    settings,
+    activity,
+  });
+  const incidents = new Incidents(context, {
+    states,
+    activeLocks,
+    emergencies,
+    alerts,
+    settings,
+  });
+  const commands = new Commands(context, {
+    layout,
+    states,
+    activeLocks,
+    dispatch,
+    effects,
+    emergencies,
+  });
+  await dispatch.resume();
+  await incidents.resume();
+  run(await logAutomaticChanges(context, { states, activity }));
+
+  // What admins edit.
+  const controllers = new ControllerSetup(context, {
+    layout,
+    connections,
+    hubLines,
+    edits,
+    activity,
+  });
+  const barriers = new BarrierSetups(context, {
+    layout,
+    states,
+    connections,
+    manualStates,
+    activeLocks,
+    edits,
+    activity,
+  });
+  const groups = new GroupSetup(context, {
+    layout,
+    activeLocks,
+    permissions,
+    edits,
+    activity,
+  });
+  const schedules = new ScheduleSetup(context, { layout, edits, activity });
+
+  const { stats } = await createStats(context, { states, settings, activity });
+  const { retention, people } = run(
+    await createPrivacy(context, {
+      permissions,
+      movements,
+      activeLocks,
+      manualStates,
+      alerts,
+      recipients,
+      settings,
+      activity,
+    }),
+  );
+
   return {
-    ...control,
-    ...createSetup(context, control),
-    ...(await start(createStats(context, control))),
-    ...(await start(createPrivacy(context, control))),
-    async stop() {
-      for (const part of started) await part.stop?.();
+    ...accounts,
+    access,
+    activeLocks,
+    activity,
+    activityLog,
+    alerts,
+    barriers,
+    commands,
+    connections,
+    controllers,
+    dispatch,
+    emergencyRecords,
+    groups,
+    hubLines,
+    incidents,
+    layout,
+    movements,
+    people,
+    permissions,
+    readings,
+    recipients,
+    retention,
+    schedules,
+    states,
+    stats,
+    async stop(): Promise<void> {
+      for (const service of running) await service.stop();
     },
   };
 }

@@ -28,3 +28,28 @@ export class TurnsByKey {
     });
   }
 }
+
+/**
+ * Makes a check of other records and the commit that relies on it one step. A job does both, and
+ * awaits its commit. Jobs must not start one another.
+ */
+export class Edits {
+  private lastAlone: Promise<unknown> = Promise.resolve();
+  private readonly sharing = new Set<Promise<unknown>>();
+
+  /** For a job that deletes a record, or needs a name to be free. No other job runs meanwhile. */
+  alone<Result>(job: () => Promise<Result>): Promise<Result> {
+    const result = Promise.allSettled([this.lastAlone, ...this.sharing]).then(
+      job,
+    );
+    this.lastAlone = result.catch(() => undefined);
+    return result;
+  }
+
+  /** For a job that only refers to other records, which must stay. Such jobs run side by side. */
+  shared<Result>(job: () => Promise<Result>): Promise<Result> {
+    const result = this.lastAlone.then(job);
+    this.sharing.add(result);
+    return result.finally(() => this.sharing.delete(result));
+  }
+}

@@ -16,12 +16,21 @@ import { storedMovementIds } from '../../database/queries/movements';
 import type { Context } from '../../context';
 import { invalid } from '../../refusal';
 import { TurnsByKey } from '../oneAtATime';
-import { locksOf } from './barrierLocks';
 import { batchedLookup } from './batchedLookup';
 import type { CredentialFinder, Match, Recognised } from './credentialFinder';
 import { keypadAt, type Keypads } from './keypads';
 import type { MovementLog, NewMovement } from '../movements/movementLog';
-import type { HistoryDeps } from '../history/deps';
+import type { Layout } from '../setup/layout';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { SiteSettings } from '../accounts/settings';
+import type { Alerts } from '../alerts';
+
+interface Deps {
+  layout: Layout;
+  states: BarrierStates;
+  settings: SiteSettings;
+  alerts: Alerts;
+}
 
 type Envelope = 'type' | 'kind' | 'channel';
 export type Read = Omit<FromHubOf<'read'>, Envelope>;
@@ -60,7 +69,7 @@ export class Access {
 
   constructor(
     private readonly context: Context,
-    private readonly deps: HistoryDeps,
+    private readonly deps: Deps,
     private readonly finder: CredentialFinder,
     private readonly log: MovementLog,
     private readonly keypads: Keypads,
@@ -161,7 +170,7 @@ export class Access {
   /** The same decision with no movement. Whatever the time asked about, the locks are today's. */
   async tryOut(question: AccessQuestion): Promise<AccessAnswer> {
     const seen = await this.finder.recognise(question);
-    const barrier = this.deps.site.barrier(question.barrierId);
+    const barrier = this.deps.states.get(question.barrierId);
     if (!barrier) throw invalid('barrierId', 'Choose a barrier');
     const at = fromIso(question.at) ?? this.context.clock.now();
     const { granted, reasonCode, checks, match } = this.judge(
@@ -193,13 +202,13 @@ export class Access {
     at: number,
     keypad: string | null,
   ): Decision<Match> {
-    const { site, settings } = this.deps;
+    const { layout, states, settings } = this.deps;
     const attempt: Attempt = {
       at,
       timezone: settings.current().timezone,
       barrierId: barrier.id,
-      groups: barrier.groupIds.flatMap(id => site.group(id) ?? []),
-      locks: locksOf(site, barrier),
+      groups: barrier.groupIds.flatMap(id => layout.group(id) ?? []),
+      locks: states.locksAt(barrier.id),
       keypad:
         keypad === null
           ? null

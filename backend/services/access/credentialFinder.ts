@@ -20,13 +20,13 @@ import {
 } from '../../database/queries/permissions';
 import type { Context } from '../../context';
 import { batchedLookup } from './batchedLookup';
-import type { HistoryDeps } from '../history/deps';
 import {
   fromRow,
   keyOf,
   type StoredCredential,
   type StoredPermission,
 } from '../permissions/storedPermission';
+import type { SiteSettings } from '../accounts/settings';
 
 export interface Presented {
   method: MovementMethod;
@@ -54,7 +54,7 @@ export class CredentialFinder {
 
   constructor(
     private readonly context: Context,
-    private readonly settings: HistoryDeps['settings'],
+    private readonly settings: SiteSettings,
   ) {
     this.holding = batchedLookup(
       keys => permissionsByKey(context.db, keys),

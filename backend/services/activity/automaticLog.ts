@@ -6,14 +6,13 @@ import type { Change } from '../../database/change';
 import { lastActivityAt } from '../../database/queries/modes';
 import type { Context } from '../../context';
 import type { Activity } from './activity';
-import type { Site } from '../site';
+import type { BarrierStates } from '../barriers/barrierStates';
 
 /** Writes what night, schedules, timers and locks switch by themselves into the activity log. */
 export async function logAutomaticChanges(
   { db, clock, log }: Context,
-  site: Site,
-  activity: Activity,
-): Promise<() => Promise<void>> {
+  { states, activity }: { states: BarrierStates; activity: Activity },
+): Promise<{ stop(): Promise<void> }> {
   let stopped = false;
   let saved: Promise<void> = Promise.resolve();
 
@@ -38,9 +37,9 @@ export async function logAutomaticChanges(
   const missed =
     loggedUntil === null || loggedUntil > clock.now()
       ? []
-      : site.barriers().flatMap(barrier => {
+      : states.all().flatMap(barrier => {
           const then = resolvePolicy(
-            site.policyInputs(barrier.id),
+            states.policyInputs(barrier.id),
             loggedUntil,
           );
           return entriesFor(barrier, { ...barrier, intent: then.intent });
@@ -54,13 +53,15 @@ export async function logAutomaticChanges(
   }
 
   save(missed);
-  site.onBarrierChange((next, previous) => {
+  states.on('barrier', (next, previous) => {
     if (previous && previous.intent !== next.intent) {
       save(entriesFor(next, previous));
     }
   });
-  return () => {
-    stopped = true;
-    return saved;
+  return {
+    stop() {
+      stopped = true;
+      return saved;
+    },
   };
 }

@@ -15,10 +15,10 @@ import { alertById, alertPage } from '../../database/queries/alerts';
 import type { AlertRow } from '../../database/tables/alerts';
 import type { Context } from '../../context';
 import { found } from '../../refusal';
-import type { Site } from '../site';
 import type { Announcer } from './announcer';
 import { alertOf, causeKey, type Finding } from './finding';
 import type { Ledger } from './ledger';
+import type { BarrierStates } from '../barriers/barrierStates';
 
 /** What happens at a barrier without showing in its state. */
 export type Incident =
@@ -29,7 +29,7 @@ export type Incident =
 export class Alerts {
   constructor(
     private readonly context: Context,
-    private readonly site: Site,
+    private readonly states: BarrierStates,
     private readonly ledger: Ledger,
     private readonly announcer: Announcer,
   ) {}
@@ -83,7 +83,7 @@ export class Alerts {
   }
 
   raise(incident: Incident): Change[] {
-    const barrier = this.site.barrier(incident.barrierId);
+    const barrier = this.states.get(incident.barrierId);
     if (!barrier) return [];
     const finding: Finding = {
       code: incident.code,

@@ -6,14 +6,16 @@ import type { AlertRow } from '../../database/tables/alerts';
 import { compose, type Mention } from '../../delivery/compose';
 import type { Outbox } from '../../delivery/outbox';
 import type { SiteSettings } from '../accounts/settings';
-import type { Site } from '../site';
 import type { AddressBook } from './addressBook';
 import { alertOf } from './finding';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { Connections } from '../barriers/connections';
 
 /** Turns alerts into messages. */
 export class Announcer {
   constructor(
-    private readonly site: Site,
+    private readonly states: BarrierStates,
+    private readonly connections: Connections,
     private readonly settings: SiteSettings,
     private readonly book: AddressBook,
     private readonly outbox: Outbox,
@@ -38,7 +40,7 @@ export class Announcer {
     >();
     for (const row of rows) {
       const barrier = row.barrierId
-        ? this.site.barrier(row.barrierId)
+        ? this.states.get(row.barrierId)
         : undefined;
       const mention = {
         alert: alertOf(row),
@@ -79,9 +81,9 @@ export class Announcer {
   ): Controller[] {
     const ids = new Set(
       members.flatMap(
-        ({ barrierId }) => this.site.barrier(barrierId)?.controllerId ?? [],
+        ({ barrierId }) => this.states.get(barrierId)?.controllerId ?? [],
       ),
     );
-    return [...ids].flatMap(id => this.site.controller(id) ?? []);
+    return [...ids].flatMap(id => this.connections.describe(id) ?? []);
   }
 }

@@ -3,29 +3,33 @@ import { Outbox } from '../../delivery/outbox';
 import type { Context } from '../../context';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../activity/activity';
-import type { Site } from '../site';
 import { AddressBook } from './addressBook';
 import { Alerts } from './alerts';
 import { Announcer } from './announcer';
 import { Ledger } from './ledger';
 import { Recipients } from './recipients';
 import { Watch } from './watch';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { Connections } from '../barriers/connections';
+
+interface Deps {
+  states: BarrierStates;
+  connections: Connections;
+  settings: SiteSettings;
+  activity: Activity;
+}
 
 export type { Alerts, Recipients };
 
 export async function createAlerts(
   context: Context,
-  {
-    site,
-    settings,
-    activity,
-  }: { site: Site; settings: SiteSettings; activity: Activity },
+  { states, connections, settings, activity }: Deps,
 ): Promise<{ alerts: Alerts; recipients: Recipients; stop(): Promise<void> }> {
   const book = new AddressBook(context, await carriersFor(context.config));
   const outbox = new Outbox(context, book);
-  const announcer = new Announcer(site, settings, book, outbox);
+  const announcer = new Announcer(states, connections, settings, book, outbox);
   const ledger = new Ledger(context, announcer);
-  const watch = new Watch(context, site, ledger);
+  const watch = new Watch(context, states, ledger);
 
   await book.load();
   await ledger.load();
@@ -33,7 +37,7 @@ export async function createAlerts(
   watch.start();
 
   return {
-    alerts: new Alerts(context, site, ledger, announcer),
+    alerts: new Alerts(context, states, ledger, announcer),
     recipients: new Recipients(context, {
       book,
       outbox,

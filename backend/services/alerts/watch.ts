@@ -3,10 +3,10 @@ import type { Cancel } from '../../../domain/clock';
 import { OFFLINE_AFTER_MS, SECOND } from '../../../domain/time';
 import type { Change } from '../../database/change';
 import type { Context } from '../../context';
-import type { Site } from '../site';
 import { CONDITIONS, type Condition } from './conditions';
 import { causeKey, type Finding } from './finding';
 import type { Ledger } from './ledger';
+import type { BarrierStates } from '../barriers/barrierStates';
 
 /** For one condition, by barrier id. */
 interface Track {
@@ -35,7 +35,7 @@ export class Watch {
 
   constructor(
     private readonly context: Context,
-    private readonly site: Site,
+    private readonly states: BarrierStates,
     private readonly ledger: Ledger,
   ) {}
 
@@ -50,11 +50,11 @@ export class Watch {
       );
       if (!barrierId || !track) continue;
       track.raised.add(barrierId);
-      if (!this.site.barrier(barrierId)) this.end(track, barrierId);
+      if (!this.states.get(barrierId)) this.end(track, barrierId);
     }
-    for (const barrier of this.site.barriers()) this.observe(barrier, true);
-    this.site.onBarrierChange(barrier => this.observe(barrier, false));
-    this.site.onBarrierRemoved(id =>
+    for (const barrier of this.states.all()) this.observe(barrier, true);
+    this.states.on('barrier', barrier => this.observe(barrier, false));
+    this.states.on('removed', id =>
       this.tracks.forEach(track => this.end(track, id)),
     );
   }
@@ -88,7 +88,7 @@ export class Watch {
     const now = clock.monotonic();
     for (const track of this.tracks) {
       for (const [id, due] of track.due) {
-        const barrier = due <= now && this.site.barrier(id);
+        const barrier = due <= now && this.states.get(id);
         if (barrier) this.raise(track, barrier);
       }
     }

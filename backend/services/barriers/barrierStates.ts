@@ -1,10 +1,34 @@
 import { EventEmitter } from 'node:events';
 import { isDeepStrictEqual } from 'node:util';
+import type { Locks } from '../../../domain/access/decide';
 import type { Barrier } from '../../../domain/barrier';
-import type { Clock } from '../../../domain/clock';
+import type { Cancel } from '../../../domain/clock';
+import type { Target } from '../../../domain/command';
 import type { HubPolicy } from '../../../domain/hubMessages';
-import { resolvePolicy, type Resolved } from '../../../domain/policy';
+import {
+  resolvePolicy,
+  type PolicyInputs,
+  type Resolved,
+} from '../../../domain/policy';
+import type { Lock } from '../../../domain/vocabulary';
+import type { Context } from '../../context';
+import { found } from '../../refusal';
 import { BarrierTracker, type Sources } from './barrierTracker';
+import type { Layout } from '../setup/layout';
+import type { Connections } from './connections';
+import type { ManualStates } from './manualStates';
+import type { ActiveLocks } from '../emergency/activeLocks';
+import type { SiteSettings } from '../accounts/settings';
+
+interface Deps {
+  layout: Layout;
+  connections: Connections;
+  manualStates: ManualStates;
+  activeLocks: ActiveLocks;
+  settings: SiteSettings;
+}
+
+const SWEEP_EVERY_MS = 250;
 
 interface Entry {
   tracker: BarrierTracker;
@@ -15,7 +39,7 @@ interface Entry {
 
 interface BarrierEvents {
   barrier: [next: Barrier, previous: Barrier | undefined];
-  removed: [barrier: Barrier];
+  removed: [id: string];
   /** A hub needs to be told this channel's policy. */
   policy: [controllerId: string, channel: string];
 }
@@ -23,32 +47,87 @@ interface BarrierEvents {
 /** Keeps every barrier's policy and view current, and announces only real changes. */
 export class BarrierStates extends EventEmitter<BarrierEvents> {
   private readonly entries = new Map<string, Entry>();
+  readonly stop: Cancel;
 
   constructor(
-    private readonly clock: Clock,
-    private readonly sourcesOf: (barrierId: string) => Sources | undefined,
+    private readonly context: Context,
+    private readonly deps: Deps,
   ) {
     super();
+    const { layout, connections, manualStates, activeLocks, settings } = deps;
+    const recomputeAll = (): void =>
+      this.recomputePolicies(layout.barriers().map(({ id }) => id));
+    recomputeAll();
+    settings.onChange(recomputeAll);
+    layout.on('barriers', ids => this.recomputePolicies(ids));
+    manualStates.on('change', ids => this.recomputePolicies(ids));
+    activeLocks.on('change', lock =>
+      this.recomputePolicies(layout.membersOf(lock)),
+    );
+    connections.on('link', controllerId => {
+      for (const id of layout.channelsOf(controllerId).values())
+        this.refreshStatus(id);
+    });
+    const { clock, feed } = context;
+    this.on('barrier', barrier => feed.publish({ type: 'barrier', barrier }));
+    this.on('removed', id => feed.publish({ type: 'barrier_removed', id }));
+    this.stop = clock.every(SWEEP_EVERY_MS, () => this.sweep());
   }
 
-  view(id: string): Barrier | undefined {
+  get(id: string): Barrier | undefined {
     return this.entries.get(id)?.view;
   }
 
-  views(): Barrier[] {
+  at(controllerId: string, channel: string): Barrier | undefined {
+    return this.get(this.deps.layout.barrierIdAt(controllerId, channel) ?? '');
+  }
+
+  all(): Barrier[] {
     return Array.from(this.entries.values(), entry => entry.view);
+  }
+
+  membersOf(target: Target): Barrier[] {
+    return this.deps.layout.membersOf(target).flatMap(id => this.get(id) ?? []);
+  }
+
+  lockOf(id: string): Lock {
+    if (this.deps.activeLocks.denying(id).length > 0) return 'emergency';
+    return this.deps.manualStates.of(id).lock ? 'locked' : 'none';
+  }
+
+  /** The locks as an access decision names them. */
+  locksAt(id: string): Locks {
+    const { layout, activeLocks, manualStates } = this.deps;
+    const over = activeLocks.denying(id);
+    const { lock } = manualStates.of(id);
+    return {
+      emergency:
+        over.length === 0
+          ? null
+          : {
+              name: over
+                .map(each => layout.nameOf(each) ?? each.name)
+                .join(', '),
+              drill: over.every(({ drill }) => drill),
+            },
+      ordinary: lock && { by: lock.by, note: lock.note },
+    };
+  }
+
+  policyInputs(id: string): PolicyInputs {
+    return found(this.sourcesOf(id), 'barrier').policyInputs;
   }
 
   /** As of now, and not as of the last sweep. */
   policy(id: string): HubPolicy | null {
     const entry = this.entries.get(id);
-    if (entry && isOutdated(entry, this.clock.now())) this.recomputePolicy(id);
+    if (entry && isOutdated(entry, this.context.clock.now()))
+      this.update(id, true);
     return this.entries.get(id)?.resolved.policy ?? null;
   }
 
-  /** After a change to what is wanted of the barrier. */
-  recomputePolicy(id: string): void {
-    this.update(id, true);
+  resendPolicy({ controllerId, channel }: Barrier): void {
+    this.emit('policy', controllerId, channel);
   }
 
   /** After news from its hub, which cannot change the policy. */
@@ -58,24 +137,30 @@ export class BarrierStates extends EventEmitter<BarrierEvents> {
     this.update(id, false);
   }
 
-  sweep(): void {
-    const now = this.clock.now();
+  private recomputePolicies(ids: Iterable<string>): void {
+    for (const id of ids) this.update(id, true);
+  }
+
+  private sweep(): void {
+    const { connections } = this.deps;
+    for (const known of connections.all()) connections.checkLink(known);
+    const now = this.context.clock.now();
     for (const [id, entry] of this.entries) {
       if (isOutdated(entry, now) || now >= entry.tracker.dueAt)
         this.refreshStatus(id);
     }
   }
 
-  private update(id: string, wishChanged: boolean): void {
+  private update(id: string, inputsChanged: boolean): void {
     const before = this.entries.get(id);
     const sources = this.sourcesOf(id);
     if (!sources) {
       if (before) this.drop(before.view);
       return;
     }
-    const now = this.clock.now();
+    const now = this.context.clock.now();
     const kept =
-      before && !wishChanged && !isOutdated(before, now) ? before : undefined;
+      before && !inputsChanged && !isOutdated(before, now) ? before : undefined;
     const resolved = kept?.resolved ?? resolvePolicy(sources.policyInputs, now);
     const tracker = before?.tracker ?? new BarrierTracker();
     const view = tracker.view(sources, resolved, now);
@@ -90,18 +175,38 @@ export class BarrierStates extends EventEmitter<BarrierEvents> {
       before &&
       (before.view.controllerId !== view.controllerId ||
         before.view.channel !== view.channel);
-    if (moved)
-      this.emit('policy', before.view.controllerId, before.view.channel);
+    if (moved) this.resendPolicy(before.view);
     if (moved || differ(resolved.policy, before?.resolved.policy)) {
-      this.emit('policy', view.controllerId, view.channel);
+      this.resendPolicy(view);
     }
     if (differ(view, before?.view)) this.emit('barrier', view, before?.view);
   }
 
+  private sourcesOf(id: string): Sources | undefined {
+    const { layout, connections, manualStates, activeLocks, settings } =
+      this.deps;
+    const setup = layout.barrier(id);
+    const connection = setup && connections.get(setup.controllerId)?.connection;
+    if (!setup || !connection) return undefined;
+    const locks = activeLocks.over(id);
+    return {
+      policyInputs: {
+        setup,
+        manual: manualStates.of(id),
+        emergencySince: locks.at(-1)?.startedAt ?? null,
+        schedules: layout.schedulesOf(setup),
+        timezone: settings.current().timezone,
+      },
+      groupIds: layout.groupIdsOf(id),
+      locks,
+      connection,
+    };
+  }
+
   private drop(view: Barrier): void {
     this.entries.delete(view.id);
-    this.emit('policy', view.controllerId, view.channel);
-    this.emit('removed', view);
+    this.resendPolicy(view);
+    this.emit('removed', view.id);
   }
 }
 

@@ -1,7 +1,9 @@
+import { EventEmitter } from 'node:events';
 import {
   NO_MANUAL_STATE,
   type ManualState,
 } from '../../../domain/policy/manualState';
+import type { Context } from '../../context';
 import type { Database } from '../../database';
 import { afterwards, type Change } from '../../database/change';
 import {
@@ -10,42 +12,50 @@ import {
   saveDocument,
 } from '../../database/queries/documents';
 
-/** Each barrier's locks, holds and overrides, written through to the database. */
-export class ManualStates {
-  private committed = new Map<string, ManualState>();
-  /** A change builds on those still being committed, or two in one tick would undo each other. */
+/** A change of one barrier's manual state. It is no `Change`, so only `ManualStates.commit` takes it. */
+export interface ManualEdit {
+  kind: 'manual';
+  barrierId: string;
+  edit(before: ManualState): ManualState;
+}
+
+export type Step = Change | ManualEdit;
+
+export function editManualState(
+  barrierId: string,
+  edit: ManualEdit['edit'],
+): ManualEdit {
+  return { kind: 'manual', barrierId, edit };
+}
+
+/** Each barrier's ordinary lock, hold and overrides, written through to the database. */
+export class ManualStates extends EventEmitter<{
+  change: [barrierIds: Iterable<string>];
+}> {
+  /** An edit builds on those still being committed, or two in one tick would undo each other. */
   private readonly queued = new Map<string, ManualState>();
 
-  constructor(
+  private constructor(
     private readonly db: Database,
-    private readonly onChange: (barrierId: string) => void,
-  ) {}
+    private readonly committed: Map<string, ManualState>,
+  ) {
+    super();
+  }
 
-  async load(): Promise<void> {
-    this.committed = await loadDocuments<ManualState>(this.db, 'standings');
+  static async load({ db }: Context): Promise<ManualStates> {
+    return new ManualStates(
+      db,
+      await loadDocuments<ManualState>(db, 'standings'),
+    );
   }
 
   of(barrierId: string): ManualState {
     return this.committed.get(barrierId) ?? NO_MANUAL_STATE;
   }
 
-  /** Commit the result with `commit` below. */
-  change(
-    barrierId: string,
-    edit: (standing: ManualState) => ManualState,
-  ): Change[] {
-    const before = this.queued.get(barrierId) ?? this.of(barrierId);
-    const after = edit(before);
-    if (after === before) return [];
-    this.queued.set(barrierId, after);
-    return [
-      saveDocument('standings', barrierId, after),
-      afterwards(() => {
-        if (this.queued.get(barrierId) === after) this.queued.delete(barrierId);
-        this.committed.set(barrierId, after);
-        this.onChange(barrierId);
-      }),
-    ];
+  editAll(edit: ManualEdit['edit']): Promise<void> {
+    const ids = new Set([...this.committed.keys(), ...this.queued.keys()]);
+    return this.commit(Array.from(ids, id => editManualState(id, edit)));
   }
 
   remove(barrierId: string): Change[] {
@@ -55,12 +65,40 @@ export class ManualStates {
     ];
   }
 
-  async commit(changes: readonly Change[]): Promise<void> {
+  /**
+   * The new states are in place before any other step's `afterwards` runs, and are announced after the
+   * last. So no policy is computed from half a commit, in whatever order the steps are listed.
+   */
+  async commit(steps: readonly Step[]): Promise<void> {
+    const edited = new Map<string, ManualState>();
+    const changes: Change[] = [];
+    for (const step of steps) {
+      if (step.kind !== 'manual') {
+        changes.push(step);
+        continue;
+      }
+      const { barrierId: id, edit } = step;
+      const before = edited.get(id) ?? this.queued.get(id) ?? this.of(id);
+      const after = edit(before);
+      if (after !== before) edited.set(id, after);
+    }
+    if (edited.size === 0) return this.db.commit(changes);
+
+    edited.forEach((state, id) => this.queued.set(id, state));
     try {
-      await this.db.commit(changes);
-    } catch (error) {
-      this.queued.clear();
-      throw error;
+      await this.db.commit([
+        ...Array.from(edited, ([id, state]) =>
+          saveDocument('standings', id, state),
+        ),
+        afterwards(() =>
+          edited.forEach((state, id) => this.committed.set(id, state)),
+        ),
+        ...changes,
+        afterwards(() => this.emit('change', edited.keys())),
+      ]);
+    } finally {
+      for (const [id, state] of edited)
+        if (this.queued.get(id) === state) this.queued.delete(id);
     }
   }
 }

@@ -4,9 +4,24 @@ import { manualStateAfter, type Order } from '../../../domain/policy';
 import { put, type Change } from '../../database/change';
 import type { CommandRow } from '../../database/tables/site';
 import { newId } from '../../newId';
+import {
+  editManualState,
+  type ManualEdit,
+  type Step,
+} from '../barriers/manualStates';
 import { storedOrder, type Outcome } from './commandRecord';
-import type { ControlDeps } from '../control/deps';
 import { timelineEntry } from '../emergency/timeline';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { ActiveLocks } from '../emergency/activeLocks';
+import type { Movements } from '../movements';
+import type { Activity } from '../activity/activity';
+
+interface Deps {
+  states: BarrierStates;
+  activeLocks: ActiveLocks;
+  movements: Movements;
+  activity: Activity;
+}
 
 type Opening = 'open' | 'emergency_passage' | 'convoy_on';
 
@@ -25,7 +40,7 @@ export function isLockOrRelease(action: CommandAction): boolean {
 
 /** What is written when a command ends at one barrier. */
 export class CommandEffects {
-  constructor(private readonly deps: ControlDeps) {}
+  constructor(private readonly deps: Deps) {}
 
   result(
     row: CommandRow,
@@ -34,7 +49,7 @@ export class CommandEffects {
     outcome: Outcome,
     { acknowledged, at }: { acknowledged: boolean; at: number },
   ): Change[] {
-    const barrier = this.deps.site.barrier(barrierId);
+    const barrier = this.deps.states.get(barrierId);
     return [
       this.resultRow(row, barrierId, outcome, acknowledged, at),
       ...(barrier
@@ -65,28 +80,20 @@ export class CommandEffects {
     });
   }
 
-  standing(barrierId: string, order: Order, at: number): Change[] {
-    const { site } = this.deps;
-    const policyInputs = site.policyInputs(barrierId);
-    return site.manualStates.change(barrierId, standing =>
-      manualStateAfter({ ...policyInputs, manual: standing }, order, at),
+  applyOrder(barrierId: string, order: Order, at: number): ManualEdit {
+    const inputs = this.deps.states.policyInputs(barrierId);
+    return editManualState(barrierId, manual =>
+      manualStateAfter({ ...inputs, manual }, order, at),
     );
   }
 
   /** A hold that was set after the Close was sent is the later word, and stays. */
-  closedLate(row: CommandRow, barrierId: string, at: number): Change[] {
-    const { site } = this.deps;
-    const policyInputs = site.policyInputs(barrierId);
-    return site.manualStates.change(barrierId, standing => ({
-      ...manualStateAfter(
-        { ...policyInputs, manual: standing },
-        storedOrder(row),
-        at,
-      ),
+  closedLate(row: CommandRow, barrierId: string, at: number): ManualEdit {
+    const close = this.applyOrder(barrierId, storedOrder(row), at);
+    return editManualState(barrierId, manual => ({
+      ...close.edit(manual),
       hold:
-        standing.hold && standing.hold.since > row.createdAt
-          ? standing.hold
-          : null,
+        manual.hold && manual.hold.since > row.createdAt ? manual.hold : null,
     }));
   }
 
@@ -95,11 +102,11 @@ export class CommandEffects {
     barrier: Barrier,
     at: number,
     movedAt: number,
-  ): Change[] {
+  ): Step[] {
     return [
       ...(isLockOrRelease(row.action)
         ? []
-        : this.standing(barrier.id, storedOrder(row), at)),
+        : [this.applyOrder(barrier.id, storedOrder(row), at)]),
       ...this.moved(row, barrier, movedAt),
     ];
   }
@@ -116,7 +123,7 @@ export class CommandEffects {
     } as const;
     const locks = new Set([
       row.emergencyId,
-      ...this.deps.site.locks.standingOver(barrier.id).map(lock => lock.id),
+      ...this.deps.activeLocks.over(barrier.id).map(lock => lock.id),
     ]);
     return [
       ...this.movement(row, barrier, at),

@@ -12,7 +12,12 @@ import type { Order } from '../../../domain/policy';
 import { COMMAND_EXPIRES_MS, fromIso, toIso } from '../../../domain/time';
 import type { CommandRow, EmergencyRow } from '../../database/tables/site';
 import { idAt } from '../../newId';
-import type { Sender } from '../control/deps';
+
+/** A user, or the barrier whose panic input was pressed. */
+export interface Sender {
+  id: string | null;
+  name: string;
+}
 
 export type Outcome = Pick<CommandResult, 'status' | 'reason'>;
 

@@ -9,12 +9,22 @@ import { fromIso } from '../../../domain/time';
 import type { EmergencyRow } from '../../database/tables/site';
 import type { Context } from '../../context';
 import { found, invalid, Refusal } from '../../refusal';
-import type { Site } from '../site';
-import { newCommandRow, orderOf } from './commandRecord';
+import { newCommandRow, orderOf, type Sender } from './commandRecord';
 import type { CommandEffects } from './commandEffects';
 import type { Dispatch } from './dispatch';
 import { requireName, type Emergencies } from '../emergency/emergencies';
-import type { Sender } from '../control/deps';
+import type { Layout } from '../setup/layout';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { ActiveLocks } from '../emergency/activeLocks';
+
+interface Deps {
+  layout: Layout;
+  states: BarrierStates;
+  activeLocks: ActiveLocks;
+  dispatch: Dispatch;
+  effects: CommandEffects;
+  emergencies: Emergencies;
+}
 
 const CONFLICTS = {
   controller_offline: 'The controller is offline. Commands are never queued',
@@ -28,14 +38,11 @@ type Conflict = keyof typeof CONFLICTS;
 export class Commands {
   constructor(
     private readonly context: Context,
-    private readonly site: Site,
-    private readonly dispatch: Dispatch,
-    private readonly emergencies: Emergencies,
-    private readonly effects: CommandEffects,
+    private readonly deps: Deps,
   ) {}
 
   get(id: string): Promise<Command> {
-    return this.dispatch.get(id);
+    return this.deps.dispatch.get(id);
   }
 
   async send(input: CommandInput, sender: Sender): Promise<Command> {
@@ -47,14 +54,14 @@ export class Commands {
       );
     }
     if (input.action === 'emergency_release')
-      return this.emergencies.release(input, sender);
+      return this.deps.emergencies.release(input, sender);
     const target = targetOf(input);
     const name = found(
-      this.site.nameOf(target),
+      this.deps.layout.nameOf(target),
       target.barrierId ? 'barrier' : 'group',
     );
     const order = orderOf(input, sender);
-    const members = this.membersFor(order, this.site.membersOf(target));
+    const members = this.membersFor(order, this.deps.states.membersOf(target));
     const only = target.barrierId ? members[0] : undefined;
     const lock =
       only && input.action === 'emergency_passage'
@@ -64,7 +71,7 @@ export class Commands {
     const conflict = only && this.conflictAt(only, order);
     if (only && conflict) {
       const now = this.context.clock.now();
-      const denial = this.effects.refused(
+      const denial = this.deps.effects.refused(
         newCommandRow(input, sender, { members, now }),
         only,
         conflict,
@@ -74,8 +81,8 @@ export class Commands {
       throw new Refusal(409, conflict, CONFLICTS[conflict]);
     }
     if (input.action === 'emergency_lock')
-      return this.emergencies.lock(input, sender);
-    return this.dispatch.launch({
+      return this.deps.emergencies.lock(input, sender);
+    return this.deps.dispatch.launch({
       input,
       sender,
       members,
@@ -88,7 +95,7 @@ export class Commands {
   private membersFor(order: Order, all: Barrier[]): Barrier[] {
     if (order.outputName === null && order.durationSeconds === null) return all;
     const refusals = all.map(member =>
-      refusalOf(this.site.policyInputs(member.id), order),
+      refusalOf(this.deps.states.policyInputs(member.id), order),
     );
     if (refusals.includes('duration_out_of_range')) {
       throw invalid(
@@ -115,7 +122,7 @@ export class Commands {
     input: CommandInput,
     name: string,
   ): EmergencyRow {
-    const locks = this.site.locks.standingOver(barrier.id);
+    const locks = this.deps.activeLocks.over(barrier.id);
     const lock = locks.findLast(each => !each.drill) ?? locks.at(-1);
     if (!lock)
       throw new Refusal(
@@ -130,14 +137,14 @@ export class Commands {
   private conflictAt(barrier: Barrier, order: Order): Conflict | null {
     if (barrier.link === 'offline') return 'controller_offline';
     if (order.action === 'emergency_lock') return null;
-    const arriving = this.site.locks.anyOver(barrier.id);
+    const [lock] = this.deps.activeLocks.denying(barrier.id);
     const policyInputs = {
-      ...this.site.policyInputs(barrier.id),
-      emergencySince: arriving?.startedAt ?? null,
+      ...this.deps.states.policyInputs(barrier.id),
+      emergencySince: lock?.startedAt ?? null,
     };
     const refusal = refusalOf(policyInputs, order);
     if (refusal === 'emergency_lock' || refusal === 'barrier_locked')
       return refusal;
-    return this.dispatch.pending.isBusy(barrier.id) ? 'busy' : null;
+    return this.deps.dispatch.isBusy(barrier.id) ? 'busy' : null;
   }
 }

@@ -7,7 +7,7 @@ import {
   SECOND,
   toIso,
 } from '../../../domain/time';
-import { afterwards, insert, type Change } from '../../database/change';
+import { afterwards, insert } from '../../database/change';
 import {
   findCommand,
   unfinishedCommands,
@@ -24,6 +24,7 @@ import {
   PENDING,
   SUPERSEDED,
   type Outcome,
+  type Sender,
 } from './commandRecord';
 import {
   isLockOrRelease,
@@ -36,7 +37,15 @@ import {
   type PendingCommand,
 } from './pendingCommands';
 import { LateAcks } from './lateAcks';
-import type { ControlDeps, Sender } from '../control/deps';
+import type { ManualStates, Step } from '../barriers/manualStates';
+import type { BarrierStates } from '../barriers/barrierStates';
+
+interface Deps {
+  states: BarrierStates;
+  manualStates: ManualStates;
+  hubLines: HubLines;
+  effects: CommandEffects;
+}
 
 /** Most commands end sooner, and consoles are then sent only the result. */
 const ANNOUNCE_PENDING_AFTER_MS = 50;
@@ -50,21 +59,19 @@ export interface Launch {
   /** The emergency lock that it sets, releases or passes. */
   lock?: EmergencyRow;
   /** Committed with the command, and in effect before it is sent. */
-  alongside?: readonly Change[];
+  alongside?: readonly Step[];
 }
 
 /** A command's life: stored, sent once and never again, then ended by an acknowledgement or the timeout. */
 export class Dispatch {
-  readonly pending = new PendingCommands();
+  private readonly pending = new PendingCommands();
   private readonly lateAcks: LateAcks;
 
   constructor(
     private readonly context: Context,
-    private readonly deps: ControlDeps,
-    private readonly lines: HubLines,
-    private readonly effects: CommandEffects,
+    private readonly deps: Deps,
   ) {
-    this.lateAcks = new LateAcks(context, deps.site, effects);
+    this.lateAcks = new LateAcks(context, deps);
   }
 
   /** Commands cut off by a stop wait out the rest of their time. They are not sent again. */
@@ -77,6 +84,10 @@ export class Dispatch {
   stop(): void {
     for (const pendingCommand of this.pending.all())
       pendingCommand.cancelTimeout?.();
+  }
+
+  isBusy(barrierId: string): boolean {
+    return this.pending.isBusy(barrierId);
   }
 
   async get(id: string): Promise<Command> {
@@ -110,25 +121,25 @@ export class Dispatch {
       ...alongside,
       insert('commands', row),
       ...refused.flatMap(({ member, status, reason }) => [
-        ...this.effects.result(
+        ...this.deps.effects.result(
           row,
           command,
           member.id,
           { status, reason },
           { acknowledged: false, at },
         ),
-        ...this.effects.refused(row, member, reason, at),
+        ...this.deps.effects.refused(row, member, reason, at),
       ]),
     ];
     const pendingCommand = this.pending.add(row, command);
     try {
-      await this.deps.site.manualStates.commit([
+      await this.deps.manualStates.commit([
         ...changes,
         afterwards(() => this.send(pendingCommand)),
       ]);
     } catch (error) {
-      for (const ask of pendingCommand.asks.values())
-        this.pending.end(ask, NO_ANSWER);
+      for (const awaited of pendingCommand.acks.values())
+        this.pending.end(awaited, NO_ANSWER);
       throw error;
     }
     return command;
@@ -136,40 +147,35 @@ export class Dispatch {
 
   /** An emergency lock never waits for another command. */
   supersede(members: readonly Barrier[]): void {
-    for (const ask of members.flatMap(member =>
-      this.pending.asksAt(member.id),
+    for (const awaited of members.flatMap(member =>
+      this.pending.acksAt(member.id),
     )) {
-      if (ask.pendingCommand.row.action !== 'emergency_lock')
-        this.giveUp(ask, SUPERSEDED);
+      if (awaited.pendingCommand.row.action !== 'emergency_lock')
+        this.giveUp(awaited, SUPERSEDED);
     }
   }
 
   /** Resolves once committed, with whether the hub is waiting to hear that. */
   async acknowledge(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<boolean> {
     const at = this.context.clock.now();
-    const ask = this.pending.get(ack.id)?.asks.get(barrier.id);
-    if (ask && !ask.ending) {
-      if (ack.ok) this.noteOnTheSpot(ask.pendingCommand.row, barrier, at);
-      // These change nothing, so the statuses that came with them reach the screens first.
-      if (isLockOrRelease(ask.pendingCommand.row.action))
-        await this.context.feed.caughtUp();
-    }
-    if (!ask || ask.ending) {
-      await ask?.ending;
+    const awaited = this.pending.get(ack.id)?.acks.get(barrier.id);
+    if (!awaited || awaited.ending) {
+      await awaited?.ending;
       await this.lateAcks.record(barrier, ack);
       return true;
     }
-    const { row } = ask.pendingCommand;
+    const { row } = awaited.pendingCommand;
+    if (ack.ok) this.updateTracker(row, barrier, at);
     const outcome: Outcome = ack.ok
       ? { status: 'done', reason: null }
       : { status: 'failed', reason: ack.reason || 'refused' };
     await this.end(
-      ask,
+      awaited,
       outcome,
       true,
       ack.ok
-        ? this.effects.obeyed(row, barrier, at, obeyedAt(row, ack, at))
-        : this.effects.refused(row, barrier, outcome.reason, at),
+        ? this.deps.effects.obeyed(row, barrier, at, obeyedAt(row, ack, at))
+        : this.deps.effects.refused(row, barrier, outcome.reason, at),
     );
     return (
       isOpening(row.action) ||
@@ -178,12 +184,12 @@ export class Dispatch {
     );
   }
 
-  private noteOnTheSpot(
+  private updateTracker(
     { action }: CommandRow,
     barrier: Barrier,
     at: number,
   ): void {
-    const { states } = this.deps.site;
+    const { states } = this.deps;
     if (action === 'emergency_passage') {
       states.refreshStatus(barrier.id, tracker =>
         tracker.noteOpening('passage', at + barrier.holdSeconds * SECOND),
@@ -197,10 +203,10 @@ export class Dispatch {
     const { row, command } = pendingCommand;
     const { id, action, direction, outputName } = row;
     const expiresAt = toIso(row.createdAt + COMMAND_EXPIRES_MS);
-    for (const [barrierId, ask] of pendingCommand.asks) {
-      const barrier = this.deps.site.barrier(barrierId);
-      if (!barrier || ask.ending) continue;
-      this.lines.send(barrier.controllerId, {
+    for (const [barrierId, awaited] of pendingCommand.acks) {
+      const barrier = this.deps.states.get(barrierId);
+      if (!barrier || awaited.ending) continue;
+      this.deps.hubLines.send(barrier.controllerId, {
         type: 'command',
         id,
         channel: barrier.channel,
@@ -213,9 +219,9 @@ export class Dispatch {
     }
     const { clock, feed } = this.context;
     // A console tells its user's own lock from another's by this message.
-    if (pendingCommand.asks.size === 0 || action === 'emergency_lock')
+    if (pendingCommand.acks.size === 0 || action === 'emergency_lock')
       feed.publish({ type: 'command', command });
-    if (pendingCommand.asks.size === 0) return;
+    if (pendingCommand.acks.size === 0) return;
     pendingCommand.cancelTimeout = clock.after(
       ANNOUNCE_PENDING_AFTER_MS,
       () => {
@@ -231,40 +237,46 @@ export class Dispatch {
     pendingCommand.cancelTimeout = clock.after(
       Math.max(0, COMMAND_TIMEOUT_MS - age),
       () => {
-        for (const ask of pendingCommand.asks.values())
-          this.giveUp(ask, NO_ANSWER);
+        for (const awaited of pendingCommand.acks.values())
+          this.giveUp(awaited, NO_ANSWER);
       },
     );
   }
 
-  private giveUp(ask: PendingAck, outcome: Outcome): void {
-    if (ask.ending) return;
-    this.end(ask, outcome, false, []).catch((err: unknown) =>
+  private giveUp(awaited: PendingAck, outcome: Outcome): void {
+    if (awaited.ending) return;
+    this.end(awaited, outcome, false, []).catch((err: unknown) =>
       this.context.log.error({ err }, 'command result not saved'),
     );
   }
 
   private end(
-    ask: PendingAck,
+    awaited: PendingAck,
     outcome: Outcome,
     acknowledged: boolean,
-    effects: readonly Change[],
+    effects: readonly Step[],
   ): Promise<void> {
-    const { row, command } = ask.pendingCommand;
+    const { row, command } = awaited.pendingCommand;
     const show = (shown: Outcome): void => {
-      this.pending.end(ask, shown);
+      this.pending.end(awaited, shown);
       this.context.feed.publish({ type: 'command', command });
     };
-    const committed = this.deps.site.manualStates.commit([
-      ...this.effects.result(row, command, ask.result.barrierId, outcome, {
-        acknowledged,
-        at: this.context.clock.now(),
-      }),
+    const committed = this.deps.manualStates.commit([
+      ...this.deps.effects.result(
+        row,
+        command,
+        awaited.result.barrierId,
+        outcome,
+        {
+          acknowledged,
+          at: this.context.clock.now(),
+        },
+      ),
       ...effects,
       afterwards(() => show(outcome)),
     ]);
     // With no stored result a member reads as timed out, so memory says the same.
-    ask.ending = committed.catch(() => show(NO_ANSWER));
+    awaited.ending = committed.catch(() => show(NO_ANSWER));
     return committed;
   }
 }

@@ -3,7 +3,6 @@ import type { FromHubOf } from '../../../domain/hubMessages';
 import { findCommand } from '../../database/queries/commands';
 import type { Context } from '../../context';
 import { oneAtATime } from '../oneAtATime';
-import type { Site } from '../site';
 import {
   describeCommand,
   NO_ANSWER,
@@ -11,6 +10,14 @@ import {
   SUPERSEDED,
 } from './commandRecord';
 import type { CommandEffects } from './commandEffects';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { ManualStates } from '../barriers/manualStates';
+
+interface Deps {
+  states: BarrierStates;
+  manualStates: ManualStates;
+  effects: CommandEffects;
+}
 
 /** Acknowledgements of ended commands. The result stays as reported, but the barrier did move, and a Close must not be undone. */
 export class LateAcks {
@@ -18,8 +25,7 @@ export class LateAcks {
 
   constructor(
     private readonly context: Context,
-    private readonly site: Site,
-    private readonly effects: CommandEffects,
+    private readonly deps: Deps,
   ) {}
 
   /** They take turns, so that a repeated one counts once. */
@@ -29,8 +35,9 @@ export class LateAcks {
 
   private async commit(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<void> {
     const { db, clock } = this.context;
+    const { states, manualStates, effects } = this.deps;
     const stored = ack.ok ? await findCommand(db, ack.id) : undefined;
-    if (!stored || !this.site.barrier(barrier.id)) return;
+    if (!stored || !states.get(barrier.id)) return;
     const { row } = stored;
     const ended = describeCommand(stored, NO_ANSWER).results.find(
       result => result.barrierId === barrier.id,
@@ -47,10 +54,10 @@ export class LateAcks {
       return;
     const at = obeyedAt(row, ack, clock.now());
     const endsHold = row.action === 'close' && ended.status === 'timeout';
-    await this.site.manualStates.commit([
-      this.effects.resultRow(row, barrier.id, ended, true, at),
-      ...this.effects.moved(row, barrier, at),
-      ...(endsHold ? this.effects.closedLate(row, barrier.id, at) : []),
+    await manualStates.commit([
+      effects.resultRow(row, barrier.id, ended, true, at),
+      ...effects.moved(row, barrier, at),
+      ...(endsHold ? [effects.closedLate(row, barrier.id, at)] : []),
     ]);
   }
 }

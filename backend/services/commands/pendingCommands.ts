@@ -12,11 +12,11 @@ import { isLockOrRelease } from './commandEffects';
 export interface PendingCommand {
   row: CommandRow;
   command: Command;
-  asks: Map<string, PendingAck>;
+  acks: Map<string, PendingAck>;
   cancelTimeout?: Cancel;
 }
 
-/** One member's part in a flight. */
+/** The acknowledgement that one member owes. */
 export interface PendingAck {
   pendingCommand: PendingCommand;
   /** The entry of `command.results`, updated in place. */
@@ -38,42 +38,42 @@ export class PendingCommands {
     return this.byId.values();
   }
 
-  asksAt(barrierId: string): PendingAck[] {
+  acksAt(barrierId: string): PendingAck[] {
     return [...(this.byBarrier.get(barrierId) ?? [])];
   }
 
   /** A lock or release has already taken effect, so waiting for its acknowledgement holds nobody up. */
   isBusy(barrierId: string): boolean {
-    return this.asksAt(barrierId).some(
-      ask => !isLockOrRelease(ask.pendingCommand.row.action),
+    return this.acksAt(barrierId).some(
+      awaited => !isLockOrRelease(awaited.pendingCommand.row.action),
     );
   }
 
   add(row: CommandRow, command: Command): PendingCommand {
-    const pendingCommand: PendingCommand = { row, command, asks: new Map() };
+    const pendingCommand: PendingCommand = { row, command, acks: new Map() };
     for (const result of command.results) {
       if (result.status !== 'pending') continue;
-      const ask = { pendingCommand, result, ending: null };
-      pendingCommand.asks.set(result.barrierId, ask);
+      const awaited = { pendingCommand, result, ending: null };
+      pendingCommand.acks.set(result.barrierId, awaited);
       this.byBarrier.set(
         result.barrierId,
         (this.byBarrier.get(result.barrierId) ?? new Set<PendingAck>()).add(
-          ask,
+          awaited,
         ),
       );
     }
-    if (pendingCommand.asks.size > 0) this.byId.set(row.id, pendingCommand);
+    if (pendingCommand.acks.size > 0) this.byId.set(row.id, pendingCommand);
     return pendingCommand;
   }
 
-  end(ask: PendingAck, outcome: Outcome): void {
-    const { pendingCommand, result } = ask;
+  end(awaited: PendingAck, outcome: Outcome): void {
+    const { pendingCommand, result } = awaited;
     Object.assign(result, outcome);
-    pendingCommand.asks.delete(result.barrierId);
+    pendingCommand.acks.delete(result.barrierId);
     const others = this.byBarrier.get(result.barrierId);
-    others?.delete(ask);
+    others?.delete(awaited);
     if (others?.size === 0) this.byBarrier.delete(result.barrierId);
-    if (pendingCommand.asks.size > 0) return;
+    if (pendingCommand.acks.size > 0) return;
     Object.assign(
       pendingCommand.command,
       outcomeOf(pendingCommand.command.results),

@@ -1,9 +1,11 @@
 import type { Barrier } from '../../../domain/barrier';
-import { isSite, type Target } from '../../../domain/command';
+import { isSite } from '../../../domain/command';
 import type { Emergency } from '../../../domain/emergency';
 import { isStillLockedOnSite } from '../../../domain/security';
 import { toIso } from '../../../domain/time';
 import type { EmergencyRow } from '../../database/tables/site';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { Layout } from '../setup/layout';
 
 type Member = Emergency['members'][number];
 export type ReleasedMember = Pick<
@@ -11,32 +13,29 @@ export type ReleasedMember = Pick<
   'barrierId' | 'name' | 'securedAtRelease'
 >;
 
-interface Lookup {
-  barrier(id: string): Barrier | undefined;
-  membersOf(target: Target): Barrier[];
-  nameOf(target: Target): string | undefined;
-}
-
-export function describeEmergency(row: EmergencyRow, site: Lookup): Emergency {
+export function describeEmergency(
+  row: EmergencyRow,
+  { layout, states }: { layout: Layout; states: BarrierStates },
+): Emergency {
   const { members, drill, startedAt, releasedAt, ...asStored } = row;
   return {
     ...asStored,
-    // A standing lock goes by its target's present name, since that is what a release must type.
-    name: (releasedAt === null && site.nameOf(row)) || row.name,
+    // A lock in force goes by its target's present name, since that is what a release must type.
+    name: (releasedAt === null && layout.nameOf(row)) || row.name,
     site: isSite(row),
     drill: drill === 1,
     startedAt: toIso(startedAt),
     releasedAt: toIso(releasedAt),
     members:
       members === null
-        ? site.membersOf(row).map(standingMember)
+        ? states.membersOf(row).map(lockedMember)
         : (JSON.parse(members) as ReleasedMember[]).map(member =>
-            releasedMember(member, site.barrier(member.barrierId)),
+            releasedMember(member, states.get(member.barrierId)),
           ),
   };
 }
 
-function standingMember({ id, name, emergency }: Barrier): Member {
+function lockedMember({ id, name, emergency }: Barrier): Member {
   return {
     barrierId: id,
     name,

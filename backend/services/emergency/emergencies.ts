@@ -11,11 +11,25 @@ import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found, invalid, Refusal } from '../../refusal';
 import { describeEmergency, type ReleasedMember } from './describeEmergency';
-import { orderOf } from '../commands/commandRecord';
+import { orderOf, type Sender } from '../commands/commandRecord';
 import type { CommandEffects } from '../commands/commandEffects';
+import type { ManualEdit } from '../barriers/manualStates';
 import type { Dispatch } from '../commands/dispatch';
-import type { ControlDeps, Sender } from '../control/deps';
-import { timelineEntry, type SecurityLog } from './timeline';
+import { timelineEntry, type Timeline } from './timeline';
+import type { Layout } from '../setup/layout';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { ActiveLocks } from './activeLocks';
+import type { Alerts } from '../alerts';
+
+interface Deps {
+  layout: Layout;
+  states: BarrierStates;
+  activeLocks: ActiveLocks;
+  dispatch: Dispatch;
+  effects: CommandEffects;
+  timeline: Timeline;
+  alerts: Alerts;
+}
 
 export function requireName({ confirmName }: CommandInput, name: string): void {
   if (!namesMatch(confirmName ?? '', name))
@@ -34,10 +48,7 @@ function unlessOffline(member: Barrier): string | null {
 export class Emergencies {
   constructor(
     private readonly context: Context,
-    private readonly deps: ControlDeps,
-    private readonly dispatch: Dispatch,
-    private readonly effects: CommandEffects,
-    private readonly securityLog: SecurityLog,
+    private readonly deps: Deps,
   ) {}
 
   /** Locking a locked target keeps its record and asks the members again. */
@@ -46,18 +57,18 @@ export class Emergencies {
     sender: Sender,
     alongside: readonly Change[] = [],
   ): Promise<Command> {
-    const { site } = this.deps;
+    const { layout, states, activeLocks, dispatch, alerts } = this.deps;
     const target = targetOf(input);
     const at = this.context.clock.now();
     const note = input.note || null;
-    const existing = site.locks.on(target);
+    const existing = activeLocks.of(target);
     // A real emergency during a drill must not pass for a drill; a drill never downgrades a real one.
     const madeReal = existing?.drill === 1 && !input.drill;
     const lock: EmergencyRow = existing
       ? { ...existing, ...(madeReal && { drill: 0, note }) }
       : {
           id: newId(),
-          name: found(site.nameOf(target), 'target'),
+          name: found(layout.nameOf(target), 'target'),
           ...target,
           drill: input.drill ? 1 : 0,
           note,
@@ -69,12 +80,11 @@ export class Emergencies {
           members: null,
         };
     const kind = existing ? (madeReal ? 'made_real' : 'asked_again') : 'locked';
-    const members = site.membersOf(target);
+    const members = states.membersOf(target);
 
-    site.locks.arriving.set(lock.id, lock);
-    try {
-      this.dispatch.supersede(members);
-      return await this.dispatch.launch({
+    return activeLocks.whileLocking(lock, () => {
+      dispatch.supersede(members);
+      return dispatch.launch({
         input,
         sender,
         members,
@@ -95,34 +105,31 @@ export class Emergencies {
           ...alongside,
           ...(kind === 'asked_again'
             ? []
-            : this.deps.alerts.emergencyLocked({
-                ...describeEmergency(lock, site),
+            : alerts.emergencyLocked({
+                ...describeEmergency(lock, this.deps),
                 userId: sender.id,
                 startedBy: sender.name,
               })),
         ],
       });
-    } finally {
-      if (site.locks.arriving.get(lock.id) === lock)
-        site.locks.arriving.delete(lock.id);
-    }
+    });
   }
 
   async release(input: CommandInput, sender: Sender): Promise<Command> {
-    const { site, alerts } = this.deps;
+    const { states, activeLocks, dispatch, effects, alerts } = this.deps;
     const target = targetOf(input);
-    const lock = site.locks.on(target);
+    const lock = activeLocks.of(target);
     if (!lock)
       throw new Refusal(
         409,
         'no_such_lock',
         'This target has no emergency lock of its own',
       );
-    const { name, members: last } = describeEmergency(lock, site);
+    const { name, members: last } = describeEmergency(lock, this.deps);
     requireName(input, name);
 
     const at = this.context.clock.now();
-    const members = site.membersOf(target);
+    const members = states.membersOf(target);
     const kept = last.map((member): ReleasedMember => ({
       barrierId: member.barrierId,
       name: member.name,
@@ -135,18 +142,16 @@ export class Emergencies {
       releasedBy: sender.name,
       members: JSON.stringify(kept),
     };
-    site.locks.leaving.add(lock.id);
-    try {
-      return await this.dispatch.launch({
+    return activeLocks.whileReleasing(lock, () =>
+      dispatch.launch({
         input,
         sender,
         members,
         lock,
         refusalAt: unlessOffline,
         alongside: [
-          afterwards(() => site.locks.standing.delete(lock.id)),
-          ...members.flatMap(member =>
-            this.effects.standing(member.id, orderOf(input, sender), at),
+          ...members.map(member =>
+            effects.applyOrder(member.id, orderOf(input, sender), at),
           ),
           put('emergencies', ['id'], released),
           timelineEntry(lock.id, {
@@ -155,28 +160,27 @@ export class Emergencies {
             by: sender.name,
             note: input.note || null,
           }),
-          afterwards(() => {
-            site.reconsider(site.layout.membersOf(target));
-            site.announceLock(released);
-          }),
-          ...alerts.emergencyReleased(describeEmergency(released, site)),
+          afterwards(() => activeLocks.update(released)),
+          ...alerts.emergencyReleased(describeEmergency(released, this.deps)),
         ],
-      });
-    } finally {
-      site.locks.leaving.delete(lock.id);
-    }
+      }),
+    );
   }
 
   /** What was silenced for the drill, or has run its time, must be heard for the real thing. */
-  private soundAgain(member: Barrier, sender: Sender, at: number): Change[] {
+  private soundAgain(
+    member: Barrier,
+    sender: Sender,
+    at: number,
+  ): ManualEdit[] {
     if (member.lock !== 'emergency') return [];
     return member.outputs
       .filter(
         ({ name, inEmergency }) =>
           inEmergency === 'on' && !member.intent.outputs[name]?.on,
       )
-      .flatMap(({ name }) =>
-        this.effects.standing(
+      .map(({ name }) =>
+        this.deps.effects.applyOrder(
           member.id,
           orderOf({ action: 'output_on', outputName: name }, sender),
           at,
@@ -185,16 +189,12 @@ export class Emergencies {
   }
 
   private takeEffect(lock: EmergencyRow, isNew: boolean): void {
-    const { site } = this.deps;
+    const { states, activeLocks, timeline } = this.deps;
     const securedByAnother = isNew
-      ? site.membersOf(lock).filter(member => member.emergency?.secured)
+      ? states.membersOf(lock).filter(member => member.emergency?.secured)
       : [];
-    site.locks.standing.set(lock.id, lock);
-    site.reconsider(site.layout.membersOf(lock));
-    for (const member of site.membersOf(lock))
-      site.states.emit('policy', member.controllerId, member.channel);
-    for (const member of securedByAnother)
-      this.securityLog.note(lock.id, member);
-    site.announceLock(lock);
+    activeLocks.update(lock);
+    for (const member of states.membersOf(lock)) states.resendPolicy(member);
+    for (const member of securedByAnother) timeline.note(lock.id, member);
   }
 }

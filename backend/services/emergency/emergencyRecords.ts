@@ -25,18 +25,42 @@ import type { Context } from '../../context';
 import { found, Refusal } from '../../refusal';
 import { describeEmergency } from './describeEmergency';
 import { orderOf } from '../commands/commandRecord';
-import type { ControlDeps } from '../control/deps';
-import { timelineEntry, type SecurityLog } from './timeline';
+import { timelineEntry, type Timeline } from './timeline';
+import type { Layout } from '../setup/layout';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { ActiveLocks } from './activeLocks';
+import type { LockAnnouncer } from './lockAnnouncer';
+import type { Movements } from '../movements';
+import type { SiteSettings } from '../accounts/settings';
+import type { Activity } from '../activity/activity';
+
+interface Deps {
+  layout: Layout;
+  states: BarrierStates;
+  activeLocks: ActiveLocks;
+  timeline: Timeline;
+  announcer: LockAnnouncer;
+  movements: Movements;
+  settings: SiteSettings;
+  activity: Activity;
+}
 
 const MAX_ATTEMPTS = 500;
 
-/** Reading about emergencies, standing or past. */
+/** Reading about emergencies, in force or past. */
 export class EmergencyRecords {
   constructor(
     private readonly context: Context,
-    private readonly deps: ControlDeps,
-    private readonly securityLog: SecurityLog,
+    private readonly deps: Deps,
   ) {}
+
+  /** Newest first. */
+  active(): Emergency[] {
+    return this.deps.activeLocks
+      .all()
+      .map(lock => describeEmergency(lock, this.deps))
+      .reverse();
+  }
 
   async list({
     cursor,
@@ -45,7 +69,7 @@ export class EmergencyRecords {
     const rows = await emergenciesBefore(this.context.db, cursor, limit + 1);
     const items = rows
       .slice(0, limit)
-      .map(row => describeEmergency(row, this.deps.site));
+      .map(row => describeEmergency(row, this.deps));
     return {
       items,
       next: rows.length > limit ? (items.at(-1)?.id ?? null) : null,
@@ -53,7 +77,7 @@ export class EmergencyRecords {
   }
 
   async get(id: string, { role }: Principal): Promise<EmergencyRecord> {
-    await this.securityLog.save();
+    await this.deps.timeline.save();
     const entries = await timelineOf(this.context.db, id);
     const timeline = entries.map(
       ({ id: _id, emergencyId: _emergencyId, at, ...entry }) => ({
@@ -61,7 +85,7 @@ export class EmergencyRecords {
         at: toIso(at),
       }),
     );
-    const emergency = describeEmergency(await this.row(id), this.deps.site);
+    const emergency = describeEmergency(await this.row(id), this.deps);
     return {
       ...emergency,
       timeline,
@@ -83,10 +107,7 @@ export class EmergencyRecords {
         by: principal.name,
         note,
       }),
-      afterwards(() => {
-        const standing = this.deps.site.locks.standing.get(id);
-        if (standing) this.deps.site.announceLock(standing);
-      }),
+      afterwards(() => this.deps.announcer.announce(id)),
     ]);
     return this.get(id, principal);
   }
@@ -119,14 +140,14 @@ export class EmergencyRecords {
   }
 
   releaseEffects(id: string, principal: Principal): ReleaseEffect[] {
-    const lock = this.deps.site.locks.standing.get(id);
+    const lock = this.deps.activeLocks.get(id);
     if (!lock)
       throw new Refusal(
         409,
         'no_such_lock',
         'This emergency lock no longer stands',
       );
-    return this.deps.site.membersOf(lock).map(member => ({
+    return this.deps.states.membersOf(lock).map(member => ({
       barrierId: member.id,
       name: member.name,
       ...this.effectOn(member, lock, principal),
@@ -164,19 +185,24 @@ export class EmergencyRecords {
     lock: EmergencyRow,
     principal: Principal,
   ): Pick<ReleaseEffect, 'effect' | 'keptBy'> {
-    const other = this.deps.site
-      .emergenciesOver(member.id)
+    const { layout, activeLocks } = this.deps;
+    const other = activeLocks
+      .denying(member.id)
       .find(each => each.id !== lock.id);
-    if (other) return { effect: 'stays_emergency_locked', keptBy: other.name };
+    if (other)
+      return {
+        effect: 'stays_emergency_locked',
+        keptBy: layout.nameOf(other) ?? other.name,
+      };
     const now = this.context.clock.now();
-    const locked = this.deps.site.policyInputs(member.id);
-    const standing = manualStateAfter(
+    const locked = this.deps.states.policyInputs(member.id);
+    const manual = manualStateAfter(
       locked,
       orderOf({ action: 'emergency_release' }, principal),
       now,
     );
     const { policy } = resolvePolicy(
-      { ...locked, manual: standing, emergencySince: null },
+      { ...locked, manual, emergencySince: null },
       now,
     );
     if (policy.lock !== 'none') return { effect: 'stays_locked', keptBy: null };
@@ -188,7 +214,7 @@ export class EmergencyRecords {
 
   private async row(id: string): Promise<EmergencyRow> {
     return (
-      this.deps.site.locks.standing.get(id) ??
+      this.deps.activeLocks.get(id) ??
       found(await findEmergency(this.context.db, id), 'emergency')
     );
   }

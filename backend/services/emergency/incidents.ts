@@ -9,8 +9,19 @@ import type { Context } from '../../context';
 import type { Incident } from '../alerts/alerts';
 import { oneAtATime } from '../oneAtATime';
 import type { Emergencies } from './emergencies';
-import type { ControlDeps } from '../control/deps';
 import { timelineEntry } from './timeline';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { ActiveLocks } from './activeLocks';
+import type { Alerts } from '../alerts';
+import type { SiteSettings } from '../accounts/settings';
+
+interface Deps {
+  states: BarrierStates;
+  activeLocks: ActiveLocks;
+  emergencies: Emergencies;
+  alerts: Alerts;
+  settings: SiteSettings;
+}
 
 type HubEvent = FromHubOf<'event'>;
 
@@ -23,13 +34,12 @@ export class Incidents {
 
   constructor(
     private readonly context: Context,
-    private readonly deps: ControlDeps,
-    private readonly emergencies: Emergencies,
+    private readonly deps: Deps,
   ) {}
 
   /** A barrier that was forced before a restart must not pass for one that is still closing. */
   async resume(): Promise<void> {
-    const locks = [...this.deps.site.locks.standing.keys()];
+    const locks = this.deps.activeLocks.all().map(lock => lock.id);
     for (const id of await stillForced(this.context.db, locks))
       this.noteForced(id);
   }
@@ -37,7 +47,7 @@ export class Incidents {
   /** Lets the screen say at once why a locked barrier is open. */
   notice(barrier: Barrier, event: HubEvent): void {
     if (barrier.lock !== 'emergency') return;
-    const { states } = this.deps.site;
+    const { states } = this.deps;
     const now = this.context.clock.now();
     const isFresh = this.isFresh(event);
     if (
@@ -61,7 +71,7 @@ export class Incidents {
     event: Exclude<HubEvent, { kind: 'movement' }>,
   ): Promise<void> {
     const { db, clock } = this.context;
-    const { site, alerts } = this.deps;
+    const { activeLocks, emergencies, alerts } = this.deps;
     const locks = event.kind === 'panic' && this.isFresh(event);
     return this.turns(async () => {
       if (
@@ -83,7 +93,7 @@ export class Incidents {
       ];
       if (locks) {
         const target = barrier.panicTarget ?? { barrierId: barrier.id };
-        await this.emergencies.lock(
+        await emergencies.lock(
           { action: 'emergency_lock', ...target },
           { id: null, name: barrier.name },
           changes,
@@ -92,8 +102,8 @@ export class Incidents {
       }
       const over =
         event.kind === 'forced_open'
-          ? site.locks
-              .standingOver(barrier.id)
+          ? activeLocks
+              .over(barrier.id)
               .filter(lock => lock.startedAt <= at + FRESH_FOR_MS)
           : [];
       await db.commit([
@@ -121,7 +131,7 @@ export class Incidents {
 
   private noteForced(barrierId: string): void {
     const until = this.context.clock.now() + FRESH_FOR_MS;
-    this.deps.site.states.refreshStatus(barrierId, tracker =>
+    this.deps.states.refreshStatus(barrierId, tracker =>
       tracker.noteOpening('forced_open', until),
     );
   }

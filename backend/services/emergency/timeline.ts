@@ -4,7 +4,8 @@ import { insert, type Change } from '../../database/change';
 import type { EmergencyEntryRow } from '../../database/tables/site';
 import type { Context } from '../../context';
 import { newId } from '../../newId';
-import type { Site } from '../site';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { ActiveLocks } from './activeLocks';
 
 type Entry = Pick<EmergencyEntryRow, 'at' | 'kind'> &
   Partial<Pick<EmergencyEntryRow, 'by' | 'barrierName' | 'why' | 'note'>> & {
@@ -31,17 +32,20 @@ export function timelineEntry(
 }
 
 /** Records when each member of a lock becomes secured, or stops being so. */
-export class SecurityLog {
+export class Timeline {
   private unsaved: Change[] = [];
   private cancelSave: Cancel | undefined;
 
   constructor(
     private readonly context: Context,
-    site: Site,
+    {
+      states,
+      activeLocks,
+    }: { states: BarrierStates; activeLocks: ActiveLocks },
   ) {
-    site.onBarrierChange((next, previous) => {
+    states.on('barrier', (next, previous) => {
       if (!next.emergency) return;
-      for (const { id, groupId } of site.locks.standingOver(next.id)) {
+      for (const { id, groupId } of activeLocks.over(next.id)) {
         const wasMember = !groupId || previous?.groupIds.includes(groupId);
         const wasSecured = Boolean(wasMember && previous?.emergency?.secured);
         if (next.emergency.secured !== wasSecured) this.note(id, next);
@@ -65,6 +69,10 @@ export class SecurityLog {
         log.error({ err }, 'emergency timeline not saved'),
       );
     });
+  }
+
+  stop(): Promise<void> {
+    return this.save();
   }
 
   async save(): Promise<void> {

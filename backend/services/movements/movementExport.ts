@@ -19,8 +19,16 @@ import { renderPdf } from '../../export/pdf';
 import type { Context } from '../../context';
 import { invalid } from '../../refusal';
 import type { MovementReader } from './movementReader';
-import type { HistoryDeps } from '../history/deps';
 import { rangeOf } from '../paging';
+import type { Layout } from '../setup/layout';
+import type { SiteSettings } from '../accounts/settings';
+import type { Activity } from '../activity/activity';
+
+interface Deps {
+  layout: Layout;
+  settings: SiteSettings;
+  activity: Activity;
+}
 
 const FOUND_AT_ONCE = 2000;
 /** Few enough that they never hold up a barrier, and are garbage so soon that V8 keeps them out of its old heap. */
@@ -36,7 +44,7 @@ export interface MovementFile {
 export class MovementExport {
   constructor(
     private readonly context: Context,
-    private readonly deps: HistoryDeps,
+    private readonly deps: Deps,
     private readonly reader: MovementReader,
   ) {}
 
@@ -141,10 +149,10 @@ export class MovementExport {
         'pdf_too_long',
       );
     }
-    const { site, settings } = this.deps;
+    const { layout, settings } = this.deps;
     const places = [
-      query.groupId && site.group(query.groupId)?.name,
-      query.barrierId && site.barrier(query.barrierId)?.name,
+      query.groupId && layout.group(query.groupId)?.name,
+      query.barrierId && layout.barrier(query.barrierId)?.name,
     ];
     return renderPdf(
       movementReport(await this.load(principal, positions), {

@@ -21,10 +21,9 @@ import {
 } from '../../database/queries/movements';
 import type { CategoryRow } from '../../database/tables/history';
 import type { Context } from '../../context';
-import type { Site } from '../site';
 import { countMovement, countUndelivered } from '../stats/counting';
-import { locksOf } from '../access/barrierLocks';
 import type { MovementCategories } from './categories';
+import type { BarrierStates } from '../barriers/barrierStates';
 
 export interface NewMovement {
   id: string;
@@ -104,7 +103,7 @@ export function describeMovement(
 export class MovementLog {
   constructor(
     private readonly context: Context,
-    private readonly site: Site,
+    private readonly states: BarrierStates,
     private readonly categories: MovementCategories,
     private lastSeq: number,
   ) {}
@@ -169,7 +168,7 @@ export class MovementLog {
     if (action !== 'emergency_passage') {
       // The outcome says how the locks stood: one may have come or gone before the acknowledgement.
       const { emergency, ordinary } = refusedAs
-        ? locksOf(this.site, barrier)
+        ? this.states.locksAt(barrier.id)
         : { emergency: null, ordinary: null };
       const locks = {
         emergency:

@@ -22,13 +22,19 @@ import { found, invalid } from '../../refusal';
 import type { CredentialFinder } from '../access/credentialFinder';
 import type { MovementCategories } from './categories';
 import { describeMovement } from './movementLog';
-import type { HistoryDeps } from '../history/deps';
 import { cutPage, positionOf, rangeOf, stretchOf } from '../paging';
+import type { Layout } from '../setup/layout';
+import type { SiteSettings } from '../accounts/settings';
+
+interface Deps {
+  layout: Layout;
+  settings: SiteSettings;
+}
 
 export class MovementReader {
   constructor(
     private readonly context: Context,
-    private readonly deps: HistoryDeps,
+    private readonly deps: Deps,
     private readonly categories: MovementCategories,
     private readonly finder: CredentialFinder,
   ) {}
@@ -107,7 +113,7 @@ export class MovementReader {
     groupId,
   }: MovementFilter): Set<string> | undefined {
     if (!groupId) return barrierId ? new Set([barrierId]) : undefined;
-    const group = this.deps.site.group(groupId);
+    const group = this.deps.layout.group(groupId);
     if (!group) throw invalid('groupId', 'No such group');
     return new Set(
       group.barrierIds.filter(id => !barrierId || id === barrierId),

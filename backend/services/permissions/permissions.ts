@@ -24,9 +24,8 @@ import {
 import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found, invalid } from '../../refusal';
-import { TurnsByKey } from '../oneAtATime';
+import { TurnsByKey, type Edits } from '../oneAtATime';
 import { loggedView } from './loggedView';
-import type { HistoryDeps } from '../history/deps';
 import { badCursor } from '../paging';
 import { credentialsFrom, refuseDuplicates } from './savedCredentials';
 import {
@@ -38,6 +37,14 @@ import {
   toRow,
   wordsOf,
 } from './storedPermission';
+import type { Layout } from '../setup/layout';
+import type { Activity } from '../activity/activity';
+
+interface Deps {
+  layout: Layout;
+  edits: Edits;
+  activity: Activity;
+}
 
 function searchedFor(role: Role, text: string): PermissionSearch['contains'] {
   const { words, plate } = searchTerms(text);
@@ -61,7 +68,7 @@ export class Permissions {
 
   constructor(
     private readonly context: Context,
-    private readonly deps: HistoryDeps,
+    private readonly deps: Deps,
     private lastHolder: number,
   ) {}
 
@@ -232,8 +239,8 @@ export class Permissions {
   }
 
   private nameOf(target: string): string | undefined {
-    const { site } = this.deps;
-    return (site.barrier(target) ?? site.group(target))?.name;
+    const { layout } = this.deps;
+    return (layout.barrier(target) ?? layout.group(target))?.name;
   }
 
   private async load(id: string): Promise<StoredPermission> {

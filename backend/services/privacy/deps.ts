@@ -1,8 +1,10 @@
 import type { SiteSettings } from '../accounts/settings';
 import type { Alerts, Recipients } from '../alerts';
-import type { Movements, Permissions } from '../history';
 import type { Activity } from '../activity/activity';
-import type { Site } from '../site';
+import type { ManualStates } from '../barriers/manualStates';
+import type { ActiveLocks } from '../emergency/activeLocks';
+import type { Movements } from '../movements';
+import type { Permissions } from '../permissions/permissions';
 
 export interface PrivacyDeps {
   settings: SiteSettings;
@@ -11,5 +13,6 @@ export interface PrivacyDeps {
   movements: Movements;
   recipients: Recipients;
   alerts: Alerts;
-  site: Site;
+  activeLocks: ActiveLocks;
+  manualStates: ManualStates;
 }

@@ -32,21 +32,11 @@ export function rewriteStanding(
 
 /** What stands is held in memory too, and would write its old note back. Only notes change: every lock stays. */
 export function rewriteStandingNotes(
-  { site, alerts, recipients }: PrivacyDeps,
+  { activeLocks, manualStates, alerts, recipients }: PrivacyDeps,
   note: Rewrite,
 ): Promise<void> {
-  for (const lock of site.locks.standing.values())
-    lock.note &&= note(lock.note);
-  site.announceLocks();
+  activeLocks.rewriteNotes(note);
   alerts.rewriteHeldNotes(note);
   recipients.rewriteHeldMessages(text => rewriteNoteIn(text, note));
-  return site.manualStates.commit(
-    site
-      .barriers()
-      .flatMap(({ id }) =>
-        site.manualStates.change(id, standing =>
-          rewriteStanding(standing, note),
-        ),
-      ),
-  );
+  return manualStates.editAll(manual => rewriteStanding(manual, note));
 }

@@ -10,16 +10,33 @@ import { NIGHT_BY_HAND } from '../../../domain/night';
 import { manualStateAfterEdit } from '../../../domain/policy';
 import { NO_MANUAL_STATE } from '../../../domain/policy/manualState';
 import type { Principal } from '../../principal';
-import { afterwards, type Change } from '../../database/change';
+import { afterwards } from '../../database/change';
 import { deleteById, saveDocument } from '../../database/queries/documents';
+import type { Context } from '../../context';
 import { newId } from '../../newId';
-import { found, invalid, Refusal } from '../../refusal';
 import {
-  refuseIfUsed,
-  refuseUnderLock,
-  requireSchedule,
-  type Editing,
-} from './editing';
+  editManualState,
+  type ManualStates,
+  type Step,
+} from '../barriers/manualStates';
+import { found, invalid, Refusal } from '../../refusal';
+import { refuseIfUsed, refuseUnderLock, requireSchedule } from './editing';
+import type { Layout } from './layout';
+import type { BarrierStates } from '../barriers/barrierStates';
+import type { Connections } from '../barriers/connections';
+import type { ActiveLocks } from '../emergency/activeLocks';
+import type { Edits } from '../oneAtATime';
+import type { Activity } from '../activity/activity';
+
+interface Deps {
+  layout: Layout;
+  states: BarrierStates;
+  connections: Connections;
+  manualStates: ManualStates;
+  activeLocks: ActiveLocks;
+  edits: Edits;
+  activity: Activity;
+}
 
 function withDefaults(input: BarrierInput & { id: string }): BarrierSetup {
   return {
@@ -34,20 +51,23 @@ function withDefaults(input: BarrierInput & { id: string }): BarrierSetup {
 }
 
 export class BarrierSetups {
-  constructor(private readonly editing: Editing) {}
+  constructor(
+    private readonly context: Context,
+    private readonly deps: Deps,
+  ) {}
 
   list(): Barrier[] {
-    return this.editing.site.barriers();
+    return this.deps.states.all();
   }
 
   get(id: string): Barrier {
-    return found(this.editing.site.barrier(id), 'barrier');
+    return found(this.deps.states.get(id), 'barrier');
   }
 
   create(input: BarrierInput, principal: Principal): Promise<Barrier> {
-    return this.editing.turns(async () => {
+    return this.deps.edits.alone(async () => {
       const setup = withDefaults({ id: newId(), ...input });
-      await this.editing.site.manualStates.commit(
+      await this.deps.manualStates.commit(
         this.changesFor(setup, undefined, principal),
       );
       return this.get(setup.id);
@@ -69,9 +89,9 @@ export class BarrierSetups {
     input: Partial<BarrierInput>,
     principal: Principal,
   ): Promise<void> {
-    const { turns, site } = this.editing;
-    return turns(() =>
-      site.manualStates.commit(
+    const { manualStates, edits } = this.deps;
+    return edits.alone(() =>
+      manualStates.commit(
         ids.flatMap(id => {
           const before = this.setup(id);
           return this.changesFor(
@@ -85,12 +105,16 @@ export class BarrierSetups {
   }
 
   remove(id: string, principal: Principal): Promise<void> {
-    const { turns, site, db, activity, feed } = this.editing;
-    return turns(async () => {
+    const { db, feed } = this.context;
+    const { layout, manualStates, activeLocks, edits, activity } = this.deps;
+    return edits.alone(async () => {
       const before = this.setup(id);
-      refuseUnderLock(site.locks.anyOver(id), 'A barrier cannot be deleted');
+      refuseUnderLock(
+        activeLocks.denying(id)[0],
+        'A barrier cannot be deleted',
+      );
       refuseIfUsed(before.name, {
-        barrier: site
+        barrier: layout
           .barriers()
           .filter(
             other =>
@@ -98,7 +122,7 @@ export class BarrierSetups {
               targetOf(other.panicTarget ?? {}).barrierId === id,
           ),
       });
-      const groups = site
+      const groups = layout
         .groups()
         .filter(group => group.barrierIds.includes(id))
         .map(group => ({
@@ -107,7 +131,7 @@ export class BarrierSetups {
         }));
       await db.commit([
         deleteById('barriers', id),
-        ...site.manualStates.remove(id),
+        ...manualStates.remove(id),
         ...groups.map(group => saveDocument('groups', group.id, group)),
         ...activity.edit(principal, {
           subject: 'barrier',
@@ -116,9 +140,8 @@ export class BarrierSetups {
           before,
         }),
         afterwards(() => {
-          groups.forEach(group => site.layout.setGroup(group));
-          site.layout.removeBarrier(id);
-          site.reconsider([id]);
+          layout.removeBarrier(id);
+          groups.forEach(group => layout.setGroup(group));
           feed.publish({ type: 'changed', subject: 'groups' });
         }),
       ]);
@@ -126,15 +149,15 @@ export class BarrierSetups {
   }
 
   private setup(id: string): BarrierSetup {
-    return found(this.editing.site.layout.barriers.get(id), 'barrier');
+    return found(this.deps.layout.barrier(id), 'barrier');
   }
 
   private changesFor(
     after: BarrierSetup,
     before: BarrierSetup | undefined,
     principal: Principal,
-  ): Change[] {
-    const { site, activity } = this.editing;
+  ): Step[] {
+    const { layout, activeLocks, activity } = this.deps;
     const { id, name } = after;
     this.check(after);
     const moved =
@@ -143,7 +166,7 @@ export class BarrierSetups {
         before.channel !== after.channel);
     if (moved)
       refuseUnderLock(
-        site.locks.anyOver(id),
+        activeLocks.denying(id)[0],
         'A barrier cannot be moved to another channel',
       );
     return [
@@ -155,9 +178,8 @@ export class BarrierSetups {
         before,
         after,
       }),
-      afterwards(() => site.layout.setBarrier(after)),
-      ...(before ? this.carryOver(after, moved) : []),
-      afterwards(() => site.reconsider([id])),
+      afterwards(() => layout.setBarrier(after)),
+      ...(before ? [this.carryOver(after, moved)] : []),
     ];
   }
 
@@ -168,13 +190,13 @@ export class BarrierSetups {
     scheduleId,
     panicTarget,
   }: BarrierSetup): void {
-    const { site } = this.editing;
-    if (!site.controller(controllerId))
+    const { layout, states, connections } = this.deps;
+    if (!connections.describe(controllerId))
       throw invalid('controllerId', 'This controller does not exist');
-    requireSchedule(this.editing, scheduleId);
-    if (panicTarget && site.nameOf(targetOf(panicTarget)) === undefined)
+    requireSchedule(layout, scheduleId);
+    if (panicTarget && layout.nameOf(targetOf(panicTarget)) === undefined)
       throw invalid('panicTarget', 'This barrier or group does not exist');
-    const holder = site.barrierAt(controllerId, channel);
+    const holder = states.at(controllerId, channel);
     if (holder && holder.id !== id) {
       throw new Refusal(
         409,
@@ -189,17 +211,18 @@ export class BarrierSetups {
   }
 
   /** What was asked of the old hardware must not move the new. */
-  private carryOver(setup: BarrierSetup, moved: boolean): Change[] {
-    const { site, clock } = this.editing;
+  private carryOver(setup: BarrierSetup, moved: boolean): Step {
+    const { clock } = this.context;
+    const { layout, states } = this.deps;
     const edited = {
-      ...site.policyInputs(setup.id),
+      ...states.policyInputs(setup.id),
       setup,
-      schedules: site.layout.schedulesOf(setup),
+      schedules: layout.schedulesOf(setup),
     };
-    return site.manualStates.change(setup.id, standing =>
+    return editManualState(setup.id, manual =>
       moved
-        ? { ...NO_MANUAL_STATE, lock: standing.lock }
-        : manualStateAfterEdit({ ...edited, manual: standing }, clock.now()),
+        ? { ...NO_MANUAL_STATE, lock: manual.lock }
+        : manualStateAfterEdit({ ...edited, manual }, clock.now()),
     );
   }
 }

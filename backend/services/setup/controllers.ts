@@ -6,23 +6,40 @@ import type {
 import type { Principal } from '../../principal';
 import { afterwards, put, type Change } from '../../database/change';
 import { deleteById } from '../../database/queries/documents';
+import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found } from '../../refusal';
 import {
   describeController,
+  type Connections,
   type ControllerRow,
-} from '../barriers/controllers';
-import { refuseIfUsed, type Editing } from './editing';
+} from '../barriers/connections';
+import { refuseIfUsed } from './editing';
+import type { Layout } from './layout';
+import type { HubLines } from '../../links/hubLines';
+import type { Edits } from '../oneAtATime';
+import type { Activity } from '../activity/activity';
+
+interface Deps {
+  layout: Layout;
+  connections: Connections;
+  hubLines: HubLines;
+  edits: Edits;
+  activity: Activity;
+}
 
 export class ControllerSetup {
-  constructor(private readonly editing: Editing) {}
+  constructor(
+    private readonly context: Context,
+    private readonly deps: Deps,
+  ) {}
 
   list(): Controller[] {
-    return Array.from(this.editing.site.controllers.all(), describeController);
+    return Array.from(this.deps.connections.all(), describeController);
   }
 
   get(id: string): Controller {
-    return found(this.editing.site.controller(id), 'controller');
+    return found(this.deps.connections.describe(id), 'controller');
   }
 
   /** Only a digest of the key is kept, so this is the one time that it can be shown. */
@@ -30,7 +47,8 @@ export class ControllerSetup {
     { name }: ControllerInput,
     principal: Principal,
   ): Promise<ControllerWithKey> {
-    const { secrets, activity } = this.editing;
+    const { secrets } = this.context;
+    const { activity } = this.deps;
     const [id, key] = [newId(), secrets.newToken()];
     await this.save(
       { id, name, keyDigest: secrets.digest(key) },
@@ -49,8 +67,8 @@ export class ControllerSetup {
     input: Partial<ControllerInput>,
     principal: Principal,
   ): Promise<Controller> {
-    const { turns, activity } = this.editing;
-    return turns(async () => {
+    const { edits, activity } = this.deps;
+    return edits.alone(async () => {
       const row = this.row(id);
       const name = input.name ?? row.name;
       await this.save(
@@ -68,8 +86,9 @@ export class ControllerSetup {
   }
 
   replaceKey(id: string, principal: Principal): Promise<ControllerWithKey> {
-    const { turns, secrets, activity, hubLines } = this.editing;
-    return turns(async () => {
+    const { secrets } = this.context;
+    const { hubLines, edits, activity } = this.deps;
+    return edits.alone(async () => {
       const row = this.row(id);
       const key = secrets.newToken();
       await this.save({ ...row, keyDigest: secrets.digest(key) }, [
@@ -87,11 +106,14 @@ export class ControllerSetup {
   }
 
   remove(id: string, principal: Principal): Promise<void> {
-    const { turns, site, db, activity, hubLines, feed } = this.editing;
-    return turns(async () => {
+    const { db, feed } = this.context;
+    const { layout, connections, hubLines, edits, activity } = this.deps;
+    return edits.alone(async () => {
       const row = this.row(id);
       refuseIfUsed(row.name, {
-        barrier: site.barriers().filter(barrier => barrier.controllerId === id),
+        barrier: layout
+          .barriers()
+          .filter(barrier => barrier.controllerId === id),
       });
       await db.commit([
         deleteById('controllers', id),
@@ -104,7 +126,7 @@ export class ControllerSetup {
         }),
         afterwards(() => {
           hubLines.cut(id);
-          site.controllers.remove(row);
+          connections.remove(row);
           feed.publish({ type: 'changed', subject: 'controllers' });
         }),
       ]);
@@ -112,15 +134,16 @@ export class ControllerSetup {
   }
 
   private row(id: string): ControllerRow {
-    return found(this.editing.site.controllers.get(id), 'controller').row;
+    return found(this.deps.connections.get(id), 'controller').row;
   }
 
   private save(row: ControllerRow, alongside: Change[]): Promise<void> {
-    const { db, site, feed } = this.editing;
+    const { db, feed } = this.context;
+    const { connections } = this.deps;
     return db.commit([
       put('controllers', ['id'], row),
       afterwards(() => {
-        site.controllers.set(row);
+        connections.set(row);
         feed.publish({ type: 'changed', subject: 'controllers' });
       }),
       ...alongside,

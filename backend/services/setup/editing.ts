@@ -1,27 +1,12 @@
 import type { ErrorBody } from '../../../domain/fields';
-import type { Context } from '../../context';
-import type { HubLines } from '../../links/hubLines';
 import { inUse, invalid, Refusal } from '../../refusal';
-import type { Permissions } from '../history';
-import type { Activity } from '../activity/activity';
-import type { Turns } from '../oneAtATime';
-import type { Site } from '../site';
-
-export interface SetupDeps {
-  site: Site;
-  activity: Activity;
-  hubLines: HubLines;
-  permissions: Permissions;
-}
-
-/** Edits take turns, so that each is checked against all that came before it. */
-export type Editing = Context & SetupDeps & { turns: Turns };
+import type { Layout } from './layout';
 
 export function requireSchedule(
-  { site }: Editing,
+  layout: Layout,
   scheduleId: string | null,
 ): void {
-  if (scheduleId && !site.schedule(scheduleId))
+  if (scheduleId && !layout.schedule(scheduleId))
     throw invalid('scheduleId', 'This schedule does not exist');
 }
 

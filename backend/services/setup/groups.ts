@@ -3,28 +3,40 @@ import type { Group, GroupInput } from '../../../domain/group';
 import type { Principal } from '../../principal';
 import { afterwards, type Change } from '../../database/change';
 import { deleteById, saveDocument } from '../../database/queries/documents';
+import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found, invalid } from '../../refusal';
-import {
-  refuseIfUsed,
-  refuseUnderLock,
-  requireSchedule,
-  type Editing,
-} from './editing';
+import { refuseIfUsed, refuseUnderLock, requireSchedule } from './editing';
+import type { Layout } from './layout';
+import type { ActiveLocks } from '../emergency/activeLocks';
+import type { Permissions } from '../permissions/permissions';
+import type { Edits } from '../oneAtATime';
+import type { Activity } from '../activity/activity';
+
+interface Deps {
+  layout: Layout;
+  activeLocks: ActiveLocks;
+  permissions: Permissions;
+  edits: Edits;
+  activity: Activity;
+}
 
 export class GroupSetup {
-  constructor(private readonly editing: Editing) {}
+  constructor(
+    private readonly context: Context,
+    private readonly deps: Deps,
+  ) {}
 
   list(): Group[] {
-    return this.editing.site.groups();
+    return this.deps.layout.groups();
   }
 
   get(id: string): Group {
-    return found(this.editing.site.group(id), 'group');
+    return found(this.deps.layout.group(id), 'group');
   }
 
   create(input: GroupInput, principal: Principal): Promise<Group> {
-    return this.editing.turns(() =>
+    return this.deps.edits.alone(() =>
       this.save(
         { id: newId(), scheduleId: null, ...input },
         undefined,
@@ -38,24 +50,25 @@ export class GroupSetup {
     input: Partial<GroupInput>,
     principal: Principal,
   ): Promise<Group> {
-    return this.editing.turns(() =>
+    return this.deps.edits.alone(() =>
       this.save({ ...this.get(id), ...input }, this.get(id), principal),
     );
   }
 
   remove(id: string, principal: Principal): Promise<void> {
-    const { turns, site, db, permissions } = this.editing;
-    return turns(async () => {
+    const { db } = this.context;
+    const { layout, activeLocks, permissions, edits } = this.deps;
+    return edits.alone(async () => {
       const before = this.get(id);
       // Awaited first, so that no lock can arrive between its check and the commit.
       const permitted = await permissions.targeting(id);
       refuseUnderLock(
-        site.locks.on({ barrierId: null, groupId: id }),
+        activeLocks.of({ barrierId: null, groupId: id }),
         'A group cannot be deleted',
       );
       refuseIfUsed(before.name, {
         permission: permitted,
-        barrier: site
+        barrier: layout
           .barriers()
           .filter(
             barrier => targetOf(barrier.panicTarget ?? {}).groupId === id,
@@ -63,7 +76,7 @@ export class GroupSetup {
       });
       await db.commit([
         deleteById('groups', id),
-        afterwards(() => site.layout.removeGroup(id)),
+        afterwards(() => layout.removeGroup(id)),
         ...this.aftermath(before, before, undefined, principal),
       ]);
     });
@@ -74,21 +87,22 @@ export class GroupSetup {
     before: Group | undefined,
     principal: Principal,
   ): Promise<Group> {
-    const { site, db } = this.editing;
+    const { db } = this.context;
+    const { layout, activeLocks } = this.deps;
     const members = new Set(input.barrierIds);
     const after = { ...input, barrierIds: [...members] };
-    if (after.barrierIds.some(id => !site.barrier(id)))
+    if (after.barrierIds.some(id => !layout.barrier(id)))
       throw invalid('barrierIds', 'One of these barriers does not exist');
-    requireSchedule(this.editing, after.scheduleId);
+    requireSchedule(layout, after.scheduleId);
     if (before?.barrierIds.some(id => !members.has(id))) {
       refuseUnderLock(
-        site.locks.on({ barrierId: null, groupId: after.id }),
+        activeLocks.of({ barrierId: null, groupId: after.id }),
         'A member cannot be removed',
       );
     }
     await db.commit([
       saveDocument('groups', after.id, after),
-      afterwards(() => site.layout.setGroup(after)),
+      afterwards(() => layout.setGroup(after)),
       ...this.aftermath(after, before, after, principal),
     ]);
     return after;
@@ -100,7 +114,8 @@ export class GroupSetup {
     after: Group | undefined,
     principal: Principal,
   ): Change[] {
-    const { site, activity, feed } = this.editing;
+    const { feed } = this.context;
+    const { activity } = this.deps;
     return [
       ...activity.edit(principal, {
         subject: 'group',
@@ -110,13 +125,6 @@ export class GroupSetup {
         after,
       }),
       afterwards(() => {
-        site.reconsider(
-          new Set([
-            ...(before?.barrierIds ?? []),
-            ...(after?.barrierIds ?? []),
-          ]),
-        );
-        site.announceLocks();
         feed.publish({ type: 'changed', subject: 'groups' });
       }),
     ];

@@ -1,28 +1,73 @@
+import { EventEmitter } from 'node:events';
 import type { BarrierSetup } from '../../../domain/barrier';
-import type { Target } from '../../../domain/command';
+import { isSite, type Target } from '../../../domain/command';
 import type { Group } from '../../../domain/group';
 import type { Schedule } from '../../../domain/schedule';
-import type { Database } from '../../database';
+import type { Context } from '../../context';
 import { loadDocuments } from '../../database/queries/documents';
+import type { SiteSettings } from '../accounts/settings';
+
+interface LayoutEvents {
+  /** What is set up for these barriers has changed, or they are gone. */
+  barriers: [ids: Iterable<string>];
+  groups: [];
+}
 
 /** What admins have set up: barriers, groups and schedules, with the look-ups between them. */
-export class Layout {
-  readonly barriers = new Map<string, BarrierSetup>();
-  readonly groups = new Map<string, Group>();
-  readonly schedules = new Map<string, Schedule>();
+export class Layout extends EventEmitter<LayoutEvents> {
+  private readonly barriersById = new Map<string, BarrierSetup>();
+  private readonly groupsById = new Map<string, Group>();
+  private readonly schedulesById = new Map<string, Schedule>();
   private readonly channels = new Map<string, Map<string, string>>();
   private readonly memberships = new Map<string, string[]>();
 
-  async load(db: Database): Promise<void> {
-    (await loadDocuments<BarrierSetup>(db, 'barriers')).forEach(setup =>
-      this.setBarrier(setup),
-    );
-    (await loadDocuments<Group>(db, 'groups')).forEach(group =>
-      this.setGroup(group),
-    );
-    (await loadDocuments<Schedule>(db, 'schedules')).forEach(schedule =>
-      this.schedules.set(schedule.id, schedule),
-    );
+  private constructor(private readonly settings: SiteSettings) {
+    super();
+  }
+
+  static async load(
+    { db }: Context,
+    { settings }: { settings: SiteSettings },
+  ): Promise<Layout> {
+    const layout = new Layout(settings);
+    const barriers = await loadDocuments<BarrierSetup>(db, 'barriers');
+    const groups = await loadDocuments<Group>(db, 'groups');
+    const schedules = await loadDocuments<Schedule>(db, 'schedules');
+    barriers.forEach(setup => layout.setBarrier(setup));
+    groups.forEach(group => layout.setGroup(group));
+    schedules.forEach(schedule => layout.setSchedule(schedule));
+    return layout;
+  }
+
+  barrier(id: string): BarrierSetup | undefined {
+    return this.barriersById.get(id);
+  }
+
+  barriers(): BarrierSetup[] {
+    return [...this.barriersById.values()];
+  }
+
+  group(id: string): Group | undefined {
+    return this.groupsById.get(id);
+  }
+
+  groups(): Group[] {
+    return [...this.groupsById.values()];
+  }
+
+  schedule(id: string): Schedule | undefined {
+    return this.schedulesById.get(id);
+  }
+
+  schedules(): Schedule[] {
+    return [...this.schedulesById.values()];
+  }
+
+  nameOf(target: Target): string | undefined {
+    if (isSite(target)) return this.settings.current().siteName;
+    return (
+      this.barrier(target.barrierId ?? '') ?? this.group(target.groupId ?? '')
+    )?.name;
   }
 
   barrierIdAt(controllerId: string, channel: string): string | undefined {
@@ -39,9 +84,9 @@ export class Layout {
   }
 
   membersOf({ barrierId, groupId }: Target): string[] {
-    if (barrierId) return this.barriers.has(barrierId) ? [barrierId] : [];
-    if (groupId) return this.groups.get(groupId)?.barrierIds ?? [];
-    return [...this.barriers.keys()];
+    if (barrierId) return this.barriersById.has(barrierId) ? [barrierId] : [];
+    if (groupId) return this.groupsById.get(groupId)?.barrierIds ?? [];
+    return [...this.barriersById.keys()];
   }
 
   covers({ barrierId, groupId }: Target, memberId: string): boolean {
@@ -53,51 +98,70 @@ export class Layout {
   schedulesOf(setup: BarrierSetup): Schedule[] {
     const ids = setup.scheduleId
       ? [setup.scheduleId]
-      : this.groupIdsOf(setup.id).map(id => this.groups.get(id)?.scheduleId);
+      : this.groupIdsOf(setup.id).map(
+          id => this.groupsById.get(id)?.scheduleId,
+        );
     return ids
-      .map(id => this.schedules.get(id ?? ''))
+      .map(id => this.schedulesById.get(id ?? ''))
       .filter(schedule => schedule !== undefined);
   }
 
   setBarrier(setup: BarrierSetup): void {
     this.vacateChannel(setup.id);
-    this.barriers.set(setup.id, setup);
+    this.barriersById.set(setup.id, setup);
     const channels =
       this.channels.get(setup.controllerId) ?? new Map<string, string>();
     this.channels.set(
       setup.controllerId,
       channels.set(setup.channel, setup.id),
     );
+    this.emit('barriers', [setup.id]);
   }
 
   removeBarrier(id: string): void {
     this.vacateChannel(id);
-    this.barriers.delete(id);
+    this.barriersById.delete(id);
+    this.emit('barriers', [id]);
   }
 
   setGroup(group: Group): void {
-    this.dropMemberships(group.id);
-    this.groups.set(group.id, group);
+    const former = this.dropMemberships(group.id);
+    this.groupsById.set(group.id, group);
     for (const id of group.barrierIds)
       this.memberships.set(id, [...this.groupIdsOf(id), group.id].sort());
+    this.emit('barriers', new Set([...former, ...group.barrierIds]));
+    this.emit('groups');
   }
 
   removeGroup(id: string): void {
-    this.dropMemberships(id);
-    this.groups.delete(id);
+    const former = this.dropMemberships(id);
+    this.groupsById.delete(id);
+    this.emit('barriers', former);
+    this.emit('groups');
+  }
+
+  setSchedule(schedule: Schedule): void {
+    const isEdit = this.schedulesById.has(schedule.id);
+    this.schedulesById.set(schedule.id, schedule);
+    if (isEdit) this.emit('barriers', [...this.barriersById.keys()]);
+  }
+
+  removeSchedule(id: string): void {
+    this.schedulesById.delete(id);
   }
 
   private vacateChannel(barrierId: string): void {
-    const setup = this.barriers.get(barrierId);
+    const setup = this.barriersById.get(barrierId);
     if (setup) this.channels.get(setup.controllerId)?.delete(setup.channel);
   }
 
-  private dropMemberships(groupId: string): void {
-    for (const id of this.groups.get(groupId)?.barrierIds ?? []) {
+  private dropMemberships(groupId: string): string[] {
+    const former = this.group(groupId)?.barrierIds ?? [];
+    for (const id of former)
       this.memberships.set(
         id,
         this.groupIdsOf(id).filter(other => other !== groupId),
       );
-    }
+    return former;
   }
 }

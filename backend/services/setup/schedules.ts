@@ -2,19 +2,32 @@ import type { Schedule, ScheduleInput } from '../../../domain/schedule';
 import type { Principal } from '../../principal';
 import { afterwards } from '../../database/change';
 import { deleteById, saveDocument } from '../../database/queries/documents';
+import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found } from '../../refusal';
-import { refuseIfUsed, type Editing } from './editing';
+import { refuseIfUsed } from './editing';
+import type { Layout } from './layout';
+import type { Edits } from '../oneAtATime';
+import type { Activity } from '../activity/activity';
+
+interface Deps {
+  layout: Layout;
+  edits: Edits;
+  activity: Activity;
+}
 
 export class ScheduleSetup {
-  constructor(private readonly editing: Editing) {}
+  constructor(
+    private readonly context: Context,
+    private readonly deps: Deps,
+  ) {}
 
   list(): Schedule[] {
-    return [...this.editing.site.layout.schedules.values()];
+    return this.deps.layout.schedules();
   }
 
   get(id: string): Schedule {
-    return found(this.editing.site.schedule(id), 'schedule');
+    return found(this.deps.layout.schedule(id), 'schedule');
   }
 
   create(input: ScheduleInput, principal: Principal): Promise<Schedule> {
@@ -26,18 +39,19 @@ export class ScheduleSetup {
     input: Partial<ScheduleInput>,
     principal: Principal,
   ): Promise<Schedule> {
-    return this.editing.turns(() =>
+    return this.deps.edits.alone(() =>
       this.save({ ...this.get(id), ...input }, this.get(id), principal),
     );
   }
 
   remove(id: string, principal: Principal): Promise<void> {
-    const { turns, site, db, activity, feed } = this.editing;
-    return turns(async () => {
+    const { db, feed } = this.context;
+    const { layout, edits, activity } = this.deps;
+    return edits.alone(async () => {
       const before = this.get(id);
       refuseIfUsed(before.name, {
-        group: site.groups().filter(group => group.scheduleId === id),
-        barrier: site.barriers().filter(barrier => barrier.scheduleId === id),
+        group: layout.groups().filter(group => group.scheduleId === id),
+        barrier: layout.barriers().filter(barrier => barrier.scheduleId === id),
       });
       await db.commit([
         deleteById('schedules', id),
@@ -48,7 +62,7 @@ export class ScheduleSetup {
           before,
         }),
         afterwards(() => {
-          site.layout.schedules.delete(id);
+          layout.removeSchedule(id);
           feed.publish({ type: 'changed', subject: 'schedules' });
         }),
       ]);
@@ -60,7 +74,8 @@ export class ScheduleSetup {
     before: Schedule | undefined,
     principal: Principal,
   ): Promise<Schedule> {
-    const { site, db, activity, feed } = this.editing;
+    const { db, feed } = this.context;
+    const { layout, activity } = this.deps;
     const { id, name } = after;
     await db.commit([
       saveDocument('schedules', id, after),
@@ -72,8 +87,7 @@ export class ScheduleSetup {
         after,
       }),
       afterwards(() => {
-        site.layout.schedules.set(id, after);
-        if (before) site.reconsiderAll();
+        layout.setSchedule(after);
         feed.publish({ type: 'changed', subject: 'schedules' });
       }),
     ]);

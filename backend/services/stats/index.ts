@@ -13,10 +13,10 @@ import type { Context } from '../../context';
 import { found, invalid } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../activity/activity';
-import type { Site } from '../site';
 import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from './counting';
 import { statsCsv, statsPdf } from './report';
 import { siteIso, spansOf } from './spans';
+import type { BarrierStates } from '../barriers/barrierStates';
 
 export interface Statistics {
   read(query: StatsQuery): Promise<Stats>;
@@ -30,18 +30,18 @@ export async function createStats(
   { db, clock }: Context,
   {
     settings,
-    site,
+    states,
     activity,
-  }: { settings: SiteSettings; site: Site; activity: Activity },
+  }: { settings: SiteSettings; states: BarrierStates; activity: Activity },
 ): Promise<{ stats: Statistics }> {
   const barrierName = (id: string | undefined): string | undefined =>
-    id && found(site.barrier(id), 'barrier').name;
+    id && found(states.get(id), 'barrier').name;
 
   async function read(query: StatsQuery): Promise<Stats> {
     const problem = problemWithRange(query);
     if (problem) throw invalid('to', problem.message, problem.code);
     const scope = query.barrierId
-      ? found(site.barrier(query.barrierId), 'barrier').id
+      ? found(states.get(query.barrierId), 'barrier').id
       : WHOLE_SITE;
 
     const { timezone } = settings.current();

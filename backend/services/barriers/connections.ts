@@ -1,4 +1,6 @@
+import { EventEmitter } from 'node:events';
 import type { Link } from '../../../domain/barrier';
+import type { Cancel } from '../../../domain/clock';
 import type { Controller } from '../../../domain/controller';
 import { SECOND, toIso } from '../../../domain/time';
 import { loadDocuments, saveDocument } from '../../database/queries/documents';
@@ -19,25 +21,55 @@ export interface KnownController {
   savedLastSeen: number | null;
 }
 
-export const SAVE_CONNECTIONS_EVERY_MS = 15 * SECOND;
+const SAVE_CONNECTIONS_EVERY_MS = 15 * SECOND;
 
-/** The site's controllers, in memory. */
-export class Controllers {
+/** The site's controllers, each with what it has said and how long ago. */
+export class Connections extends EventEmitter<{
+  link: [controllerId: string];
+}> {
   private readonly byId = new Map<string, KnownController>();
   private readonly idByKey = new Map<string, string>();
+  private readonly cancelSaving: Cancel;
 
-  constructor(private readonly context: Context) {}
+  private constructor(private readonly context: Context) {
+    super();
+    this.cancelSaving = context.clock.every(SAVE_CONNECTIONS_EVERY_MS, () => {
+      this.save().catch((err: unknown) =>
+        context.log.error({ err }, 'controller reports not saved'),
+      );
+    });
+  }
 
-  async load(): Promise<void> {
-    const { db } = this.context;
+  static async load(context: Context): Promise<Connections> {
+    const { db } = context;
     const saved = await loadDocuments<SavedConnection>(db, 'controllerReports');
-    for (const row of await db.read
+    const rows = await db.read
       .selectFrom('controllers')
       .selectAll()
       .orderBy('id')
-      .execute()) {
-      this.set(row, saved.get(row.id));
-    }
+      .execute();
+    const connections = new Connections(context);
+    for (const row of rows) connections.set(row, saved.get(row.id));
+    return connections;
+  }
+
+  stop(): Promise<void> {
+    this.cancelSaving();
+    return this.save();
+  }
+
+  describe(id: string): Controller | undefined {
+    const known = this.get(id);
+    return known && describeController(known);
+  }
+
+  /** Announces a controller's link if it has changed. */
+  checkLink(known: KnownController): void {
+    const { link } = known.connection;
+    if (link === known.shownLink) return;
+    known.shownLink = link;
+    this.emit('link', known.row.id);
+    this.context.feed.publish({ type: 'changed', subject: 'controllers' });
   }
 
   get(id: string): KnownController | undefined {
@@ -77,7 +109,7 @@ export class Controllers {
   }
 
   /** Reports are too frequent to commit one by one, and a hub repeats them when it reconnects. */
-  async saveConnections(): Promise<void> {
+  private async save(): Promise<void> {
     const unsaved = [...this.all()].filter(
       known => known.savedLastSeen !== known.connection.lastSeen,
     );
