@@ -4,7 +4,6 @@ const limits = {
   testTimeout: 30_000,
   hookTimeout: 60_000,
   expect: { poll: { timeout: 5000 } },
-  retry: process.env.CI ? 1 : 0,
 };
 
 export default defineConfig({

@@ -95,7 +95,15 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     const services = await createServices(context);
     started.push(() => services.stop());
 
-    const app = await buildApp({ context, services, keyPair, consoleDir });
+    let admitRequests = (): void => {};
+    const ready = new Promise<void>(resolve => (admitRequests = resolve));
+    const app = await buildApp({
+      context,
+      services,
+      keyPair,
+      consoleDir,
+      ready,
+    });
     await options.extend?.(app);
 
     started.push(() => app.close());
@@ -103,6 +111,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     started.push(close);
     // Not earlier: a start that fails must not use up the password that is shown only once.
     await ensureFirstAdmin(config, services.users, tell);
+    admitRequests();
 
     // Picks up a renewal, by the private CA or by whatever replaces the customer's files.
     const renewal = setInterval(() => {

@@ -1,5 +1,5 @@
 import type { Backend } from '../backend';
-import type { Principal } from '../backend/principal';
+import { principalOf, type Principal } from '../backend/principal';
 import type { Role } from '../domain/roles';
 import { addDays, dayBounds, siteDateOf } from '../domain/siteTime';
 import { toIso } from '../domain/time';
@@ -29,11 +29,11 @@ export async function seed(
   const { services, context } = backend;
   const [first] = await services.users.list();
   if (!first) throw new Error('The instance has no admin');
-  const admin: Principal = {
+  const admin = principalOf({
     id: first.id,
     name: DEMO_USERS.admin,
     role: 'admin',
-  };
+  });
   await services.users.update(admin, admin.id, { name: admin.name });
   const addUser = async (role: Role): Promise<Principal> => {
     const name = DEMO_USERS[role];
@@ -43,7 +43,7 @@ export async function seed(
       role,
       name,
     });
-    return { id, name, role };
+    return principalOf({ id, name, role });
   };
   const [desk] = await Promise.all([
     addUser('operator'),

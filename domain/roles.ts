@@ -14,11 +14,28 @@ export const ROLE_TABLE = {
   readPermissions: ['admin', 'operator'],
   /** Credential values, raw readings other than plates, sign-ins and edits. */
   readSensitive: ['admin'],
+  managePermissions: ['admin'],
+  /** Users, and whatever else decides who may use the backend. */
+  manageAccounts: ['admin'],
+  /** Every other edit, and data protection. */
   administer: ['admin'],
 } as const satisfies Record<string, readonly Role[]>;
 
 export type Ability = keyof typeof ROLE_TABLE;
 
-export function can(userRole: Role, ability: Ability): boolean {
-  return (ROLE_TABLE[ability] as readonly Role[]).includes(userRole);
+/** Someone who asks, as far as the rules need to know them. */
+export interface Caller {
+  abilities: readonly Ability[];
+}
+
+export function can(who: Role | Caller, ability: Ability): boolean {
+  return typeof who === 'string'
+    ? (ROLE_TABLE[ability] as readonly Role[]).includes(who)
+    : who.abilities.includes(ability);
+}
+
+export function abilitiesOf(userRole: Role): Ability[] {
+  return (Object.keys(ROLE_TABLE) as Ability[]).filter(ability =>
+    can(userRole, ability),
+  );
 }

@@ -2,6 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { systemClock } from '../../cli/systemClock';
 import { dialBackend, SimulatedHub } from '../../hub';
 import { bundle, serve } from '../support/command';
+import { freePort } from '../support/freePort';
 import { emptyStorage } from '../support/storage';
 
 const soon = (read: () => unknown) =>
@@ -15,14 +16,14 @@ test(
     onTestFinished(command.remove);
     const { env, remove } = await emptyStorage();
     onTestFinished(remove);
-    function start(PORT: string) {
-      const backend = serve(command.file, { ...env, PORT });
+    const port = String(await freePort());
+    function start() {
+      const backend = serve(command.file, { ...env, PORT: port });
       onTestFinished(async () => void (await backend.kill()));
       return backend;
     }
-    const first = start('0');
+    const first = start();
     const { url, ca, signIn } = await first.ready();
-    const port = new URL(url).port;
     const { ok: admin, token } = await signIn();
     const { id: controllerId, key } = await admin.post('/controllers', {
       name: 'Hub 1',
@@ -39,7 +40,7 @@ test(
     // The hub is not yet there, so the lock lives nowhere but on the backend's disk.
     await admin.post('/commands', { action: 'emergency_lock', site: true });
     await first.kill('SIGKILL');
-    const second = start(port);
+    const second = start();
     const revived = (await second.ready()).client(token).ok;
     const hub = new SimulatedHub({
       clock: systemClock,
@@ -61,7 +62,7 @@ test(
     await soon(() => hub.unreported).toBe(1);
     expect(gate.relays().open?.pulses).toBe(0);
 
-    const third = (await start(port).ready()).client(token).ok;
+    const third = (await start().ready()).client(token).ok;
     await soon(async () => (await third.get('/movements')).items).toMatchObject(
       [{ method: 'keyswitch', result: 'denied', reasonCode: 'emergency_lock' }],
     );

@@ -18,6 +18,7 @@ import type { Clock } from '../../domain/clock';
 import type { Role } from '../../domain/roles';
 import type { SettingsInput } from '../../domain/settings';
 import { apiClient } from './apiClient';
+import { freePort } from './freePort';
 import { emptyStorage } from './storage';
 
 export const PASSWORD = 'correct horse battery';
@@ -111,7 +112,11 @@ export async function startTestBackend<TestClock extends Clock = Clock>(
   const storage = existing
     ? { env: existing, remove() {} }
     : await emptyStorage();
-  const config = parseConfig({ PORT: '0', ...storage.env, ...options.env });
+  const config = parseConfig({
+    PORT: String(await freePort()),
+    ...storage.env,
+    ...options.env,
+  });
   const [admin, operator, service, viewer] = [
     account('admin'),
     account('operator'),
@@ -137,7 +142,6 @@ export async function startTestBackend<TestClock extends Clock = Clock>(
   let running: Backend;
   async function start() {
     running = await startBackend({ config, clock, consoleDir, extend, log });
-    config.port = running.port;
   }
   await start();
 

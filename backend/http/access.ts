@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { can, type Ability } from '../../domain/roles';
-import type { Principal } from '../principal';
+import { notSignedIn, type Principal } from '../principal';
 import { Refusal } from '../refusal';
 import type { Sessions } from '../services/accounts';
 
@@ -23,9 +23,9 @@ export function bearerToken(request: FastifyRequest): string {
   );
 }
 
-/** Checks the token and the role table before a body is read. */
+/** Checks the token and the role table before a body is read, and the token again when the request acts. */
 export function guardRoutes(app: FastifyInstance, sessions: Sessions): void {
-  app.decorateRequest('actor');
+  app.decorateRequest('principal');
 
   app.addHook('onRoute', route => {
     const access = route.config?.access ?? 'signedIn';
@@ -38,25 +38,21 @@ export function guardRoutes(app: FastifyInstance, sessions: Sessions): void {
     );
   });
 
-  app.addHook('onRequest', (request, reply, done) => {
+  app.addHook('onRequest', (request, _reply, done) => {
     const { access = 'signedIn' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return done();
 
     const principal = sessions.authenticate(bearerToken(request));
-    if (!principal) {
-      reply.header('www-authenticate', 'Bearer');
-      return done(new Refusal(401, 'unauthorized', 'Sign in first'));
-    }
-    if (access !== 'signedIn' && !can(principal.role, access)) {
-      return done(
-        new Refusal(
-          403,
-          'forbidden',
-          `The ${principal.role} role may not do this`,
-        ),
-      );
+    if (!principal) return done(notSignedIn());
+    if (access !== 'signedIn' && !can(principal, access)) {
+      return done(new Refusal(403, 'forbidden', 'Your role may not do this'));
     }
     request.principal = principal;
+    done();
+  });
+
+  app.addHook('preHandler', (request, _reply, done) => {
+    request.principal?.confirm();
     done();
   });
 }

@@ -12,12 +12,15 @@ import { ROUTES } from '../routes';
 import type { Services } from '../services';
 import type { KeyPair } from '../tls/certificates';
 import { guardRoutes } from './access';
+import { limitBuffers } from './buffers';
 import { webConsole } from './console';
 import { answerErrors, sendError } from './errors';
-import { BODY_BYTES, FRAME_BYTES, REQUEST_TIMEOUT_MS } from './limits';
+import { limitHeavyRequests } from './heavy';
+import { BODY_BYTES, FRAME_BYTES, TIMEOUTS } from './limits';
 import { validatorWithNullAsAbsent } from './nulls';
 import { describeRoutes } from './openapi';
 import { limitRates } from './rates';
+import { readInSlices } from './slices';
 
 export interface AppOptions {
   context: Context;
@@ -25,6 +28,8 @@ export interface AppOptions {
   keyPair: KeyPair;
   /** The built web console. Without it only the API is served. */
   consoleDir?: string;
+  /** Settles when the start is complete. Requests wait for it. */
+  ready: Promise<unknown>;
 }
 
 /** Many clients name the content type on every request, also on those with no body. */
@@ -39,6 +44,15 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+function holdRequests(app: FastifyInstance, ready: Promise<unknown>): void {
+  let isReady = false;
+  void ready.then(() => (isReady = true));
+  app.addHook('onRequest', (_request, _reply, done) => {
+    if (isReady) done();
+    else void ready.then(() => done());
+  });
+}
+
 function neverUsed(): never {
   throw new Error('Routes declare their schemas with zod');
 }
@@ -48,17 +62,25 @@ export async function buildApp({
   services,
   keyPair,
   consoleDir,
+  ready,
 }: AppOptions): Promise<FastifyInstance> {
   const { config } = context;
   const log: FastifyBaseLogger = context.log;
   const app: FastifyInstance = fastify({
-    https: { cert: keyPair.cert, key: keyPair.key },
+    https: {
+      cert: keyPair.cert,
+      key: keyPair.key,
+      handshakeTimeout: TIMEOUTS.request,
+      // Node takes the longer of this and `requestTimeout` for the body, and by default looks only every 30 s.
+      headersTimeout: TIMEOUTS.request,
+      connectionsCheckingInterval: TIMEOUTS.checkedEvery,
+    },
     loggerInstance: log,
     // URLs hold plates and names, so requests are not logged and need no logger of their own.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: logger => logger,
     bodyLimit: BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: TIMEOUTS.request,
     trustProxy: config.trustProxy,
     frameworkErrors: sendError,
     // Zod does both jobs. Without these Fastify would load Ajv at every start.
@@ -98,8 +120,12 @@ export async function buildApp({
       .header('x-content-type-options', 'nosniff');
     done();
   });
+  holdRequests(app, ready);
   guardRoutes(app, services.sessions);
+  limitBuffers(app);
+  readInSlices(app);
   await limitRates(app);
+  limitHeavyRequests(app);
   await describeRoutes(app);
 
   for (const routes of ROUTES) app.register(routes, { services });

@@ -7,9 +7,9 @@ import type {
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isOutage } from '../database/drivers/driver';
 import { Refusal } from '../refusal';
-import { BODY_BYTES, REPORTED_FIELDS } from './limits';
+import { REPORTED_FIELDS } from './limits';
 
-function refusalFor(error: FastifyError): Refusal {
+function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500, validationContext = 'body', code, message } = error;
 
@@ -33,7 +33,7 @@ function refusalFor(error: FastifyError): Refusal {
     return new Refusal(
       413,
       'too_large',
-      `A request may hold ${BODY_BYTES} bytes at most`,
+      `A request may hold ${request.routeOptions.bodyLimit} bytes at most`,
     );
   if (code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE')
     return new Refusal(
@@ -60,7 +60,7 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, details } = refusalFor(error);
+  const { status, code, message, details } = refusalFor(error, request);
   if (status >= 500 && !(error instanceof Refusal)) {
     // The route and not the URL, whose query can hold a plate or a name.
     request.log.error(
@@ -68,6 +68,7 @@ export function sendError(
       'A request failed',
     );
   }
+  if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
   // Serialised here, so that a route's own response schemas cannot reject it.
   reply
     .code(status)
@@ -75,9 +76,17 @@ export function sendError(
     .send(JSON.stringify({ code, message, ...details }));
 }
 
+function noSuchRoute(): Refusal {
+  return new Refusal(404, 'not_found', 'No such route');
+}
+
 export function answerErrors(app: FastifyInstance): void {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
-    throw new Refusal(404, 'not_found', 'No such route');
+    throw noSuchRoute();
   });
+  // Fastify would first read the body, from anyone.
+  app.addHook('preParsing', (request, _reply, payload, done) =>
+    done(request.is404 ? noSuchRoute() : null, payload),
+  );
 }

@@ -2,14 +2,8 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 import { TurnsByKey } from '../services/oneAtATime';
-import { RATES } from './limits';
-
-declare module 'fastify' {
-  interface FastifyContextConfig {
-    /** An export or a report, which has a lower rate than other requests. */
-    costly?: boolean;
-  }
-}
+import { RATES, WAITING_GUESSES } from './limits';
+import { Quota, tooBusy } from './quota';
 
 type Limit = Awaited<
   ReturnType<ReturnType<FastifyInstance['createRateLimit']>>
@@ -60,11 +54,12 @@ export type Guess = <Result>(
   check: () => Promise<Result>,
 ) => Promise<Result>;
 
-/** These answers follow a right password, so they are no guesses. */
+/** These answers do not mean that a password or a code was wrong. */
 const NOT_WRONG = new Set([
   'code_required',
   'enrolment_required',
   'codes_required',
+  'unauthorized',
 ]);
 
 /**
@@ -83,6 +78,7 @@ export function limitGuesses(
     }),
   ];
   const turns = new TurnsByKey();
+  const waiting = new Quota(WAITING_GUESSES);
 
   const guess: Guess = async (reply, check) => {
     for (const limiter of limiters) {
@@ -103,6 +99,13 @@ export function limitGuesses(
     }
   };
 
-  return (reply, check) =>
-    turns.take([reply.request.ip], () => guess(reply, check));
+  return async (reply, check) => {
+    const { ip } = reply.request;
+    if (!waiting.take(ip)) throw tooBusy(reply);
+    try {
+      return await turns.take([ip], () => guess(reply, check));
+    } finally {
+      waiting.giveBack(ip);
+    }
+  };
 }

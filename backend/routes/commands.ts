@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { command, commandInput } from '../../domain/command';
 import { idParams } from '../../domain/fields';
+import { SMALL_BYTES } from '../http/limits';
 import type { Services } from '../services';
 
 export const commandRoutes: FastifyPluginAsyncZod<{
@@ -12,6 +13,7 @@ export const commandRoutes: FastifyPluginAsyncZod<{
     '/commands',
     {
       config: { access: 'command' },
+      bodyLimit: SMALL_BYTES,
       // The live link sends this same object unchecked, so a second pass through its schema only costs time.
       serializerCompiler: () => JSON.stringify,
       schema: { tags, body: commandInput, response: { 202: command } },

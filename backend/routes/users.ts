@@ -9,7 +9,7 @@ export const userRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
   app,
   { services: { users } },
 ) => {
-  const config = { access: 'administer' } as const;
+  const config = { access: 'manageAccounts' } as const;
   const removal = {
     config,
     schema: { params: idParams, response: { 204: z.undefined() } },

@@ -104,7 +104,7 @@ test('the OpenAPI document carries the schemas and who may call', () => {
   ]);
   expect([post.security, post['x-access']]).toEqual([
     [{ token: [] }],
-    'administer',
+    'manageAccounts',
   ]);
   expect(document.paths['/auth/login'].post.security).toEqual([]);
 });

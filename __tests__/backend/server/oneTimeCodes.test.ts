@@ -143,3 +143,21 @@ test('a user turns their own codes off with their password', async () => {
   await backend.operator.ok.post('/auth/codes/remove', { password: PASSWORD });
   expect((await signIn(backend, backend.operator.email)).status).toBe(200);
 });
+
+test('requiring codes signs out the other users who have none, for good', async () => {
+  const { backend } = await withEnrolledOperator();
+  const { admin, operator, viewer } = backend;
+  const statuses = () =>
+    Promise.all(
+      [admin, operator, viewer].map(
+        async user => (await user.get('/auth/me')).status,
+      ),
+    );
+  await admin.ok.put('/settings', { siteName: 'Depot' });
+  expect(await statuses()).toEqual([200, 200, 200]);
+
+  await admin.ok.put('/settings', { requireOneTimeCodes: true });
+  expect(await statuses()).toEqual([200, 200, 401]);
+  await backend.restart();
+  expect(await statuses()).toEqual([200, 200, 401]);
+});

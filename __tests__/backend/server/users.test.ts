@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { principalOf } from '../../../backend/principal';
 import { PASSWORD } from '../../support/backend';
 import { liveClient } from '../../support/liveClient';
 import { backendForTest, signIn } from './support';
@@ -96,8 +97,8 @@ test('of two admins who remove each other at once, one remains', async () => {
     role: 'admin',
   });
   await Promise.allSettled([
-    services.users.remove(admin, second.id),
-    services.users.remove(second, admin.id),
+    services.users.remove(principalOf(admin), second.id),
+    services.users.remove(principalOf(second), admin.id),
   ]);
   expect(
     (await services.users.list()).filter(user => user.role === 'admin'),

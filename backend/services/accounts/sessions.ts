@@ -1,7 +1,7 @@
 import { memo } from '../../../domain/memo';
 import { DAY, HOUR, SECOND } from '../../../domain/time';
 import { displayName } from '../../../domain/user';
-import type { Principal } from '../../principal';
+import { notSignedIn, principalOf, type Principal } from '../../principal';
 import { afterwards, insert, type Change } from '../../database/change';
 import {
   countSessions,
@@ -42,8 +42,11 @@ export interface Sessions {
   stop(): void;
 }
 
-export function actorOf(user: UserRow): Principal {
-  return { id: user.id, name: displayName(user), role: user.role };
+export function principalOfUser(
+  user: UserRow,
+  confirm?: () => void,
+): Principal {
+  return principalOf({ ...user, name: displayName(user) }, confirm);
 }
 
 export async function createSessions({
@@ -67,7 +70,9 @@ export async function createSessions({
   function remember(row: SessionRow, user: UserRow): void {
     sessions.set(row.tokenHash, {
       ...row,
-      principal: actorOf(user),
+      principal: principalOfUser(user, () => {
+        if (!sessions.has(row.tokenHash)) throw notSignedIn();
+      }),
       storedAt: row.usedAt,
     });
   }
@@ -159,7 +164,7 @@ export async function createSessions({
     rename: user =>
       afterwards(() => {
         for (const session of sessionsOf(user.id))
-          session.principal = actorOf(user);
+          session.principal = principalOfUser(user, session.principal.confirm);
       }),
     stop: clock.every(RECHECK_EVERY_MS, () => void recheck().catch(report)),
   };

@@ -5,8 +5,8 @@ import {
   type SettingsInput,
 } from '../../../domain/settings';
 import type { Principal } from '../../principal';
-import { afterwards, put } from '../../database/change';
-import { readSettings } from '../../database/queries/accounts';
+import { afterwards, put, type Change } from '../../database/change';
+import { readSettings, readUsers } from '../../database/queries/accounts';
 import { invalid } from '../../refusal';
 import type { AccountsContext } from './context';
 
@@ -35,6 +35,7 @@ export async function createSettings({
   activity,
   instanceId,
   inTurn,
+  sessions,
 }: AccountsContext): Promise<SiteSettings> {
   const listeners: ((settings: Settings) => void)[] = [];
   const mapsKey = config.mapsKey ?? null;
@@ -50,6 +51,15 @@ export async function createSettings({
     : DEFAULTS;
   let current: Settings = { ...saved, setUp: Boolean(row), mapsKey };
 
+  /** A token in use never runs out, so its user would never be asked to enrol. */
+  async function signOutUsersWithoutCodes(
+    exceptId?: string,
+  ): Promise<Change[]> {
+    return (await readUsers(db.read))
+      .filter(user => !user.codeSecret && user.id !== exceptId)
+      .flatMap(user => sessions.endAllOf(user.id));
+  }
+
   return {
     current: () => current,
     onChange: listener => void listeners.push(listener),
@@ -59,7 +69,12 @@ export async function createSettings({
         // Caller ids are read in this country, so "UK" for GB would deny every national call.
         if (!isSupportedCountry(after.country))
           throw invalid('country', NOT_A_COUNTRY);
+        const signOuts =
+          after.requireOneTimeCodes && !saved.requireOneTimeCodes
+            ? await signOutUsersWithoutCodes(principal?.id)
+            : [];
         await db.commit([
+          ...signOuts,
           put('settings', ['instanceId'], {
             instanceId,
             ...after,

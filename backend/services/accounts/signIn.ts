@@ -10,7 +10,7 @@ import { Refusal } from '../../refusal';
 import type { AccountsContext } from './context';
 import { offerCodes, spendCode, WRONG_CODE } from './oneTimeCodes';
 import { passwordFits } from './passwords';
-import { actorOf } from './sessions';
+import { principalOfUser } from './sessions';
 import type { SiteSettings } from './settings';
 import { describeUser, recordUserEdit } from './userRecords';
 
@@ -115,7 +115,7 @@ export function createSignIn(
       if (after !== before) changes.push(updateUser(after.id, after));
       if (after.codeSecret !== before.codeSecret)
         changes.push(
-          ...recordUserEdit(context, actorOf(after), { before, after }),
+          ...recordUserEdit(context, principalOfUser(after), { before, after }),
         );
       if (before.resetAt) changes.push(...recordReset(before, before.resetAt));
       await db.commit([...changes, ...attempt(true)]);

@@ -46,8 +46,11 @@ export interface Edit extends Named {
 /** Each method returns the changes to commit together with what they describe. */
 export interface Activity {
   record(entry: ActivityRecord): Change[];
-  /** Created without `before`, deleted without `after`. An edit that changes nothing leaves no entry. */
-  edit(principal: Pick<Principal, 'id' | 'name'> | null, edit: Edit): Change[];
+  /**
+   * Created without `before`, deleted without `after`. An edit that changes nothing leaves no entry.
+   * Every edit passes here just before its commit, so this refuses one whose author was signed out while it waited.
+   */
+  edit(principal: Principal | null, edit: Edit): Change[];
   signIn(attempt: {
     userId: string;
     name: string;
@@ -110,6 +113,7 @@ export async function createActivity({
     record,
 
     edit(principal, { subject, id, name, before, after }) {
+      principal?.confirm();
       const entry = {
         kind: 'edit',
         by: principal,

@@ -1,0 +1,43 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import type { FastifyInstance } from 'fastify';
+import { READS } from './limits';
+import { Quota, tooBusy } from './quota';
+
+/**
+ * Reads that arrive together would all be answered before the next socket is looked at, and a lock
+ * would wait for the lot. So they run in short slices, taking turns by caller, with I/O in between.
+ */
+export function readInSlices(app: FastifyInstance): void {
+  const quota = new Quota(READS.waiting);
+  const queues = new Map<string, (() => void)[]>();
+  let draining = false;
+
+  async function drain(): Promise<void> {
+    draining = true;
+    let sliceEnd = 0;
+    // A caller who is put back during the loop comes up again after the others.
+    for (const [owner, queue] of queues) {
+      if (performance.now() >= sliceEnd) {
+        await nextLoopTurn();
+        sliceEnd = performance.now() + READS.sliceMs;
+      }
+      const proceed = queue.shift();
+      queues.delete(owner);
+      if (queue.length > 0) queues.set(owner, queue);
+      quota.giveBack(owner);
+      proceed?.();
+      // A handler does its work in promise callbacks, which must count towards the slice.
+      await new Promise(resolve => process.nextTick(resolve));
+    }
+    draining = false;
+  }
+
+  app.addHook('preValidation', ({ method, principal }, reply, done) => {
+    if (!principal || (method !== 'GET' && method !== 'HEAD')) return done();
+    if (!quota.take(principal.id)) return done(tooBusy(reply));
+    const queue = queues.get(principal.id) ?? [];
+    queue.push(done);
+    queues.set(principal.id, queue);
+    if (!draining) void drain();
+  });
+}
