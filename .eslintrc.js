@@ -51,6 +51,11 @@ module.exports = {
           ...['src', 'backend', 'hub', 'domain'].map(layer =>
             onlyDomain(layer, ['src', 'backend', 'hub', 'cli', 'demo']),
           ),
+          {
+            target: './demo',
+            from: './cli',
+            message: 'The command runs the demo, not the reverse.',
+          },
           ...features.map(throughIndex),
           {
             target: ['./src/shared', './src/store'],

@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { description, version } from '../package.json';
-import { consoleDir } from './paths';
+import { consoleDir, simulatorDir } from './paths';
+import { systemClock } from './systemClock';
 
 // Each command imports its own code when it runs: a hub loads no database, and --help is instant.
 program
@@ -23,7 +24,12 @@ program
     'start again from the sample data, losing your changes to the demo',
   )
   .action(async (options: { reset?: boolean }) =>
-    (await import('../demo')).demo(options),
+    (await import('../demo')).demo({
+      ...options,
+      clock: systemClock,
+      consoleDir,
+      simulatorDir,
+    }),
   );
 
 program

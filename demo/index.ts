@@ -1,8 +1,7 @@
 import { join } from 'node:path';
 import { parseConfig, readEnvironment, type Config } from '../backend/config';
 import { caFile } from '../backend/tls/certificates';
-import { consoleDir, simulatorDir } from '../cli/paths';
-import { runSite, type RunningSite } from './runSite';
+import { runSite, type RunningSite, type RunOptions } from './runSite';
 import { DEMO_PASSWORD, DEMO_USERS, emailOf } from './seed';
 import { logisticsPark } from './sites/logisticsPark';
 import { waterworks } from './sites/waterworks';
@@ -54,7 +53,7 @@ or import this authority, which can vouch only for this computer:
 Press Ctrl+C to stop.`;
 }
 
-export async function demo({ reset }: { reset?: boolean }): Promise<void> {
+export async function demo(options: Omit<RunOptions, 'config'>): Promise<void> {
   const config = demoConfig();
   const sites: RunningSite[] = [];
   for (const [index, site] of [logisticsPark, waterworks].entries()) {
@@ -64,9 +63,7 @@ export async function demo({ reset }: { reset?: boolean }): Promise<void> {
     sites.push(
       await runSite(site, {
         config: { ...config, dataDir, port },
-        consoleDir,
-        simulatorDir,
-        reset,
+        ...options,
       }),
     );
   }

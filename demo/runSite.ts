@@ -4,7 +4,7 @@ import { startBackend, type Backend } from '../backend';
 import type { Config } from '../backend/config';
 import { lockFolder } from '../backend/database/drivers/sqlite';
 import { writePrivateFile } from '../backend/files';
-import { systemClock } from '../cli/systemClock';
+import type { Clock } from '../domain/clock';
 import { Hardware } from './hardware';
 import { startInbox } from './inbox';
 import type { HubKeys } from './layOut';
@@ -16,6 +16,7 @@ import type { SampleSite } from './sites/sampleSite';
 import { Traffic } from './traffic';
 
 export interface RunOptions {
+  clock: Clock;
   config: Config;
   consoleDir: string;
   simulatorDir: string;
@@ -39,7 +40,7 @@ function discard(dataDir: string): void {
 /** One sample site: its backend, its hubs, its traffic and its simulator. */
 export async function runSite(
   site: SampleSite,
-  { config, consoleDir, simulatorDir, reset }: RunOptions,
+  { config, clock, consoleDir, simulatorDir, reset }: RunOptions,
 ): Promise<RunningSite> {
   // Written last, so a folder without it holds a seeding that was cut short.
   const keysFile = join(config.dataDir, 'hub-keys.json');
@@ -47,7 +48,7 @@ export async function runSite(
   if (!seeded) discard(config.dataDir);
 
   const inbox = await startInbox();
-  const hardware = new Hardware(systemClock);
+  const hardware = new Hardware(clock);
   const traffic = new Traffic(site, hardware);
   const simulation: Simulation = {
     siteName: site.name,
@@ -59,7 +60,7 @@ export async function runSite(
   };
   const backend: Backend = await startBackend({
     config: { ...config, smtpUrl: inbox.smtpUrl, smsUrl: inbox.smsUrl },
-    clock: systemClock,
+    clock,
     consoleDir,
     extend(app) {
       simulation.liveLink.watch(app);

@@ -1,6 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
 import { memo } from './memo';
-import type { WeeklyWindow } from './schedule';
 import { DAY, MINUTE, SECOND, toIso } from './time';
 
 /** Includes its start and excludes its end. */
@@ -145,7 +144,9 @@ export function covers(span: Span, time: number): boolean {
 }
 
 /** The window that holds this time, and the local day on which it began. */
-export function windowAt<Window extends WeeklyWindow>(
+export function windowAt<
+  Window extends { day: number; start: string; end: string },
+>(
   windows: readonly Window[],
   time: number,
   zone: string,

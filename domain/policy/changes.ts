@@ -25,13 +25,13 @@ export interface AutomaticChange {
   cause: AutomaticCause;
 }
 
-type Wish = Pick<Barrier, 'intent' | 'lock'>;
+type Intended = Pick<Barrier, 'intent' | 'lock'>;
 
 function hasPassed(instant: string | null, now: number): boolean {
   return (fromIso(instant) ?? Infinity) <= now;
 }
 
-function lockCause(before: Wish, after: Wish): AutomaticCause | null {
+function lockCause(before: Intended, after: Intended): AutomaticCause | null {
   if (before.lock === after.lock) return null;
   if (after.lock === 'emergency') return 'emergency';
   if (before.lock === 'emergency') return 'emergency_release';
@@ -46,18 +46,17 @@ function switchCause(
   elsewhere: AutomaticCause | null,
 ): AutomaticCause | null {
   const { cause } = after;
-  const newSpell = (fromIso(after.since) ?? 0) >= (fromIso(before.since) ?? 0);
-  if (cause === 'user') return newSpell ? null : elsewhere;
+  const isNewer = (fromIso(after.since) ?? 0) >= (fromIso(before.since) ?? 0);
+  if (cause === 'user') return isNewer ? null : elsewhere;
   if (cause === 'none') return elsewhere ?? 'setup';
-  if (cause === 'resume' ? newSpell : hasPassed(before.until, now))
-    return cause;
+  if (cause === 'resume' ? isNewer : hasPassed(before.until, now)) return cause;
   return elsewhere ?? (cause === 'emergency' ? cause : 'setup');
 }
 
-/** What changed between two wishes, and why, but for what a command in the log already says. */
+/** What changed between two intents, and why. What a user's command changed is left out, as the log has that command. */
 export function automaticChanges(
-  before: Wish,
-  after: Wish,
+  before: Intended,
+  after: Intended,
   now: number,
 ): AutomaticChange[] {
   const changes: AutomaticChange[] = [];

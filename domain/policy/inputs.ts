@@ -14,10 +14,7 @@ export interface PolicyInputs {
   timezone: string;
 }
 
-export function lockIn({
-  emergencySince,
-  manual: standing,
-}: PolicyInputs): Lock {
+export function lockIn({ emergencySince, manual }: PolicyInputs): Lock {
   if (emergencySince !== null) return 'emergency';
-  return standing.lock ? 'locked' : 'none';
+  return manual.lock ? 'locked' : 'none';
 }

@@ -1,5 +1,6 @@
 import type { BarrierSetup } from '../barrier';
 import type { CommandAction } from '../command';
+import { lockRefusal, type LockRefusal } from '../lockRefusal';
 import { MANUAL_EXIT, NIGHT, type OutputSetup } from '../outputs';
 import { DAY, SECOND } from '../time';
 import { lockIn, type PolicyInputs } from './inputs';
@@ -10,7 +11,7 @@ import {
   type Override,
   type ManualState,
 } from './manualState';
-import { nextFlip, spellStart, switchesOf, switchNamed } from './switches';
+import { nextFlip, switchedOnAt, switchesOf, switchNamed } from './switches';
 import { earliest } from './timeline';
 
 export interface Order {
@@ -22,10 +23,7 @@ export interface Order {
 }
 
 export type PolicyRefusal =
-  | 'emergency_lock'
-  | 'barrier_locked'
-  | 'unknown_output'
-  | 'duration_out_of_range';
+  LockRefusal | 'unknown_output' | 'duration_out_of_range';
 
 function outputOf(
   setup: BarrierSetup,
@@ -56,10 +54,8 @@ export function refusalOf(
   const opens =
     action === 'open' || action === 'convoy_on' || switchedOn?.movesBarrier;
   const lock = lockIn(inputs);
-  if (lock === 'emergency' && (opens || switchedOn?.inEmergency === 'off')) {
-    return 'emergency_lock';
-  }
-  if (lock === 'locked' && opens) return 'barrier_locked';
+  const forcedOff = lock === 'emergency' && switchedOn?.inEmergency === 'off';
+  if (lock !== 'none' && (opens || forcedOff)) return lockRefusal(lock);
   if (switchedOn && durationSeconds !== null) {
     const longest = switchedOn.kind === 'pulse' ? 0 : switchedOn.maxOnSeconds;
     if (durationSeconds > (longest ?? Infinity)) return 'duration_out_of_range';
@@ -76,37 +72,37 @@ function endOf(
 ): number | null {
   const { on, since, until, timed, underEmergency } = override;
   const longest = on ? outputOf(inputs.setup, name)?.maxOnSeconds : null;
-  const limit = longest ? spellStart(override) + longest * SECOND : null;
+  const limit = longest ? switchedOnAt(override) + longest * SECOND : null;
   if (timed) return earliest(until, limit);
   const rule = underEmergency ? null : switchNamed(inputs, name)?.rule;
   return rule ? earliest(nextFlip(rule, now), since + DAY, limit) : limit;
 }
 
 function withOverrides(
-  standing: ManualState,
+  manual: ManualState,
   edit: (override: Override, name: string) => Override | null,
 ): ManualState {
-  const before = Object.entries(standing.overrides);
+  const before = Object.entries(manual.overrides);
   const after = before.map(([name, each]) => [name, edit(each, name)] as const);
-  if (after.every(([name, each]) => each === standing.overrides[name])) {
-    return standing;
+  if (after.every(([name, each]) => each === manual.overrides[name])) {
+    return manual;
   }
   const overrides: ManualState['overrides'] = {};
   for (const [name, each] of after) if (each) overrides[name] = each;
-  return { ...standing, overrides };
+  return { ...manual, overrides };
 }
 
-/** Night switched by hand is a change of the rule for all that follows night. */
+/** Switching night by hand counts as a change of the rule for each output that follows night, and ends its override. */
 function afterNightChange(
   inputs: PolicyInputs,
-  standing: ManualState,
+  manual: ManualState,
   now: number,
 ): ManualState {
-  const next = { ...inputs, manual: standing };
+  const next = { ...inputs, manual };
   const flipped =
     switchesOf(inputs).night.course(now).on !==
     switchesOf(next).night.course(now).on;
-  return withOverrides(standing, (override, name) => {
+  return withOverrides(manual, (override, name) => {
     const yields =
       name !== NIGHT &&
       !override.timed &&
@@ -122,22 +118,22 @@ function afterNightChange(
 function switched(
   inputs: PolicyInputs,
   name: string,
-  wish: Override,
+  choice: Override,
 ): ManualState {
-  const { setup, manual: standing, emergencySince } = inputs;
-  if (!isSwitchable(setup, name)) return standing;
+  const { setup, manual, emergencySince } = inputs;
+  if (!isSwitchable(setup, name)) return manual;
   const forced =
     emergencySince !== null && outputOf(setup, name)?.inEmergency === 'on';
-  const override: Override = { ...wish };
+  const override: Override = { ...choice };
   if (forced) override.underEmergency = true;
-  const present = switchNamed(inputs, name)?.course(wish.since);
-  if (wish.on && present?.on) override.onSince = spellStart(present);
-  const until = endOf(inputs, name, override, wish.since);
+  const present = switchNamed(inputs, name)?.course(choice.since);
+  if (choice.on && present?.on) override.onSince = switchedOnAt(present);
+  const until = endOf(inputs, name, override, choice.since);
   const next = {
-    ...standing,
-    overrides: { ...standing.overrides, [name]: { ...override, until } },
+    ...manual,
+    overrides: { ...manual.overrides, [name]: { ...override, until } },
   };
-  return name === NIGHT ? afterNightChange(inputs, next, wish.since) : next;
+  return name === NIGHT ? afterNightChange(inputs, next, choice.since) : next;
 }
 
 function resumed(
@@ -157,7 +153,7 @@ function resumed(
 }
 
 function closed(inputs: PolicyInputs, mark: Mark): ManualState {
-  const { setup, manual: standing, schedules } = inputs;
+  const { setup, manual, schedules } = inputs;
   const schedule = scheduleTimeline(schedules)(mark.since);
   // A Close in the small hours must not cancel the day that follows the night.
   const cutByNight =
@@ -165,14 +161,14 @@ function closed(inputs: PolicyInputs, mark: Mark): ManualState {
     switchesOf(inputs).night.course(mark.since).on;
   if (schedule.value === 'permanently_open' && !cutByNight) {
     const windowSuspended = { ...mark, until: schedule.until };
-    return { ...standing, hold: null, windowSuspended };
+    return { ...manual, hold: null, windowSuspended };
   }
-  return standing.hold ? { ...standing, hold: null } : standing;
+  return manual.hold ? { ...manual, hold: null } : manual;
 }
 
 /** What a lock has stopped does not start again by itself. */
-function stopped({ setup, manual: standing }: PolicyInputs): ManualState {
-  const next = withOverrides(standing, (override, name) =>
+function stopped({ setup, manual }: PolicyInputs): ManualState {
+  const next = withOverrides(manual, (override, name) =>
     override.on && outputOf(setup, name)?.movesBarrier ? null : override,
   );
   return next.hold || next.convoy
@@ -180,33 +176,31 @@ function stopped({ setup, manual: standing }: PolicyInputs): ManualState {
     : next;
 }
 
-/** The standing state once an order is acknowledged; the same object if it changes nothing. */
+/** The manual state once an order is acknowledged; the same object if it changes nothing. */
 export function manualStateAfter(
   inputs: PolicyInputs,
   { action, outputName, durationSeconds, by, note }: Order,
   now: number,
 ): ManualState {
-  const { manual: standing } = inputs;
+  const { manual } = inputs;
   const mark = { by, note, since: now };
   const until =
     durationSeconds === null ? null : now + durationSeconds * SECOND;
   switch (action) {
     case 'open':
-      return until === null
-        ? standing
-        : { ...standing, hold: { ...mark, until } };
+      return until === null ? manual : { ...manual, hold: { ...mark, until } };
     case 'close':
       return closed(inputs, mark);
     case 'lock':
       return { ...stopped(inputs), lock: mark };
     case 'unlock':
-      return standing.lock ? { ...standing, lock: null } : standing;
+      return manual.lock ? { ...manual, lock: null } : manual;
     case 'emergency_release':
       return stopped(inputs);
     case 'convoy_on':
-      return { ...standing, convoy: { ...mark, until } };
+      return { ...manual, convoy: { ...mark, until } };
     case 'convoy_off':
-      return standing.convoy ? { ...standing, convoy: null } : standing;
+      return manual.convoy ? { ...manual, convoy: null } : manual;
     case 'output_on':
     case 'output_off':
       return switched(inputs, outputName ?? '', {
@@ -219,25 +213,25 @@ export function manualStateAfter(
       return resumed(inputs, outputName, now);
     case 'emergency_lock':
     case 'emergency_passage':
-      return standing;
+      return manual;
   }
 }
 
 /**
- * The standing state under an edited set-up. Without this, a switch once set by
+ * The manual state under an edited set-up. Without this, a switch once set by
  * hand would outlast a rule added later, or return with a re-added output.
  */
 export function manualStateAfterEdit(
   edited: PolicyInputs,
   now: number,
 ): ManualState {
-  const retime = (standing: ManualState, night: boolean): ManualState =>
-    withOverrides(standing, (override, name) => {
+  const retime = (manual: ManualState, night: boolean): ManualState =>
+    withOverrides(manual, (override, name) => {
       if (!isSwitchable(edited.setup, name)) return null;
       if ((name === NIGHT) !== night || !stillRunning(override, now)) {
         return override;
       }
-      const until = endOf({ ...edited, manual: standing }, name, override, now);
+      const until = endOf({ ...edited, manual }, name, override, now);
       if (until === override.until) return override;
       return { ...override, until: until && Math.max(until, now) };
     });

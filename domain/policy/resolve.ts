@@ -19,13 +19,13 @@ export interface Resolved {
   policy: HubPolicy;
   intent: Intent;
   modes: BarrierMode[];
-  /** When the same circumstances next give another result, or a hold needs renewing. */
+  /** When the same inputs next give another result, or a hold needs renewing. */
   validUntil: number | null;
 }
 
 const isoTexts = memo<number, string>(1000);
 
-/** A site's barriers share a few instants, and writing them out is the dearest step here. */
+/** A site's barriers share a few instants, and writing them out is the slowest step here. */
 function iso(time: number | null): string | null {
   return time === null ? null : isoTexts(time, () => toIso(time));
 }
@@ -79,7 +79,7 @@ function lease(
 
 /** What the hub should enforce now, and why. It depends on nothing but its arguments. */
 export function resolvePolicy(inputs: PolicyInputs, now: number): Resolved {
-  const { setup, manual: standing } = inputs;
+  const { setup, manual } = inputs;
   const lock = lockIn(inputs);
   const free = lock === 'none';
   const switches = switchesOf(inputs);
@@ -88,7 +88,7 @@ export function resolvePolicy(inputs: PolicyInputs, now: number): Resolved {
   const schedule = scheduleTimeline(inputs.schedules)(now);
 
   const inOpenWindow = schedule.value === 'permanently_open';
-  const closed = stillRunning(standing.windowSuspended, now);
+  const closed = stillRunning(manual.windowSuspended, now);
   const suspended =
     inOpenWindow && closed && closed.since >= (schedule.since ?? -Infinity)
       ? { ...closed, until: earliest(closed.until, schedule.until) }
@@ -105,8 +105,8 @@ export function resolvePolicy(inputs: PolicyInputs, now: number): Resolved {
         }
       : null;
   const windowLease = window && lease(window.until, now);
-  const hold = free ? stillRunning(standing.hold, now) : null;
-  const convoy = free ? stillRunning(standing.convoy, now) : null;
+  const hold = free ? stillRunning(manual.hold, now) : null;
+  const convoy = free ? stillRunning(manual.convoy, now) : null;
 
   const outputs: Intent['outputs'] = {};
   const relays: HubPolicy['outputs'] = { [NIGHT]: relayPolicy(night) };
@@ -141,10 +141,10 @@ export function resolvePolicy(inputs: PolicyInputs, now: number): Resolved {
       outputs: relays,
     },
     intent: {
-      locked: standing.lock && {
-        by: standing.lock.by,
-        note: standing.lock.note,
-        since: iso(standing.lock.since),
+      locked: manual.lock && {
+        by: manual.lock.by,
+        note: manual.lock.note,
+        since: iso(manual.lock.since),
       },
       hold: heldBy && {
         ...timedIntent(heldBy),

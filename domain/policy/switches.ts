@@ -44,7 +44,7 @@ export function nextFlip(course: Course, time: number): number | null {
   return null;
 }
 
-export function spellStart<Since extends number | null>({
+export function switchedOnAt<Since extends number | null>({
   since,
   onSince,
 }: {
@@ -54,13 +54,13 @@ export function spellStart<Since extends number | null>({
   return onSince ?? since;
 }
 
-/** A rule that comes on while a user has the switch on carries on that spell. */
+/** If a rule comes on while a user has the switch on, the longest on-time still counts from the user's switching. */
 function continuing(rule: Course, override: Override | undefined): Course {
   if (!override?.on) return rule;
-  const onSince = spellStart(override);
+  const onSince = switchedOnAt(override);
   return time => {
     const phase = rule(time);
-    const start = spellStart(phase) ?? -Infinity;
+    const start = switchedOnAt(phase) ?? -Infinity;
     return phase.on && onSince < start && start <= (override.until ?? Infinity)
       ? { ...phase, onSince }
       : phase;
@@ -93,7 +93,7 @@ function limited(course: Course, maxOnSeconds: number | null): Course {
   return time => {
     const phase = course(time);
     if (!phase.on) return phase;
-    const start = spellStart(phase);
+    const start = switchedOnAt(phase);
     const limit = start === null ? null : start + maxOnSeconds * SECOND;
     return limit !== null && time < limit
       ? { ...phase, ends: earliest(phase.ends, limit) }
@@ -108,11 +108,7 @@ function following(night: Course): Course {
   };
 }
 
-function nightSwitch({
-  setup,
-  manual: standing,
-  timezone,
-}: PolicyInputs): Switch {
+function nightSwitch({ setup, manual, timezone }: PolicyInputs): Switch {
   const timeline = nightTimeline(setup.night, setup, timezone);
   const rule: Course | null =
     timeline &&
@@ -121,7 +117,7 @@ function nightSwitch({
       const edge = on ? setup.night.from : setup.night.to;
       return { on, cause: isSunEdge(edge) ? edge : 'clock', since, ends };
     });
-  const override = standing.overrides[NIGHT];
+  const override = manual.overrides[NIGHT];
   return byHand(rule && continuing(rule, override), override);
 }
 
@@ -134,7 +130,7 @@ function unforced(
   const follower = following(night);
   const carriedOn = limited(continuing(follower, override), maxOnSeconds);
   return {
-    // The next choice by hand replaces this one, so the rule that times it must not depend on this one.
+    // `rule` times the next override, so it leaves out the present one, which that replaces.
     rule: limited(follower, maxOnSeconds),
     course: byHand(carriedOn, override).course,
   };
@@ -156,11 +152,11 @@ function forcedOn(
 }
 
 function outputSwitch(
-  { manual: standing, emergencySince }: PolicyInputs,
+  { manual, emergencySince }: PolicyInputs,
   output: OutputSetup,
   night: Course,
 ): Switch {
-  const override = standing.overrides[output.name];
+  const override = manual.overrides[output.name];
   if (emergencySince !== null && output.inEmergency === 'on') {
     return forcedOn(output, emergencySince, override);
   }
@@ -173,8 +169,8 @@ function outputSwitch(
   if (emergencySince !== null && forcedOff) {
     return { rule, course: offFor('emergency', emergencySince) };
   }
-  if (standing.lock && output.movesBarrier) {
-    return { rule, course: offFor('lock', standing.lock.since) };
+  if (manual.lock && output.movesBarrier) {
+    return { rule, course: offFor('lock', manual.lock.since) };
   }
   return { rule, course: output.kind === 'pulse' ? IDLE : course };
 }
@@ -186,13 +182,13 @@ export interface Switches {
 }
 
 export function switchesOf(inputs: PolicyInputs): Switches {
-  const { setup, manual: standing } = inputs;
+  const { setup, manual } = inputs;
   const night = nightSwitch(inputs);
   return {
     night,
     manualExit: byHand(
       setup.night.manualExit ? following(night.course) : null,
-      standing.overrides[MANUAL_EXIT],
+      manual.overrides[MANUAL_EXIT],
     ),
     outputs: new Map(
       setup.outputs.map(output => [

@@ -1,7 +1,7 @@
 import type { Database } from '..';
 import type { EmergencyEntryRow, EmergencyRow } from '../tables/site';
 
-export function standingEmergencies(db: Database): Promise<EmergencyRow[]> {
+export function activeEmergencies(db: Database): Promise<EmergencyRow[]> {
   return db.read
     .selectFrom('emergencies')
     .selectAll()

@@ -1,5 +1,6 @@
 import type { Barrier } from '../../../domain/barrier';
 import type { Command, CommandAction } from '../../../domain/command';
+import { isLockRefusal, type LockRefusal } from '../../../domain/lockRefusal';
 import { manualStateAfter, type Order } from '../../../domain/policy';
 import { put, type Change } from '../../database/change';
 import type { CommandRow } from '../../database/tables/site';
@@ -87,7 +88,7 @@ export class CommandEffects {
     );
   }
 
-  /** A hold that was set after the Close was sent is the later word, and stays. */
+  /** A late Close ends only an older hold: one that was set after the Close was sent stays. */
   closedLate(row: CommandRow, barrierId: string, at: number): ManualEdit {
     const close = this.applyOrder(barrierId, storedOrder(row), at);
     return editManualState(barrierId, manual => ({
@@ -138,8 +139,7 @@ export class CommandEffects {
     reason: string | null,
     at: number,
   ): Change[] {
-    const byLock = reason === 'emergency_lock' || reason === 'barrier_locked';
-    return byLock && row.action === 'open'
+    return isLockRefusal(reason) && row.action === 'open'
       ? this.movement(row, barrier, at, reason)
       : [];
   }
@@ -148,7 +148,7 @@ export class CommandEffects {
     row: CommandRow,
     barrier: Barrier,
     at: number,
-    refusedAs?: 'emergency_lock' | 'barrier_locked',
+    refusedAs?: LockRefusal,
   ): Change[] {
     const { action } = row;
     if (!isOpening(action) || row.userId === null) return [];

@@ -4,6 +4,7 @@ import {
   type Command,
   type CommandInput,
 } from '../../../domain/command';
+import { isLockRefusal } from '../../../domain/lockRefusal';
 import { refusalOf, type Order } from '../../../domain/policy';
 import { fromIso } from '../../../domain/time';
 import type { EmergencyRow } from '../../database/tables/site';
@@ -34,7 +35,7 @@ const CONFLICTS = {
 };
 type Conflict = keyof typeof CONFLICTS;
 
-/** Decides who can be asked, and refuses the rest with a reason. */
+/** Checks a command against each member's link and locks, and refuses it where it cannot be sent. */
 export class Commands {
   constructor(
     private readonly context: Context,
@@ -143,8 +144,7 @@ export class Commands {
       emergencySince: lock?.startedAt ?? null,
     };
     const refusal = refusalOf(policyInputs, order);
-    if (refusal === 'emergency_lock' || refusal === 'barrier_locked')
-      return refusal;
+    if (isLockRefusal(refusal)) return refusal;
     return this.deps.dispatch.isBusy(barrier.id) ? 'busy' : null;
   }
 }

@@ -275,7 +275,7 @@ export class Dispatch {
       ...effects,
       afterwards(() => show(outcome)),
     ]);
-    // With no stored result a member reads as timed out, so memory says the same.
+    // If the result cannot be stored, a later look-up will say "timeout", so consoles are told the same now.
     awaited.ending = committed.catch(() => show(NO_ANSWER));
     return committed;
   }

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { isSameTarget, type Target } from '../../../domain/command';
 import type { Context } from '../../context';
-import { standingEmergencies } from '../../database/queries/emergencies';
+import { activeEmergencies } from '../../database/queries/emergencies';
 import type { EmergencyRow } from '../../database/tables/site';
 import type { Layout } from '../setup/layout';
 
@@ -23,7 +23,7 @@ export class ActiveLocks extends EventEmitter<{
     { db }: Context,
     { layout }: { layout: Layout },
   ): Promise<ActiveLocks> {
-    const rows = await standingEmergencies(db);
+    const rows = await activeEmergencies(db);
     return new ActiveLocks(layout, new Map(rows.map(row => [row.id, row])));
   }
 

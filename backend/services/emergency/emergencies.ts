@@ -167,7 +167,7 @@ export class Emergencies {
     );
   }
 
-  /** What was silenced for the drill, or has run its time, must be heard for the real thing. */
+  /** When a drill becomes real, a siren that was silenced or has timed out must sound again. */
   private soundAgain(
     member: Barrier,
     sender: Sender,

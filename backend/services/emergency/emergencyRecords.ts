@@ -154,7 +154,7 @@ export class EmergencyRecords {
     }));
   }
 
-  /** By the members that the lock had, since its group may have been edited or deleted since. */
+  /** Denials are picked by the lock's own members, since its group may have been edited or deleted since. */
   private async attemptsDuring(
     emergency: Emergency,
     role: Role,

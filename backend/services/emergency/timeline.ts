@@ -12,7 +12,7 @@ type Entry = Pick<EmergencyEntryRow, 'at' | 'kind'> &
     barrier?: Barrier;
   };
 
-/** Long enough to keep these rows out of the way of a lock that is still going out. */
+/** Entries are saved late and together, so that writing them does not slow a lock that is still going out. */
 const SAVE_AFTER_MS = 250;
 
 export function timelineEntry(

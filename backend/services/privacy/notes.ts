@@ -13,7 +13,7 @@ import {
 import { rewriteNoteIn } from '../../delivery/compose';
 import { withoutMentions, type Rewrite, type Signs } from './mentions';
 import { portionsOf } from './portions';
-import { rewriteStanding } from './standingNotes';
+import { rewriteManualState } from './notesInMemory';
 
 /** Rewrites the typed texts in a stored value. */
 const REWRITERS: Record<
@@ -23,7 +23,7 @@ const REWRITERS: Record<
   note: (stored, note) => note(stored),
   text: rewriteNoteIn,
   body: (stored, note) =>
-    JSON.stringify(rewriteStanding(JSON.parse(stored) as ManualState, note)),
+    JSON.stringify(rewriteManualState(JSON.parse(stored) as ManualState, note)),
   checks: (stored, note) =>
     JSON.stringify(
       (JSON.parse(stored) as Check[]).map(check =>

@@ -19,7 +19,7 @@ import { credentialsOf, DossierFinder, type Dossier } from './dossier';
 import type { PrivacyDeps } from './deps';
 import { eraseMentions } from './notes';
 import { portionsOf } from './portions';
-import { rewriteStandingNotes } from './standingNotes';
+import { rewriteNotesInMemory } from './notesInMemory';
 
 /** Answers a person's request to see or erase their data. The log says that it was done, never for whom. */
 export class People {
@@ -89,7 +89,7 @@ export class People {
     const { included } = dossier;
     const holders = included.flatMap(each => each.holders);
 
-    await rewriteStandingNotes(this.deps, dossier.mentions.blank);
+    await rewriteNotesInMemory(this.deps, dossier.mentions.blank);
     await eraseMentions(db, dossier.mentions);
     for (const portion of portionsOf(dossier.movements)) {
       await db.commit([

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Barrier } from '../../../../domain/barrier';
 import type { CommandAction } from '../../../../domain/command';
+import { lockRefusal } from '../../../../domain/lockRefusal';
 import { useCan } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
 
@@ -16,8 +17,7 @@ function obstacle(barrier: Barrier, action?: CommandAction): string | null {
   if (action === 'emergency_release') return null;
   if (barrier.link === 'offline') return 'controller_offline';
   if (action !== 'open' && action !== 'convoy_on') return null;
-  if (barrier.lock === 'emergency') return 'emergency_lock';
-  return barrier.lock === 'locked' ? 'barrier_locked' : null;
+  return lockRefusal(barrier.lock);
 }
 
 /** Whether a command can be sent now. For a group or the site, leave the barrier out. */

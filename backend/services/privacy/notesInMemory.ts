@@ -4,8 +4,8 @@ import type { Rewrite } from './mentions';
 import type { PrivacyDeps } from './deps';
 
 /** Returns the same object if no note changes. */
-export function rewriteStanding(
-  standing: ManualState,
+export function rewriteManualState(
+  manual: ManualState,
   note: Rewrite,
 ): ManualState {
   let changed = false;
@@ -16,27 +16,27 @@ export function rewriteStanding(
     return { ...each, note: rewritten };
   }
   const after: ManualState = {
-    lock: mark(standing.lock),
-    hold: mark(standing.hold),
-    convoy: mark(standing.convoy),
-    windowSuspended: mark(standing.windowSuspended),
+    lock: mark(manual.lock),
+    hold: mark(manual.hold),
+    convoy: mark(manual.convoy),
+    windowSuspended: mark(manual.windowSuspended),
     overrides: Object.fromEntries(
-      Object.entries(standing.overrides).map(([name, each]) => [
+      Object.entries(manual.overrides).map(([name, each]) => [
         name,
         mark(each),
       ]),
     ),
   };
-  return changed ? after : standing;
+  return changed ? after : manual;
 }
 
-/** What stands is held in memory too, and would write its old note back. Only notes change: every lock stays. */
-export function rewriteStandingNotes(
+/** Locks, alerts and unsent messages are held in memory too, and would write their old notes back. Only notes change: every lock stays. */
+export function rewriteNotesInMemory(
   { activeLocks, manualStates, alerts, recipients }: PrivacyDeps,
   note: Rewrite,
 ): Promise<void> {
   activeLocks.rewriteNotes(note);
   alerts.rewriteHeldNotes(note);
   recipients.rewriteHeldMessages(text => rewriteNoteIn(text, note));
-  return manualStates.editAll(manual => rewriteStanding(manual, note));
+  return manualStates.editAll(manual => rewriteManualState(manual, note));
 }
