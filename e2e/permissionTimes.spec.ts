@@ -30,6 +30,26 @@ test.describe('on a device in New York whose clock is three days slow', () => {
     ]);
   });
 
+  test('hours set on a day stay on that day, and a last day is included', async ({
+    page,
+    site,
+  }) => {
+    await signIn(page, site, 'admin', { path: 'permissions' });
+    await beginPermission(page, 'Lift inspection', 'Plate');
+    await field(page, 'Licence plate').fill('B-LI-1');
+    await button(page, 'Tomorrow').click();
+    await field(page, 'Valid from: time').fill('09:00');
+    await field(page, 'Valid to: time').fill('12:00');
+    await expect(page.getByText(/09:00 to .*12:00 \(3 h\)$/)).toBeVisible();
+
+    await button(page, 'Clear Valid to').click();
+    await field(page, 'Valid to: date').fill('2040-07-06');
+    await button(page, 'Save').click();
+    await expect
+      .poll(() => savedPermissions(site))
+      .toMatchObject([{ validTo: '2040-07-06T22:00:00.000Z' }]);
+  });
+
   test("typed times are the site's", async ({ page, site }) => {
     await signIn(page, site, 'admin', { path: 'permissions' });
     await beginPermission(page, 'Crane hire', 'Plate');

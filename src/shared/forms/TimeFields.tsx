@@ -4,7 +4,12 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clockTime, siteDate } from '../../../domain/fields';
-import { clockTimeOf, instantOf, siteDateOf } from '../../../domain/siteTime';
+import {
+  clockTimeOf,
+  dayBounds,
+  instantOf,
+  siteDateOf,
+} from '../../../domain/siteTime';
 import { toIso } from '../../../domain/time';
 import { FieldFrame, fieldStyles } from '../components/FieldFrame';
 import type { FieldWords } from '../components/FieldFrame';
@@ -96,6 +101,35 @@ export function TimeField<Values extends FieldValues, Output>({
 /** Stands for a half-entered moment. No schema accepts it, so it cannot be saved as "none". */
 const INCOMPLETE = 'incomplete';
 
+interface MomentProps {
+  clearable?: boolean;
+  /** Ends a span: a date without a time includes that whole day. */
+  end?: boolean;
+}
+
+function partsOf(
+  at: number,
+  zone: string,
+  end: boolean,
+): { date: string; time: string } {
+  if (Number.isNaN(at)) return { date: '', time: '' };
+  const dayBefore = siteDateOf(at - 1, zone);
+  return end && dayBounds(dayBefore, zone).end === at
+    ? { date: dayBefore, time: '' }
+    : { date: siteDateOf(at, zone), time: clockTimeOf(at, zone) };
+}
+
+function instantFrom(
+  date: string,
+  time: string,
+  zone: string,
+  end: boolean,
+): number | null {
+  if (!siteDate.safeParse(date).success) return null;
+  if (end && time === '') return dayBounds(date, zone).end;
+  return clockTime.safeParse(time).success ? instantOf(date, time, zone) : null;
+}
+
 /** Holds an instant, and shows it on the site's clock wherever the device is. */
 export function DateTimeField<Values extends FieldValues, Output>({
   control,
@@ -103,7 +137,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
   label,
   hint,
   clearable,
-}: FieldProps<Values, Output> & { clearable?: boolean }): ReactElement {
+  end = false,
+}: FieldProps<Values, Output> & MomentProps): ReactElement {
   const { t } = useTranslation();
   const { zone } = useSiteTime();
   const field = useField({ control, name });
@@ -115,19 +150,13 @@ export function DateTimeField<Values extends FieldValues, Output>({
   }>();
 
   const at = Date.parse(value ?? '');
-  const stored = Number.isNaN(at)
-    ? { date: '', time: '' }
-    : { date: siteDateOf(at, zone), time: clockTimeOf(at, zone) };
-  const { date, time } = typed?.stored === value ? typed : stored;
+  const { date, time } =
+    typed?.stored === value ? typed : partsOf(at, zone, end);
 
   function enter(nextDate: string, nextTime: string): void {
-    const complete =
-      siteDate.safeParse(nextDate).success &&
-      clockTime.safeParse(nextTime).success;
+    const instant = instantFrom(nextDate, nextTime, zone, end);
     const unfinished = nextDate || nextTime ? INCOMPLETE : null;
-    const next = complete
-      ? toIso(instantOf(nextDate, nextTime, zone))
-      : unfinished;
+    const next = instant === null ? unfinished : toIso(instant);
     setTyped({ date: nextDate, time: nextTime, stored: next });
     field.onChange(next);
   }
@@ -143,7 +172,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
             label={t('dateOf', { label })}
             value={date}
             invalid={Boolean(error)}
-            onChange={next => enter(next, time || '00:00')}
+            onChange={next => enter(next, end ? time : time || '00:00')}
           />
         </View>
         <Row gap={0} style={styles.part}>

@@ -31,7 +31,10 @@ export function usePermissionWords(): PermissionWords {
       if (!wholeDays)
         return t('valid.between', {
           from: moment(validFrom),
-          to: moment(validTo),
+          to:
+            dayBounds(last, zone).end === Date.parse(validTo)
+              ? `${calendarDate(last)}, 24:00`
+              : moment(validTo),
         });
       return first === last
         ? t('valid.allDay', { date: calendarDate(first) })
