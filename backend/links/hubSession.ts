@@ -1,4 +1,3 @@
-import type { Barrier } from '../../domain/barrier';
 import { readFrame, type Skipped } from '../../domain/frames';
 import {
   fromHub,
@@ -122,7 +121,9 @@ export class HubSession {
         type: 'decision',
         id,
         channel,
-        ...(await this.decide(barrier, message)),
+        ...(barrier
+          ? await access.decide(barrier, message)
+          : { granted: false, reasonCode: 'barrier_not_covered' }),
       });
     }
     if (barrier && message.type === 'ack') {
@@ -134,27 +135,6 @@ export class HubSession {
         : incidents.record(barrier, message));
     }
     this.line.send({ type: 'stored', id, channel });
-  }
-
-  private async decide(
-    barrier: Barrier | undefined,
-    read: FromHubOf<'read'>,
-  ): Promise<{ granted: boolean; reasonCode: string }> {
-    if (!barrier) return { granted: false, reasonCode: 'barrier_not_covered' };
-    const { states, access } = this.services;
-    const { granted, reasonCode } = await access.decide(barrier, read);
-    const lock = states.lockOf(barrier.id);
-    if (!granted || lock === 'none') return { granted, reasonCode };
-    // A lock came while the grant was being committed: it is withheld, and its row marked undelivered.
-    const withheld = lock === 'emergency' ? 'emergency_lock' : 'barrier_locked';
-    const at = toIso(this.context.clock.now());
-    await access.recordEvent(barrier, {
-      ...read,
-      at,
-      result: 'denied',
-      reasonCode: withheld,
-    });
-    return { granted: false, reasonCode: withheld };
   }
 
   private complain(skipped: Skipped): void {

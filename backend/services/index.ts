@@ -5,7 +5,7 @@ import { highest } from '../database/queries/streams';
 import { HubLines } from '../links/hubLines';
 import { Access } from './access/access';
 import { CredentialFinder } from './access/credentialFinder';
-import { Keypads } from './access/keypads';
+import { restoreKeypadLimit } from './access/keypads';
 import { createAccounts } from './accounts';
 import { createActivity } from './activity/activity';
 import { listActivity } from './activity/activityReader';
@@ -94,7 +94,7 @@ export async function createServices(context: Context) {
     { layout, states, settings, alerts },
     finder,
     movementLog,
-    await Keypads.load(context),
+    await restoreKeypadLimit(context),
   );
 
   // Commands and emergency locks.

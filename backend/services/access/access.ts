@@ -3,7 +3,9 @@ import {
   decideAccess,
   type Decision,
 } from '../../../domain/access/decide';
+import { keypadAt, type KeypadLimit } from '../../../domain/access/keypadLimit';
 import type { Barrier } from '../../../domain/barrier';
+import { lockRefusal } from '../../../domain/lockRefusal';
 import type { FromHubOf } from '../../../domain/hubMessages';
 import {
   type AccessAnswer,
@@ -16,9 +18,8 @@ import { storedMovementIds } from '../../database/queries/movements';
 import type { Context } from '../../context';
 import { invalid } from '../../refusal';
 import { TurnsByKey } from '../oneAtATime';
-import { batchedLookup } from './batchedLookup';
+import { batched } from './batched';
 import type { CredentialFinder, Match, Recognised } from './credentialFinder';
-import { keypadAt, type Keypads } from './keypads';
 import type { MovementLog, NewMovement } from '../movements/movementLog';
 import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
@@ -65,20 +66,18 @@ function presented(
 /** Turns what hubs read and report into movements, each exactly once. */
 export class Access {
   private readonly turns = new TurnsByKey();
-  private readonly stored: (id: string) => Promise<unknown[]>;
+  private readonly stored = batched(
+    ids => storedMovementIds(this.context.db, ids),
+    row => row.id,
+  );
 
   constructor(
     private readonly context: Context,
     private readonly deps: Deps,
     private readonly finder: CredentialFinder,
     private readonly log: MovementLog,
-    private readonly keypads: Keypads,
-  ) {
-    this.stored = batchedLookup(
-      ids => storedMovementIds(context.db, ids),
-      row => row.id,
-    );
-  }
+    private readonly keypads: KeypadLimit,
+  ) {}
 
   /** Answers once the movement is committed. */
   decide(
@@ -89,7 +88,7 @@ export class Access {
     const { id, method, direction } = read;
     return this.turns.take([id], async () => {
       const [earlier, seen] = await Promise.all([
-        this.stored(id),
+        this.stored.load(id),
         this.finder.recognise(read),
       ]);
       if (earlier.length > 0) return REPEATED;
@@ -101,7 +100,12 @@ export class Access {
         at,
         keypad,
       );
-      const until = keypad && !match ? this.keypads.countWrong(keypad) : null;
+      const until =
+        keypad &&
+        !match &&
+        this.keypads.countWrong(keypad, this.context.clock.monotonic())
+          ? this.blockedUntil(keypad)
+          : null;
       const result = granted ? 'granted' : 'denied';
       await this.context.db.commit([
         ...this.log.record({
@@ -124,8 +128,23 @@ export class Access {
               until,
             })),
       ]);
-      return { granted, reasonCode };
+      return granted
+        ? this.withholdUnderLock(id, barrier)
+        : { granted, reasonCode };
     });
+  }
+
+  /** A lock may have come while the grant was being committed. The grant then stays here, and is recorded as undelivered. */
+  private async withholdUnderLock(
+    id: string,
+    barrier: Barrier,
+  ): Promise<Answer> {
+    const reasonCode = lockRefusal(this.deps.states.lockOf(barrier.id));
+    if (!reasonCode) return { granted: true, reasonCode: 'valid_permission' };
+    await this.context.db.commit(
+      await this.log.undeliver(id, barrier.id, reasonCode),
+    );
+    return { granted: false, reasonCode };
   }
 
   /** What the hub decided by itself. Under a read's id, it says that the answer was not carried out. */
@@ -138,7 +157,7 @@ export class Access {
     const { db } = this.context;
     return this.turns.take([id], async () => {
       const [earlier, seen] = await Promise.all([
-        this.stored(id),
+        this.stored.load(id),
         this.finder.recognise(event),
       ]);
       if (earlier.length > 0) {
@@ -196,6 +215,12 @@ export class Access {
     };
   }
 
+  private blockedUntil(keypad: string): number | null {
+    const { clock } = this.context;
+    const left = this.keypads.blockedFor(keypad, clock.monotonic());
+    return left > 0 ? clock.now() + left : null;
+  }
+
   private judge(
     barrier: Barrier,
     seen: Recognised,
@@ -210,9 +235,7 @@ export class Access {
       groups: barrier.groupIds.flatMap(id => layout.group(id) ?? []),
       locks: states.locksAt(barrier.id),
       keypad:
-        keypad === null
-          ? null
-          : { blockedUntil: this.keypads.blockedUntil(keypad) },
+        keypad === null ? null : { blockedUntil: this.blockedUntil(keypad) },
       vehicleClass: seen.vehicleClass,
     };
     return decideAccess(attempt, seen.matches);

@@ -1,44 +1,29 @@
-import { callerNumber } from '../../../domain/access/callerNumber';
 import type { Check, NearMatch } from '../../../domain/access/checks';
 import {
-  classKey,
-  credentialMethodOf,
   isSecret,
   matchKey,
-  matchValue,
   normalisePlate,
   plateKey,
   platesMatch,
 } from '../../../domain/access/credentials';
-import type { Candidate } from '../../../domain/access/decide';
 import { lookAlikes } from '../../../domain/access/lookAlikes';
-import { hasEnded } from '../../../domain/permission';
-import type { MovementMethod } from '../../../domain/vocabulary';
 import {
-  type KeyedPermissionRow,
-  permissionsByKey,
-} from '../../database/queries/permissions';
+  candidatesOf,
+  lookupOf,
+  type Presented,
+} from '../../../domain/access/matching';
+import { hasEnded } from '../../../domain/permission';
+import { permissionsByKey } from '../../database/queries/permissions';
 import type { Context } from '../../context';
-import { batchedLookup } from './batchedLookup';
+import { batched } from './batched';
 import {
   fromRow,
-  keyOf,
   type StoredCredential,
   type StoredPermission,
 } from '../permissions/storedPermission';
 import type { SiteSettings } from '../accounts/settings';
 
-export interface Presented {
-  method: MovementMethod;
-  value?: string | null;
-  vehicleClass?: string | null;
-}
-
-export interface Match extends StoredPermission, Candidate {
-  credential: StoredCredential | null;
-  targets: string[];
-  weeklyWindows: StoredPermission['weeklyWindows'];
-}
+export type Match = StoredPermission & { credential: StoredCredential | null };
 
 /** What may be recorded of a read, and the permissions that hold it. */
 export interface Recognised {
@@ -50,40 +35,39 @@ export interface Recognised {
 }
 
 export class CredentialFinder {
-  private readonly holding: (key: string) => Promise<KeyedPermissionRow[]>;
+  private readonly byKey = batched(
+    keys => permissionsByKey(this.context.db, keys),
+    row => row.key,
+  );
 
   constructor(
     private readonly context: Context,
     private readonly settings: SiteSettings,
-  ) {
-    this.holding = batchedLookup(
-      keys => permissionsByKey(context.db, keys),
-      row => row.key,
-    );
-  }
+  ) {}
 
-  async recognise({
-    method,
-    value,
-    vehicleClass: named,
-  }: Presented): Promise<Recognised> {
-    // A classifier that reads no plates may send the class as its value.
-    const valueIsClass = method === 'vehicle_ai' && (!named || named === value);
-    const vehicleClass = (valueIsClass ? value : named)?.trim() || null;
-    const [read, ofClass] = await Promise.all([
-      this.byCredential(method, valueIsClass ? '' : (value?.trim() ?? '')),
-      method === 'vehicle_ai' && vehicleClass
-        ? this.holding(classKey(vehicleClass))
-        : [],
+  async recognise(presented: Presented): Promise<Recognised> {
+    const { country } = this.settings.current();
+    const lookup = lookupOf(presented, country, this.context.secrets.digest);
+    const { credential, classKey, reading, vehicleClass } = lookup;
+    const [withKey, withClass] = await Promise.all([
+      this.holding(credential?.key),
+      this.holding(classKey),
     ]);
-    const matches = [
-      ...read.matches,
-      ...ofClass.map(row => ({ credential: null, ...fromRow(row) })),
-    ];
-    return { vehicleClass, ...read, matches };
+    const matches = candidatesOf(lookup, withKey, withClass);
+    return {
+      credentialKey:
+        credential && !isSecret(credential.method) ? credential.key : null,
+      plate:
+        credential?.method === 'plate'
+          ? (matches[0]?.credential?.value ?? normalisePlate(credential.text))
+          : null,
+      reading,
+      vehicleClass,
+      matches,
+    };
   }
 
-  /** Looked up when asked for, so that a movement holds no second person's data. */
+  /** Adds the plate that an unknown one resembles. It is never stored, as it is a second person's data. */
   async withNearMatch(checks: Check[], plate: string | null): Promise<Check[]> {
     if (
       !plate ||
@@ -96,39 +80,8 @@ export class CredentialFinder {
     );
   }
 
-  private async byCredential(
-    method: MovementMethod,
-    text: string,
-  ): Promise<Omit<Recognised, 'vehicleClass'>> {
-    const kind = credentialMethodOf(method);
-    const secret = kind !== null && isSecret(kind);
-    const reading = secret ? null : text || null;
-    if (!kind || !matchValue(kind, text))
-      return { credentialKey: null, plate: null, reading, matches: [] };
-
-    const key = keyOf(
-      this.context.secrets,
-      kind,
-      kind === 'phone'
-        ? callerNumber(text, this.settings.current().country)
-        : text,
-    );
-    const matches = (await this.holding(key))
-      .map(fromRow)
-      .flatMap(permission =>
-        permission.credentials
-          .filter(
-            each =>
-              each.key === key &&
-              (kind !== 'plate' || platesMatch(each.value ?? '', text)),
-          )
-          .map(credential => ({ credential, ...permission })),
-      );
-    const plate =
-      kind === 'plate'
-        ? (matches[0]?.credential.value ?? normalisePlate(text))
-        : null;
-    return { credentialKey: secret ? null : key, plate, reading, matches };
+  private async holding(key?: string | null): Promise<StoredPermission[]> {
+    return key ? (await this.byKey.load(key)).map(fromRow) : [];
   }
 
   private async nearMatch(read: string): Promise<NearMatch | null> {

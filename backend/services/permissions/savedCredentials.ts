@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { normaliseValue } from '../../../domain/access/credentials';
+import { keyOf } from '../../../domain/access/matching';
 import { type CredentialInput, hasEnded } from '../../../domain/permission';
 import type { KeyedPermissionRow } from '../../database/queries/permissions';
 import { newId } from '../../newId';
@@ -8,7 +9,6 @@ import type { Secrets } from '../../secrets';
 import { callerNumber } from '../../../domain/access/callerNumber';
 import {
   fromRow,
-  keyOf,
   type StoredCredential,
   type StoredPermission,
 } from './storedPermission';
@@ -39,7 +39,7 @@ export function credentialsFrom(
     return {
       id: old?.id ?? newId(),
       method,
-      key: keyOf(secrets, method, value),
+      key: keyOf(secrets.digest, method, value),
       value: method === 'pin' ? null : readable,
       revoked: revoked ?? old?.revoked ?? false,
     };

@@ -2,7 +2,6 @@ import {
   classKey,
   type CredentialMethod,
   isSecret,
-  matchKey,
   matchValue,
 } from '../../../domain/access/credentials';
 import { foldWords } from '../../../domain/access/search';
@@ -46,17 +45,6 @@ const LATEST = fromIso('9999-12-30T00:00:00Z');
 /** Programs write "always" as the year 1 or 9999, which an offset can push out of the years that a date can name. */
 export function storableTime(instant: string): number {
   return Math.min(Math.max(fromIso(instant), EARLIEST), LATEST);
-}
-
-export function keyOf(
-  secrets: Secrets,
-  method: CredentialMethod,
-  value: string,
-): string {
-  return matchKey(
-    method,
-    isSecret(method) ? secrets.digest(matchValue(method, value)) : value,
-  );
 }
 
 export function keysOf({

@@ -23,7 +23,7 @@ import {
 import type { ActivityRow } from '../../database/tables/history';
 import type { Context } from '../../context';
 import { callerNumber } from '../../../domain/access/callerNumber';
-import { keyOf } from '../permissions/storedPermission';
+import { keyOf } from '../../../domain/access/matching';
 import { spellingOf, wordsOfName } from './mentions';
 import type { PrivacyDeps } from './deps';
 import { findMentions, type Mentions } from './notes';
@@ -159,7 +159,10 @@ export class DossierFinder {
       ),
     );
     const ids = new Set([
-      ...(await permissionsWithKey(db.longRead, keyOf(secrets, method, value))),
+      ...(await permissionsWithKey(
+        db.longRead,
+        keyOf(secrets.digest, method, value),
+      )),
       ...readers,
     ]);
     const holdings = await Promise.all([...ids].map(id => this.load(id)));
