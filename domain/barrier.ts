@@ -4,7 +4,7 @@ import { hubName, id, instant, name } from './fields';
 import { nightSetup } from './night';
 import { outputList, outputSetup } from './outputs';
 import { intent } from './policy/intent';
-import { can, type Role } from './roles';
+import { can, type Caller, type Role } from './roles';
 import { lock, position, readingKind } from './vocabulary';
 
 export const barrierType = z.enum([
@@ -139,8 +139,8 @@ export const sensorReading = z.object({
 export type SensorReading = z.infer<typeof sensorReading>;
 
 /** Names and notes can be personal, so they go only to roles that read history. */
-export function barrierFor(role: Role, full: Barrier): Barrier {
-  if (can(role, 'readHistory')) return full;
+export function barrierFor(caller: Role | Caller, full: Barrier): Barrier {
+  if (can(caller, 'readHistory')) return full;
   const anonymous = JSON.stringify(full.intent, (key, value: unknown) =>
     (key === 'by' || key === 'note') && typeof value === 'string'
       ? null

@@ -43,6 +43,10 @@ export const timezone = z.string().refine(zone => {
   }
 }, 'Use a time zone like Europe/Berlin');
 
+/** Tells one state of an editable record from another. It has no order and no other meaning. */
+export const recordVersion = z.string().min(1).max(64);
+export type Versioned<Entity> = Entity & { version: string };
+
 export const pageQuery = z.object({
   limit: z.coerce.number().int().min(1).max(500).default(50),
   cursor: line(200).optional(),
@@ -68,5 +72,7 @@ export const errorBody = z.object({
   related: z
     .array(z.object({ kind: z.string(), id: z.string(), name: z.string() }))
     .optional(),
+  /** With `edited_meanwhile`: the record as it is now. */
+  current: z.record(z.string(), z.unknown()).optional(),
 });
 export type ErrorBody = z.infer<typeof errorBody>;

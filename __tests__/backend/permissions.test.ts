@@ -127,6 +127,7 @@ test('an edit changes only what it gives, and is checked against the rest', asyn
     ...made,
     holderName: 'Delivery van 5',
     holderKind: 'person',
+    version: (await site.admin.ok.get(path)).version,
   };
   expect(await site.admin.ok.get(path)).toEqual(expected);
   expect(await site.admin.ok.put(path, expected)).toEqual(expected);

@@ -25,6 +25,7 @@ test('a PUT changes only the fields given, and the edit survives a restart', asy
   await site.reconnect();
   expect(await site.barrier('north')).toEqual({
     ...before,
+    version: expect.not.stringMatching(before.version),
     name: 'North gate',
   });
 });

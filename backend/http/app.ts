@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { links } from '../links';
 import { ROUTES } from '../routes';
 import type { Services } from '../services';
+import { TurnsByKey } from '../services/oneAtATime';
 import type { KeyPair } from '../tls/certificates';
 import { guardRoutes } from './access';
 import { limitBuffers } from './buffers';
@@ -93,6 +94,7 @@ export async function buildApp({
   });
   app.setValidatorCompiler(validatorWithNullAsAbsent);
   app.setSerializerCompiler(serializerCompiler);
+  app.decorate('editTurns', new TurnsByKey());
   acceptEmptyJson(app);
   answerErrors(app);
 

@@ -20,6 +20,14 @@ export const barrierRoutes: FastifyPluginAsyncZod<{
       entity: barrier,
       service: services.barriers,
       seenBy: barrierFor,
+      withoutLiveFacts: full => ({
+        ...full,
+        outputs: full.outputs.map(output => ({
+          ...output,
+          on: null,
+          mismatch: null,
+        })),
+      }),
     }),
   );
 

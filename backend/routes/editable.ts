@@ -1,7 +1,8 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields';
-import type { Role } from '../../domain/roles';
+import type { Caller } from '../../domain/roles';
+import { keepVersions } from '../http/versions';
 import type { Principal } from '../principal';
 import { pageFrom, shortListQuery } from './paging';
 
@@ -24,11 +25,13 @@ interface Resource<Input extends z.ZodObject, Entity> {
   newInput?: z.ZodType<z.infer<Input>>;
   /** Never cut into pages. */
   whole?: boolean;
-  entity: z.ZodType<Entity>;
+  entity: z.ZodType<Entity> & z.ZodObject;
   /** When the answer to a POST holds more than the entity. */
   created?: z.ZodType;
   service: Editable<z.infer<Input>, Entity>;
-  seenBy?: (role: Role, entity: Entity) => Entity;
+  seenBy?: (caller: Caller, entity: Entity) => Entity;
+  /** Takes out whatever changes by itself inside the editable fields. */
+  withoutLiveFacts?: (entity: Entity) => object;
 }
 
 /** The five routes of a part of the site that everyone reads and admins edit. */
@@ -36,7 +39,7 @@ export function editableRoutes<
   Input extends z.ZodObject,
   Entity extends { id: string },
 >(resource: Resource<Input, Entity>): FastifyPluginAsyncZod {
-  const { path, service, seenBy = (_role, same) => same } = resource;
+  const { path, service, seenBy = (_caller, same) => same } = resource;
   const entity: z.ZodType = resource.entity;
   const body: z.ZodObject = resource.input;
   const [reads, edits] = [
@@ -47,6 +50,12 @@ export function editableRoutes<
   const params = idParams;
 
   return async app => {
+    keepVersions(app, {
+      entity: resource.entity,
+      fields: body,
+      current: (id, principal) => seenBy(principal, service.get(id)),
+      withoutLiveFacts: resource.withoutLiveFacts,
+    });
     app.get(
       path,
       {
@@ -59,7 +68,7 @@ export function editableRoutes<
       },
       async ({ principal, query }) =>
         pageFrom(
-          service.list().map(item => seenBy(principal.role, item)),
+          service.list().map(item => seenBy(principal, item)),
           query,
         ),
     );
@@ -67,7 +76,7 @@ export function editableRoutes<
       `${path}/:id`,
       { config: reads, schema: { tags, params, response: { 200: entity } } },
       async request =>
-        seenBy(request.principal.role, service.get(request.params.id)),
+        seenBy(request.principal, service.get(request.params.id)),
     );
     app.post(
       path,

@@ -18,7 +18,9 @@ export const nightRoutes: FastifyPluginAsyncZod<{
     },
     async ({ body, principal }) => {
       const { barrierIds } = found(layout.group(body.groupId), 'group');
-      await barriers.updateAll(barrierIds, { night: body.night }, principal);
+      await app.editTurns.take(barrierIds, () =>
+        barriers.updateAll(barrierIds, { night: body.night }, principal),
+      );
       return body;
     },
   );

@@ -8,13 +8,20 @@ import {
   permissionPatch,
   permissionQuery,
 } from '../../domain/permission';
+import { keepVersions } from '../http/versions';
 import type { Services } from '../services';
 
 export const permissionRoutes: FastifyPluginAsyncZod<{
   services: Services;
 }> = async (app, { services: { permissions, access } }) => {
   const reading = { access: 'readPermissions' } as const;
-  const editing = { access: 'administer' } as const;
+  const editing = { access: 'managePermissions' } as const;
+
+  keepVersions(app, {
+    entity: permission,
+    fields: permissionPatch,
+    current: (id, principal) => permissions.get(principal.role, id),
+  });
 
   app.get(
     '/permissions',

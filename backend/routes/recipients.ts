@@ -5,6 +5,7 @@ import {
   recipientChanges,
   recipientInput,
 } from '../../domain/recipient';
+import { keepVersions } from '../http/versions';
 import type { Services } from '../services';
 import { pageFrom, shortListQuery } from './paging';
 
@@ -13,6 +14,12 @@ const config = { access: 'administer' } as const;
 export const recipientRoutes: FastifyPluginAsyncZod<{
   services: Services;
 }> = async (app, { services: { recipients } }) => {
+  keepVersions(app, {
+    entity: recipient,
+    fields: recipientChanges,
+    current: id => recipients.get(id),
+  });
+
   app.get(
     '/recipients',
     {

@@ -1,11 +1,18 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { settings, settingsInput } from '../../domain/settings';
+import { keepVersions } from '../http/versions';
 import type { Services } from '../services';
 
 export const settingsRoutes: FastifyPluginAsyncZod<{
   services: Services;
 }> = async (app, { services }) => {
   const response = { 200: settings };
+
+  keepVersions(app, {
+    entity: settings,
+    fields: settingsInput,
+    current: () => services.settings.current(),
+  });
 
   app.get(
     '/settings',

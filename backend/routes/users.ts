@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields';
 import { user, userChanges, userInput } from '../../domain/user';
+import { keepVersions } from '../http/versions';
 import type { Services } from '../services';
 import { pageFrom, shortListQuery } from './paging';
 
@@ -14,6 +15,12 @@ export const userRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     config,
     schema: { params: idParams, response: { 204: z.undefined() } },
   };
+
+  keepVersions(app, {
+    entity: user,
+    fields: userChanges,
+    current: id => users.get(id),
+  });
 
   app.get(
     '/users',

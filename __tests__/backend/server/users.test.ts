@@ -24,7 +24,11 @@ test('an admin adds, edits and removes a user, and the log names no password', a
   const path = `/users/${created.body.id}`;
   expect(
     await admin.ok.put(path, { name: 'Desk 3', password: 'another password' }),
-  ).toEqual({ ...created.body, name: 'Desk 3' });
+  ).toEqual({
+    ...created.body,
+    name: 'Desk 3',
+    version: expect.not.stringMatching(created.body.version),
+  });
   expect((await admin.delete(path)).status).toBe(204);
   expect((await admin.get(path)).status).toBe(404);
 
