@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormContext } from '../forms/formContext';
 import { ConfirmedButton } from './ConfirmedButton';
+import { useLeave } from './dock';
 
 interface Props {
   label: string;
@@ -20,7 +20,7 @@ export function DeleteButton({
   ...rest
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const form = useContext(FormContext);
   return (
     <ConfirmedButton
@@ -32,7 +32,7 @@ export function DeleteButton({
       onDone={() => {
         form?.allowLeaving();
         if (onDeleted) onDeleted();
-        else navigation.goBack();
+        else leave();
       }}
     />
   );

@@ -1,15 +1,28 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import type { PagedQuery } from '../api/queries';
+import type { PagedQuery, Query } from '../api/queries';
 import { useErrorWords } from '../api/words';
 import { space } from '../constants/theme';
 import { Notice } from './Notice';
 import { ErrorState, LoadingState } from './States';
 
+type Loading = Pick<Query<unknown>, 'isPending' | 'isError' | 'error'> & {
+  refetch: () => unknown;
+} & Partial<
+    Pick<
+      PagedQuery<unknown>,
+      'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'
+    > & { fetchNextPage: () => unknown }
+  >;
+
+/** A list that comes in pages, or whole. */
+export type ListQuery<Item> = Loading & { items: readonly Item[] };
+
 interface Props<Item> {
-  query: PagedQuery<Item>;
+  query: ListQuery<Item>;
+  /** No gap between the rows. */
+  dense?: boolean;
   /** In place of the query's own, such as with live rows put in front. */
   items?: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement;
@@ -26,7 +39,7 @@ interface ListStates {
 
 /** What a list shows in place of its rows and after them, while pages load or fail. */
 export function useListStates(
-  query: UseInfiniteQueryResult<unknown>,
+  query: Loading,
   rows: number,
   empty: ReactElement,
   footer?: ReactElement | null,
@@ -34,7 +47,9 @@ export function useListStates(
   const { t } = useTranslation();
   const errorWords = useErrorWords();
   const retry = (): void =>
-    void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+    void (query.isFetchNextPageError
+      ? query.fetchNextPage?.()
+      : query.refetch());
 
   function whenEmpty(): ReactElement {
     if (query.isError)
@@ -59,6 +74,7 @@ export function useListStates(
 export function PagedList<Item extends { id: string }>({
   query,
   items = query.items,
+  dense,
   renderItem,
   empty,
   header,
@@ -71,19 +87,20 @@ export function PagedList<Item extends { id: string }>({
       tabIndex={0}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
-      contentContainerStyle={styles.list}
+      contentContainerStyle={[styles.list, !dense && styles.spaced]}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={15}
       ListHeaderComponent={header}
       {...states}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
-          void query.fetchNextPage();
+          query.fetchNextPage?.();
       }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: space.sm, paddingBottom: space.lg },
+  list: { flexGrow: 1, paddingBottom: space.lg },
+  spaced: { gap: space.sm },
 });

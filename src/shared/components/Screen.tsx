@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, space } from '../constants/theme';
 import { useIsWide } from '../hooks/layout';
+import { DockContext } from './dock';
+import { DockingSheet } from './DockingSheet';
 import { KeyboardSpace } from './KeyboardSpace';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { IconButton } from './RoundButton';
 import { Text } from './Text';
 
-const WIDTHS = { narrow: 600, normal: 820, wide: 1200 };
+const WIDTHS = { narrow: 600, normal: 820, wide: 1200, full: '100%' } as const;
 
 export interface ScreenFrameProps {
   title: string;
@@ -25,7 +27,25 @@ export interface ScreenFrameProps {
   children?: ReactNode;
 }
 
-export function Screen({
+export function Screen(props: ScreenFrameProps): ReactElement {
+  const closeDock = useContext(DockContext);
+  if (!closeDock) return <WholeScreen {...props} />;
+  const { title, subtitle, actions, footer, children } = props;
+  return (
+    <DockingSheet
+      visible
+      title={title}
+      subtitle={subtitle}
+      badge={actions}
+      footer={footer}
+      onClose={closeDock}
+    >
+      <Column gap="md">{children}</Column>
+    </DockingSheet>
+  );
+}
+
+function WholeScreen({
   title,
   subtitle,
   actions,
@@ -37,9 +57,10 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
+  const wide = useIsWide();
   const [canGoBack] = useState(() => navigation.canGoBack());
   // With a mouse, Save belongs under the last field and not at the window's edge.
-  const footerFollows = useIsWide() && scroll && Boolean(footer);
+  const footerFollows = wide && scroll && Boolean(footer);
   const inset = footer ? 0 : bottom;
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -47,7 +68,7 @@ export function Screen({
   return (
     <KeyboardSpace>
       <View style={styles.header}>
-        <Row gap="xs" style={[column, styles.bar]}>
+        <Row gap="xs" style={[column, styles.bar, wide && styles.barWide]}>
           {canGoBack && (
             <IconButton
               icon="arrow-left"
@@ -123,6 +144,7 @@ const styles = StyleSheet.create({
     borderBottomColor: palette.raised,
   },
   bar: { minHeight: 64, paddingHorizontal: space.xs },
+  barWide: { paddingRight: space.md },
   titles: { flex: 1, paddingVertical: space.xs, paddingRight: space.xs },
   alone: { paddingLeft: 12 },
   title: { fontSize: 20, lineHeight: 26 },

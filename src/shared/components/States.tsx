@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { palette, space } from '../constants/theme';
 import type { Tone } from '../constants/theme';
 import type { IconName } from '../platform/Icon';
 import { Button } from './Button';
+import { useLeave } from './dock';
 import { IconDisc } from './IconRow';
 import type { Action } from './SectionLabel';
 import { Text } from './Text';
@@ -66,14 +66,14 @@ interface ErrorProps {
 
 function GoneState(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   return (
     <EmptyState
       icon="file-remove-outline"
       tone="soft"
       title={t('gone.title')}
       message={t('gone.message')}
-      action={{ label: t('gone.leave'), onPress: () => navigation.goBack() }}
+      action={{ label: t('gone.leave'), onPress: leave }}
     />
   );
 }

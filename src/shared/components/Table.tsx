@@ -28,7 +28,7 @@ interface Props<Item> {
   empty?: ReactElement;
 }
 
-function cellStyle({
+export function cellStyle({
   flex = 1,
   width,
   right,

@@ -1,5 +1,6 @@
 export { useSession } from '../api/session';
 export { useIsWide } from './layout';
+export { useOpenRecord } from './openRecord';
 export {
   useBarrierOptions,
   useCan,

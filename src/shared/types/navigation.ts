@@ -7,33 +7,43 @@ import type { StatsRange } from '../../../domain/stats';
 
 type Edit = { id?: string } | undefined;
 
+/** The record that is open beside a list. */
+export type ListParams = { openId?: string } | undefined;
+
 export type Routes = {
   Instances: undefined;
   InstanceForm: Edit;
   SignIn: { instanceId: string };
-  SiteMap: { barrierId?: string } | undefined;
+  SiteMap:
+    | { barrierId?: string; q?: string; groupId?: string; type?: string }
+    | undefined;
   History:
-    (MovementFilter & { tab?: 'activity'; kind?: ActivityKind }) | undefined;
+    | (MovementFilter & {
+        tab?: 'activity';
+        kind?: ActivityKind;
+        openId?: string;
+      })
+    | undefined;
   AccessCheck: { barrierId?: string } | undefined;
   NightAndOutputs: { barrierId: string };
   NightSetup: { barrierId: string; groupId?: string };
   OutputSetup: { barrierId: string };
   Handover: undefined;
-  Emergencies: undefined;
+  Emergencies: ListParams;
   Emergency: { id: string };
-  Groups: undefined;
+  Groups: ListParams;
   Group: { id: string };
   GroupForm: Edit;
-  Schedules: undefined;
+  Schedules: ListParams;
   ScheduleForm: Edit;
-  Permissions: undefined;
+  Permissions: ListParams;
   PermissionForm: { id?: string; movementId?: string } | undefined;
-  Controllers: undefined;
+  Controllers: ListParams;
   Controller: { id: string };
   ControllerForm: Edit;
   BarrierForm: { id?: string; controllerId?: string } | undefined;
-  Alerts: { tab?: 'active' | 'archive' } | undefined;
-  Recipients: undefined;
+  Alerts: { tab?: 'active' | 'archive'; openId?: string } | undefined;
+  Recipients: ListParams;
   RecipientForm: Edit;
   Statistics: (Partial<StatsRange> & { days?: string }) | undefined;
   Privacy: undefined;
@@ -60,6 +70,8 @@ export type ScreenEntry = {
     /** Roles without it do not have the screen at all. */
     ability?: Ability;
     modal?: boolean;
+    /** The parameter that holds its open sheet, if that is not `openId`. */
+    sheetParam?: string;
     /** Personal data, which stays out of the address bar and the browser's history. */
     hiddenParams?: string[];
   };

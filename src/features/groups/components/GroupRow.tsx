@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Group } from '../../../../domain/group';
 import { EMERGENCY_WORDS } from '../../../../domain/words/emergencies';
 import { phrases } from '../../../../domain/words/phrases';
-import { IconRow } from '../../../shared/components';
+import { IconRow, IconText } from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
 import { useSite, type SiteState } from '../../../store/site';
 import { useGroupSummary } from '../hooks/useGroupSummary';
@@ -15,6 +15,18 @@ function lockOver(
   const marks = barrierIds.map(id => barriers.get(id)?.emergency);
   if (marks.length === 0 || !marks.every(Boolean)) return null;
   return marks.every(mark => mark?.drill) ? 'drill' : 'lock';
+}
+
+export function GroupLock({ group }: { group: Group }): ReactElement | null {
+  const words = EMERGENCY_WORDS[useLanguage()];
+  const lock = useSite(site => lockOver(group, site));
+  return (
+    lock && (
+      <IconText icon="shield-lock" tone="danger">
+        {words[lock]}
+      </IconText>
+    )
+  );
 }
 
 export function GroupRow({

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Group } from '../../../../domain/group';
@@ -19,12 +20,13 @@ import { useGroupList } from '../api/groups';
 import { MemberRow } from '../components/MemberRow';
 import { useGroupSummary } from '../hooks/useGroupSummary';
 
-export function GroupScreen({
-  navigation,
-  route,
-}: ScreenProps<'Group'>): ReactElement {
+export function GroupScreen({ route }: ScreenProps<'Group'>): ReactElement {
+  return <GroupDetail id={route.params.id} />;
+}
+
+export function GroupDetail({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('groups');
-  const { id } = route.params;
+  const navigation = useNavigation();
   const query = useGroupList();
   const group = query.data?.items.find(each => each.id === id);
   const summarise = useGroupSummary();
@@ -42,7 +44,8 @@ export function GroupScreen({
       }
     : undefined;
   const showOnMap = useCallback(
-    (barrierId: string) => navigation.popTo('SiteMap', { barrierId }),
+    (barrierId: string) =>
+      navigation.navigate('SiteMap', { barrierId }, { pop: true }),
     [navigation],
   );
 
