@@ -35,6 +35,7 @@ export async function hub(
         },
         store: diskStore(
           file.dataDir ?? process.env.STATE_DIRECTORY ?? `${path}.data`,
+          log,
         ),
         clock: systemClock,
         log,

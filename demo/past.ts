@@ -57,7 +57,7 @@ async function record(
       return context.db.commit(
         services.movements.ofCommand(
           {
-            id,
+            commandId: id,
             barrier,
             action: 'open',
             direction: 'in',

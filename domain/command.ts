@@ -37,6 +37,7 @@ export const COMMAND_REASONS = [
   'position_unknown',
   'fire_input',
   'device_fault',
+  'relay_did_not_switch',
   'not_supported',
   'expired',
   'refused',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { commandAction } from './command';
 import { hubName, id, instant } from './fields';
+import { movementOutcome } from './movement';
 import {
   direction,
   lock,
@@ -41,6 +42,10 @@ export const hubStatus = z.object({
   loopOccupied: z.boolean().nullish(),
   exitWaiting: z.boolean().nullish(),
   fire: z.boolean().nullish(),
+  /** The hub is keeping it open, for a passage, a hold or a fire. */
+  keptOpen: z.boolean().nullish(),
+  /** An exit loop or button is wired. */
+  exitInput: z.boolean().nullish(),
   fault: deviceText,
   outputs: z.record(hubName, z.boolean()).nullish(),
 });
@@ -68,6 +73,23 @@ const droppedEvent = z.object({
 });
 export type DroppedEvent = z.infer<typeof droppedEvent>;
 
+/** What followed the grant or command whose id is `of`. */
+const outcomeEvent = z.object({
+  ...event,
+  kind: z.literal('outcome'),
+  of: id,
+  outcome: movementOutcome,
+});
+export type OutcomeEvent = z.infer<typeof outcomeEvent>;
+
+const forcedOpenEvent = z.object({
+  ...event,
+  kind: z.literal('forced_open'),
+  /** The lock that was in force. A hub that leaves it out reports only what happens under a lock. */
+  lock: lock.nullish(),
+});
+export type ForcedOpenEvent = z.infer<typeof forcedOpenEvent>;
+
 export const fromHub = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('hello'),
@@ -91,6 +113,8 @@ export const fromHub = z.discriminatedUnion('type', [
     ...about,
     ok: z.boolean(),
     reason: deviceText,
+    /** For a pulse: the device reported that its relay switched. */
+    verified: z.boolean().nullish(),
     /** When the hub obeyed, for an acknowledgement that waited in its outbox. */
     at: instant.nullish().catch(null),
   }),
@@ -118,7 +142,9 @@ export const fromHub = z.discriminatedUnion('type', [
         sent => sent.result === 'denied' || sent.reasonCode !== 'device_fault',
         { path: ['reasonCode'] },
       ),
-    z.object({ ...event, kind: z.enum(['forced_open', 'panic']) }),
+    z.object({ ...event, kind: z.literal('panic') }),
+    forcedOpenEvent,
+    outcomeEvent,
     droppedEvent,
   ]),
   z.object({

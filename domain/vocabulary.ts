@@ -58,6 +58,7 @@ export const reasonCode = z.enum([
   'key_switch',
   'convoy',
   'held_open',
+  'forced_open',
 ]);
 export type ReasonCode = z.infer<typeof reasonCode>;
 

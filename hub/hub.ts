@@ -40,16 +40,18 @@ export interface HubOptions {
 /** One run of the hub: it controls its channels from the moment it is made, and dials the backend. */
 export class Hub {
   private readonly channels = new Map<string, Channel>();
-  private readonly memory: PersistentState;
+  private readonly persistent: PersistentState;
   private readonly link: Link;
   private readonly outbox: Outbox;
-  /** Commands already taken, with when each expires. */
+  /** When each command that was received expires. A repeat within that time is dropped. */
   private readonly taken = new Map<string, number>();
   private flushing = false;
   private stopped = false;
 
   constructor({ identity, wirings, clock, store, dial, log }: HubOptions) {
-    this.memory = new PersistentState(store, log, () => this.flushSoon());
+    this.persistent = new PersistentState(store, clock, log, () =>
+      this.flushSoon(),
+    );
     const channels = [...wirings].map(([channel, { outputs }]) => ({
       channel,
       outputs: [...outputs.keys()],
@@ -67,19 +69,19 @@ export class Hub {
       onAnswered: sentAt => {
         this.outbox.requeue(false);
         for (const channel of this.channels.values())
-          channel.orders.answered(sentAt);
+          channel.policy.answered(sentAt);
       },
       onMessage: message => this.receive(message),
     });
-    this.outbox = new Outbox(this.memory, this.link, clock, log);
-    const around = {
+    this.outbox = new Outbox(this.persistent, this.link, clock, log);
+    const deps = {
       clock,
-      memory: this.memory,
+      persistent: this.persistent,
       link: this.link,
       outbox: this.outbox,
     };
     for (const [name, wiring] of wirings)
-      this.channels.set(name, new Channel(name, wiring, around));
+      this.channels.set(name, new Channel(name, wiring, deps));
     this.link.start();
   }
 
@@ -110,6 +112,7 @@ export class Hub {
     );
     await new Promise(resolve => process.nextTick(resolve));
     this.flush();
+    this.persistent.stop();
     this.stopped = true;
   }
 
@@ -119,6 +122,11 @@ export class Hub {
     switch (message.type) {
       case 'policy':
         channel?.takePolicy(message.policy, now);
+        if (
+          this.persistent.lost &&
+          [...this.channels.values()].every(({ policy }) => policy.known)
+        )
+          this.persistent.recovered();
         break;
       case 'command':
         void this.obey(message, channel, now);
@@ -128,7 +136,7 @@ export class Hub {
         break;
       case 'stored':
         if (this.outbox.hasClose(message.channel))
-          channel?.orders.closeStored();
+          channel?.policy.closeStored();
         this.outbox.remove(message);
         break;
     }
@@ -148,24 +156,28 @@ export class Hub {
     if (now >= expiresAt || this.taken.has(key)) return;
     this.taken.set(key, expiresAt);
 
-    const reason = channel
-      ? await channel.obey(command, expiresAt - now)
-      : 'unknown_channel';
     const { id, action } = command;
+    const moves = MOVING.includes(action);
+    const subject = { id, channel: command.channel };
+    if (moves) this.outbox.expect(subject);
+    const { reason, verified } = (await channel?.obey(
+      command,
+      expiresAt - now,
+    )) ?? { reason: 'unknown_channel' };
     const ack = {
       type: 'ack',
-      id,
-      channel: command.channel,
+      ...subject,
       ok: !reason,
       reason,
+      verified,
       at: toIso(this.link.now()),
     } as const;
-    if (ack.ok && MOVING.includes(action))
-      this.outbox.add(ack, action === 'close');
-    else this.link.send(ack);
+    if (ack.ok && moves) return this.outbox.add(ack, action === 'close');
+    this.outbox.abandon(subject);
+    this.link.send(ack);
   }
 
-  /** After all that one event sets off, so that it makes one commit and one frame. */
+  /** Waits until all handlers of the current event have run, so that they share one commit and one frame. */
   private flushSoon(): void {
     if (this.flushing) return;
     this.flushing = true;
@@ -180,7 +192,7 @@ export class Hub {
   /** Disk first: the backend hears of a lock only once a power cut cannot undo it. */
   private flush(): void {
     if (this.stopped) return;
-    this.memory.save();
+    this.persistent.save();
     this.link.flush();
   }
 }

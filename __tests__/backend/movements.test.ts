@@ -114,7 +114,9 @@ test('a grant that the hub did not carry out counts as denied, once', async () =
   ]);
   expect(
     (await site.detail({ id })).checks.filter(({ passed }: any) => !passed),
-  ).toEqual([{ check: 'delivery', passed: false }]);
+  ).toEqual([
+    { check: 'delivery', passed: false, grantedAs: 'valid_permission' },
+  ]);
   expect((await site.admin.ok.get('/movements?result=granted')).items).toEqual(
     [],
   );

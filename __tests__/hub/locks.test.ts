@@ -111,11 +111,11 @@ describe('a lock', () => {
     expect(status()).toMatchObject({ position: 'open', fault: null });
   });
 
-  test('the same remote raises nothing, and is not fought, while unlocked', async () => {
+  test('the same remote is reported, and is not fought, while unlocked', async () => {
     const { gate, wait, writes, events } = await rig();
     gate.forceOpen();
     await wait(120_000);
-    expect([events(), writes]).toEqual([[], []]);
+    expect([events(), writes]).toEqual([['forced_open'], []]);
   });
 
   test('a door whose strike is stuck released does not pass for closed', async () => {

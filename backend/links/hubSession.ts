@@ -1,3 +1,4 @@
+import type { Barrier } from '../../domain/barrier';
 import { readFrame, type Skipped } from '../../domain/frames';
 import {
   fromHub,
@@ -113,7 +114,7 @@ export class HubSession {
   private async answer(
     message: FromHubOf<'ack' | 'read' | 'event'>,
   ): Promise<void> {
-    const { states, dispatch, access, incidents } = this.services;
+    const { states, dispatch, access } = this.services;
     const { id, channel } = message;
     const barrier = states.at(this.controllerId, channel);
     if (message.type === 'read') {
@@ -129,12 +130,28 @@ export class HubSession {
     if (barrier && message.type === 'ack') {
       if (!(await dispatch.acknowledge(barrier, message))) return;
     } else if (barrier && message.type === 'event') {
-      incidents.notice(barrier, message);
-      await (message.kind === 'movement'
-        ? access.recordEvent(barrier, message)
-        : incidents.record(barrier, message));
+      await this.record(barrier, message);
     }
     this.line.send({ type: 'stored', id, channel });
+  }
+
+  private async record(
+    barrier: Barrier,
+    event: FromHubOf<'event'>,
+  ): Promise<void> {
+    const { access, openings, incidents } = this.services;
+    incidents.notice(barrier, event);
+    switch (event.kind) {
+      case 'movement':
+        return access.recordEvent(barrier, event);
+      case 'outcome':
+        return openings.recordOutcome(barrier, event);
+      case 'forced_open':
+        if (!(await openings.recordForced(barrier, event))) return;
+        return incidents.record(barrier, event);
+      default:
+        return incidents.record(barrier, event);
+    }
   }
 
   private complain(skipped: Skipped): void {

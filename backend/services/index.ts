@@ -25,6 +25,7 @@ import { Incidents } from './emergency/incidents';
 import { LockAnnouncer } from './emergency/lockAnnouncer';
 import { Timeline } from './emergency/timeline';
 import { createMovements } from './movements';
+import { Openings } from './movements/openings';
 import { Edits } from './oneAtATime';
 import { Permissions } from './permissions/permissions';
 import { createPrivacy } from './privacy';
@@ -96,6 +97,7 @@ export async function createServices(context: Context) {
     movementLog,
     await restoreKeypadLimit(context),
   );
+  const openings = new Openings(context, { movementLog, activeLocks, alerts });
 
   // Commands and emergency locks.
   const timeline = run(new Timeline(context, { states, activeLocks }));
@@ -211,7 +213,9 @@ export async function createServices(context: Context) {
     hubLines,
     incidents,
     layout,
+    movementLog,
     movements,
+    openings,
     people,
     permissions,
     readings,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, instant } from '../fields';
 import { weeklyWindow } from '../schedule';
+import { reasonCode } from '../vocabulary';
 
 const passed = z.boolean();
 const text = z.string().nullable();
@@ -72,7 +73,11 @@ export const check = z.discriminatedUnion('check', [
   /** The hub decided by itself; the movement's reason says how. */
   z.object({ check: z.literal('hub'), passed }),
   /** The hub reported that it did not carry out a grant. */
-  z.object({ check: z.literal('delivery'), passed }),
+  z.object({
+    check: z.literal('delivery'),
+    passed,
+    grantedAs: reasonCode.nullish(),
+  }),
 ]);
 export type Check = z.infer<typeof check>;
 export type CheckOf<Name extends Check['check']> = Extract<

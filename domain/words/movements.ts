@@ -1,3 +1,4 @@
+import type { MovementOutcome } from '../movement';
 import type {
   Direction,
   Language,
@@ -12,6 +13,8 @@ interface MovementWords {
   result: Record<MovementResult, string>;
   /** As they read after "Denied:" or "Granted:". */
   reason: Record<ReasonCode, string>;
+  /** What the sensors saw after a grant. */
+  outcome: Record<MovementOutcome, string>;
   undelivered: string;
   flagged: string;
 }
@@ -58,6 +61,13 @@ export const MOVEMENT_WORDS: Record<Language, MovementWords> = {
       key_switch: 'key switch',
       convoy: 'convoy',
       held_open: 'held open',
+      forced_open: 'forced open',
+    },
+    outcome: {
+      passed: 'passed',
+      nobody_passed: 'nobody passed',
+      opened: 'opened',
+      did_not_open: 'did not open',
     },
     undelivered: 'granted, but not carried out',
     flagged: 'time of arrival',
@@ -103,6 +113,13 @@ export const MOVEMENT_WORDS: Record<Language, MovementWords> = {
       key_switch: 'Schlüsselschalter',
       convoy: 'Konvoi',
       held_open: 'offen gehalten',
+      forced_open: 'unbefugt geöffnet',
+    },
+    outcome: {
+      passed: 'passiert',
+      nobody_passed: 'niemand passiert',
+      opened: 'geöffnet',
+      did_not_open: 'nicht geöffnet',
     },
     undelivered: 'gewährt, aber nicht ausgeführt',
     flagged: 'Zeit des Eingangs',

@@ -1,7 +1,9 @@
 import type { HubPolicy } from '../../domain/hubMessages';
+import { lockRefusal, type LockRefusal } from '../../domain/lockRefusal';
 import { fromIso, SECOND } from '../../domain/time';
 import type { Lock } from '../../domain/vocabulary';
 import type { PersistentState } from '../persistentState';
+import { EndedTimes } from './endedTimes';
 import type { ReviewScheduler } from './reviewScheduler';
 
 /** Long enough for a fresh policy to arrive, so that a restart does not blink a floodlight. */
@@ -13,41 +15,42 @@ const START_GRACE_MS = 3 * SECOND;
  */
 export class ActivePolicy {
   /** Null on a channel that is no barrier. */
-  policy: HubPolicy | null;
+  current: HubPolicy | null;
   /** False until a backend has said anything about this channel. */
   known: boolean;
   private offset: number | null = null;
-  /** When the hold was barred by a Close, or when that Close was known to be stored. */
+  /** While set, no hold applies. It is the time of a Close, or of the news that the Close was stored. */
   private barredSince: number | null = null;
   private closing = false;
   private readonly key: string;
+  private readonly ended: EndedTimes;
   private readonly graceUntil: number;
 
   constructor(
     channel: string,
-    private readonly memory: PersistentState,
-    private readonly pacer: ReviewScheduler,
+    private readonly persistent: PersistentState,
+    private readonly scheduler: ReviewScheduler,
     private readonly closeUnstored: () => boolean,
   ) {
     this.key = `policy/${channel}`;
-    this.graceUntil = pacer.now + START_GRACE_MS;
-    const kept = memory.recall<HubPolicy | null>(this.key);
-    this.policy = kept ?? null;
+    this.ended = new EndedTimes(`ended/${channel}`, persistent);
+    this.graceUntil = scheduler.now + START_GRACE_MS;
+    const kept = persistent.recall<HubPolicy | null>(this.key);
+    this.current = kept ?? null;
     this.known = kept !== undefined;
     if (closeUnstored()) this.barHold();
   }
 
   get lock(): Lock {
-    return this.policy?.lock ?? 'none';
+    return this.current?.lock ?? 'none';
   }
 
-  get lockReason(): 'emergency_lock' | 'barrier_locked' | null {
-    if (this.lock === 'none') return null;
-    return this.lock === 'emergency' ? 'emergency_lock' : 'barrier_locked';
+  get lockReason(): LockRefusal | null {
+    return lockRefusal(this.lock);
   }
 
   get held(): boolean {
-    const until = this.policy?.holdOpenUntil;
+    const until = this.current?.holdOpenUntil;
     return Boolean(
       until &&
       this.lock === 'none' &&
@@ -58,27 +61,36 @@ export class ActivePolicy {
 
   get convoy(): boolean {
     return Boolean(
-      this.policy?.convoy &&
+      this.current?.convoy &&
       this.lock === 'none' &&
-      this.runs(this.policy.convoyUntil),
+      this.runs(this.current.convoyUntil),
     );
   }
 
   /** Null: leave it as it is found. */
   outputOn(name: string): boolean | null {
-    const output = this.policy?.outputs[name];
+    const output = this.current?.outputs[name];
     const awaitsNews = output?.on && output.until && this.offset === null;
-    if (awaitsNews && !this.pacer.passed(this.graceUntil)) return null;
+    if (awaitsNews && !this.scheduler.passed(this.graceUntil)) return null;
     return Boolean(output?.on && this.runs(output.until));
   }
 
+  review(): void {
+    if (this.offset !== null)
+      this.ended.review(this.current, until => this.runs(until));
+  }
+
   take(policy: HubPolicy | null, backendNow: number): void {
-    if (!this.known || JSON.stringify(policy) !== JSON.stringify(this.policy)) {
-      this.memory.keep(this.key, policy);
+    this.review();
+    if (
+      !this.known ||
+      JSON.stringify(policy) !== JSON.stringify(this.current)
+    ) {
+      this.persistent.keep(this.key, policy);
     }
-    this.policy = policy;
+    this.current = policy;
     this.known = true;
-    this.offset = backendNow - this.pacer.now;
+    this.offset = backendNow - this.scheduler.now;
     if (!this.closeOutstanding) this.barredSince = null;
   }
 
@@ -91,7 +103,7 @@ export class ActivePolicy {
     return result;
   }
 
-  /** The policy that follows a stored Close may still be on its way. It is here once a later ping is answered. */
+  /** The policy without the hold may still be on its way, so the hold stays barred until a later ping is answered. */
   closeStored(): void {
     if (this.barredSince !== null) this.barHold();
   }
@@ -103,7 +115,7 @@ export class ActivePolicy {
       !this.closeOutstanding
     ) {
       this.barredSince = null;
-      this.pacer.changed();
+      this.scheduler.changed();
     }
   }
 
@@ -112,13 +124,15 @@ export class ActivePolicy {
   }
 
   private barHold(): void {
-    this.barredSince = this.pacer.now;
+    this.barredSince = this.scheduler.now;
   }
 
   private runs(until: string | null): boolean {
     if (until === null) return true;
     return (
-      this.offset !== null && !this.pacer.passed(fromIso(until) - this.offset)
+      this.offset !== null &&
+      !this.ended.has(until) &&
+      !this.scheduler.passed(fromIso(until) - this.offset)
     );
   }
 }

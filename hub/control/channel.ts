@@ -5,23 +5,26 @@ import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
 import type { PersistentState } from '../persistentState';
 import type { InputName, Wiring } from '../wiring';
+import { BreakInDetector } from './breakIn';
 import { Closer } from './closer';
 import { Drive } from './drive';
 import { Loop } from './loop';
 import { Motion } from './motion';
 import { ActivePolicy } from './activePolicy';
-import { Outputs } from './outputs';
+import { Outcomes } from './outcomes';
+import { Outputs, type CommandAnswer } from './outputs';
 import { ReviewScheduler } from './reviewScheduler';
 import type { Parts } from './parts';
+import type { PassageKind } from './passage';
 import { Reads } from './reads';
 import { Reporter } from './reporter';
 import { Requests } from './requests';
 import { Sensors } from './sensors';
 import { Travel } from './travel';
 
-export interface Surroundings {
+export interface ChannelDeps {
   clock: Clock;
-  memory: PersistentState;
+  persistent: PersistentState;
   link: Link;
   outbox: Outbox;
 }
@@ -29,9 +32,11 @@ export interface Surroundings {
 /** The control of one barrier of any type: joins its points, its policy and the link. */
 export class Channel {
   readonly reads: Reads;
-  readonly orders: ActivePolicy;
+  readonly policy: ActivePolicy;
   private readonly parts: Parts;
   private readonly closer: Closer;
+  private readonly breakIns: BreakInDetector;
+  private readonly outcomes: Outcomes;
   private readonly motion: Motion;
   private readonly requests: Requests;
   private readonly outputs: Outputs;
@@ -43,27 +48,36 @@ export class Channel {
   constructor(
     readonly name: string,
     wiring: Wiring,
-    private readonly around: Surroundings,
+    private readonly deps: ChannelDeps,
   ) {
-    const { clock, memory, link, outbox } = around;
+    const { clock, persistent, link, outbox } = deps;
     const owedKey = `owesClose/${name}`;
-    const owesClose = memory.recall<boolean>(owedKey) ?? false;
-    const pacer = new ReviewScheduler(clock, () => this.review());
-    const travel = new Travel(wiring, pacer, owesClose ? 'open' : 'closed');
-    this.orders = new ActivePolicy(name, memory, pacer, () =>
+    const owesClose = persistent.recall<boolean>(owedKey) ?? false;
+    const scheduler = new ReviewScheduler(clock, () => this.review());
+    const travel = new Travel(wiring, scheduler, owesClose ? 'open' : 'closed');
+    this.policy = new ActivePolicy(name, persistent, scheduler, () =>
       outbox.hasClose(name),
     );
     this.parts = {
       wiring,
-      pacer,
+      scheduler,
       travel,
-      orders: this.orders,
-      loop: new Loop(wiring.inputs.loop, pacer),
-      drive: new Drive(wiring, travel, pacer),
+      policy: this.policy,
+      loop: new Loop(wiring.inputs.loop, scheduler),
+      drive: new Drive(wiring, travel, scheduler),
     };
     this.reporter = new Reporter(name, link, outbox);
-    this.closer = new Closer(this.parts, memory, owedKey, owesClose);
-    this.motion = new Motion(this.parts, this.closer);
+    this.closer = new Closer(this.parts, persistent, owedKey, owesClose);
+    this.breakIns = new BreakInDetector(this.parts);
+    this.outcomes = new Outcomes(this.parts, (id, outcome) =>
+      this.reporter.outcome(id, outcome),
+    );
+    this.motion = new Motion(
+      this.parts,
+      this.closer,
+      this.outcomes,
+      this.breakIns,
+    );
     this.requests = new Requests(this.parts, this.motion, this.reporter);
     this.reads = new Reads(
       this.parts,
@@ -76,78 +90,90 @@ export class Channel {
     this.sensors = new Sensors(this.parts);
     this.watchPoints();
     if (wiring.inputs.fire?.value) this.requests.fire(true);
-    pacer.changed();
+    scheduler.changed();
   }
 
-  /** A new connection knows nothing yet. */
+  /** Sends the status and the readings again, for a new connection. */
   reportAfresh(): void {
     this.lastStatus = '';
     this.sensors.forget();
-    this.parts.pacer.changed();
+    this.parts.scheduler.changed();
   }
 
-  takePolicy(policy: HubPolicy | null, backendNow: number): void {
-    const { orders } = this;
-    const { lock, policy: before } = orders;
-    orders.take(policy, backendNow);
-    if (orders.lock !== 'none') {
+  takePolicy(next: HubPolicy | null, backendNow: number): void {
+    const { policy } = this;
+    const { lock, current: before } = policy;
+    policy.take(next, backendNow);
+    if (policy.lock !== 'none') {
       this.closer.restUntil(0);
-      if (orders.lock !== lock) {
+      if (policy.lock !== lock) {
         this.closer.lockAsked();
         this.outputs.lockAsked();
       }
     }
-    if (orders.held && policy?.holdOpenUntil !== before?.holdOpenUntil)
+    if (policy.held && next?.holdOpenUntil !== before?.holdOpenUntil)
       this.motion.holdArrived();
-    this.parts.pacer.changed();
+    this.parts.scheduler.changed();
   }
 
-  /** Null when it was carried out, or needs only the policy that follows; otherwise why not. */
   async obey(
     command: ToHubOf<'command'>,
     msLeft: number,
+  ): Promise<CommandAnswer> {
+    const { action, outputName, pulseMs } = command;
+    if (!this.policy.current) return { reason: 'unknown_channel' };
+    return action === 'output_on' && pulseMs
+      ? this.outputs.pulse(outputName ?? '', pulseMs)
+      : { reason: await this.carryOut(command, msLeft) };
+  }
+
+  /** Ends a pulse that the hub is timing, and leaves every other relay as it is. */
+  async stop(): Promise<void> {
+    for (const cancel of this.watches) cancel();
+    this.parts.scheduler.stop();
+    await Promise.all([this.parts.drive.rested(), this.outputs.rested()]);
+  }
+
+  /** Null when it was carried out, or needs only the policy that follows; otherwise why not. */
+  private async carryOut(
+    command: ToHubOf<'command'>,
+    msLeft: number,
   ): Promise<CommandReason | null> {
-    const { pacer, loop } = this.parts;
-    const { action, pulseMs } = command;
-    const direction = command.direction ?? 'none';
+    const { scheduler, loop } = this.parts;
     const output = command.outputName ?? '';
-    const deadline = pacer.now + msLeft;
-    if (!this.orders.policy) return 'unknown_channel';
-    switch (action) {
+    const admit = (kind: PassageKind): Promise<CommandReason | null> =>
+      this.motion.admit({
+        id: command.id,
+        kind,
+        direction: command.direction ?? 'none',
+        deadline: scheduler.now + msLeft,
+      });
+    switch (command.action) {
       case 'open':
-        return this.motion.admit('operator', direction, deadline);
+        return admit('operator');
       case 'emergency_passage':
-        return this.motion.admit('emergency', direction, deadline);
+        return admit('emergency');
       case 'convoy_on':
-        if (!loop.wired) return this.orders.lockReason ?? 'no_loop';
-        return this.motion.admit('convoy', direction, deadline);
+        if (!loop.wired) return this.policy.lockReason ?? 'no_loop';
+        return admit('convoy');
       case 'close':
         return this.motion.close();
       case 'output_on':
-        return pulseMs
-          ? this.outputs.pulse(output, pulseMs)
-          : this.outputs.refusal(output, true);
+        return this.outputs.refusal(output, true);
       case 'output_off':
         return this.outputs.refusal(output, false);
       case 'lock':
       case 'emergency_lock':
         this.closer.tryAgain();
-        pacer.changed();
+        scheduler.changed();
         return null;
       default:
         return null;
     }
   }
 
-  /** Ends a pulse that the hub is timing, and leaves every other relay as it is. */
-  async stop(): Promise<void> {
-    for (const cancel of this.watches) cancel();
-    this.parts.pacer.stop();
-    await Promise.all([this.parts.drive.rested(), this.outputs.rested()]);
-  }
-
   private watchPoints(): void {
-    const { wiring, pacer, loop } = this.parts;
+    const { wiring, scheduler, loop } = this.parts;
     const relays = [
       ...Object.values(wiring.relays),
       ...wiring.outputs.values(),
@@ -158,10 +184,10 @@ export class Channel {
       ...relays.flatMap(relay => [relay.state, relay.trouble]),
       ...wiring.troubles,
       wiring.position,
-      this.around.memory.trouble,
+      this.deps.persistent.trouble,
     ];
     for (const signal of signals)
-      if (signal) this.watches.push(signal.watch(pacer.changed));
+      if (signal) this.watches.push(signal.watch(scheduler.changed));
     if (wiring.inputs.loop)
       this.watches.push(wiring.inputs.loop.watch(() => loop.changed()));
     this.onEdge('loop', on => {
@@ -172,7 +198,7 @@ export class Channel {
     this.onEdge('exitButton', on => on && this.requests.exitButton());
     this.onEdge('keySwitch', on => on && this.requests.keySwitch());
     this.onEdge('fire', on => this.requests.fire(on));
-    this.onEdge('panic', on => on && this.reporter.alarm('panic'));
+    this.onEdge('panic', on => on && this.reporter.panic());
   }
 
   /** An input that cannot be read keeps its last level, so a device's return is no new request. */
@@ -190,12 +216,16 @@ export class Channel {
   }
 
   private review(): void {
-    const { link } = this.around;
+    const { link } = this.deps;
+    this.policy.review();
     this.parts.travel.review();
-    if (this.closer.noticeForcing(this.motion.wantsOpen))
-      this.reporter.alarm('forced_open');
+    if (this.breakIns.notice(this.motion.wantsOpen)) {
+      this.reporter.forcedOpen(this.policy.lock);
+      this.closer.forcedOpen();
+    }
     this.requests.review();
     this.motion.review();
+    this.outcomes.review(this.motion.wantsOpen);
     this.outputs.review();
     this.reads.review();
 
@@ -208,8 +238,8 @@ export class Channel {
   }
 
   private status(): HubStatus {
-    const { travel, loop, drive } = this.parts;
-    const { lock } = this.orders;
+    const { wiring, travel, loop, drive } = this.parts;
+    const { lock } = this.policy;
     // A locked barrier that is released, or about to leave its switch, must not pass for secured.
     const released =
       lock !== 'none' &&
@@ -224,13 +254,16 @@ export class Channel {
       loopOccupied: loop.wired ? loop.occupied : undefined,
       exitWaiting: this.requests.exitWaiting,
       fire: this.motion.fire,
+      keptOpen: this.motion.wantsOpen,
+      exitInput: Boolean(wiring.inputs.exit ?? wiring.inputs.exitButton),
       fault: this.fault(),
       outputs: this.outputs.states,
     };
   }
 
   private fault(): string | null {
-    const { wiring, travel, loop } = this.parts;
+    const { wiring, travel, loop, drive } = this.parts;
+    const { persistent } = this.deps;
     return (
       wiring.troubles.find(trouble => trouble.value)?.value ??
       (wiring.inputs.fault?.value
@@ -241,8 +274,12 @@ export class Channel {
       (wiring.inputs.fire?.value === null
         ? 'The fire input cannot be read'
         : null) ??
+      drive.fault ??
       this.closer.fault ??
-      this.around.memory.trouble.value
+      (persistent.lost && !this.policy.known
+        ? 'The hub lost its stored data. Only the fire input and the exits open'
+        : null) ??
+      persistent.trouble.value
     );
   }
 }

@@ -1,5 +1,5 @@
 import type { PersistentState } from '../persistentState';
-import type { Outcome } from './drive';
+import type { DriveResult } from './drive';
 import type { Parts } from './parts';
 import { CLEAR_MS, CONVOY_CLEAR_MS } from './passage';
 
@@ -9,22 +9,21 @@ import { CLEAR_MS, CONVOY_CLEAR_MS } from './passage';
  */
 export class Closer {
   /** It opened under a lock, and not by the hub's doing. */
-  forced = false;
-  /** Kept on disk, so that a restart does not leave the barrier open for good. */
+  private forced = false;
+  /** The hub has yet to close it. This is kept on disk, so that a restart does not leave it open for good. */
   private owed: boolean;
+  /** One attempt to close may be made. */
   private armed = true;
   private driving = false;
   private restingUntil = 0;
-  private wasShut: boolean;
 
   constructor(
     private readonly parts: Parts,
-    private readonly memory: PersistentState,
+    private readonly persistent: PersistentState,
     private readonly key: string,
     owedAtStart: boolean,
   ) {
     this.owed = owedAtStart;
-    this.wasShut = this.isShut;
   }
 
   get fault(): string | null {
@@ -47,33 +46,22 @@ export class Closer {
 
   /** A lock was set. With no switch to say otherwise, the barrier may be open. */
   lockAsked(): void {
-    if (!this.isShut) this.opened();
+    if (!this.parts.travel.isShut) this.opened();
   }
 
-  /** A vehicle on the loop explains a gate that turned back; that, or a lock asked for again, earns another attempt. */
+  /** Allows one more attempt to close: after a vehicle made the gate turn back, or when a lock is sent again. */
   tryAgain(): void {
     this.armed = true;
   }
 
-  /** True once, when the barrier has left its closed position under a lock with nothing to explain it. */
-  noticeForcing(wantsOpen: boolean): boolean {
-    const { orders, travel } = this.parts;
-    const left =
-      this.wasShut &&
-      travel.position !== 'closed' &&
-      travel.position !== 'unknown';
-    const forced =
-      left && orders.lock !== 'none' && !wantsOpen && travel.heading !== 'open';
-    if (travel.position !== 'unknown') this.wasShut = this.isShut;
-    if (this.isShut) this.forced = false;
-    if (forced) {
-      this.forced = true;
-      this.opened();
-    }
-    return forced;
+  /** A barrier that is forced open is closed again only under a lock. */
+  forcedOpen(): void {
+    if (this.parts.policy.lock === 'none') return;
+    this.forced = true;
+    this.opened();
   }
 
-  async closeNow(wanted: () => boolean): Promise<Outcome> {
+  async closeNow(wanted: () => boolean): Promise<DriveResult> {
     const { travel, drive } = this.parts;
     this.opened();
     if (!travel.sensed || travel.position !== 'closed')
@@ -84,19 +72,20 @@ export class Closer {
 
   /** To be called only while nothing wants the barrier open. */
   review(wanted: () => boolean): void {
-    const { wiring, orders, travel, loop, drive, pacer } = this.parts;
+    const { wiring, policy, travel, loop, drive, scheduler } = this.parts;
     if (travel.sensed && travel.position === 'closed') {
       drive.release();
-      if (this.isShut) this.owe(false);
+      this.forced = false;
+      if (travel.isShut) this.owe(false);
       return;
     }
     if (
-      !pacer.passed(this.restingUntil) ||
-      !loop.clearFor(orders.convoy ? CONVOY_CLEAR_MS : CLEAR_MS)
+      !scheduler.passed(this.restingUntil) ||
+      !loop.clearFor(policy.convoy ? CONVOY_CLEAR_MS : CLEAR_MS)
     )
       return;
     drive.release();
-    const due = this.owed || (orders.lock !== 'none' && travel.sensed);
+    const due = this.owed || (policy.lock !== 'none' && travel.sensed);
     if (
       !due ||
       !this.armed ||
@@ -110,7 +99,7 @@ export class Closer {
       (travel.position === 'closing' || travel.heading === 'closed')
     )
       return;
-    // Whatever forced it is still driving it, and a step contact needs the gate at rest.
+    // Wait until it stands fully open if it was forced, as it may still be driven, or if a step pulse would stop it.
     const mustStandOpen =
       this.forced || (drive.canShut && !drive.contacts.close);
     if (
@@ -120,29 +109,24 @@ export class Closer {
       void this.shut(wanted);
   }
 
-  private get isShut(): boolean {
-    const { sensed, position, heading } = this.parts.travel;
-    return sensed && position === 'closed' && heading !== 'open';
-  }
-
-  private async shut(wanted: () => boolean): Promise<Outcome> {
-    const { travel, loop, drive, pacer } = this.parts;
+  private async shut(wanted: () => boolean): Promise<DriveResult> {
+    const { travel, loop, drive, scheduler } = this.parts;
     this.driving = true;
     this.armed = false;
-    const outcome = await drive.shut(() => wanted() && !loop.occupied);
+    const result = await drive.shut(() => wanted() && !loop.occupied);
     this.driving = false;
     // A close contact, unlike a step contact, can safely be made again once its device is back.
     const again =
-      outcome === 'device_fault' && drive.contacts.close && !drive.reachable;
-    if (outcome === 'withdrawn' || outcome === 'later' || again)
+      result === 'device_fault' && drive.contacts.close && !drive.reachable;
+    if (result === 'withdrawn' || result === 'later' || again)
       this.armed = true;
-    if (outcome === 'done' && !travel.sensed) this.owe(false);
-    pacer.changed();
-    return outcome;
+    if (result === 'done' && !travel.sensed) this.owe(false);
+    scheduler.changed();
+    return result;
   }
 
   private owe(owed: boolean): void {
-    if (owed !== this.owed) this.memory.keep(this.key, owed);
+    if (owed !== this.owed) this.persistent.keep(this.key, owed);
     this.owed = owed;
   }
 }

@@ -4,6 +4,9 @@ import type { ReviewScheduler } from './reviewScheduler';
 export const RETRY_MS = 2000;
 /** Rest after a pulse, so that the operator counts two pulses as two. */
 const GAP_MS = 100;
+/** A device has this long to report that a relay has followed. */
+const FOLLOW_MS = 2000;
+const STUCK_AFTER_MS = 10_000;
 
 /** One relay, kept in the state that is wanted of it. A state is written again if need be; a pulse never is. */
 export class Contact {
@@ -17,10 +20,11 @@ export class Contact {
   private latest: { on: boolean; confirmed: Promise<boolean> } | undefined;
   private pulsing = false;
   private retryAt = 0;
+  private unwantedSince: number | null = null;
 
   constructor(
     private readonly relay: Relay,
-    private readonly pacer: ReviewScheduler,
+    private readonly scheduler: ReviewScheduler,
   ) {}
 
   get reachable(): boolean {
@@ -41,6 +45,30 @@ export class Contact {
     return this.written === 'unsure' ? null : this.written;
   }
 
+  /** Whether its device reports the relay. */
+  get reports(): boolean {
+    return this.relay.state !== undefined;
+  }
+
+  /** Its device has reported it on for some time, though it is wanted off. */
+  get stuckOn(): boolean {
+    return (
+      this.unwantedSince !== null &&
+      this.scheduler.passed(this.unwantedSince + STUCK_AFTER_MS)
+    );
+  }
+
+  /** Resolves to whether the device reports the relay going from off to on, soon after this call. */
+  seenSwitching(): Promise<boolean> {
+    return new Promise(resolve => {
+      const cancel = this.relay.state?.watch(on => on && resolve(true));
+      void this.scheduler.wait(FOLLOW_MS).then(() => {
+        cancel?.();
+        resolve(false);
+      });
+    });
+  }
+
   keep(on: boolean): void {
     if (on !== this.wanted) this.retryAt = 0;
     this.wanted = on;
@@ -56,9 +84,14 @@ export class Contact {
     if (!this.reachable && !this.relay.state && this.written !== null)
       this.written = 'unsure';
     const { wanted } = this;
+    const unwanted =
+      wanted === false && !this.pulsing && this.relay.state?.value;
+    this.unwantedSince = unwanted
+      ? (this.unwantedSince ?? this.scheduler.now)
+      : null;
     if (wanted === null || this.pulsing || this.writes > 0 || !this.reachable)
       return;
-    if (!this.is(wanted) && this.pacer.passed(this.retryAt))
+    if (!this.is(wanted) && this.scheduler.passed(this.retryAt))
       void this.write(wanted);
   }
 
@@ -72,18 +105,18 @@ export class Contact {
 
   /** Resolves when the contact is made, not when the pulse ends. */
   async pulse(ms: number): Promise<boolean> {
-    if (this.pulsing || !this.reachable || this.pacer.stopped) return false;
+    if (this.pulsing || !this.reachable || this.scheduler.stopped) return false;
     this.pulsing = true;
     this.wanted ??= false;
     const made = this.relay.pulse
       ? succeeds(this.relay.pulse(ms))
       : this.write(true);
     this.rested = made.then(async () => {
-      await this.pacer.wait(ms);
+      await this.scheduler.wait(ms);
       if (!this.relay.pulse) await this.write(false);
-      await this.pacer.wait(GAP_MS);
+      await this.scheduler.wait(GAP_MS);
       this.pulsing = false;
-      this.pacer.changed();
+      this.scheduler.changed();
     });
     return made;
   }
@@ -102,14 +135,14 @@ export class Contact {
 
   private async write(on: boolean): Promise<boolean> {
     // Stopping may still end a pulse, but starts nothing.
-    if (!this.relay.set || (on && this.pacer.stopped)) return false;
+    if (!this.relay.set || (on && this.scheduler.stopped)) return false;
     this.writes += 1;
-    this.retryAt = this.pacer.now + RETRY_MS;
+    this.retryAt = this.scheduler.now + RETRY_MS;
     this.latest = { on, confirmed: succeeds(this.relay.set(on)) };
     const confirmed = await this.latest.confirmed;
     this.writes -= 1;
     this.written = confirmed ? on : 'unsure';
-    this.pacer.changed();
+    this.scheduler.changed();
     return confirmed;
   }
 }

@@ -5,7 +5,7 @@ import type { ReviewScheduler } from './reviewScheduler';
 import type { Travel } from './travel';
 
 /** `withdrawn`: no longer wanted when its turn came. `later`: a step contact must wait for the gate to stop. */
-export type Outcome =
+export type DriveResult =
   'done' | 'withdrawn' | 'later' | 'device_fault' | 'position_unknown';
 
 export interface Opening {
@@ -26,11 +26,11 @@ export class Drive {
   constructor(
     private readonly wiring: Wiring,
     private readonly travel: Travel,
-    private readonly pacer: ReviewScheduler,
+    private readonly scheduler: ReviewScheduler,
   ) {
     for (const name of RELAY_NAMES) {
       const relay = wiring.relays[name];
-      if (relay) this.contacts[name] = new Contact(relay, pacer);
+      if (relay) this.contacts[name] = new Contact(relay, scheduler);
     }
     const { open, openOut, close, step, hold } = this.contacts;
     this.holder = hold ?? (open?.latches && !close && !step ? open : undefined);
@@ -42,7 +42,7 @@ export class Drive {
       if (contact !== this.holder) contact.keep(false);
   }
 
-  /** Nothing is driven shut blind. */
+  /** The hub closes only with a loop, or an operator that protects itself, to keep it off vehicles. */
   get canShut(): boolean {
     const { inputs, selfProtecting } = this.wiring;
     return Boolean(
@@ -57,6 +57,19 @@ export class Drive {
     );
   }
 
+  /** Whether a relay that opens the barrier is on. One that its device does not report is taken to have switched. */
+  get releases(): boolean {
+    const { open, openOut, step, hold } = this.contacts;
+    return [open, openOut, step, hold].some(
+      contact => contact && (!contact.reports || contact.on),
+    );
+  }
+
+  get fault(): string | null {
+    const stuck = RELAY_NAMES.find(name => this.contacts[name]?.stuckOn);
+    return stuck ? `The ${stuck} relay is stuck on` : null;
+  }
+
   get holding(): boolean {
     return Boolean(this.holder?.latched || this.holder?.on);
   }
@@ -66,7 +79,7 @@ export class Drive {
     locked,
     blocked,
   }: Record<'wantsOpen' | 'locked' | 'blocked', boolean>): void {
-    // A write that has not reached the relay yet must not open for nobody, nor let go over a vehicle.
+    // Withdraw a write that the relay has not taken yet: later it would open unasked, or close on a vehicle.
     if (this.holder?.latched ? !wantsOpen : blocked) this.holder?.leave();
     this.contacts.inhibit?.keep(locked && !wantsOpen);
     for (const contact of [...this.pulsed, this.holder]) contact?.review();
@@ -77,7 +90,7 @@ export class Drive {
     this.holder?.keep(false);
   }
 
-  open({ direction, lasting, wanted }: Opening): Promise<Outcome> {
+  open({ direction, lasting, wanted }: Opening): Promise<DriveResult> {
     return this.inTurn(async () => {
       const { open, openOut, close, step, hold, inhibit } = this.contacts;
       if (!wanted()) return 'withdrawn';
@@ -92,10 +105,10 @@ export class Drive {
       const pulse =
         trigger && !trigger.latched && trigger !== latch && !(counts && latch);
       if (pulse) {
-        const outcome = await (trigger === step
+        const result = await (trigger === step
           ? this.step('open')
           : this.pulseOpen(trigger));
-        if (outcome !== 'done') return outcome;
+        if (result !== 'done') return result;
       }
       if (latch && wanted() && !(await latch.set(true)))
         return pulse ? 'done' : 'device_fault';
@@ -104,7 +117,7 @@ export class Drive {
     });
   }
 
-  shut(wanted: () => boolean): Promise<Outcome> {
+  shut(wanted: () => boolean): Promise<DriveResult> {
     return this.inTurn(async () => {
       const { open, openOut, close } = this.contacts;
       if (!wanted()) return 'withdrawn';
@@ -129,7 +142,7 @@ export class Drive {
     await Promise.all(this.pulsed.map(contact => contact.rested));
   }
 
-  private async pulseOpen(contact: Contact): Promise<Outcome> {
+  private async pulseOpen(contact: Contact): Promise<DriveResult> {
     const { position, heading, sensed } = this.travel;
     // On an operator with no auto-close, a second open pulse can close the gate.
     const staysOpen =
@@ -145,7 +158,7 @@ export class Drive {
   }
 
   /** A step pulse reverses or stops a moving gate, so it is given only to one at rest at the other end. */
-  private async step(end: 'open' | 'closed'): Promise<Outcome> {
+  private async step(end: 'open' | 'closed'): Promise<DriveResult> {
     const { step } = this.contacts;
     const { position, heading } = this.travel;
     if (!step?.reachable) return 'device_fault';
@@ -165,10 +178,10 @@ export class Drive {
     return made ? 'done' : 'device_fault';
   }
 
-  private inTurn(action: () => Promise<Outcome>): Promise<Outcome> {
+  private inTurn(action: () => Promise<DriveResult>): Promise<DriveResult> {
     const turn = this.queue.then(async () => {
       await this.rested();
-      return this.pacer.stopped ? 'withdrawn' : action();
+      return this.scheduler.stopped ? 'withdrawn' : action();
     });
     this.queue = turn;
     return turn;

@@ -7,9 +7,9 @@ export class Loop {
 
   constructor(
     private readonly input: Signal<boolean> | undefined,
-    private readonly pacer: ReviewScheduler,
+    private readonly scheduler: ReviewScheduler,
   ) {
-    this.clearSince = input ? pacer.now : -Infinity;
+    this.clearSince = input ? scheduler.now : -Infinity;
   }
 
   get wired(): boolean {
@@ -30,10 +30,10 @@ export class Loop {
 
   /** To be called at each change of the input, however short. */
   changed(): void {
-    this.clearSince = this.pacer.now;
+    this.clearSince = this.scheduler.now;
   }
 
   clearFor(ms: number): boolean {
-    return !this.occupied && this.pacer.passed(this.clearSince + ms);
+    return !this.occupied && this.scheduler.passed(this.clearSince + ms);
   }
 }

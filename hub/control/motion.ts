@@ -2,11 +2,13 @@ import { DEFAULT_HOLD_SECONDS } from '../../domain/barrier';
 import type { CommandReason } from '../../domain/command';
 import { SECOND, SILENT_AFTER_MS } from '../../domain/time';
 import type { Direction } from '../../domain/vocabulary';
+import type { BreakInDetector } from './breakIn';
 import type { Closer } from './closer';
 import { RETRY_MS } from './contact';
-import type { Outcome } from './drive';
+import type { DriveResult } from './drive';
+import type { Outcomes } from './outcomes';
 import type { Parts } from './parts';
-import { Passage, type PassageKind } from './passage';
+import { Passage, type Admission } from './passage';
 
 /** How long a turnstile with no switch is assumed to stand released. */
 const TURN_MS = 5 * SECOND;
@@ -22,54 +24,67 @@ export class Motion {
   constructor(
     private readonly parts: Parts,
     private readonly closer: Closer,
+    private readonly outcomes: Outcomes,
+    private readonly breakIns: BreakInDetector,
   ) {
     // Start-up moves nothing: what was open stays so until a policy has had time to arrive.
-    closer.restUntil(parts.pacer.now + Math.max(SILENT_AFTER_MS, this.holdMs));
+    closer.restUntil(
+      parts.scheduler.now + Math.max(SILENT_AFTER_MS, this.holdMs),
+    );
   }
 
   get wantsOpen(): boolean {
-    const { orders } = this.parts;
+    const { policy } = this.parts;
     return (
       this.fire ||
-      orders.held ||
+      policy.held ||
       this.passages.some(passage => this.stands(passage))
     );
   }
 
   /** Null once the contact is made; otherwise why not. */
-  async admit(
-    kind: PassageKind,
-    direction: Direction,
+  async admit({
+    id,
+    kind,
+    direction,
     deadline = Infinity,
-  ): Promise<CommandReason | null> {
-    const { wiring, pacer, orders, travel, loop } = this.parts;
+  }: Admission): Promise<CommandReason | null> {
+    const { wiring, scheduler, policy, travel, loop } = this.parts;
     const turns = wiring.type === 'turnstile' && !travel.sensed;
     const passage = new Passage(
       kind,
       direction,
-      pacer.now + (turns ? TURN_MS : this.holdMs),
+      scheduler.now + (turns ? TURN_MS : this.holdMs),
     );
-    if (!this.stands(passage)) return orders.lockReason;
+    if (!this.stands(passage)) return policy.lockReason;
     if (wiring.inputs.fault?.value && !passage.outranksLock)
       return 'device_fault';
     if (loop.hasVehicle && (this.passages.length === 0 || kind === 'convoy'))
       passage.vehicleCame();
     this.passages.push(passage);
-    const outcome = await this.open(
+    this.outcomes.watch({
+      id,
+      lasts: () => this.passages.includes(passage),
+      awaitsVehicle: () => kind !== 'convoy' && !passage.replaced,
+      hasVehicle: () => !passage.awaitsVehicle,
+      vehicleCame: () => passage.vehicleCame(),
+    });
+    const result = await this.open(
       direction,
       () =>
         this.passages.includes(passage) &&
         this.stands(passage) &&
-        pacer.now < deadline,
+        scheduler.now < deadline,
     );
-    if (outcome === 'later') this.openAt = 0;
-    if (outcome === 'done' || outcome === 'later') return null;
+    if (result === 'later') this.openAt = 0;
+    if (result === 'done' || result === 'later') return null;
     this.passages = this.passages.filter(other => other !== passage);
-    return outcome === 'withdrawn' ? (orders.lockReason ?? 'expired') : outcome;
+    this.outcomes.cancel(id);
+    return result === 'withdrawn' ? (policy.lockReason ?? 'expired') : result;
   }
 
   async close(): Promise<CommandReason | null> {
-    const { wiring, orders, travel, loop, drive, pacer } = this.parts;
+    const { wiring, policy, travel, loop, drive, scheduler } = this.parts;
     const shut = travel.position === 'closed' && travel.heading === null;
     if (this.fire) return 'fire_input';
     if (this.passages.some(passage => passage.kind === 'escape'))
@@ -83,30 +98,42 @@ export class Motion {
       return 'not_supported';
 
     this.passages = [];
-    const outcome = await orders.duringClose(() =>
+    const result = await policy.duringClose(() =>
       this.closer.closeNow(() => !this.wantsOpen),
     );
-    pacer.changed();
-    if (outcome === 'withdrawn')
+    scheduler.changed();
+    if (result === 'withdrawn')
       return loop.occupied ? 'loop_occupied' : 'superseded';
-    return outcome === 'done' || outcome === 'later' ? null : outcome;
+    return result === 'done' || result === 'later' ? null : result;
   }
 
-  setFire(burning: boolean): void {
-    if (burning && !this.fire) this.openAt = 0;
-    this.fire = burning;
+  /** `id` is that of the movement which records the fire. */
+  fireBegan(id: string): void {
+    this.fire = true;
+    this.openAt = 0;
+    this.outcomes.watch({
+      id,
+      lasts: () => this.fire,
+      awaitsVehicle: () => false,
+      hasVehicle: () => false,
+      vehicleCame: () => undefined,
+    });
+  }
+
+  fireEnded(): void {
+    this.fire = false;
   }
 
   /** An operator's timed hold replaces the passage that its Open began. */
   holdArrived(): void {
-    this.passages = this.passages.filter(
-      passage => passage.kind !== 'operator',
-    );
+    for (const passage of this.passages)
+      passage.replaced = passage.kind === 'operator';
+    this.passages = this.passages.filter(passage => !passage.replaced);
   }
 
   /** A vehicle drove onto the loop. Returns why it may pass, if no movement accounts for it yet. */
   vehicleCame(): 'convoy' | 'held_open' | null {
-    const { orders, travel } = this.parts;
+    const { policy, travel } = this.parts;
     const admitted = this.passages.find(
       passage => passage.awaitsVehicle && passage.kind !== 'convoy',
     );
@@ -115,69 +142,73 @@ export class Motion {
         passage.vehicleCame();
     }
     if (admitted || travel.position === 'closed') return null;
-    if (orders.held) return 'held_open';
-    return orders.convoy ? 'convoy' : null;
+    if (policy.held) return 'held_open';
+    if (policy.convoy) return 'convoy';
+    this.outcomes.lateVehicle();
+    return null;
   }
 
   review(): void {
-    const { orders, travel, loop, drive, pacer } = this.parts;
+    const { policy, travel, loop, drive, scheduler } = this.parts;
     this.passages = this.passages.filter(
       passage =>
         this.stands(passage) &&
-        !passage.isOver(travel.position, loop, orders.convoy, pacer),
+        !passage.isOver(travel.position, loop, policy.convoy, scheduler),
     );
-    if (orders.held && !this.held) this.openAt = 0;
-    this.held = orders.held;
+    if (policy.held && !this.held) this.openAt = 0;
+    this.held = policy.held;
 
     const { wantsOpen } = this;
     drive.review({
       wantsOpen,
-      locked: orders.lock !== 'none',
+      locked: policy.lock !== 'none',
       blocked: loop.occupied && travel.position !== 'closed',
     });
     if (!wantsOpen) {
       this.openAt = null;
       this.closer.review(() => !this.wantsOpen);
-    } else if (this.openAt !== null && pacer.passed(this.openAt)) {
+    } else if (this.openAt !== null && scheduler.passed(this.openAt)) {
       this.openAt = null;
       void this.open(
         this.passages.at(-1)?.direction ?? 'none',
         () => this.wantsOpen,
-      ).then(outcome => {
-        if (outcome !== 'done')
-          this.openAt ??= pacer.now + (outcome === 'later' ? SECOND : RETRY_MS);
+      ).then(result => {
+        if (result !== 'done')
+          this.openAt ??=
+            scheduler.now + (result === 'later' ? SECOND : RETRY_MS);
       });
     }
   }
 
   private get holdMs(): number {
     return (
-      (this.parts.orders.policy?.holdSeconds ?? DEFAULT_HOLD_SECONDS) * SECOND
+      (this.parts.policy.current?.holdSeconds ?? DEFAULT_HOLD_SECONDS) * SECOND
     );
   }
 
   private stands(passage: Passage): boolean {
-    return passage.outranksLock || this.parts.orders.lock === 'none';
+    return passage.outranksLock || this.parts.policy.lock === 'none';
   }
 
   private async open(
     direction: Direction,
     wanted: () => boolean,
-  ): Promise<Outcome> {
-    const { orders, drive, pacer } = this.parts;
+  ): Promise<DriveResult> {
+    const { policy, drive, scheduler } = this.parts;
     const lasting =
       this.fire ||
-      orders.held ||
-      orders.convoy ||
+      policy.held ||
+      policy.convoy ||
       this.passages.some(({ kind }) => kind === 'convoy');
-    const outcome = await drive.open({ direction, lasting, wanted });
+    const result = await drive.open({ direction, lasting, wanted });
     // After an unconfirmed write the barrier may be opening all the same.
     if (
-      outcome === 'done' ||
-      (outcome === 'device_fault' && this.parts.travel.sensed)
+      result === 'done' ||
+      (result === 'device_fault' && this.parts.travel.sensed)
     )
       this.closer.opened();
-    queueMicrotask(pacer.changed);
-    return outcome;
+    if (result === 'device_fault') this.breakIns.unconfirmedOpening();
+    queueMicrotask(scheduler.changed);
+    return result;
   }
 }

@@ -8,8 +8,8 @@ import type { Travel } from './travel';
 /** What all of a channel's control logic shares. */
 export interface Parts {
   wiring: Wiring;
-  pacer: ReviewScheduler;
-  orders: ActivePolicy;
+  scheduler: ReviewScheduler;
+  policy: ActivePolicy;
   travel: Travel;
   loop: Loop;
   drive: Drive;

@@ -9,8 +9,20 @@ export const CONVOY_CLEAR_MS = 5000;
 export type PassageKind =
   'ordinary' | 'operator' | 'convoy' | 'escape' | 'emergency';
 
+/** Who is let through, and on whose word. */
+export interface Admission {
+  /** The id of the read, event or command. The outcome is reported under it. */
+  id: string;
+  kind: PassageKind;
+  direction: Direction;
+  /** The monotonic time after which the relay must no longer be switched for it. */
+  deadline?: number;
+}
+
 /** One admission: it lasts until its vehicle has passed, or its time is up. */
 export class Passage {
+  /** A hold took its place, so the vehicles that follow get movements of their own. */
+  replaced = false;
   private passed = false;
   private stoodOpen = false;
   private closedAgain = false;
@@ -37,12 +49,12 @@ export class Passage {
     position: Position,
     loop: Loop,
     convoy: boolean,
-    pacer: ReviewScheduler,
+    scheduler: ReviewScheduler,
   ): boolean {
     this.stoodOpen ||= position === 'open';
     this.closedAgain ||= this.stoodOpen && position === 'closed';
     if (this.closedAgain) return true;
-    const spent = this.passed || pacer.passed(this.until);
+    const spent = this.passed || scheduler.passed(this.until);
     return (
       spent &&
       position !== 'opening' &&

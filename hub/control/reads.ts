@@ -27,13 +27,13 @@ export class Reads {
 
   /** Resolves to whether the barrier was opened. */
   present(read: Presented): Promise<boolean> {
-    const { orders, pacer } = this.parts;
+    const { policy, scheduler } = this.parts;
     const attempt = this.reporter.attempt(read);
     if (!this.link.isUp) {
       this.reporter.ended(
         attempt,
         'denied',
-        orders.lockReason ?? 'controller_offline',
+        policy.lockReason ?? 'controller_offline',
       );
       return Promise.resolve(false);
     }
@@ -57,40 +57,41 @@ export class Reads {
     return new Promise(settle => {
       this.pending.set(id, {
         attempt,
-        deadline: pacer.now + DECISION_WINDOW_MS - ageMs,
+        deadline: scheduler.now + DECISION_WINDOW_MS - ageMs,
         settle,
       });
-      pacer.changed();
+      scheduler.changed();
     });
   }
 
   async decided({ id, granted }: ToHubOf<'decision'>): Promise<void> {
-    const { orders, pacer } = this.parts;
+    const { policy, scheduler } = this.parts;
     const read = this.pending.get(id);
     if (!read) return;
     this.pending.delete(id);
     if (!granted) return this.end(read, false);
-    if (!orders.policy || pacer.now >= read.deadline)
+    if (!policy.current || scheduler.now >= read.deadline)
       return this.deny(read, 'controller_offline');
-    const refusal = await this.motion.admit(
-      'ordinary',
-      read.attempt.direction,
-      read.deadline,
-    );
+    const refusal = await this.motion.admit({
+      id,
+      kind: 'ordinary',
+      direction: read.attempt.direction,
+      deadline: read.deadline,
+    });
     if (!refusal) return this.end(read, true);
     this.deny(
       read,
-      orders.lockReason ??
+      policy.lockReason ??
         (refusal === 'expired' ? 'controller_offline' : 'device_fault'),
     );
   }
 
   review(): void {
-    const { orders, pacer } = this.parts;
+    const { policy, scheduler } = this.parts;
     for (const [id, read] of this.pending) {
-      if (pacer.passed(read.deadline)) {
+      if (scheduler.passed(read.deadline)) {
         this.pending.delete(id);
-        this.deny(read, orders.lockReason ?? 'controller_offline');
+        this.deny(read, policy.lockReason ?? 'controller_offline');
       }
     }
   }

@@ -1,8 +1,9 @@
 import { v7 } from 'uuid';
 import { isSecret } from '../../domain/access/credentials';
 import type { FromHubOf } from '../../domain/hubMessages';
+import type { MovementOutcome } from '../../domain/movement';
 import { toIso } from '../../domain/time';
-import type { MovementResult, ReasonCode } from '../../domain/vocabulary';
+import type { Lock, MovementResult, ReasonCode } from '../../domain/vocabulary';
 import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
 import type { Presented } from '../wiring';
@@ -37,8 +38,23 @@ export class Reporter {
     this.outbox.add({ ...attempt, result, reasonCode });
   }
 
-  alarm(kind: 'forced_open' | 'panic'): void {
-    this.outbox.add({ ...this.event(0), kind });
+  /** An attempt whose opening is under way. Its outcome is held back until `ended` has reported it. */
+  opening(read: Presented): Attempt {
+    const attempt = this.attempt(read);
+    this.outbox.expect(attempt);
+    return attempt;
+  }
+
+  outcome(of: string, outcome: MovementOutcome): void {
+    this.outbox.addOutcome({ ...this.event(0), kind: 'outcome', of, outcome });
+  }
+
+  panic(): void {
+    this.outbox.add({ ...this.event(0), kind: 'panic' });
+  }
+
+  forcedOpen(lock: Lock): void {
+    this.outbox.add({ ...this.event(0), kind: 'forced_open', lock });
   }
 
   private event(

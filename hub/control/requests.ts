@@ -6,16 +6,18 @@ import type { Parts } from './parts';
 import type { PassageKind } from './passage';
 import type { Reporter } from './reporter';
 
-/** A button cannot say when its user has left. */
+/** How long a press of the exit button counts as someone waiting, since nothing reports that they left. */
 const BUTTON_WAITS_MS = 5 * MINUTE;
 const EXIT: Presented = { method: 'loop', direction: 'out' };
+/** Neither a fire nor a vehicle at an open barrier has a direction. */
+const UNDIRECTED: Presented = { method: 'loop', direction: 'none' };
 
 /** What the hub decides by itself from its wired inputs, link or no link. */
 export class Requests {
   private loopOccupied: boolean;
   /** The vehicle on the exit loop has been neither let out nor seen leaving. */
   private vehicleWaits: boolean;
-  /** It was there at start-up, which opens nothing. */
+  /** The vehicle was already on the exit loop at start-up. Start-up opens nothing, so it is not let out. */
   private foundWaiting: boolean;
   private buttonWaitsUntil = 0;
 
@@ -29,10 +31,10 @@ export class Requests {
   }
 
   get exitWaiting(): boolean {
-    const { orders, pacer } = this.parts;
+    const { policy, scheduler } = this.parts;
     return (
-      orders.policy?.exit === 'manual' &&
-      (this.vehicleWaits || !pacer.passed(this.buttonWaitsUntil))
+      policy.current?.exit === 'manual' &&
+      (this.vehicleWaits || !scheduler.passed(this.buttonWaitsUntil))
     );
   }
 
@@ -43,34 +45,34 @@ export class Requests {
   }
 
   exitButton(): void {
-    const { orders, pacer } = this.parts;
-    if (!this.exit() && orders.policy?.exit === 'manual')
-      this.buttonWaitsUntil = pacer.now + BUTTON_WAITS_MS;
+    const { policy, scheduler } = this.parts;
+    if (!this.exit() && policy.current?.exit === 'manual')
+      this.buttonWaitsUntil = scheduler.now + BUTTON_WAITS_MS;
   }
 
   keySwitch(): void {
-    const { policy, lockReason } = this.parts.orders;
+    const { current, lockReason } = this.parts.policy;
     const turned: Presented = { method: 'keyswitch', direction: 'none' };
     if (lockReason)
       this.reporter.ended(this.reporter.attempt(turned), 'denied', lockReason);
-    else if (policy) void this.admit(turned, 'ordinary', 'key_switch');
+    else if (current) void this.admit(turned, 'ordinary', 'key_switch');
   }
 
   fire(burning: boolean): void {
-    this.motion.setFire(burning);
-    if (burning) this.passed('fire_input');
+    if (burning) this.motion.fireBegan(this.granted('fire_input'));
+    else this.motion.fireEnded();
   }
 
   vehicleOnLoop(): void {
     const reason = this.motion.vehicleCame();
-    if (reason) this.passed(reason);
+    if (reason) this.reporter.outcome(this.granted(reason), 'passed');
   }
 
   review(): void {
     if (this.motion.wantsOpen) {
       this.vehicleWaits = false;
       this.buttonWaitsUntil = 0;
-    } else if (this.parts.orders.policy?.exit === 'manual') {
+    } else if (this.parts.policy.current?.exit === 'manual') {
       // The opening may have been for the vehicle ahead, or for one coming in.
       this.vehicleWaits = this.loopOccupied;
     } else if (this.vehicleWaits && !this.foundWaiting && this.exitIsFree) {
@@ -80,15 +82,15 @@ export class Requests {
   }
 
   private get exitIsFree(): boolean {
-    const { policy, lock } = this.parts.orders;
-    return lock === 'none' && (policy?.exit ?? 'free') === 'free';
+    const { current, lock } = this.parts.policy;
+    return lock === 'none' && (current?.exit ?? 'free') === 'free';
   }
 
   /** Whether the exit is being opened. */
   private exit(): boolean {
-    const { policy, lockReason } = this.parts.orders;
-    if (this.exitIsFree || policy?.escapeRoute) {
-      const kind = policy?.escapeRoute ? 'escape' : 'ordinary';
+    const { current, lockReason } = this.parts.policy;
+    if (this.exitIsFree || current?.escapeRoute) {
+      const kind = current?.escapeRoute ? 'escape' : 'ordinary';
       void this.admit(
         EXIT,
         kind,
@@ -98,7 +100,7 @@ export class Requests {
     }
     const denial =
       lockReason ??
-      (policy?.exit === 'credential' ? 'exit_needs_credential' : null);
+      (current?.exit === 'credential' ? 'exit_needs_credential' : null);
     if (denial && !this.motion.wantsOpen)
       this.reporter.ended(this.reporter.attempt(EXIT), 'denied', denial);
     return false;
@@ -109,22 +111,22 @@ export class Requests {
     kind: PassageKind,
     reason: ReasonCode,
   ): Promise<void> {
-    const attempt = this.reporter.attempt(request);
-    const refusal = await this.motion.admit(kind, request.direction);
+    const attempt = this.reporter.opening(request);
+    const { id, direction } = attempt;
+    const refusal = await this.motion.admit({ id, kind, direction });
     if (!refusal) this.reporter.ended(attempt, 'granted', reason);
     else
       this.reporter.ended(
         attempt,
         'denied',
-        refusal === this.parts.orders.lockReason ? refusal : 'device_fault',
+        refusal === this.parts.policy.lockReason ? refusal : 'device_fault',
       );
   }
 
-  private passed(reason: ReasonCode): void {
-    this.reporter.ended(
-      this.reporter.attempt({ method: 'loop', direction: 'none' }),
-      'granted',
-      reason,
-    );
+  /** Returns the movement's id. */
+  private granted(reason: ReasonCode): string {
+    const attempt = this.reporter.attempt(UNDIRECTED);
+    this.reporter.ended(attempt, 'granted', reason);
+    return attempt.id;
   }
 }

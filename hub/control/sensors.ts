@@ -31,14 +31,14 @@ export class Sensors {
     value: number | null,
     everyMs: number,
   ): Reading[] {
-    const { pacer } = this.parts;
+    const { scheduler } = this.parts;
     const last = this.sent.get(kind);
     if (
       value === null ||
-      (last && (last.value === value || !pacer.passed(last.at + everyMs)))
+      (last && (last.value === value || !scheduler.passed(last.at + everyMs)))
     )
       return [];
-    this.sent.set(kind, { value, at: pacer.now });
+    this.sent.set(kind, { value, at: scheduler.now });
     return [{ kind, value }];
   }
 }

@@ -22,7 +22,7 @@ export class Travel {
 
   constructor(
     private readonly wiring: Wiring,
-    private readonly pacer: ReviewScheduler,
+    private readonly scheduler: ReviewScheduler,
     private assumed: End,
   ) {
     this.review();
@@ -32,24 +32,39 @@ export class Travel {
     return Boolean(this.wiring.position ?? this.wiring.inputs.closed);
   }
 
+  /** A switch says that it is closed, and the hub has not just told it to open. */
+  get isShut(): boolean {
+    return this.sensed && this.position === 'closed' && this.heading !== 'open';
+  }
+
   drove(end: End): void {
     if (!isPassive(this.wiring.type) && (this.sensed || end !== this.assumed)) {
       this.heading = end;
-      this.drivenAt = this.pacer.now;
+      this.drivenAt = this.scheduler.now;
     }
     this.assumed = end;
     this.missed = null;
     this.abandoned = false;
-    this.pacer.changed();
+    this.scheduler.changed();
   }
 
-  /** The hub has let go, so not arriving is no fault. */
+  /** It never left its closed switch, so an opening from now on is not the hub's doing. */
+  failedToOpen(): void {
+    if (this.heading !== 'open' || this.position !== 'closed') return;
+    this.giveUp();
+    this.scheduler.changed();
+  }
+
+  /** The hub has released its hold relay and cannot drive the barrier, so a missed end is no fault. */
   abandon(): void {
     this.abandoned = true;
   }
 
   review(): void {
-    if (this.heading && this.pacer.passed(this.drivenAt + this.wiring.travelMs))
+    if (
+      this.heading &&
+      this.scheduler.passed(this.drivenAt + this.wiring.travelMs)
+    )
       this.giveUp();
     this.fault = null;
     const before = this.position;
@@ -84,11 +99,11 @@ export class Travel {
   }
 
   private between(): Position {
-    this.leftAt ??= this.pacer.now;
+    this.leftAt ??= this.scheduler.now;
     if (this.heading) return TOWARDS[this.heading];
     const overdue =
       this.missed !== null ||
-      this.pacer.passed(this.leftAt + this.wiring.travelMs);
+      this.scheduler.passed(this.leftAt + this.wiring.travelMs);
     if (!this.wiring.inputs.opened)
       return this.lastEnd && !overdue ? 'opening' : 'open';
     if (overdue) return this.lost('Stopped between open and closed');

@@ -31,7 +31,7 @@ export class Losses {
     return tally;
   }
 
-  /** Counting then starts afresh under new ids, since the backend ignores a repeated one. */
+  /** Hands over the counts. Later losses get new ids, since the backend ignores a repeated id. */
   take(): DroppedEvent[] {
     const tallies = [...this.byChannel.values()];
     this.byChannel.clear();

@@ -1,5 +1,5 @@
 import type { Clock } from '../../domain/clock';
-import type { FromHubOf } from '../../domain/hubMessages';
+import type { FromHubOf, OutcomeEvent } from '../../domain/hubMessages';
 import type { Log } from '../log';
 import type { PersistentState } from '../persistentState';
 import type { Link } from './link';
@@ -17,10 +17,14 @@ interface Entry {
   message: Report;
   /** It acknowledges a Close: the channel takes up no hold until it is stored. */
   closes?: boolean;
+  /** It is sent once `message` is stored, so that the backend has the movement that it is about. */
+  outcome?: OutcomeEvent;
 }
 
-/** A group command has one id for all its channels. */
-function keyOf({ id, channel }: { id: string; channel: string }): string {
+type Subject = Pick<Report, 'id' | 'channel'>;
+
+/** The channel is part of the key, because a group command has one id for all its channels. */
+function keyOf({ id, channel }: Subject): string {
   return `${PREFIX}${id}/${channel}`;
 }
 
@@ -29,17 +33,20 @@ export class Outbox {
   private readonly waiting = new Map<string, Entry>();
   private readonly sent = new Map<string, Entry & { at: number }>();
   private readonly closes = new Map<string, string>();
+  /** Reports that are still being made, each with its outcome if that was known first. */
+  private readonly expected = new Map<string, OutcomeEvent | undefined>();
   private readonly quota = new Quota();
   private readonly losses: Losses;
 
   constructor(
-    private readonly memory: PersistentState,
+    private readonly persistent: PersistentState,
     private readonly link: Link,
     private readonly clock: Clock,
     log: Log,
   ) {
     this.losses = new Losses(log);
-    for (const entry of memory.recallAll<Entry>(PREFIX)) this.enqueue(entry);
+    for (const entry of persistent.recallAll<Entry>(PREFIX))
+      this.enqueue(entry);
   }
 
   get size(): number {
@@ -52,28 +59,50 @@ export class Outbox {
 
   add(message: Report, closes = false): void {
     const key = keyOf(message);
-    const entry = { message, closes };
+    const entry = { message, closes, outcome: this.expected.get(key) };
+    this.expected.delete(key);
     if (!this.enqueue(entry)) {
       this.link.send(message);
       return;
     }
-    this.memory.keep(key, entry);
-    // What happens now overtakes any backlog: a panic cannot wait.
+    this.persistent.keep(key, entry);
+    // A new report is sent ahead of any backlog, since a panic cannot wait.
     if (this.link.isUp) this.send(key, entry);
+  }
+
+  /** Announces a report that `add` or `abandon` will settle, so that its outcome does not overtake it. */
+  expect(subject: Subject): void {
+    this.expected.set(keyOf(subject), undefined);
+  }
+
+  abandon(subject: Subject): void {
+    this.expected.delete(keyOf(subject));
+  }
+
+  addOutcome(outcome: OutcomeEvent): void {
+    const key = keyOf({ id: outcome.of, channel: outcome.channel });
+    const entry = this.waiting.get(key) ?? this.sent.get(key);
+    if (entry) {
+      entry.outcome = outcome;
+      this.persistent.keep(key, entry);
+    } else if (this.expected.has(key)) this.expected.set(key, outcome);
+    else this.add(outcome);
   }
 
   /** Keeps a report that is sent only if the hub restarts before `remove` or `add` settles it. */
   reserve(message: Report): void {
-    this.memory.keep(keyOf(message), { message });
+    this.persistent.keep(keyOf(message), { message });
   }
 
-  remove(report: { id: string; channel: string }): void {
+  remove(report: Subject): void {
     const key = keyOf(report);
+    const { outcome } = this.waiting.get(key) ?? this.sent.get(key) ?? {};
     this.waiting.delete(key);
     this.sent.delete(key);
     this.closes.delete(key);
-    this.memory.forget(key);
-    // The backend stores again, so the counts of what was dropped are final.
+    this.persistent.forget(key);
+    if (outcome) this.add(outcome);
+    // There is room again, so the counts of dropped events are final and can be sent.
     if (this.quota.release(key))
       for (const tally of this.losses.take()) this.add(tally);
     this.sendBacklog();
@@ -100,7 +129,7 @@ export class Outbox {
       message.kind !== 'dropped' &&
       !this.quota.take(key, message)
     ) {
-      this.memory.forget(key);
+      this.persistent.forget(key);
       this.reserve(this.losses.count(message));
       return false;
     }

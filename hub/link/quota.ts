@@ -9,11 +9,12 @@ export const OUTBOX_LIMITS: EventCounts = {
 export type LimitedEvent = Exclude<FromHubOf<'event'>, { kind: 'dropped' }>;
 
 export function shareOf(event: LimitedEvent): keyof EventCounts {
+  if (event.kind === 'outcome') return 'passages';
   if (event.kind !== 'movement') return 'alarms';
   return event.result === 'granted' ? 'passages' : 'denials';
 }
 
-/** Bounds the events that wait in the outbox. The oldest stay: they correct grants that the outage cut off. */
+/** Bounds the events that wait in the outbox. When it is full, new events are dropped and old ones kept, because those take back grants that the outage cut off. */
 export class Quota {
   private readonly shares = new Map<string, keyof EventCounts>();
   private readonly held: EventCounts = { passages: 0, denials: 0, alarms: 0 };

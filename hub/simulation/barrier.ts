@@ -4,6 +4,7 @@ import type { Position } from '../../domain/vocabulary';
 import { Signal } from '../signal';
 import {
   isPassive,
+  type Relay,
   type RelayName,
   type SensorName,
   type Wiring,
@@ -38,6 +39,7 @@ export class SimulatedBarrier {
     keySwitch: new Signal(false),
   };
   private forced = false;
+  private unattended = false;
 
   constructor(
     private readonly clock: Clock,
@@ -46,6 +48,7 @@ export class SimulatedBarrier {
     const {
       type = 'barrier',
       sensed = true,
+      relaysReport = true,
       travelMs = isPassive(type) ? 300 : 2000,
       loop = !isPassive(type),
     } = setup;
@@ -59,18 +62,20 @@ export class SimulatedBarrier {
     this.mechanism = new Mechanism(clock, travelMs);
     const { opened, closed } = this.mechanism;
     const { loop: loopInput, ...otherInputs } = this.inputs;
+    const wired = (relay: Relay): Relay =>
+      relaysReport ? relay : { ...relay, state: undefined };
     this.wiring = {
       type,
       travelMs: sensed ? LONGEST_TRAVEL_MS : travelMs,
       pulseMs: 500,
       selfProtecting: setup.selfProtecting ?? !loop,
       relays: Object.fromEntries(
-        DRIVES[this.drive].map(name => [name, this.motionRelay(name)]),
+        DRIVES[this.drive].map(name => [name, wired(this.motionRelay(name))]),
       ),
       outputs: new Map(
         [...new Set([NIGHT, ...(setup.outputs ?? [])])].map(name => [
           name,
-          this.relay(name),
+          wired(this.relay(name)),
         ]),
       ),
       inputs: {
@@ -105,6 +110,7 @@ export class SimulatedBarrier {
       panic: Boolean(panic.value),
       keySwitch: Boolean(keySwitch.value),
       forced: this.forced,
+      unattended: this.unattended,
       fault: this.faultText.value,
       reachable: this.unreachable.value === null,
       sensors: {
@@ -170,6 +176,11 @@ export class SimulatedBarrier {
     else this.shut();
   }
 
+  /** Nobody is there to push a door or turnstile, so it stays shut when it is released. */
+  setUnattended(unattended: boolean): void {
+    this.unattended = unattended;
+  }
+
   stopHalfWay(): void {
     this.mechanism.halt();
   }
@@ -212,7 +223,8 @@ export class SimulatedBarrier {
     if (name === 'step' && moving) this.mechanism.halt();
     else if (name === 'close' || (name === 'step' && this.position === 'open'))
       this.shut();
-    else if (name !== 'inhibit') this.mechanism.moveTo('open');
+    else if (name !== 'inhibit' && !this.unattended)
+      this.mechanism.moveTo('open');
     if (name === 'open' && this.drive === 'counting')
       this.clock.after(TURN_MS, () => this.fallShut());
   }

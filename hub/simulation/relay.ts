@@ -25,8 +25,9 @@ export class SimulatedRelay implements Relay {
   readonly pulse = async (ms: number): Promise<void> => {
     this.write('pulse');
     this.pulses += 1;
-    if (!this.jammed)
-      this.cancelPulse = this.clock.after(ms, () => this.state.set(false));
+    this.cancelPulse = this.clock.after(ms, () => {
+      if (!this.jammed) this.state.set(false);
+    });
   };
 
   private write(action: RelayAction): void {

@@ -19,6 +19,8 @@ export interface SimulatedSetup {
   loop?: boolean;
   /** Limit switches. */
   sensed?: boolean;
+  /** Whether the module reports its relays, as most do. */
+  relaysReport?: boolean;
   selfProtecting?: boolean;
   drive?: keyof typeof DRIVES;
   sensors?: Partial<Record<SensorName, number>>;
@@ -33,6 +35,7 @@ export interface SimulatedState {
   panic: boolean;
   keySwitch: boolean;
   forced: boolean;
+  unattended: boolean;
   fault: string | null;
   reachable: boolean;
   sensors: Record<SensorName, number | null>;

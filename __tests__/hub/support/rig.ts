@@ -26,13 +26,15 @@ export async function rig(
   setup: SimulatedSetup = {},
   first: Partial<HubPolicy> = {},
   store?: Store,
+  { reachable = true } = {},
 ) {
   const clock = new FakeClock();
   const heard: any[] = [];
   const writes: string[] = [];
   const logs: string[] = [];
   const backend = {
-    reachable: true,
+    reachable,
+    dateOffMs: 0,
     stores: true,
     stalled: false,
     dials: 0,
@@ -41,7 +43,8 @@ export async function rig(
   const held: string[] = [];
   let line: Listener | null = null;
 
-  const iso = (ms = 0) => new Date(clock.now() + ms).toISOString();
+  const iso = (ms = 0) =>
+    new Date(clock.now() + backend.dateOffMs + ms).toISOString();
   const policyMessage = () => ({
     type: 'policy',
     channel: 'gate',
@@ -126,11 +129,14 @@ export async function rig(
         .map(write => write.split(' ')[0]),
     status: () => of('status').at(-1),
     events: () =>
-      of('event').map(event =>
-        event.kind === 'movement'
-          ? `${event.result} ${event.reasonCode}`
-          : event.kind,
-      ),
+      of('event')
+        .filter(({ kind }) => kind !== 'outcome')
+        .map(event =>
+          event.kind === 'movement'
+            ? `${event.result} ${event.reasonCode}`
+            : event.kind,
+        ),
+    outcomes: () => of('event').flatMap(({ outcome }) => outcome ?? []),
     /** `done`, the reason for a refusal, or undefined with no acknowledgement yet. */
     async command(action: string, extra = {}) {
       const command = order(action, extra);

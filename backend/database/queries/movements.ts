@@ -73,16 +73,14 @@ export function pinEntriesBetween(
   );
 }
 
-export function markUndelivered(
+export function updateMovement(
   seq: number,
-  marked: Pick<MovementRow, 'category' | 'checks'>,
+  fields: Partial<
+    Pick<MovementRow, 'category' | 'checks' | 'undelivered' | 'outcome'>
+  >,
 ): Change {
   return query(db =>
-    db
-      .updateTable('movements')
-      .set({ ...marked, undelivered: 1 })
-      .where('seq', '=', seq)
-      .execute(),
+    db.updateTable('movements').set(fields).where('seq', '=', seq).execute(),
   );
 }
 

@@ -4,7 +4,6 @@ import { isLockRefusal, type LockRefusal } from '../../../domain/lockRefusal';
 import { manualStateAfter, type Order } from '../../../domain/policy';
 import { put, type Change } from '../../database/change';
 import type { CommandRow } from '../../database/tables/site';
-import { newId } from '../../newId';
 import {
   editManualState,
   type ManualEdit,
@@ -154,7 +153,7 @@ export class CommandEffects {
     if (!isOpening(action) || row.userId === null) return [];
     const principal = { id: row.userId, name: row.userName };
     return this.deps.movements.ofCommand({
-      id: newId(),
+      commandId: row.id,
       barrier,
       action,
       direction: row.direction ?? 'none',

@@ -68,7 +68,7 @@ export class Incidents {
 
   record(
     barrier: Barrier,
-    event: Exclude<HubEvent, { kind: 'movement' }>,
+    event: Exclude<HubEvent, { kind: 'movement' | 'outcome' }>,
   ): Promise<void> {
     const { db, clock } = this.context;
     const { activeLocks, emergencies, alerts } = this.deps;

@@ -1,6 +1,8 @@
+import { EventEmitter } from 'node:events';
 import type { Check } from '../../../domain/access/checks';
 import { emergencyCheck, lockCheck } from '../../../domain/access/decide';
 import type { Barrier } from '../../../domain/barrier';
+import type { LockRefusal } from '../../../domain/lockRefusal';
 import {
   type Movement,
   type MovementOutcome,
@@ -15,9 +17,9 @@ import type {
 } from '../../../domain/vocabulary';
 import { afterwards, type Change, insert } from '../../database/change';
 import {
-  markUndelivered,
   movementById,
   type MovementWithHolder,
+  updateMovement,
 } from '../../database/queries/movements';
 import type { CategoryRow } from '../../database/tables/history';
 import type { Context } from '../../context';
@@ -55,15 +57,32 @@ export interface NewMovement {
 }
 
 export interface CommandMovement {
-  /** The movement's own id: each member of a group command has another. */
-  id: string;
+  commandId: string;
   barrier: Barrier;
   action: 'open' | 'emergency_passage' | 'convoy_on';
   direction?: Direction | null;
   principal: { id: string; name: string } | null;
   note?: string | null;
   at: number;
-  refusedAs?: 'emergency_lock' | 'barrier_locked';
+  refusedAs?: LockRefusal;
+}
+
+export interface MovementChange {
+  /** `undelivered`: a grant has turned into a denial, also by the outcome `did_not_open`. */
+  change: 'recorded' | 'outcome' | 'undelivered';
+  movement: Movement;
+}
+
+type StoredMovement = MovementWithHolder & { checks: string };
+
+/**
+ * The id of a command's movement at one barrier, by which its outcome finds it. It begins as the command's
+ * id does, so that ids stay in the order of time.
+ */
+function commandMovementId(commandId: string, barrierId: string): string {
+  const tail = (id: string): number => parseInt(id.slice(-12), 16);
+  const sum = (tail(commandId) + tail(barrierId)) % 2 ** 48;
+  return commandId.slice(0, -12) + sum.toString(16).padStart(12, '0');
 }
 
 export function describeMovement(
@@ -99,14 +118,19 @@ export function describeMovement(
   };
 }
 
-/** The only writer of movements, but for retention and erasure. */
-export class MovementLog {
+/** The only writer of movements, but for retention and erasure. It emits `movement` once a change is committed. */
+export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
   constructor(
     private readonly context: Context,
     private readonly states: BarrierStates,
     private readonly categories: MovementCategories,
     private lastSeq: number,
-  ) {}
+  ) {
+    super();
+    this.on('movement', ({ movement }) =>
+      context.feed.publish({ type: 'movement', movement }),
+    );
+  }
 
   record(entry: NewMovement): Change[] {
     const { barrier, at, method, result, reasonCode, holder } = entry;
@@ -148,6 +172,7 @@ export class MovementLog {
         ? countMovement({ barrierId: barrier.id, at, method, result })
         : []),
       this.announce(
+        'recorded',
         {
           permissionId: holder?.permissionId ?? null,
           holderName: holder?.name ?? null,
@@ -163,10 +188,10 @@ export class MovementLog {
     command: CommandMovement,
     receivedAt = this.context.clock.now(),
   ): Change[] {
-    const { id, barrier, action, at, note, refusedAs } = command;
+    const { commandId, barrier, action, at, note, refusedAs } = command;
     const checks: Check[] = [{ check: 'operator', passed: true, action }];
     if (action !== 'emergency_passage') {
-      // The outcome says how the locks stood: one may have come or gone before the acknowledgement.
+      // The hub's answer says how the locks stood, since one may have come or gone before it arrived.
       const { emergency, ordinary } = refusedAs
         ? this.states.locksAt(barrier.id)
         : { emergency: null, ordinary: null };
@@ -181,7 +206,7 @@ export class MovementLog {
       checks.push(emergencyCheck(locks), lockCheck(locks));
     }
     return this.record({
-      id,
+      id: commandMovementId(commandId, barrier.id),
       barrier,
       at,
       receivedAt,
@@ -203,39 +228,78 @@ export class MovementLog {
     barrierId: string,
     reasonCode: ReasonCode,
   ): Promise<Change[]> {
+    const row = await this.grantAt(id, barrierId);
+    return row &&
+      this.categories.get(row.category).reasonCode === 'valid_permission'
+      ? this.takeBack(row, reasonCode)
+      : [];
+  }
+
+  /** Stores what followed the grant or the command with this id. The first outcome stands. */
+  async conclude(
+    id: string,
+    barrierId: string,
+    outcome: MovementOutcome,
+  ): Promise<Change[]> {
+    const row =
+      (await this.grantAt(id, barrierId)) ??
+      (await this.grantAt(commandMovementId(id, barrierId), barrierId));
+    if (!row || row.outcome) return [];
+    if (outcome === 'did_not_open')
+      return this.takeBack({ ...row, outcome }, 'device_fault');
+    return [
+      updateMovement(row.seq, { outcome }),
+      this.announce(
+        'outcome',
+        { ...row, outcome },
+        this.categories.get(row.category),
+      ),
+    ];
+  }
+
+  private async grantAt(
+    id: string,
+    barrierId: string,
+  ): Promise<StoredMovement | undefined> {
     const row = await movementById(this.context.db, id);
-    const was = row && this.categories.get(row.category);
-    if (
-      !row ||
-      was?.barrierId !== barrierId ||
-      was.reasonCode !== 'valid_permission' ||
-      was.result !== 'granted'
-    )
-      return [];
+    const category = row && this.categories.get(row.category);
+    return category?.barrierId === barrierId && category.result === 'granted'
+      ? row
+      : undefined;
+  }
+
+  private takeBack(row: StoredMovement, reasonCode: ReasonCode): Change[] {
+    const was = this.categories.get(row.category);
     const { category, changes } = this.categories.findOrAdd({
       ...was,
       result: 'denied',
       reasonCode,
     });
-    const checks = JSON.stringify([
+    const checks: Check[] = [
       ...(JSON.parse(row.checks) as Check[]),
-      { check: 'delivery', passed: false },
-    ]);
+      { check: 'delivery', passed: false, grantedAs: was.reasonCode },
+    ];
+    const fields = {
+      category: category.id,
+      undelivered: 1,
+      outcome: row.outcome,
+    };
     return [
       ...changes,
-      markUndelivered(row.seq, { category: category.id, checks }),
-      ...countUndelivered({ barrierId, at: row.at }),
-      this.announce(
-        { ...row, category: category.id, undelivered: 1 },
-        category,
-      ),
+      updateMovement(row.seq, { ...fields, checks: JSON.stringify(checks) }),
+      ...countUndelivered({ barrierId: was.barrierId, at: row.at }),
+      this.announce('undelivered', { ...row, ...fields }, category),
     ];
   }
 
-  private announce(row: MovementWithHolder, category: CategoryRow): Change {
+  private announce(
+    change: MovementChange['change'],
+    row: MovementWithHolder,
+    category: CategoryRow,
+  ): Change {
     return afterwards(() =>
-      this.context.feed.publish({
-        type: 'movement',
+      this.emit('movement', {
+        change,
         movement: describeMovement(row, category),
       }),
     );
