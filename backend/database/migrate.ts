@@ -11,6 +11,7 @@ import * as site from './migrations/0002-site';
 import * as history from './migrations/0003-history';
 import * as alerts from './migrations/0004-alerts';
 import * as movements from './migrations/0005-movements';
+import * as idempotency from './migrations/0006-idempotency';
 
 type Report = (progress: string) => void;
 
@@ -25,6 +26,7 @@ export const MIGRATIONS: Migrations = {
   '0003-history': history,
   '0004-alerts': alerts,
   '0005-movements': movements,
+  '0006-idempotency': idempotency,
 };
 
 export async function appliedMigrations(

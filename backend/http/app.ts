@@ -17,6 +17,7 @@ import { limitBuffers } from './buffers';
 import { webConsole } from './console';
 import { answerErrors, sendError } from './errors';
 import { limitHeavyRequests } from './heavy';
+import { createOnlyOnce } from './idempotency';
 import { BODY_BYTES, FRAME_BYTES, TIMEOUTS } from './limits';
 import { validatorWithNullAsAbsent } from './nulls';
 import { describeRoutes } from './openapi';
@@ -128,6 +129,7 @@ export async function buildApp({
   readInSlices(app);
   await limitRates(app);
   limitHeavyRequests(app);
+  createOnlyOnce(app, context);
   await describeRoutes(app);
 
   for (const routes of ROUTES) app.register(routes, { services });

@@ -36,7 +36,8 @@ export function limitHeavyRequests(app: FastifyInstance): void {
       startWaiting();
     });
     try {
-      if (reply.raw.closed) return reply.hijack();
+      // The caller gave up waiting.
+      if (reply.raw.closed) throw tooBusy(reply);
       principal.confirm();
       return await work();
     } finally {

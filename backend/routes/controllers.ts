@@ -16,7 +16,7 @@ export const controllerRoutes: FastifyPluginAsyncZod<{
       path: '/controllers',
       input: controllerInput,
       entity: controller,
-      created: controllerWithKey,
+      created: { answer: controllerWithKey, shownOnce: 'key' },
       service: services.controllers,
     }),
   );

@@ -26,8 +26,8 @@ interface Resource<Input extends z.ZodObject, Entity> {
   /** Never cut into pages. */
   whole?: boolean;
   entity: z.ZodType<Entity> & z.ZodObject;
-  /** When the answer to a POST holds more than the entity. */
-  created?: z.ZodType;
+  /** When the answer to a POST holds a secret besides the entity. */
+  created?: { answer: z.ZodType; shownOnce: string };
   service: Editable<z.infer<Input>, Entity>;
   seenBy?: (caller: Caller, entity: Entity) => Entity;
   /** Takes out whatever changes by itself inside the editable fields. */
@@ -81,11 +81,11 @@ export function editableRoutes<
     app.post(
       path,
       {
-        config: edits,
+        config: { ...edits, shownOnce: resource.created?.shownOnce },
         schema: {
           tags,
           body: resource.newInput ?? body,
-          response: { 201: resource.created ?? entity },
+          response: { 201: resource.created?.answer ?? entity },
         },
       },
       async (request, reply) =>

@@ -41,9 +41,18 @@ export interface SessionRow {
   usedAt: number;
 }
 
+/** A creating request that was answered. It holds nothing of what was sent. */
+export interface IdempotencyKeyRow {
+  keyDigest: string;
+  requestDigest: string;
+  recordId: string;
+  at: number;
+}
+
 export interface AccountTables {
   instance: InstanceRow;
   settings: SettingsRow;
   users: UserRow;
   sessions: SessionRow;
+  idempotencyKeys: IdempotencyKeyRow;
 }
