@@ -14,6 +14,7 @@ export const alertCode = z.enum([
   'forced_open',
   'panic',
   'controller_offline',
+  'left_open',
   'loop_stuck',
   'output_mismatch',
   'keypad_blocked',
@@ -35,6 +36,7 @@ export const ALERT_RULES: Record<
   forced_open: { severity: 'critical', clearsWhen: 'acknowledged' },
   panic: { severity: 'critical', clearsWhen: 'acknowledged' },
   controller_offline: { severity: 'warning', clearsWhen: 'cause_ends' },
+  left_open: { severity: 'warning', clearsWhen: 'cause_ends' },
   loop_stuck: { severity: 'warning', clearsWhen: 'cause_ends' },
   output_mismatch: { severity: 'warning', clearsWhen: 'cause_ends' },
   keypad_blocked: { severity: 'warning', clearsWhen: 'cause_ends' },
@@ -52,6 +54,8 @@ export const SUPPRESSION_MS = 15 * MINUTE;
 /** What was known when the alert was raised. None of it is about a person. */
 export const alertFacts = z.object({
   fault: z.string().optional(),
+  /** For `forced_open`: no lock stood. */
+  unlocked: z.boolean().optional(),
   why: unsecuredCause.optional(),
   lastPosition: position.optional(),
   outputs: z.array(z.string()).optional(),

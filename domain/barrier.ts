@@ -44,7 +44,11 @@ export const panicTarget = z.union(
 );
 export type PanicTarget = z.infer<typeof panicTarget>;
 
+/** What an opening that nobody asked for does while no lock stands. It is always recorded. */
+export const whenForced = z.enum(['alert', 'record_only']);
+
 export const DEFAULT_HOLD_SECONDS = 20;
+export const DEFAULT_LEFT_OPEN_SECONDS = 120;
 
 export function isEscapeRouteByDefault(type: BarrierType): boolean {
   return type === 'door' || type === 'turnstile';
@@ -59,11 +63,15 @@ const required = {
   lng: z.number().min(-180).max(180),
 };
 const holdSeconds = z.number().int().min(1).max(3600);
+/** How long it may stay open after it should have shut, before `left_open` is raised. Null is for ever. */
+const leftOpenSeconds = z.number().int().min(1).max(86_400).nullable();
 
 export const barrierInput = z.object({
   ...required,
   scheduleId: id.nullish(),
   holdSeconds: holdSeconds.nullish(),
+  leftOpenSeconds: leftOpenSeconds.optional(),
+  whenForced: whenForced.nullish(),
   escapeRoute: z.boolean().nullish(),
   panicTarget: panicTarget.nullish(),
   night: nightSetup.nullish(),
@@ -76,6 +84,9 @@ const barrierSetup = z.object({
   ...required,
   scheduleId: id.nullable(),
   holdSeconds,
+  leftOpenSeconds,
+  /** Null: record only at a door with no exit input, and alert elsewhere. */
+  whenForced: whenForced.nullable(),
   escapeRoute: z.boolean(),
   panicTarget: panicTarget.nullable(),
   night: nightSetup,
@@ -86,7 +97,7 @@ export type BarrierSetup = z.infer<typeof barrierSetup>;
 /** `on` is the hub's report: null until it has made one. */
 const relayReport = {
   on: z.boolean().nullable(),
-  /** The report has disagreed with the policy for 10 s. */
+  /** The report has disagreed with the policy for 10 s, or a pulse's relay has stayed on for that long after it. */
   mismatch: z.boolean(),
 };
 
@@ -109,6 +120,10 @@ export const barrier = barrierSetup.extend({
   /** Null where there is no loop. */
   loopOccupied: z.boolean().nullable(),
   exitWaitingSince: instant.nullable(),
+  /** Whether an exit loop or button is wired. Null where the hub does not say. */
+  exitInput: z.boolean().nullable(),
+  /** The hub is keeping it open, for a passage, a hold or a fire. Null where the hub does not say. */
+  keptOpen: z.boolean().nullable(),
   fire: z.boolean(),
   fault: z.string().nullable(),
   /** Set while an emergency lock covers the barrier, for every role. */
@@ -118,6 +133,15 @@ export const barrier = barrierSetup.extend({
   outputs: z.array(z.object({ ...outputSetup.shape, ...relayReport })),
 });
 export type Barrier = z.infer<typeof barrier>;
+
+/** Unless an admin chose otherwise, a door with no exit input raises nothing: its handle opens it. */
+export function isRecordOnly(
+  barrier: Pick<Barrier, 'whenForced' | 'type' | 'exitInput'>,
+): boolean {
+  return barrier.whenForced
+    ? barrier.whenForced === 'record_only'
+    : barrier.type === 'door' && barrier.exitInput === false;
+}
 
 export function stateOf(
   facts: Pick<Barrier, 'link' | 'lock' | 'position' | 'fault'>,

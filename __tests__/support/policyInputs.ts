@@ -31,6 +31,8 @@ export function circumstancesOf({
     ...place,
     scheduleId: null,
     holdSeconds: 20,
+    leftOpenSeconds: 120,
+    whenForced: null,
     escapeRoute: false,
     panicTarget: null,
     night: nightSetup.parse({ from: null, to: null, ...night }),

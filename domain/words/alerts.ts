@@ -10,6 +10,7 @@ interface AlertWords {
   detail: Record<AlertCode, string>;
   lastSeen: Record<Position, string>;
   dropped: Record<keyof EventCounts | 'from' | 'to', string>;
+  forcedUnlocked: string;
   drill: string;
   by: string;
   note: string;
@@ -30,6 +31,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       forced_open: 'Forced open',
       panic: 'Panic input',
       controller_offline: 'Controller offline',
+      left_open: 'Left open',
       loop_stuck: 'Loop stuck',
       output_mismatch: 'Output not switched',
       keypad_blocked: 'Keypad blocked',
@@ -46,6 +48,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       forced_open: 'opened while locked',
       panic: 'the panic input was triggered',
       controller_offline: 'no contact for over 60 seconds',
+      left_open: 'still open, though it should have shut',
       loop_stuck: 'the loop has been occupied for 10 minutes',
       output_mismatch: 'relay not in the requested state',
       keypad_blocked: 'too many wrong PINs',
@@ -69,6 +72,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       from: 'from',
       to: 'until',
     },
+    forcedUnlocked: 'opened, and nobody had asked for it',
     drill: 'DRILL',
     by: 'By',
     note: 'Note',
@@ -84,9 +88,10 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       not_secured: 'Nicht gesichert',
       fault: 'Störung',
       fire_input: 'Brandmeldeeingang',
-      forced_open: 'Trotz Sperre geöffnet',
+      forced_open: 'Unbefugt geöffnet',
       panic: 'Panikeingang',
       controller_offline: 'Steuerung offline',
+      left_open: 'Steht offen',
       loop_stuck: 'Schleife dauerbelegt',
       output_mismatch: 'Ausgang nicht geschaltet',
       keypad_blocked: 'Tastenfeld gesperrt',
@@ -103,6 +108,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       forced_open: 'wurde geöffnet, obwohl eine Sperre gilt',
       panic: 'der Panikeingang wurde ausgelöst',
       controller_offline: 'seit über 60 Sekunden kein Kontakt',
+      left_open: 'noch offen, obwohl die Anlage geschlossen sein sollte',
       loop_stuck: 'die Schleife ist seit 10 Minuten belegt',
       output_mismatch: 'Relais nicht im verlangten Zustand',
       keypad_blocked: 'zu viele falsche PINs',
@@ -127,6 +133,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       from: 'ab',
       to: 'bis',
     },
+    forcedUnlocked: 'wurde ohne Freigabe geöffnet',
     drill: 'ÜBUNG',
     by: 'Von',
     note: 'Notiz',
@@ -172,7 +179,8 @@ export function alertDetail(
     (facts.lastPosition && words.lastSeen[facts.lastPosition]) ??
     (facts.dropped && describeDropped(facts.dropped, words.dropped)) ??
     facts.outputs?.join(', ');
-  const detail = facts.fault || words.detail[code];
+  const detail =
+    facts.fault || (facts.unlocked ? words.forcedUnlocked : words.detail[code]);
   return particular
     ? `${name}: ${detail} (${particular})`
     : `${name}: ${detail}`;

@@ -41,6 +41,23 @@ function notSecured(drill: boolean): Condition {
   };
 }
 
+const LEFT_OPEN: Condition = {
+  code: 'left_open',
+  holds(barrier) {
+    const { link, position, sensed, leftOpenSeconds } = barrier;
+    if (leftOpenSeconds === null) return false;
+    if (link !== 'connected' || position === 'unknown') return undefined;
+    if (!sensed || position === 'closed') return false;
+    const keptOpen =
+      barrier.keptOpen ??
+      (barrier.intent.hold !== null || barrier.fire || barrier.loopOccupied);
+    return keptOpen ? undefined : true;
+  },
+  // A hub that does not report `keptOpen` may be waiting for a vehicle for the whole hold time.
+  patienceMs: ({ leftOpenSeconds, keptOpen, holdSeconds }) =>
+    ((leftOpenSeconds ?? 0) + (keptOpen === null ? holdSeconds : 0)) * SECOND,
+};
+
 export const CONDITIONS: readonly Condition[] = [
   notSecured(false),
   notSecured(true),
@@ -63,6 +80,7 @@ export const CONDITIONS: readonly Condition[] = [
       link === 'silent' ? undefined : link === 'offline' && lastSeen !== null,
     facts: ({ position }) => ({ lastPosition: position }),
   },
+  LEFT_OPEN,
   {
     code: 'loop_stuck',
     holds: reported(({ loopOccupied }) => loopOccupied === true),

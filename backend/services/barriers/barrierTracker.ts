@@ -54,18 +54,16 @@ export class BarrierTracker {
       this.lockReportInDoubt = fresh?.lock === 'emergency';
     }
     const disagreeing = new Map<string, number>();
-    const relay = (name: string, isLatch: boolean): Barrier['nightRelay'] => {
+    const relay = (name: string, pulseMs = 0): Barrier['nightRelay'] => {
       const on = status?.outputs?.[name] ?? null;
-      if (
-        !fresh ||
-        !isLatch ||
-        on === null ||
-        on === (wanted[name]?.on ?? false)
-      )
+      if (!fresh || on === null || on === (wanted[name]?.on ?? false))
         return { on, mismatch: false };
       const since = Math.min(now, this.disagreeingSince.get(name) ?? now);
       disagreeing.set(name, since);
-      return { on, mismatch: this.hasCome(since + MISMATCH_AFTER_MS, now) };
+      return {
+        on,
+        mismatch: this.hasCome(since + pulseMs + MISMATCH_AFTER_MS, now),
+      };
     };
     const openedAs = this.openedAs(position === 'closed', now);
     const [oldestLock] = locks;
@@ -81,6 +79,8 @@ export class BarrierTracker {
       lng: setup.lng,
       scheduleId: setup.scheduleId,
       holdSeconds: setup.holdSeconds,
+      leftOpenSeconds: setup.leftOpenSeconds,
+      whenForced: setup.whenForced,
       escapeRoute: setup.escapeRoute,
       panicTarget: setup.panicTarget,
       night: setup.night,
@@ -98,6 +98,8 @@ export class BarrierTracker {
       loopOccupied: status?.loopOccupied ?? null,
       exitWaitingSince:
         link === 'offline' ? null : toIso(report?.exitWaitingSince ?? null),
+      exitInput: status?.exitInput ?? null,
+      keptOpen: status?.keptOpen ?? null,
       fire: status?.fire ?? false,
       fault,
       emergency: oldestLock
@@ -112,9 +114,12 @@ export class BarrierTracker {
           }
         : null,
       intent: resolved.intent,
-      nightRelay: relay(NIGHT, true),
+      nightRelay: relay(NIGHT),
       outputs: setup.outputs.map(output =>
-        Object.assign(relay(output.name, output.kind === 'latch'), output),
+        Object.assign(
+          relay(output.name, output.kind === 'pulse' ? output.pulseMs : 0),
+          output,
+        ),
       ),
     };
     this.disagreeingSince = disagreeing;

@@ -1,4 +1,4 @@
-import type { Barrier } from '../../../domain/barrier';
+import { isRecordOnly, type Barrier } from '../../../domain/barrier';
 import type {
   ForcedOpenEvent,
   OutcomeEvent,
@@ -69,7 +69,7 @@ export class Openings {
           decidedBy: 'hub',
           checks: [],
         }),
-        ...(underLock
+        ...(underLock || isRecordOnly(barrier)
           ? []
           : alerts.raise({ code: 'forced_open', barrierId: barrier.id })),
       ]);

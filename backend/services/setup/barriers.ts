@@ -1,5 +1,6 @@
 import {
   DEFAULT_HOLD_SECONDS,
+  DEFAULT_LEFT_OPEN_SECONDS,
   isEscapeRouteByDefault,
   type Barrier,
   type BarrierInput,
@@ -43,6 +44,11 @@ function withDefaults(input: BarrierInput & { id: string }): BarrierSetup {
     ...input,
     scheduleId: input.scheduleId ?? null,
     holdSeconds: input.holdSeconds ?? DEFAULT_HOLD_SECONDS,
+    leftOpenSeconds:
+      input.leftOpenSeconds === undefined
+        ? DEFAULT_LEFT_OPEN_SECONDS
+        : input.leftOpenSeconds,
+    whenForced: input.whenForced ?? null,
     escapeRoute: input.escapeRoute ?? isEscapeRouteByDefault(input.type),
     panicTarget: input.panicTarget ?? null,
     night: input.night ?? NIGHT_BY_HAND,

@@ -1,11 +1,20 @@
 import { EventEmitter } from 'node:events';
-import type { BarrierSetup } from '../../../domain/barrier';
+import {
+  DEFAULT_LEFT_OPEN_SECONDS,
+  type BarrierSetup,
+} from '../../../domain/barrier';
 import { isSite, type Target } from '../../../domain/command';
 import type { Group } from '../../../domain/group';
 import type { Schedule } from '../../../domain/schedule';
 import type { Context } from '../../context';
 import { loadDocuments } from '../../database/queries/documents';
 import type { SiteSettings } from '../accounts/settings';
+
+/** For the settings that a barrier stored by 0.1.0 lacks. */
+const ADDED_SINCE_FIRST_RELEASE = {
+  leftOpenSeconds: DEFAULT_LEFT_OPEN_SECONDS,
+  whenForced: null,
+} satisfies Partial<BarrierSetup>;
 
 interface LayoutEvents {
   /** What is set up for these barriers has changed, or they are gone. */
@@ -33,7 +42,9 @@ export class Layout extends EventEmitter<LayoutEvents> {
     const barriers = await loadDocuments<BarrierSetup>(db, 'barriers');
     const groups = await loadDocuments<Group>(db, 'groups');
     const schedules = await loadDocuments<Schedule>(db, 'schedules');
-    barriers.forEach(setup => layout.setBarrier(setup));
+    barriers.forEach(setup =>
+      layout.setBarrier({ ...ADDED_SINCE_FIRST_RELEASE, ...setup }),
+    );
     groups.forEach(group => layout.setGroup(group));
     schedules.forEach(schedule => layout.setSchedule(schedule));
     return layout;
