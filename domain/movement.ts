@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { exportFormat } from './exportFormat';
 import { check } from './access/checks';
-import { id, instant, line, pageOf, pageQuery, siteDate } from './fields';
+import {
+  clockTime,
+  id,
+  instant,
+  line,
+  pageOf,
+  pageQuery,
+  siteDate,
+} from './fields';
 import { can, type Role } from './roles';
 import { DAY, fromIso, MAX_RANGE_DAYS, MINUTE } from './time';
 import {
@@ -76,10 +84,23 @@ export const movementFilter = z.object({
   method: movementMethod.optional(),
   result: movementResult.optional(),
   reasonCode: reasonCode.optional(),
-  /** The start of a plate, or of a word in a holder's name. */
+  outcome: movementOutcome.optional(),
+  /** The site's time of day, on every date. `toTime` is excluded, and may lie past midnight. */
+  fromTime: clockTime.optional(),
+  toTime: clockTime.optional(),
+  /** The holder's company at the time, in any case. */
+  company: line(200).optional(),
+  /** Any part of a plate, the start of a word in a holder's name, or for admins a whole tag or number. */
   q: line(100).optional(),
 });
 export type MovementFilter = z.infer<typeof movementFilter>;
+
+/** What can be filtered by, beyond the site's present barriers and groups. */
+export const movementChoices = z.object({
+  deletedBarriers: z.array(z.object({ id, name: z.string() })),
+  companies: z.array(z.string()),
+});
+export type MovementChoices = z.infer<typeof movementChoices>;
 
 export const movementQuery = movementFilter.extend(pageQuery.shape);
 export type MovementQuery = z.infer<typeof movementQuery>;

@@ -201,7 +201,10 @@ export async function fillHistory(
       credentialKey: matchKey(kind, value),
       ...(roll < 0.27
         ? { result: 'denied', reasonCode: DENIALS[skewed(DENIALS.length)]! }
-        : { reasonCode: 'valid_permission' }),
+        : {
+            reasonCode: 'valid_permission',
+            outcome: roll < 0.29 ? 'nobody_passed' : 'passed',
+          }),
     };
   }
 

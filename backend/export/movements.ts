@@ -1,4 +1,4 @@
-import type { Movement, MovementExportQuery } from '../../domain/movement';
+import type { Movement } from '../../domain/movement';
 import type { Settings } from '../../domain/settings';
 import { siteDateOf } from '../../domain/siteTime';
 import type { Language } from '../../domain/vocabulary';
@@ -24,6 +24,9 @@ export const CSV_HEAD: CsvRow = [
   'at',
   'received_at',
   'id',
+  'outcome',
+  'vehicle_class',
+  'company',
 ];
 
 const PDF_WORDS = {
@@ -43,9 +46,6 @@ const PDF_WORDS = {
     kept: (date: string): string => `History is kept since ${date}.`,
     made: (by: string, at: string): string => `Exported by ${by}, ${at}.`,
     filter: 'Filter',
-    from: 'from',
-    to: 'to',
-    holder: 'one holder',
   },
   de: {
     title: 'Bewegungsverlauf',
@@ -63,9 +63,6 @@ const PDF_WORDS = {
     kept: (date: string): string => `Der Verlauf reicht zurück bis ${date}.`,
     made: (by: string, at: string): string => `Exportiert von ${by}, ${at}.`,
     filter: 'Filter',
-    from: 'von',
-    to: 'bis',
-    holder: 'ein Inhaber',
   },
 } satisfies Record<Language, unknown>;
 const COLUMN_WIDTHS = [14, 20, 7.5, 11, 24, 9, 23];
@@ -87,46 +84,34 @@ export function movementCsvRow(
   zone: string,
   lang: Language,
 ): CsvRow {
-  const {
-    barrierName,
-    direction,
-    method,
-    result,
-    reasonCode,
-    holderName,
-    plate,
-    reading,
-    userName,
-    note,
-    at,
-    receivedAt,
-    id,
-  } = movement;
   return [
-    wallTime(Date.parse(at), zone),
-    barrierName,
-    direction,
-    method,
-    result,
-    MOVEMENT_WORDS[lang].reason[reasonCode],
-    holderName,
-    plate,
-    reading,
-    userName,
-    note,
+    wallTime(Date.parse(movement.at), zone),
+    movement.barrierName,
+    movement.direction,
+    movement.method,
+    movement.result,
+    MOVEMENT_WORDS[lang].reason[movement.reasonCode],
+    movement.holderName,
+    movement.plate,
+    movement.reading,
+    movement.userName,
+    movement.note,
     remarkOn(movement, lang),
-    reasonCode,
-    at,
-    receivedAt,
-    id,
+    movement.reasonCode,
+    movement.at,
+    movement.receivedAt,
+    movement.id,
+    movement.outcome,
+    movement.vehicleClass,
+    movement.company,
   ];
 }
 
 export interface ReportContext {
   settings: Settings;
-  query: MovementExportQuery;
-  /** The names of the group and barrier filtered by. */
-  places: string[];
+  lang: Language;
+  /** A phrase for each filter. */
+  filter: string[];
   keptSince: number;
   by: string;
   at: number;
@@ -137,24 +122,13 @@ export function movementReport(
   context: ReportContext,
 ): PdfReport {
   const {
-    query,
+    lang,
     settings: { siteName, timezone },
   } = context;
-  const [words, page] = [MOVEMENT_WORDS[query.lang], PDF_WORDS[query.lang]];
-  const shown = (end: string): string =>
-    end.includes('T') ? wallTime(Date.parse(end), timezone) : end;
-  const filter = joined([
-    query.from && `${page.from} ${shown(query.from)}`,
-    query.to && `${page.to} ${shown(query.to)}`,
-    ...context.places,
-    query.method && words.method[query.method],
-    query.result && words.result[query.result],
-    query.reasonCode && words.reason[query.reasonCode],
-    query.permissionId && page.holder,
-    query.q && `"${query.q}"`,
-  ]);
+  const [words, page] = [MOVEMENT_WORDS[lang], PDF_WORDS[lang]];
+  const filter = joined(context.filter);
   return {
-    language: query.lang,
+    language: lang,
     title: `${page.title}: ${siteName}`,
     landscape: true,
     lines: [
@@ -173,13 +147,18 @@ export function movementReport(
           each.barrierName,
           each.direction === 'none' ? '' : words.direction[each.direction],
           each.method ? words.method[each.method] : '',
-          joined([each.holderName, each.plate, each.userName]) ||
-            (each.reading ?? ''),
+          joined([
+            joined([each.holderName, each.plate, each.userName]) ||
+              each.reading,
+            each.vehicleClass,
+            each.company,
+          ]),
           each.result ? words.result[each.result] : '',
           joined([
             words.reason[each.reasonCode],
+            each.outcome && words.outcome[each.outcome],
             each.note,
-            remarkOn(each, query.lang),
+            remarkOn(each, lang),
           ]),
         ]),
       },

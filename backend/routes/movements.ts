@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParams } from '../../domain/fields';
 import {
+  movementChoices,
   movementDetail,
   movementExportQuery,
   movementPage,
@@ -25,6 +26,19 @@ export const movementRoutes: FastifyPluginAsyncZod<{
       },
     },
     ({ principal, query }) => movements.list(principal.role, query),
+  );
+
+  app.get(
+    '/movements/choices',
+    {
+      config,
+      schema: {
+        summary:
+          'List the deleted barriers and the companies that movements can be filtered by',
+        response: { 200: movementChoices },
+      },
+    },
+    () => movements.choices(),
   );
 
   app.get(

@@ -1,6 +1,6 @@
 import type { Span } from '../../domain/siteTime';
 import { spanOf } from '../../domain/timeRange';
-import type { Position, Stretch } from '../database/queries/streams';
+import type { LogPosition, PageBounds } from '../database/queries/streams';
 import { invalid } from '../refusal';
 
 export function badCursor(): Error {
@@ -17,11 +17,11 @@ export function rangeOf(
   return range;
 }
 
-export function stretchOf(
+export function pageBounds(
   range: Span,
   limit: number,
-  after?: Position,
-): Stretch {
+  after?: LogPosition,
+): PageBounds {
   return {
     from: range.start,
     before: after && after.at < range.end ? after : { at: range.end, seq: 0 },
@@ -29,7 +29,9 @@ export function stretchOf(
   };
 }
 
-export function positionOf(cursor: string | undefined): Position | undefined {
+export function positionOf(
+  cursor: string | undefined,
+): LogPosition | undefined {
   if (!cursor) return undefined;
   const match = /^(\d{1,15})-(\d{1,15})$/.exec(cursor);
   if (!match) throw badCursor();
@@ -37,7 +39,7 @@ export function positionOf(cursor: string | undefined): Position | undefined {
 }
 
 /** Takes one row more than the page holds: it shows whether another page follows. */
-export function cutPage<Row extends Position>(
+export function cutPage<Row extends LogPosition>(
   rows: Row[],
   limit: number,
 ): { rows: Row[]; next: string | null } {

@@ -1,4 +1,5 @@
-import { plateKey } from './credentials';
+import type { Movement } from '../movement';
+import { credentialMethodOf, matchKey, plateKey } from './credentials';
 
 /** Letters that Unicode does not split into a base and an accent. */
 const PLAIN: Record<string, string> = {
@@ -23,27 +24,41 @@ export function foldWords(text: string): string {
     .trim();
 }
 
-/** A search text as the start of a holder's words and as the start of a plate. An empty one finds nothing. */
+/** What a search text may be. An empty term finds nothing. */
 export interface SearchTerms {
+  /** A holder's name from the start of any word. */
   words: string;
+  /** Any part of a plate. */
   plate: string;
+  /** The match keys of a whole tag or number. */
+  keys: string[];
 }
 
-export function searchTerms(text: string): SearchTerms {
-  return { words: foldWords(text), plate: plateKey(text) };
+const SENSITIVE_METHODS = ['rfid', 'remote', 'keyswitch', 'phone'] as const;
+
+/** Only someone who may read tags and numbers may search for them, or a search would confirm a guess. */
+export function searchTerms(text: string, readsSensitive = false): SearchTerms {
+  const plate = plateKey(text);
+  return {
+    words: foldWords(text),
+    plate,
+    keys:
+      readsSensitive && plate
+        ? SENSITIVE_METHODS.map(method => matchKey(method, text))
+        : [],
+  };
 }
 
 export function isFoundBy(
   terms: SearchTerms,
-  holderName: string | null,
-  plate: string | null,
+  { holderName, plate, method, reading }: Movement,
 ): boolean {
-  return (
-    (terms.words !== '' &&
-      holderName !== null &&
+  const kind = method && credentialMethodOf(method);
+  return Boolean(
+    (terms.words &&
+      holderName &&
       ` ${foldWords(holderName)}`.includes(` ${terms.words}`)) ||
-    (terms.plate !== '' &&
-      plate !== null &&
-      plateKey(plate).startsWith(terms.plate))
+    (terms.plate && plate && plateKey(plate).includes(terms.plate)) ||
+    (kind && reading && terms.keys.includes(matchKey(kind, reading))),
   );
 }

@@ -148,6 +148,7 @@ export function isOutage(error: unknown): boolean {
   );
 }
 
+/** The tables that hold data. Triggers derive `plateEndings`, so a back-up must not bring it. */
 export async function tableNames({
   kind,
   execute,
@@ -157,5 +158,8 @@ export async function tableNames({
       ? "select name from sqlite_schema where type = 'table' and name not like 'sqlite%'"
       : 'select tablename as name from pg_tables where schemaname = current_schema()',
   );
-  return (rows as { name: string }[]).map(row => row.name).sort();
+  return (rows as { name: string }[])
+    .map(row => row.name)
+    .filter(name => name !== 'plateEndings')
+    .sort();
 }

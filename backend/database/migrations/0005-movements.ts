@@ -1,4 +1,5 @@
 import { type Kysely, sql } from 'kysely';
+import { createPlateEndings } from './0005-plateEndings';
 import { key, required, spellingsOf } from './columns';
 
 const ROWS_PER_STEP = 100_000;
@@ -142,4 +143,5 @@ export async function up(
       report(`Upgrading the history: index ${n + 1} of ${INDEXES.length}`);
     await sql.raw(`create ${index}`).execute(db);
   }
+  await createPlateEndings(db);
 }

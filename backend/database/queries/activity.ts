@@ -6,31 +6,24 @@ import {
   listOf,
   NEWEST_FIRST,
   newestOfStreams,
+  type PageBounds,
   rowsOf,
-  type Stretch,
 } from './streams';
 
-export async function findActivity(
+export function findActivity(
   db: Database,
   { kinds, barrierId }: { kinds: ActivityKind[]; barrierId?: string },
-  stretch: Stretch,
+  bounds: PageBounds,
 ): Promise<ActivityRow[]> {
-  const index = barrierId
-    ? {
-        index: 'activityByBarrier',
-        where: sql`entry."barrierId" = ${barrierId}`,
-      }
-    : { index: 'activityByKind' };
-  const found = await newestOfStreams(
+  const index = barrierId ? 'activityByBarrier' : 'activityByKind';
+  const page = newestOfStreams(
     db,
-    { table: 'activity', column: 'kind', streams: listOf(db, kinds), ...index },
-    stretch,
+    { table: 'activity', index, column: 'kind', values: listOf(db, kinds) },
+    barrierId ? sql`entry."barrierId" = ${barrierId}` : sql`true`,
+    bounds,
   );
   return rowsOf(
     db,
-    sql`select * from activity as entry where seq in (${listOf(
-      db,
-      found.map(row => row.seq),
-    )}) ${NEWEST_FIRST}`,
+    sql`select * from activity as entry where seq in (select seq from (${page}) as page) ${NEWEST_FIRST}`,
   );
 }

@@ -1,247 +1,158 @@
 import { sql } from 'kysely';
 import type { Database } from '..';
 import type { SearchTerms } from '../../../domain/access/search';
-import { MINUTE } from '../../../domain/time';
+import type { MovementOutcome } from '../../../domain/movement';
 import {
-  ALWAYS,
   type Fragment,
   isAmong,
   listOf,
+  type LogPosition,
   NEWEST_FIRST,
-  newestFirst,
   newestOfStreams,
-  type Position,
+  type PageBounds,
   rowsOf,
   startsWith,
-  type Stretch,
-  through,
+  type Streams,
+  usingIndex,
   within,
 } from './streams';
 
 export interface MovementSearch {
   /** Null for every category. */
   categories: number[] | null;
-  terms: SearchTerms | null;
-  permissionId: string | null;
+  outcome?: MovementOutcome;
+  permissionId?: string;
+  companyKey?: string;
+  terms?: SearchTerms;
 }
 
-interface TextSearch {
-  categories: number[] | null;
-  terms: SearchTerms;
-  /** Up to this many movements, a text is read whole from its index. */
-  few: number;
+/** A filter by who was there: a test of one row, and the index entries that hold all such rows. */
+interface WhoFilter {
+  test: Fragment;
+  sources: Streams[];
 }
+
+/** Up to this many holders or plates are read from their own index straight away. */
+const FEW_STREAMS = 200;
+/** With more, this many of the newest rows are tried first for each row wanted. They mostly fill the page. */
+const SAMPLE_PER_ROW = 20;
 
 const BY_TIME = { table: 'movements', index: 'movementsByTime' } as const;
-const BY_CATEGORY = {
-  table: 'movements',
-  index: 'movementsByCategory',
-  column: 'category',
-} as const;
-const BY_HOLDER = {
-  table: 'movements',
-  index: 'movementsByHolder',
-  column: 'holder',
-} as const;
-const BY_PLATE = {
-  table: 'movements',
-  index: 'movementsByCredential',
-} as const;
 
-/** How many streams are merged without first trying the newest rows. */
-const FEW_STREAMS = 500;
-/** How many rows that first try looks at, for each row wanted. */
-const GLANCE = 40;
-/** Testing a row for a text costs about as much as reading this many entries of the text's own index. */
-const TEST_COST = 5;
-
-function inCategories(db: Database, categories: number[] | null): Fragment {
-  return categories ? isAmong(db, sql`entry.category`, categories) : ALWAYS;
+function streams(index: string, column: string, values: Fragment): Streams {
+  return { table: 'movements', index, column, values };
 }
 
-function hasPlate({ plate }: SearchTerms): Fragment {
-  return plate
-    ? sql`(entry.plate is not null and ${startsWith(sql`entry."credentialKey"`, `plate:${plate}`)})`
-    : sql`false`;
+function ofHolders(column: string, value: string): WhoFilter {
+  const holders = sql`select id as value from holders where ${sql.ref(column)} = ${value}`;
+  return {
+    test: sql`(select ${sql.ref(column)} from holders where id = entry.holder) = ${value}`,
+    sources: [streams('movementsByHolder', 'holder', holders)],
+  };
 }
 
-function hasName({ words }: SearchTerms): Fragment {
-  return words
-    ? sql`(select words like ${`% ${words}%`} from holders where holders.id = entry.holder)`
-    : sql`false`;
-}
-
-function hasText(terms: SearchTerms | null): Fragment {
-  return terms ? sql`(${hasPlate(terms)} or ${hasName(terms)})` : ALWAYS;
-}
-
-function holdersNamed({ words }: SearchTerms): Fragment {
-  return sql`select holder as value from "holderPhrases" where ${startsWith(sql`phrase`, words)}`;
-}
-
-function byTime(
-  db: Database,
-  where: Fragment,
-  stretch: Stretch,
-): Promise<Position[]> {
-  return rowsOf(
-    db,
-    sql`select entry.at, entry.seq from ${through(db, BY_TIME)}
-    where ${within(stretch)} and ${where} ${NEWEST_FIRST} limit ${stretch.limit}`,
-  );
-}
-
-async function isFew(
-  db: Database,
-  rows: Fragment,
-  most: number,
-): Promise<boolean> {
-  return (await rowsOf(db, sql`${rows} limit 1 offset ${most}`)).length === 0;
-}
-
-/**
- * A text with `m` of the `n` movements costs `m` when read whole from its index, and `limit * n / m` tests when
- * met by walking back in time. This is the `m` at which the two are equal, and so bounds either.
- */
-async function breakEven(db: Database, limit: number): Promise<number> {
-  const [size] = await rowsOf<{ rows: number }>(
-    db,
-    sql`select (select max(seq) from movements) - (select min(seq) from movements) as rows`,
-  );
-  return Math.ceil(Math.sqrt(TEST_COST * limit * (size?.rows ?? 0)));
-}
-
-/** The page, if the newest rows alone fill it or are all there is. */
-async function glance(
-  db: Database,
-  { categories, terms }: MovementSearch,
-  stretch: Stretch,
-): Promise<Position[] | null> {
-  const [edge] = await rowsOf<Position>(
-    db,
-    sql`select entry.at from ${through(db, BY_TIME)}
-    where ${within(stretch)} ${NEWEST_FIRST} limit 1 offset ${stretch.limit * GLANCE}`,
-  );
-  const found = await byTime(
-    db,
-    sql`${inCategories(db, categories)} and ${hasText(terms)}`,
-    { ...stretch, from: edge?.at ?? stretch.from },
-  );
-  return !edge || found.length === stretch.limit ? found : null;
-}
-
-/** Tests the categories' rows, newest first, in growing spans of time: a category without a match is not read to its end. */
-async function walk(
-  db: Database,
-  categories: number[] | null,
-  where: Fragment,
-  stretch: Stretch,
-): Promise<Position[]> {
-  if (!categories) return byTime(db, where, stretch);
-  const source = { ...BY_CATEGORY, streams: listOf(db, categories) };
-  const [newest] = await newestOfStreams(db, source, { ...stretch, limit: 1 });
-  const found: Position[] = [];
-  let before = newest ? { at: newest.at, seq: newest.seq + 1 } : null;
-  for (
-    let span = 30 * MINUTE;
-    before && found.length < stretch.limit;
-    span *= 4
-  ) {
-    const from = Math.max(stretch.from, before.at - span);
-    found.push(
-      ...(await newestOfStreams(
-        db,
-        { ...source, where },
-        { from, before, limit: stretch.limit - found.length },
-      )),
-    );
-    before = from > stretch.from ? { at: from, seq: 0 } : null;
+/** A name finds its person's rows under every spelling, and none of whoever held the permission before. */
+function ofText(db: Database, { words, plate, keys }: SearchTerms): WhoFilter {
+  const key = sql`entry."credentialKey"`;
+  const position = sql.raw(db.kind === 'sqlite' ? 'instr' : 'strpos');
+  const tests: Fragment[] = [sql`false`];
+  const sources: Streams[] = [];
+  if (words) {
+    tests.push(sql`(select 1 from holders as own cross join holders as named
+      where own.id = entry.holder and named.person = own.person and named.words like ${`% ${words}%`} limit 1) = 1`);
+    const holders = sql`select own.id as value from "holderPhrases" cross join holders as named cross join holders as own
+      where ${startsWith(sql`phrase`, words)} and named.id = holder and own.person = named.person`;
+    sources.push(streams('movementsByHolder', 'holder', holders));
   }
-  return found;
+  if (plate) {
+    tests.push(
+      sql`(${startsWith(key, 'plate:')} and ${position}(substr(${key}, 7), ${plate}) > 0)`,
+    );
+    const plates = sql`select key as value from "plateEndings" where ${startsWith(sql`ending`, plate)}`;
+    sources.push(streams('movementsByCredential', 'credentialKey', plates));
+  }
+  if (keys.length > 0) {
+    tests.push(sql`${key} in (${sql.join(keys)})`);
+    sources.push(
+      streams('movementsByCredential', 'credentialKey', listOf(db, keys)),
+    );
+  }
+  return { test: sql`(${sql.join(tests, sql` or `)})`, sources };
 }
 
-async function byPlate(
-  db: Database,
-  search: TextSearch,
-  stretch: Stretch,
-): Promise<Position[]> {
-  const { categories, terms, few } = search;
-  if (!terms.plate) return [];
-  const rows = sql`select entry.at, entry.seq, entry.category from ${through(db, BY_PLATE)} where ${hasPlate(terms)}`;
-  if (!(await isFew(db, rows, few)))
-    return walk(db, categories, hasPlate(terms), stretch);
-  // The limit keeps PostgreSQL from reading by time in the hope of meeting the plate early.
-  return rowsOf(
-    db,
-    sql`select entry.at, entry.seq from (${rows} limit ${2 * few}) as entry
-    where ${within(stretch)} and ${inCategories(db, categories)} ${NEWEST_FIRST} limit ${stretch.limit}`,
+function allOf(tests: (Fragment | false | null | undefined)[]): Fragment {
+  return sql.join([sql`true`, ...tests.filter(Boolean)], sql` and `);
+}
+
+async function areFew(db: Database, sources: Streams[]): Promise<boolean> {
+  const values = sources.map(
+    ({ values }) => sql`select 1 from (${values}) as stream`,
   );
+  const beyond = sql`${sql.join(values, sql` union all `)} limit 1 offset ${FEW_STREAMS}`;
+  return (await rowsOf(db, beyond)).length === 0;
 }
 
-async function byName(
+/** Selects the newest rows of the categories and the outcome, whoever was there. */
+function newestOfKind(
   db: Database,
-  search: TextSearch,
-  stretch: Stretch,
-): Promise<Position[]> {
-  const { categories, terms, few } = search;
-  if (!terms.words) return [];
-  const holders = holdersNamed(terms);
-  const rows = sql`select 1 from (${holders}) as stream cross join ${through(db, BY_HOLDER)} where entry.holder = stream.value`;
-  const merges =
-    (!categories && (await isFew(db, holders, FEW_STREAMS))) ||
-    (await isFew(db, rows, few));
-  if (!merges) return walk(db, categories, hasName(terms), stretch);
-  const streams = sql`select distinct value from (${holders}) as named`;
-  return newestOfStreams(
-    db,
-    { ...BY_HOLDER, streams, where: inCategories(db, categories) },
-    stretch,
-  );
+  { categories, outcome }: MovementSearch,
+  bounds: PageBounds,
+): Fragment {
+  if (!categories && !outcome)
+    return sql`select entry.at, entry.seq from ${usingIndex(db, BY_TIME)}
+      where ${within(bounds)} ${NEWEST_FIRST} limit ${bounds.limit}`;
+  const values = categories
+    ? listOf(db, categories)
+    : sql`select id as value from "movementCategories"`;
+  const index = outcome ? 'movementsByOutcome' : 'movementsByCategory';
+  const where = allOf([outcome && sql`entry.outcome = ${outcome}`]);
+  return newestOfStreams(db, streams(index, 'category', values), where, bounds);
 }
 
-/** Finds a page's rows, by the index that reads the fewest for this mix of filters. */
-export async function findMovements(
+/** Chooses the indexes once, and returns what finds a page's rows within any bounds, newest first. */
+export async function prepareSearch(
   db: Database,
   search: MovementSearch,
-  stretch: Stretch,
-): Promise<Position[]> {
-  const { categories, terms, permissionId } = search;
-  if (categories?.length === 0) return [];
-  if (permissionId) {
-    const streams = sql`select id as value from holders where "permissionId" = ${permissionId}`;
-    return newestOfStreams(
-      db,
-      {
-        ...BY_HOLDER,
-        streams,
-        where: sql`${inCategories(db, categories)} and ${hasText(terms)}`,
-      },
-      stretch,
-    );
-  }
-  if (!terms) {
-    if (!categories) return byTime(db, ALWAYS, stretch);
-    const glanced =
-      categories.length > FEW_STREAMS
-        ? await glance(db, search, stretch)
-        : null;
-    return (
-      glanced ??
-      newestOfStreams(
-        db,
-        { ...BY_CATEGORY, streams: listOf(db, categories) },
-        stretch,
-      )
-    );
-  }
-  const glanced = await glance(db, search, stretch);
-  if (glanced) return glanced;
-  const text = { categories, terms, few: await breakEven(db, stretch.limit) };
-  const found = await Promise.all([
-    byPlate(db, text, stretch),
-    byName(db, text, stretch),
+): Promise<(bounds: PageBounds) => Promise<LogPosition[]>> {
+  const { categories, outcome, permissionId, companyKey, terms } = search;
+  const filters = [
+    ...(permissionId ? [ofHolders('permissionId', permissionId)] : []),
+    ...(terms ? [ofText(db, terms)] : []),
+    ...(companyKey ? [ofHolders('companyKey', companyKey)] : []),
+  ];
+  const [narrowest, ...others] = filters;
+  if (categories?.length === 0 || narrowest?.sources.length === 0)
+    return async () => [];
+  if (!narrowest) return bounds => rowsOf(db, newestOfKind(db, search, bounds));
+
+  const where = allOf([
+    categories && isAmong(db, sql`entry.category`, categories),
+    outcome && sql`entry.outcome = ${outcome}`,
+    ...others.map(({ test }) => test),
   ]);
-  return [...new Map(found.flat().map(row => [row.seq, row])).values()]
-    .sort(newestFirst)
-    .slice(0, stretch.limit);
+  const few = await areFew(db, narrowest.sources);
+  return async bounds => {
+    const { limit } = bounds;
+    if (!few) {
+      const sample = newestOfKind(db, search, {
+        ...bounds,
+        limit: limit * SAMPLE_PER_ROW,
+      });
+      const found = await rowsOf<LogPosition>(
+        db,
+        sql`select sample.at, sample.seq from (${sample}) as sample
+        where (select 1 from movements as entry where entry.seq = sample.seq and ${allOf(filters.map(({ test }) => test))}) = 1
+        order by sample.at desc, sample.seq desc limit ${limit}`,
+      );
+      if (found.length === limit) return found;
+    }
+    const parts = narrowest.sources.map(
+      source =>
+        sql`select * from (${newestOfStreams(db, source, where, bounds)}) as part`,
+    );
+    return rowsOf(
+      db,
+      sql`select * from (${sql.join(parts, sql` union `)}) as entry ${NEWEST_FIRST} limit ${limit}`,
+    );
+  };
 }

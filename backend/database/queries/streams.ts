@@ -2,40 +2,41 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '..';
 
 /** Where a row stands in a log. Rows of the same millisecond keep the order in which they were written. */
-export interface Position {
+export interface LogPosition {
   at: number;
   seq: number;
 }
 
 /** The newest `limit` rows that are at or after `from`, and before `before`. */
-export interface Stretch {
+export interface PageBounds {
   from: number;
-  before: Position;
+  before: LogPosition;
   limit: number;
 }
 
 export type Fragment = RawBuilder<unknown>;
 
-/** A log table, as `entry`, read through one of its indexes. */
-export interface Source {
+interface LogIndex {
   table: 'movements' | 'activity';
   index: string;
 }
 
-export const ALWAYS: Fragment = sql`true`;
-export const NEWEST_FIRST: Fragment = sql`order by entry.at desc, entry.seq desc`;
-
-export function newestFirst(a: Position, b: Position): number {
-  return b.at - a.at || b.seq - a.seq;
+/** A stream is the rows with one value in an index's leading column, which the index keeps in order of time. */
+export interface Streams extends LogIndex {
+  column: string;
+  /** A subquery whose column is `value`. */
+  values: Fragment;
 }
 
-/** SQLite plans without statistics, so it is told which index to take. */
-export function through(db: Database, { table, index }: Source): Fragment {
+export const NEWEST_FIRST: Fragment = sql`order by entry.at desc, entry.seq desc`;
+
+/** The table as `entry`. SQLite plans without statistics, so it is told which index to take. */
+export function usingIndex(db: Database, { table, index }: LogIndex): Fragment {
   const hint = db.kind === 'sqlite' ? sql`indexed by ${sql.id(index)}` : sql``;
   return sql`${sql.table(table)} as entry ${hint}`;
 }
 
-export function within({ from, before }: Stretch): Fragment {
+export function within({ from, before }: PageBounds): Fragment {
   return sql`entry.at >= ${from} and (entry.at, entry.seq) < (${before.at}, ${before.seq})`;
 }
 
@@ -49,7 +50,7 @@ export function listOf(
   return sql`select unnest(${values}::${sql.raw(typeof values[0] === 'string' ? 'text' : 'bigint')}[]) as value`;
 }
 
-/** Whether an expression is one of the values. As a test of each row: it never chooses the index. */
+/** Whether an expression is one of the values. The `+` keeps the database from choosing an index by it. */
 export function isAmong(
   db: Database,
   value: Fragment,
@@ -71,33 +72,26 @@ export async function rowsOf<Row>(
   return (await statement.execute(db.longRead)).rows as Row[];
 }
 
-/**
- * Merges streams, each a value of the index's `column` and ordered by time. It costs a seek for each
- * stream, however many rows they hold.
- */
+/** Selects the newest rows of all the streams. It costs a seek for each stream, however many rows they hold. */
 export function newestOfStreams(
   db: Database,
-  source: Source & { column: string; streams: Fragment; where?: Fragment },
-  stretch: Stretch,
-): Promise<Position[]> {
-  const column = sql.ref(`entry.${source.column}`);
-  const rows = sql`select entry.at, entry.seq from ${through(db, source)} where ${within(stretch)} and ${source.where ?? ALWAYS}`;
-  if (db.kind === 'sqlite') {
-    // SQLite leaves each stream at its first row that is too old for the page.
-    return rowsOf(
-      db,
-      sql`${rows} and ${column} in (${source.streams}) ${NEWEST_FIRST} limit ${stretch.limit}`,
-    );
-  }
-  const newest = (count: number): Fragment =>
-    sql`${rows} and ${column} = stream.value ${NEWEST_FIRST} limit ${count}`;
-  return rowsOf(
-    db,
-    sql`select entry.at, entry.seq from (
-      select stream.value from (${source.streams}) as stream cross join lateral (${newest(1)}) as entry
-      ${NEWEST_FIRST} limit ${stretch.limit}
-    ) as stream cross join lateral (${newest(stretch.limit)}) as entry ${NEWEST_FIRST} limit ${stretch.limit}`,
-  );
+  streams: Streams,
+  where: Fragment,
+  bounds: PageBounds,
+): Fragment {
+  const column = sql.ref(`entry.${streams.column}`);
+  const page = sql`${NEWEST_FIRST} limit ${bounds.limit}`;
+  const rows = sql`select entry.at, entry.seq from ${usingIndex(db, streams)}
+    where ${within(bounds)} and ${column} is not null and ${where}`;
+  // SQLite leaves each stream at its first row that is too old for the page.
+  if (db.kind === 'sqlite')
+    return sql`${rows} and ${column} in (${streams.values}) ${page}`;
+  // PostgreSQL would read them whole, so only the streams with the newest first rows are read on.
+  const ofStream = sql`${rows} and ${column} = stream.value`;
+  return sql`select entry.at, entry.seq from (
+      select stream.value from (select distinct value from (${streams.values}) as given) as stream
+      cross join lateral (${ofStream} ${NEWEST_FIRST} limit 1) as entry ${page}
+    ) as stream cross join lateral (${ofStream} ${page}) as entry ${page}`;
 }
 
 /** Row numbers are counted in memory, so that a back-up needs no sequences. */

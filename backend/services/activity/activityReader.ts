@@ -9,7 +9,7 @@ import { toIso } from '../../../domain/time';
 import type { Database } from '../../database';
 import { findActivity } from '../../database/queries/activity';
 import type { ActivityRow } from '../../database/tables/history';
-import { cutPage, positionOf, rangeOf, stretchOf } from '../paging';
+import { cutPage, positionOf, rangeOf, pageBounds } from '../paging';
 
 const NO_DETAIL = {
   status: null,
@@ -43,14 +43,14 @@ export async function listActivity(
   const kinds = activityKindsFor(role).filter(
     kind => !query.kind || kind === query.kind,
   );
-  const stretch = stretchOf(
+  const bounds = pageBounds(
     rangeOf(query, zone),
     query.limit + 1,
     positionOf(query.cursor),
   );
   const found =
     kinds.length > 0
-      ? await findActivity(db, { kinds, barrierId: query.barrierId }, stretch)
+      ? await findActivity(db, { kinds, barrierId: query.barrierId }, bounds)
       : [];
   const { rows, next } = cutPage(found, query.limit);
   return { items: rows.map(describe), next };

@@ -23,7 +23,7 @@ interface Deps {
 export interface Movements
   extends
     Pick<MovementLog, 'ofCommand'>,
-    Pick<MovementReader, 'list' | 'get' | 'bySeq'> {
+    Pick<MovementReader, 'list' | 'choices' | 'get' | 'bySeq'> {
   export: MovementExport['create'];
   /** To be committed after movements or permissions were deleted or made anonymous. */
   forgetUnusedHolders(from?: number, to?: number): Change[];
@@ -49,6 +49,7 @@ export async function createMovements(
     movements: {
       ofCommand: log.ofCommand.bind(log),
       list: reader.list.bind(reader),
+      choices: reader.choices.bind(reader),
       get: reader.get.bind(reader),
       bySeq: reader.bySeq.bind(reader),
       export: exporter.create.bind(exporter),

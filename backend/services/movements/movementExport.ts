@@ -7,8 +7,12 @@ import {
 } from '../../../domain/movement';
 import { siteDateOf, type Span } from '../../../domain/siteTime';
 import { DAY, HOUR, MAX_RANGE_DAYS } from '../../../domain/time';
+import {
+  exportFileName,
+  filterPhrases,
+} from '../../../domain/words/movementFilter';
 import type { Principal } from '../../principal';
-import type { Position } from '../../database/queries/streams';
+import type { LogPosition } from '../../database/queries/streams';
 import { type CsvRow, csvStream } from '../../export/csv';
 import {
   CSV_HEAD,
@@ -53,11 +57,20 @@ export class MovementExport {
     query: MovementExportQuery,
   ): Promise<MovementFile> {
     const { timezone } = this.deps.settings.current();
-    const range = await this.allowedRange(query, timezone);
+    const range = await this.allowedRange(principal, query, timezone);
+    const wording = {
+      lang: query.lang,
+      zone: timezone,
+      places: [
+        query.groupId && this.deps.layout.group(query.groupId)?.name,
+        query.barrierId && this.reader.barrierName(query.barrierId),
+      ],
+    };
+    const filter = filterPhrases(query, wording);
     const body =
       query.format === 'csv'
         ? csvStream(this.csvRows(principal, query, range), query.lang)
-        : await this.pdf(principal, query, range);
+        : await this.pdf(principal, query, range, filter);
     await this.context.db.commit(
       this.deps.activity.record({
         kind: 'export',
@@ -65,20 +78,22 @@ export class MovementExport {
         by: principal,
         subject: 'movements',
         note:
-          query.from || query.to
-            ? `${query.from ?? ''} – ${query.to ?? ''}`.trim()
-            : null,
+          filterPhrases(query, { ...wording, anonymous: true }).join(' · ') ||
+          null,
       }),
     );
-    // A line about retention inside a CSV would break its table.
     return {
-      name: `movements-kept-since-${siteDateOf(this.reader.keptSince(), timezone)}`,
+      name: exportFileName(
+        filter,
+        siteDateOf(this.reader.keptSince(), timezone),
+      ),
       body,
     };
   }
 
   /** An open-ended range is as long as the movements in it. */
   private async allowedRange(
+    principal: Principal,
     query: MovementExportQuery,
     zone: string,
   ): Promise<Span> {
@@ -87,8 +102,14 @@ export class MovementExport {
       (query.to ? range.end : this.context.clock.now()) - LONGEST_RANGE;
     const tooLong = query.from
       ? range.start < earliest
-      : (await this.reader.find(query, { start: 0, end: earliest }, 1)).length >
-        0;
+      : (
+          await this.reader.find(
+            principal.role,
+            query,
+            { start: 0, end: earliest },
+            1,
+          )
+        ).length > 0;
     if (tooLong)
       throw invalid(
         'from',
@@ -100,7 +121,7 @@ export class MovementExport {
 
   private async load(
     principal: Principal,
-    positions: Position[],
+    positions: LogPosition[],
   ): Promise<Movement[]> {
     const movements = await this.reader.bySeq(positions.map(({ seq }) => seq));
     return movements.map(each => movementFor(principal.role, each));
@@ -113,9 +134,10 @@ export class MovementExport {
   ): AsyncGenerator<CsvRow[]> {
     const { timezone } = this.deps.settings.current();
     yield [CSV_HEAD];
-    let after: Position | undefined;
+    let after: LogPosition | undefined;
     do {
       const positions = await this.reader.find(
+        principal.role,
         query,
         range,
         FOUND_AT_ONCE,
@@ -136,8 +158,10 @@ export class MovementExport {
     principal: Principal,
     query: MovementExportQuery,
     range: Span,
+    filter: string[],
   ): Promise<Buffer> {
     const positions = await this.reader.find(
+      principal.role,
       query,
       range,
       MAX_PDF_MOVEMENTS + 1,
@@ -149,16 +173,11 @@ export class MovementExport {
         'pdf_too_long',
       );
     }
-    const { layout, settings } = this.deps;
-    const places = [
-      query.groupId && layout.group(query.groupId)?.name,
-      query.barrierId && layout.barrier(query.barrierId)?.name,
-    ];
     return renderPdf(
       movementReport(await this.load(principal, positions), {
-        settings: settings.current(),
-        query,
-        places: places.filter(name => typeof name === 'string'),
+        settings: this.deps.settings.current(),
+        lang: query.lang,
+        filter,
         keptSince: this.reader.keptSince(),
         by: principal.name,
         at: this.context.clock.now(),

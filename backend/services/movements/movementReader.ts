@@ -1,7 +1,10 @@
 import type { Check } from '../../../domain/access/checks';
-import { searchTerms } from '../../../domain/access/search';
+import { callerNumber } from '../../../domain/access/callerNumber';
+import { matchKey } from '../../../domain/access/credentials';
+import { type SearchTerms, searchTerms } from '../../../domain/access/search';
 import {
   type Movement,
+  type MovementChoices,
   type MovementDetail,
   type MovementFilter,
   movementFor,
@@ -11,18 +14,24 @@ import {
 import { can, type Role } from '../../../domain/roles';
 import type { Span } from '../../../domain/siteTime';
 import { DAY, toIso } from '../../../domain/time';
+import { overlapOf, timesOfDayIn } from '../../../domain/timeRange';
 import {
-  findMovements,
+  barriersWithMovements,
+  companiesOfHolders,
+  spanOfMovements,
+} from '../../database/queries/movementChoices';
+import {
+  prepareSearch,
   type MovementSearch,
 } from '../../database/queries/movementSearch';
 import { movementById, movementsBySeq } from '../../database/queries/movements';
-import type { Position } from '../../database/queries/streams';
+import type { LogPosition } from '../../database/queries/streams';
 import type { Context } from '../../context';
 import { found, invalid } from '../../refusal';
 import type { CredentialFinder } from '../access/credentialFinder';
 import type { MovementCategories } from './categories';
 import { describeMovement } from './movementLog';
-import { cutPage, positionOf, rangeOf, stretchOf } from '../paging';
+import { cutPage, positionOf, rangeOf, pageBounds } from '../paging';
 import type { Layout } from '../setup/layout';
 import type { SiteSettings } from '../accounts/settings';
 
@@ -49,7 +58,13 @@ export class MovementReader {
   async list(role: Role, query: MovementQuery): Promise<MovementPage> {
     const range = rangeOf(query, this.deps.settings.current().timezone);
     const { rows, next } = cutPage(
-      await this.find(query, range, query.limit + 1, positionOf(query.cursor)),
+      await this.find(
+        role,
+        query,
+        range,
+        query.limit + 1,
+        positionOf(query.cursor),
+      ),
       query.limit,
     );
     const movements = await this.bySeq(rows.map(row => row.seq));
@@ -72,17 +87,60 @@ export class MovementReader {
     });
   }
 
-  find(
+  async choices(): Promise<MovementChoices> {
+    const { db } = this.context;
+    const deleted = (await barriersWithMovements(db)).filter(
+      ({ id }) => !this.deps.layout.barrier(id),
+    );
+    return {
+      deletedBarriers: [
+        ...new Map(deleted.map(each => [each.id, each])).values(),
+      ],
+      companies: await companiesOfHolders(db),
+    };
+  }
+
+  /** Its present name, or the last that its movements bear. */
+  barrierName(id: string): string | undefined {
+    const last = this.categories.matching({ barrierIds: new Set([id]) }).at(-1);
+    return (
+      this.deps.layout.barrier(id)?.name ??
+      (last ? this.categories.get(last).barrierName : undefined)
+    );
+  }
+
+  /** Newest first. */
+  async find(
+    role: Role,
     filter: MovementFilter,
     range: Span,
     limit: number,
-    after?: Position,
-  ): Promise<Position[]> {
-    return findMovements(
-      this.context.db,
-      this.searchOf(filter),
-      stretchOf(range, limit, after),
-    );
+    after?: LogPosition,
+  ): Promise<LogPosition[]> {
+    const { db } = this.context;
+    const search = await prepareSearch(db, this.searchOf(role, filter));
+    if (!filter.fromTime && !filter.toTime)
+      return search(pageBounds(range, limit, after));
+
+    // Day by day, so that the rows of the other hours are never read.
+    const rest = {
+      start: range.start,
+      end: after ? Math.min(range.end, after.at + 1) : range.end,
+    };
+    const stored = overlapOf(rest, await spanOfMovements(db));
+    const found: LogPosition[] = [];
+    if (stored.start >= stored.end) return found;
+    for (const hours of timesOfDayIn(
+      stored,
+      filter,
+      this.deps.settings.current().timezone,
+    )) {
+      found.push(
+        ...(await search(pageBounds(hours, limit - found.length, after))),
+      );
+      if (found.length === limit) break;
+    }
+    return found;
   }
 
   /** Newest first, with nothing hidden. */
@@ -94,18 +152,28 @@ export class MovementReader {
     );
   }
 
-  private searchOf(filter: MovementFilter): MovementSearch {
-    const { method, result, reasonCode, q } = filter;
+  private searchOf(role: Role, filter: MovementFilter): MovementSearch {
+    const { method, result, reasonCode, outcome, permissionId, q } = filter;
+    const barrierIds = this.barriersOf(filter);
     return {
-      categories: this.categories.matching({
-        barrierIds: this.barriersOf(filter),
-        method,
-        result,
-        reasonCode,
-      }),
-      terms: q ? searchTerms(q) : null,
-      permissionId: filter.permissionId ?? null,
+      categories:
+        barrierIds || method || result || reasonCode
+          ? this.categories.matching({ barrierIds, method, result, reasonCode })
+          : null,
+      outcome,
+      permissionId,
+      companyKey: filter.company?.toLowerCase(),
+      terms: q ? this.termsOf(role, q) : undefined,
     };
+  }
+
+  private termsOf(role: Role, text: string): SearchTerms {
+    const terms = searchTerms(text, can(role, 'readSensitive'));
+    if (terms.keys.length > 0) {
+      const number = callerNumber(text, this.deps.settings.current().country);
+      terms.keys.push(matchKey('phone', number));
+    }
+    return terms;
   }
 
   private barriersOf({

@@ -6,7 +6,7 @@ import type {
   MovementPage,
 } from '../../../../domain/movement';
 import { covers } from '../../../../domain/siteTime';
-import { spanOf } from '../../../../domain/timeRange';
+import { spanOf, timesOfDayIn } from '../../../../domain/timeRange';
 
 const EXACT_FILTERS = [
   'barrierId',
@@ -14,6 +14,7 @@ const EXACT_FILTERS = [
   'method',
   'result',
   'reasonCode',
+  'outcome',
 ] as const;
 
 /** Whether the backend would list a movement that has just arrived. */
@@ -26,14 +27,20 @@ export function matcherOf(
   const members = filter.groupId
     ? new Set(groups.find(({ id }) => id === filter.groupId)?.barrierIds)
     : null;
-  const terms = filter.q ? searchTerms(filter.q) : null;
+  // A role that may not search for tags and numbers is not sent them either.
+  const terms = filter.q ? searchTerms(filter.q, true) : null;
+  const company = filter.company?.toLowerCase();
+  const isInHours = (at: number): boolean =>
+    !timesOfDayIn({ start: at, end: at + 1 }, filter, zone).next().done;
   return movement =>
     EXACT_FILTERS.every(
       field => !filter[field] || filter[field] === movement[field],
     ) &&
     (!members || members.has(movement.barrierId)) &&
     covers(span, Date.parse(movement.at)) &&
-    (!terms || isFoundBy(terms, movement.holderName, movement.plate));
+    isInHours(Date.parse(movement.at)) &&
+    (!company || company === movement.company?.toLowerCase()) &&
+    (!terms || isFoundBy(terms, movement));
 }
 
 /**
