@@ -50,6 +50,9 @@ const TIMED_ACTIONS: readonly CommandAction[] = [
   'output_on',
 ];
 
+/** The `reason` of a pulse that is `done`, but whose relay nobody saw switch: it was only sent. */
+export const UNVERIFIED = 'unverified';
+
 export const commandInput = z
   .object({
     action: commandAction,
@@ -59,6 +62,8 @@ export const commandInput = z
     outputName: hubName.nullish(),
     durationSeconds: z.number().int().min(1).max(86_400).nullish(),
     direction: direction.nullish(),
+    /** The denied movement that an Open answers. The grant takes over its plate, class and holder. */
+    movementId: id.nullish(),
     note: note.nullish(),
     drill: z.boolean().nullish(),
     confirmName: line(200).nullish(),
@@ -82,6 +87,9 @@ export const commandInput = z
     }
     if (input.durationSeconds && !TIMED_ACTIONS.includes(action)) {
       refuse('durationSeconds', 'This command takes no duration');
+    }
+    if (input.movementId && (action !== 'open' || !input.barrierId)) {
+      refuse('movementId', 'Only an Open of one barrier takes a movement');
     }
     if (action === 'emergency_passage' && !input.barrierId) {
       refuse('barrierId', 'A passage is for one barrier');
@@ -128,7 +136,10 @@ export function outcomeOf(
     const first = results.find(result => result.status === status);
     if (first) return { status, reason: first.reason };
   }
-  return { status: 'done', reason: null };
+  return {
+    status: 'done',
+    reason: results.find(result => result.reason)?.reason ?? null,
+  };
 }
 
 /** With neither a barrier nor a group, the target is the whole site. */

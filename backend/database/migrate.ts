@@ -12,6 +12,7 @@ import * as history from './migrations/0003-history';
 import * as alerts from './migrations/0004-alerts';
 import * as movements from './migrations/0005-movements';
 import * as idempotency from './migrations/0006-idempotency';
+import * as commandDenials from './migrations/0008-command-denials';
 
 type Report = (progress: string) => void;
 
@@ -27,6 +28,7 @@ export const MIGRATIONS: Migrations = {
   '0004-alerts': alerts,
   '0005-movements': movements,
   '0006-idempotency': idempotency,
+  '0008-command-denials': commandDenials,
 };
 
 export async function appliedMigrations(

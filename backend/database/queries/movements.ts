@@ -13,6 +13,8 @@ export type MovementWithHolder = Omit<
   company: string | null;
 };
 
+export type WholeMovement = MovementWithHolder & MovementRow;
+
 const COLUMNS: Fragment =
   sql.raw(`entry.seq, entry.id, entry.at, entry.category, entry.plate, entry.reading,
   entry."vehicleClass", entry.direction, entry.delay, entry.flagged, entry.undelivered, entry."userId",
@@ -33,9 +35,9 @@ export function movementsBySeq(
 export async function movementById(
   db: Database,
   id: string,
-): Promise<(MovementWithHolder & { checks: string }) | undefined> {
-  const { rows } = await sql<MovementWithHolder & { checks: string }>`
-    select ${COLUMNS}, entry.checks from ${JOINED} where entry.id = ${id}`.execute(
+): Promise<WholeMovement | undefined> {
+  const { rows } = await sql<WholeMovement>`
+    select ${COLUMNS}, entry.checks, entry.holder, entry."credentialKey" from ${JOINED} where entry.id = ${id}`.execute(
     db.read,
   );
   return rows[0];

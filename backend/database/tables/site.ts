@@ -18,6 +18,8 @@ export interface CommandRow {
   outputName: string | null;
   durationSeconds: number | null;
   direction: Direction | null;
+  /** The denied movement that an Open answers. */
+  movementId?: string | null;
   note: string | null;
   userId: string | null;
   userName: string;

@@ -20,6 +20,7 @@ import {
   movementById,
   type MovementWithHolder,
   updateMovement,
+  type WholeMovement,
 } from '../../database/queries/movements';
 import type { CategoryRow } from '../../database/tables/history';
 import type { Context } from '../../context';
@@ -56,6 +57,18 @@ export interface NewMovement {
   note?: string | null;
 }
 
+/** Who was denied, for the grant of an operator who then lets them through. */
+export type Denial = Pick<
+  NewMovement,
+  | 'denialId'
+  | 'direction'
+  | 'holder'
+  | 'credentialKey'
+  | 'plate'
+  | 'reading'
+  | 'vehicleClass'
+>;
+
 export interface CommandMovement {
   commandId: string;
   barrier: Barrier;
@@ -65,6 +78,7 @@ export interface CommandMovement {
   note?: string | null;
   at: number;
   refusedAs?: LockRefusal;
+  denial?: Denial;
 }
 
 export interface MovementChange {
@@ -72,8 +86,6 @@ export interface MovementChange {
   change: 'recorded' | 'outcome' | 'undelivered';
   movement: Movement;
 }
-
-type StoredMovement = MovementWithHolder & { checks: string };
 
 /**
  * The id of a command's movement at one barrier, by which its outcome finds it. It begins as the command's
@@ -188,7 +200,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     command: CommandMovement,
     receivedAt = this.context.clock.now(),
   ): Change[] {
-    const { commandId, barrier, action, at, note, refusedAs } = command;
+    const { commandId, barrier, action, at, note, refusedAs, denial } = command;
     const checks: Check[] = [{ check: 'operator', passed: true, action }];
     if (action !== 'emergency_passage') {
       // The hub's answer says how the locks stood, since one may have come or gone before it arrived.
@@ -206,11 +218,12 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
       checks.push(emergencyCheck(locks), lockCheck(locks));
     }
     return this.record({
+      ...denial,
       id: commandMovementId(commandId, barrier.id),
       barrier,
       at,
       receivedAt,
-      direction: command.direction ?? 'none',
+      direction: command.direction ?? denial?.direction ?? 'none',
       method: 'cloud',
       result: refusedAs ? 'denied' : 'granted',
       reasonCode:
@@ -222,13 +235,32 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     });
   }
 
+  /** Undefined unless this is a denial at that barrier. */
+  async denialAt(id: string, barrierId: string): Promise<Denial | undefined> {
+    const row = await this.find(id, barrierId, 'denied');
+    if (!row) return undefined;
+    const { holder, permissionId, holderName, company } = row;
+    return {
+      denialId: id,
+      direction: row.direction,
+      holder:
+        holder !== null && permissionId && holderName
+          ? { id: holder, permissionId, name: holderName, company }
+          : null,
+      credentialKey: row.credentialKey,
+      plate: row.plate,
+      reading: row.reading,
+      vehicleClass: row.vehicleClass,
+    };
+  }
+
   /** Turns a grant that this barrier's hub did not carry out into a denial. Any other row stays as it is. */
   async undeliver(
     id: string,
     barrierId: string,
     reasonCode: ReasonCode,
   ): Promise<Change[]> {
-    const row = await this.grantAt(id, barrierId);
+    const row = await this.find(id, barrierId, 'granted');
     return row &&
       this.categories.get(row.category).reasonCode === 'valid_permission'
       ? this.takeBack(row, reasonCode)
@@ -242,8 +274,8 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     outcome: MovementOutcome,
   ): Promise<Change[]> {
     const row =
-      (await this.grantAt(id, barrierId)) ??
-      (await this.grantAt(commandMovementId(id, barrierId), barrierId));
+      (await this.find(id, barrierId, 'granted')) ??
+      (await this.find(commandMovementId(id, barrierId), barrierId, 'granted'));
     if (!row || row.outcome) return [];
     if (outcome === 'did_not_open')
       return this.takeBack({ ...row, outcome }, 'device_fault');
@@ -257,18 +289,19 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     ];
   }
 
-  private async grantAt(
+  private async find(
     id: string,
     barrierId: string,
-  ): Promise<StoredMovement | undefined> {
+    result: MovementResult,
+  ): Promise<WholeMovement | undefined> {
     const row = await movementById(this.context.db, id);
     const category = row && this.categories.get(row.category);
-    return category?.barrierId === barrierId && category.result === 'granted'
+    return category?.barrierId === barrierId && category.result === result
       ? row
       : undefined;
   }
 
-  private takeBack(row: StoredMovement, reasonCode: ReasonCode): Change[] {
+  private takeBack(row: WholeMovement, reasonCode: ReasonCode): Change[] {
     const was = this.categories.get(row.category);
     const { category, changes } = this.categories.findOrAdd({
       ...was,
