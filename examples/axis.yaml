@@ -20,8 +20,8 @@ readers:
     direction: in
     method: anpr
     # "lost" comes long after the vehicle has gone, and a heartbeat has no state.
-    when: { carState: [new, update] }
-    unless: { carMoveDirection: out }
+    # The direction is unknown at first, so the camera must have seen the vehicle come in.
+    when: { carState: [new, update], carMoveDirection: in }
     fields:
       value: plateUTF8
       confidence: plateConfidence

@@ -23,4 +23,5 @@ readers:
     # Frigate calls vans and lorries "car" too, so that word is left without a class.
     classes: { bus: bus, motorcycle: motorcycle }
     classReads: [bus]
+    # Plates and classes count only for a vehicle in this zone.
     zone: lane

@@ -21,6 +21,8 @@ channels:
         on: 'ON'
         off: 'OFF'
         state: { topic: stat/bollard/POWER1 }
+        # On a selfProtecting channel, this lets the board end the hold if the hub dies.
+        pulse: { topic: cmnd/bollard/TimedPower1, payload: '{ms}', cancel: '' }
     outputs:
       bell:
         device: board

@@ -28,6 +28,8 @@ readers:
         [data.results.*.score, data.results.*.plate.props.plate.0.score]
       vehicleClass: data.results.*.vehicle.type
       time: data.timestamp
+    # Stream stamps its results in UTC.
+    timezone: UTC
     minConfidence: 0.8
     classes:
       car: [Sedan, SUV, Pickup Truck]

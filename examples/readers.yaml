@@ -58,7 +58,7 @@ readers:
     channel: main-gate
     method: qr
 
-  # GET or form POST /phone?secret=...&from=...&to=...; an SMS adds text.
+  # GET /phone?secret=...&from=...&to=..., or a POST as a form or JSON; an SMS adds text.
   gate-number:
     source: phone
     channel: main-gate

@@ -35,6 +35,7 @@ export async function runHub(
   let hub: Hub | undefined;
   const presenter: Presenter = {
     now: () => hub?.now() ?? null,
+    timezone: () => null,
     present: async (channel, read) =>
       (await hub?.present(channel, read)) ?? false,
   };
@@ -48,6 +49,7 @@ export async function runHub(
     await site.readers.hook?.start();
     await site.start();
     hub = new Hub({ identity, wirings: site.wirings, clock, store, dial, log });
+    site.renewHolds();
     return { hub, hookPort: site.readers.hook?.port, stop };
   } catch (error) {
     await stop();

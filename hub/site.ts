@@ -5,6 +5,7 @@ import { pointsOf } from './config/rules';
 import type { ChannelSettings, HubFile, Point } from './config/schema';
 import { createDevice } from './drivers';
 import type { Device } from './drivers/device';
+import { canTimeHold, TimedHold } from './drivers/timedHold';
 import type { Log } from './log';
 import { Readers } from './readers';
 import type { Presenter } from './readers/intake';
@@ -32,11 +33,12 @@ function mapValues<From, To>(
   );
 }
 
-/** The devices and readers of a hub file. By itself it only reads: nothing here switches a relay. */
+/** The devices and readers of a hub file. Until `renewHolds` it only reads. */
 export class Site {
   readonly wirings = new Map<string, Wiring>();
   readonly readers: Readers;
   private readonly devices = new Map<string, Device>();
+  private readonly holds: TimedHold[] = [];
 
   constructor(
     file: HubFile,
@@ -58,13 +60,16 @@ export class Site {
     for (const [name, channel] of Object.entries(file.channels)) {
       const wiring = channel.simulated
         ? this.simulate(name, channel)
-        : this.wire(name, channel);
+        : this.withTimedHold(this.wire(name, channel));
       const readers = this.readers.troubles
         .filter(each => each.channel === name)
         .map(({ trouble }) => trouble);
       this.wirings.set(name, {
         ...wiring,
         troubles: [...wiring.troubles, ...readers],
+        readerProblems: this.readers.problems
+          .filter(each => each.channel === name)
+          .map(({ problem }) => problem),
       });
     }
   }
@@ -88,7 +93,13 @@ export class Site {
     }
   }
 
+  /** Call it only once the control logic runs. */
+  renewHolds(): void {
+    for (const hold of this.holds) hold.start();
+  }
+
   stop(): void {
+    for (const hold of this.holds) hold.stop();
     this.readers.hook?.stop();
     for (const part of [...this.readers.lines, ...this.devices.values()])
       part.stop();
@@ -140,6 +151,17 @@ export class Site {
         defect ? [trouble, defect] : [trouble],
       ),
     };
+  }
+
+  /** Letting go is safe only where the gate operator itself will not close on anyone. */
+  private withTimedHold(wiring: Wiring): Wiring {
+    const { relays, inputs, selfProtecting } = wiring;
+    const name = relays.hold || relays.close || relays.step ? 'hold' : 'open';
+    const relay = relays[name];
+    if (!selfProtecting || !canTimeHold(relay)) return wiring;
+    const hold = new TimedHold(relay, inputs.fire, this.clock);
+    this.holds.push(hold);
+    return { ...wiring, relays: { ...relays, [name]: hold.relay } };
   }
 
   private device({ device }: Point): Device {

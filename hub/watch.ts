@@ -23,6 +23,7 @@ export async function watchSite(
 ): Promise<{ stop(): void }> {
   const presenter: Presenter = {
     now: () => clock.now(),
+    timezone: () => null,
     async present(channel, { method, direction, value, vehicleClass }) {
       const shown =
         value && isSecret(method)

@@ -1,4 +1,5 @@
 import type { BarrierType } from '../domain/barrier';
+import type { ReaderProblem } from '../domain/channelHealth';
 import type { Direction, MovementMethod, Position } from '../domain/vocabulary';
 import type { Signal } from './signal';
 
@@ -38,6 +39,8 @@ export interface Relay {
   set?: (on: boolean) => Promise<void>;
   /** Present where the device times the pulse itself. */
   pulse?: (ms: number) => Promise<void>;
+  /** Like `set`, but also ends a pulse that the device is timing. Absent where it cannot. */
+  endTimer?: (on: boolean) => Promise<void>;
 }
 
 /** One barrier as the control logic sees it, whichever drivers stand behind the points. */
@@ -58,6 +61,8 @@ export interface Wiring {
   sensorEveryMs: number;
   /** Anything that makes the barrier faulty, such as a device that stopped answering. */
   troubles: readonly Signal<string>[];
+  /** One for each of its readers. The barrier itself still works, so they are no fault. */
+  readerProblems?: readonly Signal<ReaderProblem>[];
 }
 
 /** Doors and turnstiles are only released: people move them. */

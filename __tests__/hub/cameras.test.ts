@@ -1,5 +1,6 @@
+import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { example, siteFrom, soon } from './support/site';
+import { example, SECRET, siteFrom, soon } from './support/site';
 
 const PICTURE = new Blob([new Uint8Array(3_000_000)], { type: 'image/jpeg' });
 const ago = (ms: number) => new Date(Date.now() - ms).toISOString();
@@ -24,6 +25,7 @@ describe('Hikvision', () => {
     `<?xml version="1.0" encoding="UTF-8"?>
      <EventNotificationAlert version="2.0" xmlns="http://www.hikvision.com/ver20/XMLSchema">
        <dateTime>${time}</dateTime><eventType>${type}</eventType><UUID>${id}</UUID>
+       <channelName>Yard & Dock</channelName>
        <isDataRetransmission>${again}</isDataRetransmission>
        <ANPR><licensePlate>${plate}</licensePlate><confidenceLevel>96</confidenceLevel><direction>forward</direction>
          <vehicleType>van</vehicleType><vehicleInfo><vehicleType>1</vehicleType></vehicleInfo></ANPR>
@@ -34,6 +36,9 @@ describe('Hikvision', () => {
     await site.permit({ plate: 'B-XY-123' }, { vehicleClass: 'van' });
     await site.post('/hikvision', alert({ plate: 'unknown', id: 'a' }));
     await site.post('/hikvision', alert({ plate: 'noPlate', id: 'b' }));
+    await site.post('/hikvision', alert({ plate: '--', id: 'c' }));
+    const cutShort = alert({ plate: 'KX9' }).replace(/<direction>[^]*/, '');
+    expect(await site.post('/hikvision', cutShort)).toBe(400);
     await site.post('/hikvision', alert({ plate: 'HH1', type: 'heartBeat' }));
     const xml: [Blob, string] = [
       new Blob([alert()], { type: 'text/xml' }),
@@ -69,14 +74,20 @@ describe('Hikvision', () => {
   });
 });
 
-test('Axis: a corrected plate follows a denial but not a grant, and "lost" is no read', async () => {
+test('Axis: only a vehicle that comes in is read, a corrected plate follows a denial but not a grant, and "lost" is no read', async () => {
   const site = await siteFrom(example('axis.yaml'));
   await site.permit({ plate: 'TÖL-SL-123' });
-  const send = (carState: string, plateUTF8: string, carID = '17') => {
+  const send = (
+    carState: string,
+    plateUTF8: string,
+    carID = '17',
+    carMoveDirection = 'in',
+  ) => {
     const event = {
       carState,
       plateUTF8,
       carID,
+      carMoveDirection,
       plateConfidence: '0.73',
       capture_timestamp: String(Date.now()),
     };
@@ -88,7 +99,9 @@ test('Axis: a corrected plate follows a denial but not a grant, and "lost" is no
       }),
     );
   };
-  await send('new', 'TOLSL12');
+  await send('new', 'TÖLSL123', '15', 'unknown');
+  await send('update', 'TÖLSL123', '15', 'out');
+  await send('update', 'TOLSL12');
   await send('update', 'TÖLSL123');
   await send('update', 'TÖLSL128');
   await send('lost', 'MAB1', '16');
@@ -96,7 +109,8 @@ test('Axis: a corrected plate follows a denial but not a grant, and "lost" is no
   await site.post(
     '/axis',
     JSON.stringify({
-      carState: 'new',
+      carState: 'update',
+      carMoveDirection: 'in',
       plateUTF8: 'KX9',
       carID: '18',
       plateConfidence: '0.9',
@@ -159,4 +173,104 @@ test('Plate Recognizer: both forms of its post, both shapes of its plate, and a 
     'anpr unknown_credential',
     'vehicle_ai valid_permission',
   ]);
+});
+
+/** What a camera's clock in this zone shows. */
+const wallClock = (timeZone: string) =>
+  `${new Date().toLocaleString('sv-SE', { timeZone })}.900`;
+
+describe('Dahua', () => {
+  const md5 = (...parts: string[]) =>
+    createHash('md5').update(parts.join(':')).digest('hex');
+
+  /** It asks first with an empty digest, and sends the whole body again with its answer to the challenge. */
+  async function push(url: string, name: string, json: object, key = SECRET) {
+    const path = `/NotificationInfo/${name}`;
+    const send = (authorization: string) =>
+      fetch(url + path, {
+        method: 'POST',
+        headers: { authorization, 'content-type': 'application/json' },
+        body: JSON.stringify(json),
+      });
+    const challenge = await send('Digest username="cam", realm="", nonce=""');
+    const [, realm, nonce] = /^Digest realm="(.*?)".* nonce="(.*?)"$/.exec(
+      challenge.headers.get('www-authenticate')!,
+    )!;
+    const response = md5(
+      md5('cam', realm!, key),
+      `${nonce}:00000001:0a4f:auth`,
+      md5('POST', path),
+    );
+    const signed = `Digest username="cam", realm="${realm}", nc=00000001, cnonce="0a4f", qop="auth", nonce="${nonce}", uri="${path}", response="${response}"`;
+    return { answer: await send(signed), again: () => send(signed) };
+  }
+
+  const tollgate = (PlateNumber: string, more = {}) => ({
+    Picture: {
+      NormalPic: { Content: 'A'.repeat(6_000_000), PicName: 'a.jpg' },
+      Plate: { IsExist: true, PlateNumber, Confidence: 0 },
+      Vehicle: { VehicleType: 'SaloonCar' },
+      SnapInfo: {
+        AccurateTime: wallClock('Asia/Tokyo'),
+        DeviceID: 'cam-1',
+        Direction: 'Obverse',
+        ...more,
+      },
+    },
+  });
+
+  test('it signs in by digest, and each push with its pictures gets the receipt that stops it resending', async () => {
+    const file = example('dahua.yaml');
+    file.readers['entry-camera'].timezone = 'Asia/Tokyo';
+    const site = await siteFrom(file);
+    await site.permit({ plate: 'ΙΚΧ-4821' });
+    const receipt = async (name: string, json: object) =>
+      (await push(site.hookUrl, name, json)).answer.json();
+    expect([
+      await receipt('DeviceInfo', { DeviceID: 'cam-1' }),
+      await receipt('KeepAlive', { Active: true, DeviceID: 'cam-1' }),
+      await receipt('TollgateInfo', tollgate('Unlicensed')),
+      await receipt('TollgateInfo', tollgate('KX9', { Direction: 'Reverse' })),
+      await receipt('TollgateInfo', tollgate('IKX4821')),
+    ]).toEqual(Array(5).fill({ Result: true, DeviceID: 'cam-1' }));
+    await soon(site.rows).toEqual(['anpr valid_permission']);
+    expect(site.logs.join()).not.toContain('Skipped');
+  });
+
+  test('a wrong password is refused, and a digest serves only once', async () => {
+    const { hookUrl } = await siteFrom(example('dahua.yaml'));
+    const wrong = await push(hookUrl, 'TollgateInfo', {}, 'not-the-secret');
+    const right = await push(hookUrl, 'TollgateInfo', {});
+    expect(
+      [wrong.answer, right.answer, await right.again()].map(one => one.status),
+    ).toEqual([401, 200, 401]);
+  });
+});
+
+test('Milesight: both sets of field names, with or without a confidence', async () => {
+  const file = example('milesight.yaml');
+  file.readers['entry-camera'].timezone = 'Europe/Berlin';
+  const site = await siteFrom(file);
+  await site.permit({ plate: 'B-XY-123' });
+  const post = (fields: object) =>
+    site.post(
+      '/milesight',
+      JSON.stringify({
+        time: wallClock('Europe/Berlin'),
+        direction: 'Approach',
+        vehicle_type: '-',
+        ...fields,
+      }),
+    );
+  await site.post('/milesight', '{"device_name":"Entry"}');
+  await post({ license_plate: 'No Plates', plate_confidence: '-' });
+  await post({ license_plate: 'HH1', plate_confidence: '0.41' });
+  await post({ plate: 'HH2', confidence: '-', direction: 'Away' });
+  await post({ plate: 'BXY123', confidence: '-' });
+  await post({ license_plate: 'KX9', plate_confidence: '0.93' });
+  await soon(site.rows).toEqual([
+    'anpr valid_permission',
+    'anpr unknown_credential',
+  ]);
+  expect(site.logs.join()).not.toContain('Skipped');
 });

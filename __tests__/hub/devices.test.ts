@@ -2,9 +2,13 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { systemClock } from '../../cli/systemClock';
+import { ANSWER_MS } from '../../hub/drivers/device';
 import { ModbusDevice } from '../../hub/drivers/modbus';
 import { modbusDevice } from '../../hub/drivers/modbusSettings';
+import { ShellyDevice } from '../../hub/drivers/shelly';
+import { shellyDevice } from '../../hub/drivers/shellySettings';
 import { noLog } from '../../hub/log';
+import { FakeClock } from '../support/fakeClock';
 import { shellyStandIn } from './support/shellyStandIn';
 import { example, siteFrom, soon } from './support/site';
 
@@ -13,6 +17,7 @@ async function yardGate(password?: string) {
   const { devices, channels } = example('shelly.yaml');
   const device = {
     ...devices['gate-shelly'],
+    driver: 'Shelly',
     host: '127.0.0.1',
     port: shelly.port,
     ...(password && { password }),
@@ -49,10 +54,72 @@ describe('Shelly', () => {
     expect(shelly.sets.filter(({ on }: any) => on)).toHaveLength(1);
   });
 
+  test('a pulse refused with 429 is given after a new sign-in, and tried only once more', async () => {
+    const { shelly, site } = await yardGate();
+    shelly.rotations = 1;
+    expect(await site.command('gate', 'open')).toBe('done');
+    expect(shelly.sets).toEqual([{ id: 0, on: true, toggle_after: 0.5 }]);
+
+    const other = await yardGate();
+    other.shelly.rotations = 3;
+    expect(await other.site.command('gate', 'open')).toBe('device_fault');
+    expect([other.shelly.sets, other.shelly.rotations]).toEqual([[], 1]);
+  });
+
+  test('a wrong password is tried too seldom to trip the lockout of ten in ten minutes', async () => {
+    const shelly = await shellyStandIn('right');
+    const clock = new FakeClock();
+    const pauses: number[] = [];
+    // Each pause between attempts is noted and skipped; an answer's time limit never runs out.
+    const after = (ms: number, run: () => void) => {
+      if (ms === ANSWER_MS) return () => {};
+      if (pauses.push(ms) < 12) setImmediate(run);
+      return () => {};
+    };
+    const settings = shellyDevice.parse({
+      driver: 'shelly',
+      host: '127.0.0.1',
+      port: String(shelly.port),
+      password: 'wrong',
+    });
+    const device = new ShellyDevice(settings, {
+      name: 'gate',
+      clock: Object.assign(clock, { after }),
+      log: noLog,
+    });
+    onTestFinished(() => device.stop());
+    device.start();
+    await soon(() => pauses).toHaveLength(12);
+    expect(shelly.failedSignIns).toBe(12);
+    const untilTenth = pauses.slice(0, 9).reduce((sum, ms) => sum + ms);
+    expect(untilTenth).toBeGreaterThan(600_000);
+  });
+
+  test('on a selfProtecting gate it times the hold, until a fire latches it', async () => {
+    const shelly = await shellyStandIn();
+    const point = (address: object) => ({ device: 'shelly', ...address });
+    const site = await siteFrom({
+      devices: {
+        shelly: { driver: 'shelly', host: '127.0.0.1', port: shelly.port },
+      },
+      channels: {
+        gate: {
+          selfProtecting: true,
+          relays: { hold: point({ switch: 0 }) },
+          inputs: { fire: point({ input: 1 }) },
+        },
+      },
+    });
+    expect(await site.command('gate', 'open')).toBe('done');
+    expect(shelly.sets.at(-1)).toEqual({ id: 0, on: true, toggle_after: 30 });
+    shelly.change('input:1', { state: true });
+    await soon(() => shelly.sets.at(-1)).toEqual({ id: 0, on: true });
+  });
+
   test('a wrong password is a fault, and the log says so', async () => {
     const { site, gate } = await yardGate('not-the-password');
     await soon(gate).toMatchObject({
-      fault: 'Device gate-shelly does not answer',
+      fault: 'Device gate-shelly refuses the hub',
     });
     expect(site.logs.join()).toContain('the password is missing or wrong');
   });

@@ -1,4 +1,9 @@
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { get as httpsGet } from 'node:https';
+import { join } from 'node:path';
+import { createCa, issueCertificate } from '../../backend/tls/privateCa';
+import { scratchFolder } from './support/folder';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { SECRET, siteFrom, soon } from './support/site';
@@ -73,6 +78,26 @@ test('the hook takes its secret in three forms, and nothing without it', async (
   await get('value=BB02', `Bearer ${SECRET}`);
   await get('value=BB03', `Basic ${btoa(`camera:${SECRET}`)}`);
   await soon(site.rows).toHaveLength(3);
+});
+
+test('the hook serves HTTPS with the certificate that the file names, and its key must fit', async () => {
+  const ca = await createCa(['127.0.0.1'], Date.now());
+  const { cert, key } = await issueCertificate(ca, ['127.0.0.1'], Date.now());
+  const folder = scratchFolder();
+  const [certFile, keyFile, otherKey] = [cert, key, ca.key].map((pem, at) => {
+    writeFileSync(join(folder, `${at}.pem`), pem);
+    return join(folder, `${at}.pem`);
+  });
+  const file = lane({ tags: http('rfid') });
+  await expect(
+    siteFrom({ ...file, hook: { certFile, keyFile: otherKey } }),
+  ).rejects.toThrow(/hook.keyFile: .* is not the certificate's key/);
+
+  const site = await siteFrom({ ...file, hook: { certFile, keyFile } });
+  const url = `${site.hookUrl.replace('http', 'https')}/rfid?value=AA01&secret=${SECRET}`;
+  const [answer] = await once(httpsGet(url, { ca: ca.cert }), 'response');
+  expect(answer.resume().statusCode).toBe(200);
+  await soon(site.rows).toEqual(['rfid unknown_credential']);
 });
 
 test('a message that is cut short, oversized or of the wrong type is logged and skipped', async () => {

@@ -8,7 +8,7 @@ import {
   parseDocument,
   type Document,
 } from 'yaml';
-import { resolveCaFiles } from './caFiles';
+import { resolveCaFiles, resolveHookFiles } from './certificateFiles';
 import { check, type Path } from './problem';
 import { problemsOf } from './rules';
 import { hubFile, type HubFile } from './schema';
@@ -74,7 +74,11 @@ export function parseHubFile(saved: string, path: string): HubFile {
   if (file) {
     const folder = dirname(path);
     file.dataDir &&= resolve(folder, file.dataDir);
-    problems.push(...problemsOf(file), ...resolveCaFiles(file, folder));
+    problems.push(
+      ...problemsOf(file),
+      ...resolveCaFiles(file, folder),
+      ...resolveHookFiles(file, folder),
+    );
   }
   if (file && problems.length === 0) return file;
   return fail(

@@ -193,7 +193,16 @@ function readerProblems(
   const unmapped =
     'classReads' in reader &&
     reader.classReads.find(each => !reader.classes[each]);
-  const byHook = reader.source === 'http' || reader.source === 'phone';
+  const byHook = ['http', 'dahua', 'phone'].includes(reader.source);
+  const hearsOtherCameras =
+    reader.source === 'dahua' &&
+    Object.keys(reader.when).length === 0 &&
+    Object.values(file.readers).some(
+      other =>
+        other !== reader &&
+        other.source === 'dahua' &&
+        other.path === reader.path,
+    );
   return found(
     ['readers', name],
     [
@@ -211,6 +220,11 @@ function readerProblems(
         byHook && !file.hook,
         ['source'],
         'This reader needs the "hook" section',
+      ],
+      [
+        hearsOtherCameras,
+        ['path'],
+        'Another Dahua camera has this path: give each its own, or its Picture.SnapInfo.DeviceID under "when"',
       ],
       [
         'format' in reader && reader.format === 'text' && reader.reverseBytes,

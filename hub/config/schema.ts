@@ -4,7 +4,7 @@ import { hubName } from '../../domain/fields';
 import { deviceSettings } from '../drivers';
 import { hookSettings, readerSettings } from '../readers/settings';
 import { INPUT_NAMES, RELAY_NAMES, SENSOR_NAMES } from '../wiring';
-import { decimal, flag, section, text, whole } from './values';
+import { anyCase, decimal, flag, section, text, whole } from './values';
 
 /** The rest of a point belongs to its device's driver, which `rules.ts` asks. */
 const point = z
@@ -36,7 +36,7 @@ function named<Name extends string, Item extends z.ZodType>(
 }
 
 const channel = z.strictObject({
-  type: barrierType.default('barrier'),
+  type: anyCase(barrierType).default('barrier'),
   simulated: flag.default(false),
   travelSeconds: decimal(0.1, 600).optional(),
   pulseMs: whole(100, 30_000).default(500),

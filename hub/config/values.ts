@@ -51,6 +51,31 @@ export const texts = z.preprocess(
   z.array(text).min(1),
 );
 
+function lowerCased(value: unknown): unknown {
+  return typeof value === 'string' ? value.toLowerCase() : value;
+}
+
+/** One of a few fixed words, in whatever letter case the installer typed it. */
+export function anyCase<Word extends string>(
+  words: z.ZodType<Word>,
+): z.ZodType<Word> {
+  return z.preprocess(lowerCased, words);
+}
+
+/** The same for the word, such as `driver`, that says which settings follow. */
+export function anyCaseOf<Settings>(
+  key: string,
+  settings: z.ZodType<Settings>,
+): z.ZodType<Settings> {
+  return z.preprocess(
+    value =>
+      typeof value === 'object' && value !== null && key in value
+        ? { ...value, [key]: lowerCased(value[key as keyof object]) }
+        : value,
+    settings,
+  );
+}
+
 /** A heading with nothing under it is an empty section. */
 export function section<Schema extends z.ZodType>(
   schema: Schema,

@@ -6,8 +6,11 @@ import type { Log } from '../log';
 import type { Signal } from '../signal';
 import type { Relay } from '../wiring';
 
-const ANSWER_MS = 1500;
+export const ANSWER_MS = 1500;
 export const RECONNECT_MS = 1000;
+
+/** The device answers, but will not let the hub in. Asking again at once would only lock the hub out. */
+export class Refused extends Error {}
 
 export interface DeviceContext {
   name: string;

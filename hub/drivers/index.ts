@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { anyCaseOf } from '../config/values';
 import type { Device, DeviceContext, PointSchemas } from './device';
 import { ModbusDevice } from './modbus';
 import { modbusDevice, modbusPoints } from './modbusSettings';
@@ -7,10 +8,13 @@ import { mqttDevice, mqttPoints } from './mqttSettings';
 import { ShellyDevice } from './shelly';
 import { shellyDevice, shellyPoints } from './shellySettings';
 
-export const deviceSettings = z.discriminatedUnion(
+export const deviceSettings = anyCaseOf(
   'driver',
-  [modbusDevice, shellyDevice, mqttDevice],
-  'Use modbus, shelly or mqtt',
+  z.discriminatedUnion(
+    'driver',
+    [modbusDevice, shellyDevice, mqttDevice],
+    'Use modbus, shelly or mqtt',
+  ),
 );
 export type DeviceSettings = z.infer<typeof deviceSettings>;
 

@@ -19,6 +19,7 @@ const READERS = {
   register: 'readHoldingRegisters',
   inputRegister: 'readInputRegisters',
 } as const;
+const SHORTEST_FLASH_MS = 100;
 const LONGEST_BLOCK = 100;
 
 interface Block {
@@ -104,12 +105,22 @@ export class ModbusDevice implements Device {
         ]),
       );
     };
+    // The module ignores plain writes while it flashes, but a new flash replaces the countdown.
+    const endTimer = async (on: boolean): Promise<void> => {
+      if (cell.value) {
+        await flash(SHORTEST_FLASH_MS);
+        await new Promise<void>(resolve =>
+          this.context.clock.after(SHORTEST_FLASH_MS * 1.5, resolve),
+        );
+      }
+      await set(on);
+    };
     const state = derived(cell, Boolean);
     return {
       trouble: this.trouble,
       state,
       set,
-      pulse: this.settings.pulse === 'waveshare' ? flash : undefined,
+      ...(this.settings.pulse === 'waveshare' && { pulse: flash, endTimer }),
     };
   }
 

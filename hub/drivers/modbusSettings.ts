@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { exactlyOne, flag, host, port, scaling, whole } from '../config/values';
+import {
+  anyCase,
+  exactlyOne,
+  flag,
+  host,
+  port,
+  scaling,
+  whole,
+} from '../config/values';
 
 const word = whole(0, 0xffff);
 
@@ -9,9 +17,9 @@ export const modbusDevice = z.strictObject({
   port: port.default(502),
   unit: whole(0, 255).default(1),
   /** `rtu` is RTU frames over TCP, as serial gateways and some modules speak by default. */
-  framing: z.enum(['tcp', 'rtu']).default('tcp'),
+  framing: anyCase(z.enum(['tcp', 'rtu'])).default('tcp'),
   pollMs: whole(10, 5000).default(50),
-  pulse: z.enum(['hub', 'waveshare']).default('hub'),
+  pulse: anyCase(z.enum(['hub', 'waveshare'])).default('hub'),
 });
 export type ModbusSettings = z.infer<typeof modbusDevice>;
 

@@ -1,5 +1,6 @@
 import type { MqttClient } from 'mqtt';
 import type { z } from 'zod';
+import type { Cancel } from '../../domain/clock';
 import type { Position } from '../../domain/vocabulary';
 import { scaled } from '../config/values';
 import { textAt } from '../fieldPath';
@@ -8,12 +9,22 @@ import { Signal } from '../signal';
 import type { Relay } from '../wiring';
 import { inTime, silence, type Device, type DeviceContext } from './device';
 import { dialBroker, type BrokerLine } from './mqttDial';
+import { refreshRequests } from './mqttRefresh';
 import { mqttPoints, type MqttSettings } from './mqttSettings';
 
 const LARGEST_PAYLOAD = 64 * 1024;
+/** Tasmota says that it is online before it listens, so a first request can be lost. */
+const REFRESH = { times: 5, everyMs: 2000 };
 const POSITIONS = ['open', 'closed', 'opening', 'closing'] as const;
 
-type Handler = (payload: string, retained: boolean) => void;
+interface Handler {
+  take(payload: string, retained: boolean): void;
+  skipped(cause: string, retained: boolean): void;
+}
+
+function wordIn(payload: string, path: string | undefined): string | undefined {
+  return path ? textAt(JSON.parse(payload), path) : payload;
+}
 
 function isOneOf(word: string, words: readonly string[]): boolean {
   return words.some(each => each.toLowerCase() === word.toLowerCase());
@@ -23,7 +34,9 @@ function isOneOf(word: string, words: readonly string[]): boolean {
 export class MqttDevice implements Device {
   readonly trouble: Signal<string>;
   private readonly handlers = new Map<string, Handler[]>();
-  private readonly values: { set(value: null): void }[] = [];
+  private readonly values: { value: unknown; set(value: null): void }[] = [];
+  private readonly reportedRelays: string[] = [];
+  private cancelRefresh: Cancel | undefined;
   private line: BrokerLine | undefined;
   private subscribed = false;
   private present: boolean;
@@ -38,7 +51,9 @@ export class MqttDevice implements Device {
     this.present = !presence;
     if (presence) {
       this.on(presence.topic, payload => {
-        this.present = isOneOf(payload, [presence.online]);
+        // An empty payload only clears the retained message.
+        const word = payload && wordIn(payload, presence.path);
+        this.present = isOneOf(word ?? '', [presence.online]);
         if (this.present) this.found();
         else this.lost('it has left the broker');
       });
@@ -56,6 +71,14 @@ export class MqttDevice implements Device {
     if (pulse)
       relay.pulse = ms =>
         this.publish(pulse.topic, pulse.payload.replaceAll('{ms}', String(ms)));
+    const cancel = pulse?.cancel;
+    if (pulse && cancel !== undefined && off !== undefined) {
+      relay.endTimer = async made => {
+        await this.publish(pulse.topic, cancel);
+        await this.publish(topic, made ? on : off);
+      };
+    }
+    if (state) this.reportedRelays.push(topic);
     return relay;
   }
 
@@ -77,13 +100,23 @@ export class MqttDevice implements Device {
     return this.follow<Position>(
       words,
       false,
-      word => POSITIONS.find(each => isOneOf(word, words[each])) ?? null,
+      word =>
+        POSITIONS.find(each => isOneOf(word, words[each])) ??
+        (isOneOf(word, words.stopped) ? 'unknown' : null),
     );
   }
 
   /** For readers: a retained message is from the past, and is never a read. */
-  onLive(topic: string, handle: (payload: string) => void): void {
-    this.on(topic, (payload, retained) => retained || handle(payload));
+  onLive(
+    topic: string,
+    take: (payload: string) => void,
+    skipped: (cause: string) => void,
+  ): void {
+    this.on(
+      topic,
+      (payload, retained) => retained || take(payload),
+      (cause, retained) => retained || skipped(cause),
+    );
   }
 
   start(): void {
@@ -121,6 +154,7 @@ export class MqttDevice implements Device {
   stop(): void {
     const { line } = this;
     this.line = undefined;
+    this.cancelRefresh?.();
     line?.client.end(true);
   }
 
@@ -166,7 +200,7 @@ export class MqttDevice implements Device {
     });
   }
 
-  /** A word with no meaning here, such as "stopped", makes the value unknown: the last one no longer holds. */
+  /** A word with no meaning here makes the value unknown: the last one no longer holds. */
   private follow<Value>(
     { topic, path }: { topic: string; path?: string },
     liveOnly: boolean,
@@ -175,7 +209,7 @@ export class MqttDevice implements Device {
     const signal = new Signal<Value>();
     this.values.push(signal);
     this.on(topic, (payload, retained) => {
-      const word = path ? textAt(JSON.parse(payload), path) : payload;
+      const word = wordIn(payload, path);
       if (word === undefined || (retained && liveOnly)) return;
       signal.set(convert(word));
       if (signal.value === null)
@@ -184,19 +218,24 @@ export class MqttDevice implements Device {
     return signal;
   }
 
-  private on(topic: string, handler: Handler): void {
-    this.handlers.set(topic, [...(this.handlers.get(topic) ?? []), handler]);
+  private on(
+    topic: string,
+    take: Handler['take'],
+    skipped: Handler['skipped'] = cause => this.skipped(topic, cause),
+  ): void {
+    const others = this.handlers.get(topic) ?? [];
+    this.handlers.set(topic, [...others, { take, skipped }]);
   }
 
   private receive(topic: string, payload: Buffer, retained: boolean): void {
-    if (payload.length > LARGEST_PAYLOAD)
-      return this.skipped(topic, 'it is too large');
-    for (const handle of this.handlers.get(topic) ?? []) {
+    for (const { take, skipped } of this.handlers.get(topic) ?? []) {
       try {
-        handle(payload.toString().trim(), retained);
+        if (payload.length > LARGEST_PAYLOAD)
+          skipped('it is too large', retained);
+        else take(payload.toString().trim(), retained);
       } catch {
         // A parser's own message would quote the payload, which may hold a PIN.
-        this.skipped(topic, 'it cannot be read');
+        skipped('it cannot be read', retained);
       }
     }
   }
@@ -209,6 +248,21 @@ export class MqttDevice implements Device {
     if (!this.subscribed || !this.present) return;
     this.lastCause = '';
     this.trouble.set(null);
+    this.refresh(REFRESH.times);
+  }
+
+  /** Retained values are not used for this: the gate may have moved while its device was away. */
+  private refresh(timesLeft: number): void {
+    this.cancelRefresh?.();
+    const requests = refreshRequests(this.settings, this.reportedRelays);
+    if (requests.length === 0) return;
+    // A failed publish cuts the line, and the next connection asks again.
+    for (const { topic, payload } of requests)
+      this.publish(topic, payload).catch(() => undefined);
+    this.cancelRefresh = this.context.clock.after(REFRESH.everyMs, () => {
+      if (timesLeft > 1 && this.values.some(({ value }) => value === null))
+        this.refresh(timesLeft - 1);
+    });
   }
 
   private lost(cause: string): void {

@@ -9,6 +9,8 @@ const level = z.strictObject({
   off: texts.default(['OFF']),
 });
 
+const request = z.strictObject({ topic, payload: z.string().default('') });
+
 export const mqttDevice = z.strictObject({
   driver: z.literal('mqtt'),
   url: z.url({
@@ -21,8 +23,10 @@ export const mqttDevice = z.strictObject({
   caFile: text.optional(),
   /** Where the device behind the broker says that it is there. */
   presence: z
-    .strictObject({ topic, online: text.default('online') })
+    .strictObject({ ...source, online: text.default('online') })
     .optional(),
+  /** Sent whenever the device appears, to make it publish its inputs and relays. */
+  refresh: z.array(request).optional(),
 });
 export type MqttSettings = z.infer<typeof mqttDevice>;
 
@@ -33,7 +37,14 @@ export const mqttPoints = {
     on: text,
     off: text.optional(),
     /** Sent in place of on and off where the device can time a pulse; `{ms}` is its length. */
-    pulse: z.strictObject({ topic, payload: text }).optional(),
+    pulse: z
+      .strictObject({
+        topic,
+        payload: text,
+        /** The payload that clears a running timer. With it, the device can time a hold too. */
+        cancel: z.string().optional(),
+      })
+      .optional(),
     state: level.optional(),
   }),
   input: level,
@@ -44,5 +55,6 @@ export const mqttPoints = {
     closed: texts.default(['closed']),
     opening: texts.default(['opening']),
     closing: texts.default(['closing']),
+    stopped: texts.default(['stopped']),
   }),
 };

@@ -1,7 +1,11 @@
 import type { Cancel } from '../../domain/clock';
 import { causeOf } from '../log';
 import { Signal } from '../signal';
-import { RECONNECT_MS, silence, type DeviceContext } from './device';
+import { RECONNECT_MS, Refused, silence, type DeviceContext } from './device';
+
+/** Shelly locks a client out after ten failed sign-ins in ten minutes; these pauses allow nine. */
+const REFUSED_PAUSES_MS = [0, 15_000, 30_000, 60_000];
+const LONGEST_PAUSE_MS = 120_000;
 
 export interface Polled<Line> {
   everyMs: number;
@@ -17,6 +21,7 @@ export class Poller<Line extends { end(): void }> {
   private line: Line | null = null;
   private cancelNext: Cancel | undefined;
   private failures = 0;
+  private refusals = 0;
   private stopped = false;
 
   constructor(
@@ -33,15 +38,24 @@ export class Poller<Line extends { end(): void }> {
     try {
       await this.device.ask(line);
       this.failures = 0;
+      this.refusals = 0;
       this.trouble.set(null);
     } catch (error) {
       line.end();
       this.line = null;
       this.failures += 1;
       pause = this.failures === 1 ? 0 : RECONNECT_MS;
-      if (this.failures === 2 && !this.stopped) {
-        log.warn(`${silence(name)}: ${causeOf(error)}`);
-        this.trouble.set(silence(name));
+      let trouble = silence(name);
+      if (error instanceof Refused) {
+        pause = REFUSED_PAUSES_MS[this.refusals++] ?? LONGEST_PAUSE_MS;
+        trouble = `Device ${name} refuses the hub`;
+      }
+      const news =
+        this.failures === 2 ||
+        (this.failures > 2 && trouble !== this.trouble.value);
+      if (news && !this.stopped) {
+        log.warn(`${trouble}: ${causeOf(error)}`);
+        this.trouble.set(trouble);
         this.device.forget();
       }
     }

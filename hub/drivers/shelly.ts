@@ -45,6 +45,7 @@ export class ShellyDevice implements Device {
       trouble: this.trouble,
       state: derived(output, Boolean),
       set: on => write(on),
+      endTimer: on => write(on),
       pulse:
         this.settings.pulse === 'device'
           ? ms => write(true, ms / 1000)

@@ -3,7 +3,13 @@ import { once } from 'node:events';
 import { isIPv6, type Socket } from 'node:net';
 import WebSocket from 'ws';
 import { z } from 'zod';
-import { inTime, sever, type DeviceContext } from './device';
+import {
+  ANSWER_MS,
+  inTime,
+  Refused,
+  sever,
+  type DeviceContext,
+} from './device';
 import type { ShellySettings } from './shellySettings';
 
 const frameSchema = z.object({
@@ -20,6 +26,11 @@ const challengeSchema = z.object({
   nonce: z.union([z.number(), z.string()]),
   nc: z.coerce.number().default(1),
 });
+
+const REFUSALS: Partial<Record<number, string>> = {
+  401: 'the password is missing or wrong',
+  429: 'it has seen too many sign-ins',
+};
 
 function sha256(text: string): string {
   return createHash('sha256').update(text).digest('hex');
@@ -64,19 +75,31 @@ export class ShellyRpc {
     params: object,
     onResult: (result: unknown) => void,
   ): Promise<void> {
+    const { clock } = this.context;
+    // A command that has been reported as failed must not be carried out after all.
+    const deadline = clock.monotonic() + ANSWER_MS;
+    // The device does not carry out a call that it refuses, so a repeat is no second pulse.
+    const repeat = (): Promise<Frame> => {
+      if (clock.monotonic() >= deadline) throw new Error('timed out');
+      return this.exchange(method, params, onResult);
+    };
+    const signedIn = async (frame: Frame): Promise<Frame> => {
+      if (frame.error?.code !== 401 || !this.settings.password) return frame;
+      this.challenge = challengeSchema.parse(JSON.parse(frame.error.message));
+      return repeat();
+    };
     const done = this.queue.then(async () => {
-      let { error } = await this.exchange(method, params, onResult);
-      // A call refused as unauthorised was not carried out, so this is no second pulse.
-      if (error?.code === 401 && this.settings.password) {
-        this.challenge = challengeSchema.parse(JSON.parse(error.message));
-        ({ error } = await this.exchange(method, params, onResult));
+      let { error } = await signedIn(
+        await this.exchange(method, params, onResult),
+      );
+      // Firmware 2 may answer so, in place of a new challenge, when its nonce rotates.
+      if (error?.code === 429) {
+        this.challenge = undefined;
+        ({ error } = await signedIn(await repeat()));
       }
-      if (error)
-        throw new Error(
-          error.code === 401
-            ? 'the password is missing or wrong'
-            : error.message,
-        );
+      if (!error) return;
+      const refusal = REFUSALS[error.code];
+      throw refusal ? new Refused(refusal) : new Error(error.message);
     });
     this.queue = done.catch(() => undefined);
     return done;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { host, port, scaling, text, whole } from '../config/values';
+import { anyCase, host, port, scaling, text, whole } from '../config/values';
 
 const component = whole(0, 299);
 
@@ -8,7 +8,7 @@ export const shellyDevice = z.strictObject({
   host,
   port: port.default(80),
   password: text.optional(),
-  pulse: z.enum(['device', 'hub']).default('device'),
+  pulse: anyCase(z.enum(['device', 'hub'])).default('device'),
 });
 export type ShellySettings = z.infer<typeof shellyDevice>;
 

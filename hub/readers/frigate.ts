@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SECOND } from '../../domain/time';
 import { keepNewest } from './keepNewest';
 import type { ReaderOf } from './settings';
 import { classOf, plateOf, Unreadable, type Sighting } from './sighting';
@@ -37,39 +38,44 @@ function read<Shape>(schema: z.ZodType<Shape>, payload: string): Shape {
   }
 }
 
-/** Frigate tells a vehicle's class and its plate on different topics, joined by the object's id. */
+/** What is known of a vehicle that Frigate tracks. */
+interface Tracked {
+  vehicleClass?: string;
+  inZone?: boolean;
+  /** Read outside the zone. Frigate may not read it again, so it counts once the vehicle enters. */
+  waitingPlate?: string;
+}
+
+/** Frigate tells a vehicle's class and zone, and its plate, on different topics, joined by the object's id. */
 export class Frigate {
-  private readonly classes = new Map<string, string>();
+  private readonly tracked = new Map<string, Tracked>();
 
   constructor(private readonly reader: ReaderOf<'frigate'>) {}
 
   event(payload: string): Sighting[] {
     const { camera, zone, classes, classReads, minConfidence } = this.reader;
     const { type, after } = read(objectEvent, payload);
+    if (after.camera !== camera) return [];
+    const vehicle = this.track(after.id);
     const vehicleClass = classOf(after.label, classes);
-    if (after.camera !== camera || !vehicleClass) return [];
-    this.classes.set(after.id, vehicleClass);
-    keepNewest(this.classes, REMEMBERED_OBJECTS);
-    const arriving =
-      type !== 'end' &&
+    vehicle.vehicleClass = vehicleClass;
+    vehicle.inZone =
+      type !== 'end' && (!zone || after.current_zones.includes(zone));
+    if (!vehicle.inZone || after.false_positive) return [];
+
+    const seen = {
+      vehicleClass,
+      id: after.id,
+      time: { ms: after.frame_time * SECOND },
+    };
+    const value = vehicle.waitingPlate;
+    vehicle.waitingPlate = undefined;
+    if (value) return [{ method: 'anpr', value, ...seen }];
+    const asks =
       !after.stationary &&
-      (!zone || after.current_zones.includes(zone));
-    const believed = !after.false_positive && after.top_score >= minConfidence;
-    if (
-      !arriving ||
-      !believed ||
-      !classReads.some(each => each === vehicleClass)
-    )
-      return [];
-    return [
-      {
-        method: 'vehicle_ai',
-        value: null,
-        vehicleClass,
-        id: after.id,
-        time: after.frame_time * 1000,
-      },
-    ];
+      after.top_score >= minConfidence &&
+      classReads.some(each => each === vehicleClass);
+    return asks ? [{ method: 'vehicle_ai', value: null, ...seen }] : [];
   }
 
   update(payload: string): Sighting[] {
@@ -82,14 +88,21 @@ export class Frigate {
       !value
     )
       return [];
-    return [
-      {
-        method: 'anpr',
-        value,
-        vehicleClass: this.classes.get(id),
-        id,
-        time: timestamp * 1000,
-      },
-    ];
+    const vehicle = this.track(id);
+    if (this.reader.zone && !vehicle.inZone) {
+      vehicle.waitingPlate = value;
+      return [];
+    }
+    const { vehicleClass } = vehicle;
+    const time = { ms: timestamp * SECOND };
+    return [{ method: 'anpr', value, vehicleClass, id, time }];
+  }
+
+  private track(id: string): Tracked {
+    const vehicle = this.tracked.get(id) ?? {};
+    this.tracked.delete(id);
+    this.tracked.set(id, vehicle);
+    keepNewest(this.tracked, REMEMBERED_OBJECTS);
+    return vehicle;
   }
 }

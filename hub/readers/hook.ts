@@ -1,37 +1,80 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type Server } from 'node:http';
+import { readFileSync } from 'node:fs';
+import {
+  createServer,
+  type IncomingMessage,
+  type OutgoingHttpHeaders,
+  type RequestListener,
+  type Server,
+} from 'node:http';
+import { createServer as createSecureServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
+import { finished } from 'node:stream/promises';
+import type { ReaderProblem } from '../../domain/channelHealth';
 import { causeOf, type Log } from '../log';
+import { HookAuth, type SignIn } from './hookAuth';
 import { readMessage, TooLarge } from './hookBody';
 import type { Message } from './message';
 import type { HookSettings } from './settings';
 
-/** Returns false if it could not read the message. */
-type Handler = (message: Message) => boolean;
-
-function digest(text: string): Buffer {
-  return createHash('sha256').update(text).digest();
+/** What one reader does with the requests to its path. */
+export interface Receiver {
+  /** Returns false if it could not read the message. */
+  take(message: Message): boolean;
+  /** A request did not get as far as a message. */
+  skipped(cause: ReaderProblem['cause'], detail: string): void;
+  /** Cameras put whole pictures inside their JSON. */
+  pictures?: boolean;
+  digestOnly?: boolean;
+  /** The JSON without which the device sends the message again. */
+  receipt?(message: Message): object;
 }
 
-/** The hub's one HTTP port, for cameras, readers and phone gateways. The answer never tells the decision. */
+interface Answer {
+  status: number;
+  headers?: OutgoingHttpHeaders;
+  body?: string;
+}
+
+function serverFor(
+  { certFile, keyFile }: HookSettings,
+  listener: RequestListener,
+): Server {
+  const limits = { requestTimeout: 10_000, connectionsCheckingInterval: 2000 };
+  if (!certFile || !keyFile) return createServer(limits, listener);
+  const [cert, key] = [readFileSync(certFile), readFileSync(keyFile)];
+  return createSecureServer(
+    { ...limits, handshakeTimeout: limits.requestTimeout, cert, key },
+    listener,
+  );
+}
+
+/** The hub's one HTTP or HTTPS port, for cameras, readers and phone gateways. The answer never tells the decision. */
 export class Hook {
-  private readonly handlers = new Map<string, Handler[]>();
+  private readonly receivers = new Map<string, Receiver[]>();
+  /** Paths whose last request was answered with a challenge. */
+  private readonly challenged = new Set<string>();
+  private readonly auth: HookAuth;
   private readonly server: Server;
 
   constructor(
     private readonly settings: HookSettings,
     private readonly log: Log,
   ) {
-    this.server = createServer(
-      { requestTimeout: 10_000, connectionsCheckingInterval: 2000 },
+    this.auth = new HookAuth(settings.secret);
+    this.server = serverFor(
+      settings,
       (request, response) =>
-        void this.answer(request).then(status => {
-          if (status === 401)
-            response.setHeader('www-authenticate', 'Basic realm="hub"');
-          if (status !== 200) response.setHeader('connection', 'close');
+        void this.answer(request).then(({ status, headers, body = '' }) => {
+          if (status !== 200 && status !== 401)
+            response.setHeader('connection', 'close');
           request.resume();
-          response.writeHead(status, { 'content-length': 0 }).end();
+          response
+            .writeHead(status, {
+              ...headers,
+              'content-length': Buffer.byteLength(body),
+            })
+            .end(body);
         }),
     );
     this.server.maxConnections = 64;
@@ -41,10 +84,10 @@ export class Hook {
     return (this.server.address() as AddressInfo).port;
   }
 
-  on(path: string, handler: Handler): void {
-    this.handlers.set(`/${path}`, [
-      ...(this.handlers.get(`/${path}`) ?? []),
-      handler,
+  on(path: string, receiver: Receiver): void {
+    this.receivers.set(`/${path}`, [
+      ...(this.receivers.get(`/${path}`) ?? []),
+      receiver,
     ]);
   }
 
@@ -62,49 +105,77 @@ export class Hook {
     this.server.closeAllConnections();
   }
 
-  private async answer(request: IncomingMessage): Promise<number> {
-    const skipped = (status: number, cause: string): number => {
-      this.log.warn(
-        `Skipped a request from ${request.socket.remoteAddress}: ${cause}`,
-      );
-      return status;
+  private async answer(request: IncomingMessage): Promise<Answer> {
+    let receivers: Receiver[] = [];
+    const skipped = (cause: ReaderProblem['cause'], detail: string): void => {
+      for (const receiver of receivers) receiver.skipped(cause, detail);
+      if (receivers.length === 0)
+        this.log.warn(
+          `Skipped a request from ${request.socket.remoteAddress}: ${detail}`,
+        );
     };
     try {
-      const { pathname, searchParams } = new URL(
-        request.url ?? '',
-        'http://hub',
+      const url = new URL(request.url ?? '', 'http://hub');
+      const path = url.pathname.replace(/\/$/, '');
+      receivers = this.receivers.get(path) ?? [];
+      const signIn = this.auth.check(request, url.searchParams);
+      if (this.keepsFailing(path, signIn))
+        skipped('unauthorised', 'its secret is missing or wrong');
+      if (signIn !== 'accepted')
+        return await this.challenge(request, receivers);
+      if (receivers.length === 0) {
+        skipped('unreadable', 'no reader has its path');
+        return { status: 404 };
+      }
+      if (!['GET', 'POST', 'PUT'].includes(request.method ?? ''))
+        return { status: 405 };
+      const pictures = receivers.some(receiver => receiver.pictures);
+      return deliver(
+        await readMessage(request, url.searchParams, pictures),
+        receivers,
       );
-      if (!this.authorised(request, searchParams))
-        return skipped(401, 'its secret is missing or wrong');
-      const handlers = this.handlers.get(pathname.replace(/\/$/, ''));
-      if (!handlers) return skipped(404, 'no reader has its path');
-      if (!['GET', 'POST', 'PUT'].includes(request.method ?? '')) return 405;
-      const message = await readMessage(request, searchParams);
-      return handlers.map(handle => handle(message)).includes(false)
-        ? 400
-        : 200;
     } catch (error) {
-      return error instanceof TooLarge
-        ? skipped(413, 'it is too large')
-        : skipped(400, 'it is cut short or malformed');
+      const large = error instanceof TooLarge;
+      skipped(
+        'unreadable',
+        large ? 'it is too large' : 'it is cut short or malformed',
+      );
+      return { status: large ? 413 : 400 };
     }
   }
 
-  /** Devices differ in what they can send: a bearer or token header, a basic password, or only a URL. */
-  private authorised(
-    request: IncomingMessage,
-    query: URLSearchParams,
-  ): boolean {
-    const [, scheme = '', token = ''] =
-      /^(\w+) +(.+)$/.exec(request.headers.authorization ?? '') ?? [];
-    const header = /^basic$/i.test(scheme)
-      ? Buffer.from(token, 'base64')
-          .toString()
-          .replace(/^[^:]*:/, '')
-      : token;
-    const secret = digest(this.settings.secret);
-    return [header, query.get('secret') ?? ''].some(given =>
-      timingSafeEqual(digest(given), secret),
-    );
+  /** One request with no secret is only how a device asks for a challenge. */
+  private keepsFailing(path: string, signIn: SignIn): boolean {
+    const again = this.challenged.delete(path);
+    if (signIn === 'accepted') return false;
+    if (!this.receivers.has(path)) return true;
+    this.challenged.add(path);
+    return again || signIn === 'wrong';
   }
+
+  private async challenge(
+    request: IncomingMessage,
+    receivers: Receiver[],
+  ): Promise<Answer> {
+    // A camera reads the challenge only after it has sent all of its pictures.
+    await finished(request.resume());
+    const { basic, digest } = this.auth.challenges();
+    const digestOnly = receivers.some(receiver => receiver.digestOnly);
+    return {
+      status: 401,
+      headers: { 'www-authenticate': digestOnly ? digest : [basic, digest] },
+    };
+  }
+}
+
+/** A message that is unreadable gets its receipt too: sending it again would not help. */
+function deliver(message: Message, receivers: Receiver[]): Answer {
+  const taken = receivers.map(receiver => receiver.take(message));
+  const receipt = receivers.find(each => each.receipt)?.receipt?.(message);
+  if (!receipt) return { status: taken.includes(false) ? 400 : 200 };
+  return {
+    status: 200,
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(receipt),
+  };
 }

@@ -5,8 +5,9 @@ import { pipeline } from 'node:stream/promises';
 import Busboy from '@fastify/busboy';
 import { isDocument, type Message } from './message';
 
-/** Axis cameras put a picture inside the event itself. */
 const LARGEST_TEXT = 2 * 1024 * 1024;
+/** Dahua, Milesight and Axis cameras put their pictures inside the event, in base64. */
+const LARGEST_TEXT_WITH_PICTURES = 16 * 1024 * 1024;
 const LARGEST_UPLOAD = 32 * 1024 * 1024;
 
 export class TooLarge extends Error {}
@@ -31,11 +32,14 @@ function limited(request: IncomingMessage, bytes: number): Readable {
 export async function readMessage(
   request: IncomingMessage,
   query: URLSearchParams,
+  pictures: boolean,
 ): Promise<Message> {
+  const largest = pictures ? LARGEST_TEXT_WITH_PICTURES : LARGEST_TEXT;
   const type = request.headers['content-type'] ?? '';
   const fields = Object.fromEntries(query);
-  if (/^multipart\//i.test(type)) return readParts(request, type, fields);
-  const body = await text(limited(request, LARGEST_TEXT));
+  if (/^multipart\//i.test(type))
+    return readParts(request, type, fields, largest);
+  const body = await text(limited(request, largest));
   if (!/urlencoded/i.test(type) || isDocument(body))
     return { fields, texts: [body] };
   const form = Object.fromEntries(new URLSearchParams(body));
@@ -47,11 +51,12 @@ async function readParts(
   request: IncomingMessage,
   type: string,
   fields: Message['fields'],
+  largest: number,
 ): Promise<Message> {
   const texts: Promise<string>[] = [];
   const parts = new Busboy({
     headers: { 'content-type': type },
-    limits: { parts: 16, fieldSize: LARGEST_TEXT, fileSize: LARGEST_TEXT },
+    limits: { parts: 16, fieldSize: largest, fileSize: largest },
   });
   parts.on('field', (name, value) => {
     fields[name] = value;

@@ -1,17 +1,19 @@
 import type { Clock } from '../../domain/clock';
+import type { ReaderProblem } from '../../domain/channelHealth';
 import type { Device } from '../drivers/device';
 import { MqttDevice } from '../drivers/mqtt';
 import type { Log } from '../log';
 import type { Signal } from '../signal';
+import { DAHUA, DAHUA_HEARTBEAT_PATHS } from './dahua';
 import { Frigate } from './frigate';
-import { Hook } from './hook';
+import { ReaderHealth } from './health';
+import { Hook, type Receiver } from './hook';
 import { Intake, type Presenter } from './intake';
 import { LineReader } from './lineReader';
-import { sightingsIn } from './message';
+import { sightingsIn, valueOf } from './message';
 import { callsIn } from './phone';
 import type { HookSettings, ReaderSettings } from './settings';
-import { Unreadable, type Sighting } from './sighting';
-import { decodeTag } from './tagFormat';
+import { isByCamera, Unreadable, type Sighting } from './sighting';
 
 export interface ReadersOptions {
   readers: Record<string, ReaderSettings>;
@@ -28,11 +30,13 @@ export class Readers {
   readonly lines: LineReader[] = [];
   /** Each reader's connection, by the channel that it serves. */
   readonly troubles: { channel: string; trouble: Signal<string> }[] = [];
+  /** What is wrong with each reader's messages, by the channel that it serves. */
+  readonly problems: { channel: string; problem: Signal<ReaderProblem> }[] = [];
   private readonly intake: Intake;
 
   constructor(private readonly options: ReadersOptions) {
     const { readers, hook, presenter, clock, log } = options;
-    this.intake = new Intake(presenter, clock, log);
+    this.intake = new Intake(presenter, clock);
     this.hook = hook && new Hook(hook, log);
     for (const [name, reader] of Object.entries(readers))
       this.join(name, reader);
@@ -40,57 +44,89 @@ export class Readers {
 
   private join(name: string, reader: ReaderSettings): void {
     const { clock, log } = this.options;
+    const health = new ReaderHealth(name, log);
+    this.problems.push({ channel: reader.channel, problem: health.problem });
+    const skipped: Receiver['skipped'] = (cause, detail) =>
+      health.skipped(cause, detail);
+    const garbled = (detail: string): void => skipped('unreadable', detail);
     const through =
       <Raw>(parse: (raw: Raw) => Sighting[]) =>
       (raw: Raw): boolean => {
         try {
           for (const sighting of parse(raw))
-            void this.intake.take(name, reader, sighting);
+            void this.intake.take(name, reader, sighting, health);
           return true;
         } catch (error) {
-          log.warn(
-            `Skipped a reading from ${name}: ${error instanceof Unreadable ? error.message : 'it cannot be read'}`,
+          garbled(
+            error instanceof Unreadable ? error.message : 'it cannot be read',
           );
           return false;
         }
       };
 
-    if (reader.source === 'http') {
-      this.hook?.on(
-        reader.path,
-        through(message => sightingsIn(message, reader)),
-      );
-    } else if (reader.source === 'phone') {
-      this.hook?.on(
-        reader.path,
-        through(message => callsIn(message, reader)),
-      );
-    } else if (reader.source === 'mqtt') {
-      this.broker(reader).onLive(
-        reader.topic,
-        through(text => sightingsIn({ fields: {}, texts: [text] }, reader)),
-      );
-    } else if (reader.source === 'frigate') {
-      const frigate = new Frigate(reader);
-      const broker = this.broker(reader);
-      broker.onLive(
-        `${reader.prefix}/events`,
-        through(text => frigate.event(text)),
-      );
-      broker.onLive(
-        `${reader.prefix}/tracked_object_update`,
-        through(text => frigate.update(text)),
-      );
-    } else {
-      const line = new LineReader(
-        reader,
-        { name, clock, log },
-        through(text => [
-          { method: reader.method, value: decodeTag(text, reader) },
-        ]),
-      );
-      this.lines.push(line);
-      this.troubles.push({ channel: reader.channel, trouble: line.trouble });
+    switch (reader.source) {
+      case 'http':
+      case 'dahua':
+        this.hook?.on(reader.path, {
+          take: through(message => sightingsIn(message, reader)),
+          skipped,
+          pictures: isByCamera(reader.method),
+          ...(reader.source === 'dahua' && DAHUA),
+        });
+        if (reader.source === 'dahua') this.answerDahuaHeartbeats();
+        break;
+      case 'phone':
+        this.hook?.on(reader.path, {
+          take: through(message => callsIn(message, reader)),
+          skipped,
+        });
+        break;
+      case 'mqtt':
+        this.broker(reader).onLive(
+          reader.topic,
+          through(text => sightingsIn({ fields: {}, texts: [text] }, reader)),
+          garbled,
+        );
+        break;
+      case 'frigate': {
+        const frigate = new Frigate(reader);
+        const broker = this.broker(reader);
+        broker.onLive(
+          `${reader.prefix}/events`,
+          through(text => frigate.event(text)),
+          garbled,
+        );
+        broker.onLive(
+          `${reader.prefix}/tracked_object_update`,
+          through(text => frigate.update(text)),
+          garbled,
+        );
+        break;
+      }
+      case 'tcp':
+      case 'serial': {
+        const line = new LineReader(
+          reader,
+          { name, clock, log },
+          through(text => [
+            { method: reader.method, value: valueOf(text, reader) },
+          ]),
+          garbled,
+        );
+        this.lines.push(line);
+        this.troubles.push({ channel: reader.channel, trouble: line.trouble });
+      }
+    }
+  }
+
+  private answerDahuaHeartbeats(): void {
+    for (const path of DAHUA_HEARTBEAT_PATHS) {
+      this.hook?.on(path, {
+        ...DAHUA,
+        take: () => true,
+        skipped: (_, detail) =>
+          this.options.log.warn(`Skipped a Dahua heartbeat: ${detail}`),
+      });
     }
   }
 

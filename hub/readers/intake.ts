@@ -1,12 +1,14 @@
+import { plateKey } from '../../domain/access/credentials';
 import type { Clock } from '../../domain/clock';
 import { DECISION_WINDOW_MS } from '../../domain/hubMessages';
 import { DAY, MINUTE, SECOND } from '../../domain/time';
 import type { MovementMethod } from '../../domain/vocabulary';
-import type { Log } from '../log';
 import type { Presented } from '../wiring';
+import type { ReaderHealth } from './health';
 import { keepNewest } from './keepNewest';
 import type { ReaderSettings } from './settings';
-import type { Sighting } from './sighting';
+import { isByCamera, type Sighting } from './sighting';
+import { ageOf } from './stamp';
 
 const REMEMBERED = 5000;
 /** Each PIN entry counts, or a keypad could not be blocked. */
@@ -17,13 +19,23 @@ const REPEAT_SECONDS: Partial<Record<MovementMethod, number>> = {
 };
 const DEFAULT_REPEAT_SECONDS = 3;
 
-function isByCamera(method: MovementMethod): boolean {
-  return method === 'anpr' || method === 'vehicle_ai';
+function vehicleKey(reader: string, id: string): string {
+  return JSON.stringify([reader, id]);
+}
+
+function skipLate(age: number, health: ReaderHealth): void {
+  const gap = `${Math.round(Math.abs(age) / SECOND)} s ${age > 0 ? 'old' : 'in the future'}`;
+  health.skipped(
+    'stale',
+    `it is ${gap}. If it is new, set the reader's clock and time zone`,
+  );
 }
 
 export interface Presenter {
   /** The backend's time, if known. */
   now(): number | null;
+  /** The site's time zone. Until it is known, this machine's stands in. */
+  timezone(): string | null;
   /** Resolves to whether the barrier was opened. */
   present(channel: string, read: Presented): Promise<boolean>;
 }
@@ -38,17 +50,25 @@ export class Intake {
   constructor(
     private readonly presenter: Presenter,
     private readonly clock: Clock,
-    private readonly log: Log,
   ) {}
 
   async take(
     name: string,
     reader: ReaderSettings,
     sighting: Sighting,
+    health: ReaderHealth,
   ): Promise<void> {
-    const readAt = this.readAt(name, sighting);
-    if (readAt === null) return;
-    const { method, value, vehicleClass } = sighting;
+    const { method, value, vehicleClass, id } = sighting;
+    const age = this.ageOf(reader, sighting);
+    // The network takes its time over a message; the read is its arrival.
+    const carried = method === 'sms' || method === 'phone';
+    if (Math.abs(age) >= (carried ? MINUTE : DECISION_WINDOW_MS)) {
+      // A camera goes on telling of a vehicle under the time at which it first saw it.
+      if (!this.recall(id && vehicleKey(name, id))) skipLate(age, health);
+      return;
+    }
+    health.read();
+    const readAt = this.clock.monotonic() - (carried ? 0 : Math.max(age, 0));
     if (
       (value || !isByCamera(method)) &&
       (await this.once(name, reader, sighting, readAt))
@@ -67,20 +87,15 @@ export class Intake {
     }
   }
 
-  /** The monotonic time of the physical read, or null if that is not now. */
-  private readAt(name: string, { method, time }: Sighting): number | null {
+  private ageOf(reader: ReaderSettings, { time }: Sighting): number {
     const now = this.presenter.now();
-    const age = time === undefined || now === null ? 0 : now - time;
-    // The network takes its time over a message; the read is its arrival.
-    const carried = method === 'sms' || method === 'phone';
-    if (Math.abs(age) < (carried ? MINUTE : DECISION_WINDOW_MS)) {
-      return this.clock.monotonic() - (carried ? 0 : Math.max(age, 0));
-    }
-    const gap = `${Math.round(Math.abs(age) / SECOND)} s ${age > 0 ? 'old' : 'in the future'}`;
-    this.log.warn(
-      `Skipped a reading from ${name}: it is ${gap}. If it is new, set the reader's clock`,
-    );
-    return null;
+    if (!time || now === null) return 0;
+    const named = 'timezone' in reader ? reader.timezone : undefined;
+    const zone =
+      named ??
+      this.presenter.timezone() ??
+      new Intl.DateTimeFormat().resolvedOptions().timeZone;
+    return ageOf(time, now, zone);
   }
 
   /** A repeat shares the outcome of the first reading. A corrected plate follows only a denial. */
@@ -93,11 +108,9 @@ export class Intake {
     const { method, value, vehicleClass, id } = sighting;
     const { channel, direction } = reader;
     const spelling =
-      method === 'anpr'
-        ? value?.toUpperCase().replace(/[\s-]/g, '')
-        : (value ?? id ?? vehicleClass);
+      method === 'anpr' ? plateKey(value ?? '') : (value ?? id ?? vehicleClass);
     const credential = JSON.stringify([channel, method, spelling]);
-    const vehicle = id && JSON.stringify([name, id]);
+    const vehicle = id && vehicleKey(name, id);
     const reading = vehicle && vehicle + credential;
 
     const resent = this.recall(reading);

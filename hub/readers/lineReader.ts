@@ -24,6 +24,7 @@ export class LineReader {
     private readonly settings: ReaderOf<'tcp' | 'serial'>,
     private readonly context: DeviceContext,
     private readonly onLine: (line: string) => void,
+    private readonly onGarbled: (cause: string) => void,
   ) {
     this.silence = `Reader ${context.name} does not answer`;
     this.trouble = new Signal(this.silence);
@@ -78,14 +79,15 @@ export class LineReader {
   private async listen(stream: Readable): Promise<void> {
     if (this.stopped) return;
     const { name, clock, log } = this.context;
-    const skipped = (cause: string): void =>
-      log.warn(`Skipped a reading from ${name}: ${cause}`);
-    const lines = new Lines(skipped);
+    const lines = new Lines(this.onGarbled);
     const cancel = clock.after(BACKLOG_MS, () => this.trouble.set(null));
     this.complained = false;
     stream.setEncoding('utf8').on('data', (chunk: string) => {
       for (const line of lines.push(chunk, clock.monotonic())) {
-        if (this.trouble.value) skipped('it was made before the hub connected');
+        if (this.trouble.value)
+          log.warn(
+            `Skipped a reading from ${name}: it was made before the hub connected`,
+          );
         else this.onLine(line);
       }
     });

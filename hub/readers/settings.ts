@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { hubName } from '../../domain/fields';
+import { hubName, timezone } from '../../domain/fields';
 import {
   direction,
   movementMethod,
   VEHICLE_CLASSES,
 } from '../../domain/vocabulary';
 import {
+  anyCase,
+  anyCaseOf,
   decimal,
   flag,
   host,
@@ -18,22 +20,26 @@ import {
 } from '../config/values';
 
 const vehicleClass = z.enum(VEHICLE_CLASSES);
-const hookPath = text.regex(/^[\w-]+$/, 'Use letters, digits, - and _');
+const hookPath = text
+  .regex(/^\/?[\w-]+(\/[\w-]+)*$/, 'Use letters, digits, -, _ and /')
+  .transform(path => path.replace(/^\//, ''));
+/** Of the times that the reader sends with no offset. By default the site's. */
+const readerZone = timezone.optional();
 
 const lane = {
   channel: hubName,
-  direction: direction.default('in'),
+  direction: anyCase(direction).default('in'),
   /** The same credential again within this time of its last reading is the same read. */
   repeatSeconds: decimal(0, 3600).optional(),
 };
 
 const tag = {
-  method: movementMethod.exclude(['cloud', 'loop']),
-  format: z
-    .enum(['text', 'hex', 'decimal', 'wiegand26', 'wiegand34'])
-    .default('text'),
-  /** The length of an id that arrives as a number. */
-  bytes: whole(1, 16).default(4),
+  method: anyCase(movementMethod.exclude(['cloud', 'loop'])),
+  format: anyCase(
+    z.enum(['text', 'hex', 'decimal', 'wiegand26', 'wiegand34', 'rdm6300']),
+  ).default('text'),
+  /** The length of an id that arrives as a number, or without its leading zeros. */
+  bytes: whole(1, 16).optional(),
   reverseBytes: flag.default(false),
 };
 
@@ -42,7 +48,10 @@ const camera = {
   /** The camera's own words for each class. Any other word gives no class. */
   classes: section(z.partialRecord(vehicleClass, texts)),
   /** Classes that are also presented on their own, as `vehicle_ai`, when no plate has opened. */
-  classReads: texts.pipe(z.array(vehicleClass)).default([]),
+  classReads: texts
+    .transform(words => words.map(word => word.toLowerCase()))
+    .pipe(z.array(vehicleClass))
+    .default([]),
 };
 
 const conditions = section(z.record(text, texts));
@@ -51,6 +60,7 @@ const message = {
   ...lane,
   ...tag,
   ...camera,
+  timezone: readerZone,
   when: conditions,
   unless: conditions,
   fields: section(
@@ -66,7 +76,7 @@ const message = {
   confidenceScale: decimal(1, 1000).default(1),
 };
 
-export const readerSettings = z.discriminatedUnion(
+const readerKinds = z.discriminatedUnion(
   'source',
   [
     z.strictObject({ source: z.literal('tcp'), ...lane, ...tag, host, port }),
@@ -85,13 +95,18 @@ export const readerSettings = z.discriminatedUnion(
     }),
     z.strictObject({ source: z.literal('http'), ...message, path: hookPath }),
     z.strictObject({
+      source: z.literal('dahua'),
+      ...message,
+      path: hookPath.default('NotificationInfo/TollgateInfo'),
+    }),
+    z.strictObject({
       source: z.literal('frigate'),
       ...lane,
       ...camera,
       device: text,
       prefix: topic.default('frigate'),
       camera: text,
-      /** A class counts only inside this zone. */
+      /** A plate or a class counts only inside this zone. */
       zone: text.optional(),
     }),
     z.strictObject({
@@ -100,13 +115,15 @@ export const readerSettings = z.discriminatedUnion(
       path: hookPath.default('phone'),
       /** The number that was dialled, where several barriers share the hook. */
       to: text.optional(),
+      timezone: readerZone,
       calls: flag.default(true),
       /** What an SMS must say. */
       text: texts.default(['open']),
     }),
   ],
-  'Use tcp, serial, mqtt, http, frigate or phone',
+  'Use tcp, serial, mqtt, http, dahua, frigate or phone',
 );
+export const readerSettings = anyCaseOf('source', readerKinds);
 
 export type ReaderSettings = z.infer<typeof readerSettings>;
 export type ReaderOf<Source extends ReaderSettings['source']> = Extract<
@@ -122,5 +139,8 @@ export const hookSettings = z.strictObject({
   host: host.default('127.0.0.1'),
   port: whole(0, 65_535).default(8480),
   secret: text.min(16, 'Use at least 16 characters'),
+  /** With these two the hook serves HTTPS. */
+  certFile: text.optional(),
+  keyFile: text.optional(),
 });
 export type HookSettings = z.infer<typeof hookSettings>;

@@ -1,4 +1,6 @@
+import { plateKey } from '../../domain/access/credentials';
 import type { MovementMethod } from '../../domain/vocabulary';
+import type { Stamp } from './stamp';
 
 /** What a reader saw, before repeats and late arrivals are taken out. */
 export interface Sighting {
@@ -9,29 +11,21 @@ export interface Sighting {
   /** The reader's own id for this vehicle or message. */
   id?: string;
   /** When it was read, by the reader's clock. */
-  time?: number;
+  time?: Stamp;
 }
 
-/** Its message is logged, so it never quotes what the device sent. */
+/** Its message is logged and shown, so it never quotes what the device sent. */
 export class Unreadable extends Error {}
 
-/** Unix seconds or milliseconds, or ISO 8601, which is UTC unless it has an offset. */
-export function timeOf(text: string | undefined): number {
-  if (text && /^\d{9,13}(\.\d+)?$/.test(text))
-    return Number(text) * (Number(text) < 1e11 ? 1000 : 1);
-  const [, date, time, offset = 'Z'] =
-    /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(Z|[+-]\d\d:?\d\d)?$/.exec(
-      text ?? '',
-    ) ?? [];
-  const parsed = date ? Date.parse(`${date}T${time}${offset}`) : NaN;
-  if (Number.isNaN(parsed))
-    throw new Unreadable('its time is missing or unreadable');
-  return parsed;
+export function isByCamera(method: MovementMethod): boolean {
+  return method === 'anpr' || method === 'vehicle_ai';
 }
 
-/** Cameras send these words when they read nothing, and both would pass for a plate. */
+/** What cameras send when they read nothing, as plate keys. Most would pass for a plate. */
+const NO_PLATE = ['', 'UNKNOWN', 'NOPLATE', 'NOPLATES', 'UNLICENSED', '无车牌'];
+
 export function plateOf(text: string | undefined): string | null {
-  return !text || /^(unknown|no ?plate)$/i.test(text) ? null : text;
+  return !text || NO_PLATE.includes(plateKey(text)) ? null : text;
 }
 
 export function classOf(

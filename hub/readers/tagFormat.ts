@@ -1,35 +1,54 @@
 import type { TagFormat } from './settings';
 import { Unreadable } from './sighting';
 
+const USUAL_BYTES = 4;
+
 /** An id as it is stored: text as it came, and every other format as upper-case hex. */
-export function decodeTag(
-  raw: string,
-  { format, bytes, reverseBytes }: TagFormat,
-): string {
+export function decodeTag(raw: string, settings: TagFormat): string {
+  const { format, reverseBytes } = settings;
   if (format === 'text') return raw;
   const hex =
-    format === 'hex'
-      ? raw.replace(/^0x|[\s:-]/gi, '')
-      : numberOf(raw, format)
-          ?.toString(16)
-          .padStart(bytes * 2, '0');
-  if (
-    !hex ||
-    !/^([\da-f]{2})+$/i.test(hex) ||
-    (format !== 'hex' && hex.length > bytes * 2)
-  ) {
-    throw new Unreadable(`it is not an id in the format ${format}`);
-  }
+    format === 'hex' ? padded(raw, settings.bytes) : fromNumber(raw, settings);
+  if (!hex) throw new Unreadable(`it is not an id in the format ${format}`);
   const id = Buffer.from(hex, 'hex');
   return (reverseBytes ? id.reverse() : id).toString('hex').toUpperCase();
 }
 
+/** Some readers drop leading zeros. */
+function padded(raw: string, bytes = 0): string | undefined {
+  const hex = raw.replace(/^0x|[\s:-]/gi, '');
+  const length = Math.max(bytes, Math.ceil(hex.length / 2)) * 2;
+  return /^[\da-f]+$/i.test(hex) ? hex.padStart(length, '0') : undefined;
+}
+
+function fromNumber(
+  raw: string,
+  { format, bytes = USUAL_BYTES }: TagFormat,
+): string | undefined {
+  const hex = numberOf(raw, format, bytes)
+    ?.toString(16)
+    .padStart(bytes * 2, '0');
+  return hex?.length === bytes * 2 ? hex : undefined;
+}
+
 function numberOf(
   raw: string,
-  format: 'decimal' | 'wiegand26' | 'wiegand34',
+  format: TagFormat['format'],
+  bytes: number,
 ): bigint | undefined {
   if (format === 'decimal') return /^\d+$/.test(raw) ? BigInt(raw) : undefined;
+  if (format === 'rdm6300') return rdm6300(raw, bytes);
   return wiegand(raw, format === 'wiegand26' ? 26 : 34);
+}
+
+/** A version byte, the four bytes whose number is printed on the card, and the XOR of those five. */
+function rdm6300(raw: string, bytes: number): bigint | undefined {
+  if (!/^[\da-f]{12}$/i.test(raw)) return undefined;
+  // eslint-disable-next-line no-bitwise
+  const sum = Buffer.from(raw, 'hex').reduce((xor, byte) => xor ^ byte);
+  return sum === 0
+    ? BigInt(`0x${raw.slice(0, 10).slice(-bytes * 2)}`)
+    : undefined;
 }
 
 /** The whole frame as bits, or "facility,number". */

@@ -30,6 +30,9 @@ export async function shellyStandIn(password?: string) {
     nonce: 1_700_000_000,
     /** It obeys, and its answers are lost. */
     mute: false,
+    /** How many signed calls to refuse with 429, each time with a new nonce. */
+    rotations: 0,
+    failedSignIns: 0,
     broadcast,
     change(component: string, fields: object) {
       Object.assign(shelly.status[component]!, fields);
@@ -58,6 +61,7 @@ export async function shellyStandIn(password?: string) {
         hash('dummy_method', 'dummy_uri'),
       );
       if (password && auth?.response !== expected) {
+        if (auth) shelly.failedSignIns += 1;
         const challenge = {
           auth_type: 'digest',
           nonce: shelly.nonce,
@@ -71,6 +75,11 @@ export async function shellyStandIn(password?: string) {
       }
       if (method === 'Shelly.GetStatus')
         return reply({ result: shelly.status });
+      if (shelly.rotations > 0) {
+        shelly.rotations -= 1;
+        shelly.nonce += 1;
+        return reply({ error: { code: 429, message: 'Too Many Requests' } });
+      }
       shelly.sets.push(params);
       reply({ result: { was_on: !params.on } });
       shelly.change('switch:0', { output: params.on });
@@ -78,7 +87,7 @@ export async function shellyStandIn(password?: string) {
         setTimeout(
           () => shelly.change('switch:0', { output: !params.on }),
           params.toggle_after * 1000,
-        );
+        ).unref();
     }),
   );
   return shelly;

@@ -41,7 +41,12 @@ export async function backendFor(
     };
     ids[channel] = (await admin.ok.post('/barriers', setup)).id;
   }
-  const hook = content.hook && { port: 0, secret: SECRET };
+  const hook = content.hook && {
+    ...content.hook,
+    host: '127.0.0.1',
+    port: 0,
+    secret: SECRET,
+  };
   const text = stringify({
     ...content,
     backend: backend.url,
