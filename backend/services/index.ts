@@ -13,6 +13,7 @@ import { logAutomaticChanges } from './activity/automaticLog';
 import { createAlerts } from './alerts';
 import { BarrierStates } from './barriers/barrierStates';
 import { Connections } from './barriers/connections';
+import { recordExpiries } from './barriers/expiry';
 import { ManualStates } from './barriers/manualStates';
 import { Readings } from './barriers/readings';
 import { CommandEffects } from './commands/commandEffects';
@@ -155,6 +156,7 @@ export async function createServices(context: Context) {
   await dispatch.resume();
   await incidents.resume();
   run(await logAutomaticChanges(context, { states, activity }));
+  recordExpiries(context, { states, manualStates });
 
   // What admins edit.
   const controllers = new ControllerSetup(context, {

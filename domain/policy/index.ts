@@ -1,3 +1,4 @@
+export { manualStateAfterExpiry, manualStateAtNewLock } from './expiry';
 export type { PolicyInputs } from './inputs';
 export {
   refusalOf,

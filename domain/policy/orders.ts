@@ -7,6 +7,7 @@ import { lockIn, type PolicyInputs } from './inputs';
 import { scheduleTimeline } from './scheduleTimeline';
 import {
   stillRunning,
+  withOverrides,
   type Mark,
   type Override,
   type ManualState,
@@ -76,20 +77,6 @@ function endOf(
   if (timed) return earliest(until, limit);
   const rule = underEmergency ? null : switchNamed(inputs, name)?.rule;
   return rule ? earliest(nextFlip(rule, now), since + DAY, limit) : limit;
-}
-
-function withOverrides(
-  manual: ManualState,
-  edit: (override: Override, name: string) => Override | null,
-): ManualState {
-  const before = Object.entries(manual.overrides);
-  const after = before.map(([name, each]) => [name, edit(each, name)] as const);
-  if (after.every(([name, each]) => each === manual.overrides[name])) {
-    return manual;
-  }
-  const overrides: ManualState['overrides'] = {};
-  for (const [name, each] of after) if (each) overrides[name] = each;
-  return { ...manual, overrides };
 }
 
 /** Switching night by hand counts as a change of the rule for each output that follows night, and ends its override. */

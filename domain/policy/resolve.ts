@@ -88,9 +88,12 @@ export function resolvePolicy(inputs: PolicyInputs, now: number): Resolved {
   const schedule = scheduleTimeline(inputs.schedules)(now);
 
   const inOpenWindow = schedule.value === 'permanently_open';
-  const closed = stillRunning(manual.windowSuspended, now);
+  const closed = manual.windowSuspended;
   const suspended =
-    inOpenWindow && closed && closed.since >= (schedule.since ?? -Infinity)
+    inOpenWindow &&
+    closed &&
+    now < (closed.until ?? Infinity) &&
+    closed.since >= (schedule.since ?? -Infinity)
       ? { ...closed, until: earliest(closed.until, schedule.until) }
       : null;
   const nightCuts = setup.night.suspendsOpenWindows;

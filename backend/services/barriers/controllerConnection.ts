@@ -2,7 +2,11 @@ import type { Link } from '../../../domain/barrier';
 import type { Clock } from '../../../domain/clock';
 import type { Controller } from '../../../domain/controller';
 import type { FromHubOf, HubStatus } from '../../../domain/hubMessages';
-import { OFFLINE_AFTER_MS, SILENT_AFTER_MS } from '../../../domain/time';
+import {
+  OFFLINE_AFTER_MS,
+  SECOND,
+  SILENT_AFTER_MS,
+} from '../../../domain/time';
 
 export interface ChannelReport {
   status: HubStatus;
@@ -21,6 +25,8 @@ const NEVER_SEEN: SavedConnection = {
   reports: [],
 };
 const MAX_CHANNELS = 2000;
+/** A hub has the new date after its next ping, or else has redialled within this time. */
+const OLD_DATE_LASTS_MS = 30 * SECOND;
 
 /** What one controller has said, and how long ago. */
 export class ControllerConnection {
@@ -28,6 +34,8 @@ export class ControllerConnection {
   lastSeen: number | null;
   private heardAt: number;
   private greeted = false;
+  /** The latest steps of the server's date, each with the monotonic time at which it was noticed. */
+  private dateSteps: { by: number; at: number }[] = [];
   private readonly reports: Map<string, ChannelReport>;
   /** The channels whose last status came over the present connection. */
   private readonly fresh = new Set<string>();
@@ -57,8 +65,21 @@ export class ControllerConnection {
   }
 
   heard(): void {
-    this.heardAt = this.clock.monotonic();
-    this.lastSeen = this.clock.now();
+    const [now, at] = [this.clock.now(), this.clock.monotonic()];
+    const by = now - (this.lastSeen ?? now) - (at - this.heardAt);
+    if (Number.isFinite(by) && Math.abs(by) > SECOND)
+      this.dateSteps = [{ by, at }, ...this.dateSteps.slice(0, 3)];
+    this.heardAt = at;
+    this.lastSeen = now;
+  }
+
+  /** What a time from this hub may mean: it takes the date from the backend, and lags behind a step of it. */
+  possibleTimes(time: number): number[] {
+    const since = this.clock.monotonic() - OLD_DATE_LASTS_MS;
+    const times = [time];
+    for (const { by, at } of this.dateSteps)
+      if (at >= since) times.push((time += by));
+    return times;
   }
 
   greet({ model, serial, firmware, channels }: FromHubOf<'hello'>): void {
