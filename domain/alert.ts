@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { unsecuredCause } from './emergency';
 import { id, instant, pageQuery } from './fields';
 import { eventCounts } from './hubMessages';
-import { can, type Role } from './roles';
+import { can, type Ability, type Role } from './roles';
 import { MINUTE } from './time';
 import { position, severity, type Severity } from './vocabulary';
 
@@ -20,6 +20,8 @@ export const alertCode = z.enum([
   'keypad_blocked',
   'blocked_credential',
   'history_incomplete',
+  'restored',
+  'date_jumped',
   'emergency_released',
   'test',
 ]);
@@ -42,9 +44,16 @@ export const ALERT_RULES: Record<
   keypad_blocked: { severity: 'warning', clearsWhen: 'cause_ends' },
   blocked_credential: { severity: 'warning', clearsWhen: 'acknowledged' },
   history_incomplete: { severity: 'warning', clearsWhen: 'acknowledged' },
+  restored: { severity: 'critical', clearsWhen: 'acknowledged' },
+  date_jumped: { severity: 'warning', clearsWhen: 'acknowledged' },
   emergency_released: { severity: 'info', clearsWhen: 'acknowledged' },
   test: { severity: 'info', clearsWhen: 'acknowledged' },
 };
+
+/** Acknowledging a jump of the date confirms it, which lets old records be deleted. */
+export function abilityToAcknowledge(code: AlertCode): Ability {
+  return code === 'date_jumped' ? 'administer' : 'handleAlerts';
+}
 
 export const SEVERITIES_WORST_FIRST = ['critical', 'warning', 'info'] as const;
 
@@ -59,6 +68,14 @@ export const alertFacts = z.object({
   why: unsecuredCause.optional(),
   lastPosition: position.optional(),
   outputs: z.array(z.string()).optional(),
+  /** The name of the controller that is offline. */
+  controller: z.string().optional(),
+  /** Whether a panic press locked anything. */
+  locked: z.boolean().optional(),
+  /** When the restored back-up was taken, in the site's time. */
+  dataFrom: z.string().optional(),
+  /** The date that was expected and the one that the server shows, in the site's time. */
+  jump: z.object({ from: z.string(), to: z.string() }).optional(),
   /** `from` and `to` are as a clock at the site showed them; null where the hub had no time. */
   dropped: z
     .object({
@@ -70,12 +87,27 @@ export const alertFacts = z.object({
 });
 export type AlertFacts = z.infer<typeof alertFacts>;
 
+export const MOST_OCCURRENCES = 20;
+
+const occurrence = z.object({ at: instant, fault: z.string().optional() });
+export type Occurrence = z.infer<typeof occurrence>;
+
+/** `at` is when the mail server or gateway answered, or since when the message waits. */
+const alertMessage = z.object({
+  /** Null if it is no recipient any more, and for roles that may not read history. */
+  address: z.string().nullable(),
+  status: z.enum(['waiting', 'sent', 'failed']),
+  at: instant,
+});
+export type AlertMessage = z.infer<typeof alertMessage>;
+
 export const alertState = z.enum(['active', 'acknowledged', 'cleared']);
 export type AlertState = z.infer<typeof alertState>;
 
 export const alert = z.object({
   id,
   barrierId: id.nullable(),
+  controllerId: id.nullable(),
   emergencyId: id.nullable(),
   /** The barrier, the locked target or the site, as it was named then. */
   name: z.string(),
@@ -85,8 +117,14 @@ export const alert = z.object({
   message: z.string(),
   facts: alertFacts,
   drill: z.boolean(),
-  /** No message went out, because one for the same cause just had. */
+  /** How often it happened: the repeats of a suppressed alert are counted in it. */
+  count: z.number(),
+  /** The latest 20 of those, each with its own time. */
+  occurrences: z.array(occurrence),
+  /** No message has gone out, because one for the same cause just had. */
   suppressed: z.boolean(),
+  /** Only in lists. */
+  messages: z.array(alertMessage).optional(),
   /** Who locked or released. */
   by: z.string().nullable(),
   note: z.string().nullable(),
@@ -109,10 +147,12 @@ export const alertQuery = pageQuery.extend({
   /** The archive holds the cleared alerts; all others still stand. */
   archived: z.stringbool().optional(),
   barrierId: id.optional(),
+  /** One alert speaks for all the barriers of an offline controller. */
+  grouped: z.stringbool().optional(),
 });
 export type AlertQuery = z.infer<typeof alertQuery>;
 
-/** Counts the alerts that nobody has acknowledged. */
+/** Counts the alerts that nobody has acknowledged, and an offline controller once. */
 export const alertSummary = z.object({
   active: z.number(),
   worst: severity.nullable(),
@@ -123,5 +163,11 @@ export type AlertSummary = z.infer<typeof alertSummary>;
 export function alertFor(role: Role, whole: Alert): Alert {
   return can(role, 'readHistory')
     ? whole
-    : { ...whole, by: null, note: null, ackByName: null };
+    : {
+        ...whole,
+        by: null,
+        note: null,
+        ackByName: null,
+        messages: whole.messages?.map(each => ({ ...each, address: null })),
+      };
 }

@@ -21,6 +21,8 @@ const ADDRESS_BY_CHANNEL: Record<Channel, z.ZodType<string, string>> = {
     .regex(/^\+[1-9]\d{6,14}$/, 'Use a number like +491701234567'),
 };
 
+const MINUTES_RULE = 'Use 1 to 1440 minutes';
+
 const recipientFields = z.object({
   channel,
   address: line(254),
@@ -30,6 +32,12 @@ const recipientFields = z.object({
     .overwrite(chosen => [...new Set(chosen)]),
   isServiceProvider: z.boolean().optional(),
   language: language.optional(),
+  /** Gets an alert only if nobody has acknowledged it by then. With null, at once. */
+  afterMinutes: z
+    .int(MINUTES_RULE)
+    .min(1, MINUTES_RULE)
+    .max(1440, MINUTES_RULE)
+    .nullish(),
 });
 
 export const recipientInput = recipientFields.transform((input, context) => {
@@ -60,6 +68,7 @@ export const recipient = z.object({
   severities: z.array(severity),
   isServiceProvider: z.boolean(),
   language,
+  afterMinutes: z.number().nullable(),
   /** False when the backend has no server for this channel. */
   configured: z.boolean(),
   /** Messages still in the outbox. */

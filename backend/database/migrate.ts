@@ -13,6 +13,7 @@ import * as alerts from './migrations/0004-alerts';
 import * as movements from './migrations/0005-movements';
 import * as idempotency from './migrations/0006-idempotency';
 import * as commandDenials from './migrations/0008-command-denials';
+import * as escalation from './migrations/0009-escalation';
 
 type Report = (progress: string) => void;
 
@@ -29,6 +30,7 @@ export const MIGRATIONS: Migrations = {
   '0005-movements': movements,
   '0006-idempotency': idempotency,
   '0008-command-denials': commandDenials,
+  '0009-escalation': escalation,
 };
 
 export async function appliedMigrations(

@@ -30,7 +30,11 @@ export function compose(
     channel,
     isServiceProvider,
     language,
-  }: Pick<Recipient, 'channel' | 'isServiceProvider' | 'language'>,
+    afterMinutes,
+  }: Pick<
+    Recipient,
+    'channel' | 'isServiceProvider' | 'language' | 'afterMinutes'
+  >,
   { siteName, timezone }: Settings,
 ): Wording {
   const words = ALERT_WORDS[language];
@@ -44,7 +48,16 @@ export function compose(
     title,
     ...listed.map(({ alert }) => alertDetail(alert, language)),
     others(mentions.length - listed.length),
-    format(first.at, 'yyyy-MM-dd HH:mm:ss xxx', { in: tz(timezone) }),
+    format(
+      first.occurrences.at(-1)?.at ?? first.at,
+      'yyyy-MM-dd HH:mm:ss xxx',
+      { in: tz(timezone) },
+    ),
+    first.count > 1 && words.times(first.count),
+    afterMinutes !== null &&
+      first.code !== 'emergency_released' &&
+      first.state === 'active' &&
+      words.unacknowledged,
     ...(isServiceProvider
       ? describeControllers(listed, channel, language)
       : [
@@ -68,6 +81,18 @@ export function rewriteNoteIn(
   return text.replace(
     new RegExp(`(?<=\\n(?:${labels.join('|')}): )[^\\n]+$`),
     note => rewrite(note),
+  );
+}
+
+/** Removes the lines that name a user and quote their note, which end a composed text. */
+export function withoutUserAndNote(text: string): string {
+  const labels = Object.values(ALERT_WORDS).flatMap(({ by, note }) => [
+    by,
+    note,
+  ]);
+  return text.replace(
+    new RegExp(`(?:\\n(?:${labels.join('|')}): [^\\n]*)+$`),
+    '',
   );
 }
 

@@ -4,7 +4,6 @@ import { SECOND, toIso } from '../../domain/time';
 import { afterwards, insert, query, type Change } from '../database/change';
 import type { OutboxRow } from '../database/tables/alerts';
 import type { Context } from '../context';
-import { newId } from '../newId';
 import { messageOf } from '../startupError';
 import { Undeliverable, type Wording } from './carrier';
 
@@ -15,11 +14,12 @@ export interface Addressees {
   senderFor(
     recipientId: string,
   ): ((message: Wording) => Promise<void>) | undefined;
+  addressDigest(recipientId: string): string;
   delivered(recipientId: string, result: Delivery): Change[];
 }
 
 /** One recipient's messages, sent one at a time so that an all-clear never overtakes its lock. */
-interface Lane {
+interface RecipientQueue {
   waiting: OutboxRow[];
   sending: boolean;
   failures: number;
@@ -28,7 +28,7 @@ interface Lane {
 
 /** Keeps each message until a server has taken it. Recipients never wait for each other. */
 export class Outbox {
-  private readonly lanes = new Map<string, Lane>();
+  private readonly queues = new Map<string, RecipientQueue>();
   private stopped = false;
 
   constructor(
@@ -42,28 +42,22 @@ export class Outbox {
       .selectAll()
       .orderBy('id')
       .execute();
-    for (const message of stored) this.queue(message);
+    for (const message of stored) this.enqueue(message);
   }
 
   /** A message that is on its way stays stored, and is sent again at the next start. */
   stop(): void {
     this.stopped = true;
-    for (const lane of this.lanes.values()) lane.cancelPause?.();
+    for (const queue of this.queues.values()) queue.cancelPause?.();
   }
 
-  post(recipientId: string, wording: Wording, urgent: boolean): Change[] {
-    const row = {
-      id: newId(),
-      recipientId,
-      urgent: Number(urgent),
-      ...wording,
-      createdAt: this.context.clock.now(),
-    };
-    return [insert('outbox', row), afterwards(() => this.queue(row))];
+  post(message: Omit<OutboxRow, 'createdAt'>): Change[] {
+    const row = { ...message, createdAt: this.context.clock.now() };
+    return [insert('outbox', row), afterwards(() => this.enqueue(row))];
   }
 
-  waitingFor(recipientId: string): number {
-    return this.lanes.get(recipientId)?.waiting.length ?? 0;
+  waitingFor(recipientId: string): readonly OutboxRow[] {
+    return this.queues.get(recipientId)?.waiting ?? [];
   }
 
   discard(recipientId: string): Change[] {
@@ -74,7 +68,7 @@ export class Outbox {
           .where('recipientId', '=', recipientId)
           .execute(),
       ),
-      afterwards(() => this.lanes.get(recipientId)?.waiting.splice(0)),
+      afterwards(() => this.queues.get(recipientId)?.waiting.splice(0)),
     ];
   }
 
@@ -84,15 +78,15 @@ export class Outbox {
         db.deleteFrom('outbox').where('createdAt', '<', time).execute(),
       ),
       afterwards(() => {
-        for (const lane of this.lanes.values())
-          lane.waiting = lane.waiting.filter(each => each.createdAt >= time);
+        for (const queue of this.queues.values())
+          queue.waiting = queue.waiting.filter(each => each.createdAt >= time);
       }),
     ];
   }
 
   /** In memory only. */
   rewriteTexts(rewrite: (text: string) => string): void {
-    for (const { waiting } of this.lanes.values())
+    for (const { waiting } of this.queues.values())
       for (const message of waiting) message.text = rewrite(message.text);
   }
 
@@ -114,31 +108,36 @@ export class Outbox {
 
   /** Sends what waits for a recipient now, also if a retry was due later. */
   wake(recipientId: string): void {
-    const lane = this.lanes.get(recipientId);
-    if (!lane || lane.sending || this.stopped) return;
-    lane.cancelPause?.();
-    lane.sending = true;
-    void this.drain(recipientId, lane);
+    const queue = this.queues.get(recipientId);
+    if (!queue || queue.sending || this.stopped) return;
+    queue.cancelPause?.();
+    queue.sending = true;
+    void this.drain(recipientId, queue);
   }
 
-  private queue(message: OutboxRow): void {
-    const lane = this.lanes.get(message.recipientId) ?? {
+  private enqueue(message: OutboxRow): void {
+    const queue = this.queues.get(message.recipientId) ?? {
       waiting: [],
       sending: false,
       failures: 0,
     };
-    this.lanes.set(message.recipientId, lane);
-    lane.waiting.push(message);
+    this.queues.set(message.recipientId, queue);
+    queue.waiting.push(message);
     this.wake(message.recipientId);
   }
 
-  private async drain(recipientId: string, lane: Lane): Promise<void> {
+  private async drain(
+    recipientId: string,
+    queue: RecipientQueue,
+  ): Promise<void> {
     const { clock, log } = this.context;
     for (;;) {
-      const message = lane.waiting.find(each => each.urgent) ?? lane.waiting[0];
+      const message =
+        queue.waiting.find(each => each.urgent) ?? queue.waiting[0];
       const send = this.addressees.senderFor(recipientId);
       if (!message || !send || this.stopped) break;
 
+      const addressDigest = this.addressees.addressDigest(recipientId);
       const result = await this.attempt(() => send(message));
       if (this.stopped) break;
       // The server's answer may quote the address, so it is kept for admins and not logged.
@@ -147,30 +146,43 @@ export class Outbox {
           { recipientId, status: result.status },
           'An alert message was not delivered',
         );
-      await this.record(lane, message, result);
+      await this.record(queue, message, result, addressDigest);
 
       if (result.status === 'retrying') {
-        const pause = Math.min(SECOND * 2 ** lane.failures++, LONGEST_PAUSE_MS);
+        const pause = Math.min(
+          SECOND * 2 ** queue.failures++,
+          LONGEST_PAUSE_MS,
+        );
         if (!this.stopped)
-          lane.cancelPause = clock.after(pause, () => this.wake(recipientId));
+          queue.cancelPause = clock.after(pause, () => this.wake(recipientId));
         break;
       }
-      lane.failures = 0;
+      queue.failures = 0;
     }
-    lane.sending = false;
+    queue.sending = false;
   }
 
   private async record(
-    lane: Lane,
+    queue: RecipientQueue,
     message: OutboxRow,
     result: Delivery,
+    addressDigest: string,
   ): Promise<void> {
     const changes = this.addressees.delivered(message.recipientId, result);
     if (result.status !== 'retrying') {
-      lane.waiting = lane.waiting.filter(each => each !== message);
+      queue.waiting = queue.waiting.filter(each => each !== message);
       changes.push(
         query(db =>
           db.deleteFrom('outbox').where('id', '=', message.id).execute(),
+        ),
+        insert('sentMessages', {
+          id: message.id,
+          addressDigest,
+          status: result.status,
+          at: Date.parse(result.at),
+        }),
+        afterwards(() =>
+          this.context.feed.publish({ type: 'changed', subject: 'alerts' }),
         ),
       );
     }

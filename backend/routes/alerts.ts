@@ -20,7 +20,7 @@ export const alertRoutes: FastifyPluginAsyncZod<{
       },
     },
     async ({ principal, query }) => {
-      const { items, next } = await alerts.list(query);
+      const { items, next } = await alerts.list.page(query);
       return { items: items.map(each => alertFor(principal.role, each)), next };
     },
   );
@@ -34,7 +34,7 @@ export const alertRoutes: FastifyPluginAsyncZod<{
         response: { 200: alertSummary },
       },
     },
-    () => alerts.summary(),
+    () => alerts.list.summary(),
   );
 
   app.post(

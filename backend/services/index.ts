@@ -74,7 +74,13 @@ export async function createServices(context: Context) {
   );
   const readings = run(new Readings(context));
   const { alerts, recipients } = run(
-    await createAlerts(context, { states, connections, settings, activity }),
+    await createAlerts(context, {
+      states,
+      connections,
+      activeLocks,
+      settings,
+      activity,
+    }),
   );
 
   // Reads and their history.

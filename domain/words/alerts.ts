@@ -18,6 +18,11 @@ interface AlertWords {
   serial: string;
   firmware: string;
   more: (count: number) => string;
+  times: (count: number) => string;
+  unacknowledged: string;
+  panic: { locked: string; lockedNothing: string };
+  dataFrom: (time: string) => string;
+  jump: (from: string, to: string) => string;
 }
 
 export const ALERT_WORDS: Record<Language, AlertWords> = {
@@ -37,6 +42,8 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       keypad_blocked: 'Keypad blocked',
       blocked_credential: 'Blocked credential',
       history_incomplete: 'History incomplete',
+      restored: 'Restored from a back-up',
+      date_jumped: 'The date has jumped',
       emergency_released: 'All clear',
       test: 'Test alert',
     },
@@ -55,6 +62,10 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       blocked_credential: 'a blocked credential was presented and denied',
       history_incomplete:
         'the hub ran out of room in an outage and dropped events',
+      restored:
+        'later changes are lost, so repeat every revocation, lock and removal of a user since then',
+      date_jumped:
+        "the server's date has jumped, or it was off for long. Old records are kept until an admin confirms the date, or for a day",
       emergency_released: 'this emergency lock was released',
       test: 'this is only a test',
     },
@@ -80,6 +91,14 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
     serial: 'serial',
     firmware: 'firmware',
     more: count => `and ${count} more`,
+    times: count => `${count} times`,
+    unacknowledged: 'Nobody has acknowledged this alert',
+    panic: {
+      locked: 'it started an emergency lock',
+      lockedNothing: 'it locked nothing',
+    },
+    dataFrom: time => `the data is from ${time}`,
+    jump: (from, to) => `from ${from} to ${to}`,
   },
   de: {
     severity: { critical: 'Kritisch', warning: 'Warnung', info: 'Info' },
@@ -97,6 +116,8 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       keypad_blocked: 'Tastenfeld gesperrt',
       blocked_credential: 'Gesperrtes Zugangsmittel',
       history_incomplete: 'Verlauf unvollständig',
+      restored: 'Aus einer Sicherung wiederhergestellt',
+      date_jumped: 'Datumssprung',
       emergency_released: 'Entwarnung',
       test: 'Testalarm',
     },
@@ -116,6 +137,10 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
         'ein Zugangsmittel von der Sperrliste wurde abgewiesen',
       history_incomplete:
         'der Hub hatte während eines Ausfalls keinen Platz mehr und hat Ereignisse verworfen',
+      restored:
+        'spätere Änderungen fehlen. Wiederholen Sie jeden Widerruf, jede Sperre und jedes Entfernen von Benutzern seit diesem Stand',
+      date_jumped:
+        'das Datum des Servers ist gesprungen, oder er war lange aus. Alte Einträge bleiben erhalten, bis ein Admin das Datum bestätigt, längstens einen Tag',
       emergency_released: 'diese Notfallsperre wurde aufgehoben',
       test: 'dies ist nur ein Test',
     },
@@ -141,6 +166,14 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
     serial: 'Seriennummer',
     firmware: 'Firmware',
     more: count => `und ${count} weitere`,
+    times: count => `${count}-mal`,
+    unacknowledged: 'Niemand hat diesen Alarm quittiert',
+    panic: {
+      locked: 'eine Notfallsperre wurde ausgelöst',
+      lockedNothing: 'nichts wurde gesperrt',
+    },
+    dataFrom: time => `Stand der Daten: ${time}`,
+    jump: (from, to) => `von ${from} auf ${to}`,
   },
 };
 
@@ -176,7 +209,15 @@ export function alertDetail(
   const words = ALERT_WORDS[language];
   const particular =
     (facts.why && EMERGENCY_WORDS[language].why[facts.why]) ??
-    (facts.lastPosition && words.lastSeen[facts.lastPosition]) ??
+    (facts.lastPosition &&
+      [facts.controller, words.lastSeen[facts.lastPosition]]
+        .filter(Boolean)
+        .join(', ')) ??
+    (facts.locked === undefined
+      ? undefined
+      : words.panic[facts.locked ? 'locked' : 'lockedNothing']) ??
+    (facts.dataFrom && words.dataFrom(facts.dataFrom)) ??
+    (facts.jump && words.jump(facts.jump.from, facts.jump.to)) ??
     (facts.dropped && describeDropped(facts.dropped, words.dropped)) ??
     facts.outputs?.join(', ');
   const detail =

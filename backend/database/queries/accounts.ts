@@ -14,8 +14,8 @@ export function readInstance(
   return db.selectFrom('instance').selectAll().executeTakeFirst();
 }
 
-export function touchInstance(checkedAt: number): Change {
-  return query(db => db.updateTable('instance').set({ checkedAt }).execute());
+export function updateInstance(columns: Partial<InstanceRow>): Change {
+  return query(db => db.updateTable('instance').set(columns).execute());
 }
 
 export function readSettings(

@@ -2,7 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AlertQuery } from '../../../domain/alert';
 import { query, type Change } from '../change';
 import type { Tables } from '../tables';
-import type { AlertRow } from '../tables/alerts';
+import type { AlertRow, SentMessageRow } from '../tables/alerts';
 
 type Db = Kysely<Tables>;
 
@@ -21,9 +21,8 @@ export function alertsAnnouncedSince(
   return db
     .selectFrom('alerts')
     .selectAll()
-    .where('at', '>', time)
-    .where('suppressed', '=', 0)
-    .orderBy('at')
+    .where('announcedAt', '>', time)
+    .orderBy('announcedAt')
     .execute();
 }
 
@@ -38,12 +37,13 @@ export function alertById(db: Db, id: string): Promise<AlertRow | undefined> {
 /** Newest first, since ids grow with time, and one row more than the page holds. */
 export function alertPage(
   db: Db,
-  { state, archived, barrierId, cursor, limit }: AlertQuery,
+  { state, archived, barrierId, grouped, cursor, limit }: AlertQuery,
 ): Promise<AlertRow[]> {
   let select = db.selectFrom('alerts').selectAll();
   if (state) select = select.where('state', '=', state);
   if (archived) select = select.where('clearedAt', 'is not', null);
   if (barrierId) select = select.where('barrierId', '=', barrierId);
+  else if (grouped) select = select.where('leadsGroup', '=', 1);
   if (cursor) select = select.where('id', '<', cursor);
   return select
     .orderBy('id', 'desc')
@@ -51,22 +51,33 @@ export function alertPage(
     .execute();
 }
 
-export function updateStandingAlert(
-  id: string,
+export function sentMessagesById(
+  db: Db,
+  ids: readonly string[],
+): Promise<SentMessageRow[]> {
+  return db
+    .selectFrom('sentMessages')
+    .selectAll()
+    .where('id', 'in', ids)
+    .execute();
+}
+
+export function updateStandingAlerts(
+  ids: readonly string[],
   values: Partial<AlertRow>,
 ): Change {
   return query(db =>
     db
       .updateTable('alerts')
       .set(values)
-      .where('id', '=', id)
+      .where('id', 'in', ids)
       .where('clearedAt', 'is', null)
       .execute(),
   );
 }
 
 export function clearAlerts(
-  column: 'id' | 'emergencyId',
+  column: 'id' | 'emergencyId' | 'code',
   values: readonly string[],
   clearedAt: number,
 ): Change {

@@ -7,6 +7,10 @@ export interface InstanceRow {
   keyCheck: string;
   /** Written by the health check. */
   checkedAt: number;
+  /** The time of the back-up that was restored, until the backend has raised the alert for it. */
+  restoredFrom?: number | null;
+  /** JSON: what `DateGuard` knows about the server's date. */
+  dateCheck?: string | null;
 }
 
 export interface SettingsRow {

@@ -1,5 +1,5 @@
 import { SECOND } from '../../../domain/time';
-import { touchInstance } from '../../database/queries/accounts';
+import { updateInstance } from '../../database/queries/accounts';
 import type { Context } from '../../context';
 
 export interface Health {
@@ -16,10 +16,12 @@ export function createHealth({ db, clock }: Context): Health {
       const at = clock.monotonic();
       if (!latest || at - latest.at >= FRESH_MS) {
         // A write, because a full disk still answers reads.
-        const works = db.commit([touchInstance(clock.now())]).then(
-          () => true,
-          () => false,
-        );
+        const works = db
+          .commit([updateInstance({ checkedAt: clock.now() })])
+          .then(
+            () => true,
+            () => false,
+          );
         latest = { at, works };
       }
       return latest.works;

@@ -4,6 +4,7 @@ import { afterwards, put, query, type Change } from '../../database/change';
 import type { RecipientRow } from '../../database/tables/alerts';
 import type { Carriers } from '../../delivery';
 import type { Wording } from '../../delivery/carrier';
+import { withoutUserAndNote } from '../../delivery/compose';
 import type { Addressees } from '../../delivery/outbox';
 import type { Context } from '../../context';
 
@@ -53,7 +54,20 @@ export class AddressBook implements Addressees {
   senderFor(id: string): ((message: Wording) => Promise<void>) | undefined {
     const entry = this.entries.get(id);
     const carrier = entry && this.carriers[entry.channel];
-    return carrier && (message => carrier(entry.address, message));
+    if (!carrier) return undefined;
+    // The message may have been written before this recipient became a service provider.
+    return ({ subject, text }) =>
+      carrier(entry.address, {
+        subject,
+        text: entry.isServiceProvider ? withoutUserAndNote(text) : text,
+      });
+  }
+
+  /** The record of a message keeps this and not the address, so removing a recipient erases it there too. */
+  addressDigest(id: string): string {
+    return this.context.secrets.digest(
+      `recipient ${this.entries.get(id)?.address}`,
+    );
   }
 
   delivered(id: string, lastDelivery: Delivery): Change[] {
@@ -102,6 +116,7 @@ function rowOf(setup: Setup): RecipientRow {
     channel: setup.channel,
     address: setup.address,
     language: setup.language,
+    afterMinutes: setup.afterMinutes,
     severities: JSON.stringify(setup.severities),
     isServiceProvider: Number(setup.isServiceProvider),
     lastDelivery: setup.lastDelivery && JSON.stringify(setup.lastDelivery),

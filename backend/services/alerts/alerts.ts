@@ -1,182 +1,174 @@
 import {
   ALERT_RULES,
-  SEVERITIES_WORST_FIRST,
+  abilityToAcknowledge,
   type Alert,
+  type AlertCode,
   type AlertFacts,
-  type AlertQuery,
-  type AlertSummary,
 } from '../../../domain/alert';
 import type { Emergency } from '../../../domain/emergency';
-import type { Page } from '../../../domain/fields';
-import { severity } from '../../../domain/vocabulary';
-import type { Principal } from '../../principal';
-import type { Change } from '../../database/change';
-import { alertById, alertPage } from '../../database/queries/alerts';
-import type { AlertRow } from '../../database/tables/alerts';
+import { can } from '../../../domain/roles';
+import type { Severity } from '../../../domain/vocabulary';
 import type { Context } from '../../context';
-import { found } from '../../refusal';
-import type { Announcer } from './announcer';
-import { alertOf, causeKey, type Finding } from './finding';
-import type { Ledger } from './ledger';
+import type { Change } from '../../database/change';
+import { alertById } from '../../database/queries/alerts';
+import type { AlertRow } from '../../database/tables/alerts';
+import type { Principal } from '../../principal';
+import { found, Refusal } from '../../refusal';
 import type { BarrierStates } from '../barriers/barrierStates';
+import { alertOf, causeKey, groupKey, idsIn, type NewAlert } from './alertRow';
+import type { AlertList } from './alertList';
+import type { AlertStore } from './alertStore';
+import type { Notifier } from './notifier';
 
 /** What happens at a barrier without showing in its state. */
-export type Incident =
-  | { code: 'forced_open' | 'panic'; barrierId: string }
-  | { code: 'keypad_blocked'; barrierId: string; until: number }
-  | { code: 'history_incomplete'; barrierId: string; facts: AlertFacts };
+export interface Incident {
+  code: AlertCode;
+  barrierId: string;
+  /** In place of the code's usual one. */
+  severity?: Severity;
+  facts?: AlertFacts;
+  /** When it happened, if a hub reported it late. */
+  at?: number;
+  /** Whether a panic press locked anything. */
+  locked?: boolean;
+  /** When its cause ends, for one that ends by time. */
+  until?: number;
+}
 
+type SiteAlert = Pick<NewAlert, 'code' | 'name' | 'facts' | 'controllerId'>;
+
+/** What other services and users do to alerts. `BarrierMonitor` raises those that follow from a barrier's state. */
 export class Alerts {
+  private readonly onAcknowledged = new Map<AlertCode, () => Change[]>();
+
   constructor(
     private readonly context: Context,
     private readonly states: BarrierStates,
-    private readonly ledger: Ledger,
-    private readonly announcer: Announcer,
+    private readonly store: AlertStore,
+    private readonly notifier: Notifier,
+    readonly list: AlertList,
   ) {}
-
-  /** Newest first. Those that stand come worst first, or a hundred warnings could bury a fire. */
-  async list(filter: AlertQuery): Promise<Page<Alert>> {
-    const standing = filter.archived === false;
-    const rows = standing
-      ? this.standingPage(filter)
-      : await alertPage(this.context.db.longRead, filter);
-    const last =
-      rows.length > filter.limit ? rows[filter.limit - 1] : undefined;
-    return {
-      items: rows.slice(0, filter.limit).map(alertOf),
-      next: last ? (standing ? urgencyOf(last) : last.id) : null,
-    };
-  }
-
-  summary(): AlertSummary {
-    const severities = this.ledger
-      .standing()
-      .filter(row => row.state === 'active')
-      .map(row => ALERT_RULES[row.code].severity);
-    return {
-      active: severities.length,
-      worst:
-        SEVERITIES_WORST_FIRST.find(each => severities.includes(each)) ?? null,
-    };
-  }
 
   /** An alert that is already acknowledged or cleared is returned as it is. */
   async acknowledge(principal: Principal, id: string): Promise<Alert> {
     const { db, clock } = this.context;
     const row = found(await alertById(db.read, id), 'alert');
+    if (!can(principal, abilityToAcknowledge(row.code)))
+      throw new Refusal(403, 'forbidden', 'Only an admin can confirm this');
     if (row.state !== 'active') return alertOf(row);
 
+    principal.confirm();
     const ackAt = clock.now();
     const outcome: Partial<AlertRow> =
       ALERT_RULES[row.code].clearsWhen === 'acknowledged'
         ? { state: 'cleared', clearedAt: ackAt }
         : { state: 'acknowledged' };
-    await db.commit(
-      this.ledger.update(id, {
+    const group = this.store
+      .standing()
+      .filter(each => each.state === 'active')
+      .filter(each => groupKey(each) === groupKey(row));
+    await db.commit([
+      ...this.store.update([...new Set([id, ...group.map(each => each.id)])], {
         ...outcome,
         ackAt,
         ackBy: principal.id,
         ackByName: principal.name,
       }),
-    );
+      ...(this.onAcknowledged.get(row.code)?.() ?? []),
+    ]);
     return alertOf(found(await alertById(db.read, id), 'alert'));
   }
 
-  raise(incident: Incident): Change[] {
+  /** The changes are committed together with each acknowledgement of that code. */
+  whenAcknowledged(code: AlertCode, changes: () => Change[]): void {
+    this.onAcknowledged.set(code, changes);
+  }
+
+  raise({ until, locked, facts, ...incident }: Incident): Change[] {
     const barrier = this.states.get(incident.barrierId);
     if (!barrier) return [];
-    const finding: Finding = {
-      code: incident.code,
-      barrierId: barrier.id,
+    const alert: NewAlert = {
+      ...incident,
       name: barrier.name,
+      controllerId: barrier.controllerId,
+      facts: { ...facts, locked },
       drill: incident.code === 'forced_open' && barrier.emergency?.drill,
-      endsAt: 'until' in incident ? incident.until : undefined,
+      endsAt: until,
     };
-    // Each has facts of its own, so one that stands cannot speak for it.
-    if ('facts' in incident)
-      return this.ledger.open([{ ...finding, facts: incident.facts }]);
-    const standing = this.ledger
-      .standing()
-      .find(row => causeKey(row) === causeKey(finding));
-    if (standing && finding.endsAt)
-      return this.ledger.update(standing.id, { endsAt: finding.endsAt });
-    return standing && this.ledger.isSuppressed(finding)
+    const standing = until && this.standingFor(alert);
+    return standing
+      ? this.store.update([standing.id], { endsAt: until })
+      : this.store.open([alert]);
+  }
+
+  /** For the site, or for a controller as a whole. One whose cause can end is raised once, until it is cleared. */
+  raiseForSite(alert: SiteAlert): Change[] {
+    const standing =
+      ALERT_RULES[alert.code].clearsWhen === 'cause_ends' &&
+      this.standingFor(alert);
+    if (!standing) return this.store.open([alert]);
+    const facts = JSON.stringify(alert.facts ?? {});
+    return facts === standing.facts
       ? []
-      : this.ledger.open([finding]);
+      : this.store.update([standing.id], { facts });
+  }
+
+  clearForSite(code: AlertCode, controllerId?: string): Change[] {
+    if (!controllerId) return this.store.clear('code', [code]);
+    const standing = this.standingFor({ code, controllerId });
+    return standing ? this.store.clear('id', [standing.id]) : [];
   }
 
   /** Called again when a drill is made real: that is a new alert, with new messages. */
   emergencyLocked(emergency: Emergency): Change[] {
     const earlier = this.lockAlertOf(emergency);
     if (earlier && Boolean(earlier.drill) === emergency.drill) return [];
-    const finding: Finding = {
-      ...aboutEmergency(emergency),
+    return this.replaceLockAlert(emergency, {
       code: 'emergency_lock',
       // A lock that a panic input started names a barrier there, not a person.
       by: emergency.userId && emergency.startedBy,
       note: emergency.note,
-    };
-    return [
-      ...this.ledger.clear('emergencyId', [emergency.id]),
-      ...this.ledger.open(
-        [finding],
-        [...toldOf(earlier), ...this.announcer.audienceOf('emergency_lock')],
-        emergency.members,
-      ),
-    ];
+    });
   }
 
-  /** The all-clear reaches everyone who was told of the lock, whichever severities they chose. */
   emergencyReleased(emergency: Emergency): Change[] {
-    const lock = this.lockAlertOf(emergency);
-    const told = lock
-      ? toldOf(lock)
-      : this.announcer.audienceOf('emergency_lock');
-    const finding: Finding = {
-      ...aboutEmergency(emergency),
+    return this.replaceLockAlert(emergency, {
       code: 'emergency_released',
       by: emergency.releasedBy,
-    };
-    return [
-      ...this.ledger.clear('emergencyId', [emergency.id]),
-      ...this.ledger.open(
-        [finding],
-        [...told, ...this.announcer.audienceOf('emergency_released')],
-        emergency.members,
-      ),
-    ];
+    });
   }
 
   /** In memory only, and unpublished: an active alert on the live link would ring again. */
   rewriteHeldNotes(rewrite: (note: string) => string): void {
-    for (const row of this.ledger.standing()) row.note &&= rewrite(row.note);
+    for (const row of this.store.standing()) row.note &&= rewrite(row.note);
   }
 
-  private standingPage({ state, barrierId, cursor }: AlertQuery): AlertRow[] {
-    return this.ledger
-      .standing()
-      .filter(
-        row =>
-          (!state || row.state === state) &&
-          (!barrierId || row.barrierId === barrierId),
-      )
-      .filter(row => !cursor || urgencyOf(row) < cursor)
-      .sort((a, b) => (urgencyOf(a) < urgencyOf(b) ? 1 : -1));
+  /** Everyone who was told of the lock hears what became of it, whichever severities they chose. */
+  private replaceLockAlert(
+    emergency: Emergency,
+    alert: Pick<NewAlert, 'code' | 'by' | 'note'>,
+  ): Change[] {
+    const { id, name, drill, members } = emergency;
+    const lock = this.lockAlertOf(emergency);
+    const told = lock
+      ? idsIn(lock.told)
+      : this.notifier.audienceOf({ code: 'emergency_lock' });
+    return [
+      ...this.store.clear('emergencyId', [id]),
+      ...this.store.open(
+        [{ ...alert, emergencyId: id, name, drill }],
+        told,
+        members,
+      ),
+    ];
+  }
+
+  private standingFor(alert: Omit<NewAlert, 'name'>): AlertRow | undefined {
+    const cause = causeKey(alert);
+    return this.store.standing().find(row => causeKey(row) === cause);
   }
 
   private lockAlertOf({ id }: Emergency): AlertRow | undefined {
-    return this.ledger.standing().find(row => row.emergencyId === id);
+    return this.store.standing().find(row => row.emergencyId === id);
   }
-}
-
-function urgencyOf({ code, id }: AlertRow): string {
-  return `${severity.options.indexOf(ALERT_RULES[code].severity)}.${id}`;
-}
-
-function aboutEmergency({ id, name, drill }: Emergency): Omit<Finding, 'code'> {
-  return { emergencyId: id, name, drill };
-}
-
-function toldOf(row: AlertRow | undefined): string[] {
-  return row ? (JSON.parse(row.told) as string[]) : [];
 }

@@ -1,20 +1,25 @@
+import type { Context } from '../../context';
 import { carriersFor } from '../../delivery';
 import { Outbox } from '../../delivery/outbox';
-import type { Context } from '../../context';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../activity/activity';
-import { AddressBook } from './addressBook';
-import { Alerts } from './alerts';
-import { Announcer } from './announcer';
-import { Ledger } from './ledger';
-import { Recipients } from './recipients';
-import { Watch } from './watch';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { Connections } from '../barriers/connections';
+import type { ActiveLocks } from '../emergency/activeLocks';
+import { AddressBook } from './addressBook';
+import { AlertList } from './alertList';
+import { Alerts } from './alerts';
+import { AlertStore } from './alertStore';
+import { BarrierMonitor } from './barrierMonitor';
+import { DelayedMessages } from './delayedMessages';
+import { Notifier } from './notifier';
+import { Recipients } from './recipients';
+import { raiseIfRestored } from './restoreAlert';
 
 interface Deps {
   states: BarrierStates;
   connections: Connections;
+  activeLocks: ActiveLocks;
   settings: SiteSettings;
   activity: Activity;
 }
@@ -23,31 +28,37 @@ export type { Alerts, Recipients };
 
 export async function createAlerts(
   context: Context,
-  { states, connections, settings, activity }: Deps,
+  { states, connections, activeLocks, settings, activity }: Deps,
 ): Promise<{ alerts: Alerts; recipients: Recipients; stop(): Promise<void> }> {
   const book = new AddressBook(context, await carriersFor(context.config));
   const outbox = new Outbox(context, book);
-  const announcer = new Announcer(states, connections, settings, book, outbox);
-  const ledger = new Ledger(context, announcer);
-  const watch = new Watch(context, states, ledger);
+  const notifier = new Notifier({
+    states,
+    connections,
+    activeLocks,
+    settings,
+    book,
+    outbox,
+  });
+  const store = new AlertStore(context, notifier);
+  const list = new AlertList(context, { store, book, outbox });
+  const alerts = new Alerts(context, states, store, notifier, list);
+  const monitor = new BarrierMonitor(context, states, connections, store);
+  const delayed = new DelayedMessages(context, store, notifier);
 
   await book.load();
-  await ledger.load();
+  await store.load();
   await outbox.start();
-  watch.start();
+  await raiseIfRestored(context, alerts, settings);
+  monitor.start();
+  delayed.start();
 
   return {
-    alerts: new Alerts(context, states, ledger, announcer),
-    recipients: new Recipients(context, {
-      book,
-      outbox,
-      ledger,
-      activity,
-      settings,
-    }),
-    stop() {
+    alerts,
+    recipients: new Recipients(context, { book, outbox, activity, settings }),
+    async stop() {
       outbox.stop();
-      return watch.stop();
+      await Promise.all([monitor.stop(), delayed.stop()]);
     },
   };
 }

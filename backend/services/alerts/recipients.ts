@@ -17,13 +17,11 @@ import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../activity/activity';
 import { oneAtATime } from '../oneAtATime';
 import type { AddressBook, Entry, Setup } from './addressBook';
-import { alertOf, rowOf, type Finding } from './finding';
-import type { Ledger } from './ledger';
+import { alertOf, rowOf } from './alertRow';
 
-interface Needs {
+interface Deps {
   book: AddressBook;
   outbox: Outbox;
-  ledger: Ledger;
   activity: Activity;
   settings: SiteSettings;
 }
@@ -34,7 +32,7 @@ export class Recipients {
 
   constructor(
     private readonly context: Context,
-    private readonly deps: Needs,
+    private readonly deps: Deps,
   ) {}
 
   list(): Recipient[] {
@@ -44,7 +42,7 @@ export class Recipients {
   get(id: string): Recipient {
     return {
       ...found(this.deps.book.get(id), 'recipient'),
-      waiting: this.deps.outbox.waitingFor(id),
+      waiting: this.deps.outbox.waitingFor(id).length,
     };
   }
 
@@ -83,7 +81,7 @@ export class Recipients {
 
   /** Tries once and waits for the answer, so that the admin sees at once whether the channel works. */
   async sendTest(id: string): Promise<Recipient> {
-    const { book, outbox, ledger, settings } = this.deps;
+    const { book, outbox, settings } = this.deps;
     const recipient = this.get(id);
     const send = book.senderFor(id);
     if (!send) {
@@ -94,16 +92,15 @@ export class Recipients {
       );
     }
 
-    const finding: Finding = {
-      code: 'test',
-      name: settings.current().siteName,
-    };
-    const alert = alertOf(rowOf(finding, newId(), this.context.clock.now()));
+    const name = settings.current().siteName;
+    const alert = alertOf(
+      rowOf({ code: 'test', name }, newId(), this.context.clock.now()),
+    );
     const tried = await outbox.attempt(() =>
       send(
         compose(
           [{ alert, controllers: () => [] }],
-          recipient,
+          { ...recipient, afterMinutes: null },
           settings.current(),
         ),
       ),
@@ -112,10 +109,7 @@ export class Recipients {
       ...tried,
       status: tried.status === 'sent' ? 'sent' : 'failed',
     };
-    await this.context.db.commit([
-      ...ledger.open([finding], []),
-      ...book.delivered(id, result),
-    ]);
+    await this.context.db.commit(book.delivered(id, result));
     outbox.wake(id);
     return this.get(id);
   }
@@ -139,6 +133,7 @@ export class Recipients {
       id: before?.id ?? newId(),
       isServiceProvider: input.isServiceProvider ?? false,
       language: input.language ?? 'en',
+      afterMinutes: input.afterMinutes ?? null,
       lastDelivery:
         before?.address === input.address ? before.lastDelivery : null,
     };
@@ -186,6 +181,14 @@ function editable({
   severities,
   isServiceProvider,
   language,
+  afterMinutes,
 }: Setup): RecipientInput {
-  return { channel, address, severities, isServiceProvider, language };
+  return {
+    channel,
+    address,
+    severities,
+    isServiceProvider,
+    language,
+    afterMinutes,
+  };
 }

@@ -3,30 +3,32 @@ import type { Cancel } from '../../../domain/clock';
 import { OFFLINE_AFTER_MS, SECOND } from '../../../domain/time';
 import type { Change } from '../../database/change';
 import type { Context } from '../../context';
-import { CONDITIONS, type Condition } from './conditions';
-import { causeKey, type Finding } from './finding';
-import type { Ledger } from './ledger';
 import type { BarrierStates } from '../barriers/barrierStates';
+import type { Connections } from '../barriers/connections';
+import { CONDITIONS, type Condition } from './conditions';
+import { causeKey, type NewAlert } from './alertRow';
+import type { AlertStore } from './alertStore';
 
-/** For one condition, by barrier id. */
+/** One condition, with the barriers at which it holds. */
 interface Track {
   condition: Condition;
-  /** It holds, and is raised at this monotonic time. */
+  /** The monotonic time at which each barrier's alert is due. */
   due: Map<string, number>;
-  raised: Set<string>;
+  /** The facts, as JSON, of each barrier's standing alert. */
+  raised: Map<string, string>;
 }
 
 /**
  * Raises and clears the alerts that follow from the state of barriers. Its listener only compares and
  * notes, since it runs for every member of an emergency lock; the writing is done afterwards, in batches.
  */
-export class Watch {
+export class BarrierMonitor {
   private readonly tracks = CONDITIONS.map((condition): Track => ({
     condition,
     due: new Map(),
-    raised: new Set(),
+    raised: new Map(),
   }));
-  private readonly found = new Map<string, Finding>();
+  private readonly found = new Map<string, NewAlert>();
   private readonly ended = new Set<string>();
   private writing: Promise<void> | undefined;
   private cancelTimer: Cancel | undefined;
@@ -36,20 +38,21 @@ export class Watch {
   constructor(
     private readonly context: Context,
     private readonly states: BarrierStates,
-    private readonly ledger: Ledger,
+    private readonly connections: Connections,
+    private readonly store: AlertStore,
   ) {}
 
   start(): void {
     this.graceEndsAt = this.context.clock.monotonic() + OFFLINE_AFTER_MS;
     this.cancelTimer = this.context.clock.every(SECOND, () => this.tick());
-    for (const { code, drill, barrierId } of this.ledger.standing()) {
+    for (const { code, drill, barrierId, facts } of this.store.standing()) {
       const track = this.tracks.find(
         ({ condition }) =>
           condition.code === code &&
           Boolean(condition.drill) === Boolean(drill),
       );
       if (!barrierId || !track) continue;
-      track.raised.add(barrierId);
+      track.raised.set(barrierId, facts);
       if (!this.states.get(barrierId)) this.end(track, barrierId);
     }
     for (const barrier of this.states.all()) this.observe(barrier, true);
@@ -70,7 +73,8 @@ export class Watch {
       const holds = track.condition.holds(barrier);
       if (holds === false) this.end(track, barrier.id);
       else if (holds === undefined) track.due.delete(barrier.id);
-      else if (!track.raised.has(barrier.id)) {
+      else if (track.raised.has(barrier.id)) this.refresh(track, barrier);
+      else {
         const { patienceMs, waitsAfterStart } = track.condition;
         const now = this.context.clock.monotonic();
         const due = Math.max(
@@ -92,26 +96,32 @@ export class Watch {
         if (barrier) this.raise(track, barrier);
       }
     }
-    for (const row of this.ledger.standing()) {
+    for (const row of this.store.standing()) {
       if (row.endsAt !== null && row.endsAt <= clock.now())
         this.ended.add(causeKey(row));
     }
     this.writeSoon();
   }
 
+  /** An alert that stands must not go on describing an earlier state. */
+  private refresh(track: Track, barrier: Barrier): void {
+    const { condition, raised } = track;
+    if (!condition.facts || condition.code === 'controller_offline') return;
+    if (JSON.stringify(condition.facts(barrier)) !== raised.get(barrier.id))
+      this.raise(track, barrier);
+  }
+
   private raise({ condition, due, raised }: Track, barrier: Barrier): void {
     const { code, drill } = condition;
-    const finding = {
-      code,
-      drill,
-      barrierId: barrier.id,
-      name: barrier.name,
-      facts: condition.facts?.(barrier),
-    };
-    due.delete(barrier.id);
-    raised.add(barrier.id);
-    this.found.set(causeKey(finding), finding);
-    this.ended.delete(causeKey(finding));
+    const { id, name, controllerId } = barrier;
+    const facts = condition.facts?.(barrier) ?? {};
+    if (code === 'controller_offline')
+      facts.controller = this.connections.describe(controllerId)?.name;
+    const alert = { code, drill, barrierId: id, controllerId, name, facts };
+    due.delete(id);
+    raised.set(id, JSON.stringify(facts));
+    this.found.set(causeKey(alert), alert);
+    this.ended.delete(causeKey(alert));
     this.writeSoon();
   }
 
@@ -139,12 +149,12 @@ export class Watch {
     await Promise.resolve();
     try {
       while (this.behind) {
-        const findings = [...this.found];
+        const alerts = [...this.found];
         // A cause that came and went at once is opened in this round and cleared in the next.
         const endings = [...this.ended].filter(key => !this.found.has(key));
-        await db.commit(this.changesFor(new Map(findings), new Set(endings)));
-        for (const [key, finding] of findings)
-          if (this.found.get(key) === finding) this.found.delete(key);
+        await db.commit(this.changesFor(new Map(alerts), new Set(endings)));
+        for (const [key, alert] of alerts)
+          if (this.found.get(key) === alert) this.found.delete(key);
         for (const key of endings)
           if (!this.found.has(key)) this.ended.delete(key);
       }
@@ -155,17 +165,28 @@ export class Watch {
   }
 
   private changesFor(
-    findings: Map<string, Finding>,
+    found: Map<string, NewAlert>,
     endings: ReadonlySet<string>,
   ): Change[] {
-    const standing = this.ledger.standing();
-    for (const row of standing) findings.delete(causeKey(row));
-    const over = standing
-      .filter(row => endings.has(causeKey(row)))
-      .map(row => row.id);
+    const over: string[] = [];
+    const updates: Change[] = [];
+    for (const row of this.store.standing()) {
+      const cause = causeKey(row);
+      if (endings.has(cause)) over.push(row.id);
+      if (!found.has(cause)) continue;
+      const facts = JSON.stringify(found.get(cause)?.facts);
+      // Another fault is news: the first goes to the archive, and this one needs its own acknowledgement.
+      if (row.code === 'fault' && facts !== row.facts) over.push(row.id);
+      else {
+        found.delete(cause);
+        if (facts !== row.facts)
+          updates.push(...this.store.update([row.id], { facts }));
+      }
+    }
     return [
-      ...this.ledger.open([...findings.values()]),
-      ...this.ledger.clear('id', over),
+      ...updates,
+      ...this.store.clear('id', over),
+      ...this.store.open([...found.values()]),
     ];
   }
 }
