@@ -363,7 +363,7 @@ describe('a group or site command', () => {
       site: true,
     });
     expect(command.results).toEqual([
-      { barrierId: site.ids.north, status: 'done', reason: null },
+      { barrierId: site.ids.north, status: 'done', reason: 'unverified' },
     ]);
     expect(site.hub.all('command')).toMatchObject([
       { channel: 'north', outputName: 'bell', pulseMs: 2000 },

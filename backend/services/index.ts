@@ -112,7 +112,7 @@ export async function createServices(context: Context) {
   const effects = new CommandEffects({
     states,
     activeLocks,
-    movements,
+    movementLog,
     activity,
   });
   const dispatch = run(

@@ -48,6 +48,7 @@ export class SimulatedBarrier {
     const {
       type = 'barrier',
       sensed = true,
+      exitInput = true,
       relaysReport = true,
       travelMs = isPassive(type) ? 300 : 2000,
       loop = !isPassive(type),
@@ -61,7 +62,7 @@ export class SimulatedBarrier {
           : 'open_close');
     this.mechanism = new Mechanism(clock, travelMs);
     const { opened, closed } = this.mechanism;
-    const { loop: loopInput, ...otherInputs } = this.inputs;
+    const { loop: loopInput, exit, ...otherInputs } = this.inputs;
     const wired = (relay: Relay): Relay =>
       relaysReport ? relay : { ...relay, state: undefined };
     this.wiring = {
@@ -80,6 +81,7 @@ export class SimulatedBarrier {
       ),
       inputs: {
         ...otherInputs,
+        ...(exitInput && { exit }),
         ...(loop && { loop: loopInput }),
         ...(sensed && { opened, closed }),
       },

@@ -17,6 +17,8 @@ export interface SimulatedSetup {
   travelMs?: number;
   /** A safety loop. Doors and turnstiles have none by default. */
   loop?: boolean;
+  /** An exit loop or button. */
+  exitInput?: boolean;
   /** Limit switches. */
   sensed?: boolean;
   /** Whether the module reports its relays, as most do. */

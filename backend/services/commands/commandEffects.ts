@@ -1,5 +1,9 @@
 import type { Barrier } from '../../../domain/barrier';
-import type { Command, CommandAction } from '../../../domain/command';
+import type {
+  Command,
+  CommandAction,
+  CommandInput,
+} from '../../../domain/command';
 import { isLockRefusal, type LockRefusal } from '../../../domain/lockRefusal';
 import { manualStateAfter, type Order } from '../../../domain/policy';
 import { put, type Change } from '../../database/change';
@@ -13,13 +17,13 @@ import { storedOrder, type Outcome } from './commandRecord';
 import { timelineEntry } from '../emergency/timeline';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from '../emergency/activeLocks';
-import type { Movements } from '../movements';
+import type { Denial, MovementLog } from '../movements/movementLog';
 import type { Activity } from '../activity/activity';
 
 interface Deps {
   states: BarrierStates;
   activeLocks: ActiveLocks;
-  movements: Movements;
+  movementLog: MovementLog;
   activity: Activity;
 }
 
@@ -97,23 +101,41 @@ export class CommandEffects {
     }));
   }
 
+  /** The denial that a command answers, unless it has been deleted since. */
+  async denialOf({
+    movementId,
+    barrierId,
+  }: Pick<CommandInput, 'movementId' | 'barrierId'>): Promise<
+    Denial | undefined
+  > {
+    return movementId && barrierId
+      ? this.deps.movementLog.denialAt(movementId, barrierId)
+      : undefined;
+  }
+
   obeyed(
     row: CommandRow,
     barrier: Barrier,
     at: number,
     movedAt: number,
+    denial?: Denial,
   ): Step[] {
     return [
       ...(isLockOrRelease(row.action)
         ? []
         : [this.applyOrder(barrier.id, storedOrder(row), at)]),
-      ...this.moved(row, barrier, movedAt),
+      ...this.moved(row, barrier, movedAt, denial),
     ];
   }
 
-  moved(row: CommandRow, barrier: Barrier, at: number): Change[] {
+  moved(
+    row: CommandRow,
+    barrier: Barrier,
+    at: number,
+    denial?: Denial,
+  ): Change[] {
     if (row.action !== 'emergency_passage')
-      return this.movement(row, barrier, at);
+      return this.movement(row, barrier, at, { denial });
     const entry = {
       at,
       kind: 'passage',
@@ -139,7 +161,7 @@ export class CommandEffects {
     at: number,
   ): Change[] {
     return isLockRefusal(reason) && row.action === 'open'
-      ? this.movement(row, barrier, at, reason)
+      ? this.movement(row, barrier, at, { refusedAs: reason })
       : [];
   }
 
@@ -147,20 +169,20 @@ export class CommandEffects {
     row: CommandRow,
     barrier: Barrier,
     at: number,
-    refusedAs?: LockRefusal,
+    more: { refusedAs?: LockRefusal; denial?: Denial } = {},
   ): Change[] {
     const { action } = row;
     if (!isOpening(action) || row.userId === null) return [];
     const principal = { id: row.userId, name: row.userName };
-    return this.deps.movements.ofCommand({
+    return this.deps.movementLog.ofCommand({
       commandId: row.id,
       barrier,
       action,
-      direction: row.direction ?? 'none',
+      direction: row.direction,
       principal,
       note: row.note,
       at,
-      refusedAs,
+      ...more,
     });
   }
 }

@@ -66,6 +66,7 @@ export function newCommandRow(
     groupId,
     memberIds: JSON.stringify(members.map(member => member.id)),
     direction: input.direction ?? null,
+    movementId: input.movementId ?? null,
     userId: sender.id,
     userName: sender.name,
     emergencyId: lock?.id ?? null,

@@ -56,6 +56,8 @@ export class Commands {
     }
     if (input.action === 'emergency_release')
       return this.deps.emergencies.release(input, sender);
+    if (input.movementId && !(await this.deps.effects.denialOf(input)))
+      throw invalid('movementId', 'Choose a denied movement at this barrier');
     const target = targetOf(input);
     const name = found(
       this.deps.layout.nameOf(target),

@@ -1,5 +1,9 @@
 import type { Barrier } from '../../../domain/barrier';
-import type { Command, CommandInput } from '../../../domain/command';
+import {
+  UNVERIFIED,
+  type Command,
+  type CommandInput,
+} from '../../../domain/command';
 import type { FromHubOf } from '../../../domain/hubMessages';
 import {
   COMMAND_EXPIRES_MS,
@@ -157,6 +161,10 @@ export class Dispatch {
 
   /** Resolves once committed, with whether the hub is waiting to hear that. */
   async acknowledge(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<boolean> {
+    const sent = this.pending.get(ack.id)?.row;
+    const denial = sent?.movementId
+      ? await this.deps.effects.denialOf(sent)
+      : undefined;
     const at = this.context.clock.now();
     const awaited = this.pending.get(ack.id)?.acks.get(barrier.id);
     if (!awaited || awaited.ending) {
@@ -166,22 +174,25 @@ export class Dispatch {
     }
     const { row } = awaited.pendingCommand;
     if (ack.ok) this.updateTracker(row, barrier, at);
+    const isPulse = pulseMsOf(row, barrier) !== undefined;
     const outcome: Outcome = ack.ok
-      ? { status: 'done', reason: null }
+      ? { status: 'done', reason: isPulse && !ack.verified ? UNVERIFIED : null }
       : { status: 'failed', reason: ack.reason || 'refused' };
     await this.end(
       awaited,
       outcome,
       true,
       ack.ok
-        ? this.deps.effects.obeyed(row, barrier, at, obeyedAt(row, ack, at))
+        ? this.deps.effects.obeyed(
+            row,
+            barrier,
+            at,
+            obeyedAt(row, ack, at),
+            denial,
+          )
         : this.deps.effects.refused(row, barrier, outcome.reason, at),
     );
-    return (
-      isOpening(row.action) ||
-      row.action === 'close' ||
-      pulseMsOf(row, barrier) !== undefined
-    );
+    return isOpening(row.action) || row.action === 'close' || isPulse;
   }
 
   private updateTracker(

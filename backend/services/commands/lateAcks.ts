@@ -52,11 +52,12 @@ export class LateAcks {
       )
     )
       return;
+    const denial = await effects.denialOf(row);
     const at = obeyedAt(row, ack, clock.now());
     const endsHold = row.action === 'close' && ended.status === 'timeout';
     await manualStates.commit([
       effects.resultRow(row, barrier.id, ended, true, at),
-      ...effects.moved(row, barrier, at),
+      ...effects.moved(row, barrier, at, denial),
       ...(endsHold ? [effects.closedLate(row, barrier.id, at)] : []),
     ]);
   }

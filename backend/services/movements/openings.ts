@@ -71,7 +71,13 @@ export class Openings {
         }),
         ...(underLock || isRecordOnly(barrier)
           ? []
-          : alerts.raise({ code: 'forced_open', barrierId: barrier.id })),
+          : alerts.raise({
+              code: 'forced_open',
+              barrierId: barrier.id,
+              severity: 'warning',
+              facts: { unlocked: true },
+              at: filed.at,
+            })),
       ]);
     });
     return underLock;
