@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readerProblem, wear } from './channelHealth';
 import { security } from './emergency';
 import { hubName, id, instant, name } from './fields';
 import { nightSetup } from './night';
@@ -126,6 +127,9 @@ export const barrier = barrierSetup.extend({
   keptOpen: z.boolean().nullable(),
   fire: z.boolean(),
   fault: z.string().nullable(),
+  readerProblems: z.array(readerProblem),
+  /** As its hub has counted and timed it. Null where the hub does not say. */
+  wear: wear.nullable(),
   /** Set while an emergency lock covers the barrier, for every role. */
   emergency: security.extend({ drill: z.boolean(), since: instant }).nullable(),
   intent,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { readerProblem, wear } from './channelHealth';
 import { commandAction } from './command';
-import { hubName, id, instant } from './fields';
+import { hubName, id, instant, timezone } from './fields';
 import { movementOutcome } from './movement';
 import {
   direction,
@@ -48,6 +49,9 @@ export const hubStatus = z.object({
   exitInput: z.boolean().nullish(),
   fault: deviceText,
   outputs: z.record(hubName, z.boolean()).nullish(),
+  // A mistake in these two must not cost the backend the position.
+  readerProblems: z.array(readerProblem).max(64).nullish().catch(null),
+  wear: wear.nullish().catch(null),
 });
 export type HubStatus = z.infer<typeof hubStatus>;
 
@@ -176,9 +180,12 @@ export const hubPolicy = z.object({
 });
 export type HubPolicy = z.infer<typeof hubPolicy>;
 
+/** `timezone` is the site's, for readers whose times have no offset. */
+const siteClock = { now: instant, timezone: timezone.nullish().catch(null) };
+
 export const toHub = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('welcome'), now: instant }),
-  z.object({ type: z.literal('pong'), now: instant }),
+  z.object({ type: z.literal('welcome'), ...siteClock }),
+  z.object({ type: z.literal('pong'), ...siteClock }),
   z.object({
     type: z.literal('policy'),
     channel,

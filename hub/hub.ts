@@ -99,6 +99,11 @@ export class Hub {
     return this.link.now();
   }
 
+  /** The site's time zone; null before the first connection. */
+  timezone(): string | null {
+    return this.link.timezone;
+  }
+
   /** Resolves to whether the barrier was opened for it. */
   async present(channel: string, read: Presented): Promise<boolean> {
     return (await this.channels.get(channel)?.reads.present(read)) ?? false;

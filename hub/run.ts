@@ -35,7 +35,7 @@ export async function runHub(
   let hub: Hub | undefined;
   const presenter: Presenter = {
     now: () => hub?.now() ?? null,
-    timezone: () => null,
+    timezone: () => hub?.timezone() ?? null,
     present: async (channel, read) =>
       (await hub?.present(channel, read)) ?? false,
   };

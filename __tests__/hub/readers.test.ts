@@ -100,6 +100,52 @@ test('the hook serves HTTPS with the certificate that the file names, and its ke
   await soon(site.rows).toEqual(['rfid unknown_credential']);
 });
 
+test("a time with no offset is the site's, and a reader that keeps being skipped is reported until it reads again", async () => {
+  const site = await siteFrom(
+    lane({
+      camera: http('anpr', { fields: { value: 'plate', time: 'time' } }),
+    }),
+  );
+  await site.permit({ plate: 'B-XY-123' });
+  const timezone = 'Asia/Kolkata';
+  await site.backend.admin.ok.put('/settings', { timezone });
+  await soon(() => site.running.hub.timezone()).toBe(timezone);
+  const read = (timeZone: string) =>
+    site.post(
+      '/anpr',
+      JSON.stringify({
+        plate: 'BXY123',
+        time: new Date().toLocaleString('sv-SE', { timeZone }),
+      }),
+    );
+  const gate = () => site.barrier('gate');
+
+  for (let times = 0; times < 3; times++) {
+    await read('UTC');
+    await site.post('/anpr', '{"heartbeat":true}');
+  }
+  await soon(gate).toMatchObject({
+    state: 'closed',
+    readerProblems: [
+      {
+        reader: 'camera',
+        cause: 'stale',
+        detail: expect.stringMatching(/^it is 1980\d s old$/),
+      },
+    ],
+  });
+  await site.post('/anpr', '{"plate":');
+  await soon(gate).toMatchObject({ readerProblems: [{ cause: 'unreadable' }] });
+  await fetch(`${site.hookUrl}/anpr?secret=wrong`);
+  await soon(gate).toMatchObject({
+    readerProblems: [{ cause: 'unauthorised' }],
+  });
+
+  await read(timezone);
+  await soon(site.rows).toEqual(['anpr valid_permission']);
+  await soon(gate).toMatchObject({ readerProblems: [] });
+});
+
 test('a message that is cut short, oversized or of the wrong type is logged and skipped', async () => {
   const site = await siteFrom(
     lane({ keypad: http('pin', { fields: { value: 'code' } }) }),

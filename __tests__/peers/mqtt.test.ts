@@ -90,7 +90,10 @@ test('a controller with whole commands: none is retained, and none waits for the
     '0 0 garage/command/door close',
   ]);
   await broker.retain('garage/status/door', 'stopped');
-  await soon(garage).toMatchObject({ position: 'unknown' });
+  await soon(garage).toMatchObject({
+    position: 'unknown',
+    fault: 'Stopped between open and closed',
+  });
 
   await broker.publish('garage/status/availability', 'offline');
   await soon(garage).toMatchObject({ fault: 'Device garage does not answer' });

@@ -69,10 +69,7 @@ export class HubSession {
       case 'hello':
         return this.greet(message);
       case 'ping':
-        return this.line.send({
-          type: 'pong',
-          now: toIso(this.context.clock.now()),
-        });
+        return this.line.send({ type: 'pong', ...this.siteClock() });
       case 'status': {
         this.controller.connection.record(message);
         const barrierId = layout.barrierIdAt(
@@ -101,10 +98,17 @@ export class HubSession {
     }
   }
 
+  private siteClock(): { now: string; timezone: string } {
+    return {
+      now: toIso(this.context.clock.now()),
+      timezone: this.services.settings.current().timezone,
+    };
+  }
+
   private greet(hello: FromHubOf<'hello'>): void {
     const { layout } = this.services;
     this.controller.connection.greet(hello);
-    this.line.welcome(toIso(this.context.clock.now()));
+    this.line.welcome(this.siteClock().now);
     for (const { channel } of hello.channels) this.line.sendPolicy(channel);
     for (const channel of layout.channelsOf(this.controllerId).keys())
       this.line.sendPolicy(channel);

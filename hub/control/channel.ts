@@ -21,6 +21,7 @@ import { Reporter } from './reporter';
 import { Requests } from './requests';
 import { Sensors } from './sensors';
 import { Travel } from './travel';
+import { WearMeter } from './wearMeter';
 
 export interface ChannelDeps {
   clock: Clock;
@@ -41,6 +42,7 @@ export class Channel {
   private readonly requests: Requests;
   private readonly outputs: Outputs;
   private readonly sensors: Sensors;
+  private readonly wear: WearMeter;
   private readonly reporter: Reporter;
   private readonly watches: Cancel[] = [];
   private lastStatus = '';
@@ -88,6 +90,7 @@ export class Channel {
     );
     this.outputs = new Outputs(this.parts);
     this.sensors = new Sensors(this.parts);
+    this.wear = new WearMeter(name, wiring, persistent);
     this.watchPoints();
     if (wiring.inputs.fire?.value) this.requests.fire(true);
     scheduler.changed();
@@ -183,6 +186,7 @@ export class Channel {
       ...Object.values(wiring.sensors),
       ...relays.flatMap(relay => [relay.state, relay.trouble]),
       ...wiring.troubles,
+      ...(wiring.readerProblems ?? []),
       wiring.position,
       this.deps.persistent.trouble,
     ];
@@ -219,6 +223,7 @@ export class Channel {
     const { link } = this.deps;
     this.policy.review();
     this.parts.travel.review();
+    this.wear.notice(this.parts.travel.position, this.parts.scheduler.now);
     if (this.breakIns.notice(this.motion.wantsOpen)) {
       this.reporter.forcedOpen(this.policy.lock);
       this.closer.forcedOpen();
@@ -258,6 +263,10 @@ export class Channel {
       exitInput: Boolean(wiring.inputs.exit ?? wiring.inputs.exitButton),
       fault: this.fault(),
       outputs: this.outputs.states,
+      readerProblems: wiring.readerProblems?.flatMap(
+        ({ value }) => value ?? [],
+      ),
+      wear: this.wear.report,
     };
   }
 

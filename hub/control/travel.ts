@@ -4,6 +4,7 @@ import type { ReviewScheduler } from './reviewScheduler';
 
 export type End = 'open' | 'closed';
 
+const STOPPED = 'Stopped between open and closed';
 const TOWARDS = { open: 'opening', closed: 'closing' } as const;
 
 /** Where the barrier is: from its controller, from limit switches, or assumed from what the hub drove. */
@@ -82,7 +83,10 @@ export class Travel {
 
   private read(): Position {
     const { position, inputs } = this.wiring;
-    if (position) return position.value ?? 'unknown';
+    if (position?.value === null)
+      return this.lost('The controller reports no position');
+    if (position)
+      return position.value === 'unknown' ? this.lost(STOPPED) : position.value;
     const closed = inputs.closed?.value;
     const opened = inputs.opened?.value;
     if (closed === null || opened === null)
@@ -106,7 +110,7 @@ export class Travel {
       this.scheduler.passed(this.leftAt + this.wiring.travelMs);
     if (!this.wiring.inputs.opened)
       return this.lastEnd && !overdue ? 'opening' : 'open';
-    if (overdue) return this.lost('Stopped between open and closed');
+    if (overdue) return this.lost(STOPPED);
     if (!this.lastEnd) return 'unknown';
     return this.lastEnd === 'closed' ? 'opening' : 'closing';
   }

@@ -29,6 +29,8 @@ export interface LinkOptions {
 
 /** The connection to the backend, and the time that it tells. Nothing is kept for a later connection. */
 export class Link {
+  /** The site's, once the backend has told it. */
+  timezone: string | null = null;
   private connection: Connection | null = null;
   private state: 'down' | 'greeting' | 'up' = 'down';
   private queue: FromHub[] = [];
@@ -106,9 +108,10 @@ export class Link {
       log.warn(`Skipped a message from the backend (${type}): ${cause}`),
     );
     for (const message of messages) {
-      if (message.type === 'welcome' || message.type === 'pong')
+      if (message.type === 'welcome' || message.type === 'pong') {
+        this.timezone = message.timezone ?? this.timezone;
         this.answered(fromIso(message.now));
-      else if (this.isUp) onMessage(message);
+      } else if (this.isUp) onMessage(message);
     }
   }
 

@@ -25,10 +25,7 @@ function vehicleKey(reader: string, id: string): string {
 
 function skipLate(age: number, health: ReaderHealth): void {
   const gap = `${Math.round(Math.abs(age) / SECOND)} s ${age > 0 ? 'old' : 'in the future'}`;
-  health.skipped(
-    'stale',
-    `it is ${gap}. If it is new, set the reader's clock and time zone`,
-  );
+  health.skipped('stale', `it is ${gap}`);
 }
 
 export interface Presenter {

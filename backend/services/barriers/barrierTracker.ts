@@ -102,6 +102,8 @@ export class BarrierTracker {
       keptOpen: status?.keptOpen ?? null,
       fire: status?.fire ?? false,
       fault,
+      readerProblems: status?.readerProblems ?? [],
+      wear: status?.wear ?? null,
       emergency: oldestLock
         ? {
             drill: locks.every(each => each.drill),

@@ -11,6 +11,7 @@ import {
   Notice,
   Row,
   SectionLabel,
+  StatusCard,
   Text,
   Touchable,
 } from '../../../shared/components';
@@ -21,6 +22,7 @@ import {
   useControllerBarriers,
   useFreeChannels,
 } from '../hooks/useControllerBarriers';
+import { BarrierHealth } from './BarrierHealth';
 
 function BarrierLine({ barrier }: { barrier: Barrier }): ReactElement {
   const { t } = useTranslation('devices');
@@ -72,7 +74,10 @@ export function ControllerBarriers({
       <SectionLabel>{t('barriers')}</SectionLabel>
       {barriers.length === 0 && <Text tone="soft">{t('noBarriers')}</Text>}
       {barriers.map(barrier => (
-        <BarrierLine key={barrier.id} barrier={barrier} />
+        <StatusCard key={barrier.id} accessibilityLabel={barrier.name}>
+          <BarrierLine barrier={barrier} />
+          <BarrierHealth barrier={barrier} />
+        </StatusCard>
       ))}
       {free.length > 0 && (
         <Notice>{t('freeChannels', { channels: free.join(', ') })}</Notice>
