@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { principalOf } from '../../backend/principal';
 import { Refusal } from '../../backend/refusal';
 import { SimulatedHub } from '../../hub';
 import { startTestBackend } from '../support/backend';
@@ -212,7 +213,7 @@ async function play(steps: [any, boolean][]) {
     try {
       return await backend.services.commands.send(
         { ...named, confirmName, ...input } as any,
-        operator,
+        principalOf(operator),
       );
     } catch (error) {
       if (!(error instanceof Refusal) || error.status !== 409) throw error;

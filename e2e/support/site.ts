@@ -6,6 +6,7 @@ import {
   startTestBackend,
   type TestBackendOptions,
 } from '../../__tests__/support/backend';
+import { principalOf } from '../../backend/principal';
 import { createCa, issueCertificate } from '../../backend/tls/privateCa';
 import { Hardware } from '../../demo/hardware';
 import { layOut } from '../../demo/layOut';
@@ -127,10 +128,9 @@ export async function startSite({
     },
   });
 
-  const { id, name, role } = backend.admin;
   hardware.connect(
     plan,
-    await layOut(backend.services, { id, name, role }, plan),
+    await layOut(backend.services, principalOf(backend.admin), plan),
     backend,
   );
   const deadline = Date.now() + CONNECT_MS;
