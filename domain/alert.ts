@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readerProblem } from './channelHealth';
 import { unsecuredCause } from './emergency';
 import { id, instant, pageQuery } from './fields';
 import { eventCounts } from './hubMessages';
@@ -17,6 +18,7 @@ export const alertCode = z.enum([
   'left_open',
   'loop_stuck',
   'output_mismatch',
+  'reader_skipped',
   'keypad_blocked',
   'blocked_credential',
   'history_incomplete',
@@ -41,6 +43,7 @@ export const ALERT_RULES: Record<
   left_open: { severity: 'warning', clearsWhen: 'cause_ends' },
   loop_stuck: { severity: 'warning', clearsWhen: 'cause_ends' },
   output_mismatch: { severity: 'warning', clearsWhen: 'cause_ends' },
+  reader_skipped: { severity: 'warning', clearsWhen: 'cause_ends' },
   keypad_blocked: { severity: 'warning', clearsWhen: 'cause_ends' },
   blocked_credential: { severity: 'warning', clearsWhen: 'acknowledged' },
   history_incomplete: { severity: 'warning', clearsWhen: 'acknowledged' },
@@ -68,6 +71,7 @@ export const alertFacts = z.object({
   why: unsecuredCause.optional(),
   lastPosition: position.optional(),
   outputs: z.array(z.string()).optional(),
+  readers: z.array(readerProblem.omit({ detail: true })).optional(),
   /** The name of the controller that is offline. */
   controller: z.string().optional(),
   /** Whether a panic press locked anything. */

@@ -119,6 +119,7 @@ test("a time with no offset is the site's, and a reader that keeps being skipped
       }),
     );
   const gate = () => site.barrier('gate');
+  const alerts = async () => (await site.backend.admin.ok.get('/alerts')).items;
 
   for (let times = 0; times < 3; times++) {
     await read('UTC');
@@ -134,6 +135,14 @@ test("a time with no offset is the site's, and a reader that keeps being skipped
       },
     ],
   });
+  await soon(alerts).toMatchObject([
+    {
+      code: 'reader_skipped',
+      severity: 'warning',
+      state: 'active',
+      message: expect.stringContaining('(camera: wrong time)'),
+    },
+  ]);
   await site.post('/anpr', '{"plate":');
   await soon(gate).toMatchObject({ readerProblems: [{ cause: 'unreadable' }] });
   await fetch(`${site.hookUrl}/anpr?secret=wrong`);
@@ -144,6 +153,7 @@ test("a time with no offset is the site's, and a reader that keeps being skipped
   await read(timezone);
   await soon(site.rows).toEqual(['anpr valid_permission']);
   await soon(gate).toMatchObject({ readerProblems: [] });
+  await soon(alerts).toMatchObject([{ state: 'cleared' }]);
 });
 
 test('a message that is cut short, oversized or of the wrong type is logged and skipped', async () => {

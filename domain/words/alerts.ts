@@ -1,4 +1,5 @@
 import type { Alert, AlertCode, AlertFacts } from '../alert';
+import type { ReaderProblem } from '../channelHealth';
 import type { EventCounts } from '../hubMessages';
 import type { Language, Position, Severity } from '../vocabulary';
 import { EMERGENCY_WORDS } from './emergencies';
@@ -10,6 +11,7 @@ interface AlertWords {
   detail: Record<AlertCode, string>;
   lastSeen: Record<Position, string>;
   dropped: Record<keyof EventCounts | 'from' | 'to', string>;
+  readerCause: Record<ReaderProblem['cause'], string>;
   forcedUnlocked: string;
   drill: string;
   by: string;
@@ -39,6 +41,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       left_open: 'Left open',
       loop_stuck: 'Loop stuck',
       output_mismatch: 'Output not switched',
+      reader_skipped: 'Reader not working',
       keypad_blocked: 'Keypad blocked',
       blocked_credential: 'Blocked credential',
       history_incomplete: 'History incomplete',
@@ -58,6 +61,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       left_open: 'still open, though it should have shut',
       loop_stuck: 'the loop has been occupied for 10 minutes',
       output_mismatch: 'relay not in the requested state',
+      reader_skipped: "the hub keeps skipping a reader's messages",
       keypad_blocked: 'too many wrong PINs',
       blocked_credential: 'a blocked credential was presented and denied',
       history_incomplete:
@@ -82,6 +86,11 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       alarms: 'alarms',
       from: 'from',
       to: 'until',
+    },
+    readerCause: {
+      unreadable: 'unreadable',
+      stale: 'wrong time',
+      unauthorised: 'wrong secret',
     },
     forcedUnlocked: 'opened, and nobody had asked for it',
     drill: 'DRILL',
@@ -113,6 +122,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       left_open: 'Steht offen',
       loop_stuck: 'Schleife dauerbelegt',
       output_mismatch: 'Ausgang nicht geschaltet',
+      reader_skipped: 'Leser gestört',
       keypad_blocked: 'Tastenfeld gesperrt',
       blocked_credential: 'Gesperrtes Zugangsmittel',
       history_incomplete: 'Verlauf unvollständig',
@@ -132,6 +142,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       left_open: 'noch offen, obwohl die Anlage geschlossen sein sollte',
       loop_stuck: 'die Schleife ist seit 10 Minuten belegt',
       output_mismatch: 'Relais nicht im verlangten Zustand',
+      reader_skipped: 'der Hub verwirft immer wieder Meldungen eines Lesers',
       keypad_blocked: 'zu viele falsche PINs',
       blocked_credential:
         'ein Zugangsmittel von der Sperrliste wurde abgewiesen',
@@ -157,6 +168,11 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       alarms: 'Alarme',
       from: 'ab',
       to: 'bis',
+    },
+    readerCause: {
+      unreadable: 'nicht lesbar',
+      stale: 'falsche Uhrzeit',
+      unauthorised: 'falsches Kennwort',
     },
     forcedUnlocked: 'wurde ohne Freigabe geöffnet',
     drill: 'ÜBUNG',
@@ -219,6 +235,9 @@ export function alertDetail(
     (facts.dataFrom && words.dataFrom(facts.dataFrom)) ??
     (facts.jump && words.jump(facts.jump.from, facts.jump.to)) ??
     (facts.dropped && describeDropped(facts.dropped, words.dropped)) ??
+    facts.readers
+      ?.map(({ reader, cause }) => `${reader}: ${words.readerCause[cause]}`)
+      .join(', ') ??
     facts.outputs?.join(', ');
   const detail =
     facts.fault || (facts.unlocked ? words.forcedUnlocked : words.detail[code]);

@@ -87,6 +87,13 @@ export const CONDITIONS: readonly Condition[] = [
     patienceMs: () => 10 * MINUTE,
   },
   {
+    code: 'reader_skipped',
+    holds: reported(({ readerProblems }) => readerProblems.length > 0),
+    facts: ({ readerProblems }) => ({
+      readers: readerProblems.map(({ reader, cause }) => ({ reader, cause })),
+    }),
+  },
+  {
     code: 'output_mismatch',
     holds: reported(
       ({ nightRelay, outputs }) =>
