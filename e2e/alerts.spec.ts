@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { startInbox } from '../demo/inbox';
-import { button, confirm, field, fromMenu, heading } from './steps/app';
+import { button, confirm, field, fromMenu, heading, link } from './steps/app';
 import { expect, expectAccessible, screenshot, signIn, test } from './support';
 
 const card = (page: Page, name: string) =>
@@ -21,7 +21,7 @@ test('a fault shows on the bell, is acknowledged, and moves to the archive when 
     barrierId: site.barrier('North gate').id,
     drill: true,
   });
-  await button(page, 'Alerts: 2 active').click();
+  await link(page, 'Alerts: 2 active').click();
   await expect(card(page, 'DRILL: Emergency lock, North gate')).toContainText(
     'Critical',
   );
@@ -129,7 +129,7 @@ test('the browser notifies of the chosen severities, and opens Alerts on a click
       direction: 'in',
       value: `000${tries}`,
     });
-  await expect(button(page, 'Alerts: 1 active')).toBeVisible();
+  await expect(link(page, 'Alerts: 1 active')).toBeVisible();
   site.machine('South gate').setFault('Motor overheated');
   await expect
     .poll(() => page.evaluate('shown'))

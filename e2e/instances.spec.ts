@@ -7,6 +7,7 @@ import {
   fromMenu,
   heading,
   instanceCard,
+  link,
   pin,
   switchInstance,
 } from './steps/app';
@@ -125,7 +126,7 @@ test('a link to a screen that the role lacks, or with a broken id, opens the map
   );
   await expect(pin(page, 'North gate')).toBeVisible();
   await button(page, 'Menu').click();
-  await expect(button(page, /^Alerts/).last()).toBeVisible();
+  await expect(link(page, /^Alerts/).last()).toBeVisible();
   await expect(button(page, /^(Permissions|History|Statistics)/)).toHaveCount(
     0,
   );

@@ -178,7 +178,7 @@ test('an open record gains each denied attempt', async () => {
   await screen.findByText('Denied: North gate');
 });
 
-test('on iOS, leaving from a denied attempt closes its sheet before the one beneath', async () => {
+test('stacked sheets use no native modal, which could freeze iOS, and leaving closes both', async () => {
   await lock(perimeter());
   await site.present('North gate', {
     method: 'anpr',
@@ -189,9 +189,14 @@ test('on iOS, leaving from a denied attempt closes its sheet before the one bene
   fireEvent.press(await screen.findByText('Emergency lock: Perimeter'));
   fireEvent.press(await dialog('Perimeter').findByText('B-XY-123'));
   const step = await screen.findByText(/^All .*B-XY-123/);
-  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(2);
+  const sheets = () =>
+    screen.queryAllByRole('heading', {
+      name: /Perimeter|B-XY-123/,
+      includeHiddenElements: true,
+    });
+  expect(sheets()).toHaveLength(2);
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 
   fireEvent.press(step);
-  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
-  await waitFor(() => expect(screen.UNSAFE_queryByType(Modal)).toBeNull());
+  expect(sheets()).toHaveLength(0);
 });

@@ -6,7 +6,6 @@ import {
   AccessibilityInfo,
   AppState,
   BackHandler,
-  Modal,
   Platform,
 } from 'react-native';
 import { useSite } from '../../src/store/site';
@@ -36,13 +35,14 @@ test("Android's Back closes the question, then the sheet, and sends nothing", as
   await press('Open');
   await screen.findByText('Open North gate?');
 
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  // The newest listener is asked first.
+  const back = () =>
+    act(() => expect(listen.mock.lastCall![1]({} as never)).toBe(true));
+  back();
   expect(screen.queryByText('Open North gate?')).toBeNull();
   expect(screen.getByText('Position')).toBeOnTheScreen();
 
-  // The newest listener is asked first.
-  const [, back] = listen.mock.lastCall!;
-  act(() => expect(back({} as never)).toBe(true));
+  back();
   expect(screen.queryByText('Position')).toBeNull();
   expect((await site.admin.ok.get('/movements')).items).toEqual([]);
 });

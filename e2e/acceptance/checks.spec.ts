@@ -10,6 +10,7 @@ import {
   field,
   fromMenu,
   instanceCard,
+  link,
   pin,
   question,
   switchInstance,
@@ -147,7 +148,7 @@ test('5. An operator opens a closed barrier: pending, then open, and a cloud mov
   await expect(detail.getByRole('status')).toContainText('North gate opened');
   await expect(pin(page, 'North gate', 'Open$')).toBeVisible();
   expect(site.machine('North gate').position).toBe('open');
-  await button(page, 'Movement history').click();
+  await link(page, 'History').click();
   await expect(page).toHaveTitle(/^History/);
   await expect(
     button(page, /Desk 2.*North gate · App, Opened by operator/),
@@ -277,9 +278,9 @@ test('9. A controller offline for over 60 seconds shows on its pin and sends one
     ]);
 
   site.hub().start();
-  await expect(button(page, 'Alerts')).toBeVisible();
+  await expect(link(page, 'Alerts')).toBeVisible();
   await dropController();
-  await button(page, 'Alerts: 5 active').click();
+  await link(page, 'Alerts: 5 active').click();
   await expect(
     page.getByRole('group', { name: 'Controller offline, North gate' }),
   ).toContainText('No message sent');

@@ -5,6 +5,9 @@ export const button = (
   within: Pick<Page, 'getByRole'>,
   name: string | RegExp,
 ) => within.getByRole('button', { name, exact: true });
+/** An entry of the rail. */
+export const link = (page: Page, name: string | RegExp) =>
+  page.getByRole('navigation').getByRole('link', { name, exact: true });
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const heading = (page: Page, name: string) =>

@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertNotifier } from '../features/alerts';
 import { EmergencySheet, EmergencyStrip } from '../features/emergency';
+import { Rail } from '../features/menu';
 import { ExitChime } from '../features/modes';
 import { ScreenTopContext } from '../shared/components/KeyboardSpace';
 import { ToastHost } from '../shared/components/Toast';
 import { palette } from '../shared/constants/theme';
+import { useIsWide } from '../shared/hooks';
+import { ModalHost } from '../shared/platform/Modal';
 import { LinkDownNotice } from './LinkDownNotice';
 
 interface Props {
@@ -18,32 +21,38 @@ interface Props {
 /** What stays in view on every screen. */
 export function AppFrame({ signedIn, children }: Props): ReactElement {
   const [screenTop, setScreenTop] = useState(0);
+  const wide = useIsWide();
   return (
     <ScreenTopContext value={screenTop}>
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
-        {signedIn && (
-          <>
-            <EmergencyStrip />
-            <LinkDownNotice />
-            <AlertNotifier />
-            <ExitChime />
-          </>
-        )}
-        <View
-          role="main"
-          style={styles.screens}
-          onLayout={event => setScreenTop(event.nativeEvent.layout.y)}
-        >
-          {children}
-          {signedIn && <EmergencySheet />}
-        </View>
-        <ToastHost />
-      </SafeAreaView>
+      <ModalHost>
+        <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+          {signedIn && (
+            <>
+              <EmergencyStrip />
+              <LinkDownNotice />
+              <AlertNotifier />
+              <ExitChime />
+            </>
+          )}
+          <View
+            style={styles.body}
+            onLayout={event => setScreenTop(event.nativeEvent.layout.y)}
+          >
+            {signedIn && wide && <Rail />}
+            <View role="main" style={styles.screens}>
+              {children}
+              {signedIn && <EmergencySheet />}
+            </View>
+          </View>
+        </SafeAreaView>
+      </ModalHost>
+      <ToastHost />
     </ScreenTopContext>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: palette.header },
+  body: { flex: 1, flexDirection: 'row' },
   screens: { flex: 1, backgroundColor: palette.ground },
 });

@@ -17,6 +17,7 @@ import { useInstances } from '../store/instances';
 import { AppFrame } from './AppFrame';
 import { linkingFor, stateOfUrl } from './linking';
 import { screensFor, SIGNED_IN } from './screens';
+import { withSheetHistory } from './sheetHistory';
 import { startUrl } from './startUp';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -81,7 +82,10 @@ export function Navigator({
           }}
         >
           <AppFrame signedIn={session !== null}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator
+              screenOptions={{ headerShown: false }}
+              UNSTABLE_router={stack => withSheetHistory(stack, screens)}
+            >
               {screens.map(({ name, component, modal }) => (
                 <Stack.Screen
                   key={name}

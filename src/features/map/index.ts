@@ -4,5 +4,10 @@ import { SiteMapScreen } from './screens/SiteMapScreen';
 export { PlacePicker } from './components/PlacePicker';
 
 export const mapScreens: ScreenEntry[] = [
-  { name: 'SiteMap', component: SiteMapScreen, path: '' },
+  {
+    name: 'SiteMap',
+    component: SiteMapScreen,
+    path: '',
+    sheetParam: 'barrierId',
+  },
 ];

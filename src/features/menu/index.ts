@@ -1,1 +1,2 @@
 export { MenuButton } from './components/MenuButton';
+export { Rail } from './components/Rail';

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorWords } from '../api/words';
+import { useIsCovered } from '../hooks/layout';
 import type { IconName } from '../platform/Icon';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -40,6 +42,11 @@ export function Confirmation({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const errorWords = useErrorWords();
+  // A question that another screen has covered must not come back by itself.
+  const abandoned = useIsCovered() && visible;
+  useEffect(() => {
+    if (abandoned) onCancel();
+  }, [abandoned, onCancel]);
   return (
     <Dialog
       visible={visible}

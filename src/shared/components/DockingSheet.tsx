@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsModalOpen } from '../../store/layers';
 import {
   glowShadow,
   palette,
@@ -77,7 +78,8 @@ function Panel({
   const covered = useIsCovered();
   const insets = useSafeAreaInsets();
   const { offset, raised, handlers } = useSheetDrag(onClose);
-  useDismissKey(!modal && !covered, onClose);
+  const overlaid = useIsModalOpen();
+  useDismissKey(!modal && !covered && !overlaid, onClose);
 
   const share = raised || low ? FULL_SHARE : heightShare;
   const placement = wide

@@ -2,11 +2,11 @@ import { useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayer } from '../../store/layers';
 import { palette } from '../constants/theme';
 import { useIsCovered } from '../hooks/layout';
 import { Modal } from '../platform/Modal';
 import { KeyboardSpace, ScreenTopContext } from './KeyboardSpace';
-import { useIsOverlaid } from './overlaid';
 
 interface Props {
   /** Names the dialog. */
@@ -15,25 +15,17 @@ interface Props {
   children: ReactNode;
 }
 
-/** A scrim over the screen, which leaves the strips above it bright. Escape, Android's Back and a tap outside close it. */
+/** A scrim over the screen, which leaves the strips above it bright. Escape, Back and a tap outside close it. */
 export function Overlay(props: Props): ReactElement | null {
   return useIsCovered() ? null : <Scrim {...props} />;
 }
 
 function Scrim({ label, onClose, children }: Props): ReactElement {
-  const overlaid = useIsOverlaid();
+  const overlaid = useLayer(onClose, true);
   const top = useContext(ScreenTopContext);
   const { left, right } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={overlaid}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Modal label={label} overlaid={overlaid} onClose={onClose}>
       <View
         aria-hidden
         style={StyleSheet.absoluteFill}

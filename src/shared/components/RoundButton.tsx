@@ -82,18 +82,24 @@ export function RoundButton({
           color={active ? palette.onBright : palette.text}
         />
       </Touchable>
-      {badge > 0 && (
-        <View aria-hidden style={styles.badge}>
-          <Text
-            variant="caption"
-            color={palette.onBright}
-            figures
-            style={styles.count}
-          >
-            {badge > 99 ? '99+' : badge}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={badge} />
+    </View>
+  );
+}
+
+/** Sits on the top right corner of its parent. */
+export function CountBadge({ count }: { count: number }): ReactElement | null {
+  if (count === 0) return null;
+  return (
+    <View aria-hidden style={styles.badge}>
+      <Text
+        variant="caption"
+        color={palette.onBright}
+        figures
+        style={styles.count}
+      >
+        {count > 99 ? '99+' : count}
+      </Text>
     </View>
   );
 }

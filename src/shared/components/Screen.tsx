@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,7 @@ function WholeScreen({
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const wide = useIsWide();
-  const [canGoBack] = useState(() => navigation.canGoBack());
+  const [canGoBack] = useState(() => (navigation.getState()?.index ?? 0) > 0);
   // With a mouse, Save belongs under the last field and not at the window's edge.
   const footerFollows = wide && scroll && Boolean(footer);
   const inset = footer ? 0 : bottom;
@@ -73,7 +73,7 @@ function WholeScreen({
             <IconButton
               icon="arrow-left"
               label={t('back')}
-              onPress={() => navigation.goBack()}
+              onPress={() => navigation.dispatch(StackActions.pop())}
             />
           )}
           <View style={[styles.titles, !canGoBack && styles.alone]}>

@@ -20,7 +20,7 @@ export { PagedList, useListStates } from './PagedList';
 export type { ListQuery } from './PagedList';
 export { RecordTable } from './RecordTable';
 export type { RecordColumn } from './RecordTable';
-export { IconButton, RoundButton } from './RoundButton';
+export { CountBadge, IconButton, RoundButton } from './RoundButton';
 export { Rows } from './Rows';
 export { Screen } from './Screen';
 export { SearchInput } from './SearchInput';

@@ -87,4 +87,5 @@ export const dangerShadow = { boxShadow: '0 0 12px rgba(239, 68, 68, 0.55)' };
 /** The smallest target for a gloved thumb. */
 export const TOUCH = 44;
 export const WIDE_FROM = 768;
+export const RAIL_WIDTH = 104;
 export const PANEL_WIDTH = 420;

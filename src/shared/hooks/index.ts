@@ -1,5 +1,5 @@
 export { useSession } from '../api/session';
-export { useIsWide } from './layout';
+export { useIsWide, useScreenWidth } from './layout';
 export { useOpenRecord } from './openRecord';
 export {
   useBarrierOptions,

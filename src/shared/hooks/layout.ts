@@ -1,10 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { WIDE_FROM } from '../constants/theme';
+import { RAIL_WIDTH, WIDE_FROM } from '../constants/theme';
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** What the rail leaves of the window. */
+export function useScreenWidth(): number {
+  const { width } = useWindowDimensions();
+  return width >= WIDE_FROM ? width - RAIL_WIDTH : width;
 }
 
 /** True while another screen lies over this component's own. The app frame is never covered. */

@@ -1,4 +1,5 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
+import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
 // What each adapter and its browser twin have in common.
@@ -72,4 +73,13 @@ export interface CalendarInputProps {
   display?: string;
   invalid?: boolean;
   style?: StyleProp<TextStyle>;
+}
+
+export interface ModalProps {
+  /** Names the dialog. */
+  label: string;
+  /** Another one lies on it. */
+  overlaid: boolean;
+  onClose: () => void;
+  children: ReactNode;
 }

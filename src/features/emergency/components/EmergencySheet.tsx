@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { afterDismissal } from '../../../shared/platform/Modal';
 import { useLocks } from '../hooks/useLocks';
 import { hideLock, useEmergencySheet } from '../utils/sheetStore';
 import { LockSheet } from './LockSheet';
@@ -15,10 +14,7 @@ export function EmergencySheet(): ReactElement | null {
   if (standing && standing !== last) setLast(standing);
 
   useEffect(() => {
-    const stopListening = navigation.addListener('state', () => {
-      // The step may have come from a sheet over this one, which is still leaving.
-      if (useEmergencySheet.getState().lockKey) afterDismissal(hideLock);
-    });
+    const stopListening = navigation.addListener('state', hideLock);
     return () => {
       stopListening();
       hideLock();

@@ -20,6 +20,7 @@ import {
   useSiteTime,
 } from '../../../shared/hooks';
 import { usePanelFocus } from '../../../shared/hooks/panelFocus';
+import { useLayer } from '../../../store/layers';
 import { useIsLive } from '../../../store/site';
 import { CommandFlow, useCommandFlow } from '../../commands';
 import type { StandingLock } from '../hooks/useLocks';
@@ -49,6 +50,7 @@ export function LockSheet({
   const panel = useRef<View>(null);
   usePanelFocus(panel, lock.key);
   const flow = useCommandFlow();
+  useLayer(hideLock, false);
   const { cancel } = flow;
   // "End the drill?" must not release a lock that has turned real meanwhile.
   useEffect(() => cancel, [lock.drill, cancel]);

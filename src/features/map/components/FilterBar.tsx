@@ -10,7 +10,7 @@ import {
   SearchInput,
 } from '../../../shared/components';
 import { palette, space } from '../../../shared/constants/theme';
-import { useGroups, useSiteName } from '../../../shared/hooks';
+import { useGroups, useIsWide, useSiteName } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
 import { typeWord } from '../../commands';
 import { MenuButton } from '../../menu';
@@ -42,6 +42,7 @@ export function FilterBar({
 }: Props): ReactElement {
   const { t } = useTranslation('map');
   const groups = useGroups();
+  const wide = useIsWide();
   return (
     <View style={styles.bar}>
       <Row>
@@ -54,7 +55,7 @@ export function FilterBar({
             onSubmitEditing={onSubmit}
           />
         </View>
-        <MenuButton />
+        {!wide && <MenuButton />}
       </Row>
       <ChipRow>
         {groups.length > 0 && (

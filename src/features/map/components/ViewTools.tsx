@@ -41,7 +41,7 @@ export function ViewTools({ view, camera }: Props): ReactElement {
           onPress={() => camera.current?.fit()}
         />
       )}
-      {readsHistory && (
+      {readsHistory && width < WIDE_FROM && (
         <RoundButton
           icon="history"
           label={t('history')}

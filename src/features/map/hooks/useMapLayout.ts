@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PANEL_WIDTH, space } from '../../../shared/constants/theme';
-import { useCan, useIsWide } from '../../../shared/hooks';
+import { useCan, useIsWide, useScreenWidth } from '../../../shared/hooks';
 import type { Insets } from '../utils/camera';
 
 /** The share of a phone's height that the detail sheet takes. */
@@ -48,14 +47,14 @@ export function useMapLayout({
   height,
   noticesHeight,
 }: Contents): MapLayout {
-  const window = useWindowDimensions();
+  const screenWidth = useScreenWidth();
   const wide = useIsWide();
   const safe = useSafeAreaInsets();
   const readsHistory = useCan('readHistory');
   return useMemo(() => {
     const docked = wide && (detailOpen || lockSheetOpen);
     const panelWidth = docked ? PANEL_WIDTH + space.md : 0;
-    const width = window.width - panelWidth;
+    const width = screenWidth - panelWidth;
     const covered = detailOpen && !wide;
     const showsMovements = readsHistory && width >= MOVEMENTS_FROM;
     const notices = showsMovements ? 0 : Math.min(noticesHeight, height / 4);
@@ -86,7 +85,7 @@ export function useMapLayout({
     detailOpen,
     lockSheetOpen,
     wide,
-    window.width,
+    screenWidth,
     height,
     noticesHeight,
     readsHistory,

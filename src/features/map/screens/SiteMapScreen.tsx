@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Notice } from '../../../shared/components';
 import { palette, space } from '../../../shared/constants/theme';
+import { useIsWide } from '../../../shared/hooks';
 import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { AlertBell } from '../../alerts';
@@ -27,19 +28,24 @@ import { useMapsKey } from '../hooks/useMapsKey';
 import type { SiteCameraControl } from '../hooks/useSiteCamera';
 import { useSiteView } from '../hooks/useSiteView';
 import { useSize } from '../hooks/useSize';
-import { filtered, NO_FILTERS } from '../utils/filters';
+import { bestMatch, NO_FILTERS } from '../utils/filters';
 
 export function SiteMapScreen({
   navigation,
   route,
 }: ScreenProps<'SiteMap'>): ReactElement {
   const { t } = useTranslation('map');
+  const wide = useIsWide();
   const view = useSiteView();
   const apiKey = useMapsKey();
   const camera = useRef<SiteCameraControl>(null);
   const [size, onLayout] = useSize();
   const listed = useListedBarriers();
-  const { filters, setFilters, applied, shown } = useFilters(listed);
+  const { filters, setFilters, applied, shown } = useFilters(
+    listed,
+    route.params,
+    navigation.setParams,
+  );
 
   const selectedId = listed.find(
     ({ id }) => id === route.params?.barrierId,
@@ -80,7 +86,9 @@ export function SiteMapScreen({
         <FilterBar
           filters={filters}
           onChange={setFilters}
-          onSubmit={() => select(filtered(listed, filters)[0]?.id)}
+          onSubmit={() => {
+            if (filters.query.trim()) select(bestMatch(listed, filters)?.id);
+          }}
         />
         {layout.roomy && <View style={styles.toolsBeside}>{tools}</View>}
         <View style={styles.body}>
@@ -131,12 +139,14 @@ export function SiteMapScreen({
         >
           <ExitWaitingNotices />
         </View>
-        <View style={[styles.corners, layout.covered && styles.hidden]}>
-          <View>
-            <AlertBell />
+        {!wide && (
+          <View style={[styles.corners, layout.covered && styles.hidden]}>
+            <View>
+              <AlertBell />
+            </View>
+            <EmergencyButton />
           </View>
-          <EmergencyButton />
-        </View>
+        )}
       </View>
       {showsCanvas && (
         <SiteCanvas

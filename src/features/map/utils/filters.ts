@@ -1,5 +1,5 @@
-import { foldWords } from '../../../../domain/access/search';
 import type { Barrier, BarrierType } from '../../../../domain/barrier';
+import { isSameName, nameSearch } from '../../../shared/utils/nameSearch';
 
 /** What search, filters and layout read of a barrier. None of it changes when the barrier moves. */
 export type Listed = Pick<
@@ -28,16 +28,24 @@ export function listedAlike(a: Listed, b: Listed | undefined): boolean {
   );
 }
 
-/** Every word of the query must occur in the name, in any letter case and with or without accents. */
 export function filtered(
   barriers: readonly Listed[],
   { query, groupId, type }: Filters,
 ): Listed[] {
-  const words = foldWords(query).split(' ').filter(Boolean);
+  const matches = nameSearch(query);
   return barriers.filter(
     barrier =>
       (!type || barrier.type === type) &&
       (!groupId || barrier.groupIds.includes(groupId)) &&
-      words.every(word => foldWords(barrier.name).includes(word)),
+      matches(barrier.name),
   );
+}
+
+/** What Enter opens: "Gate 2" itself, not "Gate 12", which sorts before it. */
+export function bestMatch(
+  barriers: readonly Listed[],
+  filters: Filters,
+): Listed | undefined {
+  const found = filtered(barriers, filters);
+  return found.find(({ name }) => isSameName(name, filters.query)) ?? found[0];
 }

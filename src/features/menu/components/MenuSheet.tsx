@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,7 +11,8 @@ import {
 import { displayName } from '../../../../domain/user';
 import { useSession, useSiteName } from '../../../shared/hooks';
 import { useActiveAlertCount } from '../../alerts';
-import { MENU } from '../utils/entries';
+import { useRootStack } from '../hooks/useRootStack';
+import { goTo, MENU } from '../utils/entries';
 
 export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('menu');
@@ -19,8 +20,7 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { user } = useSession();
   const siteName = useSiteName();
   const activeAlerts = useActiveAlertCount();
-  // The stack holds only the screens that this role may open.
-  const available = useNavigationState(state => state.routeNames);
+  const available = useRootStack()?.routeNames ?? [];
 
   return (
     <DockingSheet
@@ -52,7 +52,7 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
                 right={null}
                 onPress={() => {
                   onClose();
-                  navigation.navigate(route);
+                  navigation.dispatch(goTo(route));
                 }}
               />
             ))}

@@ -1,3 +1,4 @@
+import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import type { IconName } from '../../../shared/components';
 
 export type MenuRoute =
@@ -16,6 +17,22 @@ interface MenuEntry {
   route: MenuRoute;
   icon: IconName;
 }
+
+export type RailRoute = MenuRoute | 'SiteMap';
+
+/** Returns to a screen that is open already, with its filters, so that the stack cannot grow without end. */
+export function goTo(route: RailRoute): NavigationAction {
+  return CommonActions.navigate(route, undefined, { pop: true, merge: true });
+}
+
+export const RAIL: { route: RailRoute; icon: IconName }[] = [
+  { route: 'SiteMap', icon: 'map-outline' },
+  { route: 'History', icon: 'history' },
+  { route: 'Alerts', icon: 'bell-outline' },
+  { route: 'Permissions', icon: 'card-account-details-outline' },
+  { route: 'Handover', icon: 'weather-night' },
+  { route: 'Statistics', icon: 'chart-bar' },
+];
 
 export const MENU: Record<'watch' | 'manage' | 'app', MenuEntry[]> = {
   watch: [
