@@ -1,7 +1,12 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { v7 } from 'uuid';
-import { addDays, dayBounds, siteDateOf } from '../domain/siteTime';
+import {
+  addDays,
+  clockTimeOf,
+  dayBounds,
+  siteDateOf,
+} from '../domain/siteTime';
 import { HOUR, toIso } from '../domain/time';
 import {
   DESKTOP,
@@ -205,6 +210,44 @@ test('filters and search narrow the list, and the export follows them', async ({
   await page.getByRole('button', { name: 'Group: Deleted group' }).click();
   await page.getByText('All', { exact: true }).click();
   await expect(rows(page)).toHaveCount(5);
+});
+
+test('an admin finds half a plate at a deleted barrier by the time of day, and the export says so', async ({
+  page,
+  site,
+}) => {
+  await readEarlier(site, 'South gate', 'anpr', 'M-AB-771', 24);
+  await readEarlier(site, 'South gate', 'anpr', 'M-AB-772', 12);
+  await readEarlier(site, 'South gate', 'anpr', 'K-XY-10', 24);
+  await readEarlier(site, 'North gate', 'anpr', 'M-AB-773', 24);
+  await site.admin.ok.delete(`/barriers/${site.barrier('South gate').id}`);
+  await signIn(page, site, 'admin', { path: 'history' });
+  await choose(page, 'Barrier', 'South gate (deleted)');
+  await page.getByRole('searchbox').fill('b 77');
+  await expect(rows(page)).toHaveText([/M-AB-772/, /M-AB-771/]);
+
+  const [from, to] = [-2, 2].map(hours =>
+    clockTimeOf(site.clock.now() + hours * HOUR, ZONE),
+  );
+  await page.getByRole('button', { name: 'Time of day' }).click();
+  await page.getByLabel('From', { exact: true }).fill(from!);
+  await page.getByLabel('Until', { exact: true }).fill(to!);
+  await expectAccessible(page);
+  await screenshot(page, 'history-hours', [PHONE, DESKTOP]);
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await expect(rows(page)).toHaveText([/M-AB-771/]);
+  await screenshot(page, 'history-filtered', [PHONE, DESKTOP]);
+
+  await page.getByRole('button', { name: 'Export', exact: true }).click();
+  await expect(
+    page.getByText(`${from}–${to} · South gate (deleted) · "b 77"`),
+  ).toBeVisible();
+  await screenshot(page, 'history-filtered-export', [PHONE]);
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+  expect((await download).suggestedFilename()).toContain(
+    'south-gate-deleted-b-77-kept-since',
+  );
 });
 
 test('scrolling reaches every row once, and arrivals wait while one reads', async ({

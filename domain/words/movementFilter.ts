@@ -20,14 +20,20 @@ export interface FilterWording {
   anonymous?: boolean;
 }
 
+export function hoursPhrase({
+  fromTime,
+  toTime,
+}: MovementFilter): string | undefined {
+  return (fromTime ?? toTime) && `${fromTime ?? '00:00'}–${toTime ?? '24:00'}`;
+}
+
 /** One phrase for each filter that is set. */
 export function filterPhrases(
   filter: MovementFilter,
   { lang, zone, places, anonymous }: FilterWording,
 ): string[] {
   const [own, words] = [WORDS[lang], MOVEMENT_WORDS[lang]];
-  const { from, to, fromTime, toTime, method, result, reasonCode, outcome, q } =
-    filter;
+  const { from, to, method, result, reasonCode, outcome, q } = filter;
   const shown = (end: string): string =>
     end.includes('T')
       ? wallClockOf(Date.parse(end), zone).replace('T', ' ')
@@ -35,7 +41,7 @@ export function filterPhrases(
   return [
     from && `${own.from} ${shown(from)}`,
     to && `${own.to} ${shown(to)}`,
-    (fromTime ?? toTime) && `${fromTime ?? '00:00'}–${toTime ?? '24:00'}`,
+    hoursPhrase(filter),
     ...places,
     method && words.method[method],
     result && words.result[result],

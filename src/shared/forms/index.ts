@@ -6,7 +6,13 @@ export { LoadedForm } from './LoadedForm';
 export { MissingChoices } from './MissingChoices';
 export { showServerProblems } from './problems';
 export { NumberField, PasswordField, TextField } from './TextFields';
-export { DateField, DateInput, DateTimeField, TimeField } from './TimeFields';
+export {
+  DateField,
+  DateInput,
+  TimeInput,
+  DateTimeField,
+  TimeField,
+} from './TimeFields';
 export { TimeZoneField } from './TimeZoneField';
 export { useField } from './useField';
 export { useLeaveGuard } from './useLeaveGuard';

@@ -1,6 +1,7 @@
 import type {
   AccessAnswer,
   AccessQuestion,
+  MovementChoices,
   MovementDetail,
   MovementFilter,
 } from '../../../../domain/movement';
@@ -41,6 +42,10 @@ export function useMovement(id: string): Query<MovementDetail> {
   return query;
 }
 
+export function useMovementChoices(): Query<MovementChoices> {
+  return useApiQuery('/movements/choices');
+}
+
 export function useAccessCheck(): Mutation<AccessAnswer, AccessQuestion> {
   return useApiMutation((api, question: AccessQuestion) =>
     api.post<AccessAnswer>('/permissions/check', question),
@@ -50,15 +55,15 @@ export function useAccessCheck(): Mutation<AccessAnswer, AccessQuestion> {
 interface MovementExport {
   filter: MovementFilter;
   format: ExportFormat;
-  /** The first day that the history still holds. */
-  keptSince: string;
+  /** Without its extension. */
+  fileName: string;
   onProgress: (bytes: number) => void;
 }
 
 export function useExportMovements({
   filter,
   format,
-  keptSince,
+  fileName,
   onProgress,
 }: MovementExport): Mutation<void> {
   const lang = useLanguage();
@@ -67,7 +72,7 @@ export function useExportMovements({
       '/movements/export',
       { ...filter, format, lang },
       {
-        fileName: `movements-kept-since-${keptSince}.${format}`,
+        fileName: `${fileName}.${format}`,
         mimeType: MEDIA_TYPES[format],
         onProgress,
       },

@@ -6,6 +6,10 @@ import {
   type MovementFilter,
 } from '../../../../domain/movement';
 import { DAY } from '../../../../domain/time';
+import {
+  exportFileName,
+  filterPhrases,
+} from '../../../../domain/words/movementFilter';
 import { useErrorWords } from '../../../shared/api';
 import {
   Button,
@@ -15,10 +19,15 @@ import {
   Text,
   toast,
 } from '../../../shared/components';
-import { useLanguage, useSettings, useSiteTime } from '../../../shared/hooks';
+import {
+  useGroups,
+  useLanguage,
+  useSettings,
+  useSiteTime,
+} from '../../../shared/hooks';
 import { serverNow } from '../../../store/site';
 import { useExportMovements } from '../api/history';
-import { useRangeLabel } from '../hooks/useRangeLabel';
+import { useHistoryBarriers } from './PlaceChips';
 
 const FORMATS = [
   { value: 'csv', label: 'CSV' },
@@ -36,7 +45,15 @@ export function ExportDialog({
   const lang = useLanguage();
   const errorWords = useErrorWords();
   const time = useSiteTime();
-  const range = useRangeLabel(filter);
+  const phrases = filterPhrases(filter, {
+    lang,
+    zone: time.zone,
+    places: [
+      useGroups().find(({ id }) => id === filter.groupId)?.name,
+      useHistoryBarriers().find(({ value }) => value === filter.barrierId)
+        ?.label,
+    ],
+  });
   const keptSince = time.day(
     serverNow() - (useSettings()?.retentionDays ?? 0) * DAY,
   );
@@ -45,7 +62,7 @@ export function ExportDialog({
   const saving = useExportMovements({
     filter,
     format,
-    keptSince,
+    fileName: exportFileName(phrases, keptSince),
     onProgress: setBytes,
   });
   const hidden = useRef(false);
@@ -93,7 +110,11 @@ export function ExportDialog({
         </>
       }
     >
-      <Text tone="soft">{t('exporting.scope', { range })}</Text>
+      <Text tone="soft">
+        {phrases.length > 0
+          ? t('exporting.scope', { filter: phrases.join(' · ') })
+          : t('exporting.everything')}
+      </Text>
       <Segments<ExportFormat>
         label={t('exporting.format')}
         options={FORMATS}

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MovementFilter } from '../../../../domain/movement';
+import {
+  type MovementFilter,
+  movementOutcome,
+} from '../../../../domain/movement';
 import { capitalised } from '../../../../domain/text';
 import {
   movementMethod,
@@ -14,8 +17,9 @@ import {
   type Option,
 } from '../../../shared/components';
 import { useMovementWords } from '../hooks/useMovementWords';
-import { BarrierChip, GroupChip } from './PlaceChips';
+import { BarrierChip, CompanyChip, GroupChip } from './PlaceChips';
 import { RangeChip } from './RangeChip';
+import { TimeOfDayChip } from './TimeOfDayChip';
 
 interface Props {
   filter: MovementFilter;
@@ -55,6 +59,7 @@ export function MovementFilters({
         />
       ) : null}
       <RangeChip value={filter} onChange={onChange} />
+      <TimeOfDayChip value={filter} onChange={onChange} />
       <BarrierChip
         value={filter.barrierId}
         onChange={barrierId => onChange({ barrierId })}
@@ -80,6 +85,16 @@ export function MovementFilters({
         options={optionsOf(reasonCode.options, words.reason)}
         value={filter.reasonCode}
         onChange={code => onChange({ reasonCode: code })}
+      />
+      <FilterChip
+        label={t('outcomeFilter')}
+        options={optionsOf(movementOutcome.options, words.outcome)}
+        value={filter.outcome}
+        onChange={outcome => onChange({ outcome })}
+      />
+      <CompanyChip
+        value={filter.company}
+        onChange={company => onChange({ company })}
       />
     </ChipRow>
   );

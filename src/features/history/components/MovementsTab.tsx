@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { EmptyState, SearchInput, Text } from '../../../shared/components';
 import { space, WIDE_FROM } from '../../../shared/constants/theme';
-import { useSiteTime } from '../../../shared/hooks';
+import { useCan, useSiteTime } from '../../../shared/hooks';
 import { type HistoryFilter, isFiltered } from '../hooks/useHistoryFilter';
 import { useMovements } from '../api/useMovements';
 import { DayList } from './DayList';
@@ -24,6 +24,7 @@ export function MovementsTab({
   // Large text needs as much more room for the table's six columns.
   const wide = width >= WIDE_FROM * Math.max(fontScale, 1);
   const time = useSiteTime();
+  const readsTags = useCan('readSensitive');
   const [scrolledAway, setScrolledAway] = useState(false);
   const [explained, setExplained] = useState<string | null>(null);
   const { movements, query, waiting, behind } = useMovements(filter, {
@@ -34,7 +35,7 @@ export function MovementsTab({
   return (
     <>
       <SearchInput
-        label={t('searchLabel')}
+        label={t(readsTags ? 'searchLabelWithTags' : 'searchLabel')}
         value={text}
         onChangeText={setText}
       />
