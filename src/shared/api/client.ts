@@ -1,10 +1,11 @@
 import axios, { isAxiosError } from 'axios';
 import type { AxiosRequestConfig } from 'axios';
+import { v4 as randomId } from 'uuid';
 import { errorBody } from '../../../domain/fields';
 import { SECOND } from '../../../domain/time';
 import { saveDownload } from '../platform/files';
 import type { Download } from '../platform/types';
-import { ApiError } from './errors';
+import { ApiError, hasCode } from './errors';
 
 export type Params = Record<
   string,
@@ -70,10 +71,36 @@ export function createClient({
     }
   }
 
+  /** By path: the key of a POST that failed. It may have been carried out all the same, so the next try repeats the key. */
+  const failedKeys = new Map<string, string>();
+
+  async function post<Answer>(
+    url: string,
+    data: unknown = {},
+  ): Promise<Answer> {
+    const key = failedKeys.get(url) ?? randomId();
+    failedKeys.delete(url);
+    try {
+      return await send({
+        method: 'POST',
+        url,
+        data,
+        headers: { 'Idempotency-Key': key },
+      });
+    } catch (error) {
+      // These two tell the user that the earlier try did succeed. Saving once more is then meant to add another.
+      const settled =
+        hasCode(error, 'idempotency_key_reused') ||
+        hasCode(error, 'already_created');
+      if (!settled) failedKeys.set(url, key);
+      throw error;
+    }
+  }
+
   return {
     baseUrl,
     get: (url, params) => send({ url, params }),
-    post: (url, data = {}) => send({ method: 'POST', url, data }),
+    post,
     put: (url, data) => send({ method: 'PUT', url, data }),
     delete: url => send({ method: 'DELETE', url }),
     save: async (url, params, file) => {

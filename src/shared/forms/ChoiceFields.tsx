@@ -38,7 +38,12 @@ export function ChoiceField<Values extends FieldValues, Output>({
   noneLabel?: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const { value, onChange, ...field } = useField({ control, name });
+  const { value, onChange, ...field } = useField({
+    control,
+    name,
+    label,
+    options,
+  });
   // The schema's words for an empty choice are meant for programs.
   const error = field.error && value === '' ? t('invalid.choice') : field.error;
   const choice = {
@@ -68,7 +73,12 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
   options,
 }: ChoiceProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const { value, onChange, error } = useField({ control, name });
+  const { value, onChange, error } = useField({
+    control,
+    name,
+    label,
+    options,
+  });
   const [searching, setSearching] = useState(false);
   const chosen = (value as unknown[] | undefined) ?? [];
   const many = options.length > MOST_CHIPS;
@@ -134,7 +144,7 @@ export function SwitchField<Values extends FieldValues, Output>({
   label,
   hint,
 }: FieldProps<Values, Output>): ReactElement {
-  const { value, onChange, error } = useField({ control, name });
+  const { value, onChange, error } = useField({ control, name, label });
   return (
     <Row gap="md">
       <View style={styles.words}>

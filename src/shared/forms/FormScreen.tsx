@@ -11,9 +11,11 @@ import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { IconText } from '../components/Text';
 import { FormContext } from './formContext';
-import type { FormHost } from './formContext';
+import type { FormHost, ShownField } from './formContext';
 import { problemsIn, showServerProblems } from './problems';
+import { TheirChangesNotice } from './TheirChangesNotice';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useTheirChanges } from './useTheirChanges';
 
 interface Question {
   title: string;
@@ -56,7 +58,8 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   });
   const guard = useLeaveGuard(isDirty);
   const [failure, setFailure] = useState<unknown>(null);
-  const [shownFields] = useState(() => new Set<string>());
+  const [shownFields] = useState(() => new Map<string, ShownField>());
+  const theirChanges = useTheirChanges(form);
   const [asked, setAsked] = useState<Question | null>(null);
   const saving = useRef(false);
 
@@ -67,6 +70,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       if (onSaved) onSaved(result);
       else if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
+      if (theirChanges.takeFrom(error)) return;
       if (!showServerProblems(form, error)) setFailure(error);
     }
   }
@@ -76,6 +80,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     if (saving.current) return;
     saving.current = true;
     setFailure(null);
+    theirChanges.clear();
     void form
       .handleSubmit(async values => {
         const open = confirmed ? null : question?.(values);
@@ -95,7 +100,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   const problems = problemsIn(errors);
   const homeless = problems.find(
     ({ path }) =>
-      ![...shownFields].some(name => `${path}.`.startsWith(`${name}.`)),
+      ![...shownFields.keys()].some(name => `${path}.`.startsWith(`${name}.`)),
   );
 
   return (
@@ -110,6 +115,12 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
             {failure ? (
               <Notice tone="danger">{errorWords(failure)}</Notice>
             ) : null}
+            {theirChanges.changes && (
+              <TheirChangesNotice
+                changes={theirChanges.changes}
+                shownFields={shownFields}
+              />
+            )}
             {problems.length > 0 && (
               <IconText icon="alert-circle" tone="danger">
                 {homeless ? problemWords(homeless.message) : t('checkFields')}

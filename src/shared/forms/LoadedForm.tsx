@@ -1,11 +1,14 @@
+import { useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import type { FormRecord } from '../api/records';
 import { Screen } from '../components/Screen';
 import { ErrorState, LoadingState } from '../components/States';
+import { NewerRecordContext } from './formContext';
 
 interface Props<Entity> {
   title: string;
   record: FormRecord<Entity>;
+  /** Derive the form's defaults from `entity` on every render: it is replaced when a save meets another user's. */
   children: (entity: Entity | undefined) => ReactNode;
 }
 
@@ -14,7 +17,14 @@ export function LoadedForm<Entity>({
   record: { wanted, data, error, refetch },
   children,
 }: Props<Entity>): ReactNode {
-  if (!wanted || data !== undefined) return children(data);
+  const [newer, setNewer] = useState<object>();
+  const newerRecord = useMemo(() => ({ newer, setNewer }), [newer]);
+  if (!wanted || data !== undefined)
+    return (
+      <NewerRecordContext value={newerRecord}>
+        {children((newer as Entity | undefined) ?? data)}
+      </NewerRecordContext>
+    );
   return (
     <Screen title={title} width="narrow">
       {error ? (

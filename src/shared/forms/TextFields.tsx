@@ -22,7 +22,11 @@ export function TextField<Values extends FieldValues, Output>({
   nullable,
   ...rest
 }: Props<Values, Output>): ReactElement {
-  const { value, onChange, ...field } = useField({ control, name });
+  const { value, onChange, ...field } = useField({
+    control,
+    name,
+    label: rest.label,
+  });
   const host = useContext(FormContext);
   return (
     <Input
@@ -75,7 +79,11 @@ export function NumberField<Values extends FieldValues, Output>({
   decimal?: boolean;
   signed?: boolean;
 }): ReactElement {
-  const { value, onChange, ...field } = useField({ control, name });
+  const { value, onChange, ...field } = useField({
+    control,
+    name,
+    label: rest.label,
+  });
   const host = useContext(FormContext);
   // "1," and "-" are on their way to a number, and must stay as typed.
   const [typed, setTyped] = useState<{ text: string; stored: unknown } | null>(

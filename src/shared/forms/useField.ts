@@ -9,6 +9,7 @@ import type {
 } from 'react-hook-form';
 import { useProblemWords } from '../api/words';
 import { FormContext } from './formContext';
+import type { ShownField } from './formContext';
 import { problemsIn } from './problems';
 
 export interface FieldTarget<
@@ -44,14 +45,18 @@ export function useField<
 >({
   control,
   name,
-}: FieldTarget<Values, Output, Name>): Field<PathValue<Values, Name>> {
+  label,
+  options,
+}: FieldTarget<Values, Output, Name> & ShownField): Field<
+  PathValue<Values, Name>
+> {
   const { field, fieldState } = useController({ control, name });
   const problemWords = useProblemWords();
   const shownFields = useContext(FormContext)?.shownFields;
   useEffect(() => {
-    shownFields?.add(name);
+    shownFields?.set(name, { label, options });
     return () => void shownFields?.delete(name);
-  }, [shownFields, name]);
+  }, [shownFields, name, label, options]);
 
   const [problem] = problemsIn(fieldState.error);
   return {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useLayoutEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import type {
   DefaultValues,
@@ -30,13 +31,18 @@ function wordsFor(issue: z.core.$ZodRawIssue, t: TFunction): string {
   return t('invalid.other');
 }
 
+/** By a form's `control`: the defaults of its latest render, which the form itself reads only once. */
+export const latestDefaults = new WeakMap<object, unknown>();
+
 export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useTranslation();
-  return useForm<Input, unknown, Output>({
+  const form = useForm<Input, unknown, Output>({
     defaultValues,
     resolver: zodResolver(schema, { error: issue => wordsFor(issue, t) }),
   });
+  useLayoutEffect(() => void latestDefaults.set(form.control, defaultValues));
+  return form;
 }

@@ -1,13 +1,19 @@
 import type { z } from 'zod';
 import type { Barrier } from '../../../../domain/barrier';
-import { useWrite } from '../../../shared/api';
-import type { Save } from '../../../shared/api';
+import { changesTo, useFormRecord, useWrite } from '../../../shared/api';
+import type { FormRecord, Save } from '../../../shared/api';
 import type { nightForm, outputsForm } from '../utils/forms';
+
+export function useBarrierSetup(id: string): FormRecord<Barrier> {
+  return useFormRecord(`/barriers/${id}`);
+}
 
 export function useSaveOutputs(
   barrier: Barrier,
 ): Save<z.output<typeof outputsForm>, unknown> {
-  return useWrite((api, values) => api.put(`/barriers/${barrier.id}`, values));
+  return useWrite((api, values) =>
+    api.put(`/barriers/${barrier.id}`, changesTo(barrier, values)),
+  );
 }
 
 export function useSaveNight(
@@ -16,6 +22,9 @@ export function useSaveNight(
   return useWrite((api, values) =>
     values.groupId
       ? api.put('/night', values)
-      : api.put(`/barriers/${barrier.id}`, { night: values.night }),
+      : api.put(
+          `/barriers/${barrier.id}`,
+          changesTo(barrier, { night: values.night }),
+        ),
   );
 }

@@ -12,15 +12,15 @@ import {
 import {
   ChoiceField,
   FormScreen,
+  LoadedForm,
   SwitchField,
   useZodForm,
 } from '../../../shared/forms';
 import { useGroups } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { useSaveNight } from '../api/setup';
+import { useBarrierSetup, useSaveNight } from '../api/setup';
 import { NightEdgeFields } from '../components/NightEdgeFields';
 import { NightPreview } from '../components/NightPreview';
-import { WithBarrier } from '../components/WithBarrier';
 import { nightForm } from '../utils/forms';
 
 interface Props {
@@ -115,9 +115,12 @@ export function NightSetupScreen({
 }: ScreenProps<'NightSetup'>): ReactElement {
   const { t } = useTranslation('modes');
   const { barrierId, groupId = null } = route.params;
+  const record = useBarrierSetup(barrierId);
   return (
-    <WithBarrier barrierId={barrierId} title={t('nightSetup.title')}>
-      {barrier => <NightSetupForm barrier={barrier} groupId={groupId} />}
-    </WithBarrier>
+    <LoadedForm title={t('nightSetup.title')} record={record}>
+      {barrier =>
+        barrier && <NightSetupForm barrier={barrier} groupId={groupId} />
+      }
+    </LoadedForm>
   );
 }

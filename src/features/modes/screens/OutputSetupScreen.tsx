@@ -10,12 +10,11 @@ import {
   SectionLabel,
   Text,
 } from '../../../shared/components';
-import { FormScreen, useZodForm } from '../../../shared/forms';
+import { FormScreen, LoadedForm, useZodForm } from '../../../shared/forms';
 import { useControllers } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
-import { useSaveOutputs } from '../api/setup';
+import { useBarrierSetup, useSaveOutputs } from '../api/setup';
 import { OutputFields } from '../components/OutputFields';
-import { WithBarrier } from '../components/WithBarrier';
 import { outputsForm } from '../utils/forms';
 
 function OutputSetupForm({ barrier }: { barrier: Barrier }): ReactElement {
@@ -86,12 +85,10 @@ export function OutputSetupScreen({
   route,
 }: ScreenProps<'OutputSetup'>): ReactElement {
   const { t } = useTranslation('modes');
+  const record = useBarrierSetup(route.params.barrierId);
   return (
-    <WithBarrier
-      barrierId={route.params.barrierId}
-      title={t('outputSetup.title')}
-    >
-      {barrier => <OutputSetupForm barrier={barrier} />}
-    </WithBarrier>
+    <LoadedForm title={t('outputSetup.title')} record={record}>
+      {barrier => barrier && <OutputSetupForm barrier={barrier} />}
+    </LoadedForm>
   );
 }

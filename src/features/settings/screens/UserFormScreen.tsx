@@ -5,7 +5,11 @@ import type { z } from 'zod';
 import { role } from '../../../../domain/roles';
 import { displayName, newPassword, userInput } from '../../../../domain/user';
 import type { User, UserChanges } from '../../../../domain/user';
-import { ConfirmedButton, DeleteButton } from '../../../shared/components';
+import {
+  ConfirmedButton,
+  DeleteButton,
+  Text,
+} from '../../../shared/components';
 import {
   ChoiceField,
   FormScreen,
@@ -66,6 +70,16 @@ function UserForm({ user }: { user: User | undefined }): ReactElement {
       subtitle={user && displayName(user)}
       form={form}
       onSave={save}
+      question={changes => {
+        const loses = changes.active ? 'demoteSelf' : 'disableSelf';
+        return isSelf && (!changes.active || changes.role !== user.role)
+          ? {
+              title: t(`users.${loses}.question`),
+              confirmLabel: t(`users.${loses}.confirm`),
+              children: <Text tone="soft">{t(`users.${loses}.message`)}</Text>,
+            }
+          : null;
+      }}
     >
       <TextField
         control={control}
