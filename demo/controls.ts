@@ -31,6 +31,7 @@ export const barrierControls = z
     panic: z.boolean(),
     keySwitch: z.boolean(),
     forced: z.boolean(),
+    unattended: z.boolean(),
     fault: z.string().max(200).nullable(),
     jammed: z.record(z.string(), z.boolean()),
     driveThrough: z.literal(true),

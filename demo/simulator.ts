@@ -61,6 +61,7 @@ function operate(barrier: SimulatedBarrier, controls: BarrierControls): void {
     panic,
     keySwitch,
     forced,
+    unattended,
     fault,
     jammed = {},
     driveThrough,
@@ -74,6 +75,7 @@ function operate(barrier: SimulatedBarrier, controls: BarrierControls): void {
   if (exit !== undefined) barrier.setExit(exit);
   if (fire !== undefined) barrier.setFire(fire);
   if (forced !== undefined) barrier.forceOpen(forced);
+  if (unattended !== undefined) barrier.setUnattended(unattended);
   if (fault !== undefined) barrier.setFault(fault);
   if (driveThrough) barrier.driveThrough();
   for (const [relay, stuck] of Object.entries(jammed))

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { isPassive } from '../../hub/wiring';
 import type { BarrierControls, BarrierView } from '../controls';
 import { setBarrier } from './store';
 import { Switch } from './Switch';
@@ -56,6 +57,13 @@ export function BarrierCard({
           on={barrier.forced}
           onChange={forced => set({ forced })}
         />
+        {isPassive(barrier.type) && (
+          <Switch
+            label="Nobody goes through"
+            on={barrier.unattended}
+            onChange={unattended => set({ unattended })}
+          />
+        )}
       </div>
       <ul className="row relays" aria-label="Relays">
         {relays.map(([name, { on, pulses, jammed }]) => (

@@ -1,4 +1,5 @@
 import type { Alert } from '../../../../domain/alert';
+import type { Barrier } from '../../../../domain/barrier';
 import {
   useApiMutation,
   useInvalidate,
@@ -19,4 +20,12 @@ export function useAcknowledge(id: string): Mutation<Alert> {
 export function useRefreshAlerts(): () => void {
   const invalidate = useInvalidate();
   return () => invalidate('alerts');
+}
+
+export function useRecordOnly(barrierId: string): Mutation<Barrier> {
+  return useApiMutation(
+    api =>
+      api.put<Barrier>(`/barriers/${barrierId}`, { whenForced: 'record_only' }),
+    { invalidates: ['barriers'] },
+  );
 }

@@ -24,6 +24,7 @@ import { useCan, useLanguage, useSiteTime } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
 import { useAcknowledge } from '../api/alerts';
 import { SEVERITY_LOOK } from '../utils/severityLook';
+import { RecordOnlyOffer } from './RecordOnlyOffer';
 
 export const AlertCard = memo(function AlertCardContent({
   alert,
@@ -68,6 +69,9 @@ export const AlertCard = memo(function AlertCardContent({
         <IconText icon="check-circle" tone="ok">
           {t('cleared', { time: time.moment(alert.clearedAt) })}
         </IconText>
+      )}
+      {alert.facts.unlocked && alert.barrierId && alert.state !== 'cleared' && (
+        <RecordOnlyOffer barrierId={alert.barrierId} />
       )}
       {acknowledge.error && (
         <Notice tone="danger">{errorWords(acknowledge.error)}</Notice>

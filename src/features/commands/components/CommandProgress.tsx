@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { UNVERIFIED } from '../../../../domain/command';
 import { SECOND } from '../../../../domain/time';
 import { Icon, IconButton, Text } from '../../../shared/components';
 import {
@@ -21,6 +22,7 @@ import { MemberResults } from './MemberResults';
 const SUCCESS_STAYS_MS = 6 * SECOND;
 const ICONS = {
   ok: 'check-circle',
+  soft: 'send',
   warn: 'alert-circle',
   danger: 'close-circle',
 } as const;
@@ -54,6 +56,12 @@ function useOutcome(run: Run): Outcome {
       detail: tally ?? commandReasonText(t, run.reason),
     };
   }
+  if (run.reason === UNVERIFIED)
+    return {
+      tone: 'soft',
+      title: t('pulseSent'),
+      detail: tally ?? t('pulseUnverified'),
+    };
   if (step === null) {
     const title = run.doneText ?? t('ended.done', { action });
     return { tone: 'ok', title, detail: tally ?? t('accepted') };
@@ -80,7 +88,7 @@ function Progress({
   }, [title]);
   // A failure stays until it has been read.
   useEffect(() => {
-    if (tone !== 'ok') return undefined;
+    if (tone !== 'ok' && tone !== 'soft') return undefined;
     const timer = setTimeout(onDismiss, SUCCESS_STAYS_MS);
     return () => clearTimeout(timer);
   }, [tone, onDismiss]);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CommandResult } from '../../../../domain/command';
+import { UNVERIFIED, type CommandResult } from '../../../../domain/command';
 import { Column, IconText, Rows } from '../../../shared/components';
 import { useSite } from '../../../store/site';
 import { commandReasonText } from '../utils/commandWords';
@@ -19,7 +19,7 @@ function MemberResult({ result }: { result: CommandResult }): ReactElement {
   const name = useSite(site => site.barriers.get(result.barrierId)?.name);
   const outcome =
     result.status === 'done' || result.status === 'pending'
-      ? t(`member.${result.status}`)
+      ? t(`member.${result.reason === UNVERIFIED ? 'sent' : result.status}`)
       : commandReasonText(t, result.reason);
   return (
     <IconText {...LOOKS[result.status]}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   barrierType,
   isEscapeRouteByDefault,
+  whenForced,
   type Barrier,
 } from '../../../../domain/barrier';
 import { DeleteButton, type Option } from '../../../shared/components';
@@ -113,6 +114,25 @@ function BarrierForm({
         name="holdSeconds"
         label={t('barrier.hold')}
         hint={t('barrier.holdHint')}
+      />
+      <NumberField
+        control={control}
+        name="leftOpenSeconds"
+        nullable
+        label={t('barrier.leftOpen')}
+        hint={t('barrier.leftOpenHint')}
+      />
+      <ChoiceField
+        control={control}
+        name="whenForced"
+        look="menu"
+        label={t('barrier.forced')}
+        hint={t('barrier.forcedHint')}
+        noneLabel={t('barrier.whenForced.automatic')}
+        options={whenForced.options.map(value => ({
+          value,
+          label: t(`barrier.whenForced.${value}`),
+        }))}
       />
       <SwitchField
         control={control}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   barrierInput,
   DEFAULT_HOLD_SECONDS,
+  DEFAULT_LEFT_OPEN_SECONDS,
   type Barrier,
   type BarrierInput,
   type PanicTarget,
@@ -41,6 +42,10 @@ export function valuesOf(
     type: barrier?.type ?? 'barrier',
     scheduleId: barrier?.scheduleId ?? null,
     holdSeconds: barrier?.holdSeconds ?? DEFAULT_HOLD_SECONDS,
+    leftOpenSeconds: barrier
+      ? barrier.leftOpenSeconds
+      : DEFAULT_LEFT_OPEN_SECONDS,
+    whenForced: barrier?.whenForced ?? null,
     escapeRoute: barrier?.escapeRoute ?? false,
     place: barrier ? formatCoordinates(barrier) : '',
     panic: barrier?.panicTarget ? panicChoice(barrier.panicTarget) : null,

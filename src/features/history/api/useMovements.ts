@@ -43,6 +43,15 @@ export interface MovementList {
   behind: boolean;
 }
 
+/** A movement arrives again with its outcome, and is not new then. */
+function countNew(arrivals: Movement[], shown: Movement[]): number {
+  const ids = new Set(
+    arrivals.filter(each => !each.undelivered).map(({ id }) => id),
+  );
+  for (const { id } of shown) ids.delete(id);
+  return ids.size;
+}
+
 export function useMovements(
   filter: MovementFilter,
   { limit, paused = false }: Options = {},
@@ -138,7 +147,7 @@ export function useMovements(
   return {
     movements,
     query,
-    waiting: paused ? arrivals.filter(each => !each.undelivered).length : 0,
+    waiting: paused ? countNew(arrivals, movements) : 0,
     behind: paused && behind,
   };
 }

@@ -29,11 +29,14 @@ function MovementCardView({
     hideDate || time.day(at) === today ? time.seconds(at) : time.dateTime(at);
   const where = words.whereOf(movement, hideBarrier);
   const outcome = words.outcomeOf(movement);
+  const sequel = words.sequelOf(movement);
   return (
     <StatusCard
       tone={lookOf(result).tone}
       onPress={onPress && (() => onPress(movement.id))}
-      accessibilityLabel={[who, when, where, outcome].join(', ')}
+      accessibilityLabel={[who, when, where, outcome, sequel]
+        .filter(Boolean)
+        .join(', ')}
     >
       <TitleRow title={who}>
         <Text variant="small" tone="soft" figures>
@@ -43,7 +46,9 @@ function MovementCardView({
       <Text variant="small" tone="soft">
         {where}
       </Text>
-      <Outcome result={result}>{outcome}</Outcome>
+      <Outcome result={result} sequel={sequel}>
+        {outcome}
+      </Outcome>
     </StatusCard>
   );
 }

@@ -44,10 +44,13 @@ function MovementRowView({ movement, onPress }: Props): ReactElement {
   const method = movement.method && words.method[movement.method];
   const who = words.whoOf(movement);
   const outcome = words.outcomeOf(movement);
+  const sequel = words.sequelOf(movement);
   return (
     <Touchable
       wash
-      aria-label={[who, when, words.whereOf(movement), outcome].join(', ')}
+      aria-label={[who, when, words.whereOf(movement), outcome, sequel]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onPress(movement.id)}
       style={styles.row}
     >
@@ -67,7 +70,9 @@ function MovementRowView({ movement, onPress }: Props): ReactElement {
         {who}
       </Text>
       <View style={styles.reason}>
-        <Outcome result={movement.result}>{outcome}</Outcome>
+        <Outcome result={movement.result} sequel={sequel}>
+          {outcome}
+        </Outcome>
       </View>
     </Touchable>
   );

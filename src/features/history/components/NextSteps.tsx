@@ -65,7 +65,9 @@ export function NextSteps({ movement, onLeave }: Props): ReactElement {
             label={t('step.open')}
             disabled={!gate.allowed || flow.pending}
             onPress={() =>
-              flow.ask({ input: { action: 'open', barrierId, direction } })
+              flow.ask({
+                input: { action: 'open', barrierId, direction, movementId: id },
+              })
             }
           />
         )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { MovementResult } from '../../../../domain/vocabulary';
-import { type IconName, IconText } from '../../../shared/components';
+import { type IconName, IconText, Text } from '../../../shared/components';
 import type { Tone } from '../../../shared/constants/theme';
 
 export const RESULT_LOOKS: Record<
@@ -21,10 +22,26 @@ export function lookOf(result: MovementResult | null): {
 
 export function Outcome({
   result,
+  sequel,
   children,
 }: {
   result: MovementResult | null;
+  sequel: string;
   children: string;
 }): ReactElement {
-  return <IconText {...lookOf(result)}>{children}</IconText>;
+  return (
+    <>
+      <IconText {...lookOf(result)}>{children}</IconText>
+      {sequel ? (
+        <Text variant="small" tone="soft" style={styles.sequel}>
+          {sequel}
+        </Text>
+      ) : null}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  // In line with the text after the icon.
+  sequel: { paddingLeft: 22 },
+});

@@ -1,15 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MovementDetail } from '../../../../domain/movement';
 import { SECOND } from '../../../../domain/time';
 import { phrases } from '../../../../domain/words/phrases';
-import { DockingSheet, IconText, Loaded } from '../../../shared/components';
+import {
+  Button,
+  DockingSheet,
+  IconText,
+  Loaded,
+} from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
 import { useMovement } from '../api/history';
 import { useMovementWords } from '../hooks/useMovementWords';
 import { CheckList } from './CheckList';
 import { HolderLink } from './HolderLink';
 import { NextSteps } from './NextSteps';
+import { WhatFollowed } from './WhatFollowed';
 
 /** A report that took longer than this waited somewhere, which is worth saying. */
 const NOTABLE_DELAY = 15 * SECOND;
@@ -28,7 +34,7 @@ export function WhySheet({ movementId, onClose }: Props): ReactElement | null {
 }
 
 function Why({
-  id,
+  id: firstId,
   onClose,
 }: {
   id: string;
@@ -37,12 +43,17 @@ function Why({
   const { t } = useTranslation('history');
   const words = useMovementWords();
   const time = useSiteTime();
+  const [id, setId] = useState(firstId);
   const query = useMovement(id);
   const movement = query.data;
 
   function headOf(shown: MovementDetail): { title: string; subtitle: string } {
-    const { barrierName, at, plate, holderName, result } = shown;
-    const who = shown.method === 'cloud' ? null : words.nameOf(shown);
+    const { barrierName, at, plate, holderName } = shown;
+    const result = shown.result ?? 'forced';
+    const who =
+      shown.outcome === 'did_not_open'
+        ? null
+        : words.nameOf({ ...shown, userName: null });
     const name = who ?? barrierName;
     const fits = name.length <= LONGEST_NAME_IN_TITLE;
     return {
@@ -70,8 +81,17 @@ function Why({
       <Loaded query={query}>
         {shown => (
           <>
-            <CheckList movement={shown} />
+            {shown.checks.length > 0 && <CheckList movement={shown} />}
+            <WhatFollowed movement={shown} />
             <Remarks movement={shown} />
+            {shown.denialId && (
+              <Button
+                compact
+                kind="quiet"
+                label={t('why.showDenial')}
+                onPress={() => setId(shown.denialId ?? id)}
+              />
+            )}
             <HolderLink movement={shown} onLeave={onClose} />
           </>
         )}

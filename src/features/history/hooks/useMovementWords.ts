@@ -17,7 +17,7 @@ type Who = Pick<
 > &
   Partial<Pick<Movement, 'userName'>>;
 type Outcome = Pick<Movement, 'result' | 'reasonCode'> &
-  Partial<Pick<Movement, 'note' | 'undelivered'>>;
+  Partial<Pick<Movement, 'note' | 'undelivered' | 'outcome'>>;
 
 export type MovementWords = (typeof MOVEMENT_WORDS)['en'] & {
   /** The plate or name by which the desk knows it, if there is one. */
@@ -25,6 +25,8 @@ export type MovementWords = (typeof MOVEMENT_WORDS)['en'] & {
   whoOf(movement: Who): string;
   whereOf(movement: Movement, hideBarrier?: boolean): string;
   outcomeOf(movement: Outcome): string;
+  /** What the sensors saw after the grant, and who gave it for a denied holder. Empty if `outcomeOf` says all. */
+  sequelOf(movement: Movement): string;
   classOf(vehicleClass: string): string;
 };
 
@@ -38,7 +40,7 @@ export function useMovementWords(): MovementWords {
         nsSeparator: false,
       }) || vehicleClass;
     const nameOf = (who: Who): string | null =>
-      who.userName ?? who.plate ?? who.holderName ?? who.reading;
+      who.plate ?? who.holderName ?? who.reading ?? who.userName ?? null;
     return {
       ...words,
       classOf,
@@ -47,17 +49,31 @@ export function useMovementWords(): MovementWords {
         phrases(nameOf(who), who.plate && who.holderName) ||
         (who.vehicleClass
           ? classOf(who.vehicleClass)
-          : t(`nameless.${who.method}`)),
+          : t(`nameless.${who.method ?? 'forced'}`)),
       whereOf: ({ barrierName, direction, method }, hideBarrier) =>
         phrases(
           !hideBarrier && barrierName,
           direction !== 'none' && words.direction[direction],
           method && words.method[method],
         ),
-      outcomeOf({ result, reasonCode, note, undelivered }) {
+      sequelOf: movement => {
+        const { outcome, userName } = movement;
+        return phrases(
+          outcome &&
+            outcome !== 'did_not_open' &&
+            capitalised(words.outcome[outcome]),
+          userName &&
+            nameOf(movement) !== userName &&
+            t('activity.by', { name: userName }),
+        );
+      },
+      outcomeOf({ result, reasonCode, note, undelivered, outcome }) {
         const reason = words.reason[reasonCode];
         if (!result) return capitalised(reason);
-        const lead = undelivered ? t('notCarriedOut') : words.result[result];
+        const failure = outcome
+          ? capitalised(words.outcome[outcome])
+          : t('notCarriedOut');
+        const lead = undelivered ? failure : words.result[result];
         const byHand =
           reasonCode === 'opened_by_operator' ||
           reasonCode === 'emergency_passage';

@@ -147,9 +147,14 @@ export function factsOf(
         movement.userName,
       );
     case 'hub':
-    case 'delivery':
-      return t(`onSite.${movement.reasonCode}`, {
-        defaultValue: words.reason[movement.reasonCode],
-      });
+    case 'delivery': {
+      // The movement's own reason is that of the failed delivery, where there was one.
+      const grantedAs = movement.checks.find(
+        each => each.check === 'delivery',
+      )?.grantedAs;
+      const reason =
+        (check.check === 'hub' && grantedAs) || movement.reasonCode;
+      return t(`onSite.${reason}`, { defaultValue: words.reason[reason] });
+    }
   }
 }

@@ -31,9 +31,10 @@ function PulseRow({
         title={labelOf(output)}
         detail={phrases(
           t('output.pulseLength', { seconds: output.pulseMs / SECOND }),
-          output.on && t('output.pulsing'),
+          output.on && t(output.mismatch ? 'output.stuckOn' : 'output.pulsing'),
           blocked && t('cause.lock'),
         )}
+        detailTone={output.mismatch ? 'warn' : 'soft'}
         right={
           gate.visible && (
             <Button
