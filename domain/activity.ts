@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { commandStatus } from './command';
 import { id, instant, pageQuery } from './fields';
 import { rangeEnd } from './movement';
-import { can, type Role } from './roles';
+import { can, type Caller, type Role } from './roles';
 
 export const activityKind = z.enum([
   'command',
@@ -13,8 +13,8 @@ export const activityKind = z.enum([
 ]);
 export type ActivityKind = z.infer<typeof activityKind>;
 
-export function activityKindsFor(role: Role): ActivityKind[] {
-  return can(role, 'readSensitive')
+export function activityKindsFor(caller: Role | Caller): ActivityKind[] {
+  return can(caller, 'readSensitive')
     ? activityKind.options
     : ['command', 'automatic'];
 }

@@ -10,7 +10,7 @@ import {
   pageQuery,
   siteDate,
 } from './fields';
-import { can, type Role } from './roles';
+import { can, type Caller, type Role } from './roles';
 import { DAY, fromIso, MAX_RANGE_DAYS, MINUTE } from './time';
 import {
   direction,
@@ -171,9 +171,12 @@ export function reasonOf(code: ReasonCode): string {
 }
 
 /** Strips what the role may not see. */
-export function movementFor<Row extends Movement>(role: Role, row: Row): Row {
+export function movementFor<Row extends Movement>(
+  caller: Role | Caller,
+  row: Row,
+): Row {
   const hidden =
-    row.reading !== null && row.plate === null && !can(role, 'readSensitive');
+    row.reading !== null && row.plate === null && !can(caller, 'readSensitive');
   return hidden ? { ...row, reading: null } : row;
 }
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { v7 } from 'uuid';
 import {
   addDays,
@@ -72,6 +72,12 @@ async function choose(page: Page, filter: string, option: string) {
     .getByRole('dialog', { name: filter })
     .getByText(option, { exact: true })
     .click();
+}
+
+/** Where a row is once the list has stopped scrolling. */
+async function restingPlace(row: Locator) {
+  await (await row.elementHandle())!.waitForElementState('stable');
+  return row.boundingBox();
 }
 
 test('a driver a day early is denied, the desk sees why and opens once', async ({
@@ -271,8 +277,7 @@ test('scrolling reaches every row once, and arrivals wait while one reads', asyn
   const reading = rows(page, /^M-AB-15,/);
   await expect(reading).toBeInViewport();
   await expect(rows(page, /^M-AB-0,/)).not.toBeInViewport();
-  await page.waitForTimeout(400);
-  const place = await reading.boundingBox();
+  const place = await restingPlace(reading);
 
   await readEarlier(site, 'North gate', 'anpr', 'K-NEW-1');
   const arrivals = page.getByRole('button', { name: '1 new movement' });
@@ -316,17 +321,18 @@ test('a link that drops and returns moves no row under the reader, and loses non
   await rows(page, /^M-AB-5,/).hover();
   await page.mouse.wheel(0, 400);
   await expect(rows(page, /^M-AB-0,/)).not.toBeInViewport();
-  await page.waitForTimeout(400);
   const reading = rows(page, /^M-AB-15,/);
-  const place = await reading.boundingBox();
+  const place = await restingPlace(reading);
 
   site.liveLink.set('dropped');
   await expect(page.getByText(/No live link/)).toBeVisible();
   await readMany(3, 'K-NEW-', 0);
   site.liveLink.set('up');
   await expect(page.getByText(/No live link/)).toBeHidden({ timeout: 15_000 });
-  await page.waitForTimeout(400);
-  expect(await reading.boundingBox()).toEqual(place);
+  await expect(
+    page.getByRole('button', { name: 'Show the newest' }),
+  ).toBeVisible();
+  expect(await restingPlace(reading)).toEqual(place);
   await screenshot(page, 'history-behind', [DESKTOP]);
 
   await page.getByRole('button', { name: 'Show the newest' }).click();

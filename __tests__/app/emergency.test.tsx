@@ -168,14 +168,15 @@ test('an open record gains each denied attempt', async () => {
   const { emergencyId } = await lock(perimeter());
   await signIn(site, 'viewer', { path: `emergencies/${emergencyId}` });
   await screen.findByText('Secured: North gate');
-  // Past the refresh that the link's first snapshot causes.
-  await new Promise(resolve => setTimeout(resolve, 1000));
-  await site.present('North gate', {
-    method: 'rfid',
-    direction: 'in',
-    value: '040BA906',
-  });
-  await screen.findByText('Denied: North gate');
+  // The first may come with the refresh that the link's snapshot causes. The second cannot.
+  for (const gate of ['North gate', 'South gate']) {
+    await site.present(gate, {
+      method: 'rfid',
+      direction: 'in',
+      value: '040BA906',
+    });
+    await screen.findByText(`Denied: ${gate}`);
+  }
 });
 
 test('stacked sheets use no native modal, which could freeze iOS, and leaving closes both', async () => {

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { principalOf } from '../../backend/principal';
 import { isFoundBy, searchTerms } from '../../domain/access/search';
 import { MAX_PDF_MOVEMENTS, type Movement } from '../../domain/movement';
 import { clockTimeOf } from '../../domain/siteTime';
@@ -112,9 +113,12 @@ test('any mix of filters and search lists what reading every row would', async (
       to,
       limit: random.pick([3, 50]),
     };
-    const first = await backend.services.movements.list('admin', filter);
+    const first = await backend.services.movements.list(
+      principalOf(backend.admin),
+      filter,
+    );
     const second = first.next
-      ? await backend.services.movements.list('admin', {
+      ? await backend.services.movements.list(principalOf(backend.admin), {
           ...filter,
           cursor: first.next,
         })

@@ -2,13 +2,13 @@ import { alertFor } from '../../domain/alert';
 import { barrierFor } from '../../domain/barrier';
 import type { LiveMessage } from '../../domain/liveMessages';
 import { movementFor } from '../../domain/movement';
-import { can, type Role } from '../../domain/roles';
+import { can, type Caller } from '../../domain/roles';
 
 /** A console reads a frame in one go, and can do nothing else meanwhile. */
 const BARRIERS_PER_FRAME = 100;
 
 export interface Listener {
-  role: Role;
+  caller: Caller;
   send(frame: Buffer): void;
 }
 
@@ -51,46 +51,47 @@ export class Feed {
     this.flushing = false;
     if (this.waiting.size > 0) this.flushSoon();
 
-    const frames = new Map<Role, Buffer | null>();
+    const frames = new Map<string, Buffer | null>();
     for (const listener of this.listeners) {
-      if (!frames.has(listener.role))
-        frames.set(listener.role, frameFor(listener.role, messages));
-      const frame = frames.get(listener.role);
+      const audience = listener.caller.abilities.join();
+      if (!frames.has(audience))
+        frames.set(audience, frameFor(listener.caller, messages));
+      const frame = frames.get(audience);
       if (frame) listener.send(frame);
     }
   }
 }
 
 export function frameFor(
-  role: Role,
+  caller: Caller,
   messages: readonly LiveMessage[],
 ): Buffer | null {
   const visible = messages
-    .map(message => seenBy(role, message))
+    .map(message => seenBy(caller, message))
     .filter(message => message !== null);
   return visible.length > 0
     ? Buffer.from(JSON.stringify(visible.length > 1 ? visible : visible[0]))
     : null;
 }
 
-function seenBy(role: Role, message: LiveMessage): LiveMessage | null {
-  const readsHistory = can(role, 'readHistory');
+function seenBy(caller: Caller, message: LiveMessage): LiveMessage | null {
+  const readsHistory = can(caller, 'readHistory');
   switch (message.type) {
     case 'snapshot':
       return {
         ...message,
-        barriers: message.barriers.map(barrier => barrierFor(role, barrier)),
+        barriers: message.barriers.map(barrier => barrierFor(caller, barrier)),
         emergencies: readsHistory ? message.emergencies : [],
       };
     case 'barrier':
-      return { ...message, barrier: barrierFor(role, message.barrier) };
+      return { ...message, barrier: barrierFor(caller, message.barrier) };
     case 'movement':
       return readsHistory
-        ? { ...message, movement: movementFor(role, message.movement) }
+        ? { ...message, movement: movementFor(caller, message.movement) }
         : null;
     case 'alert':
-      return can(role, 'handleAlerts')
-        ? { ...message, alert: alertFor(role, message.alert) }
+      return can(caller, 'handleAlerts')
+        ? { ...message, alert: alertFor(caller, message.alert) }
         : null;
     case 'command':
     case 'emergency':

@@ -2,6 +2,7 @@ import type { WebSocket } from 'ws';
 import type { Cancel } from '../../domain/clock';
 import { readFrame } from '../../domain/frames';
 import { LIVE_UNAUTHORIZED, liveAuth } from '../../domain/liveMessages';
+import { can } from '../../domain/roles';
 import { PING_EVERY_MS, SECOND, toIso } from '../../domain/time';
 import type { Context } from '../context';
 import type { Services } from '../services';
@@ -64,16 +65,17 @@ export class LiveClients {
   private admit(socket: WebSocket, token: string): void {
     const { sessions, states, emergencyRecords } = this.services;
     const principal = sessions.authenticate(token);
-    if (!principal) return socket.close(LIVE_UNAUTHORIZED);
+    if (!principal || !can(principal, 'readSite'))
+      return socket.close(LIVE_UNAUTHORIZED);
     const client: Client = {
       token,
-      role: principal.role,
+      caller: principal,
       send: frame =>
         socket.bufferedAmount > MAX_UNSENT_BYTES
           ? socket.terminate()
           : socket.send(frame, { binary: false }),
     };
-    const snapshot = frameFor(principal.role, [
+    const snapshot = frameFor(principal, [
       {
         type: 'snapshot',
         now: toIso(this.context.clock.now()),
@@ -88,8 +90,8 @@ export class LiveClients {
 
   /** Checking a token also counts as using it, so a connected console is never signed out. */
   private dropUnauthorized(): void {
-    for (const [socket, { token, role }] of this.clients) {
-      if (this.services.sessions.authenticate(token)?.role === role) continue;
+    for (const [socket, { token }] of this.clients) {
+      if (this.services.sessions.authenticate(token)) continue;
       this.forget(socket);
       socket.close(LIVE_UNAUTHORIZED);
     }

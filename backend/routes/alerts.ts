@@ -21,7 +21,7 @@ export const alertRoutes: FastifyPluginAsyncZod<{
     },
     async ({ principal, query }) => {
       const { items, next } = await alerts.list.page(query);
-      return { items: items.map(each => alertFor(principal.role, each)), next };
+      return { items: items.map(each => alertFor(principal, each)), next };
     },
   );
 
@@ -48,6 +48,6 @@ export const alertRoutes: FastifyPluginAsyncZod<{
       },
     },
     async ({ principal, params }) =>
-      alertFor(principal.role, await alerts.acknowledge(principal, params.id)),
+      alertFor(principal, await alerts.acknowledge(principal, params.id)),
   );
 };

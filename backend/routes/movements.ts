@@ -25,7 +25,7 @@ export const movementRoutes: FastifyPluginAsyncZod<{
         response: { 200: movementPage },
       },
     },
-    ({ principal, query }) => movements.list(principal.role, query),
+    ({ principal, query }) => movements.list(principal, query),
   );
 
   app.get(
@@ -66,6 +66,6 @@ export const movementRoutes: FastifyPluginAsyncZod<{
         response: { 200: movementDetail },
       },
     },
-    ({ principal, params }) => movements.get(principal.role, params.id),
+    ({ principal, params }) => movements.get(principal, params.id),
   );
 };

@@ -8,7 +8,7 @@ import type {
 import type { Page, pageQuery } from '../../../domain/fields';
 import type { Movement } from '../../../domain/movement';
 import { resolvePolicy, manualStateAfter } from '../../../domain/policy';
-import type { Role } from '../../../domain/roles';
+import type { Caller } from '../../../domain/roles';
 import { toIso } from '../../../domain/time';
 import type { Language } from '../../../domain/vocabulary';
 import type { Principal } from '../../principal';
@@ -76,7 +76,7 @@ export class EmergencyRecords {
     };
   }
 
-  async get(id: string, { role }: Principal): Promise<EmergencyRecord> {
+  async get(id: string, caller: Caller): Promise<EmergencyRecord> {
     await this.deps.timeline.save();
     const entries = await timelineOf(this.context.db, id);
     const timeline = entries.map(
@@ -89,7 +89,7 @@ export class EmergencyRecords {
     return {
       ...emergency,
       timeline,
-      ...(await this.attemptsDuring(emergency, role)),
+      ...(await this.attemptsDuring(emergency, caller)),
     };
   }
 
@@ -157,13 +157,13 @@ export class EmergencyRecords {
   /** Denials are picked by the lock's own members, since its group may have been edited or deleted since. */
   private async attemptsDuring(
     emergency: Emergency,
-    role: Role,
+    caller: Caller,
   ): Promise<Pick<EmergencyRecord, 'attempts' | 'moreAttempts'>> {
     const members = new Set(emergency.members.map(member => member.barrierId));
     const attempts: Movement[] = [];
     let cursor: string | undefined;
     do {
-      const { items, next } = await this.deps.movements.list(role, {
+      const { items, next } = await this.deps.movements.list(caller, {
         barrierId: emergency.barrierId ?? undefined,
         from: emergency.startedAt,
         to: emergency.releasedAt ?? undefined,

@@ -104,7 +104,7 @@ export class MovementExport {
       ? range.start < earliest
       : (
           await this.reader.find(
-            principal.role,
+            principal,
             query,
             { start: 0, end: earliest },
             1,
@@ -124,7 +124,7 @@ export class MovementExport {
     positions: LogPosition[],
   ): Promise<Movement[]> {
     const movements = await this.reader.bySeq(positions.map(({ seq }) => seq));
-    return movements.map(each => movementFor(principal.role, each));
+    return movements.map(each => movementFor(principal, each));
   }
 
   private async *csvRows(
@@ -137,7 +137,7 @@ export class MovementExport {
     let after: LogPosition | undefined;
     do {
       const positions = await this.reader.find(
-        principal.role,
+        principal,
         query,
         range,
         FOUND_AT_ONCE,
@@ -161,7 +161,7 @@ export class MovementExport {
     filter: string[],
   ): Promise<Buffer> {
     const positions = await this.reader.find(
-      principal.role,
+      principal,
       query,
       range,
       MAX_PDF_MOVEMENTS + 1,

@@ -11,7 +11,7 @@ import {
   type MovementPage,
   type MovementQuery,
 } from '../../../domain/movement';
-import { can, type Role } from '../../../domain/roles';
+import { can, type Caller } from '../../../domain/roles';
 import type { Span } from '../../../domain/siteTime';
 import { DAY, toIso } from '../../../domain/time';
 import { overlapOf, timesOfDayIn } from '../../../domain/timeRange';
@@ -55,11 +55,11 @@ export class MovementReader {
     );
   }
 
-  async list(role: Role, query: MovementQuery): Promise<MovementPage> {
+  async list(caller: Caller, query: MovementQuery): Promise<MovementPage> {
     const range = rangeOf(query, this.deps.settings.current().timezone);
     const { rows, next } = cutPage(
       await this.find(
-        role,
+        caller,
         query,
         range,
         query.limit + 1,
@@ -69,19 +69,19 @@ export class MovementReader {
     );
     const movements = await this.bySeq(rows.map(row => row.seq));
     return {
-      items: movements.map(each => movementFor(role, each)),
+      items: movements.map(each => movementFor(caller, each)),
       next,
       keptSince: toIso(this.keptSince()),
     };
   }
 
-  async get(role: Role, id: string): Promise<MovementDetail> {
+  async get(caller: Caller, id: string): Promise<MovementDetail> {
     const row = found(await movementById(this.context.db, id), 'movement');
     const stored = JSON.parse(row.checks) as Check[];
-    const checks = can(role, 'readPermissions')
+    const checks = can(caller, 'readPermissions')
       ? await this.finder.withNearMatch(stored, row.plate)
       : stored;
-    return movementFor(role, {
+    return movementFor(caller, {
       ...describeMovement(row, this.categories.get(row.category)),
       checks,
     });
@@ -111,14 +111,14 @@ export class MovementReader {
 
   /** Newest first. */
   async find(
-    role: Role,
+    caller: Caller,
     filter: MovementFilter,
     range: Span,
     limit: number,
     after?: LogPosition,
   ): Promise<LogPosition[]> {
     const { db } = this.context;
-    const search = await prepareSearch(db, this.searchOf(role, filter));
+    const search = await prepareSearch(db, this.searchOf(caller, filter));
     if (!filter.fromTime && !filter.toTime)
       return search(pageBounds(range, limit, after));
 
@@ -152,7 +152,7 @@ export class MovementReader {
     );
   }
 
-  private searchOf(role: Role, filter: MovementFilter): MovementSearch {
+  private searchOf(caller: Caller, filter: MovementFilter): MovementSearch {
     const { method, result, reasonCode, outcome, permissionId, q } = filter;
     const barrierIds = this.barriersOf(filter);
     return {
@@ -163,12 +163,12 @@ export class MovementReader {
       outcome,
       permissionId,
       companyKey: filter.company?.toLowerCase(),
-      terms: q ? this.termsOf(role, q) : undefined,
+      terms: q ? this.termsOf(caller, q) : undefined,
     };
   }
 
-  private termsOf(role: Role, text: string): SearchTerms {
-    const terms = searchTerms(text, can(role, 'readSensitive'));
+  private termsOf(caller: Caller, text: string): SearchTerms {
+    const terms = searchTerms(text, can(caller, 'readSensitive'));
     if (terms.keys.length > 0) {
       const number = callerNumber(text, this.deps.settings.current().country);
       terms.keys.push(matchKey('phone', number));
