@@ -9,6 +9,11 @@ export const COMPILED_IN = [
   'zod',
 ];
 
+/** Programs that the command starts as threads, and finds beside itself. */
+export const THREADS = {
+  sqliteWorker: 'backend/database/drivers/sqliteWorker.mjs',
+};
+
 /** How the command is bundled, for a release and for the tests that run it as a process. */
 export const commandBundle = {
   outExtension: { '.js': '.mjs' },

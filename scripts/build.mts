@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import * as esbuild from 'esbuild';
 import * as vite from 'vite';
-import { commandBundle, COMPILED_IN } from '../cli/bundleOptions';
+import { commandBundle, COMPILED_IN, THREADS } from '../cli/bundleOptions';
 
 const CONSOLE = 'dist/console';
 
@@ -37,7 +37,7 @@ async function buildSimulatorPage(): Promise<void> {
 async function buildCommand(): Promise<void> {
   await esbuild.build({
     ...commandBundle,
-    entryPoints: { 'barrier-access': 'cli/main.ts' },
+    entryPoints: { 'barrier-access': 'cli/main.ts', ...THREADS },
     outdir: 'dist',
   });
   for (const name of COMPILED_IN) {

@@ -5,7 +5,7 @@ import { Agent } from 'node:https';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
-import { commandBundle } from '../../cli/bundleOptions';
+import { commandBundle, THREADS } from '../../cli/bundleOptions';
 import { apiClient } from './apiClient';
 
 export const ADMIN = {
@@ -21,7 +21,7 @@ export function bundle(entry = 'cli/main.ts') {
   mkdirSync(path.join(outdir, 'console'), { recursive: true });
   buildSync({
     ...commandBundle,
-    entryPoints: { main: entry },
+    entryPoints: { main: entry, ...THREADS },
 
     outdir,
   });

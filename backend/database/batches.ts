@@ -20,42 +20,32 @@ export interface Batch {
 }
 
 interface OpenBatch extends Batch {
-  /** PostgreSQL refuses a statement that meets the same row twice. */
+  shape: string;
   byKey: Map<string, unknown[]>;
 }
 
-const NO_KEY: readonly string[] = [];
-
-function same(a: readonly string[], b: readonly string[]): boolean {
-  return (
-    a === b ||
-    (a.length === b.length && a.every((name, index) => name === b[index]))
-  );
-}
-
-function append(batch: OpenBatch, row: Row, values: unknown[]): void {
+/** Rows with one key are merged, since PostgreSQL refuses a statement that meets the same row twice. */
+function append(batch: OpenBatch, row: Row): void {
   const { kind, columns, key } = batch;
-  if (kind !== 'insert') {
-    let identity = '';
-    for (const column of key) identity += `${row[column]}\0`;
-    const earlier = batch.byKey.get(identity);
-    if (earlier) {
-      columns.forEach((column, index) => {
-        const adds = kind === 'add' && !key.includes(column);
-        earlier[index] = adds
-          ? Number(earlier[index]) + Number(values[index])
-          : values[index];
-      });
-      return;
-    }
+  const values = columns.map(column => row[column]);
+  if (kind === 'insert') return void batch.rows.push(values);
+  const identity = key.map(column => row[column]).join('\0');
+  const earlier = batch.byKey.get(identity);
+  if (!earlier) {
     batch.byKey.set(identity, values);
+    return void batch.rows.push(values);
   }
-  batch.rows.push(values);
+  columns.forEach((column, index) => {
+    const adds = kind === 'add' && !key.includes(column);
+    earlier[index] = adds
+      ? Number(earlier[index]) + Number(values[index])
+      : values[index];
+  });
 }
 
 /**
- * Gathers rows into batches. None moves across a query, and each table's rows keep their order, but
- * for additions among themselves.
+ * Gathers rows into batches, as PostgreSQL takes a round trip for each statement. No row moves across a
+ * query or past another of its table, except additions, whose order makes no difference.
  */
 export function batchesOf(changes: Iterable<Change>): (Batch | QueryChange)[] {
   const steps: (Batch | QueryChange)[] = [];
@@ -68,27 +58,18 @@ export function batchesOf(changes: Iterable<Change>): (Batch | QueryChange)[] {
       continue;
     }
     const { kind, table, row } = change;
-    const key = change.kind === 'insert' ? NO_KEY : change.key;
-    let columns = Object.keys(row);
-    let values = Object.values(row);
-    if (values.includes(undefined)) {
-      columns = columns.filter(column => row[column] !== undefined);
-      values = values.filter(value => value !== undefined);
-    }
+    const key = change.kind === 'insert' ? [] : change.key;
+    const columns = Object.keys(row).filter(name => row[name] !== undefined);
+    const shape = [kind, key, columns].join(' ');
     const others = open.get(table) ?? [];
-    let batch = others.find(
-      each =>
-        each.kind === kind &&
-        same(each.columns, columns) &&
-        same(each.key, key),
-    );
+    let batch = others.find(each => each.shape === shape);
     if (!batch) {
-      batch = { kind, table, columns, key, rows: [], byKey: new Map() };
+      batch = { kind, table, columns, key, shape, rows: [], byKey: new Map() };
       const commutes = kind === 'add' && others[0]?.kind === 'add';
       open.set(table, commutes ? [...others, batch] : [batch]);
       steps.push(batch);
     }
-    append(batch, row, values);
+    append(batch, row);
   }
   return steps;
 }
@@ -111,30 +92,18 @@ function onConflict({ kind, table, columns, key }: Batch): string {
   return ` on conflict (${key.map(quoted).join()}) do ${action}`;
 }
 
-const statements = new Map<string, string>();
-
-function statementFor(
-  batch: Batch,
-  count: number,
-  database: DatabaseKind,
-): string {
-  const { kind, table, columns, key } = batch;
-  const shape = `${kind} ${table} ${columns.join()} ${key.join()} ${count} ${database}`;
-  let sql = statements.get(shape);
-  if (!sql) {
-    const numbered = database === 'postgres';
-    // A failure undoes the whole transaction, so SQLite need keep no undo log for the statement.
-    const verb = database === 'sqlite' ? 'insert or fail' : 'insert';
-    let position = 0;
-    const tuples = Array.from(
-      { length: count },
-      () =>
-        `(${columns.map(() => (numbered ? `$${++position}` : '?')).join()})`,
-    );
-    sql = `${verb} into ${quoted(table)} (${columns.map(quoted).join()}) values ${tuples.join()}${onConflict(batch)}`;
-    statements.set(shape, sql);
-  }
-  return sql;
+function sqlOf(batch: Batch, count: number, database: DatabaseKind): string {
+  const { table, columns } = batch;
+  // A failure undoes the whole transaction, so SQLite need keep no undo log for the statement.
+  const verb = database === 'sqlite' ? 'insert or fail' : 'insert';
+  let position = 0;
+  const placeholder = (): string =>
+    database === 'sqlite' ? '?' : `$${++position}`;
+  const tuples = Array.from(
+    { length: count },
+    () => `(${columns.map(placeholder).join()})`,
+  );
+  return `${verb} into ${quoted(table)} (${columns.map(quoted).join()}) values ${tuples.join()}${onConflict(batch)}`;
 }
 
 const MOST_ROWS = 256;
@@ -148,13 +117,8 @@ export function statementsOf(batch: Batch, kind: DatabaseKind): Statement[] {
       MOST_ROWS,
       2 ** Math.floor(Math.log2(rows.length - start)),
     );
-    const parameters: unknown[] = [];
-    for (const values of rows.slice(start, start + count))
-      parameters.push(...values);
-    parts.push({
-      sql: statementFor(batch, count, kind),
-      parameters,
-    });
+    const parameters = rows.slice(start, start + count).flat();
+    parts.push({ sql: sqlOf(batch, count, kind), parameters });
     start += count;
   }
   return parts;

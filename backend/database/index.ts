@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
@@ -9,7 +8,6 @@ import {
   type Connection,
   type DatabaseKind,
   type Driver,
-  type Execute,
   type Upkeep,
 } from './drivers/driver';
 import type { Succession } from './drivers/postgres';
@@ -17,9 +15,6 @@ import { besideSqlite, openSqlite } from './drivers/sqlite';
 import { appliedMigrations, migrate, MIGRATIONS, refuseNewer } from './migrate';
 import type { Tables } from './tables';
 import { createWriter } from './writer';
-
-const CLOSE_ROUNDS = 100;
-const CLOSE_ROUND_MS = 10;
 
 export interface Database {
   kind: DatabaseKind;
@@ -29,8 +24,9 @@ export interface Database {
   longRead: Kysely<Tables>;
   /** Commits all or nothing, durably and in call order, grouped with other commits of the same tick. */
   commit(changes: readonly Change[]): Promise<void>;
-  /** Empties SQLite's write-ahead log, which still holds deleted rows. A long read can prevent it. */
+  /** Empties SQLite's write-ahead log, which still holds deleted rows. A back-up under way can prevent it. */
   scrub(): Promise<void>;
+  /** Waits for the commits already asked for. Whoever may still ask for one must be stopped first. */
   close(): Promise<void>;
 }
 
@@ -47,13 +43,9 @@ export async function takeDatabase(
 ): Promise<Driver> {
   if (databaseUrl)
     return (await postgres()).openPostgres(databaseUrl, succession, prepare);
-  let driver: Driver | undefined;
   try {
-    driver = openSqlite(dataDir);
-    await prepare(driver);
-    return driver;
+    return await openSqlite(dataDir, prepare);
   } catch (error) {
-    await driver?.close();
     throw error instanceof StartupError
       ? error
       : new StartupError(
@@ -93,23 +85,13 @@ export async function openDatabase(
   );
   const writer = createWriter(driver, log);
 
-  let reading = 0;
-  const read: Execute = (sql, parameters) => {
-    reading += 1;
-    return driver.read(sql, parameters).finally(() => (reading -= 1));
-  };
-
   return {
     kind: driver.kind,
-    read: kyselyOver(driver.kind, read),
+    read: kyselyOver(driver.kind, driver.read),
     longRead: kyselyOver(driver.kind, driver.longRead),
     commit: writer.commit,
     scrub: driver.scrub,
     async close() {
-      // A hub's message goes from read to commit in several steps, which get a moment to finish.
-      let round = 0;
-      do await sleep(CLOSE_ROUND_MS);
-      while ((reading > 0 || writer.busy()) && ++round < CLOSE_ROUNDS);
       await writer.close();
       await driver.close();
     },

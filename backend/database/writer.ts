@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { batchesOf, statementsOf } from './batches';
 import type { Change } from './change';
@@ -12,7 +13,6 @@ import type { Tables } from './tables';
 
 export interface Writer {
   commit(changes: readonly Change[]): Promise<void>;
-  busy(): boolean;
   /** Waits for the commits under way, and refuses any later one. */
   close(): Promise<void>;
 }
@@ -25,8 +25,8 @@ interface Commit {
 
 /** For a lone commit of up to this many, writing on the spot is quicker than the trip to a thread and back. */
 const LIGHT_CHANGES = 16;
-/** A group of this size leaves before its tick ends, so that the disk works while the rest is handled. */
-const ENOUGH_COMMITS = 8;
+/** Only the thread keeps SQLite's log from growing, so it gets a commit at least this often. */
+const MOST_LIGHT_IN_A_ROW = 100;
 
 /** Commits that arrive together share a transaction, and so one wait for the disk. */
 export function createWriter(
@@ -38,18 +38,18 @@ export function createWriter(
   const queue: Commit[] = [];
   let draining: Promise<void> | undefined;
   let closed = false;
-  let stopGathering = (): void => {};
+  let lightInARow = 0;
 
-  async function write(commits: Commit[], alone: boolean): Promise<void> {
-    const changes: Change[] = [];
-    for (const commit of commits)
-      for (const change of commit.changes) changes.push(change);
+  async function write(commits: Commit[]): Promise<void> {
+    const changes = commits.flatMap(commit => commit.changes);
     const steps = batchesOf(changes);
     if (steps.length === 0) return;
     const isLight =
-      alone &&
+      commits.length === 1 &&
+      lightInARow < MOST_LIGHT_IN_A_ROW &&
       changes.length <= LIGHT_CHANGES &&
       steps.every(step => step.kind !== 'query');
+    lightInARow = isLight ? lightInARow + 1 : 0;
     await inTransaction(
       isLight ? driver : background,
       ...steps.map(step =>
@@ -72,37 +72,24 @@ export function createWriter(
     commit.resolve();
   }
 
-  /** Returns those left to finish. A failed group is halved until the commit at fault stands alone. */
-  async function store(commits: Commit[], alone = false): Promise<Commit[]> {
+  /** A failed group is halved until the commit at fault stands alone. */
+  async function store(commits: Commit[]): Promise<void> {
     try {
-      await write(commits, alone);
-      return commits;
+      await write(commits);
     } catch (error) {
-      if (commits.length === 1 || isOutage(error)) {
-        for (const commit of commits) commit.reject(error);
-        return [];
-      }
+      if (commits.length === 1 || isOutage(error))
+        return commits.forEach(commit => commit.reject(error));
       const half = commits.length >> 1;
-      (await store(commits.slice(0, half))).forEach(finish);
+      await store(commits.slice(0, half));
       return store(commits.slice(half));
     }
+    commits.forEach(finish);
   }
 
   async function drain(): Promise<void> {
     do {
-      await new Promise<void>(resolve => {
-        stopGathering = resolve;
-        setImmediate(resolve);
-      });
-      const alone = queue.length === 1;
-      let stored = await store(queue.splice(0), alone);
-      while (queue.length > 0) {
-        // The next group goes to the disk while this one's results go out.
-        const next = store(queue.splice(0));
-        stored.forEach(finish);
-        stored = await next;
-      }
-      stored.forEach(finish);
+      await setImmediate();
+      await store(queue.splice(0));
     } while (queue.length > 0);
     draining = undefined;
   }
@@ -113,9 +100,7 @@ export function createWriter(
         if (closed) throw new Error('The database is closed');
         queue.push({ changes, resolve, reject });
         draining ??= drain();
-        if (queue.length === ENOUGH_COMMITS) stopGathering();
       }),
-    busy: () => draining !== undefined,
     async close() {
       while (draining) await draining;
       closed = true;

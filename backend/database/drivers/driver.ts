@@ -1,4 +1,6 @@
 import {
+  type CompiledQuery,
+  DummyDriver,
   Kysely,
   PostgresAdapter,
   PostgresIntrospector,
@@ -6,8 +8,6 @@ import {
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  type DatabaseConnection,
-  type Driver as KyselyDriver,
   type QueryResult,
 } from 'kysely';
 
@@ -71,26 +71,15 @@ export function kyselyOver<Schema>(
   execute: Execute,
 ): Kysely<Schema> {
   const [Adapter, Compiler, Introspector] = DIALECTS[kind];
-  const connection: DatabaseConnection = {
-    executeQuery: <Row>({
-      sql,
-      parameters,
-    }: {
-      sql: string;
-      parameters: readonly unknown[];
-    }) => execute(sql, parameters) as Promise<QueryResult<Row>>,
+  const connection = {
+    executeQuery: ({ sql, parameters }: CompiledQuery) =>
+      execute(sql, parameters),
     streamQuery: unsupported,
   };
-  const nothing = async (): Promise<void> => {};
-  const driver: KyselyDriver = {
-    init: nothing,
+  const driver = Object.assign(new DummyDriver(), {
     acquireConnection: async () => connection,
-    releaseConnection: nothing,
-    destroy: nothing,
     beginTransaction: unsupported,
-    commitTransaction: unsupported,
-    rollbackTransaction: unsupported,
-  };
+  });
   return new Kysely({
     dialect: {
       createAdapter: () => new Adapter(),

@@ -1,28 +1,33 @@
 import { closeSync, existsSync, openSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
 import { makePrivateFolder, OWNER_ONLY } from '../../files';
 import { StartupError } from '../../startupError';
-import { createCheckpoints } from './checkpoints';
 import {
   SCAN_PAGE_ROWS,
   type Connection,
   type Driver,
   type Upkeep,
 } from './driver';
-import { CACHED_STATEMENTS, createThread } from './sqliteThread';
+import { createThread } from './sqliteThread';
 
 const WRITER_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
-  // Room for the checkpoint thread to get there first.
-  'wal_autocheckpoint = 15000',
   `journal_size_limit = ${64 * 1024 * 1024}`,
   // Erased personal data must not linger in free pages.
   'secure_delete = ON',
+];
+const WRITER_THREAD_PRAGMAS = [
+  ...WRITER_PRAGMAS,
+  'wal_autocheckpoint = 4000',
   // A statement of many rows keeps an undo log, which would otherwise spill into a new file each time.
   'temp_store = MEMORY',
 ];
+/** The timeout is short because commits wait while this thread waits to empty the log. */
+const READER_THREAD_PRAGMAS = ['query_only = ON', 'busy_timeout = 20'];
+const SCRUB_TRIES = 10;
 
 function sqliteFile(dataDir: string): string {
   return path.join(dataDir, 'barrier-access.sqlite');
@@ -35,26 +40,17 @@ function createPrivately(file: string): string {
   return file;
 }
 
-function connectionTo(
-  database: Sqlite.Database,
-  wrote?: (rows: number) => void,
-): Connection {
-  const statements = new Map<string, Sqlite.Statement>();
-
-  function prepare(sql: string): Sqlite.Statement {
-    if (statements.size >= CACHED_STATEMENTS) statements.clear();
-    const statement = database.prepare(sql);
-    statements.set(sql, statement);
-    return statement;
-  }
-
+function connectionTo(database: Sqlite.Database): Connection {
+  const prepared = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: sql => database.prepare(sql),
+  });
   return {
     kind: 'sqlite',
     async execute(sql, parameters = []) {
-      const statement = statements.get(sql) ?? prepare(sql);
+      const statement = prepared.memo(sql);
       if (statement.reader) return { rows: statement.all(parameters) };
       const { changes } = statement.run(parameters);
-      wrote?.(changes);
       return { rows: [], numAffectedRows: BigInt(changes) };
     },
     close: async () => void database.close(),
@@ -103,37 +99,50 @@ export function lockFolder(dataDir: string): Sqlite.Database {
   }
 }
 
-export function openSqlite(dataDir: string): Driver {
+export async function openSqlite(
+  dataDir: string,
+  prepare: (connection: Connection) => Promise<void>,
+): Promise<Driver> {
   makePrivateFolder(dataDir);
   const lock = lockFolder(dataDir);
   const file = createPrivately(sqliteFile(dataDir));
-
-  const database = new Sqlite(file);
-  for (const pragma of WRITER_PRAGMAS) database.pragma(pragma);
+  const writer = connectionTo(new Sqlite(file));
+  try {
+    for (const pragma of WRITER_PRAGMAS)
+      await writer.execute(`pragma ${pragma}`);
+    await prepare(writer);
+    // From here on only the writer thread copies the log into the database, which would block the event loop.
+    await writer.execute('pragma wal_autocheckpoint = 0');
+  } catch (error) {
+    await writer.close();
+    lock.close();
+    throw error;
+  }
 
   const reader = connectionTo(new Sqlite(file, { readonly: true }));
-  const thread = createThread(file, { readonly: true });
-  const checkpoints = createCheckpoints(file);
-  const writer = connectionTo(database, checkpoints.wrote);
-  const background = createThread(
-    file,
-    {},
-    { pragmas: WRITER_PRAGMAS, wrote: checkpoints.wrote, eager: true },
-  );
+  const readerThread = createThread(file, READER_THREAD_PRAGMAS);
+  const writerThread = createThread(file, WRITER_THREAD_PRAGMAS);
+  // Starts the thread, so that the first lock need not wait for it. A failure shows again at that commit.
+  writerThread.execute('select 1').catch(() => {});
 
   return {
     kind: 'sqlite',
     execute: writer.execute,
-    background,
-    scrub: checkpoints.scrub,
+    background: writerThread,
     read: reader.execute,
-    longRead: thread.execute,
+    longRead: readerThread.execute,
+    async scrub() {
+      for (let tries = 0; tries < SCRUB_TRIES; tries += 1) {
+        // Truncating holds up commits, so the copying is done first.
+        await readerThread.execute('pragma wal_checkpoint(passive)');
+        const { rows } = await readerThread.execute(
+          'pragma wal_checkpoint(truncate)',
+        );
+        if ((rows[0] as { busy: number }).busy === 0) return;
+      }
+    },
     async close() {
-      await Promise.all([
-        thread.close(),
-        background.close(),
-        checkpoints.close(),
-      ]);
+      await Promise.all([readerThread.close(), writerThread.close()]);
       await reader.close();
       await writer.close();
       lock.close();
