@@ -12,7 +12,7 @@ const MAX_UNANSWERED = 1000;
 export class Backpressure {
   private secondStart = -Infinity;
   private spent = 0;
-  private unanswered = 0;
+  private readonly unanswered = new Set<Promise<void>>();
   private resting = false;
   private paused = false;
 
@@ -41,18 +41,22 @@ export class Backpressure {
   }
 
   async during(work: Promise<void>): Promise<void> {
-    this.unanswered += 1;
+    this.unanswered.add(work);
     this.apply();
     try {
       await work;
     } finally {
-      this.unanswered -= 1;
+      this.unanswered.delete(work);
       this.apply();
     }
   }
 
+  async settled(): Promise<void> {
+    await Promise.allSettled(this.unanswered);
+  }
+
   private apply(): void {
-    const pause = this.resting || this.unanswered > MAX_UNANSWERED;
+    const pause = this.resting || this.unanswered.size > MAX_UNANSWERED;
     if (pause === this.paused) return;
     this.paused = pause;
     if (pause) this.socket.pause();

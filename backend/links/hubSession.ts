@@ -55,8 +55,10 @@ export class HubSession {
     this.services.connections.checkLink(this.controller);
   }
 
-  closed(): void {
+  /** Resolves when every message that had arrived is dealt with. */
+  closed(): Promise<void> {
     if (this.isCurrent()) this.services.hubLines.cut(this.controllerId);
+    return this.backpressure.settled();
   }
 
   private isCurrent(): boolean {

@@ -22,6 +22,10 @@ export const links: FastifyPluginAsync<{
   app.addHook('onClose', async () => liveClients.stop());
   app.get('/events', options, socket => liveClients.accept(socket));
 
+  // A message that has arrived is stored before the database closes.
+  const hubSessions = new Set<Promise<unknown>>();
+  app.addHook('onClose', () => Promise.all(hubSessions));
+
   function controllerOf(request: FastifyRequest): KnownController {
     const key = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const controller = key && services.connections.withKey(key);
@@ -41,7 +45,10 @@ export const links: FastifyPluginAsync<{
         socket,
       );
       socket.on('message', (data: Buffer) => session.receive(data.toString()));
-      socket.on('close', () => session.closed());
+      const ended: Promise<unknown> = new Promise(resolve =>
+        socket.on('close', () => resolve(session.closed())),
+      ).then(() => hubSessions.delete(ended));
+      hubSessions.add(ended);
     },
   );
 };
