@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Strip } from '../shared/components';
-import { useSiteTime } from '../shared/hooks';
+import { useSession, useSiteTime } from '../shared/hooks';
 import { useSpokenAlert } from '../shared/platform/device';
 import { useIsOnline } from '../shared/platform/network';
 import { serverNow, useSite } from '../store/site';
@@ -12,6 +12,11 @@ export function LinkDownNotice(): ReactElement | null {
   const lastUpdate = useSite(site => site.lastUpdate);
   const online = useIsOnline();
   const { day, seconds, dateTime } = useSiteTime();
+
+  const whileOnline =
+    useSession().instance.kind === 'onprem'
+      ? 'errors.unreachable_onprem'
+      : 'link.reconnecting';
 
   const inWords = (at: number): string =>
     day(at) === day(serverNow()) ? seconds(at) : dateTime(at);
@@ -27,7 +32,7 @@ export function LinkDownNotice(): ReactElement | null {
       tone="warn"
       icon="lan-disconnect"
       text={text}
-      aside={t(online ? 'link.reconnecting' : 'link.noNetwork')}
+      aside={t(online ? whileOnline : 'link.noNetwork')}
     />
   );
 }

@@ -13,7 +13,7 @@ import type { Session } from '../shared/api/session';
 import { toast } from '../shared/components';
 import { navigationTheme } from '../shared/constants/libraryThemes';
 import type { Routes } from '../shared/types/navigation';
-import { useInstances } from '../store/instances';
+import { useCurrentSite } from '../store/instances';
 import { AppFrame } from './AppFrame';
 import { linkingFor, stateOfUrl } from './linking';
 import { screensFor, SIGNED_IN } from './screens';
@@ -26,7 +26,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const MODAL: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
 
 function signedOutState(): InitialState {
-  const { lastUsedId: instanceId } = useInstances.getState();
+  const instanceId = useCurrentSite.getState().id;
   const signIn = instanceId ? [{ name: 'SignIn', params: { instanceId } }] : [];
   return { routes: [{ name: 'Instances' }, ...signIn] };
 }
@@ -46,7 +46,7 @@ export function Navigator({
   const [{ screens, linking, initialState, queryClient, linked }] = useState(
     () => {
       const entries = screensFor(session?.user.role);
-      const options = linkingFor(entries);
+      const options = linkingFor(entries, session?.instance);
       const wanted = stateOfUrl(startUrl.current, options);
       return {
         screens: entries,

@@ -16,7 +16,7 @@ import {
   saveLogin,
 } from '../shared/services/savedLogins';
 import type { Instance } from '../shared/types/instance';
-import { useInstances } from './instances';
+import { setCurrentSite } from './instances';
 
 interface SessionState {
   session: Session | null;
@@ -37,11 +37,11 @@ let tearDown: Cancel | null = null;
 function replaceSession(
   session: Session | null,
   expired: boolean,
-  lastUsedId: string | null,
+  siteId: string | null,
 ): void {
   tearDown?.();
   tearDown = null;
-  useInstances.setState({ lastUsedId });
+  setCurrentSite(siteId);
   useSessionState.setState(({ generation }) => ({
     session,
     expired,

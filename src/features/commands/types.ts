@@ -4,6 +4,7 @@ import type {
   CommandInput,
   CommandStatus,
 } from '../../../domain/command';
+import type { SiteState } from '../../store/site';
 
 export interface CommandRun {
   input: CommandInput;
@@ -28,6 +29,8 @@ export interface CommandRequest {
   durations?: readonly (number | null)[];
   /** A second step asks for this name. */
   typedName?: string;
+  /** What the question is about. Once that is over, the question closes unanswered. */
+  lastsWhile?: (site: SiteState) => boolean;
   doneText?: string;
   onEnd?: (run: CommandRun) => void;
 }

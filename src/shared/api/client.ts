@@ -63,12 +63,15 @@ export function createClient({
   }
 
   async function send<Answer>(request: AxiosRequestConfig): Promise<Answer> {
-    try {
-      return (await http.request<Answer>(request)).data;
-    } catch (error) {
-      if (!isAxiosError(error) || !error.response) throw noAnswer(error);
-      throw refusal(error.response.status, error.response.data);
-    }
+    const { status, data } = await http
+      .request<Answer>(request)
+      .catch((error: unknown) => {
+        if (!isAxiosError(error) || !error.response) throw noAnswer(error);
+        throw refusal(error.response.status, error.response.data);
+      });
+    // A portal answers every request with 200 and a page, which must not pass for success.
+    if (typeof data === 'string' && status !== 204) throw refusal(status, data);
+    return data;
   }
 
   /** By path: the key of a POST that failed. It may have been carried out all the same, so the next try repeats the key. */

@@ -2,6 +2,7 @@ export { changesTo } from './changesTo';
 export { createClient } from './client';
 export type { ApiClient } from './client';
 export { ApiError, hasCode } from './errors';
+export { checkHealth } from './health';
 export {
   keyOf,
   useApiMutation,

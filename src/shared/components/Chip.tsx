@@ -4,6 +4,7 @@ import { palette, radii, space, toneColor, TOUCH } from '../constants/theme';
 import type { Tone } from '../constants/theme';
 import { Icon } from '../platform/Icon';
 import type { IconName } from '../platform/Icon';
+import { Name } from './Name';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,9 +36,9 @@ export function Chip({
     <View style={[styles.pill, selected && styles.selected]}>
       {dot ? <View style={[styles.dot, { backgroundColor: dot }]} /> : null}
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <Text variant="small" color={ink} numberOfLines={1} style={styles.words}>
+      <Name variant="small" color={ink} style={styles.words}>
         {label}
-      </Text>
+      </Name>
       {trailingIcon && (
         <View style={styles.trailing}>
           <Icon name={trailingIcon} size={18} color={ink} />

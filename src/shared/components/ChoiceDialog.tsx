@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { palette, radii, space } from '../constants/theme';
 import { Icon } from '../platform/Icon';
 import type { Option } from '../types/option';
+import { nameSearch } from '../utils/nameSearch';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { SearchInput } from './SearchInput';
@@ -35,9 +36,9 @@ export function ChoiceDialog<Value>({
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
+  const matches = nameSearch(search);
   const shown = options.filter(({ label, detail = '' }) =>
-    `${label} ${detail}`.toLowerCase().includes(wanted),
+    matches(`${label} ${detail}`),
   );
 
   function close(): void {

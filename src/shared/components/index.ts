@@ -15,6 +15,7 @@ export { IconDisc, IconRow } from './IconRow';
 export { Input } from './Input';
 export { Column, Row } from './Layout';
 export { ListScreen } from './ListScreen';
+export { Name } from './Name';
 export { Notice } from './Notice';
 export { PagedList, useListStates } from './PagedList';
 export type { ListQuery } from './PagedList';

@@ -83,3 +83,14 @@ export interface ModalProps {
   onClose: () => void;
   children: ReactNode;
 }
+
+/** A browser's tab, of which several can run the app at once. */
+export interface Tab {
+  /** Where the console was loaded from. */
+  origin: string | null;
+  /** Null on the list of sites, and undefined in a new tab. */
+  readSite: () => string | null | undefined;
+  keepSite: (id: string | null) => void;
+  /** Another tab has saved something. */
+  onStorageChange: (listener: () => void) => void;
+}

@@ -1,13 +1,19 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import { SECOND } from '../../../../domain/time';
 import { codeCheck, signInInput, signInRefusal } from '../../../../domain/user';
 import type {
   CodeEnrolment,
   SignedIn,
   SignInInput,
 } from '../../../../domain/user';
-import { ApiError, createClient, hasCode } from '../../../shared/api';
+import {
+  ApiError,
+  checkHealth,
+  createClient,
+  hasCode,
+} from '../../../shared/api';
 import { showServerProblems, useZodForm } from '../../../shared/forms';
 import { readLogin } from '../../../shared/services/savedLogins';
 import type { Instance } from '../../../shared/types/instance';
@@ -25,9 +31,21 @@ interface SignIn {
   submit: () => void;
 }
 
+const RETRY_MS = 3 * SECOND;
+
+/** No network, a portal in the way or a backend that is starting. */
+function mayPass(failure: unknown): boolean {
+  return (
+    failure instanceof ApiError &&
+    (failure.status === 0 ||
+      failure.status >= 500 ||
+      failure.code === 'unexpected_answer')
+  );
+}
+
 export function useSignIn(instance: Instance): SignIn {
   const form = useZodForm(signInInput, { email: '', password: '', code: null });
-  const [attempt, setAttempt] = useState(0);
+
   const [saved, setSaved] = useState<'trying' | 'unanswered' | 'none'>(
     'trying',
   );
@@ -37,31 +55,41 @@ export function useSignIn(instance: Instance): SignIn {
   const leaving = useRef<AbortSignal>(undefined);
   const { setValue, getValues } = form;
 
-  useEffect(() => {
-    const left = new AbortController();
-    const { signal } = left;
-    leaving.current = signal;
-
-    async function trySavedLogin(): Promise<void> {
+  const reach = useCallback(async (): Promise<void> => {
+    const signal = leaving.current;
+    try {
       const login = await readLogin(instance);
       if (login && !getValues('email')) setValue('email', login.lastUserEmail);
-      if (login?.token) return resumeSession(instance, signal);
+      // Whoever has begun to type a password wants their own account.
+      if (login?.token && !getValues('password'))
+        return await resumeSession(instance, signal);
       setSaved('none');
       // Says at once that the site is out of reach, before a password is typed for nothing.
-      await createClient({ baseUrl: instance.baseUrl, signal }).get('/health');
-    }
-
-    trySavedLogin().catch((error: unknown) => {
-      if (signal.aborted) return;
+      await checkHealth(instance.baseUrl, signal);
+      setFailure((was: unknown) => (mayPass(was) ? null : was));
+    } catch (error) {
+      if (signal?.aborted) return;
       setFailure(error);
       setSaved(was =>
-        was === 'trying' && !hasCode(error, 'unauthorized')
+        was !== 'none' && !hasCode(error, 'unauthorized')
           ? 'unanswered'
           : 'none',
       );
-    });
+    }
+  }, [instance, getValues, setValue]);
+
+  useEffect(() => {
+    const left = new AbortController();
+    leaving.current = left.signal;
+    void reach();
     return () => left.abort();
-  }, [instance, attempt, getValues, setValue]);
+  }, [reach]);
+
+  useEffect(() => {
+    if (!mayPass(failure)) return undefined;
+    const timer = setTimeout(() => void reach(), RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [failure, reach]);
 
   async function signIn(values: SignInInput): Promise<void> {
     const signal = leaving.current;
@@ -108,7 +136,7 @@ export function useSignIn(instance: Instance): SignIn {
         ? () => {
             setFailure(null);
             setSaved('trying');
-            setAttempt(attempt + 1);
+            void reach();
           }
         : undefined,
     submit: () => {

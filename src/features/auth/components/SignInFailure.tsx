@@ -37,7 +37,10 @@ export function SignInFailure({ failure, kind, onRetry }: Props): ReactElement {
       tone={hasCode(failure, 'unauthorized') ? 'warn' : 'danger'}
       action={action}
     >
-      {errorWords(failure)}
+      {/* Every backend has the routes of sign-in, so the address is wrong. */}
+      {hasCode(failure, 'not_found')
+        ? t('errors.unexpected_answer')
+        : errorWords(failure)}
     </Notice>
   );
 }

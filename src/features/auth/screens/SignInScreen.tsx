@@ -19,7 +19,7 @@ import {
   INSTANCE_ICONS,
   shortAddress,
 } from '../../../shared/utils/instanceLook';
-import { useInstance, useInstances } from '../../../store/instances';
+import { useCurrentSite, useInstance } from '../../../store/instances';
 import { useSessionState } from '../../../store/session';
 import { EnrolmentCode } from '../components/EnrolmentCode';
 import { SignInFailure } from '../components/SignInFailure';
@@ -42,7 +42,7 @@ function SignIn({ instance }: { instance: Instance }): ReactElement {
   const { form, resuming, resume, needsCode, enrolment, failure, submit } =
     useSignIn(instance);
   const expired = useSessionState(state => state.expired);
-  const usedLast = useInstances(state => state.lastUsedId === instance.id);
+  const usedLast = useCurrentSite(site => site.id === instance.id);
   const { control, formState } = form;
 
   return (

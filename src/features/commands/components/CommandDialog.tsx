@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commandInput, type CommandInput } from '../../../../domain/command';
 import { namesMatch } from '../../../../domain/emergency';
@@ -6,6 +6,7 @@ import { SECOND } from '../../../../domain/time';
 import { useProblemWords } from '../../../shared/api';
 import { Confirmation, Input, Notice } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
+import { type SiteState, useSite } from '../../../store/site';
 import { useCommandGate } from '../hooks/useCommandGate';
 import { useCommandSubject } from '../hooks/useCommandSubject';
 import type { CommandFlowState, CommandRequest } from '../types';
@@ -13,6 +14,14 @@ import { CommandChoices } from './CommandChoices';
 
 function preselected({ input, durations }: CommandRequest): CommandInput {
   return { ...input, durationSeconds: input.durationSeconds ?? durations?.[0] };
+}
+
+function stillApplies(
+  { input, lastsWhile }: CommandRequest,
+  site: SiteState,
+): boolean {
+  if (input.barrierId && !site.barriers.has(input.barrierId)) return false;
+  return lastsWhile?.(site) ?? true;
 }
 
 function Question({
@@ -122,5 +131,12 @@ export function CommandDialog({
 }: {
   flow: CommandFlowState;
 }): ReactElement | null {
-  return flow.asking && <Question request={flow.asking} flow={flow} />;
+  const { asking, cancel } = flow;
+  const over = useSite(site => asking !== null && !stillApplies(asking, site));
+  useEffect(() => {
+    if (over) cancel();
+  }, [over, cancel]);
+  // The flow may outlive this dialog, and must not bring the question back with it.
+  useEffect(() => cancel, [cancel]);
+  return asking && !over ? <Question request={asking} flow={flow} /> : null;
 }

@@ -5,7 +5,7 @@ import { Button, ChoiceDialog, Row } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks';
 import { useCommandGate, type CommandFlowState } from '../../commands';
 import { useMembers } from '../hooks/useLocks';
-import { lockTarget } from '../utils/lockTarget';
+import { lockTarget, whileStanding } from '../utils/lockTarget';
 
 interface Props {
   emergency: Emergency;
@@ -29,6 +29,7 @@ export function LockActions({ emergency, flow }: Props): ReactElement {
       flow.ask({
         input: { action: 'emergency_passage', barrierId: member.id },
         typedName: member.name,
+        lastsWhile: whileStanding(emergency),
       });
   };
   const canAsk = gate.allowed && reachable.length > 0;
@@ -53,6 +54,7 @@ export function LockActions({ emergency, flow }: Props): ReactElement {
               title: t('askAgainQuestion', { name }),
               text: t('askAgainText'),
               confirmLabel: t('askAgain'),
+              lastsWhile: whileStanding(emergency),
             })
           }
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Emergency } from '../../../../domain/emergency';
 import { Button } from '../../../shared/components';
 import { useCommandGate, type CommandFlowState } from '../../commands';
-import { lockTarget } from '../utils/lockTarget';
+import { lockTarget, whileStanding } from '../utils/lockTarget';
 import { ReleaseEffects } from './ReleaseEffects';
 
 interface Props {
@@ -28,6 +28,7 @@ export function ReleaseButton({ emergency, flow }: Props): ReactElement {
           title: drill ? t('endDrillQuestion', { name }) : undefined,
           extra: <ReleaseEffects emergencyId={id} />,
           typedName: name,
+          lastsWhile: whileStanding(emergency),
         })
       }
     />

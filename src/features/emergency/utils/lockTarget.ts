@@ -1,5 +1,6 @@
 import type { CommandInput } from '../../../../domain/command';
 import type { Emergency } from '../../../../domain/emergency';
+import type { SiteState } from '../../../store/site';
 
 export type LockTarget = Pick<CommandInput, 'barrierId' | 'groupId' | 'site'>;
 
@@ -10,4 +11,13 @@ export function lockTarget({
   site,
 }: Emergency): LockTarget {
   return { barrierId, groupId, site };
+}
+
+/** A question about a lock ends with its release, and one about a drill also when the drill turns real. */
+export function whileStanding({
+  id,
+  drill,
+}: Emergency): (site: SiteState) => boolean {
+  return site =>
+    site.emergencies.some(each => each.id === id && each.drill === drill);
 }

@@ -27,7 +27,7 @@ export function DeleteInstanceQuestion({
       onCancel={onCancel}
       onConfirm={() => {
         void dropLogin(instance);
-        removeInstance(instance.id);
+        void removeInstance(instance.id);
         onDeleted();
       }}
     />

@@ -24,6 +24,7 @@ import { useReachability } from '../api/useReachability';
 const LOOKS = {
   checking: { tone: 'faint', icon: 'timer-sand' },
   reachable: { tone: 'ok', icon: 'check-circle' },
+  foreign: { tone: 'warn', icon: 'help-network-outline' },
   unreachable: { tone: 'warn', icon: 'lan-disconnect' },
 } as const;
 

@@ -43,10 +43,10 @@ export function InstanceFormScreen({
     existing ?? { name: '', baseUrl: suggestedAddress(), kind: 'cloud' },
   );
 
-  function save(values: z.output<typeof instanceInput>): void {
+  async function save(values: z.output<typeof instanceInput>): Promise<void> {
     if (existing && existing.baseUrl !== values.baseUrl)
       void dropLogin(existing);
-    saveInstance({ id: existing?.id ?? randomId(), ...values });
+    await saveInstance({ id: existing?.id ?? randomId(), ...values });
   }
 
   return (

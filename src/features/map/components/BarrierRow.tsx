@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../../shared/components';
+import { Name, Text, Touchable } from '../../../shared/components';
 import { palette, space } from '../../../shared/constants/theme';
 import { useBarrier } from '../../../store/site';
 import { STATE_TONES, StateDisc, stateWord, typeWord } from '../../commands';
@@ -88,9 +88,7 @@ export const BarrierRow = memo(function TableRow({
         />
       </View>
       <View aria-hidden style={[columns.name, styles.inert]}>
-        <Text variant="strong" numberOfLines={shape === 'twoLines' ? 1 : 2}>
-          {barrier.name}
-        </Text>
+        <Name variant="strong">{barrier.name}</Name>
         {shape === 'twoLines' && (
           <Text variant="small" tone="soft" numberOfLines={1}>
             {groups ? `${type} · ${groups}` : type}

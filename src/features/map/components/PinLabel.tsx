@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../shared/components';
+import { Name } from '../../../shared/components';
 import { palette, radii } from '../../../shared/constants/theme';
 import { LABEL, linesOf, PIN, type LabelSpot } from '../utils/labels';
 
@@ -15,15 +15,14 @@ export function PinLabel({ name, spot }: Props): ReactElement {
     <View aria-hidden style={[styles.anchor, sides[spot.side]]}>
       <View style={styles.label}>
         {linesOf(name, spot).map((line, index) => (
-          <Text
+          <Name
             key={index}
             variant="caption"
-            numberOfLines={1}
             maxFontSizeMultiplier={1}
             style={styles.name}
           >
             {line}
-          </Text>
+          </Name>
         ))}
       </View>
     </View>
@@ -55,6 +54,7 @@ const styles = StyleSheet.create({
   },
   label: {
     maxWidth: LABEL.widest,
+    alignItems: 'center',
     paddingHorizontal: LABEL.padding,
     paddingVertical: 1,
     borderRadius: radii.sm,

@@ -16,6 +16,7 @@ import { FilterBar } from '../components/FilterBar';
 import { NothingToShow } from '../components/NothingToShow';
 import { SiteCanvas } from '../components/SiteCanvas';
 import { SiteSummary } from '../components/SiteSummary';
+import { UnknownBarrier } from '../components/UnknownBarrier';
 import { ViewTools } from '../components/ViewTools';
 import { useFilters } from '../hooks/useFilters';
 import { useListedBarriers } from '../hooks/useListedBarriers';
@@ -47,9 +48,8 @@ export function SiteMapScreen({
     navigation.setParams,
   );
 
-  const selectedId = listed.find(
-    ({ id }) => id === route.params?.barrierId,
-  )?.id;
+  const askedId = route.params?.barrierId;
+  const selectedId = listed.find(({ id }) => id === askedId)?.id;
   const select = useCallback(
     (barrierId?: string) => navigation.setParams({ barrierId }),
     [navigation],
@@ -96,6 +96,13 @@ export function SiteMapScreen({
             {showsTable && <SiteSummary barriers={shown} />}
             {!layout.roomy && tools}
           </View>
+          {askedId && (
+            <UnknownBarrier
+              key={askedId}
+              barrierId={askedId}
+              onGone={deselect}
+            />
+          )}
           {view.failure && (
             <Notice
               tone="warn"

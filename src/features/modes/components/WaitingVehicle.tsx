@@ -35,7 +35,7 @@ export function WaitingVehicle({
   const flow = useCommandFlow();
   const gate = useCommandGate(barrierId, 'open');
   if (!barrier?.exitWaitingSince) return null;
-  const { name } = barrier;
+  const { name, exitWaitingSince } = barrier;
 
   const letOut = (): void =>
     flow.ask({
@@ -43,6 +43,8 @@ export function WaitingVehicle({
       title: t('waiting.ask', { name }),
       text: t('waiting.effect'),
       confirmLabel: t('waiting.letOut'),
+      lastsWhile: site =>
+        site.barriers.get(barrierId)?.exitWaitingSince === exitWaitingSince,
       // The card goes as soon as the vehicle stops waiting, and its result with it.
       onEnd: ({ status }) => {
         if (status !== 'done') return;
