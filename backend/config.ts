@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { z } from 'zod';
 import { email, newPassword } from '../domain/user';
+import { withVerifiedTls } from './database/url';
 import { readEnvFile } from './envFile';
 import { StartupError } from './startupError';
 
@@ -23,6 +24,14 @@ const variables = z.object({
       /^postgres(ql)?:\/\//,
       'Use a postgres:// URL, or leave it unset for SQLite',
     )
+    .transform((url, context) => {
+      try {
+        return withVerifiedTls(url);
+      } catch {
+        context.addIssue('Use a valid URL, with the password percent-encoded');
+        return z.NEVER;
+      }
+    })
     .optional(),
   SECRET_KEY: z
     .string()

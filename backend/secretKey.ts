@@ -10,6 +10,7 @@ import { writePrivateFile } from './files';
 import { newId } from './newId';
 import { createSecrets, newToken, type Secrets } from './secrets';
 import { StartupError } from './startupError';
+import { markAsUsed } from './upkeep/usedFolder';
 
 export function secretKeyFile(config: Config): string {
   return path.join(config.dataDir, 'secret.key');
@@ -41,14 +42,20 @@ export async function fittingKey(
   );
 }
 
-/** An empty database is given its identity and tied to the key, which is made if there is none. */
 export async function loadSecrets(
   config: Config,
   db: Database,
 ): Promise<Secrets> {
-  const fitting = await fittingKey(config, db.read);
-  if (fitting) return createSecrets(fitting);
+  const key =
+    (await fittingKey(config, db.read)) ?? (await createInstance(config, db));
+  const instance = await readInstance(db.read);
+  // With PostgreSQL the folder may be read-only.
+  if (instance && db.kind === 'sqlite') markAsUsed(config.dataDir, instance.id);
+  return createSecrets(key);
+}
 
+/** An empty database is given its identity and tied to the key, which is made if there is none. */
+async function createInstance(config: Config, db: Database): Promise<string> {
   let key = configuredKey(config);
   if (!key) {
     key = newToken();
@@ -57,5 +64,5 @@ export async function loadSecrets(
   await db.commit([
     insert('instance', { id: newId(), keyCheck: keyCheck(key), checkedAt: 0 }),
   ]);
-  return createSecrets(key);
+  return key;
 }

@@ -1,9 +1,12 @@
 import { loadConfig } from '../backend/config';
 import { writeBackup } from '../backend/upkeep/backup';
+import { backupPassphrase } from './passphrase';
 
 export async function backup(file: string): Promise<void> {
-  const rows = await writeBackup(loadConfig(), file);
+  const rows = await writeBackup(loadConfig(), file, () =>
+    backupPassphrase({ isNew: true }),
+  );
   console.log(
-    `Backed up ${rows} rows to ${file}. It holds the secret key and personal data: keep it safe`,
+    `Backed up ${rows} rows to ${file}. Keep its passphrase elsewhere: nothing else opens it`,
   );
 }

@@ -46,7 +46,7 @@ program
 
 program
   .command('backup')
-  .description('back up the instance, secret key included, also while it runs')
+  .description('write an encrypted back-up of the instance, also while it runs')
   .argument('<file>', 'the file to write')
   .action(async (file: string) => (await import('./backup')).backup(file));
 
@@ -72,6 +72,7 @@ Settings come from the environment or from .env in the current folder:
   DATA_DIR                     database, keys and certificates (./data)
   DATABASE_URL                 a postgres:// URL, in place of SQLite
   SECRET_KEY                   in place of the key kept in DATA_DIR
+  BACKUP_PASSPHRASE            for backup and restore, in place of a prompt
   ADMIN_EMAIL, ADMIN_PASSWORD  the first admin of an empty database
   PUBLIC_URL                   the address that users and hubs reach
   TLS_CERT_FILE, TLS_KEY_FILE  your own certificate, in place of the private CA

@@ -13,8 +13,9 @@ import {
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startInbox } from '../../demo/inbox';
-import { DAY, SECOND } from '../../domain/time';
+import { SECOND } from '../../domain/time';
 import { alertingSite } from '../support/alertingSite';
+import { driftDays } from '../support/drift';
 
 const OWNER = 'owner@example.org';
 const MOBILE = '+491701234567';
@@ -156,7 +157,7 @@ describe('a mail server in trouble', () => {
     await site.admin.ok.delete(`/recipients/${leaver.id}`);
     expect(await stored()).toHaveLength(1);
     await site.admin.ok.put('/settings', { retentionDays: 1 });
-    site.clock.setDate(site.clock.now() + 2 * DAY);
+    await driftDays(site.backend, 2);
     await site.backend.services.retention.purge();
     expect(await stored()).toEqual([]);
     expect(await site.recipients()).toMatchObject([{ waiting: 0 }]);

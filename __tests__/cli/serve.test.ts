@@ -104,19 +104,31 @@ test('a secret key that does not fit the database is refused, and a lost one is 
   await (await start({ SECRET_KEY }).ready()).signIn();
 });
 
-test('backup, restore and reset-password run from the command', async () => {
-  const [source, target] = [await instance(), await instance()];
-  await source.start().ready();
-  const file = path.join(source.dataDir, 'monday.backup');
-  expect(await run(command.file, ['backup', file], source.env).exited).toBe(0);
-  expect(await run(command.file, ['restore', file], target.env).exited).toBe(0);
-  const [, password] = await run(
-    command.file,
-    ['reset-password', ADMIN.email],
-    target.env,
-  ).says(/New password: (\S+)\n/);
-  const admin = await (
-    await target.start().ready()
-  ).signIn({ email: ADMIN.email, password: password! });
-  expect((await admin.ok.get('/users')).items).toHaveLength(1);
-});
+test(
+  'backup, restore and reset-password run from the command, and the first two want a passphrase',
+  { timeout: 90_000 },
+  async () => {
+    const [source, target] = [await instance(), await instance()];
+    await source.start().ready();
+    const file = path.join(source.dataDir, 'monday.backup');
+    for (const [name, { env }] of [
+      ['backup', source],
+      ['restore', target],
+    ] as const) {
+      const unasked = run(command.file, [name, file], env);
+      expect(await unasked.exited).toBe(1);
+      expect(unasked.output()).toMatch(/^[^\n]*BACKUP_PASSPHRASE[^\n]*\n$/);
+      const given = { ...env, BACKUP_PASSPHRASE: 'a test passphrase' };
+      expect(await run(command.file, [name, file], given).exited).toBe(0);
+    }
+    const [, password] = await run(
+      command.file,
+      ['reset-password', ADMIN.email],
+      target.env,
+    ).says(/New password: (\S+)\n/);
+    const admin = await (
+      await target.start().ready()
+    ).signIn({ email: ADMIN.email, password: password! });
+    expect((await admin.ok.get('/users')).items).toHaveLength(1);
+  },
+);

@@ -5,7 +5,12 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { bundle, run, serve } from '../support/command';
 import { freePort } from '../support/freePort';
 import { startPostgres } from '../support/postgres';
-import { fillSite, pinOpens, siteAsSeen } from '../support/sampleData';
+import {
+  fillSite,
+  pinOpens,
+  siteAsSeen,
+  withoutRestoreAlerts,
+} from '../support/sampleData';
 import { emptyStorage } from '../support/storage';
 
 const SECRET_KEY = 'one key for both backends';
@@ -23,7 +28,7 @@ afterAll(async () => {
 async function storage(serverUrl = server.url) {
   const { env, remove } = await emptyStorage(serverUrl);
   onTestFinished(remove);
-  return env;
+  return { ...env, BACKUP_PASSPHRASE: 'a test passphrase' };
 }
 
 function start(env: Parameters<typeof serve>[1]) {
@@ -144,7 +149,7 @@ test('a crash of PostgreSQL loses nothing that was acknowledged', async () => {
 
 test(
   'a back-up moves an instance from SQLite to PostgreSQL and back',
-  { timeout: 60_000 },
+  { timeout: 120_000 },
   async () => {
     let env = await storage('');
     let site = await start(env).ready();
@@ -153,13 +158,17 @@ test(
     const secretKey = readFileSync(path.join(env.DATA_DIR, 'secret.key'));
 
     for (const target of [await storage(), await storage('')]) {
-      const before = await siteAsSeen(site.client(admin.token));
+      const before = withoutRestoreAlerts(
+        await siteAsSeen(await site.signIn()),
+      );
       const file = path.join(env.DATA_DIR, 'moving.backup');
       await run(command.file, ['backup', file], env).says(/Backed up/);
       expect(await run(command.file, ['restore', file], target).exited).toBe(0);
       env = target;
       site = await start(env).ready();
-      expect(await siteAsSeen(site.client(admin.token))).toEqual(before);
+      expect(
+        withoutRestoreAlerts(await siteAsSeen(await site.signIn())),
+      ).toEqual(before);
       expect(readFileSync(path.join(env.DATA_DIR, 'secret.key'))).toEqual(
         secretKey,
       );

@@ -1,6 +1,15 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chmodSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import {
+  chmodSync,
+  chownSync,
+  copyFileSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -9,8 +18,16 @@ import { freePort } from './freePort';
 
 const DEBIAN_RELEASES = '/usr/lib/postgresql';
 
-/** Debian's PostgreSQL, in a temporary folder and on loopback. */
-export async function startPostgres({ fsync = true } = {}) {
+/** Debian's PostgreSQL, in a temporary folder and on loopback. Given a certificate, it accepts only TLS. */
+export async function startPostgres({
+  fsync = true,
+  host = '127.0.0.1',
+  tls,
+}: {
+  fsync?: boolean;
+  host?: string;
+  tls?: { cert: string; key: string };
+} = {}) {
   const release = Math.max(...readdirSync(DEBIAN_RELEASES).map(Number));
   const folder = mkdtempSync(path.join(tmpdir(), 'barrier-postgres-'));
   const data = path.join(folder, 'data');
@@ -37,7 +54,7 @@ export async function startPostgres({ fsync = true } = {}) {
       '-l',
       path.join(folder, 'log'),
       '-o',
-      `-h 127.0.0.1 -p ${port} -k ${folder} -c fsync=${fsync}`,
+      `-h ${host} -p ${port} -k ${folder} -c fsync=${fsync} -c ssl=${Boolean(tls)}`,
     );
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
 
@@ -55,10 +72,24 @@ export async function startPostgres({ fsync = true } = {}) {
     '--locale-provider=icu',
     '--icu-locale=de-DE',
   );
+  if (tls) {
+    const { uid, gid } = statSync(data);
+    for (const [name, source] of [
+      ['server.crt', tls.cert],
+      ['server.key', tls.key],
+    ] as const) {
+      copyFileSync(source, path.join(data, name));
+      chownSync(path.join(data, name), uid, gid);
+    }
+    writeFileSync(
+      path.join(data, 'pg_hba.conf'),
+      'hostssl all all all trust\n',
+    );
+  }
   await start();
 
   return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    url: `postgres://postgres@${host}:${port}/postgres`,
     start,
     crash,
     async stop() {

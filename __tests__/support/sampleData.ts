@@ -101,6 +101,14 @@ export async function siteAsSeen(admin: ApiClient) {
   };
 }
 
+/** The same after a restore, without the alerts that the restore itself causes. */
+export function withoutRestoreAlerts(seen: any) {
+  const alerts = seen['/alerts'].filter(
+    ({ code }: any) => code !== 'restored' && code !== 'date_jumped',
+  );
+  return { ...seen, '/alerts': alerts };
+}
+
 /** The controller key and the PIN both depend on the secret key. */
 export async function pinOpens(
   backend: { url: string; ca: string },

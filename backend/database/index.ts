@@ -1,7 +1,9 @@
+import { existsSync, statSync } from 'node:fs';
 import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 import { messageOf, StartupError } from '../startupError';
+import { refuseIfUsed } from '../upkeep/usedFolder';
 import type { Change } from './change';
 import {
   kyselyOver,
@@ -11,7 +13,7 @@ import {
   type Upkeep,
 } from './drivers/driver';
 import type { Succession } from './drivers/postgres';
-import { besideSqlite, openSqlite } from './drivers/sqlite';
+import { besideSqlite, openSqlite, sqliteFile } from './drivers/sqlite';
 import { appliedMigrations, migrate, MIGRATIONS, refuseNewer } from './migrate';
 import type { Tables } from './tables';
 import { createWriter } from './writer';
@@ -49,7 +51,7 @@ export async function takeDatabase(
     throw error instanceof StartupError
       ? error
       : new StartupError(
-          `DATA_DIR: Cannot use ${dataDir}: ${messageOf(error)}`,
+          `DATA_DIR: Cannot use ${sqliteFile(dataDir)}: ${messageOf(error)}`,
         );
   }
 }
@@ -80,9 +82,16 @@ export async function openDatabase(
   log: Logger,
   succession: Succession = {},
 ): Promise<Database> {
-  const driver = await takeDatabase(location, succession, connection =>
-    migrate(connection, MIGRATIONS, progress => log.info(progress)),
-  );
+  const { dataDir, databaseUrl } = location;
+  const name = databaseUrl ? 'The PostgreSQL database' : sqliteFile(dataDir);
+  // Before SQLite opens the file, since it would delete the write-ahead log of one that is missing.
+  if (!databaseUrl && (!existsSync(name) || statSync(name).size === 0))
+    refuseIfUsed(dataDir, name);
+  const driver = await takeDatabase(location, succession, async connection => {
+    if ((await appliedMigrations(connection)).length === 0)
+      refuseIfUsed(dataDir, name);
+    await migrate(connection, MIGRATIONS, progress => log.info(progress));
+  });
   const writer = createWriter(driver, log);
 
   return {

@@ -1,4 +1,4 @@
-import { X509Certificate } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { existsSync, readFileSync, renameSync } from 'node:fs';
 import { isIP } from 'node:net';
 import path from 'node:path';
@@ -39,7 +39,7 @@ function ownFiles(certFile: string, keyFile: string): KeyPair {
     return pair;
   } catch (error) {
     throw new StartupError(
-      `TLS_CERT_FILE, TLS_KEY_FILE: Use a PEM certificate and its unencrypted key (${messageOf(error)})`,
+      `TLS_CERT_FILE, TLS_KEY_FILE: Use a PEM certificate and its unencrypted key, which ${certFile} and ${keyFile} are not (${messageOf(error)})`,
     );
   }
 }
@@ -50,7 +50,14 @@ function serves(
   hosts: readonly string[],
   now: number,
 ): boolean {
-  const certificate = new X509Certificate(pem);
+  let certificate: X509Certificate;
+  try {
+    certificate = new X509Certificate(pem);
+    createSecureContext({ cert: pem, key: pem });
+  } catch {
+    // Nobody trusts this file by itself, so a damaged one is simply issued again.
+    return false;
+  }
   return (
     certificate.verify(new X509Certificate(ca).publicKey) &&
     Date.parse(certificate.validFrom) <= now &&
@@ -66,9 +73,31 @@ function read({ tlsDir }: Config, name: string): string | undefined {
   return existsSync(file) ? readFileSync(file, 'utf8') : undefined;
 }
 
+function readCaFile(
+  config: Config,
+  name: string,
+  parse: (pem: string) => unknown,
+): string {
+  try {
+    const pem = read(config, name) ?? '';
+    parse(pem);
+    return pem;
+  } catch {
+    throw new StartupError(
+      `${path.join(config.tlsDir, name)} is missing or damaged. Put it back, or move ${config.tlsDir} away to get a new CA, which every hub and phone must then be given`,
+    );
+  }
+}
+
+/** Undefined if there never was one. A CA that devices trust is not replaced in silence. */
 export function storedCa(config: Config): KeyPair | undefined {
-  const [cert, key] = [read(config, CA_FILES.cert), read(config, CA_FILES.key)];
-  return cert && key ? { cert, key } : undefined;
+  const traces = [CA_FILES.cert, SERVER_FILE];
+  if (!traces.some(name => existsSync(path.join(config.tlsDir, name))))
+    return undefined;
+  return {
+    cert: readCaFile(config, CA_FILES.cert, pem => new X509Certificate(pem)),
+    key: readCaFile(config, CA_FILES.key, createPrivateKey),
+  };
 }
 
 /** An earlier CA is set aside and not lost, since devices may still trust it. */

@@ -1,6 +1,4 @@
-import { createWriteStream, existsSync, renameSync, rmSync } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-import { constants, createGzip } from 'node:zlib';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 import type { Config } from '../config';
 import { connectBeside } from '../database';
 import { quoted } from '../database/batches';
@@ -10,10 +8,10 @@ import {
   type Upkeep,
 } from '../database/drivers/driver';
 import { appliedMigrations } from '../database/migrate';
-import { OWNER_ONLY } from '../files';
 import { fittingKey } from '../secretKey';
 import { messageOf, StartupError } from '../startupError';
 import { storedCa } from '../tls/certificates';
+import { writeLines, type AskPassphrase } from './backupFile';
 import type { BackupHeader, BackupMarker } from './backupFormat';
 
 function lineOf(value: BackupHeader | BackupMarker | unknown[]): string {
@@ -24,9 +22,11 @@ function lineOf(value: BackupHeader | BackupMarker | unknown[]): string {
 export async function writeBackup(
   config: Config,
   file: string,
+  askPassphrase: AskPassphrase,
 ): Promise<number> {
   if (existsSync(file))
     throw new StartupError(`${file} exists already. Choose another name`);
+  const passphrase = await askPassphrase();
   const connection = await connectBeside(config);
   const draft = `${file}.${process.pid}.tmp`;
   let rows = 0;
@@ -49,6 +49,7 @@ export async function writeBackup(
   }
 
   try {
+    const takenAt = Date.now();
     await connection.beginSnapshot();
     const secretKey = await fittingKey(
       config,
@@ -59,15 +60,16 @@ export async function writeBackup(
         'The database is empty. Check DATA_DIR and DATABASE_URL',
       );
     const migrations = await appliedMigrations(connection);
-    await pipeline(
+    await writeLines(
+      draft,
       content(connection, {
         format: 'barrier-access back-up',
         migrations,
+        takenAt,
         secretKey,
         ca: storedCa(config),
       }),
-      createGzip({ level: constants.Z_BEST_SPEED }),
-      createWriteStream(draft, { mode: OWNER_ONLY, flush: true }),
+      passphrase,
     );
     renameSync(draft, file);
     return rows;

@@ -1,40 +1,29 @@
-import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
 import type { Config } from '../config';
 import { takeDatabase } from '../database';
 import { writeBatch, type Batch } from '../database/batches';
-import { inTransaction, type Connection } from '../database/drivers/driver';
+import {
+  inTransaction,
+  kyselyOver,
+  type Connection,
+} from '../database/drivers/driver';
 import {
   appliedMigrations,
   applyMigrations,
   MIGRATIONS,
   refuseNewer,
 } from '../database/migrate';
+import { lastUse } from '../database/queries/lastUse';
+import type { Tables } from '../database/tables';
 import { writePrivateFile } from '../files';
 import { configuredKey, secretKeyFile } from '../secretKey';
-import { messageOf, StartupError } from '../startupError';
+import { StartupError } from '../startupError';
 import { storeCa, storedCa } from '../tls/certificates';
+import { readValues, type AskPassphrase } from './backupFile';
 import { backupHeader, backupMarker, type BackupHeader } from './backupFormat';
 
 const ROWS_AT_ONCE = 2048;
 /** Room for the busy pages of every index, which would otherwise be written over and over. */
 const SQLITE_CACHE_KB = 128 * 1024;
-
-async function* valuesIn(file: string): AsyncGenerator<unknown, void> {
-  // An error on the way reaches the reader through the last stream.
-  const input = pipeline(createReadStream(file), createGunzip(), () => {});
-  try {
-    for await (const line of createInterface({ input })) yield JSON.parse(line);
-  } catch (error) {
-    throw new StartupError(
-      `${file} is not a whole back-up, so nothing was restored: ${messageOf(error)}`,
-    );
-  } finally {
-    input.destroy();
-  }
-}
 
 async function loadRows(
   connection: Connection,
@@ -61,6 +50,17 @@ async function loadRows(
   if (rows !== promised)
     throw new StartupError('The back-up is cut short, so nothing was restored');
   return rows;
+}
+
+/** A token that was ended after the back-up would work again, so all end. The first start raises the alert. */
+async function markRestored(
+  connection: Connection,
+  { takenAt }: BackupHeader,
+): Promise<void> {
+  const db = kyselyOver<Tables>(connection.kind, connection.execute);
+  const restoredFrom = takenAt ?? (await lastUse(db)) ?? 0;
+  await db.updateTable('instance').set({ restoredFrom }).execute();
+  await db.deleteFrom('sessions').execute();
 }
 
 async function fill(
@@ -90,6 +90,7 @@ async function fill(
     await connection.execute(`pragma cache_size = -${SQLITE_CACHE_KB}`);
   const rows = await loadRows(connection, values);
   await applyMigrations(connection);
+  await markRestored(connection, header);
   if (connection.kind === 'postgres') await connection.execute('analyze');
 
   if (key === undefined)
@@ -102,8 +103,9 @@ async function fill(
 export async function restoreBackup(
   config: Config,
   file: string,
+  askPassphrase: AskPassphrase,
 ): Promise<number> {
-  const values = valuesIn(file);
+  const values = readValues(file, askPassphrase);
   try {
     const header = backupHeader.safeParse((await values.next()).value).data;
     if (!header)

@@ -78,3 +78,21 @@ test.each([
     expect(() => read(content)).toThrow(message);
   },
 );
+
+test.each([
+  ['postgres://a:b@db.example.org/gates', '?sslmode=verify-full'],
+  [
+    'postgres://a:b@db.example.org/gates?sslmode=prefer',
+    '?sslmode=verify-full',
+  ],
+  ['postgres:///gates?host=192.0.2.7', '?host=192.0.2.7&sslmode=verify-full'],
+  ['postgres://a:b@db.example.org/gates?sslmode=disable', '?sslmode=disable'],
+  ['postgres://a:b@localhost/gates', ''],
+  ['postgres://a@[::1]:5432/gates', ''],
+  ['postgres://a@%2Frun%2Fpostgresql/gates', ''],
+  ['postgres://a@/gates?host=/run/postgresql', '?host=/run/postgresql'],
+])('%s is used with the query "%s"', (url, query) => {
+  expect(parseConfig({ DATABASE_URL: url }).databaseUrl).toBe(
+    url.split('?')[0] + query,
+  );
+});

@@ -56,8 +56,12 @@ async function connectPostgres(
     client = new pg.Client(clientOptions(url)).on('error', onError);
     await client.connect();
   } catch (error) {
+    const reason = messageOf(error);
+    const advice = /SSL|certificate/.test(reason)
+      ? '. Add sslrootcert=<file> to the URL for a private CA, or sslmode=disable to go without TLS'
+      : '';
     throw new StartupError(
-      `DATABASE_URL: Cannot connect to PostgreSQL: ${messageOf(error)}`,
+      `DATABASE_URL: Cannot connect to PostgreSQL: ${reason}${advice}`,
     );
   }
 

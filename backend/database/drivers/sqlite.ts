@@ -29,7 +29,7 @@ const WRITER_THREAD_PRAGMAS = [
 const READER_THREAD_PRAGMAS = ['query_only = ON', 'busy_timeout = 20'];
 const SCRUB_TRIES = 10;
 
-function sqliteFile(dataDir: string): string {
+export function sqliteFile(dataDir: string): string {
   return path.join(dataDir, 'barrier-access.sqlite');
 }
 
@@ -60,7 +60,7 @@ function connectionTo(database: Sqlite.Database): Connection {
 export function besideSqlite(dataDir: string): Upkeep {
   const file = sqliteFile(dataDir);
   if (!existsSync(file))
-    throw new StartupError(`DATA_DIR: There is no database in ${dataDir}`);
+    throw new StartupError(`DATA_DIR: There is no database at ${file}`);
   const database = new Sqlite(file);
   database.pragma('synchronous = FULL');
   const connection = connectionTo(database);

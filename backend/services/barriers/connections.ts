@@ -90,7 +90,9 @@ export class Connections extends EventEmitter<{
     const known = this.byId.get(row.id);
     if (known) {
       this.idByKey.delete(known.row.keyDigest);
+      if (known.row.keyDigest !== row.keyDigest) known.connection.cutOff();
       known.row = row;
+      this.checkLink(known);
     } else {
       const connection = new ControllerConnection(this.context.clock, saved);
       this.byId.set(row.id, {

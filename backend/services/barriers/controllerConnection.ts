@@ -100,6 +100,11 @@ export class ControllerConnection {
     this.fresh.clear();
   }
 
+  /** Its key was replaced, so there is no return to wait for. */
+  cutOff(): void {
+    this.heardAt = -Infinity;
+  }
+
   record(status: HubStatus): void {
     const previous = this.reports.get(status.channel);
     if (!previous && this.reports.size >= MAX_CHANNELS) return;

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { DateGuard } from './dateGuard';
 import type { PrivacyDeps } from './deps';
 import { People } from './people';
 import { Retention } from './retention';
@@ -7,7 +8,11 @@ export async function createPrivacy(
   context: Context,
   deps: PrivacyDeps,
 ): Promise<{ retention: Retention; people: People; stop(): Promise<void> }> {
-  const retention = new Retention(context, deps);
+  const retention = new Retention(
+    context,
+    deps,
+    await DateGuard.load(context, deps),
+  );
   retention.start();
   return {
     retention,

@@ -16,6 +16,7 @@ import { highest } from '../../database/queries/streams';
 import type { Context } from '../../context';
 import { oneAtATime } from '../oneAtATime';
 import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from '../stats/counting';
+import type { DateGuard } from './dateGuard';
 import type { PrivacyDeps } from './deps';
 import { PORTION } from './portions';
 
@@ -42,6 +43,7 @@ export class Retention {
   constructor(
     private readonly context: Context,
     private readonly deps: PrivacyDeps,
+    private readonly date: DateGuard,
   ) {}
 
   start(): void {
@@ -52,7 +54,11 @@ export class Retention {
         log.error({ err }, 'Old records could not be deleted'),
       );
     // Not at once: a machine with no battery for its clock first has to learn the date.
-    this.timers = [clock.after(MINUTE, purge), clock.every(HOUR, purge)];
+    this.timers = [
+      clock.after(MINUTE, purge),
+      clock.every(HOUR, purge),
+      clock.every(MINUTE, () => void this.checkDate()),
+    ];
 
     let days = settings.current().retentionDays;
     settings.onChange(({ retentionDays }) => {
@@ -89,6 +95,7 @@ export class Retention {
     const { db } = this.context;
     const { recipients, movements } = this.deps;
     return this.inTurn(async () => {
+      await this.checkDate();
       await this.inPortions(() => this.deletePermissions());
       for (const ageing of DELETED_HERE)
         await this.inPortions(() => this.deleteRows(ageing));
@@ -108,9 +115,17 @@ export class Retention {
     });
   }
 
+  checkDate(): Promise<void> {
+    return this.date
+      .check()
+      .catch((err: unknown) =>
+        this.context.log.error({ err }, 'The check of the date was not stored'),
+      );
+  }
+
   /** Read anew for each portion, so that lengthening the period stops a purge that is under way. */
   private cutoff(days = this.deps.settings.current().retentionDays): number {
-    return this.context.clock.now() - days * DAY;
+    return this.date.now() - days * DAY;
   }
 
   private async inPortions(deleteSome: () => Promise<number>): Promise<void> {
@@ -123,8 +138,8 @@ export class Retention {
 
   /** One barrier at a time, since the counts' only index begins with the barrier. */
   private async deleteBarrierCounts(): Promise<void> {
-    const { db, clock } = this.context;
-    const before = clock.now() - BARRIER_COUNTS_KEPT_MS;
+    const { db } = this.context;
+    const before = this.date.now() - BARRIER_COUNTS_KEPT_MS;
     let oldest = await oldestCountOfNextScope(db.longRead, '');
     while (oldest && !this.stopped) {
       const { scope, at } = oldest;

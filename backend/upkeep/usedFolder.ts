@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { writePrivateFile } from '../files';
+import { StartupError } from '../startupError';
+
+const MARKER = 'instance.id';
+/** A folder of release 0.1.0 has no marker, and is known by the files that its first start made. */
+const SIGNS_OF_USE = [MARKER, 'secret.key', path.join('tls', 'server.pem')];
+
+export function markAsUsed(dataDir: string, instanceId: string): void {
+  const file = path.join(dataDir, MARKER);
+  if (!existsSync(file)) writePrivateFile(file, `${instanceId}\n`);
+}
+
+/** For a database with nothing in it. Starting as a new site would hide the loss, and drop every lock. */
+export function refuseIfUsed(dataDir: string, database: string): void {
+  const sign = SIGNS_OF_USE.find(name => existsSync(path.join(dataDir, name)));
+  if (!sign) return;
+  throw new StartupError(
+    `${database} is missing or empty, but ${path.join(dataDir, sign)} shows that a site has run here. ` +
+      'Check DATA_DIR and DATABASE_URL, put the database back, or run "barrier-access restore <file>". ' +
+      `To start anew, move ${dataDir} away`,
+  );
+}
