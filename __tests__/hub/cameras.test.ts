@@ -237,6 +237,15 @@ describe('Dahua', () => {
     expect(site.logs.join()).not.toContain('Skipped');
   });
 
+  test('a camera that cannot even register is reported', async () => {
+    const site = await siteFrom(example('dahua.yaml'));
+    for (let times = 0; times < 3; times++)
+      await push(site.hookUrl, 'DeviceInfo', {}, 'not-the-secret');
+    await soon(() => site.barrier('main-gate')).toMatchObject({
+      readerProblems: [{ reader: 'entry-camera', cause: 'unauthorised' }],
+    });
+  });
+
   test('a wrong password is refused, and a digest serves only once', async () => {
     const { hookUrl } = await siteFrom(example('dahua.yaml'));
     const wrong = await push(hookUrl, 'TollgateInfo', {}, 'not-the-secret');

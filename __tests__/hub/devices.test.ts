@@ -125,16 +125,16 @@ describe('Shelly', () => {
   });
 });
 
-test('a Waveshare pulse over RTU framing is the frame in its manual', async () => {
+/** A module over RTU framing whose one coil stays as given. */
+async function waveshare(on: boolean) {
+  const coil = Buffer.from(on ? '010101019048' : '010101005188', 'hex');
   const frames: string[] = [];
   const server = createServer(socket =>
     socket
       .on('error', () => undefined)
       .on('data', frame => {
         frames.push(frame.toString('hex'));
-        socket.write(
-          frame[1] === 1 ? Buffer.from('010101005188', 'hex') : frame,
-        );
+        socket.write(frame[1] === 1 ? coil : frame);
       }),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -157,7 +157,24 @@ test('a Waveshare pulse over RTU framing is the frame in its manual', async () =
   });
   const relay = device.relay({ coil: '0' });
   device.start();
-  await soon(() => relay.state!.value).toBe(false);
+  await soon(() => relay.state!.value).toBe(on);
+  return {
+    relay,
+    writes: () => frames.filter(each => each.startsWith('0105')),
+  };
+}
+
+test('a Waveshare pulse over RTU framing is the frame in its manual', async () => {
+  const { relay, writes } = await waveshare(false);
   await relay.pulse!(700);
-  expect(frames).toContain('0105020000078db0');
+  expect(writes()).toEqual(['0105020000078db0']);
+});
+
+test.each([
+  ['cuts a running flash short', true, ['02000001', '00000000']],
+  ['does not flash a relay that is off', false, ['00000000']],
+])('ending a timed hold on a Waveshare %s', async (_, on, expected) => {
+  const { relay, writes } = await waveshare(on);
+  await relay.endTimer!(false);
+  expect(writes().map(frame => frame.slice(4, 12))).toEqual(expected);
 });

@@ -233,6 +233,32 @@ test('a Tasmota board that returns is asked for its inputs and relays, and again
   await answer();
 });
 
+test('a Tasmota board times the hold of a selfProtecting bollard, until a fire clears its timer', async () => {
+  const broker = await mosquitto();
+  const commands = await broker.watch('cmnd/#');
+  await broker.retain('tele/bollard/LWT', 'Online');
+  await broker.retain('tele/bollard/SENSOR', { Switch1: 'ON', Switch2: 'OFF' });
+  await broker.retain('stat/bollard/POWER1', 'OFF');
+  await broker.retain('site/fire', 'OFF');
+  const file = onBroker('mqtt-relays.yaml', broker.url);
+  file.devices.board.refresh = [];
+  file.channels.bollard.selfProtecting = true;
+  file.channels.bollard.outputs = {};
+  file.channels.bollard.inputs.fire = { device: 'board', topic: 'site/fire' };
+  const site = await siteFrom(file);
+  const last = (count: number) => () =>
+    commands()
+      .slice(-count)
+      .map(line => line.replace('0 0 cmnd/bollard/', '').trim());
+
+  const opened = site.command('bollard', 'open');
+  await soon(last(1)).toEqual(['TimedPower1 30000']);
+  await broker.retain('stat/bollard/POWER1', 'ON');
+  expect(await opened).toBe('done');
+  await broker.retain('site/fire', 'ON');
+  await soon(last(2)).toEqual(['TimedPower1', 'POWER1 ON']);
+});
+
 test('a Zigbee2MQTT relay says in JSON that it is there, and is asked as the file says', async () => {
   const broker = await mosquitto();
   const requests = await broker.watch('zigbee2mqtt/door/get');

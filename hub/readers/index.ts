@@ -73,7 +73,7 @@ export class Readers {
           pictures: isByCamera(reader.method),
           ...(reader.source === 'dahua' && DAHUA),
         });
-        if (reader.source === 'dahua') this.answerDahuaHeartbeats();
+        if (reader.source === 'dahua') this.answerDahuaHeartbeats(health);
         break;
       case 'phone':
         this.hook?.on(reader.path, {
@@ -119,13 +119,20 @@ export class Readers {
     }
   }
 
-  private answerDahuaHeartbeats(): void {
+  /** A camera that cannot sign in may send nothing else. Where there are several, the path does not say which. */
+  private answerDahuaHeartbeats(health: ReaderHealth): void {
+    const { readers, log } = this.options;
+    const alone =
+      Object.values(readers).filter(({ source }) => source === 'dahua')
+        .length === 1;
     for (const path of DAHUA_HEARTBEAT_PATHS) {
       this.hook?.on(path, {
         ...DAHUA,
         take: () => true,
-        skipped: (_, detail) =>
-          this.options.log.warn(`Skipped a Dahua heartbeat: ${detail}`),
+        skipped: (cause, detail) =>
+          alone && cause === 'unauthorised'
+            ? health.skipped(cause, detail)
+            : log.warn(`Skipped a Dahua heartbeat: ${detail}`),
       });
     }
   }

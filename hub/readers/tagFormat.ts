@@ -44,7 +44,6 @@ function numberOf(
 /** A version byte, the four bytes whose number is printed on the card, and the XOR of those five. */
 function rdm6300(raw: string, bytes: number): bigint | undefined {
   if (!/^[\da-f]{12}$/i.test(raw)) return undefined;
-  // eslint-disable-next-line no-bitwise
   const sum = Buffer.from(raw, 'hex').reduce((xor, byte) => xor ^ byte);
   return sum === 0
     ? BigInt(`0x${raw.slice(0, 10).slice(-bytes * 2)}`)
