@@ -35,9 +35,11 @@ export function found<Thing>(
 export function inUse(
   name: string,
   related: NonNullable<ErrorBody['related']>,
+  dependants?: ErrorBody['dependants'],
 ): Refusal {
   const users = related.map(each => `${each.kind} "${each.name}"`).join(', ');
   return new Refusal(409, 'in_use', `"${name}" is used by ${users}`, {
     related,
+    dependants,
   });
 }

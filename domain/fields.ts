@@ -63,6 +63,12 @@ export function pageOf<Item extends z.ZodType>(
   return z.object({ items: z.array(item), next: z.string().nullable() });
 }
 
+export const dependants = z.object({
+  permissions: z.number(),
+  profiles: z.number(),
+});
+export type Dependants = z.infer<typeof dependants>;
+
 export const errorBody = z.object({
   code: z.string(),
   message: z.string(),
@@ -72,6 +78,8 @@ export const errorBody = z.object({
   related: z
     .array(z.object({ kind: z.string(), id: z.string(), name: z.string() }))
     .optional(),
+  /** How many records stand in the way of a deletion. `related` names only the first few. */
+  dependants: dependants.optional(),
   /** With `edited_meanwhile`: the record as it is now. */
   current: z.record(z.string(), z.unknown()).optional(),
 });

@@ -81,7 +81,14 @@ const exceptions = z
     });
   });
 
-export const scheduleInput = z.object({ name, timezone, windows, exceptions });
+export const scheduleInput = z.object({
+  name,
+  timezone,
+  windows,
+  exceptions,
+  /** The mode for the whole of each date in the holiday calendar. With none, a holiday is like any day. */
+  holidayMode: scheduleMode.nullish(),
+});
 export type ScheduleInput = z.infer<typeof scheduleInput>;
 
 export const schedule = z.object({ id, ...scheduleInput.shape });

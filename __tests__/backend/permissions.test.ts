@@ -254,6 +254,11 @@ test('the activity log says who changed what, and keeps edits from operators', a
       subjectId: id,
       userName: 'Site admin',
       changes: [
+        {
+          field: 'credentials',
+          from: [],
+          to: [{ method: 'pin', value: null, revoked: true }],
+        },
         { field: 'secret', from: null, to: null },
         { field: 'targets', from: ['North gate'], to: ['South gate'] },
       ],

@@ -36,6 +36,8 @@ const clockTime = fc.constantFrom(
 );
 const rarely = fc.integer({ min: 0, max: 7 }).map(roll => roll === 3);
 const permission = fc.record({
+  profileIds: fc.constant([]),
+  maxEntries: fc.constant(null),
   revoked: rarely,
   credential: fc.record({ revoked: rarely }),
   validFrom: fc.oneof(fc.constant(START), time),
@@ -78,6 +80,11 @@ function decide(
       barrierId: 'north',
       groups: [{ id: 'perimeter', name: 'Perimeter' }],
       keypad: null,
+      direction: 'in',
+      profiles: new Map(),
+      holidays: new Set(),
+      block: null,
+      entriesOf: () => 0,
     },
     candidates,
   );

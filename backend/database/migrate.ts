@@ -12,6 +12,7 @@ import * as history from './migrations/0003-history';
 import * as alerts from './migrations/0004-alerts';
 import * as movements from './migrations/0005-movements';
 import * as idempotency from './migrations/0006-idempotency';
+import * as holders from './migrations/0007-holders';
 import * as commandDenials from './migrations/0008-command-denials';
 import * as escalation from './migrations/0009-escalation';
 
@@ -29,6 +30,7 @@ export const MIGRATIONS: Migrations = {
   '0004-alerts': alerts,
   '0005-movements': movements,
   '0006-idempotency': idempotency,
+  '0007-holders': holders,
   '0008-command-denials': commandDenials,
   '0009-escalation': escalation,
 };

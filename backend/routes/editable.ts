@@ -1,7 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields';
-import type { Caller } from '../../domain/roles';
+import type { Ability, Caller } from '../../domain/roles';
 import { keepVersions } from '../http/versions';
 import type { Principal } from '../principal';
 import { pageFrom, shortListQuery } from './paging';
@@ -23,6 +23,9 @@ interface Resource<Input extends z.ZodObject, Entity> {
   input: Input;
   /** When a POST may leave out more than `input` allows. */
   newInput?: z.ZodType<z.infer<Input>>;
+  /** Unless everyone reads it and only admins edit it. */
+  readWith?: Ability;
+  editWith?: Ability;
   /** Never cut into pages. */
   whole?: boolean;
   entity: z.ZodType<Entity> & z.ZodObject;
@@ -43,8 +46,8 @@ export function editableRoutes<
   const entity: z.ZodType = resource.entity;
   const body: z.ZodObject = resource.input;
   const [reads, edits] = [
-    { access: 'readSite' },
-    { access: 'administer' },
+    { access: resource.readWith ?? 'readSite' },
+    { access: resource.editWith ?? 'administer' },
   ] as const;
   const tags = [path.slice(1)];
   const params = idParams;

@@ -2,15 +2,18 @@ import { activityRoutes } from './activity';
 import { alertRoutes } from './alerts';
 import { authRoutes } from './auth';
 import { barrierRoutes } from './barriers';
+import { blockRoutes } from './blocks';
 import { commandRoutes } from './commands';
 import { controllerRoutes } from './controllers';
 import { emergencyRoutes } from './emergencies';
 import { groupRoutes } from './groups';
 import { healthRoutes } from './health';
+import { holidayRoutes } from './holidays';
 import { movementRoutes } from './movements';
 import { nightRoutes } from './night';
 import { permissionRoutes } from './permissions';
 import { privacyRoutes } from './privacy';
+import { profileRoutes } from './profiles';
 import { recipientRoutes } from './recipients';
 import { scheduleRoutes } from './schedules';
 import { settingsRoutes } from './settings';
@@ -22,15 +25,18 @@ export const ROUTES = [
   alertRoutes,
   authRoutes,
   barrierRoutes,
+  blockRoutes,
   commandRoutes,
   controllerRoutes,
   emergencyRoutes,
   groupRoutes,
   healthRoutes,
+  holidayRoutes,
   movementRoutes,
   nightRoutes,
   permissionRoutes,
   privacyRoutes,
+  profileRoutes,
   recipientRoutes,
   scheduleRoutes,
   settingsRoutes,

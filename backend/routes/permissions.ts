@@ -1,9 +1,13 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { idParams, pageOf } from '../../domain/fields';
+import { dependants, id, idParams, pageOf } from '../../domain/fields';
 import { accessAnswer, accessQuestion } from '../../domain/movement';
 import {
+  bulkEdit,
+  bulkResult,
+  company,
   permission,
+  permissionFilter,
   permissionInput,
   permissionPatch,
   permissionQuery,
@@ -13,14 +17,14 @@ import type { Services } from '../services';
 
 export const permissionRoutes: FastifyPluginAsyncZod<{
   services: Services;
-}> = async (app, { services: { permissions, access } }) => {
+}> = async (app, { services: { permissions, decisions } }) => {
   const reading = { access: 'readPermissions' } as const;
   const editing = { access: 'managePermissions' } as const;
 
   keepVersions(app, {
     entity: permission,
     fields: permissionPatch,
-    current: (id, principal) => permissions.get(principal.role, id),
+    current: (id, principal) => permissions.get(principal, id),
   });
 
   app.get(
@@ -28,12 +32,66 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
     {
       config: reading,
       schema: {
-        summary: 'List permissions, by holder',
+        summary: 'List permissions',
         querystring: permissionQuery,
         response: { 200: pageOf(permission) },
       },
     },
-    ({ principal, query }) => permissions.list(principal.role, query),
+    ({ principal, query }) => permissions.list(principal, query),
+  );
+
+  app.get(
+    '/permissions/count',
+    {
+      config: reading,
+      schema: {
+        summary: 'Count the permissions that match a filter',
+        querystring: permissionFilter,
+        response: { 200: z.object({ count: z.number() }) },
+      },
+    },
+    async ({ principal, query }) => ({
+      count: await permissions.count(principal, query),
+    }),
+  );
+
+  app.get(
+    '/permissions/companies',
+    {
+      config: reading,
+      schema: {
+        summary: 'List the companies that permissions name',
+        response: { 200: pageOf(company) },
+      },
+    },
+    async () => ({ items: await permissions.companies(), next: null }),
+  );
+
+  app.get(
+    '/permissions/dependants',
+    {
+      config: reading,
+      schema: {
+        summary:
+          'Count the permissions and profiles that name a barrier or group',
+        querystring: z.object({ targetId: id }),
+        response: { 200: dependants },
+      },
+    },
+    async ({ query }) => (await permissions.targeting(query.targetId)).counts,
+  );
+
+  app.post(
+    '/permissions/bulk',
+    {
+      config: { ...editing, costly: true },
+      schema: {
+        summary: 'Change many permissions, all or none',
+        body: bulkEdit,
+        response: { 200: bulkResult },
+      },
+    },
+    ({ principal, body }) => permissions.editAll(principal, body),
   );
 
   app.get(
@@ -46,7 +104,7 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
         response: { 200: permission },
       },
     },
-    ({ principal, params }) => permissions.get(principal.role, params.id),
+    ({ principal, params }) => permissions.get(principal, params.id),
   );
 
   app.post(
@@ -59,7 +117,7 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
         response: { 200: accessAnswer },
       },
     },
-    ({ body }) => access.tryOut(body),
+    ({ body }) => decisions.tryOut(body),
   );
 
   app.post(

@@ -4,7 +4,10 @@ import type { Context } from '../context';
 import { highest } from '../database/queries/streams';
 import { HubLines } from '../links/hubLines';
 import { Access } from './access/access';
+import { Blocks } from './access/blocks';
 import { CredentialFinder } from './access/credentialFinder';
+import { Decisions } from './access/decisions';
+import { Entries } from './access/entries';
 import { restoreKeypadLimit } from './access/keypads';
 import { createAccounts } from './accounts';
 import { createActivity } from './activity/activity';
@@ -28,7 +31,11 @@ import { Timeline } from './emergency/timeline';
 import { createMovements } from './movements';
 import { Openings } from './movements/openings';
 import { Edits } from './oneAtATime';
+import { AccessChanges } from './permissions/accessChanges';
+import { Holidays } from './permissions/holidays';
 import { Permissions } from './permissions/permissions';
+import { PermissionWriter } from './permissions/permissionWriter';
+import { Profiles } from './permissions/profiles';
 import { createPrivacy } from './privacy';
 import { BarrierSetups } from './setup/barriers';
 import { ControllerSetup } from './setup/controllers';
@@ -60,6 +67,11 @@ export async function createServices(context: Context) {
 
   // The site as it is now, in memory.
   const layout = await Layout.load(context, { settings });
+  const accessChanges = new AccessChanges(context.feed);
+  // Before any policy is computed, since a schedule may keep a gate shut on holidays.
+  const holidays = run(
+    await Holidays.load(context, { layout, settings, activity, accessChanges }),
+  );
   const connections = run(await Connections.load(context));
   const manualStates = await ManualStates.load(context);
   const activeLocks = await ActiveLocks.load(context, { layout });
@@ -92,18 +104,49 @@ export async function createServices(context: Context) {
     settings,
     activity,
   });
-  const permissions = new Permissions(
+  const profiles = await Profiles.load(context, {
+    layout,
+    holidays,
+    edits,
+    activity,
+    accessChanges,
+  });
+  const blocks = await Blocks.load(context, {
+    settings,
+    activity,
+    accessChanges,
+  });
+  const permissionWriter = new PermissionWriter(
     context,
-    { layout, edits, activity },
+    { layout, profiles, edits, activity, accessChanges },
     await highest(db, 'holders', 'id'),
   );
-  const access = new Access(
-    context,
-    { layout, states, settings, alerts },
+  const permissions = new Permissions(context, {
+    writer: permissionWriter,
+    profiles,
+    blocks,
+    settings,
+  });
+  const entries = new Entries(context, { layout, movementLog, accessChanges });
+  const decisions = new Decisions(context, {
+    layout,
+    states,
+    settings,
+    profiles,
+    holidays,
+    blocks,
+    entries,
     finder,
+    keypads: await restoreKeypadLimit(context),
+  });
+  const access = new Access(context, {
+    finder,
+    decisions,
+    entries,
     movementLog,
-    await restoreKeypadLimit(context),
-  );
+    states,
+    alerts,
+  });
   const openings = new Openings(context, { movementLog, activeLocks, alerts });
 
   // Commands and emergency locks.
@@ -188,7 +231,12 @@ export async function createServices(context: Context) {
     edits,
     activity,
   });
-  const schedules = new ScheduleSetup(context, { layout, edits, activity });
+  const schedules = new ScheduleSetup(context, {
+    layout,
+    holidays,
+    edits,
+    activity,
+  });
 
   const { stats } = await createStats(context, { states, settings, activity });
   const { retention, people } = run(
@@ -207,17 +255,21 @@ export async function createServices(context: Context) {
   return {
     ...accounts,
     access,
+    accessChanges,
     activeLocks,
     activity,
     activityLog,
     alerts,
     barriers,
+    blocks,
     commands,
     connections,
     controllers,
+    decisions,
     dispatch,
     emergencyRecords,
     groups,
+    holidays,
     hubLines,
     incidents,
     layout,
@@ -226,6 +278,8 @@ export async function createServices(context: Context) {
     openings,
     people,
     permissions,
+    permissionWriter,
+    profiles,
     readings,
     recipients,
     retention,

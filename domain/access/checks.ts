@@ -28,6 +28,8 @@ export const check = z.discriminatedUnion('check', [
     passed,
     blockedUntil: instant.nullable(),
   }),
+  /** Only for a blocked credential. The block's reason is about a person, so it stays with the block. */
+  z.object({ check: z.literal('block'), passed, until: instant.nullable() }),
   z.object({
     check: z.literal('credential'),
     passed,
@@ -45,6 +47,8 @@ export const check = z.discriminatedUnion('check', [
     validFrom: instant,
     validTo: instant.nullable(),
   }),
+  /** The checks of window, barrier and holiday that follow are this profile's. */
+  z.object({ check: z.literal('profile'), passed, name: z.string() }),
   /** The window that admitted, or all of them when none did. */
   z.object({
     check: z.literal('weekly_window'),
@@ -52,17 +56,32 @@ export const check = z.discriminatedUnion('check', [
     windows: z.array(weeklyWindow),
   }),
   z.object({ check: z.literal('coverage'), passed, groupName: text }),
+  /** Only for a profile that does not apply on holidays. */
+  z.object({ check: z.literal('holiday'), passed }),
   z.object({
     check: z.literal('vehicle_class'),
     passed,
     required: text,
     seen: text,
   }),
+  /** `used` is the count before this read. */
+  z.object({
+    check: z.literal('entries'),
+    passed,
+    used: z.number(),
+    maxEntries: z.number(),
+  }),
   z.object({
     check: z.literal('barrier_lock'),
     passed,
     lockedBy: text,
     lockNote: text,
+  }),
+  /** Only in the answer to "Would this get in?", when the barrier could not obey a grant now. */
+  z.object({
+    check: z.literal('controller'),
+    passed,
+    state: z.enum(['offline', 'fault']),
   }),
   /** A signed-in user sent the command. */
   z.object({

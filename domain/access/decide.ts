@@ -1,16 +1,17 @@
-import { hasEnded, type Validity } from '../permission';
-import type { WeeklyWindow } from '../schedule';
-import { windowAt } from '../siteTime';
+import { hasEnded, statusAt, type Validity } from '../permission';
 import { toIso } from '../time';
-import type { ReasonCode } from '../vocabulary';
+import type { Direction, ReasonCode } from '../vocabulary';
 import type { Check, CheckOf } from './checks';
 import { classKey } from './credentials';
+import { checksOfRules, type PlaceAndTime, type Rule } from './rules';
 
-/** A permission that holds what was presented. */
-export interface Candidate extends Validity {
-  targets: readonly string[];
-  weeklyWindows: readonly WeeklyWindow[];
+/** A permission that holds what was presented. It needs no name, so a hub's copy can be one. */
+export interface Candidate
+  extends Validity, Pick<Rule, 'targets' | 'weeklyWindows'> {
+  id: string;
+  profileIds: readonly string[];
   vehicleClass: string | null;
+  maxEntries: number | null;
   /** The credential that matched. Null when the permission admits its whole vehicle class. */
   credential: { revoked: boolean } | null;
 }
@@ -20,11 +21,13 @@ export interface Locks {
   ordinary: { by: string | null; note: string | null } | null;
 }
 
-export interface Attempt {
-  at: number;
-  timezone: string;
-  barrierId: string;
-  groups: readonly { id: string; name: string }[];
+export interface Attempt extends PlaceAndTime {
+  direction: Direction;
+  profiles: ReadonlyMap<string, Rule>;
+  /** The inward grants that a permission with `maxEntries` has had. */
+  entriesOf: (permissionId: string) => number;
+  /** The block in force on what was presented. */
+  block: { until: number | null } | null;
   locks: Locks;
   /** Only for a PIN. */
   keypad: { blockedUntil: number | null } | null;
@@ -42,12 +45,15 @@ export interface Decision<Match extends Candidate> {
 const DENIALS = [
   ['emergency_lock', 'emergency_lock'],
   ['attempts', 'too_many_attempts'],
+  ['block', 'blocked'],
   ['credential', 'unknown_credential'],
   ['revocation', 'revoked'],
   ['validity', 'outside_validity'],
   ['weekly_window', 'outside_weekly_window'],
   ['coverage', 'barrier_not_covered'],
+  ['holiday', 'holiday'],
   ['vehicle_class', 'wrong_vehicle_class'],
+  ['entries', 'used_up'],
   ['barrier_lock', 'barrier_locked'],
 ] as const satisfies [Check['check'], ReasonCode][];
 
@@ -76,20 +82,17 @@ function permissionChecks(attempt: Attempt, match: Candidate): Check[] {
   const {
     validFrom,
     validTo,
-    weeklyWindows,
     targets,
+    weeklyWindows,
+    maxEntries,
     vehicleClass: required,
   } = match;
   const lostCredential = match.credential?.revoked ? 'credential' : null;
   const revoked = match.revoked ? 'permission' : lostCredential;
-  const open =
-    weeklyWindows.length > 0
-      ? windowAt(weeklyWindows, at, attempt.timezone)
-      : null;
-  const direct = targets.includes(attempt.barrierId);
-  const group = direct
-    ? undefined
-    : attempt.groups.find(({ id }) => targets.includes(id));
+  const rules: Rule[] = [
+    ...(targets.length > 0 ? [{ targets, weeklyWindows }] : []),
+    ...match.profileIds.flatMap(id => attempt.profiles.get(id) ?? []),
+  ];
 
   const checks: Check[] = [
     { check: 'revocation', passed: !revoked, revoked },
@@ -99,16 +102,7 @@ function permissionChecks(attempt: Attempt, match: Candidate): Check[] {
       validFrom: toIso(validFrom),
       validTo: toIso(validTo),
     },
-    {
-      check: 'weekly_window',
-      passed: weeklyWindows.length === 0 || open !== null,
-      windows: open ? [open.window] : [...weeklyWindows],
-    },
-    {
-      check: 'coverage',
-      passed: direct || group !== undefined,
-      groupName: group?.name ?? null,
-    },
+    ...checksOfRules(attempt, rules),
   ];
   if (required)
     checks.push({
@@ -117,6 +111,15 @@ function permissionChecks(attempt: Attempt, match: Candidate): Check[] {
       required,
       seen,
     });
+  if (maxEntries !== null && attempt.direction !== 'out') {
+    const used = attempt.entriesOf(match.id);
+    checks.push({
+      check: 'entries',
+      passed: used < maxEntries,
+      used,
+      maxEntries,
+    });
+  }
   return checks;
 }
 
@@ -130,6 +133,12 @@ function checksOf(attempt: Attempt, match: Candidate | null): Check[] {
       blockedUntil: toIso(blockedUntil),
     });
   }
+  if (attempt.block)
+    checks.push({
+      check: 'block',
+      passed: false,
+      until: toIso(attempt.block.until),
+    });
   checks.push({
     check: 'credential',
     passed: match !== null,
@@ -140,25 +149,42 @@ function checksOf(attempt: Attempt, match: Candidate | null): Check[] {
   return checks;
 }
 
-/** An active permission beats an old one; then the one that comes furthest; then the latest to start. */
+/** The index in `DENIALS` of the first check that failed, or its length if none did. */
+function progressOf(checks: readonly Check[]): number {
+  const failure = DENIALS.findIndex(([name]) =>
+    checks.some(({ check, passed }) => check === name && !passed),
+  );
+  return failure < 0 ? DENIALS.length : failure;
+}
+
+/** A revoked plate does not get in by its class, unless it has an active permission again. */
+function withoutClassIfRevoked<Match extends Candidate>(
+  candidates: readonly Match[],
+  at: number,
+): readonly Match[] {
+  const own = candidates.filter(({ credential }) => credential);
+  if (own.length === candidates.length) return candidates;
+  const revoked = own.filter(each => each.revoked || each.credential?.revoked);
+  const isActive = own.some(
+    each => !revoked.includes(each) && statusAt(each, at) === 'active',
+  );
+  return revoked.length > 0 && !isActive ? revoked : candidates;
+}
+
+/** A permission that has not ended beats an old one; then the one that comes furthest; then the nearest start. */
 function bestOf<Match extends Candidate>(
   attempt: Attempt,
   candidates: readonly Match[],
 ): Match | null {
   if (candidates.length <= 1) return candidates[0] ?? null;
-  const ranked = candidates.map(match => {
-    const active = !hasEnded(match, attempt.at) && !match.credential?.revoked;
-    const failure = permissionChecks(attempt, match).findIndex(
-      ({ passed }) => !passed,
-    );
-    const progress = failure < 0 ? DENIALS.length : failure;
-    return { match, rank: active ? 1 + progress : 0 };
+  const { at } = attempt;
+  const ranked = withoutClassIfRevoked(candidates, at).map(match => {
+    const holds = !hasEnded(match, at) && !match.credential?.revoked;
+    const rank = holds ? progressOf(permissionChecks(attempt, match)) : 0;
+    return { match, rank, gap: Math.abs(at - match.validFrom) };
   });
-  return (
-    ranked.sort(
-      (a, b) => b.rank - a.rank || b.match.validFrom - a.match.validFrom,
-    )[0]?.match ?? null
-  );
+  ranked.sort((a, b) => b.rank - a.rank || a.gap - b.gap);
+  return ranked[0]?.match ?? null;
 }
 
 /** Makes every check, also after one has failed: the desk needs to know all that stands in the way. */
@@ -168,9 +194,7 @@ export function decideAccess<Match extends Candidate>(
 ): Decision<Match> {
   const match = bestOf(attempt, candidates);
   const checks = checksOf(attempt, match);
-  const denial = DENIALS.find(([name]) =>
-    checks.some(({ check, passed }) => check === name && !passed),
-  );
+  const denial = DENIALS[progressOf(checks)];
   return {
     granted: !denial,
     reasonCode: denial?.[1] ?? 'valid_permission',

@@ -29,7 +29,7 @@ export interface Keyed {
 /** A read in the form in which it is looked up. */
 export interface Lookup {
   /** Null when the reader sent nothing that could be a credential. */
-  credential: { method: CredentialMethod; key: string; text: string } | null;
+  credential: { method: CredentialMethod; key: string; value: string } | null;
   /** Finds the permissions for every vehicle of the class. Only a classifier's read has one. */
   classKey: string | null;
   /** What may be recorded of the value: never a PIN or a QR secret. */
@@ -64,7 +64,7 @@ export function lookupOf(
   return {
     credential:
       method && matchValue(method, text)
-        ? { method, key: keyOf(digest, method, spelled), text }
+        ? { method, key: keyOf(digest, method, spelled), value: text }
         : null,
     classKey: classifies && vehicleClass ? classKey(vehicleClass) : null,
     reading: method && isSecret(method) ? null : text || null,
@@ -73,24 +73,37 @@ export function lookupOf(
 }
 
 /** Two vehicles' plates can share a key, so plates are also compared as written. */
-export function isPresented({ credential }: Lookup, held: Keyed): boolean {
+export function isSameCredential(one: Keyed, other: Keyed): boolean {
   return (
-    held.key === credential?.key &&
-    (credential.method !== 'plate' ||
-      platesMatch(held.value ?? '', credential.text))
+    one.key === other.key &&
+    (!one.key.startsWith('plate:') ||
+      platesMatch(one.value ?? '', other.value ?? ''))
   );
+}
+
+/** Of the blocks on the credential at that time, the one that lasts longest. */
+export function blockOn<Block extends Keyed & { until: number | null }>(
+  credential: Keyed,
+  blocks: readonly Block[],
+  at: number,
+): Block | null {
+  const endOf = ({ until }: Block): number => until ?? Number.MAX_VALUE;
+  const inForce = blocks.filter(
+    block => at < endOf(block) && isSameCredential(block, credential),
+  );
+  return inForce.sort((one, other) => endOf(other) - endOf(one))[0] ?? null;
 }
 
 /** Pairs each permission with the credential that was presented, or with null where it admits the whole class. */
 export function candidatesOf<Holder extends { credentials: readonly Keyed[] }>(
-  lookup: Lookup,
+  { credential: read }: Lookup,
   withKey: readonly Holder[],
   withClass: readonly Holder[],
 ): (Holder & { credential: Holder['credentials'][number] | null })[] {
   return [
     ...withKey.flatMap(permission =>
       permission.credentials
-        .filter(held => isPresented(lookup, held))
+        .filter(held => read && isSameCredential(held, read))
         .map(credential => ({ ...permission, credential })),
     ),
     ...withClass.map(permission => ({ ...permission, credential: null })),

@@ -2,7 +2,13 @@ import type { Database } from '..';
 import { put, query, type Change } from '../change';
 
 export type DocumentTable =
-  'controllerReports' | 'barriers' | 'standings' | 'groups' | 'schedules';
+  | 'controllerReports'
+  | 'barriers'
+  | 'standings'
+  | 'groups'
+  | 'schedules'
+  | 'profiles'
+  | 'holidayCalendar';
 
 export async function loadDocuments<Body>(
   db: Database,

@@ -92,6 +92,7 @@ export function forgetUnusedHolders(from = 0, to = 2 ** 31 - 1): Change {
     const unused = sql<number>`(select id from holders
       where id between ${from} and ${to}
       and not exists (select 1 from movements where movements.holder = holders.id)
+      and not exists (select 1 from "credentialPeriods" where "credentialPeriods".holder = holders.id)
       and not exists (select 1 from permissions where permissions.id = holders."permissionId" and permissions.holder = holders.id))`;
     const gone = await db
       .deleteFrom('holders')

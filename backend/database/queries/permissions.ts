@@ -1,7 +1,11 @@
-import { CompiledQuery, sql, type SqlBool } from 'kysely';
+import { CompiledQuery, type Kysely } from 'kysely';
 import type { Database } from '..';
 import { type Change, insert, query } from '../change';
-import type { HolderRow, PermissionRow } from '../tables/history';
+import type { Tables } from '../tables';
+import type { HolderRow } from '../tables/history';
+import type { PermissionRow } from '../tables/permissions';
+
+type Db = Kysely<Tables>;
 
 export type KeyedPermissionRow = PermissionRow & { key: string };
 
@@ -22,68 +26,62 @@ export async function permissionsByKey(
   return (await db.read.executeQuery<KeyedPermissionRow>(statement)).rows;
 }
 
-export function permissionById(
-  db: Database,
-  id: string,
-): Promise<PermissionRow | undefined> {
-  return db.read
-    .selectFrom('permissions')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-}
-
-export interface PermissionSearch {
-  /** A row matches if one of these columns contains its text. With none, every row does. */
-  contains: ['words' | 'plates' | 'otherValues', string][];
-  after: Pick<PermissionRow, 'words' | 'id'> | null;
-  limit: number;
-}
-
-export function findPermissions(
-  db: Database,
-  { contains, after, limit }: PermissionSearch,
+export function permissionsById(
+  db: Db,
+  ids: readonly string[],
 ): Promise<PermissionRow[]> {
-  const position = sql.raw(db.kind === 'sqlite' ? 'instr' : 'strpos');
-  const tests = contains.map(
-    ([column, text]) =>
-      sql<SqlBool>`${position}(${sql.ref(column)}, ${text}) > 0`,
-  );
-  const page = db.longRead
-    .selectFrom('permissions')
-    .select('id')
-    .$if(after !== null, builder =>
-      builder.where(
-        sql<SqlBool>`(words, id) > (${after?.words}, ${after?.id})`,
-      ),
-    )
-    .$if(tests.length > 0, builder => builder.where(({ or }) => or(tests)))
-    .orderBy('words')
-    .orderBy('id')
-    .limit(limit);
-  return db.longRead
+  return db
     .selectFrom('permissions')
     .selectAll()
-    .where('id', 'in', page)
-    .orderBy('words')
-    .orderBy('id')
+    .where('id', 'in', ids)
     .execute();
 }
 
-export function activePermissionsTargeting(
+/** Those that have one of these credential keys or external ids. */
+export async function permissionsClaiming(
   db: Database,
-  targetId: string,
-  now: number,
-): Promise<{ id: string; name: string }[]> {
-  return db.longRead
-    .selectFrom('permissions')
-    .select(['id', 'holderName as name'])
-    .where('targets', 'like', `%"${targetId}"%`)
-    .where('revokedAt', 'is', null)
+  keys: readonly string[],
+  externalIds: readonly string[],
+): Promise<PermissionRow[]> {
+  const rows: PermissionRow[] = await permissionsByKey(db, keys);
+  if (externalIds.length === 0) return rows;
+  return rows.concat(
+    await db.read
+      .selectFrom('permissions')
+      .selectAll()
+      .where('externalId', 'in', externalIds)
+      .execute(),
+  );
+}
+
+/** Who had a credential with this key at that time. The last to be given it comes first. */
+export function holdersAt(
+  db: Database,
+  key: string,
+  at: number,
+): Promise<
+  (Pick<HolderRow, 'id' | 'permissionId' | 'name' | 'company'> & {
+    key: string;
+    value: string | null;
+  })[]
+> {
+  return db.read
+    .selectFrom('credentialPeriods as period')
+    .innerJoin('holders', 'holders.id', 'period.holder')
+    .select([
+      'holders.id',
+      'holders.permissionId',
+      'name',
+      'company',
+      'key',
+      'value',
+    ])
+    .where('key', '=', key)
+    .where('period.since', '<=', at)
     .where(({ or, eb }) =>
-      or([eb('validTo', 'is', null), eb('validTo', '>', now)]),
+      or([eb('period.until', 'is', null), eb('period.until', '>', at)]),
     )
-    .limit(5)
+    .orderBy('period.since', 'desc')
     .execute();
 }
 
@@ -98,16 +96,103 @@ export function addHolder(holder: HolderRow): Change[] {
   ];
 }
 
+/** SQL has no empty list. */
+function ifAny(
+  list: readonly unknown[],
+  run: (db: Db) => Promise<unknown>,
+): Change[] {
+  return list.length > 0 ? [query(run)] : [];
+}
+
+export function deleteKeys(ids: readonly string[]): Change[] {
+  return ifAny(ids, db =>
+    db.deleteFrom('credentialKeys').where('permissionId', 'in', ids).execute(),
+  );
+}
+
+export function deleteTerms(holders: readonly number[]): Change[] {
+  return ifAny(holders, db =>
+    db.deleteFrom('permissionTerms').where('holder', 'in', holders).execute(),
+  );
+}
+
+/** Ends these holders' periods, and with them those of their credentials. */
+export function endHolders(
+  holders: readonly number[],
+  until: number,
+): Change[] {
+  return ifAny(holders, async db => {
+    await db
+      .updateTable('holders')
+      .set({ until })
+      .where('id', 'in', holders)
+      .execute();
+    await db
+      .updateTable('credentialPeriods')
+      .set({ until })
+      .where('holder', 'in', holders)
+      .where('until', 'is', null)
+      .execute();
+  });
+}
+
+export function endCredentialPeriods(
+  holders: readonly number[],
+  credentialIds: readonly string[],
+  until: number,
+): Change[] {
+  return ifAny(credentialIds, db =>
+    db
+      .updateTable('credentialPeriods')
+      .set({ until })
+      .where('holder', 'in', holders)
+      .where('credentialId', 'in', credentialIds)
+      .execute(),
+  );
+}
+
+export function forgetCredentialPeriods(ids: readonly string[]): Change[] {
+  return ifAny(ids, db =>
+    db
+      .deleteFrom('credentialPeriods')
+      .where(
+        'holder',
+        'in',
+        db.selectFrom('holders').select('id').where('permissionId', 'in', ids),
+      )
+      .execute(),
+  );
+}
+
+export function setCompany(
+  holders: readonly number[],
+  company: string,
+  companyKey: string,
+): Change {
+  return query(db =>
+    db
+      .updateTable('holders')
+      .set({ company, companyKey })
+      .where('id', 'in', holders)
+      .execute(),
+  );
+}
+
 export function deletePermissions(ids: readonly string[]): Change[] {
-  if (ids.length === 0) return [];
   return [
-    query(db => db.deleteFrom('permissions').where('id', 'in', ids).execute()),
-    query(db =>
-      db
-        .deleteFrom('credentialKeys')
-        .where('permissionId', 'in', ids)
-        .execute(),
-    ),
+    ...deleteKeys(ids),
+    ...ifAny(ids, async db => {
+      const holders = db
+        .selectFrom('permissions')
+        .select('holder')
+        .where('id', 'in', ids);
+      await db
+        .deleteFrom('permissionTerms')
+        .where('holder', 'in', holders)
+        .execute();
+      await db.deleteFrom('entries').where('permissionId', 'in', ids).execute();
+      await db.deleteFrom('permissions').where('id', 'in', ids).execute();
+    }),
   ];
 }
 

@@ -54,6 +54,7 @@ export const RECORDS: Record<RecordKind, Ageing> = {
 export const PARTS: readonly Ageing[] = [
   ageingWithCommand('commandResults', 'commandId', 'barrierId'),
   ageing('hubEvents', 'at', 'id'),
+  ageing('credentialPeriods', 'until', 'holder', 'credentialId'),
   ageing('sentMessages', 'at', 'id'),
   {
     table: 'emergencyEntries',

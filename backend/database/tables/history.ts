@@ -1,6 +1,5 @@
 import type { ActivityKind } from '../../../domain/activity';
 import type { Movement, MovementOutcome } from '../../../domain/movement';
-import type { HolderKind } from '../../../domain/permission';
 import type {
   Direction,
   MovementMethod,
@@ -34,6 +33,9 @@ export interface HolderRow {
   companyKey: string | null;
   /** The id of this person's first row. A corrected name keeps it, and a successor begins a new one. */
   person: number;
+  /** When the permission had this name and company. `since` is 0 where release 0.1.0 did not keep it. */
+  since: number;
+  until: number | null;
 }
 
 export interface MovementRow {
@@ -63,27 +65,6 @@ export interface MovementRow {
   checks: string;
 }
 
-export interface PermissionRow {
-  id: string;
-  holder: number;
-  holderName: string;
-  holderKind: HolderKind;
-  validFrom: number;
-  validTo: number | null;
-  revokedAt: number | null;
-  /** The earlier of `revokedAt` and `validTo`: retention counts from here. */
-  endsAt: number | null;
-  vehicleClass: string | null;
-  anyOfClass: number;
-  credentials: string;
-  targets: string;
-  weeklyWindows: string;
-  /** The folded name after a leading space, which also orders the list; then what else a search looks in. */
-  words: string;
-  plates: string;
-  otherValues: string;
-}
-
 export interface ActivityRow {
   seq: number;
   at: number;
@@ -106,7 +87,5 @@ export interface HistoryTables {
   /** A holder's folded name from each of its words on. */
   holderPhrases: { phrase: string; holder: number };
   movements: MovementRow;
-  permissions: PermissionRow;
-  credentialKeys: { key: string; permissionId: string };
   activity: ActivityRow;
 }

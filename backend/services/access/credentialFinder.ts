@@ -9,11 +9,16 @@ import {
 import { lookAlikes } from '../../../domain/access/lookAlikes';
 import {
   candidatesOf,
+  isSameCredential,
+  type Keyed,
   lookupOf,
   type Presented,
 } from '../../../domain/access/matching';
 import { hasEnded } from '../../../domain/permission';
-import { permissionsByKey } from '../../database/queries/permissions';
+import {
+  holdersAt,
+  permissionsByKey,
+} from '../../database/queries/permissions';
 import type { Context } from '../../context';
 import { batched } from './batched';
 import {
@@ -27,11 +32,20 @@ export type Match = StoredPermission & { credential: StoredCredential | null };
 
 /** What may be recorded of a read, and the permissions that hold it. */
 export interface Recognised {
+  /** Never to be recorded: its value may be a PIN. */
+  credential: Keyed | null;
   credentialKey: string | null;
   plate: string | null;
   reading: string | null;
   vehicleClass: string | null;
   matches: Match[];
+}
+
+export interface Holder {
+  id: number;
+  permissionId: string;
+  name: string;
+  company: string | null;
 }
 
 export class CredentialFinder {
@@ -55,16 +69,24 @@ export class CredentialFinder {
     ]);
     const matches = candidatesOf(lookup, withKey, withClass);
     return {
+      credential,
       credentialKey:
         credential && !isSecret(credential.method) ? credential.key : null,
       plate:
         credential?.method === 'plate'
-          ? (matches[0]?.credential?.value ?? normalisePlate(credential.text))
+          ? (matches[0]?.credential?.value ?? normalisePlate(credential.value))
           : null,
       reading,
       vehicleClass,
       matches,
     };
+  }
+
+  /** Who had the credential at that time, whoever has it now. */
+  async holdersAt({ credential }: Recognised, at: number): Promise<Holder[]> {
+    if (!credential) return [];
+    const holders = await holdersAt(this.context.db, credential.key, at);
+    return holders.filter(held => isSameCredential(held, credential));
   }
 
   /** Adds the plate that an unknown one resembles. It is never stored, as it is a second person's data. */

@@ -48,6 +48,7 @@ export function recordUserEdit(
       name: displayName(user),
       before: before && logged(before),
       after: after && logged(after),
+      granted: after && !before ? { role: after.role } : undefined,
     }),
     afterwards(() => feed.publish({ type: 'changed', subject: 'users' })),
   ];

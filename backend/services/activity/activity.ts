@@ -5,7 +5,7 @@ import type { Principal } from '../../principal';
 import { type Change, insert } from '../../database/change';
 import { highest } from '../../database/queries/streams';
 import type { Context } from '../../context';
-import { changedFields } from './changedFields';
+import { changedFields, filledFields } from './changedFields';
 
 interface Named {
   id: string;
@@ -41,6 +41,8 @@ export interface Edit extends Named {
   subject: string;
   before?: object;
   after?: object;
+  /** Of a new record that gives or takes access: the fields that its entry lists. */
+  granted?: object;
 }
 
 /** Each method returns the changes to commit together with what they describe. */
@@ -112,7 +114,7 @@ export async function createActivity({
   return {
     record,
 
-    edit(principal, { subject, id, name, before, after }) {
+    edit(principal, { subject, id, name, before, after, granted }) {
       principal?.confirm();
       const entry = {
         kind: 'edit',
@@ -123,7 +125,11 @@ export async function createActivity({
         barrier: subject === 'barrier' ? { id, name } : undefined,
       } as const;
       if (!before || !after)
-        return record({ ...entry, action: after ? 'created' : 'deleted' });
+        return record({
+          ...entry,
+          action: after ? 'created' : 'deleted',
+          changes: granted && filledFields(granted),
+        });
       const changes = changedFields(before, after);
       return changes.length > 0
         ? record({ ...entry, action: 'changed', changes })

@@ -65,3 +65,12 @@ export function changedFields(
     },
   );
 }
+
+/** The fields of a new record that say something, as changes from nothing. Secrets are left out. */
+export function filledFields(record: object): FieldChange[] {
+  return Object.entries(record).flatMap(([field, to]: [string, unknown]) => {
+    const isEmpty = Array.isArray(to) ? to.length === 0 : !to;
+    if (isEmpty || SECRET_FIELD.test(field)) return [];
+    return { field, from: Array.isArray(to) ? [] : null, to };
+  });
+}

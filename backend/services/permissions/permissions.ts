@@ -1,266 +1,300 @@
-import { matchValue } from '../../../domain/access/credentials';
-import { searchTerms } from '../../../domain/access/search';
-import type { Page } from '../../../domain/fields';
+import type { Dependants, Page } from '../../../domain/fields';
 import {
+  type BulkEdit,
+  type BulkResult,
+  type Company,
+  MOST_IN_BULK,
   type Permission,
+  type PermissionFilter,
   type PermissionInput,
-  permissionInput,
   type PermissionPatch,
   type PermissionQuery,
+  statusAt,
 } from '../../../domain/permission';
-import { can, type Role } from '../../../domain/roles';
-import type { Principal } from '../../principal';
-import { afterwards, type Change, insert } from '../../database/change';
-import {
-  activePermissionsTargeting,
-  addHolder,
-  deletePermissions,
-  findPermissions,
-  holderById,
-  permissionById,
-  permissionsByKey,
-  type PermissionSearch,
-} from '../../database/queries/permissions';
+import { type Caller, can, type Role } from '../../../domain/roles';
+import { toIso } from '../../../domain/time';
 import type { Context } from '../../context';
-import { newId } from '../../newId';
-import { found, invalid } from '../../refusal';
-import { TurnsByKey, type Edits } from '../oneAtATime';
-import { loggedView } from './loggedView';
-import { badCursor } from '../paging';
-import { credentialsFrom, refuseDuplicates } from './savedCredentials';
+import type { Change } from '../../database/change';
+import { entriesOf } from '../../database/queries/entries';
 import {
-  describePermission,
+  companies,
+  countPermissions,
+  findPermissions,
+  type PermissionSearch,
+  permissionsTargeting,
+} from '../../database/queries/permissionList';
+import { permissionsById } from '../../database/queries/permissions';
+import type { Principal } from '../../principal';
+import { found, invalid, Refusal } from '../../refusal';
+import type { SiteSettings } from '../accounts/settings';
+import type { Blocks } from '../access/blocks';
+import type { Draft } from './drafts';
+import { cursorAfter, orderOf, searchOf } from './permissionList';
+import type { PermissionWriter } from './permissionWriter';
+import type { Profiles } from './profiles';
+import {
+  countsEntries,
   fromRow,
-  keysOf,
-  storableTime,
+  type StoredCredential,
   type StoredPermission,
-  toRow,
-  wordsOf,
 } from './storedPermission';
-import type { Layout } from '../setup/layout';
-import type { Activity } from '../activity/activity';
 
 interface Deps {
-  layout: Layout;
-  edits: Edits;
-  activity: Activity;
+  writer: PermissionWriter;
+  profiles: Profiles;
+  blocks: Blocks;
+  settings: SiteSettings;
 }
 
-function searchedFor(role: Role, text: string): PermissionSearch['contains'] {
-  const { words, plate } = searchTerms(text);
-  const contains: PermissionSearch['contains'] = [
-    ['words', words && ` ${words}`],
-    ['plates', plate],
-    // Without its leading zeros, a number typed in national form finds the international one.
-    [
-      'otherValues',
-      can(role, 'readSensitive')
-        ? matchValue('rfid', text).replace(/^0+(?=.)/, '')
-        : '',
-    ],
-  ];
-  return contains.filter(([, part]) => part !== '');
+interface Named {
+  id: string;
+  name: string;
+}
+
+const ROWS_PER_READ = 500;
+
+function bulkFields(edit: BulkEdit, old: StoredPermission): PermissionPatch {
+  const { addProfileId, removeProfileId, validTo, revoked } = edit;
+  const profileIds = (edit.profileIds ?? old.profileIds)
+    .filter(id => id !== removeProfileId)
+    .concat(addProfileId ?? []);
+  return {
+    profileIds,
+    ...(validTo !== undefined && { validTo }),
+    ...(revoked && { revoked }),
+  };
 }
 
 /** Permissions stay in the database, so that their number costs neither start-up time nor memory. */
 export class Permissions {
-  private readonly turns = new TurnsByKey();
-
   constructor(
     private readonly context: Context,
     private readonly deps: Deps,
-    private lastHolder: number,
   ) {}
 
   async list(
-    role: Role,
-    { q, limit, cursor }: PermissionQuery,
+    caller: Role | Caller,
+    query: PermissionQuery,
   ): Promise<Page<Permission>> {
-    const contains = q ? searchedFor(role, q) : [];
-    const after = cursor ? await this.placeOf(cursor) : null;
-    const rows =
-      q && contains.length === 0
-        ? []
-        : await findPermissions(this.context.db, {
-            contains,
-            after,
-            limit: limit + 1,
-          });
-    const items = rows
-      .slice(0, limit)
-      .map(row => this.describe(fromRow(row), role));
+    const { db } = this.context;
+    const { limit } = query;
+    const order = await orderOf(db, query);
+    const search = this.searchOf(caller, query);
+    const rows = await findPermissions(db, search, order, limit + 1);
+    const last = rows.length > limit ? rows[limit - 1] : undefined;
     return {
-      items,
-      next: rows.length > limit ? String(rows[limit - 1]?.holder) : null,
+      items: await this.describe(caller, rows.slice(0, limit).map(fromRow)),
+      next: last ? cursorAfter(last) : null,
     };
   }
 
-  async get(role: Role, id: string): Promise<Permission> {
-    return this.describe(await this.load(id), role);
+  count(caller: Caller, filter: PermissionFilter): Promise<number> {
+    return countPermissions(this.context.db, this.searchOf(caller, filter));
+  }
+
+  companies(): Promise<Company[]> {
+    return companies(this.context.db);
+  }
+
+  async get(caller: Role | Caller, id: string): Promise<Permission> {
+    return this.describeOne(caller, await this.load(id));
   }
 
   create(
     principal: Principal | null,
-    input: PermissionInput,
+    fields: PermissionInput,
   ): Promise<Permission> {
-    return this.save(principal, input);
+    return this.deps.writer.inTurn(() => this.save(principal, { fields }));
   }
 
   update(
     principal: Principal | null,
     id: string,
-    patch: PermissionPatch,
+    fields: PermissionPatch,
   ): Promise<Permission> {
-    return this.turns.take([id], async () => {
-      const old = await this.load(id);
-      // Credentials that are not given stay as they are, so their values are not needed.
-      const merged = permissionInput.safeParse({
-        ...this.describe(old, 'viewer'),
-        ...patch,
-      });
-      if (merged.success) return this.save(principal, merged.data, old);
-      const [issue] = merged.error.issues;
-      throw invalid(issue?.path.join('.') ?? '', issue?.message ?? '');
+    return this.deps.writer.inTurn(async () =>
+      this.save(principal, { fields, old: await this.load(id) }),
+    );
+  }
+
+  /** If any permission cannot take the change, none does, and the refusal names the first. */
+  editAll(principal: Principal, edit: BulkEdit): Promise<BulkResult> {
+    const { writer } = this.deps;
+    return writer.inTurn(async () => {
+      const chosen = await (edit.ids
+        ? this.loadAll([...new Set(edit.ids)])
+        : this.loadMatching(principal, edit.filter ?? {}));
+      if ((edit.expectedCount ?? chosen.length) !== chosen.length) {
+        const message = `The filter now matches ${chosen.length} permissions`;
+        throw new Refusal(409, 'count_changed', message);
+      }
+      const { edits, unchanged, problems } = await writer.plan(
+        chosen.map(old => ({ fields: bulkFields(edit, old), old })),
+      );
+      const [problem] = problems;
+      if (problem) {
+        const { status, code, message, details } = problem.refusal;
+        const { id, holderName: name } = found(
+          chosen[problem.index],
+          'permission',
+        );
+        throw new Refusal(status, code, `"${name}": ${message}`, {
+          ...details,
+          related: [
+            { kind: 'permission', id, name },
+            ...(details.related ?? []),
+          ],
+        });
+      }
+      await writer.commit(principal, edits);
+      return { updated: edits.length, unchanged };
     });
   }
 
   remove(principal: Principal | null, id: string): Promise<void> {
-    return this.turns.take([id], async () => {
-      const old = await this.load(id);
-      await this.context.db.commit([
-        ...this.forget([id]),
-        ...this.logged(principal, old, old, undefined),
-      ]);
-    });
-  }
-
-  /** Leaves no activity entry, which would keep the name of someone erased. */
-  forget(ids: readonly string[]): Change[] {
-    return [...deletePermissions(ids), this.announce()];
-  }
-
-  targeting(targetId: string): Promise<{ id: string; name: string }[]> {
-    return activePermissionsTargeting(
-      this.context.db,
-      targetId,
-      this.context.clock.now(),
+    const { writer } = this.deps;
+    return writer.inTurn(async () =>
+      writer.remove(principal, await this.load(id)),
     );
+  }
+
+  forget(ids: readonly string[]): Change[] {
+    return this.deps.writer.forget(ids);
+  }
+
+  /** The profiles, and the permissions that have not ended, which name this barrier or group. Only the first few permissions are listed. */
+  async targeting(
+    targetId: string,
+  ): Promise<{ counts: Dependants; permissions: Named[]; profiles: Named[] }> {
+    const { db, clock } = this.context;
+    const { count, some } = await permissionsTargeting(
+      db,
+      targetId,
+      clock.now(),
+    );
+    const profiles = this.deps.profiles
+      .list()
+      .filter(({ targets }) => targets.includes(targetId));
+    return {
+      counts: { permissions: count, profiles: profiles.length },
+      permissions: some,
+      profiles,
+    };
   }
 
   private async save(
     principal: Principal | null,
-    input: PermissionInput,
-    old?: StoredPermission,
+    draft: Draft,
   ): Promise<Permission> {
-    const { db, clock, secrets } = this.context;
-    if (
-      input.targets.some(id => !this.nameOf(id) && !old?.targets.includes(id))
-    ) {
-      throw invalid('targets', 'No such barrier or group');
-    }
-    const { holderName, holderKind } = input;
-    const revoked = input.revoked ?? old?.revoked ?? false;
-    const id = old?.id ?? newId();
-    const holder =
-      old?.holderName === holderName ? old.holder : ++this.lastHolder;
-    const permission: StoredPermission = {
-      id,
-      holder,
-      holderName,
-      holderKind,
-      revoked,
-      revokedAt: revoked ? (old?.revokedAt ?? clock.now()) : null,
-      credentials: credentialsFrom(
-        input.credentials,
-        old?.credentials ?? [],
-        secrets,
-      ),
-      targets: [...new Set(input.targets)],
-      validFrom: storableTime(input.validFrom),
-      validTo: input.validTo ? storableTime(input.validTo) : null,
-      weeklyWindows: input.weeklyWindows ?? [],
-      vehicleClass: input.vehicleClass || null,
-      anyOfClass: input.anyOfClass ?? false,
-    };
-
-    const keys = keysOf(permission);
-    await this.turns.take(keys, async () => {
-      refuseDuplicates(
-        permission,
-        await permissionsByKey(db, keys),
-        clock.now(),
-      );
-      await db.commit([
-        ...(old ? deletePermissions([id]) : []),
-        ...(holder === old?.holder
-          ? []
-          : addHolder({
-              id: holder,
-              permissionId: id,
-              name: holderName,
-              words: wordsOf(holderName),
-              person: holder,
-              company: null,
-              companyKey: null,
-            })),
-        insert('permissions', toRow(permission)),
-        ...keys.map(key => insert('credentialKeys', { key, permissionId: id })),
-        ...this.logged(principal, permission, old, permission),
-        this.announce(),
-      ]);
-    });
-    return this.describe(permission, principal?.role ?? 'admin');
+    const { writer } = this.deps;
+    const { edits, problems } = await writer.plan([draft]);
+    if (problems[0]) throw problems[0].refusal;
+    await writer.commit(principal, edits);
+    const saved = found(edits[0]?.after ?? draft.old, 'permission');
+    return this.describeOne(principal ?? 'admin', saved);
   }
 
-  private logged(
-    principal: Principal | null,
-    { id, holderName }: StoredPermission,
-    before?: StoredPermission,
-    after?: StoredPermission,
-  ): Change[] {
-    const readable = (permission: StoredPermission): object =>
-      loggedView(permission, target => this.nameOf(target));
-    return this.deps.activity.edit(principal, {
-      subject: 'permission',
-      id,
-      name: holderName,
-      before: before && readable(before),
-      after: after && readable(after),
-    });
-  }
-
-  /** The cursor is a holder's number, so that no name travels in a URL. */
-  private async placeOf(cursor: string): Promise<PermissionSearch['after']> {
-    const holder = /^\d{1,9}$/.test(cursor)
-      ? await holderById(this.context.db, Number(cursor))
-      : undefined;
-    if (!holder) throw badCursor();
-    return { words: holder.words, id: holder.permissionId };
-  }
-
-  private nameOf(target: string): string | undefined {
-    const { layout } = this.deps;
-    return (layout.barrier(target) ?? layout.group(target))?.name;
+  private searchOf(
+    caller: Role | Caller,
+    filter: PermissionFilter,
+  ): PermissionSearch {
+    const { timezone } = this.deps.settings.current();
+    return searchOf(caller, filter, this.context.clock.now(), timezone);
   }
 
   private async load(id: string): Promise<StoredPermission> {
-    return fromRow(
-      found(await permissionById(this.context.db, id), 'permission'),
-    );
+    const [row] = await permissionsById(this.context.db.read, [id]);
+    return fromRow(found(row, 'permission'));
   }
 
-  private describe(permission: StoredPermission, role: Role): Permission {
-    return describePermission(
-      permission,
-      role,
-      this.context.secrets,
-      this.context.clock.now(),
-    );
+  private async loadAll(ids: readonly string[]): Promise<StoredPermission[]> {
+    const all: StoredPermission[] = [];
+    for (let start = 0; start < ids.length; start += ROWS_PER_READ) {
+      const part = ids.slice(start, start + ROWS_PER_READ);
+      const rows = await permissionsById(this.context.db.longRead, part);
+      if (rows.length < part.length)
+        throw invalid('ids', 'One of these permissions does not exist');
+      all.push(...rows.map(fromRow));
+    }
+    return all;
   }
 
-  private announce(): Change {
-    return afterwards(() =>
-      this.context.feed.publish({ type: 'changed', subject: 'permissions' }),
-    );
+  private async loadMatching(
+    caller: Caller,
+    filter: PermissionFilter,
+  ): Promise<StoredPermission[]> {
+    const search = this.searchOf(caller, filter);
+    const all: StoredPermission[] = [];
+    let after = null;
+    do {
+      const order = { by: 'name', direction: 'asc' } as const;
+      const rows = await findPermissions(
+        this.context.db,
+        search,
+        { ...order, after },
+        ROWS_PER_READ,
+      );
+      all.push(...rows.map(fromRow));
+      if (all.length > MOST_IN_BULK)
+        throw invalid(
+          'filter',
+          'Too many permissions match. Narrow the filter',
+        );
+      after = rows[ROWS_PER_READ - 1] ?? null;
+    } while (after);
+    return all;
+  }
+
+  private async describeOne(
+    caller: Role | Caller,
+    permission: StoredPermission,
+  ): Promise<Permission> {
+    const [described] = await this.describe(caller, [permission]);
+    return found(described, 'permission');
+  }
+
+  private async describe(
+    caller: Role | Caller,
+    permissions: readonly StoredPermission[],
+  ): Promise<Permission[]> {
+    const { db, secrets, clock } = this.context;
+    const counted = permissions.filter(countsEntries).map(({ id }) => id);
+    const tallies = await entriesOf(db, counted);
+    const now = clock.now();
+    const valueOf = ({ method, value }: StoredCredential): string | null => {
+      if (method !== 'plate' && !can(caller, 'readSensitive')) return null;
+      return value && method === 'qr' ? secrets.open(value) : value;
+    };
+    return permissions.map(permission => ({
+      id: permission.id,
+      holderName: permission.holderName,
+      holderKind: permission.holderKind,
+      company: permission.company,
+      externalId: permission.externalId,
+      credentials: permission.credentials.map(each => ({
+        id: each.id,
+        method: each.method,
+        value: valueOf(each),
+        revoked: each.revoked,
+        addedAt: toIso(each.addedAt),
+        revokedAt: toIso(each.revokedAt),
+      })),
+      blockedCredentialIds: permission.credentials
+        .filter(each => this.deps.blocks.on(each, now))
+        .map(({ id }) => id),
+      targets: permission.targets,
+      profileIds: permission.profileIds,
+      validFrom: toIso(permission.validFrom),
+      validTo: toIso(permission.validTo),
+      weeklyWindows: permission.weeklyWindows,
+      vehicleClass: permission.vehicleClass,
+      anyOfClass: permission.anyOfClass,
+      host: permission.host,
+      maxEntries: permission.maxEntries,
+      entries: tallies.get(permission.id)?.entries ?? 0,
+      arrivedAt: toIso(tallies.get(permission.id)?.arrivedAt ?? null),
+      revoked: permission.revoked,
+      status: statusAt(permission, now),
+    }));
   }
 }

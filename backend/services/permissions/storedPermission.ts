@@ -5,17 +5,10 @@ import {
   matchValue,
 } from '../../../domain/access/credentials';
 import { foldWords } from '../../../domain/access/search';
-import {
-  type HolderKind,
-  type Permission,
-  statusAt,
-  type Validity,
-} from '../../../domain/permission';
-import { can, type Role } from '../../../domain/roles';
+import type { HolderKind, Validity } from '../../../domain/permission';
 import type { WeeklyWindow } from '../../../domain/schedule';
-import { fromIso, toIso } from '../../../domain/time';
-import type { PermissionRow } from '../../database/tables/history';
-import type { Secrets } from '../../secrets';
+import { fromIso } from '../../../domain/time';
+import type { PermissionRow } from '../../database/tables/permissions';
 
 export interface StoredCredential {
   id: string;
@@ -24,40 +17,53 @@ export interface StoredCredential {
   /** Null for a PIN; sealed for a QR code, which must be drawn again. */
   value: string | null;
   revoked: boolean;
+  /** Null where release 0.1.0 did not keep the time. */
+  addedAt: number | null;
+  revokedAt: number | null;
 }
 
 export interface StoredPermission extends Validity {
   id: string;
   holder: number;
+  person: number;
   holderName: string;
   holderKind: HolderKind;
+  company: string | null;
+  externalId: string | null;
+  host: string | null;
+  maxEntries: number | null;
   revokedAt: number | null;
   credentials: StoredCredential[];
   targets: string[];
   weeklyWindows: WeeklyWindow[];
+  profileIds: string[];
   vehicleClass: string | null;
   anyOfClass: boolean;
 }
 
 const EARLIEST = fromIso('0001-01-02T00:00:00Z');
 const LATEST = fromIso('9999-12-30T00:00:00Z');
+const NEVER = 8.64e15;
 
 /** Programs write "always" as the year 1 or 9999, which an offset can push out of the years that a date can name. */
 export function storableTime(instant: string): number {
   return Math.min(Math.max(fromIso(instant), EARLIEST), LATEST);
 }
 
-export function keysOf({
-  credentials,
-  anyOfClass,
-  vehicleClass,
-}: StoredPermission): string[] {
-  const keys = credentials.map(({ key }) => key);
-  return [
-    ...new Set(
-      anyOfClass && vehicleClass ? [...keys, classKey(vehicleClass)] : keys,
-    ),
-  ];
+/** What a read finds the permission by. */
+export function keysOf(permission: StoredPermission): string[] {
+  const { credentials, anyOfClass, vehicleClass } = permission;
+  const keys = new Set(credentials.map(({ key }) => key));
+  if (anyOfClass && vehicleClass) keys.add(classKey(vehicleClass));
+  return [...keys];
+}
+
+export function countsEntries({ host, maxEntries }: StoredPermission): boolean {
+  return host !== null || maxEntries !== null;
+}
+
+export function companyKeyOf(company: string | null): string {
+  return company?.toLowerCase() ?? '';
 }
 
 /** The three searched columns share an index entry, of which PostgreSQL allows 2,704 bytes. */
@@ -74,8 +80,13 @@ export function fromRow(row: PermissionRow): StoredPermission {
   return {
     id: row.id,
     holder: row.holder,
+    person: row.person,
     holderName: row.holderName,
     holderKind: row.holderKind,
+    company: row.company,
+    externalId: row.externalId,
+    host: row.host,
+    maxEntries: row.maxEntries,
     validFrom: row.validFrom,
     validTo: row.validTo,
     revoked: row.revokedAt !== null,
@@ -83,90 +94,37 @@ export function fromRow(row: PermissionRow): StoredPermission {
     credentials: JSON.parse(row.credentials) as StoredCredential[],
     targets: JSON.parse(row.targets) as string[],
     weeklyWindows: JSON.parse(row.weeklyWindows) as WeeklyWindow[],
+    profileIds: JSON.parse(row.profileIds) as string[],
     vehicleClass: row.vehicleClass,
     anyOfClass: row.anyOfClass === 1,
   };
 }
 
-export function toRow(permission: StoredPermission): PermissionRow {
-  const {
-    id,
-    holder,
-    holderName,
-    holderKind,
-    validFrom,
-    validTo,
-    revokedAt,
-    vehicleClass,
-    credentials,
-  } = permission;
-  const searchable = (wanted: (method: CredentialMethod) => boolean): string =>
-    fitIndex(
-      credentials
-        .flatMap(({ method, value }) =>
-          value && wanted(method) ? matchValue(method, value) : [],
-        )
-        .join(' '),
+export function toRow({
+  revoked,
+  ...permission
+}: StoredPermission): PermissionRow {
+  const { validTo, credentials, externalId } = permission;
+  const revokedAt = revoked ? permission.revokedAt : null;
+  const valuesOf = (wanted: (method: CredentialMethod) => boolean): string[] =>
+    credentials.flatMap(({ method, value }) =>
+      value && wanted(method) ? matchValue(method, value) : [],
     );
+  const otherValues = valuesOf(each => each !== 'plate' && !isSecret(each));
+  if (externalId) otherValues.push(matchValue('rfid', externalId));
   const ends = [validTo, revokedAt].filter(time => time !== null);
   return {
-    id,
-    holder,
-    holderName,
-    holderKind,
-    validFrom,
-    validTo,
-    revokedAt,
-    vehicleClass,
+    ...permission,
     endsAt: ends.length > 0 ? Math.min(...ends) : null,
     anyOfClass: permission.anyOfClass ? 1 : 0,
     credentials: JSON.stringify(credentials),
     targets: JSON.stringify(permission.targets),
     weeklyWindows: JSON.stringify(permission.weeklyWindows),
-    words: wordsOf(holderName),
-    plates: searchable(method => method === 'plate'),
-    otherValues: searchable(method => method !== 'plate' && !isSecret(method)),
-  };
-}
-
-export function describePermission(
-  permission: StoredPermission,
-  role: Role,
-  secrets: Secrets,
-  now: number,
-): Permission {
-  const {
-    id,
-    holderName,
-    holderKind,
-    targets,
-    weeklyWindows,
-    vehicleClass,
-    anyOfClass,
-    revoked,
-  } = permission;
-  const valueOf = ({ method, value }: StoredCredential): string | null => {
-    if (value === null || (method !== 'plate' && !can(role, 'readSensitive')))
-      return null;
-    return method === 'qr' ? secrets.open(value) : value;
-  };
-  return {
-    id,
-    holderName,
-    holderKind,
-    targets,
-    weeklyWindows,
-    vehicleClass,
-    anyOfClass,
-    revoked,
-    credentials: permission.credentials.map(each => ({
-      id: each.id,
-      method: each.method,
-      value: valueOf(each),
-      revoked: each.revoked,
-    })),
-    validFrom: toIso(permission.validFrom),
-    validTo: toIso(permission.validTo),
-    status: statusAt(permission, now),
+    profileIds: JSON.stringify(permission.profileIds),
+    expiresAt: validTo ?? NEVER,
+    companyKey: companyKeyOf(permission.company),
+    words: wordsOf(permission.holderName),
+    plates: fitIndex(valuesOf(each => each === 'plate').join(' ')),
+    otherValues: fitIndex(otherValues.join(' ')),
   };
 }

@@ -1,4 +1,4 @@
-import type { ErrorBody } from '../../../domain/fields';
+import type { Dependants, ErrorBody } from '../../../domain/fields';
 import { inUse, invalid, Refusal } from '../../refusal';
 import type { Layout } from './layout';
 
@@ -13,6 +13,7 @@ export function requireSchedule(
 export function refuseIfUsed(
   name: string,
   users: Record<string, readonly { id: string; name: string }[]>,
+  dependants?: Dependants,
 ): void {
   const related: ErrorBody['related'] = Object.entries(users).flatMap(
     ([kind, things]) =>
@@ -20,7 +21,7 @@ export function refuseIfUsed(
         .slice(0, 20)
         .map(thing => ({ kind, id: thing.id, name: thing.name })),
   );
-  if (related.length > 0) throw inUse(name, related);
+  if (related.length > 0) throw inUse(name, related, dependants);
 }
 
 export function refuseUnderLock(

@@ -61,19 +61,24 @@ export class GroupSetup {
     return edits.alone(async () => {
       const before = this.get(id);
       // Awaited first, so that no lock can arrive between its check and the commit.
-      const permitted = await permissions.targeting(id);
+      const dependants = await permissions.targeting(id);
       refuseUnderLock(
         activeLocks.of({ barrierId: null, groupId: id }),
         'A group cannot be deleted',
       );
-      refuseIfUsed(before.name, {
-        permission: permitted,
-        barrier: layout
-          .barriers()
-          .filter(
-            barrier => targetOf(barrier.panicTarget ?? {}).groupId === id,
-          ),
-      });
+      refuseIfUsed(
+        before.name,
+        {
+          permission: dependants.permissions,
+          profile: dependants.profiles,
+          barrier: layout
+            .barriers()
+            .filter(
+              barrier => targetOf(barrier.panicTarget ?? {}).groupId === id,
+            ),
+        },
+        dependants.counts,
+      );
       await db.commit([
         deleteById('groups', id),
         afterwards(() => layout.removeGroup(id)),

@@ -5,6 +5,7 @@ import {
 } from '../../../domain/barrier';
 import { isSite, type Target } from '../../../domain/command';
 import type { Group } from '../../../domain/group';
+import { withHolidays } from '../../../domain/holiday';
 import type { Schedule } from '../../../domain/schedule';
 import type { Context } from '../../context';
 import { loadDocuments } from '../../database/queries/documents';
@@ -27,6 +28,9 @@ export class Layout extends EventEmitter<LayoutEvents> {
   private readonly barriersById = new Map<string, BarrierSetup>();
   private readonly groupsById = new Map<string, Group>();
   private readonly schedulesById = new Map<string, Schedule>();
+  /** The schedules as the policy reads them, with holidays among their exceptions. */
+  private readonly effectiveSchedules = new Map<string, Schedule>();
+  private holidays: ReadonlySet<string> = new Set();
   private readonly channels = new Map<string, Map<string, string>>();
   private readonly memberships = new Map<string, string[]>();
 
@@ -113,7 +117,7 @@ export class Layout extends EventEmitter<LayoutEvents> {
           id => this.groupsById.get(id)?.scheduleId,
         );
     return ids
-      .map(id => this.schedulesById.get(id ?? ''))
+      .map(id => this.effectiveSchedules.get(id ?? ''))
       .filter(schedule => schedule !== undefined);
   }
 
@@ -154,11 +158,25 @@ export class Layout extends EventEmitter<LayoutEvents> {
   setSchedule(schedule: Schedule): void {
     const isEdit = this.schedulesById.has(schedule.id);
     this.schedulesById.set(schedule.id, schedule);
+    this.effectiveSchedules.set(
+      schedule.id,
+      withHolidays(schedule, this.holidays),
+    );
     if (isEdit) this.emit('barriers', [...this.barriersById.keys()]);
   }
 
   removeSchedule(id: string): void {
     this.schedulesById.delete(id);
+    this.effectiveSchedules.delete(id);
+  }
+
+  setHolidays(dates: ReadonlySet<string>): void {
+    this.holidays = dates;
+    const affected = this.schedules().filter(each => each.holidayMode);
+    for (const schedule of affected)
+      this.effectiveSchedules.set(schedule.id, withHolidays(schedule, dates));
+    if (affected.length > 0)
+      this.emit('barriers', [...this.barriersById.keys()]);
   }
 
   private vacateChannel(barrierId: string): void {

@@ -9,8 +9,10 @@ import { refuseIfUsed } from './editing';
 import type { Layout } from './layout';
 import type { Edits } from '../oneAtATime';
 import type { Activity } from '../activity/activity';
+import type { Holidays } from '../permissions/holidays';
 
 interface Deps {
+  holidays: Holidays;
   layout: Layout;
   edits: Edits;
   activity: Activity;
@@ -75,8 +77,9 @@ export class ScheduleSetup {
     principal: Principal,
   ): Promise<Schedule> {
     const { db, feed } = this.context;
-    const { layout, activity } = this.deps;
+    const { layout, holidays, activity } = this.deps;
     const { id, name } = after;
+    if (after.holidayMode) await holidays.fillOnce();
     await db.commit([
       saveDocument('schedules', id, after),
       ...activity.edit(principal, {

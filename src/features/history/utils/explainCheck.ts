@@ -92,6 +92,21 @@ export function factsOf(
         check.blockedUntil &&
         t('check.attempts.until', { time: time.seconds(check.blockedUntil) })
       );
+    case 'block':
+      return check.until
+        ? t('check.block.until', { date: time.dateTime(check.until) })
+        : t('check.block.untilLifted');
+    case 'profile':
+      return check.name;
+    case 'holiday':
+      return t('check.holiday.rule');
+    case 'entries':
+      return t('check.entries.used', {
+        used: check.used,
+        most: check.maxEntries,
+      });
+    case 'controller':
+      return t(`check.controller.${check.state}`);
     case 'credential':
       return credential(check, movement, wording);
     case 'revocation':

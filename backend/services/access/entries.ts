@@ -1,0 +1,97 @@
+import { credentialMethodOf } from '../../../domain/access/credentials';
+import type { Movement } from '../../../domain/movement';
+import type { Direction } from '../../../domain/vocabulary';
+import type { Context } from '../../context';
+import { type Change, insert } from '../../database/change';
+import {
+  deleteEntry,
+  entriesOf,
+  entryOf,
+} from '../../database/queries/entries';
+import type { MovementLog } from '../movements/movementLog';
+import { TurnsByKey } from '../oneAtATime';
+import type { AccessChanges } from '../permissions/accessChanges';
+import {
+  countsEntries,
+  type StoredPermission,
+} from '../permissions/storedPermission';
+import type { Layout } from '../setup/layout';
+
+interface Deps {
+  layout: Layout;
+  movementLog: MovementLog;
+  accessChanges: AccessChanges;
+}
+
+/** Counts the inward grants of visitor passes, and of permissions with `maxEntries`. */
+export class Entries {
+  private readonly turns = new TurnsByKey();
+
+  constructor(
+    private readonly context: Context,
+    private readonly deps: Deps,
+  ) {
+    deps.movementLog.on('movement', ({ change, movement }) => {
+      const { id, permissionId } = movement;
+      if (change === 'recorded' || !permissionId || !this.wasUnused(movement))
+        return;
+      // In the permission's turn, so that the visitor's next try finds the entry.
+      this.turns
+        .take([permissionId], () => this.giveBack(id))
+        .catch((err: unknown) =>
+          context.log.error({ err }, 'An entry was not given back'),
+        );
+    });
+  }
+
+  /** Runs `decide` with each permission's entries so far. Until it has committed, no other read of a limited one is decided. */
+  whileCounted<Result>(
+    permissions: readonly StoredPermission[],
+    decide: (entries: (permissionId: string) => number) => Promise<Result>,
+  ): Promise<Result> {
+    const limited = permissions
+      .filter(({ maxEntries }) => maxEntries !== null)
+      .map(({ id }) => id);
+    if (limited.length === 0) return decide(() => 0);
+    return this.turns.take(limited, async () => {
+      const tallies = await entriesOf(this.context.db, limited);
+      return decide(id => tallies.get(id)?.entries ?? 0);
+    });
+  }
+
+  /** To be committed with the grant. Leaving never counts. */
+  count(
+    permission: StoredPermission,
+    { id, direction, at }: { id: string; direction: Direction; at: number },
+  ): Change[] {
+    if (direction === 'out' || !countsEntries(permission)) return [];
+    return [
+      insert('entries', { movementId: id, permissionId: permission.id, at }),
+      this.deps.accessChanges.announce('permissions', [permission.id]),
+    ];
+  }
+
+  /** A loop sees only vehicles, so at a gate `nobody_passed` proves nothing about someone with a tag or a code. */
+  private wasUnused({
+    undelivered,
+    outcome,
+    method,
+    barrierId,
+  }: Movement): boolean {
+    if (outcome !== 'nobody_passed') return undelivered;
+    return (
+      this.deps.layout.barrier(barrierId)?.type === 'door' ||
+      (method !== null && credentialMethodOf(method) === 'plate')
+    );
+  }
+
+  private async giveBack(movementId: string): Promise<void> {
+    const { db } = this.context;
+    const entry = await entryOf(db, movementId);
+    if (!entry) return;
+    await db.commit([
+      deleteEntry(movementId),
+      this.deps.accessChanges.announce('permissions', [entry.permissionId]),
+    ]);
+  }
+}

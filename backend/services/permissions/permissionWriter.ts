@@ -1,0 +1,202 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import type { Context } from '../../context';
+import type { Change } from '../../database/change';
+import {
+  deletePermissions,
+  endHolders,
+  forgetCredentialPeriods,
+  permissionsClaiming,
+} from '../../database/queries/permissions';
+import type { Principal } from '../../principal';
+import { invalid, Refusal } from '../../refusal';
+import type { Activity } from '../activity/activity';
+import { type Edits, oneAtATime } from '../oneAtATime';
+import type { Layout } from '../setup/layout';
+import type { AccessChanges } from './accessChanges';
+import { Claims } from './claims';
+import { type Draft, inputOf, permissionFrom } from './drafts';
+import { loggedView } from './loggedView';
+import { type Edit, rowsOf } from './permissionRows';
+import type { Profiles } from './profiles';
+import { fromRow, type StoredPermission } from './storedPermission';
+
+interface Deps {
+  layout: Layout;
+  profiles: Profiles;
+  edits: Edits;
+  activity: Activity;
+  accessChanges: AccessChanges;
+}
+
+export interface Plan {
+  /** Committing any number of them from the start leaves the rules intact, so a long list can go in parts. */
+  edits: (Edit & { index: number })[];
+  unchanged: number;
+  /** `index` is the draft's. */
+  problems: { index: number; refusal: Refusal }[];
+}
+
+/** A few milliseconds of work, after which barriers are served. */
+const SLICE = 100;
+/** A draft may want a tag that a later one gives up, so the refused ones are tried again. */
+const ROUNDS = 3;
+
+async function inSlices<Item>(
+  items: readonly Item[],
+  work: (slice: Item[]) => void | Promise<void>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += SLICE) {
+    if (start > 0) await nextLoopTurn();
+    await work(items.slice(start, start + SLICE));
+  }
+}
+
+/** Saves one permission or thousands by the same rules: within `inTurn`, read the old ones, `plan`, then `commit`. */
+export class PermissionWriter {
+  private readonly turns = oneAtATime();
+
+  constructor(
+    private readonly context: Context,
+    private readonly deps: Deps,
+    private lastHolder: number,
+  ) {}
+
+  /** Meanwhile no other permission is saved, and no barrier, group or profile is deleted. */
+  inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+    return this.deps.edits.shared(() => this.turns(job));
+  }
+
+  /** Checks each draft against the stored permissions and the other drafts. It stores nothing. */
+  async plan(drafts: readonly Draft[]): Promise<Plan> {
+    const now = this.context.clock.now();
+    const plan: Plan = { edits: [], unchanged: 0, problems: [] };
+    const claims = new Claims(now);
+    let waiting: Plan['edits'] = [];
+
+    await inSlices([...drafts.entries()], async slice => {
+      const made = slice.flatMap(([index, draft]) => {
+        const after = this.make(draft, now);
+        if (after instanceof Refusal)
+          plan.problems.push({ index, refusal: after });
+        else if (isDeepStrictEqual(after, draft.old)) plan.unchanged += 1;
+        else return { index, before: draft.old, after };
+        return [];
+      });
+      const rivals = await permissionsClaiming(
+        this.context.db,
+        made.flatMap(({ after }) => after.credentials.map(({ key }) => key)),
+        made.flatMap(({ after }) => after.externalId ?? []),
+      );
+      for (const row of rivals) claims.add(fromRow(row));
+      waiting.push(...made);
+    });
+
+    for (let round = 1; round <= ROUNDS; round += 1) {
+      const refused: Plan['edits'] = [];
+      await inSlices(waiting, slice => {
+        for (const edit of slice) {
+          const refusal = claims.conflictOf(edit.after);
+          if (!refusal) {
+            claims.add(edit.after);
+            plan.edits.push(edit);
+          } else if (round < ROUNDS) refused.push(edit);
+          else plan.problems.push({ index: edit.index, refusal });
+        }
+      });
+      waiting = refused;
+    }
+    plan.problems.sort((one, other) => one.index - other.index);
+    return plan;
+  }
+
+  /** All or nothing. Reads wait for the disk meanwhile, so pass a few hundred at a time where parts are acceptable. */
+  async commit(
+    principal: Principal | null,
+    edits: readonly Edit[],
+  ): Promise<void> {
+    if (edits.length === 0) return;
+    const { db, clock } = this.context;
+    const now = clock.now();
+    const changes: Change[] = [];
+    await inSlices(edits, slice => {
+      changes.push(...rowsOf(slice, now));
+      for (const { before, after } of slice)
+        changes.push(...this.logged(principal, after, before, after));
+    });
+    const ids = edits.map(({ after }) => after.id);
+    await db.commit([...changes, this.announce(ids)]);
+  }
+
+  /** Its holder's periods stay, so that their movements can still be named, exported and erased. */
+  remove(principal: Principal | null, old: StoredPermission): Promise<void> {
+    const { db, clock } = this.context;
+    return db.commit([
+      ...deletePermissions([old.id]),
+      ...endHolders([old.holder], clock.now()),
+      ...this.logged(principal, old, old, undefined),
+      this.announce([old.id]),
+    ]);
+  }
+
+  /** Leaves no period and no activity entry, which would keep the name of someone erased. */
+  forget(ids: readonly string[]): Change[] {
+    return [
+      ...deletePermissions(ids),
+      ...forgetCredentialPeriods(ids),
+      this.announce(ids),
+    ];
+  }
+
+  private make(draft: Draft, now: number): StoredPermission | Refusal {
+    const { old } = draft;
+    try {
+      const input = inputOf(draft);
+      const isUnknown = (id: string): boolean =>
+        !this.nameOf(id) && !old?.targets.includes(id);
+      if (input.targets?.some(isUnknown))
+        return invalid('targets', 'No such barrier or group');
+      if (input.profileIds?.some(id => !this.deps.profiles.byId.has(id)))
+        return invalid('profileIds', 'No such profile');
+      return permissionFrom(input, old, {
+        secrets: this.context.secrets,
+        now,
+        nextHolder: () => ++this.lastHolder,
+      });
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  }
+
+  private logged(
+    principal: Principal | null,
+    { id, holderName }: StoredPermission,
+    before?: StoredPermission,
+    after?: StoredPermission,
+  ): Change[] {
+    const { activity, profiles } = this.deps;
+    const view = (permission: StoredPermission): object =>
+      loggedView(
+        permission,
+        of => this.nameOf(of) ?? profiles.byId.get(of)?.name,
+      );
+    return activity.edit(principal, {
+      subject: 'permission',
+      id,
+      name: holderName,
+      before: before && view(before),
+      after: after && view(after),
+      granted: after && !before ? view(after) : undefined,
+    });
+  }
+
+  private nameOf(target: string): string | undefined {
+    const { layout } = this.deps;
+    return (layout.barrier(target) ?? layout.group(target))?.name;
+  }
+
+  private announce(ids: readonly string[]): Change {
+    return this.deps.accessChanges.announce('permissions', ids);
+  }
+}
