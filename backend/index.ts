@@ -66,20 +66,25 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const stop = (): Promise<void> => (stopping ??= unwind());
 
   try {
-    const db = await openDatabase(config, log, {
-      onLost,
-      async onStandby(connection) {
-        // A wrong key must show now, not on the night of the takeover.
-        if ((await tableNames(connection)).includes('instance'))
-          await fittingKey(
-            config,
-            kyselyOver(connection.kind, connection.execute),
+    const db = await openDatabase(
+      config,
+      log,
+      {
+        onLost,
+        async onStandby(connection) {
+          // A wrong key must show now, not on the night of the takeover.
+          if ((await tableNames(connection)).includes('instance'))
+            await fittingKey(
+              config,
+              kyselyOver(connection.kind, connection.execute),
+            );
+          tell(
+            'Another backend is active on this database. Waiting as a standby',
           );
-        tell(
-          'Another backend is active on this database. Waiting as a standby',
-        );
+        },
       },
-    });
+      tell,
+    );
     started.push(db.close);
 
     const secrets = await loadSecrets(config, db);

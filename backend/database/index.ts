@@ -81,6 +81,7 @@ export async function openDatabase(
   location: Location,
   log: Logger,
   succession: Succession = {},
+  tell?: (progress: string) => void,
 ): Promise<Database> {
   const { dataDir, databaseUrl } = location;
   const name = databaseUrl ? 'The PostgreSQL database' : sqliteFile(dataDir);
@@ -90,7 +91,7 @@ export async function openDatabase(
   const driver = await takeDatabase(location, succession, async connection => {
     if ((await appliedMigrations(connection)).length === 0)
       refuseIfUsed(dataDir, name);
-    await migrate(connection, MIGRATIONS, progress => log.info(progress));
+    await migrate(connection, MIGRATIONS, tell);
   });
   const writer = createWriter(driver, log);
 
