@@ -1,5 +1,6 @@
 import { Transform } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { hasEnded, whenEnded } from './answerEnd';
 import { BUFFERED_BYTES, SMALL_BYTES, TIMEOUTS } from './limits';
 import { Quota, tooBusy } from './quota';
 
@@ -21,9 +22,9 @@ export function limitBuffers(app: FastifyInstance): void {
   function accountFor(reply: FastifyReply): (bytes: number) => boolean {
     const owner = reply.request.principal.id;
     let held = 0;
-    reply.raw.once('close', () => quota.giveBack(owner, held));
+    whenEnded(reply, () => quota.giveBack(owner, held));
     return bytes => {
-      if (reply.raw.closed) return true;
+      if (hasEnded(reply)) return true;
       if (!quota.take(owner, bytes)) return false;
       held += bytes;
       return true;

@@ -1,5 +1,5 @@
-import { finished } from 'node:stream/promises';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import { hasEnded, whenEnded } from './answerEnd';
 import { HEAVY_REQUESTS } from './limits';
 import { Quota, tooBusy } from './quota';
 
@@ -37,12 +37,12 @@ export function limitHeavyRequests(app: FastifyInstance): void {
     });
     try {
       // The caller gave up waiting.
-      if (reply.raw.closed) throw tooBusy(reply);
+      if (hasEnded(reply)) throw tooBusy(reply);
       principal.confirm();
       return await work();
     } finally {
       // A streamed file is made while it is sent, so the place is held until then.
-      void Promise.allSettled([finished(reply.raw)]).then(() => {
+      whenEnded(reply, () => {
         admitted.giveBack(owner);
         running.giveBack(owner);
         startWaiting();

@@ -23,7 +23,7 @@ export const HEAVY_REQUESTS = {
   admitted: { each: 5, total: 20 },
 };
 
-export const READS = { sliceMs: 4, waiting: { each: 2000, total: 10_000 } };
+export const READS = { sliceMs: 4, underWay: { each: 2000, total: 10_000 } };
 export const WAITING_GUESSES = { each: 200, total: 2000 };
 
 export const RATES = {

@@ -1,5 +1,5 @@
 import { setImmediate as nextLoopTurn } from 'node:timers/promises';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { READS } from './limits';
 import { Quota, tooBusy } from './quota';
 
@@ -8,8 +8,9 @@ import { Quota, tooBusy } from './quota';
  * would wait for the lot. So they run in short slices, taking turns by caller, with I/O in between.
  */
 export function readInSlices(app: FastifyInstance): void {
-  const quota = new Quota(READS.waiting);
+  const quota = new Quota(READS.underWay);
   const queues = new Map<string, (() => void)[]>();
+  const counted = new WeakSet<FastifyRequest>();
   let draining = false;
 
   async function drain(): Promise<void> {
@@ -24,7 +25,6 @@ export function readInSlices(app: FastifyInstance): void {
       const proceed = queue.shift();
       queues.delete(owner);
       if (queue.length > 0) queues.set(owner, queue);
-      quota.giveBack(owner);
       proceed?.();
       // A handler does its work in promise callbacks, which must count towards the slice.
       await new Promise(resolve => process.nextTick(resolve));
@@ -32,12 +32,20 @@ export function readInSlices(app: FastifyInstance): void {
     draining = false;
   }
 
-  app.addHook('preValidation', ({ method, principal }, reply, done) => {
+  app.addHook('preValidation', (request, reply, done) => {
+    const { method, principal } = request;
     if (!principal || (method !== 'GET' && method !== 'HEAD')) return done();
     if (!quota.take(principal.id)) return done(tooBusy(reply));
+    counted.add(request);
     const queue = queues.get(principal.id) ?? [];
     queue.push(done);
     queues.set(principal.id, queue);
     if (!draining) void drain();
+  });
+
+  // Not sooner, since a read may go on to wait for the database.
+  app.addHook('onSend', (request, _reply, payload, done) => {
+    if (counted.delete(request)) quota.giveBack(request.principal.id);
+    done(null, payload);
   });
 }

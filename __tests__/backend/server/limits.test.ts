@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { request } from 'node:https';
 import { json } from 'node:stream/consumers';
+import { connect } from 'node:tls';
 import { expect, onTestFinished, test } from 'vitest';
 import {
   BODY_BYTES,
   BUFFERED_BYTES,
   HEAVY_REQUESTS,
+  READS,
   TIMEOUTS,
 } from '../../../backend/http/limits';
 import { PASSWORD, type TestBackend } from '../../support/backend';
@@ -183,6 +185,37 @@ test('hanging up frees no place while the report is still being made, and an aba
   finish();
   expect((await backend.viewer.get('/report')).status).toBe(200);
   expect(seen.started).toBe(2);
+});
+
+test('reports asked in a row on one connection free their places when it drops', async () => {
+  const { backend, seen, finish } = await backendWithSlowReport();
+  const { hostname: host, port } = new URL(backend.url);
+  const socket = connect({ host, port: Number(port), ca: backend.ca });
+  socket.write(
+    `GET /report HTTP/1.1\r\nHost: ${host}\r\nAuthorization: Bearer ${backend.viewer.token}\r\n\r\n`.repeat(
+      3,
+    ),
+  );
+  await expect.poll(() => seen.arrived).toBe(3);
+  socket.destroy();
+  await expect.poll(() => seen.left).toBeGreaterThan(0);
+  finish();
+  expect((await backend.viewer.get('/report')).status).toBe(200);
+});
+
+test('reads that are under way are bounded for each user', async () => {
+  lower(READS.underWay, { each: 2 });
+  const { backend, seen, finish } = await backendWithSlowReport();
+  const reports = [
+    backend.viewer.get('/report'),
+    backend.viewer.get('/report'),
+  ];
+  await expect.poll(() => seen.arrived).toBe(2);
+  expect((await backend.viewer.get('/barriers')).body.code).toBe('busy');
+  expect((await backend.operator.get('/barriers')).status).toBe(200);
+  finish();
+  await Promise.all(reports);
+  expect((await backend.viewer.get('/barriers')).status).toBe(200);
 });
 
 test.each([
