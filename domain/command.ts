@@ -122,6 +122,8 @@ export const command = z.object({
   emergencyId: id.nullable(),
   /** That emergency lock is a drill. */
   drill: z.boolean(),
+  /** False for an emergency lock that is in force, but that the database could not yet store. */
+  recorded: z.boolean(),
   status: commandStatus,
   reason: z.string().nullable(),
   createdAt: instant,

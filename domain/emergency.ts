@@ -33,9 +33,13 @@ export const emergency = z.object({
   drill: z.boolean(),
   note: z.string().nullable(),
   startedAt: instant,
-  /** Null when a panic input started it. */
+  /** False while the lock is in force, but the database cannot store it. */
+  recorded: z.boolean(),
+  /** A hub was found enforcing it, with no record to explain it. */
+  adopted: z.boolean(),
+  /** Null when a panic input started it, or it was adopted. */
   userId: id.nullable(),
-  /** The user's name, or that of the barrier whose panic input it was. */
+  /** The user's name, or that of the barrier whose panic input or hub it was. */
   startedBy: z.string(),
   releasedAt: instant.nullable(),
   releasedBy: z.string().nullable(),
@@ -54,6 +58,7 @@ export const timelineEntry = z.object({
   at: instant,
   kind: z.enum([
     'locked',
+    'adopted',
     'asked_again',
     'made_real',
     'secured',
@@ -68,11 +73,15 @@ export const timelineEntry = z.object({
   barrierName: z.string().nullable(),
   why: unsecuredCause.nullable(),
   note: z.string().nullable(),
+  /** Above 1, the entry is the last of that many like it, which came in quick succession. */
+  times: z.number(),
 });
 export type TimelineEntry = z.infer<typeof timelineEntry>;
 
 export const emergencyRecord = emergency.extend({
   timeline: z.array(timelineEntry),
+  /** How many entries are left out of the middle of a very long timeline. */
+  omittedEntries: z.number(),
   /** Denied at its members while it stood, oldest first. History has any beyond these. */
   attempts: z.array(movement),
   moreAttempts: z.boolean(),
@@ -98,8 +107,11 @@ export const releaseEffect = z.object({
 });
 export type ReleaseEffect = z.infer<typeof releaseEffect>;
 
+/** Names with the same key count as the same name. */
+export function nameKey(name: string): string {
+  return name.normalize().trim().toLowerCase().toUpperCase();
+}
+
 export function namesMatch(typed: string, actual: string): boolean {
-  const key = (text: string): string =>
-    text.normalize().trim().toLowerCase().toUpperCase();
-  return key(typed) === key(actual);
+  return nameKey(typed) === nameKey(actual);
 }

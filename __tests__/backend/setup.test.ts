@@ -143,6 +143,7 @@ test('a hold does not follow a barrier to another channel', async () => {
     durationSeconds: 600,
   });
   await site.admin.ok.put(`/barriers/${site.ids.north}`, { channel: 'other' });
+  site.hub.status('other', {});
   await site.hub.settle();
   expect(site.hub.policy('north')).toBeNull();
   expect(

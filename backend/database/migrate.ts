@@ -15,6 +15,7 @@ import * as idempotency from './migrations/0006-idempotency';
 import * as holders from './migrations/0007-holders';
 import * as commandDenials from './migrations/0008-command-denials';
 import * as escalation from './migrations/0009-escalation';
+import * as locks from './migrations/0010-locks';
 
 type Report = (progress: string) => void;
 
@@ -33,6 +34,7 @@ export const MIGRATIONS: Migrations = {
   '0007-holders': holders,
   '0008-command-denials': commandDenials,
   '0009-escalation': escalation,
+  '0010-locks': locks,
 };
 
 export async function appliedMigrations(

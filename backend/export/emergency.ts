@@ -17,7 +17,7 @@ const PAGE_WORDS = {
     locked: (at: string, by: string): string => `Locked ${at} by ${by}.`,
     released: (at: string, by: string | null): string =>
       `Released ${at} by ${by}.`,
-    standing: 'The lock still stands.',
+    inForce: 'The lock still stands.',
     made: (at: string, by: string): string => `Report made ${at} by ${by}.`,
     moreAttempts:
       'Only the last denied attempts are listed. The history has them all.',
@@ -36,7 +36,7 @@ const PAGE_WORDS = {
     locked: (at: string, by: string): string => `Gesperrt ${at} durch ${by}.`,
     released: (at: string, by: string | null): string =>
       `Aufgehoben ${at} durch ${by}.`,
-    standing: 'Die Sperre besteht noch.',
+    inForce: 'Die Sperre besteht noch.',
     made: (at: string, by: string): string =>
       `Bericht erstellt ${at} von ${by}.`,
     moreAttempts:
@@ -81,8 +81,11 @@ export function emergencyReport(
       page.locked(shown(record.startedAt), lockedBy(record, language)),
       record.releasedAt
         ? page.released(shown(record.releasedAt), record.releasedBy)
-        : page.standing,
+        : page.inForce,
       page.made(shown(at), by),
+      ...(record.omittedEntries > 0
+        ? [words.omitted(record.omittedEntries)]
+        : []),
       ...(record.moreAttempts ? [page.moreAttempts] : []),
     ],
     tables: [

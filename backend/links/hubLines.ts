@@ -26,6 +26,8 @@ export class HubLine {
   greeted = false;
   private messages: ToHub[] = [];
   private readonly policiesOwed = new Set<string>();
+  /** The channels whose hub is known to enforce no lock beyond those on record. */
+  readonly mayUnlock = new Set<string>();
   private flushing = false;
 
   constructor(
@@ -58,15 +60,18 @@ export class HubLine {
 
   /** Policies lead the frame, so a lock reaches the hub before any grant or command of the same tick. */
   private flush(): void {
-    const policies = Array.from(this.policiesOwed, (channel): ToHub => ({
-      type: 'policy',
-      channel,
-      policy: this.policyOf(channel),
-    }));
+    const policies = [...this.policiesOwed].flatMap((channel): ToHub[] => {
+      const policy = this.policyOf(channel);
+      const unlocks = !policy || policy.lock === 'none';
+      return unlocks && !this.mayUnlock.has(channel)
+        ? []
+        : [{ type: 'policy', channel, policy }];
+    });
     const frame = [...policies, ...this.messages];
     this.policiesOwed.clear();
     this.messages = [];
     this.flushing = false;
+    if (frame.length === 0) return;
     if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
     else this.socket.send(JSON.stringify(frame.length > 1 ? frame : frame[0]));
   }
@@ -91,6 +96,17 @@ export class HubLines {
     });
     this.lines.set(controllerId, line);
     return line;
+  }
+
+  /** On a new connection, a policy with no lock is held back until `allowUnlock`. */
+  isHoldingBack(controllerId: string, channel: string): boolean {
+    return this.lines.get(controllerId)?.mayUnlock.has(channel) === false;
+  }
+
+  allowUnlock(controllerId: string, channel: string): void {
+    const line = this.lines.get(controllerId);
+    line?.mayUnlock.add(channel);
+    line?.sendPolicy(channel);
   }
 
   isCurrent(controllerId: string, line: HubLine): boolean {

@@ -66,7 +66,7 @@ export class HubSession {
   }
 
   private handle(message: FromHub): void {
-    const { layout, states, readings } = this.services;
+    const { layout, states, readings, adoption } = this.services;
     switch (message.type) {
       case 'hello':
         return this.greet(message);
@@ -74,6 +74,7 @@ export class HubSession {
         return this.line.send({ type: 'pong', ...this.siteClock() });
       case 'status': {
         this.controller.connection.record(message);
+        adoption.examine(this.controllerId, message.channel);
         const barrierId = layout.barrierIdAt(
           this.controllerId,
           message.channel,

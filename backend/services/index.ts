@@ -14,6 +14,7 @@ import { createActivity } from './activity/activity';
 import { listActivity } from './activity/activityReader';
 import { logAutomaticChanges } from './activity/automaticLog';
 import { createAlerts } from './alerts';
+import { Backlog } from './backlog';
 import { BarrierStates } from './barriers/barrierStates';
 import { Connections } from './barriers/connections';
 import { recordExpiries } from './barriers/expiry';
@@ -26,7 +27,9 @@ import { ActiveLocks } from './emergency/activeLocks';
 import { Emergencies } from './emergency/emergencies';
 import { EmergencyRecords } from './emergency/emergencyRecords';
 import { Incidents } from './emergency/incidents';
+import { LockAdoption } from './emergency/lockAdoption';
 import { LockAnnouncer } from './emergency/lockAnnouncer';
+import { PendingUnlocks } from './emergency/pendingUnlocks';
 import { Timeline } from './emergency/timeline';
 import { createMovements } from './movements';
 import { Openings } from './movements/openings';
@@ -64,6 +67,7 @@ export async function createServices(context: Context) {
       listActivity(db, settings.current().timezone, role, query),
   };
   const edits = new Edits();
+  const backlog = run(new Backlog(context));
 
   // The site as it is now, in memory.
   const layout = await Layout.load(context, { settings });
@@ -150,16 +154,18 @@ export async function createServices(context: Context) {
   const openings = new Openings(context, { movementLog, activeLocks, alerts });
 
   // Commands and emergency locks.
-  const timeline = run(new Timeline(context, { states, activeLocks }));
+  const pendingUnlocks = await PendingUnlocks.load(context);
+  const timeline = run(new Timeline(context, { states, activeLocks, backlog }));
   const hubLines = new HubLines({ layout, states, connections });
   const effects = new CommandEffects({
+    pendingUnlocks,
     states,
     activeLocks,
     movementLog,
     activity,
   });
   const dispatch = run(
-    new Dispatch(context, { states, manualStates, hubLines, effects }),
+    new Dispatch(context, { backlog, states, manualStates, hubLines, effects }),
   );
   run(hubLines);
   const announcer = new LockAnnouncer(context, {
@@ -169,6 +175,9 @@ export async function createServices(context: Context) {
     settings,
   });
   const emergencies = new Emergencies(context, {
+    manualStates,
+    pendingUnlocks,
+    backlog,
     layout,
     states,
     activeLocks,
@@ -188,11 +197,27 @@ export async function createServices(context: Context) {
     activity,
   });
   const incidents = new Incidents(context, {
+    layout,
+    connections,
+    timeline,
+    backlog,
     states,
     activeLocks,
     emergencies,
     alerts,
     settings,
+  });
+  const adoption = new LockAdoption(context, {
+    layout,
+    states,
+    connections,
+    manualStates,
+    activeLocks,
+    pendingUnlocks,
+    emergencies,
+    effects,
+    hubLines,
+    activity,
   });
   const commands = new Commands(context, {
     layout,
@@ -259,6 +284,7 @@ export async function createServices(context: Context) {
     activeLocks,
     activity,
     activityLog,
+    adoption,
     alerts,
     barriers,
     blocks,

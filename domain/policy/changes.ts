@@ -10,12 +10,14 @@ export type AutomaticAction =
   | 'hold_on'
   | 'hold_off'
   | 'convoy_off'
+  | 'lock'
   | ScheduleMode;
 
 export type AutomaticCause =
   | Exclude<SwitchCause, 'none' | 'user'>
   | 'schedule'
   | 'unlock'
+  | 'adopted'
   | 'emergency_release'
   | 'setup';
 

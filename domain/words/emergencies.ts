@@ -11,6 +11,9 @@ interface EmergencyWords {
   lock: string;
   drill: string;
   panic: (barrier: string) => string;
+  controller: (barrier: string) => string;
+  times: (count: number) => string;
+  omitted: (count: number) => string;
   secured: string;
   notSecured: string;
   why: Record<UnsecuredCause, string>;
@@ -22,6 +25,9 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     lock: 'Emergency lock',
     drill: 'Emergency drill',
     panic: barrier => `panic input at ${barrier}`,
+    controller: barrier => `the controller of ${barrier}`,
+    times: count => `last of ${count} times`,
+    omitted: count => `Entries left out of this long timeline: ${count}.`,
     secured: 'Secured',
     notSecured: 'Not secured',
     why: {
@@ -38,6 +44,7 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     },
     entry: {
       locked: 'Locked',
+      adopted: 'Found locked on site',
       asked_again: 'Asked again',
       made_real: 'No longer a drill',
       secured: 'Secured',
@@ -52,6 +59,10 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     lock: 'Notfallsperre',
     drill: 'Notfallsperre (Übung)',
     panic: barrier => `Paniktaster an ${barrier}`,
+    controller: barrier => `Steuerung von ${barrier}`,
+    times: count => `letztes von ${count} Malen`,
+    omitted: count =>
+      `In diesem langen Ablauf ausgelassene Einträge: ${count}.`,
     secured: 'Gesichert',
     notSecured: 'Nicht gesichert',
     why: {
@@ -68,6 +79,7 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     },
     entry: {
       locked: 'Gesperrt',
+      adopted: 'Vor Ort gesperrt vorgefunden',
       asked_again: 'Erneut angefordert',
       made_real: 'Keine Übung mehr',
       secured: 'Gesichert',
@@ -88,10 +100,11 @@ export function emergencyTitle(
 }
 
 export function lockedBy(
-  { userId, startedBy }: Emergency,
+  { userId, startedBy, adopted }: Emergency,
   language: Language,
 ): string {
-  return userId ? startedBy : EMERGENCY_WORDS[language].panic(startedBy);
+  if (userId) return startedBy;
+  return EMERGENCY_WORDS[language][adopted ? 'controller' : 'panic'](startedBy);
 }
 
 export interface TimelineRow {
@@ -115,20 +128,26 @@ export function timelineRows(
 ): TimelineRow[] {
   const words = EMERGENCY_WORDS[language];
   const { method, result } = MOVEMENT_WORDS[language];
-  const entries = timeline.map(({ at, kind, barrierName, by, why, note }) =>
-    barrierName && LOCKING.includes(kind)
-      ? {
-          at,
-          kind,
-          what: [words.entry[kind]],
-          detail: [words.panic(barrierName)],
-        }
-      : {
-          at,
-          kind,
-          what: [words.entry[kind], barrierName],
-          detail: [by, why && words.why[why], note],
-        },
+  const entries = timeline.map(
+    ({ at, kind, barrierName, by, why, note, times }) =>
+      barrierName && LOCKING.includes(kind)
+        ? {
+            at,
+            kind,
+            what: [words.entry[kind]],
+            detail: [words.panic(barrierName)],
+          }
+        : {
+            at,
+            kind,
+            what: [words.entry[kind], barrierName],
+            detail: [
+              by,
+              why && words.why[why],
+              note,
+              times > 1 && words.times(times),
+            ],
+          },
   );
   const denials = attempts.map(attempt => ({
     at: attempt.at,

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { Database } from '..';
+import { query, type Change } from '../change';
 import type { EmergencyEntryRow, EmergencyRow } from '../tables/site';
 
 export function activeEmergencies(db: Database): Promise<EmergencyRow[]> {
@@ -21,30 +23,78 @@ export function findEmergency(
     .executeTakeFirst();
 }
 
-/** Ids are ordered by time, so one serves as the cursor. */
-export function emergenciesBefore(
+/** Ids are ordered by time, so one serves as the cursor. `size` is that of the stored members, in characters. */
+export function emergencySizesBefore(
   db: Database,
   id: string | undefined,
   limit: number,
-): Promise<EmergencyRow[]> {
+): Promise<{ id: string; size: number | null }[]> {
   const newestFirst = db.longRead
     .selectFrom('emergencies')
-    .selectAll()
+    .select(['id', sql<number | null>`length(members)`.as('size')])
     .orderBy('id', 'desc')
     .limit(limit);
   return (id ? newestFirst.where('id', '<', id) : newestFirst).execute();
 }
 
-export function timelineOf(
+export async function findEmergencies(
+  db: Database,
+  ids: readonly string[],
+): Promise<EmergencyRow[]> {
+  if (ids.length === 0) return [];
+  return db.longRead
+    .selectFrom('emergencies')
+    .selectAll()
+    .where('id', 'in', ids)
+    .execute();
+}
+
+const ENTRIES_AT_EACH_END = 250;
+const REPORTED_BY_HUBS = ['secured', 'unsecured', 'forced_open'] as const;
+
+/**
+ * Each barrier's first "secured", and both ends of the rest. What people did and what hubs reported
+ * are cut separately, so that a chattering switch cannot push out a note or a passage.
+ */
+export async function timelineOf(
   db: Database,
   emergencyId: string,
-): Promise<EmergencyEntryRow[]> {
-  return db.longRead
+): Promise<{ entries: EmergencyEntryRow[]; total: number }> {
+  const all = db.longRead
     .selectFrom('emergencyEntries')
+    .where('emergencyId', '=', emergencyId);
+  const ends = (['in', 'not in'] as const).flatMap(among =>
+    (['asc', 'desc'] as const).map(order =>
+      all
+        .select('id')
+        .where('kind', among, REPORTED_BY_HUBS)
+        .orderBy('id', order)
+        .limit(ENTRIES_AT_EACH_END),
+    ),
+  );
+  const firstSecured = all
+    .select(({ fn }) => fn.min('id').as('id'))
+    .where('kind', '=', 'secured')
+    .groupBy('barrierId');
+  const entries = await all
     .selectAll()
-    .where('emergencyId', '=', emergencyId)
+    .where(({ eb, or }) =>
+      or([firstSecured, ...ends].map(ids => eb('id', 'in', ids))),
+    )
     .orderBy('id')
     .execute();
+  if (entries.length < ENTRIES_AT_EACH_END)
+    return { entries, total: entries.length };
+  const { total } = await all
+    .select(({ fn }) => fn.countAll<number>().as('total'))
+    .executeTakeFirstOrThrow();
+  return { entries, total };
+}
+
+export function deleteEntry(id: string): Change {
+  return query(db =>
+    db.deleteFrom('emergencyEntries').where('id', '=', id).execute(),
+  );
 }
 
 /** The barriers that were forced open under these locks, and have not been secured since. */

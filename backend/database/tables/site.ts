@@ -1,6 +1,6 @@
 import type { CommandAction, CommandStatus } from '../../../domain/command';
 import type { TimelineEntry, UnsecuredCause } from '../../../domain/emergency';
-import type { Direction, ReadingKind } from '../../../domain/vocabulary';
+import type { Direction, Lock, ReadingKind } from '../../../domain/vocabulary';
 
 interface Document {
   id: string;
@@ -47,6 +47,7 @@ export interface EmergencyRow {
   groupId: string | null;
   drill: 0 | 1;
   note: string | null;
+  adopted: 0 | 1;
   startedAt: number;
   userId: string | null;
   startedBy: string;
@@ -65,6 +66,7 @@ export interface EmergencyEntryRow {
   barrierId: string | null;
   barrierName: string | null;
   why: UnsecuredCause | null;
+  times: number;
   note: string | null;
 }
 
@@ -80,6 +82,12 @@ export interface SiteTables {
   commandResults: CommandResultRow;
   emergencies: EmergencyRow;
   emergencyEntries: EmergencyEntryRow;
+  pendingUnlocks: {
+    controllerId: string;
+    channel: string;
+    lock: Lock;
+    pending: 0 | 1;
+  };
   /** The ids of panic and forced-open events, so that a repeat does nothing. */
   hubEvents: { id: string; at: number };
   /** The latest of each kind. */

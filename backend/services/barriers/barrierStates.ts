@@ -91,14 +91,14 @@ export class BarrierStates extends EventEmitter<BarrierEvents> {
   }
 
   lockOf(id: string): Lock {
-    if (this.deps.activeLocks.denying(id).length > 0) return 'emergency';
+    if (this.deps.activeLocks.over(id).length > 0) return 'emergency';
     return this.deps.manualStates.of(id).lock ? 'locked' : 'none';
   }
 
   /** The locks as an access decision names them. */
   locksAt(id: string): Locks {
     const { layout, activeLocks, manualStates } = this.deps;
-    const over = activeLocks.denying(id);
+    const over = activeLocks.over(id);
     const { lock } = manualStates.of(id);
     return {
       emergency:

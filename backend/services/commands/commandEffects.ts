@@ -19,10 +19,12 @@ import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import type { Denial, MovementLog } from '../movements/movementLog';
 import type { Activity } from '../activity/activity';
+import type { PendingUnlocks } from '../emergency/pendingUnlocks';
 
 interface Deps {
   states: BarrierStates;
   activeLocks: ActiveLocks;
+  pendingUnlocks: PendingUnlocks;
   movementLog: MovementLog;
   activity: Activity;
 }
@@ -121,6 +123,9 @@ export class CommandEffects {
     denial?: Denial,
   ): Step[] {
     return [
+      ...(row.action === 'unlock'
+        ? this.deps.pendingUnlocks.add(barrier, 'locked')
+        : []),
       ...(isLockOrRelease(row.action)
         ? []
         : [this.applyOrder(barrier.id, storedOrder(row), at)]),

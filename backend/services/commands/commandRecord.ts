@@ -17,6 +17,8 @@ import { idAt } from '../../newId';
 export interface Sender {
   id: string | null;
   name: string;
+  /** Throws if the user was signed out while the command waited. */
+  confirm?(): void;
 }
 
 export type Outcome = Pick<CommandResult, 'status' | 'reason'>;
@@ -104,6 +106,7 @@ export function describeCommand(
     emergencyId: row.emergencyId,
     site: isSite(row),
     drill: row.drill === 1,
+    recorded: true,
     createdAt: toIso(row.createdAt),
     status,
     reason,

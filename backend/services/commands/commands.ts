@@ -59,12 +59,18 @@ export class Commands {
     if (input.movementId && !(await this.deps.effects.denialOf(input)))
       throw invalid('movementId', 'Choose a denied movement at this barrier');
     const target = targetOf(input);
+    const { activeLocks } = this.deps;
+    let edit: Promise<unknown> | undefined;
+    while ((edit = activeLocks.editUnderWay(target))) await edit;
+    sender.confirm?.();
     const name = found(
       this.deps.layout.nameOf(target),
       target.barrierId ? 'barrier' : 'group',
     );
     const order = orderOf(input, sender);
     const members = this.membersFor(order, this.deps.states.membersOf(target));
+    if (members.length === 0)
+      throw new Refusal(409, 'no_barriers', `"${name}" has no barriers`);
     const only = target.barrierId ? members[0] : undefined;
     const lock =
       only && input.action === 'emergency_passage'
@@ -140,12 +146,7 @@ export class Commands {
   private conflictAt(barrier: Barrier, order: Order): Conflict | null {
     if (barrier.link === 'offline') return 'controller_offline';
     if (order.action === 'emergency_lock') return null;
-    const [lock] = this.deps.activeLocks.denying(barrier.id);
-    const policyInputs = {
-      ...this.deps.states.policyInputs(barrier.id),
-      emergencySince: lock?.startedAt ?? null,
-    };
-    const refusal = refusalOf(policyInputs, order);
+    const refusal = refusalOf(this.deps.states.policyInputs(barrier.id), order);
     if (isLockRefusal(refusal)) return refusal;
     return this.deps.dispatch.isBusy(barrier.id) ? 'busy' : null;
   }

@@ -11,7 +11,7 @@ import {
   SECOND,
   toIso,
 } from '../../../domain/time';
-import { afterwards, insert } from '../../database/change';
+import { afterwards, insert, type Change } from '../../database/change';
 import {
   findCommand,
   unfinishedCommands,
@@ -43,12 +43,14 @@ import {
 import { LateAcks } from './lateAcks';
 import type { ManualStates, Step } from '../barriers/manualStates';
 import type { BarrierStates } from '../barriers/barrierStates';
+import type { Backlog } from '../backlog';
 
 interface Deps {
   states: BarrierStates;
   manualStates: ManualStates;
   hubLines: HubLines;
   effects: CommandEffects;
+  backlog: Backlog;
 }
 
 /** Most commands end sooner, and consoles are then sent only the result. */
@@ -62,14 +64,14 @@ export interface Launch {
   refusalAt(member: Barrier): string | null;
   /** The emergency lock that it sets, releases or passes. */
   lock?: EmergencyRow;
-  /** Committed with the command, and in effect before it is sent. */
-  alongside?: readonly Step[];
 }
 
 /** A command's life: stored, sent once and never again, then ended by an acknowledgement or the timeout. */
 export class Dispatch {
   private readonly pending = new PendingCommands();
   private readonly lateAcks: LateAcks;
+  /** Emergency locks' commands that were sent, and that the database does not have yet. */
+  private readonly unstored = new Map<string, Command>();
 
   constructor(
     private readonly context: Context,
@@ -97,6 +99,7 @@ export class Dispatch {
   async get(id: string): Promise<Command> {
     return (
       this.pending.get(id)?.command ??
+      this.unstored.get(id) ??
       describeCommand(
         found(await findCommand(this.context.db, id), 'command'),
         NO_ANSWER,
@@ -104,14 +107,43 @@ export class Dispatch {
     );
   }
 
-  async launch({
-    input,
-    sender,
-    members,
-    refusalAt,
-    lock,
-    alongside = [],
-  }: Launch): Promise<Command> {
+  /** `alongside` is committed with the command, and is in effect before it is sent. */
+  async launch(
+    launch: Launch,
+    alongside: readonly Step[] = [],
+  ): Promise<Command> {
+    const { pendingCommand, changes } = this.prepare(launch);
+    try {
+      await this.deps.manualStates.commit([
+        ...alongside,
+        ...changes,
+        afterwards(() => this.send(pendingCommand)),
+      ]);
+    } catch (error) {
+      for (const awaited of pendingCommand.acks.values())
+        this.pending.end(awaited, NO_ANSWER);
+      throw error;
+    }
+    return pendingCommand.command;
+  }
+
+  /** For an emergency lock, which waits for no disk. The caller stores `changes`. */
+  sendAtOnce(launch: Launch): { command: Command; changes: Change[] } {
+    const { pendingCommand, changes } = this.prepare(launch);
+    const { command } = pendingCommand;
+    this.unstored.set(command.id, command);
+    this.send(pendingCommand);
+    const stored = afterwards(() => {
+      command.recorded = true;
+      this.unstored.delete(command.id);
+    });
+    return { command, changes: [...changes, stored] };
+  }
+
+  private prepare({ input, sender, members, refusalAt, lock }: Launch): {
+    pendingCommand: PendingCommand;
+    changes: Change[];
+  } {
     const at = this.context.clock.now();
     const row = newCommandRow(input, sender, { members, lock, now: at });
     const refused = members.flatMap(member => {
@@ -122,7 +154,6 @@ export class Dispatch {
     });
     const command = describeCommand({ row, results: refused }, PENDING);
     const changes = [
-      ...alongside,
       insert('commands', row),
       ...refused.flatMap(({ member, status, reason }) => [
         ...this.deps.effects.result(
@@ -135,18 +166,7 @@ export class Dispatch {
         ...this.deps.effects.refused(row, member, reason, at),
       ]),
     ];
-    const pendingCommand = this.pending.add(row, command);
-    try {
-      await this.deps.manualStates.commit([
-        ...changes,
-        afterwards(() => this.send(pendingCommand)),
-      ]);
-    } catch (error) {
-      for (const awaited of pendingCommand.acks.values())
-        this.pending.end(awaited, NO_ANSWER);
-      throw error;
-    }
-    return command;
+    return { pendingCommand: this.pending.add(row, command), changes };
   }
 
   /** An emergency lock never waits for another command. */
@@ -272,20 +292,25 @@ export class Dispatch {
       this.pending.end(awaited, shown);
       this.context.feed.publish({ type: 'command', command });
     };
-    const committed = this.deps.manualStates.commit([
-      ...this.deps.effects.result(
-        row,
-        command,
-        awaited.result.barrierId,
-        outcome,
-        {
-          acknowledged,
-          at: this.context.clock.now(),
-        },
-      ),
-      ...effects,
-      afterwards(() => show(outcome)),
-    ]);
+    const result = this.deps.effects.result(
+      row,
+      command,
+      awaited.result.barrierId,
+      outcome,
+      {
+        acknowledged,
+        at: this.context.clock.now(),
+      },
+    );
+    // A lock holds with a full disk too, so its result is shown even while it waits to be stored.
+    const committed =
+      row.action === 'emergency_lock'
+        ? this.deps.backlog.storeIfRoom(result).then(() => show(outcome))
+        : this.deps.manualStates.commit([
+            ...result,
+            ...effects,
+            afterwards(() => show(outcome)),
+          ]);
     // If the result cannot be stored, a later look-up will say "timeout", so consoles are told the same now.
     awaited.ending = committed.catch(() => show(NO_ANSWER));
     return committed;

@@ -3,13 +3,15 @@ import { isSameTarget, type Target } from '../../../domain/command';
 import type { Context } from '../../context';
 import { activeEmergencies } from '../../database/queries/emergencies';
 import type { EmergencyRow } from '../../database/tables/site';
+import { Refusal } from '../../refusal';
 import type { Layout } from '../setup/layout';
 
 /** The emergency locks in force, oldest first. Only `Emergencies` sets and releases them. */
 export class ActiveLocks extends EventEmitter<{
   change: [lock: EmergencyRow];
 }> {
-  private readonly arriving = new Map<string, EmergencyRow>();
+  private readonly unrecorded = new Set<string>();
+  private readonly edits = new Map<Promise<unknown>, Target>();
   private readonly leaving = new Set<string>();
 
   private constructor(
@@ -39,16 +41,9 @@ export class ActiveLocks extends EventEmitter<{
     return this.all().filter(lock => this.layout.covers(lock, barrierId));
   }
 
-  /** Counts locks that are still being committed, so that no grant slips in behind one. */
-  denying(barrierId: string): EmergencyRow[] {
-    return [...new Map([...this.byId, ...this.arriving]).values()].filter(
-      lock => this.layout.covers(lock, barrierId),
-    );
-  }
-
   /** The lock on that very target, unless it is being released. */
   of(target: Target): EmergencyRow | undefined {
-    return [...this.arriving.values(), ...this.all()].find(
+    return this.all().find(
       lock => isSameTarget(lock, target) && !this.leaving.has(lock.id),
     );
   }
@@ -60,6 +55,18 @@ export class ActiveLocks extends EventEmitter<{
     this.emit('change', lock);
   }
 
+  isRecorded(id: string): boolean {
+    return !this.unrecorded.has(id);
+  }
+
+  setRecorded(id: string, recorded: boolean): void {
+    const lock = this.get(id);
+    if (recorded === this.isRecorded(id)) return;
+    if (recorded) this.unrecorded.delete(id);
+    else this.unrecorded.add(id);
+    if (lock) this.emit('change', lock);
+  }
+
   rewriteNotes(rewrite: (note: string) => string): void {
     for (const lock of this.all()) {
       lock.note &&= rewrite(lock.note);
@@ -67,16 +74,48 @@ export class ActiveLocks extends EventEmitter<{
     }
   }
 
-  async whileLocking<Result>(
-    lock: EmergencyRow,
-    commit: () => Promise<Result>,
-  ): Promise<Result> {
-    this.arriving.set(lock.id, lock);
-    try {
-      return await commit();
-    } finally {
-      if (this.arriving.get(lock.id) === lock) this.arriving.delete(lock.id);
+  /**
+   * Commits an edit that would take a barrier out of a lock, unless the barrier or group is locked.
+   * A lock that comes meanwhile finds it with `editUnderWay`, and waits to lock what the edit leaves.
+   */
+  async unlessLocked(
+    edited: Target,
+    refusal: string,
+    commit: () => Promise<void>,
+  ): Promise<void> {
+    const lock = edited.barrierId
+      ? this.over(edited.barrierId)[0]
+      : this.all().find(each => isSameTarget(each, edited));
+    if (lock) {
+      const { id, name } = lock;
+      throw new Refusal(
+        409,
+        'emergency_lock',
+        `${refusal} while the emergency lock "${name}" stands`,
+        {
+          related: [{ kind: 'emergency', id, name }],
+        },
+      );
     }
+    const committed = commit();
+    const ended: Promise<unknown> = committed
+      .catch(() => undefined)
+      .then(() => this.edits.delete(ended));
+    this.edits.set(ended, edited);
+    return committed;
+  }
+
+  editUnderWay(target: Target): Promise<unknown> | undefined {
+    for (const [ended, edited] of this.edits) {
+      const { barrierId } = edited;
+      if (
+        barrierId
+          ? this.layout.covers(target, barrierId)
+          : isSameTarget(target, edited)
+      )
+        return ended;
+    }
+    return undefined;
   }
 
   whileReleasing<Result>(

@@ -6,6 +6,13 @@ import { toIso } from '../../../domain/time';
 import type { EmergencyRow } from '../../database/tables/site';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { Layout } from '../setup/layout';
+import type { ActiveLocks } from './activeLocks';
+
+interface Deps {
+  layout: Layout;
+  states: BarrierStates;
+  activeLocks: ActiveLocks;
+}
 
 type Member = Emergency['members'][number];
 export type ReleasedMember = Pick<
@@ -15,15 +22,17 @@ export type ReleasedMember = Pick<
 
 export function describeEmergency(
   row: EmergencyRow,
-  { layout, states }: { layout: Layout; states: BarrierStates },
+  { layout, states, activeLocks }: Deps,
 ): Emergency {
-  const { members, drill, startedAt, releasedAt, ...asStored } = row;
+  const { members, drill, adopted, startedAt, releasedAt, ...asStored } = row;
   return {
     ...asStored,
     // A lock in force goes by its target's present name, since that is what a release must type.
     name: (releasedAt === null && layout.nameOf(row)) || row.name,
     site: isSite(row),
     drill: drill === 1,
+    adopted: adopted === 1,
+    recorded: activeLocks.isRecorded(row.id),
     startedAt: toIso(startedAt),
     releasedAt: toIso(releasedAt),
     members:

@@ -3,8 +3,10 @@ import {
   targetOf,
   type Command,
   type CommandInput,
+  type Target,
 } from '../../../domain/command';
 import { namesMatch } from '../../../domain/emergency';
+import { manualStateAtNewLock } from '../../../domain/policy';
 import { afterwards, put, type Change } from '../../database/change';
 import type { EmergencyRow } from '../../database/tables/site';
 import type { Context } from '../../context';
@@ -13,13 +15,19 @@ import { found, invalid, Refusal } from '../../refusal';
 import { describeEmergency, type ReleasedMember } from './describeEmergency';
 import { orderOf, type Sender } from '../commands/commandRecord';
 import type { CommandEffects } from '../commands/commandEffects';
-import type { ManualEdit } from '../barriers/manualStates';
+import {
+  editManualState,
+  type ManualEdit,
+  type ManualStates,
+} from '../barriers/manualStates';
 import type { Dispatch } from '../commands/dispatch';
 import { timelineEntry, type Timeline } from './timeline';
 import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from './activeLocks';
 import type { Alerts } from '../alerts';
+import type { Backlog } from '../backlog';
+import type { PendingUnlocks } from './pendingUnlocks';
 
 interface Deps {
   layout: Layout;
@@ -28,6 +36,9 @@ interface Deps {
   dispatch: Dispatch;
   effects: CommandEffects;
   timeline: Timeline;
+  manualStates: ManualStates;
+  pendingUnlocks: PendingUnlocks;
+  backlog: Backlog;
   alerts: Alerts;
 }
 
@@ -44,7 +55,10 @@ function unlessOffline(member: Barrier): string | null {
   return member.link === 'offline' ? 'controller_offline' : null;
 }
 
-/** Locks and releases. Both are committed before any hub is asked, and reach the hubs as policy. */
+/**
+ * Locks and releases, which reach the hubs as policy. A lock takes effect first and is stored afterwards,
+ * so that no disk can hold it up. A release is stored first, so that no restart can undo it.
+ */
 export class Emergencies {
   constructor(
     private readonly context: Context,
@@ -57,7 +71,7 @@ export class Emergencies {
     sender: Sender,
     alongside: readonly Change[] = [],
   ): Promise<Command> {
-    const { layout, states, activeLocks, dispatch, alerts } = this.deps;
+    const { states, activeLocks, dispatch, backlog, alerts } = this.deps;
     const target = targetOf(input);
     const at = this.context.clock.now();
     const note = input.note || null;
@@ -66,57 +80,87 @@ export class Emergencies {
     const madeReal = existing?.drill === 1 && !input.drill;
     const lock: EmergencyRow = existing
       ? { ...existing, ...(madeReal && { drill: 0, note }) }
-      : {
-          id: newId(),
-          name: found(layout.nameOf(target), 'target'),
-          ...target,
-          drill: input.drill ? 1 : 0,
-          note,
-          startedAt: at,
-          userId: sender.id,
-          startedBy: sender.name,
-          releasedAt: null,
-          releasedBy: null,
-          members: null,
-        };
+      : { ...this.newLock(target, sender), drill: input.drill ? 1 : 0, note };
     const kind = existing ? (madeReal ? 'made_real' : 'asked_again') : 'locked';
+    const entry = timelineEntry(lock.id, {
+      at,
+      kind,
+      note,
+      ...(sender.id ? { by: sender.name } : { barrierName: sender.name }),
+    });
     const members = states.membersOf(target);
 
-    return activeLocks.whileLocking(lock, () => {
-      dispatch.supersede(members);
-      return dispatch.launch({
-        input,
-        sender,
-        members,
-        lock,
-        refusalAt: unlessOffline,
-        alongside: [
-          put('emergencies', ['id'], lock),
-          timelineEntry(lock.id, {
-            at,
-            kind,
-            note,
-            ...(sender.id ? { by: sender.name } : { barrierName: sender.name }),
-          }),
-          afterwards(() => this.takeEffect(lock, !existing)),
-          ...(madeReal
-            ? members.flatMap(member => this.soundAgain(member, sender, at))
-            : []),
-          ...alongside,
-          ...(kind === 'asked_again'
-            ? []
-            : alerts.emergencyLocked({
-                ...describeEmergency(lock, this.deps),
-                userId: sender.id,
-                startedBy: sender.name,
-              })),
-        ],
-      });
+    dispatch.supersede(members);
+    this.takeEffect(lock, !existing);
+    const { command, changes } = dispatch.sendAtOnce({
+      input,
+      sender,
+      members,
+      lock,
+      refusalAt: unlessOffline,
     });
+    const record = [entry, ...changes, ...alongside];
+    const [recorded] = await Promise.all([
+      kind === 'asked_again'
+        ? backlog.storeIfRoom(record)
+        : this.store(lock, [
+            ...record,
+            ...alerts.emergencyLocked({
+              ...describeEmergency(lock, this.deps),
+              userId: sender.id,
+              startedBy: sender.name,
+            }),
+          ]),
+      this.editSirens(
+        members.flatMap(member => {
+          if (madeReal) return this.soundAgain(member, sender, at);
+          return existing
+            ? []
+            : editManualState(member.id, manual =>
+                manualStateAtNewLock(manual, at),
+              );
+        }),
+      ),
+    ]);
+    command.recorded = recorded;
+    return command;
+  }
+
+  /** Makes a record for a lock that the barrier's hub is found to enforce. */
+  async adopt(barrier: Barrier): Promise<void> {
+    const target = targetOf({ barrierId: barrier.id });
+    const lock: EmergencyRow = {
+      ...this.newLock(target, { id: null, name: barrier.name }),
+      adopted: 1,
+    };
+    const entry = timelineEntry(lock.id, {
+      at: lock.startedAt,
+      kind: 'adopted',
+      barrier,
+    });
+    this.takeEffect(lock, true);
+    this.deps.states.refreshStatus(barrier.id, tracker =>
+      tracker.trustLockReport(),
+    );
+    await this.store(lock, [
+      entry,
+      ...this.deps.alerts.emergencyLocked(describeEmergency(lock, this.deps)),
+    ]);
   }
 
   async release(input: CommandInput, sender: Sender): Promise<Command> {
-    const { states, activeLocks, dispatch, effects, alerts } = this.deps;
+    const {
+      states,
+      activeLocks,
+      pendingUnlocks,
+      backlog,
+      dispatch,
+      effects,
+      alerts,
+    } = this.deps;
+    // A lock that was stored after its release would be back at the next start.
+    while (!backlog.isEmpty()) await backlog.flush();
+    sender.confirm?.();
     const target = targetOf(input);
     const lock = activeLocks.of(target);
     if (!lock)
@@ -143,16 +187,19 @@ export class Emergencies {
       members: JSON.stringify(kept),
     };
     return activeLocks.whileReleasing(lock, () =>
-      dispatch.launch({
-        input,
-        sender,
-        members,
-        lock,
-        refusalAt: unlessOffline,
-        alongside: [
+      dispatch.launch(
+        {
+          input,
+          sender,
+          members,
+          lock,
+          refusalAt: unlessOffline,
+        },
+        [
           ...members.map(member =>
             effects.applyOrder(member.id, orderOf(input, sender), at),
           ),
+          ...members.flatMap(member => pendingUnlocks.add(member, 'emergency')),
           put('emergencies', ['id'], released),
           timelineEntry(lock.id, {
             at,
@@ -163,8 +210,48 @@ export class Emergencies {
           afterwards(() => activeLocks.update(released)),
           ...alerts.emergencyReleased(describeEmergency(released, this.deps)),
         ],
-      }),
+      ),
     );
+  }
+
+  private newLock(target: Target, sender: Sender): EmergencyRow {
+    return {
+      id: newId(),
+      name: found(this.deps.layout.nameOf(target), 'target'),
+      ...target,
+      drill: 0,
+      adopted: 0,
+      note: null,
+      startedAt: this.context.clock.now(),
+      userId: sender.id,
+      startedBy: sender.name,
+      releasedAt: null,
+      releasedBy: null,
+      members: null,
+    };
+  }
+
+  private async store(
+    lock: EmergencyRow,
+    alongside: readonly Change[],
+  ): Promise<boolean> {
+    const { activeLocks, backlog } = this.deps;
+    const stored = await backlog.store([
+      put('emergencies', ['id'], lock),
+      ...alongside,
+      afterwards(() => activeLocks.setRecorded(lock.id, true)),
+    ]);
+    if (!stored) activeLocks.setRecorded(lock.id, false);
+    return stored;
+  }
+
+  /** The lock holds whether or not this can be stored. */
+  private editSirens(edits: readonly ManualEdit[]): Promise<void> {
+    return this.deps.manualStates
+      .commit(edits)
+      .catch((err: unknown) =>
+        this.context.log.error({ err }, 'sirens not switched on again'),
+      );
   }
 
   /** When a drill becomes real, a siren that was silenced or has timed out must sound again. */
@@ -195,6 +282,7 @@ export class Emergencies {
       : [];
     activeLocks.update(lock);
     for (const member of states.membersOf(lock)) states.resendPolicy(member);
-    for (const member of securedByAnother) timeline.note(lock.id, member);
+    for (const member of securedByAnother)
+      timeline.noteSecurity(lock.id, member);
   }
 }

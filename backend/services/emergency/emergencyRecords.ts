@@ -14,7 +14,8 @@ import type { Language } from '../../../domain/vocabulary';
 import type { Principal } from '../../principal';
 import { afterwards } from '../../database/change';
 import {
-  emergenciesBefore,
+  emergencySizesBefore,
+  findEmergencies,
   findEmergency,
   timelineOf,
 } from '../../database/queries/emergencies';
@@ -46,6 +47,10 @@ interface Deps {
 }
 
 const MAX_ATTEMPTS = 500;
+/** A record lists all its members, so a page is cut by size too: writing a large one would hold up a lock. */
+const MAX_PAGE_RECORDS = 100;
+const MAX_PAGE_CHARACTERS = 200_000;
+const CHARACTERS_PER_MEMBER = 100;
 
 /** Reading about emergencies, in force or past. */
 export class EmergencyRecords {
@@ -66,19 +71,40 @@ export class EmergencyRecords {
     cursor,
     limit,
   }: z.infer<typeof pageQuery>): Promise<Page<Emergency>> {
-    const rows = await emergenciesBefore(this.context.db, cursor, limit + 1);
-    const items = rows
-      .slice(0, limit)
-      .map(row => describeEmergency(row, this.deps));
+    const { db } = this.context;
+    const { layout, activeLocks } = this.deps;
+    const most = Math.min(limit, MAX_PAGE_RECORDS);
+    const stored = await emergencySizesBefore(db, cursor, most + 1);
+    const sizes = new Map(stored.map(({ id, size }) => [id, size ?? 0]));
+    // Those in force come from memory, as the database may not have them yet.
+    const active = activeLocks.all().filter(({ id }) => !cursor || id < cursor);
+    for (const lock of active)
+      sizes.set(lock.id, layout.membersOf(lock).length * CHARACTERS_PER_MEMBER);
+
+    const ids: string[] = [];
+    let room = MAX_PAGE_CHARACTERS;
+    for (const id of [...sizes.keys()].sort().reverse()) {
+      if (ids.length === most || room <= 0) break;
+      ids.push(id);
+      room -= sizes.get(id) ?? 0;
+    }
+    const rows = new Map(
+      [...(await findEmergencies(db, ids)), ...activeLocks.all()].map(row => [
+        row.id,
+        row,
+      ]),
+    );
     return {
-      items,
-      next: rows.length > limit ? (items.at(-1)?.id ?? null) : null,
+      items: ids
+        .flatMap(id => rows.get(id) ?? [])
+        .map(row => describeEmergency(row, this.deps)),
+      next: sizes.size > ids.length ? (ids.at(-1) ?? null) : null,
     };
   }
 
   async get(id: string, caller: Caller): Promise<EmergencyRecord> {
     await this.deps.timeline.save();
-    const entries = await timelineOf(this.context.db, id);
+    const { entries, total } = await timelineOf(this.context.db, id);
     const timeline = entries.map(
       ({ id: _id, emergencyId: _emergencyId, at, ...entry }) => ({
         ...entry,
@@ -89,6 +115,7 @@ export class EmergencyRecords {
     return {
       ...emergency,
       timeline,
+      omittedEntries: total - entries.length,
       ...(await this.attemptsDuring(emergency, caller)),
     };
   }
@@ -100,6 +127,7 @@ export class EmergencyRecords {
   ): Promise<EmergencyRecord> {
     const { db, clock } = this.context;
     await this.row(id);
+    principal.confirm();
     await db.commit([
       timelineEntry(id, {
         at: clock.now(),
@@ -186,9 +214,7 @@ export class EmergencyRecords {
     principal: Principal,
   ): Pick<ReleaseEffect, 'effect' | 'keptBy'> {
     const { layout, activeLocks } = this.deps;
-    const other = activeLocks
-      .denying(member.id)
-      .find(each => each.id !== lock.id);
+    const other = activeLocks.over(member.id).find(each => each.id !== lock.id);
     if (other)
       return {
         effect: 'stays_emergency_locked',

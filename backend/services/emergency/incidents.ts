@@ -1,22 +1,30 @@
 import type { Barrier } from '../../../domain/barrier';
+import { targetOf } from '../../../domain/command';
 import type { DroppedEvent, FromHubOf } from '../../../domain/hubMessages';
 import { filedAt } from '../../../domain/movement';
-import { fromIso, SECOND } from '../../../domain/time';
-import { insert } from '../../database/change';
+import { fromIso, MINUTE, SECOND } from '../../../domain/time';
+import { afterwards, insert, type Change } from '../../database/change';
 import { wallTime } from '../../export/wallTime';
 import { stillForced } from '../../database/queries/emergencies';
 import type { Context } from '../../context';
 import type { Incident } from '../alerts/alerts';
 import { oneAtATime } from '../oneAtATime';
 import type { Emergencies } from './emergencies';
-import { timelineEntry } from './timeline';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from './activeLocks';
 import type { Alerts } from '../alerts';
 import type { SiteSettings } from '../accounts/settings';
+import type { Layout } from '../setup/layout';
+import type { Connections } from '../barriers/connections';
+import type { Timeline } from './timeline';
+import type { Backlog } from '../backlog';
 
 interface Deps {
+  layout: Layout;
   states: BarrierStates;
+  connections: Connections;
+  timeline: Timeline;
+  backlog: Backlog;
   activeLocks: ActiveLocks;
   emergencies: Emergencies;
   alerts: Alerts;
@@ -31,6 +39,8 @@ const FRESH_FOR_MS = 10 * SECOND;
 /** Panic inputs, barriers forced open, and events that a hub had to drop. */
 export class Incidents {
   private readonly turns = oneAtATime();
+  /** The panics whose record waits in the backlog, and so cannot yet tell a repeat. */
+  private readonly unstored = new Set<string>();
 
   constructor(
     private readonly context: Context,
@@ -49,7 +59,7 @@ export class Incidents {
     if (barrier.lock !== 'emergency') return;
     const { states } = this.deps;
     const now = this.context.clock.now();
-    const isFresh = this.isFresh(event);
+    const isFresh = this.isFresh(barrier, event);
     if (
       event.kind === 'forced_open' &&
       (isFresh || barrier.position !== 'closed')
@@ -71,9 +81,10 @@ export class Incidents {
     event: Exclude<HubEvent, { kind: 'movement' | 'outcome' }>,
   ): Promise<void> {
     const { db, clock } = this.context;
-    const { activeLocks, emergencies, alerts } = this.deps;
-    const locks = event.kind === 'panic' && this.isFresh(event);
+    const { activeLocks, timeline, backlog, alerts } = this.deps;
+    const locks = event.kind === 'panic' && this.isFresh(barrier, event);
     return this.turns(async () => {
+      if (this.unstored.has(event.id)) return backlog.flush();
       if (
         await db.read
           .selectFrom('hubEvents')
@@ -88,31 +99,52 @@ export class Incidents {
         ...alerts.raise(
           event.kind === 'dropped'
             ? this.gapAt(barrier, event)
-            : { code: event.kind, barrierId: barrier.id },
+            : {
+                code: event.kind,
+                barrierId: barrier.id,
+                ...(event.kind === 'panic' && { at, locked: locks }),
+              },
         ),
       ];
       if (locks) {
-        const target = barrier.panicTarget ?? { barrierId: barrier.id };
-        await emergencies.lock(
-          { action: 'emergency_lock', ...target },
-          { id: null, name: barrier.name },
-          changes,
-        );
-        return;
+        this.unstored.add(event.id);
+        await this.lockForPanic(barrier, [
+          ...changes,
+          afterwards(() => this.unstored.delete(event.id)),
+        ]);
+        // The hub is told `stored` only if that is true.
+        return backlog.flush();
       }
-      const over =
-        event.kind === 'forced_open'
-          ? activeLocks
-              .over(barrier.id)
-              .filter(lock => lock.startedAt <= at + FRESH_FOR_MS)
-          : [];
-      await db.commit([
-        ...changes,
-        ...over.map(lock =>
-          timelineEntry(lock.id, { at, kind: 'forced_open', barrier }),
-        ),
-      ]);
+      await db.commit(changes);
+      if (event.kind !== 'forced_open') return;
+      for (const { id, startedAt } of activeLocks.over(barrier.id))
+        if (startedAt <= at + FRESH_FOR_MS)
+          timeline.note(id, { at, kind: 'forced_open', barrier });
+      await timeline.save();
     });
+  }
+
+  /** A target with no barriers would lock nothing, so the panic then locks its own barrier. */
+  private async lockForPanic(
+    barrier: Barrier,
+    alongside: readonly Change[],
+  ): Promise<void> {
+    const { layout, activeLocks, emergencies } = this.deps;
+    const own = { barrierId: barrier.id };
+    const chosen = barrier.panicTarget ?? own;
+    let edit: Promise<unknown> | undefined;
+    while (
+      (edit =
+        activeLocks.editUnderWay(targetOf(chosen)) ??
+        activeLocks.editUnderWay(targetOf(own)))
+    )
+      await edit;
+    const target = layout.membersOf(targetOf(chosen)).length > 0 ? chosen : own;
+    await emergencies.lock(
+      { action: 'emergency_lock', ...target },
+      { id: null, name: barrier.name },
+      alongside,
+    );
   }
 
   private gapAt(
@@ -136,9 +168,12 @@ export class Incidents {
     );
   }
 
-  private isFresh(event: HubEvent): boolean {
+  private isFresh({ controllerId }: Barrier, { at }: HubEvent): boolean {
     const now = this.context.clock.now();
-    const { at, flagged } = filedAt(event.at, now);
-    return !flagged && now - at <= FRESH_FOR_MS;
+    const connection = this.deps.connections.get(controllerId)?.connection;
+    const times = at === null ? [] : connection?.possibleTimes(fromIso(at));
+    return Boolean(
+      times?.some(time => now - FRESH_FOR_MS <= time && time <= now + MINUTE),
+    );
   }
 }

@@ -1,74 +1,119 @@
 import type { Barrier } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
-import { insert, type Change } from '../../database/change';
-import type { EmergencyEntryRow } from '../../database/tables/site';
+import { MINUTE } from '../../../domain/time';
 import type { Context } from '../../context';
+import { insert, type Change } from '../../database/change';
+import { deleteEntry } from '../../database/queries/emergencies';
+import type { EmergencyEntryRow } from '../../database/tables/site';
 import { newId } from '../../newId';
+import type { Backlog } from '../backlog';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from './activeLocks';
 
+interface Deps {
+  states: BarrierStates;
+  activeLocks: ActiveLocks;
+  backlog: Backlog;
+}
+
 type Entry = Pick<EmergencyEntryRow, 'at' | 'kind'> &
-  Partial<Pick<EmergencyEntryRow, 'by' | 'barrierName' | 'why' | 'note'>> & {
+  Partial<
+    Pick<
+      EmergencyEntryRow,
+      'id' | 'by' | 'barrierName' | 'why' | 'note' | 'times'
+    >
+  > & {
     barrier?: Barrier;
   };
 
+/** The reports of one kind from one barrier under one lock. `id` and `times` are those of the latest entry. */
+interface Series {
+  count: number;
+  heardAt: number;
+  id: string;
+  times: number;
+}
+
 /** Entries are saved late and together, so that writing them does not slow a lock that is still going out. */
 const SAVE_AFTER_MS = 250;
+const CHATTER_FROM = 4;
+const CHATTER_WITHIN_MS = 10 * MINUTE;
 
 export function timelineEntry(
   emergencyId: string,
-  { barrier, ...entry }: Entry,
+  { barrier, id = newId(), ...entry }: Entry,
 ): Change {
   return insert('emergencyEntries', {
-    id: newId(),
+    id,
     emergencyId,
     by: null,
     barrierId: barrier?.id ?? null,
     barrierName: barrier?.name ?? null,
     why: null,
     note: null,
+    times: 1,
     ...entry,
   });
 }
 
-/** Records when each member of a lock becomes secured, or stops being so. */
+/** Records what hubs report under a lock. A report that keeps repeating replaces its last entry, and is counted there. */
 export class Timeline {
-  private unsaved: Change[] = [];
+  /** By the id of the entry that the change inserts or deletes. */
+  private readonly unsaved = new Map<string, Change>();
+  private readonly seriesByLock = new Map<string, Map<string, Series>>();
   private cancelSave: Cancel | undefined;
 
   constructor(
     private readonly context: Context,
-    {
-      states,
-      activeLocks,
-    }: { states: BarrierStates; activeLocks: ActiveLocks },
+    private readonly deps: Deps,
   ) {
+    const { states, activeLocks } = deps;
     states.on('barrier', (next, previous) => {
       if (!next.emergency) return;
       for (const { id, groupId } of activeLocks.over(next.id)) {
         const wasMember = !groupId || previous?.groupIds.includes(groupId);
         const wasSecured = Boolean(wasMember && previous?.emergency?.secured);
-        if (next.emergency.secured !== wasSecured) this.note(id, next);
+        if (next.emergency.secured !== wasSecured) this.noteSecurity(id, next);
       }
+    });
+    activeLocks.on('change', ({ id, releasedAt }) => {
+      if (releasedAt !== null) this.seriesByLock.delete(id);
     });
   }
 
-  note(emergencyId: string, barrier: Barrier): void {
+  noteSecurity(emergencyId: string, barrier: Barrier): void {
     const { emergency } = barrier;
-    const { clock, log } = this.context;
-    this.unsaved.push(
-      timelineEntry(emergencyId, {
-        at: clock.now(),
-        kind: emergency?.secured ? 'secured' : 'unsecured',
-        barrier,
-        why: emergency?.why ?? null,
-      }),
-    );
-    this.cancelSave ??= clock.after(SAVE_AFTER_MS, () => {
-      this.save().catch((err: unknown) =>
-        log.error({ err }, 'emergency timeline not saved'),
-      );
+    this.note(emergencyId, {
+      at: this.context.clock.now(),
+      kind: emergency?.secured ? 'secured' : 'unsecured',
+      barrier,
+      why: emergency?.why ?? null,
     });
+  }
+
+  note(emergencyId: string, entry: Entry & { barrier: Barrier }): void {
+    const { clock } = this.context;
+    const all = this.seriesByLock.get(emergencyId) ?? new Map<string, Series>();
+    const key = `${entry.kind} ${entry.barrier.id}`;
+    const last = all.get(key);
+    const [id, heardAt, count] = [
+      newId(),
+      clock.monotonic(),
+      (last?.count ?? 0) + 1,
+    ];
+    const isChatter =
+      last &&
+      count >= CHATTER_FROM &&
+      heardAt - last.heardAt < CHATTER_WITHIN_MS;
+    const times = isChatter ? last.times + 1 : 1;
+    if (isChatter && !this.unsaved.delete(last.id))
+      this.unsaved.set(last.id, deleteEntry(last.id));
+    this.unsaved.set(id, timelineEntry(emergencyId, { ...entry, id, times }));
+    this.seriesByLock.set(
+      emergencyId,
+      all.set(key, { count, heardAt, id, times }),
+    );
+    this.cancelSave ??= clock.after(SAVE_AFTER_MS, () => void this.save());
   }
 
   stop(): Promise<void> {
@@ -78,8 +123,13 @@ export class Timeline {
   async save(): Promise<void> {
     this.cancelSave?.();
     this.cancelSave = undefined;
-    const changes = this.unsaved;
-    this.unsaved = [];
-    if (changes.length > 0) await this.context.db.commit(changes);
+    const changes = [...this.unsaved.values()];
+    this.unsaved.clear();
+    if (changes.length === 0) return;
+    await this.deps.backlog
+      .storeIfRoom(changes)
+      .catch((err: unknown) =>
+        this.context.log.error({ err }, 'emergency timeline not saved'),
+      );
   }
 }

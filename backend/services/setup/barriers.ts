@@ -21,7 +21,7 @@ import {
   type Step,
 } from '../barriers/manualStates';
 import { found, invalid, Refusal } from '../../refusal';
-import { refuseIfUsed, refuseUnderLock, requireSchedule } from './editing';
+import { refuseDuplicateName, refuseIfUsed, requireSchedule } from './editing';
 import type { Layout } from './layout';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { Connections } from '../barriers/connections';
@@ -56,6 +56,13 @@ function withDefaults(input: BarrierInput & { id: string }): BarrierSetup {
   };
 }
 
+function hasMoved(before: BarrierSetup, after: BarrierSetup): boolean {
+  return (
+    before.controllerId !== after.controllerId ||
+    before.channel !== after.channel
+  );
+}
+
 export class BarrierSetups {
   constructor(
     private readonly context: Context,
@@ -80,19 +87,32 @@ export class BarrierSetups {
     });
   }
 
-  async update(
+  update(
     id: string,
     input: Partial<BarrierInput>,
     principal: Principal,
   ): Promise<Barrier> {
-    await this.updateAll([id], input, principal);
-    return this.get(id);
+    const { manualStates, activeLocks, edits } = this.deps;
+    return edits.alone(async () => {
+      const before = this.setup(id);
+      const after = withDefaults({ ...before, ...input });
+      const steps = this.changesFor(after, before, principal);
+      const commit = (): Promise<void> => manualStates.commit(steps);
+      await (hasMoved(before, after)
+        ? activeLocks.unlessLocked(
+            targetOf({ barrierId: id }),
+            'A barrier cannot be moved to another channel',
+            commit,
+          )
+        : commit());
+      return this.get(id);
+    });
   }
 
   /** All of them or none. */
   updateAll(
     ids: readonly string[],
-    input: Partial<BarrierInput>,
+    input: Pick<BarrierInput, 'night'>,
     principal: Principal,
   ): Promise<void> {
     const { manualStates, edits } = this.deps;
@@ -113,12 +133,8 @@ export class BarrierSetups {
   remove(id: string, principal: Principal): Promise<void> {
     const { db, feed } = this.context;
     const { layout, manualStates, activeLocks, edits, activity } = this.deps;
-    return edits.alone(async () => {
+    const commit = async (): Promise<void> => {
       const before = this.setup(id);
-      refuseUnderLock(
-        activeLocks.denying(id)[0],
-        'A barrier cannot be deleted',
-      );
       refuseIfUsed(before.name, {
         barrier: layout
           .barriers()
@@ -151,7 +167,14 @@ export class BarrierSetups {
           feed.publish({ type: 'changed', subject: 'groups' });
         }),
       ]);
-    });
+    };
+    return edits.alone(() =>
+      activeLocks.unlessLocked(
+        targetOf({ barrierId: id }),
+        'A barrier cannot be deleted',
+        commit,
+      ),
+    );
   }
 
   private setup(id: string): BarrierSetup {
@@ -163,18 +186,11 @@ export class BarrierSetups {
     before: BarrierSetup | undefined,
     principal: Principal,
   ): Step[] {
-    const { layout, activeLocks, activity } = this.deps;
+    const { layout, activity } = this.deps;
     const { id, name } = after;
     this.check(after);
-    const moved =
-      before !== undefined &&
-      (before.controllerId !== after.controllerId ||
-        before.channel !== after.channel);
-    if (moved)
-      refuseUnderLock(
-        activeLocks.denying(id)[0],
-        'A barrier cannot be moved to another channel',
-      );
+    if (name !== before?.name)
+      refuseDuplicateName('barrier', after, layout.barriers());
     return [
       saveDocument('barriers', id, after),
       ...activity.edit(principal, {
@@ -185,7 +201,7 @@ export class BarrierSetups {
         after,
       }),
       afterwards(() => layout.setBarrier(after)),
-      ...(before ? [this.carryOver(after, moved)] : []),
+      ...(before ? [this.carryOver(after, hasMoved(before, after))] : []),
     ];
   }
 
@@ -216,7 +232,7 @@ export class BarrierSetups {
     }
   }
 
-  /** What was asked of the old hardware must not move the new. */
+  /** A barrier moved to another channel keeps only its lock: a hold on the old hardware must not open the new. */
   private carryOver(setup: BarrierSetup, moved: boolean): Step {
     const { clock } = this.context;
     const { layout, states } = this.deps;

@@ -1,6 +1,12 @@
+import { nameKey } from '../../../domain/emergency';
 import type { Dependants, ErrorBody } from '../../../domain/fields';
 import { inUse, invalid, Refusal } from '../../refusal';
 import type { Layout } from './layout';
+
+interface Named {
+  id: string;
+  name: string;
+}
 
 export function requireSchedule(
   layout: Layout,
@@ -12,7 +18,7 @@ export function requireSchedule(
 
 export function refuseIfUsed(
   name: string,
-  users: Record<string, readonly { id: string; name: string }[]>,
+  users: Record<string, readonly Named[]>,
   dependants?: Dependants,
 ): void {
   const related: ErrorBody['related'] = Object.entries(users).flatMap(
@@ -24,17 +30,23 @@ export function refuseIfUsed(
   if (related.length > 0) throw inUse(name, related, dependants);
 }
 
-export function refuseUnderLock(
-  lock: { id: string; name: string } | undefined,
-  what: string,
+/** A name is what people confirm, so it must mean one thing. A duplicate from before this rule may keep its name. */
+export function refuseDuplicateName(
+  kind: string,
+  { id, name }: Named,
+  all: readonly Named[],
 ): void {
-  if (!lock) return;
+  const key = nameKey(name);
+  const same = all.filter(each => nameKey(each.name) === key);
+  const [other] = same;
+  if (!other || same.some(each => each.id === id)) return;
   throw new Refusal(
     409,
-    'emergency_lock',
-    `${what} while the emergency lock "${lock.name}" stands`,
+    'name_in_use',
+    `Another ${kind} is named "${other.name}"`,
     {
-      related: [{ kind: 'emergency', id: lock.id, name: lock.name }],
+      fields: { name: 'This name is already in use' },
+      related: [{ kind, id: other.id, name: other.name }],
     },
   );
 }

@@ -6,7 +6,7 @@ import { deleteById, saveDocument } from '../../database/queries/documents';
 import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found, invalid } from '../../refusal';
-import { refuseIfUsed, refuseUnderLock, requireSchedule } from './editing';
+import { refuseDuplicateName, refuseIfUsed, requireSchedule } from './editing';
 import type { Layout } from './layout';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import type { Permissions } from '../permissions/permissions';
@@ -60,30 +60,31 @@ export class GroupSetup {
     const { layout, activeLocks, permissions, edits } = this.deps;
     return edits.alone(async () => {
       const before = this.get(id);
-      // Awaited first, so that no lock can arrive between its check and the commit.
       const dependants = await permissions.targeting(id);
-      refuseUnderLock(
-        activeLocks.of({ barrierId: null, groupId: id }),
+      await activeLocks.unlessLocked(
+        targetOf({ groupId: id }),
         'A group cannot be deleted',
-      );
-      refuseIfUsed(
-        before.name,
-        {
-          permission: dependants.permissions,
-          profile: dependants.profiles,
-          barrier: layout
-            .barriers()
-            .filter(
-              barrier => targetOf(barrier.panicTarget ?? {}).groupId === id,
-            ),
+        () => {
+          refuseIfUsed(
+            before.name,
+            {
+              permission: dependants.permissions,
+              profile: dependants.profiles,
+              barrier: layout
+                .barriers()
+                .filter(
+                  barrier => targetOf(barrier.panicTarget ?? {}).groupId === id,
+                ),
+            },
+            dependants.counts,
+          );
+          return db.commit([
+            deleteById('groups', id),
+            afterwards(() => layout.removeGroup(id)),
+            ...this.logAndAnnounce(before, before, undefined, principal),
+          ]);
         },
-        dependants.counts,
       );
-      await db.commit([
-        deleteById('groups', id),
-        afterwards(() => layout.removeGroup(id)),
-        ...this.aftermath(before, before, undefined, principal),
-      ]);
     });
   }
 
@@ -99,21 +100,24 @@ export class GroupSetup {
     if (after.barrierIds.some(id => !layout.barrier(id)))
       throw invalid('barrierIds', 'One of these barriers does not exist');
     requireSchedule(layout, after.scheduleId);
-    if (before?.barrierIds.some(id => !members.has(id))) {
-      refuseUnderLock(
-        activeLocks.of({ barrierId: null, groupId: after.id }),
-        'A member cannot be removed',
-      );
-    }
-    await db.commit([
-      saveDocument('groups', after.id, after),
-      afterwards(() => layout.setGroup(after)),
-      ...this.aftermath(after, before, after, principal),
-    ]);
+    refuseDuplicateName('group', after, layout.groups());
+    const commit = (): Promise<void> =>
+      db.commit([
+        saveDocument('groups', after.id, after),
+        afterwards(() => layout.setGroup(after)),
+        ...this.logAndAnnounce(after, before, after, principal),
+      ]);
+    await (before?.barrierIds.some(id => !members.has(id))
+      ? activeLocks.unlessLocked(
+          targetOf({ groupId: after.id }),
+          'A member cannot be removed',
+          commit,
+        )
+      : commit());
     return after;
   }
 
-  private aftermath(
+  private logAndAnnounce(
     { id, name }: Group,
     before: Group | undefined,
     after: Group | undefined,

@@ -5,7 +5,7 @@ import { deleteById, saveDocument } from '../../database/queries/documents';
 import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found } from '../../refusal';
-import { refuseIfUsed } from './editing';
+import { refuseDuplicateName, refuseIfUsed } from './editing';
 import type { Layout } from './layout';
 import type { Edits } from '../oneAtATime';
 import type { Activity } from '../activity/activity';
@@ -33,7 +33,9 @@ export class ScheduleSetup {
   }
 
   create(input: ScheduleInput, principal: Principal): Promise<Schedule> {
-    return this.save({ id: newId(), ...input }, undefined, principal);
+    return this.deps.edits.alone(() =>
+      this.save({ id: newId(), ...input }, undefined, principal),
+    );
   }
 
   update(
@@ -79,6 +81,7 @@ export class ScheduleSetup {
     const { db, feed } = this.context;
     const { layout, holidays, activity } = this.deps;
     const { id, name } = after;
+    refuseDuplicateName('schedule', after, layout.schedules());
     if (after.holidayMode) await holidays.fillOnce();
     await db.commit([
       saveDocument('schedules', id, after),

@@ -18,6 +18,7 @@ import { useLanguage, useSiteTime } from '../../../shared/hooks';
 
 const TONES: Record<TimelineEntry['kind'] | 'attempt', Tone> = {
   locked: 'danger',
+  adopted: 'danger',
   asked_again: 'soft',
   made_real: 'danger',
   secured: 'ok',

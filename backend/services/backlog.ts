@@ -1,0 +1,78 @@
+import type { Cancel } from '../../domain/clock';
+import { SECOND } from '../../domain/time';
+import type { Context } from '../context';
+import { afterwards, type Change } from '../database/change';
+import { isOutage } from '../database/drivers/driver';
+import { oneAtATime } from './oneAtATime';
+
+const RETRY_EVERY_MS = 2 * SECOND;
+const MAX_WAITING = 5000;
+
+/** Records of what has already taken effect. If the disk is full they wait in memory until there is room. */
+export class Backlog {
+  private readonly waiting = new Set<readonly Change[]>();
+  private readonly turns = oneAtATime();
+  private readonly cancelRetries: Cancel;
+
+  constructor(private readonly context: Context) {
+    this.cancelRetries = context.clock.every(RETRY_EVERY_MS, () => {
+      if (!this.isEmpty()) void this.tryFlush();
+    });
+  }
+
+  isEmpty(): boolean {
+    return this.waiting.size === 0;
+  }
+
+  /** For emergency locks, which are stored in order and never dropped. Resolves with whether it is stored yet. */
+  async store(changes: readonly Change[]): Promise<boolean> {
+    let stored = false;
+    this.waiting.add([...changes, afterwards(() => (stored = true))]);
+    await this.tryFlush();
+    return stored;
+  }
+
+  /** The same for records that can come without end: a full backlog drops them. */
+  async storeIfRoom(changes: readonly Change[]): Promise<boolean> {
+    try {
+      await this.context.db.commit(changes);
+      return true;
+    } catch (error) {
+      if (!isOutage(error) || this.waiting.size >= MAX_WAITING) throw error;
+      this.waiting.add(changes);
+      return false;
+    }
+  }
+
+  /** Rejects while the database cannot be written. */
+  flush(): Promise<void> {
+    return this.turns(async () => {
+      const commits = Array.from(this.waiting, changes => this.commit(changes));
+      // All must have ended before the next turn, or it would store one of them twice.
+      await Promise.allSettled(commits);
+      await Promise.all(commits);
+    });
+  }
+
+  stop(): Promise<void> {
+    this.cancelRetries();
+    return this.tryFlush();
+  }
+
+  private tryFlush(): Promise<void> {
+    return this.flush().catch(() => undefined);
+  }
+
+  private async commit(changes: readonly Change[]): Promise<void> {
+    try {
+      await this.context.db.commit(changes);
+    } catch (err) {
+      if (isOutage(err)) throw err;
+      this.context.log.error(
+        { err },
+        'a record can never be stored, and is dropped',
+      );
+    }
+    this.waiting.delete(changes);
+  }
+}
