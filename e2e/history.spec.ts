@@ -133,10 +133,10 @@ test('a driver a day early is denied, the desk sees why and opens once', async (
   await expect(
     page.getByRole('button', { name: 'Remove the filter for Delivery van 4' }),
   ).toBeVisible();
-  await expect(rows(page)).toHaveCount(1);
+  await expect(rows(page)).toHaveCount(2);
   await page.goBack();
   await expect(rows(page).first()).toHaveAccessibleName(
-    /^Desk 2.*North gate · In · App, Opened by operator/,
+    /^B-XY-123.*North gate · In · App, Opened by operator.*by Desk 2/,
   );
 });
 

@@ -196,6 +196,7 @@ describe('a single step contact', () => {
       drive: 'step',
     });
     await command('open');
+    await wait(1000);
     gate.jam('step');
     await wait(300_000);
     expect(pulses()).toHaveLength(2);

@@ -27,6 +27,8 @@ interface Watch {
   opened: boolean;
   /** A relay that opens it was seen to switch, or none reports. */
   released: boolean;
+  /** `Travel.missed` is no longer that of an earlier opening. */
+  driven: boolean;
   /** A door contact saw someone go through. */
   entered: boolean;
 }
@@ -52,6 +54,7 @@ export class Outcomes {
       endedAt: null,
       opened: travel.sensed && travel.position === 'opening',
       released: false,
+      driven: false,
       entered: false,
     });
   }
@@ -84,6 +87,7 @@ export class Outcomes {
     const left = this.wasClosed && position !== 'closed';
     this.wasClosed = position === 'closed';
     for (const watch of this.watches) {
+      watch.driven ||= travel.missed !== 'open';
       watch.released ||= drive.releases;
       watch.opened ||= sensed ? left || position === 'open' : watch.released;
     }
@@ -99,7 +103,7 @@ export class Outcomes {
     const { endedAt } = watch;
     const passive = isPassive(wiring.type);
     if (!opened) {
-      if (travel.missed === 'open') return 'did_not_open';
+      if (watch.driven && travel.missed === 'open') return 'did_not_open';
       if (endedAt === null || !scheduler.passed(watch.since + SETTLE_MS))
         return null;
       if (passive && watch.released) return 'nobody_passed';

@@ -20,6 +20,8 @@ export class Travel {
   /** The end at which a switch last saw it, and when it left there. */
   private lastEnd: End | null = null;
   private leftAt: number | null = null;
+  /** It missed an end on the way that it is on now, and not before it set off. */
+  private stalled = false;
 
   constructor(
     private readonly wiring: Wiring,
@@ -45,6 +47,7 @@ export class Travel {
     }
     this.assumed = end;
     this.missed = null;
+    this.stalled = false;
     this.abandoned = false;
     this.scheduler.changed();
   }
@@ -78,6 +81,7 @@ export class Travel {
 
   private giveUp(): void {
     if (this.sensed && !this.abandoned) this.missed = this.heading;
+    this.stalled = this.missed !== null && this.leftAt !== null;
     this.heading = null;
   }
 
@@ -95,6 +99,7 @@ export class Travel {
     if (closed || opened) {
       this.lastEnd = closed ? 'closed' : 'open';
       this.leftAt = null;
+      this.stalled = false;
       return this.lastEnd;
     }
     if (!this.sensed)
@@ -106,8 +111,7 @@ export class Travel {
     this.leftAt ??= this.scheduler.now;
     if (this.heading) return TOWARDS[this.heading];
     const overdue =
-      this.missed !== null ||
-      this.scheduler.passed(this.leftAt + this.wiring.travelMs);
+      this.stalled || this.scheduler.passed(this.leftAt + this.wiring.travelMs);
     if (!this.wiring.inputs.opened)
       return this.lastEnd && !overdue ? 'opening' : 'open';
     if (overdue) return this.lost(STOPPED);

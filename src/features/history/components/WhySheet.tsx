@@ -109,7 +109,7 @@ function Remarks({ movement }: { movement: MovementDetail }): ReactElement {
   const readingShown = checks.some(({ check }) => check === 'credential');
   return (
     <>
-      {reading && method && !readingShown ? (
+      {reading && method && method !== 'cloud' && !readingShown ? (
         <IconText icon="card-account-details-outline">
           {t('check.credential.readAs', {
             method: words.method[method],

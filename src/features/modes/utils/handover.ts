@@ -95,6 +95,15 @@ function barrierItems(
         title: t('handover.fault'),
         detail: fault,
       },
+    barrier.link === 'connected' &&
+      barrier.sensed &&
+      barrier.position === 'open' &&
+      barrier.keptOpen === false && {
+        icon: 'door-open',
+        tone: 'warn',
+        title: t('handover.standsOpen'),
+        detail: t('handover.notHeld'),
+      },
     intent.hold?.cause === 'operator' && {
       icon: 'boom-gate-up',
       tone: 'warn',
