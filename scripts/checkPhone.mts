@@ -9,6 +9,7 @@ import {
   PLATFORMS,
   type Platform,
 } from './bundledPackages.mjs';
+import { checkNativeProjects } from './checkNativeProjects.mjs';
 
 const HERMESC = {
   darwin: 'osx-bin/hermesc',
@@ -77,6 +78,8 @@ function checkLinking(platform: Platform): void {
   );
 }
 
+console.log('Native projects');
+checkNativeProjects();
 rmSync(PHONE_OUTPUT, { recursive: true, force: true });
 mkdirSync(PHONE_OUTPUT, { recursive: true });
 for (const platform of PLATFORMS) {

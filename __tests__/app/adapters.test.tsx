@@ -115,6 +115,23 @@ test('a failure feels different from a success', () => {
   ]);
 });
 
+test.each(['ios', 'android'])('the %s app takes its own map key', name => {
+  jest.isolateModules(() => {
+    const os = jest.replaceProperty(
+      require('react-native').Platform,
+      'OS',
+      name,
+    );
+    Object.assign(require('react-native-config').default, {
+      GOOGLE_MAPS_IOS_KEY: 'for ios',
+      GOOGLE_MAPS_ANDROID_KEY: 'for android',
+    });
+    const built = require('../../src/shared/platform/buildConfig').buildConfig;
+    os.restore();
+    expect(built.googleMapsKey).toBe(`for ${name}`);
+  });
+});
+
 describe('tones', () => {
   beforeEach(() => playing.clear());
 
@@ -126,6 +143,19 @@ describe('tones', () => {
     alarm.rerender(false);
     expect([...playing].map(sound => sound.loops)).toEqual([0]);
   });
+
+  test.each([
+    ['ios', 'Playback', false],
+    ['android', 'Alarm', true],
+  ])(
+    'on %s the alarm is heard on a silenced phone',
+    (name, category, mixes) => {
+      const os = jest.replaceProperty(Platform, 'OS', name);
+      renderHook(useAlarm, { initialProps: true }).unmount();
+      os.restore();
+      expect(Sound.setCategory).toHaveBeenLastCalledWith(category, mixes);
+    },
+  );
 
   test('an alarm silenced while it is still loading never starts', async () => {
     renderHook(useAlarm, { initialProps: true }).rerender(false);

@@ -7,11 +7,20 @@ const chime = require('../../../assets/chime.wav') as number;
 
 const FOREVER = -1;
 
+function soundWhenSilenced(): void {
+  if (Platform.OS === 'ios') {
+    // Asked to mix, the library adds a Bluetooth option that iOS refuses for playback, and hides the error.
+    Sound.setCategory('Playback', false);
+  } else {
+    // Mixing keeps another app's sound from pausing the alarm.
+    Sound.setCategory('Alarm', true);
+  }
+}
+
 /** Plays a bundled tone, and returns how to stop it. */
 function play(asset: number, repeats: number): () => void {
   let stopped = false;
-  // 'Playback' sounds through an iPhone's silent switch.
-  Sound.setCategory('Playback', Platform.OS === 'ios');
+  soundWhenSilenced();
   const sound = new Sound(Image.resolveAssetSource(asset).uri, '', error => {
     if (error || stopped) {
       sound.release();
