@@ -228,6 +228,32 @@ test('under manual exit a vehicle chimes on the map and waits until the desk let
   ]);
 });
 
+test('a question about a waiting vehicle goes with that vehicle, and does not return for the next', async ({
+  page,
+  site,
+}) => {
+  const gate = site.machine(NORTH);
+  await site.admin.ok.post('/commands', {
+    action: 'output_on',
+    outputName: 'manual_exit',
+    barrierId: site.barrier(NORTH).id,
+  });
+  await signIn(page, site, 'operator', {
+    path: `?barrierId=${site.barrier(NORTH).id}`,
+  });
+  const letOut = button(page.getByRole('dialog'), 'North gate: Let out');
+  await expect.poll(() => site.barrier(NORTH).modes).toContain('manual_exit');
+  gate.setExit(true);
+  await letOut.click();
+  await expect(question(page)).toBeVisible();
+
+  gate.setExit(false);
+  await expect(question(page)).toBeHidden();
+  gate.setExit(true);
+  await expect(letOut).toBeVisible();
+  await expect(question(page)).toBeHidden();
+});
+
 test('a convoy keeps the barrier open between vehicles and closes it 5 seconds after the last', async ({
   page,
   site,

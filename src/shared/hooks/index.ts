@@ -1,6 +1,7 @@
 export { useSession } from '../api/session';
 export { useIsWide, useScreenWidth } from './layout';
 export { useOpenRecord } from './openRecord';
+export type { OpenRecord } from './openRecord';
 export {
   useBarrierOptions,
   useCan,

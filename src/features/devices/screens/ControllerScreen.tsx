@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Controller } from '../../../../domain/controller';
@@ -48,11 +49,13 @@ function Status({ controller }: { controller: Controller }): ReactElement {
 }
 
 export function ControllerScreen({
-  navigation,
-  route: {
-    params: { id },
-  },
+  route,
 }: ScreenProps<'Controller'>): ReactElement {
+  return <ControllerDetail id={route.params.id} />;
+}
+
+export function ControllerDetail({ id }: { id: string }): ReactElement {
+  const navigation = useNavigation();
   const { t } = useTranslation('devices');
   const administers = useCan('administer');
   const query = useController(id);

@@ -1,20 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
 import type { Controller } from '../../../../domain/controller';
 import {
-  Button,
   EmptyState,
   IconRow,
-  Loaded,
-  Screen,
+  IconText,
+  ListScreen,
+  RecordTable,
+  Text,
 } from '../../../shared/components';
-import { space } from '../../../shared/constants/theme';
-import { useCan, useSiteName, useSiteTime } from '../../../shared/hooks';
+import {
+  useCan,
+  useIsWide,
+  useOpenRecord,
+  useSiteTime,
+} from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useControllerList } from '../api/controllers';
 import { useControllerBarriers } from '../hooks/useControllerBarriers';
 import { presenceOf } from '../utils/controllerWords';
+import { ControllerDetail } from './ControllerScreen';
 
 function ControllerRow({
   controller,
@@ -42,6 +47,16 @@ function ControllerRow({
   );
 }
 
+function BarrierCount({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('devices');
+  const count = useControllerBarriers(id).length;
+  return (
+    <Text variant="small" tone="soft">
+      {t('barrierCount', { count })}
+    </Text>
+  );
+}
+
 export function ControllersScreen({
   navigation,
 }: ScreenProps<'Controllers'>): ReactElement {
@@ -54,45 +69,75 @@ export function ControllersScreen({
         onPress: () => navigation.navigate('ControllerForm'),
       }
     : undefined;
-  const listed = Boolean(query.data?.items.length);
+  const open = useOpenRecord();
+  const wide = useIsWide();
+  const { moment } = useSiteTime();
+  const show = ({ id }: Controller): void =>
+    wide ? open.show(id) : navigation.navigate('Controller', { id });
   return (
-    <Screen
+    <ListScreen
       title={t('title')}
-      subtitle={useSiteName()}
-      width="narrow"
-      scroll={false}
-      footer={add && listed && <Button icon="plus" {...add} />}
+      add={add}
+      open={open}
+      renderDetail={id => <ControllerDetail id={id} />}
     >
-      <Loaded query={query}>
-        {({ items }) => (
-          <FlatList
-            data={items}
-            style={styles.list}
-            contentContainerStyle={styles.rows}
-            renderItem={({ item }) => (
-              <ControllerRow
-                controller={item}
-                onPress={() =>
-                  navigation.navigate('Controller', { id: item.id })
-                }
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyState
-                icon="router-wireless"
-                title={t('none.title')}
-                message={t('none.message')}
-                action={add}
-              />
-            }
+      <RecordTable
+        query={{ ...query, items: query.data?.items ?? [] }}
+        selectedId={open.id}
+        onPress={show}
+        columns={[
+          {
+            key: 'name',
+            title: t('name'),
+            flex: 2,
+            render: ({ name }) => name,
+          },
+          {
+            key: 'link',
+            title: t('controller.link'),
+            flex: 2,
+            render: controller => (
+              <IconText
+                icon={controller.online ? 'lan-connect' : 'lan-disconnect'}
+                tone={controller.online ? 'ok' : 'warn'}
+              >
+                {presenceOf(t, controller, moment)}
+              </IconText>
+            ),
+          },
+          {
+            key: 'barriers',
+            title: t('barriers'),
+            render: ({ id }) => <BarrierCount id={id} />,
+          },
+          {
+            key: 'model',
+            title: t('controller.model'),
+            flex: 2,
+            from: 760,
+            render: ({ model }) => model,
+          },
+          {
+            key: 'firmware',
+            title: t('controller.firmware'),
+            from: 960,
+            render: ({ firmware }) => firmware,
+          },
+        ]}
+        renderCard={controller => (
+          <ControllerRow
+            controller={controller}
+            onPress={() => show(controller)}
           />
         )}
-      </Loaded>
-    </Screen>
+        empty={
+          <EmptyState
+            icon="router-wireless"
+            title={t('none.title')}
+            message={t('none.message')}
+          />
+        }
+      />
+    </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { marginHorizontal: -space.sm },
-  rows: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.sm },
-});

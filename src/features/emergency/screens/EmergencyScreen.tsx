@@ -74,9 +74,13 @@ function Record({ record }: { record: EmergencyRecord }): ReactElement {
 export function EmergencyScreen({
   route,
 }: ScreenProps<'Emergency'>): ReactElement {
+  return <EmergencyDetail id={route.params.id} />;
+}
+
+export function EmergencyDetail({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('emergency');
   const language = useLanguage();
-  const query = useEmergencyRecord(route.params.id);
+  const query = useEmergencyRecord(id);
   return (
     <Screen
       title={query.data ? emergencyTitle(query.data, language) : t('lock')}

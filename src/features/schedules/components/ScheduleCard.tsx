@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
-import { scheduleTimeline } from '../../../../domain/policy/scheduleTimeline';
 import type { Schedule } from '../../../../domain/schedule';
 import { siteDateOf } from '../../../../domain/siteTime';
 import { MINUTE } from '../../../../domain/time';
@@ -13,8 +11,8 @@ import {
   Text,
 } from '../../../shared/components';
 import { patternInWords, patternsOf, WeekGrid } from '../../../shared/forms';
-import { useGroups, useNow, useSiteTime } from '../../../shared/hooks';
-import { useSite } from '../../../store/site';
+import { useNow, useSiteTime } from '../../../shared/hooks';
+import { useCurrentMode, useUsedBy } from '../hooks/scheduleWords';
 import { modeOptions } from '../utils/modes';
 
 interface Props {
@@ -22,24 +20,13 @@ interface Props {
   onEdit?: () => void;
 }
 
-function useUserNames(scheduleId: string): string[] {
-  const namesOf = (
-    all: { name: string; scheduleId: string | null }[],
-  ): string[] =>
-    all.filter(each => each.scheduleId === scheduleId).map(each => each.name);
-  const barriers = useSite(
-    useShallow(site => namesOf([...site.barriers.values()])),
-  );
-  return [...namesOf(useGroups()), ...barriers];
-}
-
 export function ScheduleCard({ schedule, onEdit }: Props): ReactElement {
   const { t } = useTranslation('schedules');
   const time = useSiteTime();
   const now = useNow(MINUTE);
-  const users = useUserNames(schedule.id);
-  const { value, until } = scheduleTimeline([schedule])(now);
-  const mode = t(`mode.${value}`);
+  const usedBy = useUsedBy(schedule.id);
+  const current = useCurrentMode(schedule);
+
   const today = siteDateOf(now, schedule.timezone);
   const [exception] = schedule.exceptions
     .filter(({ date }) => date >= today)
@@ -63,11 +50,7 @@ export function ScheduleCard({ schedule, onEdit }: Props): ReactElement {
         <IconRow
           icon="calendar-clock"
           title={schedule.name}
-          detail={
-            until === null
-              ? t('now', { mode })
-              : t('nowUntil', { mode, time: time.moment(until) })
-          }
+          detail={current}
           right={
             onEdit && (
               <IconButton
@@ -83,9 +66,7 @@ export function ScheduleCard({ schedule, onEdit }: Props): ReactElement {
           {lines.filter(Boolean).join('\n') || t('noWindows')}
         </Text>
         <Text variant="small" tone="soft" numberOfLines={2}>
-          {users.length > 0
-            ? t('usedBy', { names: users.join(', ') })
-            : t('unused')}
+          {usedBy}
         </Text>
       </Column>
     </StatusCard>

@@ -1,49 +1,79 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { displayName } from '../../../../domain/user';
+import { displayName, type User } from '../../../../domain/user';
 import {
-  Button,
+  Badge,
   EmptyState,
   IconText,
-  PagedList,
-  Screen,
+  ListScreen,
+  RecordTable,
   StatusCard,
   Text,
   TitleRow,
-  Badge,
 } from '../../../shared/components';
-import { useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useUserList } from '../api/users';
+
+function SignInMarks({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation('settings');
+  return (
+    <>
+      {!user.active && (
+        <IconText icon="account-off-outline" tone="warn">
+          {t('users.disabled')}
+        </IconText>
+      )}
+      {user.hasOneTimeCodes && (
+        <IconText icon="shield-check-outline">{t('auth:codes.areOn')}</IconText>
+      )}
+    </>
+  );
+}
 
 export function UsersScreen({
   navigation,
 }: ScreenProps<'Users'>): ReactElement {
   const { t } = useTranslation('settings');
   const users = useUserList();
+  const edit = ({ id }: User): void => navigation.navigate('UserForm', { id });
   return (
-    <Screen
+    <ListScreen
       title={t('users.title')}
-      subtitle={useSiteName()}
-      width="narrow"
-      scroll={false}
-      footer={
-        <Button
-          icon="plus"
-          label={t('users.add')}
-          onPress={() => navigation.navigate('UserForm')}
-        />
-      }
+      add={{
+        label: t('users.add'),
+        onPress: () => navigation.navigate('UserForm'),
+      }}
     >
-      <PagedList
+      <RecordTable
         query={users}
+        onPress={edit}
+        columns={[
+          { key: 'name', title: t('name'), flex: 2, render: displayName },
+          {
+            key: 'email',
+            title: t('auth:email'),
+            flex: 2,
+            render: ({ email }) => email,
+          },
+          {
+            key: 'role',
+            title: t('users.role'),
+            render: ({ role }) => t(`role.${role}`),
+          },
+          {
+            key: 'signIn',
+            title: t('auth:signIn'),
+            flex: 2,
+            render: user => <SignInMarks user={user} />,
+          },
+        ]}
         empty={
           <EmptyState icon="account-group-outline" title={t('users.empty')} />
         }
-        renderItem={user => (
+        renderCard={user => (
           <StatusCard
             tone={user.active ? 'ok' : 'faint'}
-            onPress={() => navigation.navigate('UserForm', { id: user.id })}
+            onPress={() => edit(user)}
           >
             <TitleRow title={displayName(user)}>
               <Badge
@@ -56,19 +86,10 @@ export function UsersScreen({
                 {user.email}
               </Text>
             ) : null}
-            {!user.active && (
-              <IconText icon="account-off-outline" tone="warn">
-                {t('users.disabled')}
-              </IconText>
-            )}
-            {user.hasOneTimeCodes && (
-              <IconText icon="shield-check-outline">
-                {t('auth:codes.areOn')}
-              </IconText>
-            )}
+            <SignInMarks user={user} />
           </StatusCard>
         )}
       />
-    </Screen>
+    </ListScreen>
   );
 }
