@@ -22,6 +22,7 @@ export const alertCode = z.enum([
   'keypad_blocked',
   'blocked_credential',
   'history_incomplete',
+  'credential_held_twice',
   'restored',
   'date_jumped',
   'emergency_released',
@@ -47,6 +48,7 @@ export const ALERT_RULES: Record<
   keypad_blocked: { severity: 'warning', clearsWhen: 'cause_ends' },
   blocked_credential: { severity: 'warning', clearsWhen: 'acknowledged' },
   history_incomplete: { severity: 'warning', clearsWhen: 'acknowledged' },
+  credential_held_twice: { severity: 'warning', clearsWhen: 'acknowledged' },
   restored: { severity: 'critical', clearsWhen: 'acknowledged' },
   date_jumped: { severity: 'warning', clearsWhen: 'acknowledged' },
   emergency_released: { severity: 'info', clearsWhen: 'acknowledged' },
@@ -71,6 +73,8 @@ export const alertFacts = z.object({
   why: unsecuredCause.optional(),
   lastPosition: position.optional(),
   outputs: z.array(z.string()).optional(),
+  /** For each credential, the permissions that hold it. */
+  heldTwice: z.array(z.array(id)).optional(),
   readers: z.array(readerProblem.omit({ detail: true })).optional(),
   /** The name of the controller that is offline. */
   controller: z.string().optional(),

@@ -45,6 +45,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       keypad_blocked: 'Keypad blocked',
       blocked_credential: 'Blocked credential',
       history_incomplete: 'History incomplete',
+      credential_held_twice: 'Credential held twice',
       restored: 'Restored from a back-up',
       date_jumped: 'The date has jumped',
       emergency_released: 'All clear',
@@ -66,6 +67,8 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       blocked_credential: 'a blocked credential was presented and denied',
       history_incomplete:
         'the hub ran out of room in an outage and dropped events',
+      credential_held_twice:
+        'two permissions now have the same plate or tag; revoke one',
       restored:
         'later changes are lost, so repeat every revocation, lock and removal of a user since then',
       date_jumped:
@@ -126,6 +129,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       keypad_blocked: 'Tastenfeld gesperrt',
       blocked_credential: 'Gesperrtes Zugangsmittel',
       history_incomplete: 'Verlauf unvollständig',
+      credential_held_twice: 'Zugangsmittel doppelt vergeben',
       restored: 'Aus einer Sicherung wiederhergestellt',
       date_jumped: 'Datumssprung',
       emergency_released: 'Entwarnung',
@@ -148,6 +152,8 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
         'ein Zugangsmittel von der Sperrliste wurde abgewiesen',
       history_incomplete:
         'der Hub hatte während eines Ausfalls keinen Platz mehr und hat Ereignisse verworfen',
+      credential_held_twice:
+        'zwei Berechtigungen haben jetzt dasselbe Kennzeichen oder denselben Transponder; widerrufen Sie eine',
       restored:
         'spätere Änderungen fehlen. Wiederholen Sie jeden Widerruf, jede Sperre und jedes Entfernen von Benutzern seit diesem Stand',
       date_jumped:

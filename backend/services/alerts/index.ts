@@ -12,6 +12,7 @@ import { Alerts } from './alerts';
 import { AlertStore } from './alertStore';
 import { BarrierMonitor } from './barrierMonitor';
 import { DelayedMessages } from './delayedMessages';
+import { raiseIfHeldTwice } from './heldTwiceAlert';
 import { Notifier } from './notifier';
 import { Recipients } from './recipients';
 import { raiseIfRestored } from './restoreAlert';
@@ -50,6 +51,7 @@ export async function createAlerts(
   await store.load();
   await outbox.start();
   await raiseIfRestored(context, alerts, settings);
+  await raiseIfHeldTwice(context, alerts, settings);
   monitor.start();
   delayed.start();
 

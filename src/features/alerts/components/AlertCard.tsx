@@ -24,6 +24,7 @@ import { useCan, useLanguage, useSiteTime } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
 import { useAcknowledge } from '../api/alerts';
 import { SEVERITY_LOOK } from '../utils/severityLook';
+import { HeldTwiceLinks } from './HeldTwiceLinks';
 import { RecordOnlyOffer } from './RecordOnlyOffer';
 
 export const AlertCard = memo(function AlertCardContent({
@@ -69,6 +70,9 @@ export const AlertCard = memo(function AlertCardContent({
         <IconText icon="check-circle" tone="ok">
           {t('cleared', { time: time.moment(alert.clearedAt) })}
         </IconText>
+      )}
+      {alert.facts.heldTwice && (
+        <HeldTwiceLinks heldTwice={alert.facts.heldTwice} />
       )}
       {alert.facts.unlocked && alert.barrierId && alert.state !== 'cleared' && (
         <RecordOnlyOffer barrierId={alert.barrierId} />

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Row, Text } from '../../../shared/components';
+import { useCan } from '../../../shared/hooks';
+
+/** An alert names no people, so it leads to the permissions that share each credential. */
+export function HeldTwiceLinks({
+  heldTwice,
+}: {
+  heldTwice: string[][];
+}): ReactElement | null {
+  const { t } = useTranslation('alerts');
+  const navigation = useNavigation();
+  if (!useCan('readPermissions')) return null;
+  return (
+    <>
+      {heldTwice.map((ids, index) => (
+        <Row key={index} wrap>
+          <Text variant="small" tone="soft">
+            {t('heldTwice.credential', { number: index + 1 })}
+          </Text>
+          {ids.map((openId, at) => (
+            <Button
+              key={openId}
+              compact
+              kind="quiet"
+              label={t('heldTwice.permission', { number: at + 1 })}
+              onPress={() => navigation.navigate('Permissions', { openId })}
+            />
+          ))}
+        </Row>
+      ))}
+    </>
+  );
+}
