@@ -47,9 +47,11 @@ export class HubLine {
   }
 
   /** Goes out at once: the hub needs the time before it can read a policy. */
-  welcome(now: string): void {
+  welcome(clock: { now: string; timezone: string }): void {
     this.greeted = true;
-    this.socket.send(JSON.stringify({ type: 'welcome', now } satisfies ToHub));
+    this.socket.send(
+      JSON.stringify({ type: 'welcome', ...clock } satisfies ToHub),
+    );
   }
 
   private flushSoon(): void {

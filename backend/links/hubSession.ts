@@ -111,7 +111,7 @@ export class HubSession {
   private greet(hello: FromHubOf<'hello'>): void {
     const { layout } = this.services;
     this.controller.connection.greet(hello);
-    this.line.welcome(this.siteClock().now);
+    this.line.welcome(this.siteClock());
     for (const { channel } of hello.channels) this.line.sendPolicy(channel);
     for (const channel of layout.channelsOf(this.controllerId).keys())
       this.line.sendPolicy(channel);
