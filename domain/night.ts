@@ -43,4 +43,48 @@ export const NIGHT_BY_HAND: NightSetup = nightSetup.parse({
   to: null,
 });
 
-export const groupNightInput = z.object({ groupId: id, night: nightSetup });
+/** What can be saved by itself. `times` is the start and the end with their shifts. */
+export const nightPart = z.enum(['times', 'suspendsOpenWindows', 'manualExit']);
+export type NightPart = z.infer<typeof nightPart>;
+
+export function partsOfNight(
+  night: NightSetup,
+  parts: readonly NightPart[],
+): Partial<NightSetup> {
+  const {
+    suspendsOpenWindows,
+    manualExit,
+    from,
+    to,
+    fromOffsetMinutes,
+    toOffsetMinutes,
+  } = night;
+  return {
+    ...(parts.includes('times') && {
+      from,
+      to,
+      fromOffsetMinutes,
+      toOffsetMinutes,
+    }),
+    ...(parts.includes('suspendsOpenWindows') && { suspendsOpenWindows }),
+    ...(parts.includes('manualExit') && { manualExit }),
+  };
+}
+
+export function nightPartsThatDiffer(
+  one: NightSetup,
+  other: NightSetup,
+): NightPart[] {
+  const text = (night: NightSetup, part: NightPart): string =>
+    JSON.stringify(partsOfNight(night, [part]));
+  return nightPart.options.filter(
+    part => text(one, part) !== text(other, part),
+  );
+}
+
+export const groupNightInput = z.object({
+  groupId: id,
+  night: nightSetup,
+  /** Each member keeps its own values for the other parts. */
+  only: z.array(nightPart).optional(),
+});

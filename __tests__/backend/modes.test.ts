@@ -206,6 +206,17 @@ describe('night', () => {
 
     await site.admin.ok.put('/night', { groupId, night: LATE });
     expect(await starts()).toEqual(['22:00', '22:00', null]);
+
+    await site.admin.ok.put('/night', {
+      groupId,
+      night: { manualExit: true },
+      only: ['manualExit'],
+    });
+    expect((await site.admin.ok.get('/barriers')).items).toMatchObject([
+      { night: { from: '22:00', manualExit: true } },
+      { night: { from: '22:00', manualExit: true } },
+      { night: { from: null, manualExit: false } },
+    ]);
   });
 });
 

@@ -1,5 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { groupNightInput } from '../../domain/night';
+import { groupNightInput, nightPart, partsOfNight } from '../../domain/night';
 import { found } from '../refusal';
 import type { Services } from '../services';
 
@@ -18,8 +18,9 @@ export const nightRoutes: FastifyPluginAsyncZod<{
     },
     async ({ body, principal }) => {
       const { barrierIds } = found(layout.group(body.groupId), 'group');
+      const changes = partsOfNight(body.night, body.only ?? nightPart.options);
       await app.editTurns.take(barrierIds, () =>
-        barriers.updateAll(barrierIds, { night: body.night }, principal),
+        barriers.changeNight(barrierIds, changes, principal),
       );
       return body;
     },

@@ -44,13 +44,40 @@ test("from a group's page an admin switches an output by name and gives every me
     .click();
   await page.getByLabel('End time').fill(inHours(site, 5));
   await expect(page.getByText(/it is night now/)).toBeVisible();
-  await expect(page.getByText(/all 3 barriers in Perimeter/)).toBeVisible();
+  await expect(page.getByText(/Night times: saving replaces/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save').click();
 
   await expect(page.getByText('On at 3 of 3')).toBeVisible();
   expect(relay(site, 'night', 'Yard bollard')?.on).toBe(true);
   expect(relay(site, 'night', 'Lobby door')?.on).toBe(false);
+});
+
+test("switching on manual exit for a group leaves each member's night times", async ({
+  page,
+  site,
+}) => {
+  const south = site.barrier('South gate').id;
+  await site.admin.ok.put(`/barriers/${south}`, {
+    night: { from: '22:00', to: '06:00' },
+  });
+  await signIn(page, site, 'admin', {
+    path: `night-setup/${site.barrier(NORTH).id}?groupId=${site.group('Perimeter').id}`,
+  });
+  await expect(page.getByRole('group', { name: 'Night times' })).toContainText(
+    'South gate: 22:00 – 06:00',
+  );
+  await page.getByRole('switch', { name: 'Manual exit' }).click();
+  await screenshot(page, 'night-differences');
+  await button(page, 'Save').click();
+
+  await expect
+    .poll(() => site.barrier('South gate').night)
+    .toMatchObject({ from: '22:00', manualExit: true });
+  expect(site.barrier(NORTH).night).toMatchObject({
+    from: null,
+    manualExit: true,
+  });
 });
 
 test('an admin sets up a relay that the hub announces, and it can then be switched', async ({

@@ -7,7 +7,7 @@ import {
   type BarrierSetup,
 } from '../../../domain/barrier';
 import { targetOf } from '../../../domain/command';
-import { NIGHT_BY_HAND } from '../../../domain/night';
+import { NIGHT_BY_HAND, type NightSetup } from '../../../domain/night';
 import { manualStateAfterEdit } from '../../../domain/policy';
 import { NO_MANUAL_STATE } from '../../../domain/policy/manualState';
 import type { Principal } from '../../principal';
@@ -110,9 +110,9 @@ export class BarrierSetups {
   }
 
   /** All of them or none. */
-  updateAll(
+  changeNight(
     ids: readonly string[],
-    input: Pick<BarrierInput, 'night'>,
+    changes: Partial<NightSetup>,
     principal: Principal,
   ): Promise<void> {
     const { manualStates, edits } = this.deps;
@@ -121,7 +121,7 @@ export class BarrierSetups {
         ids.flatMap(id => {
           const before = this.setup(id);
           return this.changesFor(
-            withDefaults({ ...before, ...input }),
+            { ...before, night: { ...before.night, ...changes } },
             before,
             principal,
           );

@@ -7,6 +7,7 @@ export { EmergencyButton } from './components/EmergencyButton';
 export { EmergencyLockAction } from './components/EmergencyLockAction';
 export { EmergencySheet } from './components/EmergencySheet';
 export { EmergencyStrip } from './components/EmergencyStrip';
+export { useNameSummary } from './hooks/useNameSummary';
 export { useIsLockSheetOpen } from './utils/sheetStore';
 
 export const emergencyScreens: ScreenEntry[] = [

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Barrier } from '../../../../domain/barrier';
+import { type NightPart, nightPartsThatDiffer } from '../../../../domain/night';
 import { changesTo, useFormRecord, useWrite } from '../../../shared/api';
 import type { FormRecord, Save } from '../../../shared/api';
 import type { nightForm, outputsForm } from '../utils/forms';
@@ -16,12 +17,20 @@ export function useSaveOutputs(
   );
 }
 
+/** A group gets only the parts that were edited, and those in `forAll`. */
 export function useSaveNight(
   barrier: Barrier,
+  forAll: NightPart[],
 ): Save<z.output<typeof nightForm>, unknown> {
   return useWrite((api, values) =>
     values.groupId
-      ? api.put('/night', values)
+      ? api.put('/night', {
+          ...values,
+          only: [
+            ...nightPartsThatDiffer(barrier.night, values.night),
+            ...forAll,
+          ],
+        })
       : api.put(
           `/barriers/${barrier.id}`,
           changesTo(barrier, { night: values.night }),

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Barrier } from '../../../../domain/barrier';
-import { nightSetup } from '../../../../domain/night';
 import {
-  Column,
-  Notice,
-  SectionLabel,
-  Segments,
-} from '../../../shared/components';
+  type NightPart,
+  nightPartsThatDiffer,
+  nightSetup,
+} from '../../../../domain/night';
+import { Column, SectionLabel, Segments } from '../../../shared/components';
 import {
   ChoiceField,
   FormScreen,
@@ -19,6 +19,7 @@ import {
 import { useGroups } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useBarrierSetup, useSaveNight } from '../api/setup';
+import { NightDifferences } from '../components/NightDifferences';
 import { NightEdgeFields } from '../components/NightEdgeFields';
 import { NightPreview } from '../components/NightPreview';
 import { nightForm } from '../utils/forms';
@@ -30,7 +31,8 @@ interface Props {
 
 function NightSetupForm({ barrier, groupId }: Props): ReactElement {
   const { t } = useTranslation('modes');
-  const save = useSaveNight(barrier);
+  const [forAll, setForAll] = useState<NightPart[]>([]);
+  const save = useSaveNight(barrier, forAll);
   const form = useZodForm(nightForm, { groupId, night: barrier.night });
   const { control } = form;
   const [night, chosenId] = useWatch({ control, name: ['night', 'groupId'] });
@@ -98,13 +100,13 @@ function NightSetupForm({ barrier, groupId }: Props): ReactElement {
           options={groups.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      {group && (
-        <Notice tone="warn">
-          {t('nightSetup.replaces', {
-            count: group.barrierIds.length,
-            name: group.name,
-          })}
-        </Notice>
+      {group && draft && (
+        <NightDifferences
+          groupId={group.id}
+          night={draft}
+          saved={[...nightPartsThatDiffer(barrier.night, draft), ...forAll]}
+          onUseForAll={part => setForAll([...forAll, part])}
+        />
       )}
     </FormScreen>
   );
