@@ -141,6 +141,7 @@ export const fromHub = z.discriminatedUnion('type', [
         /** A denial in the hub's own words must still be stored: it may take back a grant. */
         reasonCode: reasonCode.catch('device_fault'),
         value: deviceText,
+        vehicleClass: deviceText,
       })
       .refine(
         sent => sent.result === 'denied' || sent.reasonCode !== 'device_fault',

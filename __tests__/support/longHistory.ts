@@ -124,21 +124,23 @@ export async function fillHistory(
 
   const start = clock.now() - 88 * DAY;
   for (let first = 0; first < sizes.permissions; first += BATCH) {
-    await Promise.all(
+    const { edits } = await services.permissionWriter.plan(
       Array.from(
         { length: Math.min(BATCH, sizes.permissions - first) },
         (_, offset) => {
           const { name, kind, value } = holderNumber(first + offset);
-          return services.permissions.create(null, {
+          const fields = {
             holderName: name,
             holderKind: kind === 'plate' ? 'vehicle' : 'person',
             credentials: [{ method: kind, value }],
             targets: [groups[0].id],
             validFrom: toIso(start),
-          });
+          };
+          return { fields };
         },
       ),
     );
+    await services.permissionWriter.commit(null, edits);
   }
   const holders = await db.read
     .selectFrom('holders')

@@ -267,6 +267,7 @@ export async function createServices(context: Context) {
   const { retention, people } = run(
     await createPrivacy(context, {
       permissions,
+      blocks,
       movements,
       activeLocks,
       manualStates,

@@ -20,13 +20,20 @@ export class Reporter {
     private readonly outbox: Outbox,
   ) {}
 
-  attempt({ method, direction, value, ageMs = 0 }: Presented): Attempt {
+  attempt({
+    method,
+    direction,
+    value,
+    vehicleClass,
+    ageMs = 0,
+  }: Presented): Attempt {
     return {
       ...this.event(ageMs),
       kind: 'movement',
       method,
       direction,
       value: isSecret(method) ? null : value,
+      vehicleClass,
     };
   }
 

@@ -62,6 +62,12 @@ export class Blocks {
     return [...this.byId.values()];
   }
 
+  endedBefore(time: number): string[] {
+    return this.all()
+      .filter(({ until }) => until !== null && until < time)
+      .map(({ id }) => id);
+  }
+
   on(credential: Keyed, at: number): BlockRow | null {
     return blockOn(credential, this.byKey.get(credential.key) ?? [], at);
   }

@@ -1,3 +1,4 @@
+import type { Blocks } from '../access/blocks';
 import type { SiteSettings } from '../accounts/settings';
 import type { Alerts, Recipients } from '../alerts';
 import type { Activity } from '../activity/activity';
@@ -10,6 +11,7 @@ export interface PrivacyDeps {
   settings: SiteSettings;
   activity: Activity;
   permissions: Permissions;
+  blocks: Blocks;
   movements: Movements;
   recipients: Recipients;
   alerts: Alerts;

@@ -97,6 +97,7 @@ export class Retention {
     return this.inTurn(async () => {
       await this.checkDate();
       await this.inPortions(() => this.deletePermissions());
+      await this.inPortions(() => this.deleteBlocks());
       for (const ageing of DELETED_HERE)
         await this.inPortions(() => this.deleteRows(ageing));
       await db.commit(recipients.expireMessages(this.cutoff()));
@@ -160,6 +161,13 @@ export class Retention {
       ),
     ]);
     return deleted;
+  }
+
+  private async deleteBlocks(): Promise<number> {
+    const { blocks } = this.deps;
+    const ids = blocks.endedBefore(this.cutoff()).slice(0, PORTION);
+    if (ids.length > 0) await this.context.db.commit(blocks.forget(ids));
+    return ids.length;
   }
 
   private async deletePermissions(): Promise<number> {

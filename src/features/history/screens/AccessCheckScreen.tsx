@@ -35,8 +35,7 @@ export function AccessCheckScreen({
   const seesClass = method === 'anpr' || method === 'vehicle_ai';
   useEffect(() => {
     if (!seesClass) setValue('vehicleClass', null);
-    if (method === 'vehicle_ai') setValue('value', '');
-  }, [method, seesClass, setValue]);
+  }, [seesClass, setValue]);
 
   const asking = useAccessCheck();
   const ask = (): void =>
@@ -72,17 +71,15 @@ export function AccessCheckScreen({
           label: words.method[value],
         }))}
       />
-      {method !== 'vehicle_ai' && (
-        <TextField
-          control={control}
-          name="value"
-          label={t(`ask.value.${method}`)}
-          autoCapitalize={method === 'anpr' ? 'characters' : 'none'}
-          autoCorrect={false}
-          inputMode={method === 'phone' || method === 'sms' ? 'tel' : 'text'}
-          onSubmitEditing={ask}
-        />
-      )}
+      <TextField
+        control={control}
+        name="value"
+        label={t(`ask.value.${method}`)}
+        autoCapitalize={seesClass ? 'characters' : 'none'}
+        autoCorrect={false}
+        inputMode={method === 'phone' || method === 'sms' ? 'tel' : 'text'}
+        onSubmitEditing={ask}
+      />
       {seesClass && (
         <ChoiceField
           control={control}

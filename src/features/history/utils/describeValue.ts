@@ -63,23 +63,32 @@ const VALUES: Record<string, Describe | undefined> = {
   'barrier.panicTarget': panicTarget,
   'barrier.scheduleId': nameOf,
   'barrier.type': wordUnder('common:barrierType'),
+  'block.credentials': credential,
+  'block.until': moment,
   'group.barrierIds': nameOf,
   'group.scheduleId': nameOf,
+  'holiday.date': (date: string, { time }) => time.calendarDate(date),
   'permission.credentials': credential,
   'permission.holderKind': wordUnder('permissions:kind'),
   'permission.targets': nameOf,
   'permission.validFrom': moment,
   'permission.validTo': moment,
   'permission.vehicleClass': (name: string, { words }) => words.classOf(name),
+  'profile.targets': nameOf,
   'recipient.channel': wordUnder('alerts:form.channels'),
   'recipient.language': wordUnder('alerts:form.languages'),
   'recipient.severities': (severity: Severity, { language }) =>
     ALERT_WORDS[language].severity[severity],
   'schedule.exceptions': exception,
+  'schedule.holidayMode': wordUnder('schedules:mode'),
   'user.role': wordUnder('common:role'),
 };
 
-const WINDOW_LISTS = ['permission.weeklyWindows', 'schedule.windows'];
+const WINDOW_LISTS = [
+  'permission.weeklyWindows',
+  'profile.weeklyWindows',
+  'schedule.windows',
+];
 
 function windowsInWords(
   windows: Schedule['windows'],

@@ -60,8 +60,11 @@ export function useSetCredentialRevoked(
     async (api, credentialId, revoked) => {
       const path = `/permissions/${permissionId}`;
       // The list is saved whole, so it must not be an old one.
-      const { credentials } = await api.get<Permission>(path);
+      const { credentials, version } = await api.get<
+        Permission & { version: string }
+      >(path);
       await api.put(path, {
+        version,
         credentials: credentials.map(({ id, method }) => ({
           id,
           method,

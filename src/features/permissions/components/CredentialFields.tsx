@@ -59,9 +59,9 @@ export function CredentialFields({
     <>
       {fields.map(({ key, id, ...initial }, index) => {
         const method = current[index]?.method ?? initial.method;
-        const revoked = saved?.credentials.some(
-          each => each.id === id && each.revoked,
-        );
+        const stored = saved?.credentials.find(each => each.id === id);
+        const typed = current[index]?.value;
+        const replaces = stored && typed && typed !== stored.value;
         const removal = (
           <IconButton
             icon="close"
@@ -80,7 +80,9 @@ export function CredentialFields({
               <IconRow
                 icon={METHOD_ICONS[method]}
                 title={t(`method.${method}`)}
-                detail={revoked ? t('status.revoked') : null}
+                detail={
+                  stored?.revoked && !replaces ? t('status.revoked') : null
+                }
                 detailTone="danger"
                 right={removal}
               />
@@ -127,6 +129,11 @@ export function CredentialFields({
                 {...KEYBOARDS[method]}
               />
             )}
+            {replaces ? (
+              <IconText icon="swap-horizontal">
+                {t('replacesCredential')}
+              </IconText>
+            ) : null}
             {holder && errors?.[index]?.value?.type === 'server' && (
               <Notice
                 tone="warn"

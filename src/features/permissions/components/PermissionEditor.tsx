@@ -41,9 +41,8 @@ interface Props {
 export function PermissionEditor({ saved, seen }: Props): ReactElement {
   const { t } = useTranslation('permissions');
   const navigation = useNavigation();
-  const [defaults] = useState(() =>
-    saved ? valuesOf(saved) : newValues(serverNow(), seen),
-  );
+  const [blank] = useState(() => newValues(serverNow(), seen));
+  const defaults = saved ? valuesOf(saved) : blank;
   const write = useSavePermission(saved, defaults);
   const form = useZodForm(permissionInput, defaults);
   const [duplicate, setDuplicate] = useState<ApiError | null>(null);
