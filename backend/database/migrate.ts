@@ -16,6 +16,7 @@ import * as holders from './migrations/0007-holders';
 import * as commandDenials from './migrations/0008-command-denials';
 import * as escalation from './migrations/0009-escalation';
 import * as locks from './migrations/0010-locks';
+import * as credentialKeys from './migrations/0011-credential-keys';
 
 type Report = (progress: string) => void;
 
@@ -35,6 +36,7 @@ export const MIGRATIONS: Migrations = {
   '0008-command-denials': commandDenials,
   '0009-escalation': escalation,
   '0010-locks': locks,
+  '0011-credential-keys': credentialKeys,
 };
 
 export async function appliedMigrations(
