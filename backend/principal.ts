@@ -8,7 +8,6 @@ import { Refusal } from './refusal';
 export interface Principal extends Caller {
   id: string;
   name: string;
-  role: Role;
   /** Throws a 401 if the token has ended since the request came. Call it after any wait, just before acting. */
   confirm(): void;
 }
@@ -18,7 +17,7 @@ export function principalOf(
   { id, name, role }: { id: string; name: string; role: Role },
   confirm = (): void => {},
 ): Principal {
-  return { id, name, role, abilities: abilitiesOf(role), confirm };
+  return { id, name, abilities: abilitiesOf(role), confirm };
 }
 
 export function notSignedIn(): Refusal {

@@ -16,6 +16,6 @@ export const activityRoutes: FastifyPluginAsyncZod<{
         response: { 200: pageOf(activityEntry) },
       },
     },
-    ({ principal, query }) => activityLog.list(principal.role, query),
+    ({ principal, query }) => activityLog.list(principal, query),
   );
 };

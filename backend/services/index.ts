@@ -1,5 +1,5 @@
 import type { ActivityQuery } from '../../domain/activity';
-import type { Role } from '../../domain/roles';
+import type { Caller } from '../../domain/roles';
 import type { Context } from '../context';
 import { highest } from '../database/queries/streams';
 import { HubLines } from '../links/hubLines';
@@ -63,8 +63,8 @@ export async function createServices(context: Context) {
   const accounts = run(await createAccounts(context, { activity }));
   const { settings } = accounts;
   const activityLog = {
-    list: (role: Role, query: ActivityQuery) =>
-      listActivity(db, settings.current().timezone, role, query),
+    list: (caller: Caller, query: ActivityQuery) =>
+      listActivity(db, settings.current().timezone, caller, query),
   };
   const edits = new Edits();
   const backlog = run(new Backlog(context));

@@ -4,7 +4,7 @@ import {
   type ActivityQuery,
 } from '../../../domain/activity';
 import type { Page } from '../../../domain/fields';
-import type { Role } from '../../../domain/roles';
+import type { Caller } from '../../../domain/roles';
 import { toIso } from '../../../domain/time';
 import type { Database } from '../../database';
 import { findActivity } from '../../database/queries/activity';
@@ -37,10 +37,10 @@ function describe({ seq, at, detail, ...row }: ActivityRow): ActivityEntry {
 export async function listActivity(
   db: Database,
   zone: string,
-  role: Role,
+  caller: Caller,
   query: ActivityQuery,
 ): Promise<Page<ActivityEntry>> {
-  const kinds = activityKindsFor(role).filter(
+  const kinds = activityKindsFor(caller).filter(
     kind => !query.kind || kind === query.kind,
   );
   const bounds = pageBounds(

@@ -88,6 +88,8 @@ export class People {
     const dossier = await this.finder.find(query);
     const { included } = dossier;
     const holders = included.flatMap(each => each.holders);
+    // The search can take a while, and what follows cannot be undone.
+    principal.confirm();
 
     await rewriteNotesInMemory(this.deps, dossier.mentions.blank);
     await eraseMentions(db, dossier.mentions);
