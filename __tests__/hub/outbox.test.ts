@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { diskStore, memoryStore } from '../../hub';
 import { OUTBOX_LIMITS } from '../../hub/link/quota';
 import { scratchFolder } from './support/folder';
@@ -107,6 +107,26 @@ test('a reader that chatters through a long outage fills only its own share, cro
   await cutLink();
   chatter(1);
   expect(hub.unreported).toBe(1);
+});
+
+test('with the outbox full of passages, those that fit keep their outcomes and each other counts once', async () => {
+  const limit = OUTBOX_LIMITS.passages;
+  OUTBOX_LIMITS.passages = 2;
+  onTestFinished(() => void (OUTBOX_LIMITS.passages = limit));
+  const { gate, backend, cutLink, wait, of, outcomes } = await rig();
+  await cutLink();
+  for (let exits = 0; exits < 3; exits++) {
+    gate.setExit(true);
+    await wait(3000);
+    gate.driveThrough();
+    await wait(10_000);
+  }
+  backend.reachable = true;
+  await wait(6000);
+  expect(outcomes()).toEqual(['passed', 'passed']);
+  expect(
+    of('event').find(({ kind }) => kind === 'dropped').counts.passages,
+  ).toBe(1);
 });
 
 test('a grant that comes after 5 s opens nothing, and is reported as denied under the id of the read', async () => {

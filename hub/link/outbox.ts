@@ -101,10 +101,10 @@ export class Outbox {
     this.sent.delete(key);
     this.closes.delete(key);
     this.persistent.forget(key);
-    if (outcome) this.add(outcome);
     // There is room again, so the counts of dropped events are final and can be sent.
     if (this.quota.release(key))
       for (const tally of this.losses.take()) this.add(tally);
+    if (outcome) this.add(outcome);
     this.sendBacklog();
   }
 
@@ -130,7 +130,8 @@ export class Outbox {
       !this.quota.take(key, message)
     ) {
       this.persistent.forget(key);
-      this.reserve(this.losses.count(message));
+      // Without its outcome a movement is still whole, so that is no gap in the history.
+      if (message.kind !== 'outcome') this.reserve(this.losses.count(message));
       return false;
     }
     this.waiting.set(key, entry);
