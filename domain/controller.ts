@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { barrierType } from './barrier';
 import { id, instant, name } from './fields';
 
 export const controllerInput = z.object({ name });
@@ -14,7 +15,11 @@ export const controller = z.object({
   online: z.boolean(),
   /** What the hub announced when it last connected. */
   channels: z.array(
-    z.object({ channel: z.string(), outputs: z.array(z.string()) }),
+    z.object({
+      channel: z.string(),
+      type: barrierType.optional(),
+      outputs: z.array(z.string()),
+    }),
   ),
 });
 export type Controller = z.infer<typeof controller>;

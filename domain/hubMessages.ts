@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { barrierType } from './barrier';
 import { readerProblem, wear } from './channelHealth';
 import { commandAction } from './command';
 import { hubName, id, instant, timezone } from './fields';
@@ -105,6 +106,8 @@ export const fromHub = z.discriminatedUnion('type', [
       .array(
         z.object({
           channel,
+          // A later hub may know more types.
+          type: barrierType.optional().catch(undefined),
           outputs: z.array(hubName).max(MOST_HUB_OUTPUTS).nullish(),
         }),
       )

@@ -52,8 +52,9 @@ export class Hub {
     this.persistent = new PersistentState(store, clock, log, () =>
       this.flushSoon(),
     );
-    const channels = [...wirings].map(([channel, { outputs }]) => ({
+    const channels = [...wirings].map(([channel, { type, outputs }]) => ({
       channel,
+      type,
       outputs: [...outputs.keys()],
     }));
     this.link = new Link({

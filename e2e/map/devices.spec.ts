@@ -38,9 +38,7 @@ test('an admin adds a controller, connects its hub with the saved file, adds a b
     await expect(page.getByText('RB-17')).toBeVisible();
     await button(page, 'Add barrier').click();
     await page.getByRole('textbox', { name: 'Name' }).fill('Quay door');
-    await page
-      .getByRole('combobox', { name: 'Type' })
-      .selectOption({ label: 'Door' });
+
     await button(page, 'quay').click();
     const place = page.getByRole('textbox', { name: 'Place' });
     await place.fill('52,5');

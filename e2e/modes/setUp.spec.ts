@@ -138,6 +138,7 @@ test('an admin writes a schedule, is stopped at an overlap, and opens a barrier 
   await expectAccessible(page);
   await button(page, 'Save').click();
 
+  await button(page, /^Opening hours/).click();
   const card = page.getByRole('group', { name: 'Opening hours' });
   await expect(card).toContainText('Now: Permanently open');
   const [{ id }] = (await site.admin.ok.get('/schedules')).items;

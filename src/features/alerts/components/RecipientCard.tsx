@@ -33,6 +33,42 @@ const STATUS_LOOK: Record<Status, { tone: Tone; icon: IconName }> = {
   notConfigured: { tone: 'warn', icon: 'alert' },
 };
 
+function statusOf({ configured, lastDelivery }: Recipient): Status {
+  return configured ? (lastDelivery?.status ?? 'unused') : 'notConfigured';
+}
+
+export function DeliveryStatus({
+  recipient,
+}: {
+  recipient: Recipient;
+}): ReactElement {
+  const { t } = useTranslation('alerts');
+  const time = useSiteTime();
+  const { channel, lastDelivery } = recipient;
+  const status = statusOf(recipient);
+  return (
+    <IconText {...STATUS_LOOK[status]}>
+      {t(`recipients.status.${status}`, {
+        setting: CHANNEL_SETTING[channel],
+        time: lastDelivery && time.moment(lastDelivery.at),
+        error: lastDelivery?.error,
+      })}
+    </IconText>
+  );
+}
+
+export function useWhatIsSent(): (recipient: Recipient) => string {
+  const { t } = useTranslation('alerts');
+  const words = ALERT_WORDS[useLanguage()];
+  return ({ severities, isServiceProvider }) =>
+    phrases(
+      SEVERITIES_WORST_FIRST.filter(each => severities.includes(each))
+        .map(each => words.severity[each])
+        .join(', '),
+      isServiceProvider && t('recipients.provider'),
+    );
+}
+
 export function RecipientCard({
   recipient,
   onEdit,
@@ -41,35 +77,22 @@ export function RecipientCard({
   onEdit: () => void;
 }): ReactElement {
   const { t } = useTranslation('alerts');
-  const words = ALERT_WORDS[useLanguage()];
-  const time = useSiteTime();
+  const whatIsSent = useWhatIsSent();
   const errorWords = useErrorWords();
-  const { id, address, channel, configured, lastDelivery, waiting } = recipient;
+  const { id, address, channel, configured, waiting } = recipient;
   const test = useTestMessage(id);
 
-  const status: Status = configured
-    ? (lastDelivery?.status ?? 'unused')
-    : 'notConfigured';
-  const severities = SEVERITIES_WORST_FIRST.filter(each =>
-    recipient.severities.includes(each),
-  ).map(each => words.severity[each]);
   return (
-    <StatusCard tone={STATUS_LOOK[status].tone} accessibilityLabel={address}>
+    <StatusCard
+      tone={STATUS_LOOK[statusOf(recipient)].tone}
+      accessibilityLabel={address}
+    >
       <IconRow
         icon={channel === 'email' ? 'email-outline' : 'message-text-outline'}
         title={address}
-        detail={phrases(
-          severities.join(', '),
-          recipient.isServiceProvider && t('recipients.provider'),
-        )}
+        detail={whatIsSent(recipient)}
       />
-      <IconText {...STATUS_LOOK[status]}>
-        {t(`recipients.status.${status}`, {
-          setting: CHANNEL_SETTING[channel],
-          time: lastDelivery && time.moment(lastDelivery.at),
-          error: lastDelivery?.error,
-        })}
-      </IconText>
+      <DeliveryStatus recipient={recipient} />
       {waiting > 0 && (
         <IconText icon="tray-full">
           {t('recipients.waiting', { count: waiting })}

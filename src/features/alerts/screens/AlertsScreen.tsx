@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   IconButton,
+  ListScreen,
   Notice,
-  PagedList,
   Screen,
   Segments,
 } from '../../../shared/components';
-import { useCan, useSiteName } from '../../../shared/hooks';
+import { useCan, useOpenRecord } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useAlerts } from '../api/alerts';
 import { AlertCard } from '../components/AlertCard';
+import { AlertTable } from '../components/AlertTable';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
 const TABS = ['active', 'archive'] as const;
@@ -27,11 +28,20 @@ export function AlertsScreen({
   const administers = useCan('administer');
   const { permission, ask } = useNotificationPermission();
 
+  const open = useOpenRecord(alerts.data && alerts.items);
+  const opened = alerts.items.find(({ id }) => id === open.id);
+
   return (
-    <Screen
+    <ListScreen
       title={t('title')}
-      subtitle={useSiteName()}
-      scroll={false}
+      open={open}
+      renderDetail={() =>
+        opened && (
+          <Screen title={opened.name}>
+            <AlertCard alert={opened} />
+          </Screen>
+        )
+      }
       actions={
         administers && (
           <IconButton
@@ -48,20 +58,18 @@ export function AlertsScreen({
         value={tab}
         onChange={next => navigation.setParams({ tab: next })}
       />
-      <PagedList
+      {permission === 'undecided' && (
+        <Notice
+          icon="bell-outline"
+          action={{ label: t('notifications.allow'), onPress: ask }}
+        >
+          {t('notifications.undecided')}
+        </Notice>
+      )}
+      <AlertTable
         key={tab}
         query={alerts}
-        renderItem={alert => <AlertCard alert={alert} />}
-        header={
-          permission === 'undecided' ? (
-            <Notice
-              icon="bell-outline"
-              action={{ label: t('notifications.allow'), onPress: ask }}
-            >
-              {t('notifications.undecided')}
-            </Notice>
-          ) : null
-        }
+        open={open}
         empty={
           <EmptyState
             icon={tab === 'active' ? 'bell-check-outline' : 'archive-outline'}
@@ -70,6 +78,6 @@ export function AlertsScreen({
           />
         }
       />
-    </Screen>
+    </ListScreen>
   );
 }

@@ -1,44 +1,65 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Recipient } from '../../../../domain/recipient';
 import {
-  Button,
   EmptyState,
-  PagedList,
+  ListScreen,
+  RecordTable,
   Screen,
 } from '../../../shared/components';
-import { useSiteName } from '../../../shared/hooks';
+import { useOpenRecord } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useRecipientList } from '../api/recipients';
-import { RecipientCard } from '../components/RecipientCard';
+import {
+  DeliveryStatus,
+  RecipientCard,
+  useWhatIsSent,
+} from '../components/RecipientCard';
 
 export function RecipientsScreen({
   navigation,
 }: ScreenProps<'Recipients'>): ReactElement {
   const { t } = useTranslation('alerts');
   const recipients = useRecipientList();
+  const whatIsSent = useWhatIsSent();
+  const open = useOpenRecord(recipients.data && recipients.items);
+  const opened = recipients.items.find(({ id }) => id === open.id);
+  const card = (recipient: Recipient): ReactElement => (
+    <RecipientCard
+      recipient={recipient}
+      onEdit={() => navigation.navigate('RecipientForm', { id: recipient.id })}
+    />
+  );
   return (
-    <Screen
+    <ListScreen
       title={t('recipients.title')}
-      subtitle={useSiteName()}
-      scroll={false}
-      footer={
-        <Button
-          icon="plus"
-          label={t('recipients.add')}
-          onPress={() => navigation.navigate('RecipientForm', {})}
-        />
+      add={{
+        label: t('recipients.add'),
+        onPress: () => navigation.navigate('RecipientForm', {}),
+      }}
+      open={open}
+      renderDetail={() =>
+        opened && <Screen title={t('recipients.one')}>{card(opened)}</Screen>
       }
     >
-      <PagedList
+      <RecordTable
         query={recipients}
-        renderItem={recipient => (
-          <RecipientCard
-            recipient={recipient}
-            onEdit={() =>
-              navigation.navigate('RecipientForm', { id: recipient.id })
-            }
-          />
-        )}
+        selectedId={open.id}
+        onPress={({ id }) => open.show(id)}
+        columns={[
+          {
+            key: 'address',
+            title: t('recipients.one'),
+            render: ({ address }) => address,
+          },
+          { key: 'sent', title: t('title'), render: whatIsSent },
+          {
+            key: 'status',
+            title: t('recipients.delivery'),
+            render: recipient => <DeliveryStatus recipient={recipient} />,
+          },
+        ]}
+        renderCard={card}
         empty={
           <EmptyState
             icon="email-fast-outline"
@@ -47,6 +68,6 @@ export function RecipientsScreen({
           />
         }
       />
-    </Screen>
+    </ListScreen>
   );
 }

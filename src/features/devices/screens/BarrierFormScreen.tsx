@@ -30,6 +30,7 @@ import {
   PanicField,
   PlaceField,
 } from '../components/BarrierFields';
+import { useAnnouncedType } from '../hooks/useAnnouncedType';
 import { barrierForm, valuesOf } from '../utils/barrierForm';
 
 interface FormProps {
@@ -55,6 +56,8 @@ function BarrierForm({
     value: id,
     label: name,
   });
+
+  useAnnouncedType(form, !barrier);
 
   // Choosing a door or turnstile marks it as an escape route; an existing mark is never taken away.
   useEffect(

@@ -2,15 +2,21 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { EmptyState, SearchInput, Text } from '../../../shared/components';
-import { space, WIDE_FROM } from '../../../shared/constants/theme';
-import { useCan, useSiteTime } from '../../../shared/hooks';
+import { PANEL_WIDTH, space } from '../../../shared/constants/theme';
+import {
+  type OpenRecord,
+  useCan,
+  useScreenWidth,
+  useSiteTime,
+} from '../../../shared/hooks';
 import { type HistoryFilter, isFiltered } from '../hooks/useHistoryFilter';
 import { useMovements } from '../api/useMovements';
 import { DayList } from './DayList';
 import { MovementCard } from './MovementCard';
 import { MovementFilters } from './MovementFilters';
 import { MovementRow, MovementTableHead } from './MovementRow';
-import { WhySheet } from './WhySheet';
+
+const TABLE_FROM = 700;
 
 export function MovementsTab({
   movements: filter,
@@ -18,15 +24,17 @@ export function MovementsTab({
   setText,
   change,
   clear,
-}: HistoryFilter): ReactElement {
+  open,
+}: HistoryFilter & { open: OpenRecord }): ReactElement {
   const { t } = useTranslation('history');
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const width = useScreenWidth() - (open.id ? PANEL_WIDTH : 0);
   // Large text needs as much more room for the table's six columns.
-  const wide = width >= WIDE_FROM * Math.max(fontScale, 1);
+  const wide = width >= TABLE_FROM * Math.max(fontScale, 1);
   const time = useSiteTime();
   const readsTags = useCan('readSensitive');
   const [scrolledAway, setScrolledAway] = useState(false);
-  const [explained, setExplained] = useState<string | null>(null);
+
   const { movements, query, waiting, behind } = useMovements(filter, {
     paused: scrolledAway,
   });
@@ -55,9 +63,9 @@ export function MovementsTab({
         onScrolledAway={setScrolledAway}
         renderItem={movement =>
           wide ? (
-            <MovementRow movement={movement} onPress={setExplained} />
+            <MovementRow movement={movement} onPress={open.show} />
           ) : (
-            <MovementCard hideDate movement={movement} onPress={setExplained} />
+            <MovementCard hideDate movement={movement} onPress={open.show} />
           )
         }
         empty={
@@ -84,7 +92,6 @@ export function MovementsTab({
           ) : null
         }
       />
-      <WhySheet movementId={explained} onClose={() => setExplained(null)} />
     </>
   );
 }

@@ -24,22 +24,22 @@ const LONGEST_NAME_IN_TITLE = 20;
 
 interface Props {
   movementId: string | null;
+  /** Beside a list, which stays usable. */
+  docked?: boolean;
   onClose: () => void;
 }
 
-export function WhySheet({ movementId, onClose }: Props): ReactElement | null {
+export function WhySheet({ movementId, ...sheet }: Props): ReactElement | null {
   return movementId ? (
-    <Why key={movementId} id={movementId} onClose={onClose} />
+    <Why key={movementId} id={movementId} {...sheet} />
   ) : null;
 }
 
 function Why({
   id: firstId,
+  docked,
   onClose,
-}: {
-  id: string;
-  onClose: () => void;
-}): ReactElement {
+}: Omit<Props, 'movementId'> & { id: string }): ReactElement {
   const { t } = useTranslation('history');
   const words = useMovementWords();
   const time = useSiteTime();
@@ -73,7 +73,8 @@ function Why({
   return (
     <DockingSheet
       visible
-      modal
+      modal={!docked}
+      heightShare={0.85}
       onClose={onClose}
       {...(movement ? headOf(movement) : { title: t('why.loading') })}
       footer={movement && <NextSteps movement={movement} onLeave={onClose} />}

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen } from '../../../shared/components';
-import { useCan, useSiteName } from '../../../shared/hooks';
+import { IconButton, ListScreen } from '../../../shared/components';
+import { useCan, useOpenRecord, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { ActivityTab } from '../components/ActivityTab';
 import { ExportDialog } from '../components/ExportDialog';
 import { HistoryTabs } from '../components/HistoryTabs';
 import { MovementsTab } from '../components/MovementsTab';
+import { WhySheet } from '../components/WhySheet';
 import { useHistoryFilter } from '../hooks/useHistoryFilter';
 
 export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
@@ -14,13 +15,16 @@ export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
   const filter = useHistoryFilter(props);
   const { tab, movements } = filter;
   const [exporting, setExporting] = useState(false);
+  const open = useOpenRecord();
   const mayCheck = useCan('readPermissions');
   return (
-    <Screen
+    <ListScreen
       title={t('title')}
       subtitle={t('siteTime', { site: useSiteName() })}
-      width="wide"
-      scroll={false}
+      open={open}
+      renderDetail={id => (
+        <WhySheet docked movementId={id} onClose={open.close} />
+      )}
       actions={
         <>
           {mayCheck && (
@@ -46,13 +50,13 @@ export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
     >
       <HistoryTabs value={tab} onChange={filter.setTab} />
       {tab === 'movements' ? (
-        <MovementsTab {...filter} />
+        <MovementsTab {...filter} open={open} />
       ) : (
         <ActivityTab {...filter} />
       )}
       {exporting && (
         <ExportDialog filter={movements} onClose={() => setExporting(false)} />
       )}
-    </Screen>
+    </ListScreen>
   );
 }
