@@ -4,8 +4,8 @@ import { writePrivateFile } from '../files';
 import { StartupError } from '../startupError';
 
 const MARKER = 'instance.id';
-/** A folder of release 0.1.0 has no marker, and is known by the files that its first start made. */
-const SIGNS_OF_USE = [MARKER, 'secret.key', path.join('tls', 'server.pem')];
+/** A folder of release 0.1.0 has no marker, and is known by the key that its first start made. */
+const SIGNS_OF_USE = [MARKER, 'secret.key'];
 
 export function markAsUsed(dataDir: string, instanceId: string): void {
   const file = path.join(dataDir, MARKER);
