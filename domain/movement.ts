@@ -89,7 +89,7 @@ export const movementFilter = z.object({
   fromTime: clockTime.optional(),
   toTime: clockTime.optional(),
   /** The holder's company at the time, in any case. */
-  company: line(200).optional(),
+  company: line(100).optional(),
   /** Any part of a plate, the start of a word in a holder's name, or for admins a whole tag or number. */
   q: line(100).optional(),
 });

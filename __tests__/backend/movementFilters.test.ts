@@ -148,3 +148,40 @@ test('a deleted barrier is offered as a filter, and its export names the filter 
   const { items } = await site.admin.ok.get('/activity?kind=export');
   expect(items).toMatchObject([{ note: 'south · Denied · search' }]);
 });
+
+test("a corrected name finds the holder's older rows, and a successor's name never finds them", async () => {
+  const site = await privacySite();
+  const { id } = await site.permit(
+    'Nihgt porter',
+    { rfid: 'AA01' },
+    { company: 'Öl & Gas' },
+  );
+  async function rename(holderName: string, more: object) {
+    const saved = await site.admin.ok.get(`/permissions/${id}`);
+    await site.admin.ok.put(`/permissions/${id}`, {
+      ...saved,
+      holderName,
+      ...more,
+    });
+    await site.pass('rfid', 'AA01');
+  }
+  await site.pass('rfid', 'AA01');
+  await rename('Night porter', { nameChange: 'correction' });
+  await rename('Day cleaner', {
+    nameChange: 'another_person',
+    company: 'Cleaners',
+  });
+
+  const names = (filter: Record<string, string>) =>
+    listed(site, filter, 'holderName', 'operator');
+  expect(await names({ q: 'night' })).toEqual(['Night porter', 'Nihgt porter']);
+  expect(await names({ q: 'day' })).toEqual(['Day cleaner']);
+  expect(await names({ company: 'öl & GAS' })).toEqual([
+    'Night porter',
+    'Nihgt porter',
+  ]);
+  expect(await names({ company: 'Cleaners', q: 'night' })).toEqual([]);
+  expect(await site.backend.viewer.ok.get('/movements/choices')).toMatchObject({
+    companies: ['Cleaners', 'Öl & Gas'],
+  });
+});

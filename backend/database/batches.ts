@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { Change } from './change';
 import {
   executeAll,
@@ -60,7 +61,7 @@ export function batchesOf(changes: Iterable<Change>): (Batch | QueryChange)[] {
     const { kind, table, row } = change;
     const key = change.kind === 'insert' ? [] : change.key;
     const columns = Object.keys(row).filter(name => row[name] !== undefined);
-    const shape = [kind, key, columns].join(' ');
+    const shape = `${kind} ${key.join()} ${columns.join()}`;
     const others = open.get(table) ?? [];
     let batch = others.find(each => each.shape === shape);
     if (!batch) {
@@ -107,18 +108,25 @@ function sqlOf(batch: Batch, count: number, database: DatabaseKind): string {
 }
 
 const MOST_ROWS = 256;
+const sqlByShape = new LRUCache<string, string>({ max: 500 });
 
 /** Statements take a power of two of rows, so that a few prepared ones serve every count. */
 export function statementsOf(batch: Batch, kind: DatabaseKind): Statement[] {
-  const { rows } = batch;
+  const { table, key, columns, rows } = batch;
+  const shape = `${kind} ${batch.kind} ${table} ${key.join()} ${columns.join()}`;
   const parts: Statement[] = [];
   for (let start = 0; start < rows.length;) {
     const count = Math.min(
       MOST_ROWS,
       2 ** Math.floor(Math.log2(rows.length - start)),
     );
-    const parameters = rows.slice(start, start + count).flat();
-    parts.push({ sql: sqlOf(batch, count, kind), parameters });
+    const name = `${shape} ${count}`;
+    const sql = sqlByShape.get(name) ?? sqlOf(batch, count, kind);
+    sqlByShape.set(name, sql);
+    const parameters = ([] as unknown[]).concat(
+      ...rows.slice(start, start + count),
+    );
+    parts.push({ sql, parameters });
     start += count;
   }
   return parts;

@@ -46,6 +46,9 @@ describe.each([...new Set([...stored, version])])('release %s', release => {
     expect(await recordsAsSeen(admin)).toMatchObject(seen);
     expect((await signIn(backend, 'operator@example.org')).status).toBe(200);
     expect(await pinOpens(backend, controllerKey)).toBe(true);
+    expect((await admin.ok.get('/movements?q=x 482')).items).toMatchObject([
+      { plate: 'ΙΚΧ-4821' },
+    ]);
   });
 
   test('the messages that waited in it are sent', async () => {

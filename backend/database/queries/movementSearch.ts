@@ -35,7 +35,7 @@ interface WhoFilter {
 /** Up to this many holders or plates are read from their own index straight away. */
 const FEW_STREAMS = 200;
 /** With more, this many of the newest rows are tried first for each row wanted. They mostly fill the page. */
-const SAMPLE_PER_ROW = 20;
+const SAMPLE_PER_ROW = 40;
 
 const BY_TIME = { table: 'movements', index: 'movementsByTime' } as const;
 

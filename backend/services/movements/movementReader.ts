@@ -29,6 +29,7 @@ import type { LogPosition } from '../../database/queries/streams';
 import type { Context } from '../../context';
 import { found, invalid } from '../../refusal';
 import type { CredentialFinder } from '../access/credentialFinder';
+import { companyKeyOf } from '../permissions/storedPermission';
 import type { MovementCategories } from './categories';
 import { describeMovement } from './movementLog';
 import { cutPage, positionOf, rangeOf, pageBounds } from '../paging';
@@ -162,7 +163,7 @@ export class MovementReader {
           : null,
       outcome,
       permissionId,
-      companyKey: filter.company?.toLowerCase(),
+      companyKey: companyKeyOf(filter.company ?? null),
       terms: q ? this.termsOf(caller, q) : undefined,
     };
   }
