@@ -212,3 +212,13 @@ test('a line reader: its backlog opens nothing, repeats are merged, and losing i
     'Reader cards does not answer',
   );
 });
+
+test('a phone gateway that posts JSON, drops the plus and dials nationally opens for a permitted number', async () => {
+  const site = await siteFrom(
+    lane({ number: { source: 'phone', to: '+49 211 555010' } }),
+  );
+  await site.permit({ phone: '\u202d+49 0170 555\u20110101\u202c' });
+  const sms = { from: '491705550101', to: '0211555010', text: 'Open.' };
+  expect(await site.post('/phone', JSON.stringify(sms))).toBe(200);
+  await soon(site.rows).toEqual(['sms valid_permission']);
+});
