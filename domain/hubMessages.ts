@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { barrierType } from './barrier';
 import { readerProblem, wear } from './channelHealth';
 import { commandAction } from './command';
-import { hubName, id, instant, timezone } from './fields';
+import { hubName, id, instant } from './fields';
 import { movementOutcome } from './movement';
 import {
   direction,
@@ -185,7 +185,7 @@ export const hubPolicy = z.object({
 export type HubPolicy = z.infer<typeof hubPolicy>;
 
 /** `timezone` is the site's, for readers whose times have no offset. */
-const siteClock = { now: instant, timezone: timezone.nullish().catch(null) };
+const siteClock = { now: instant, timezone: z.string().nullish().catch(null) };
 
 export const toHub = z.discriminatedUnion('type', [
   z.object({ type: z.literal('welcome'), ...siteClock }),

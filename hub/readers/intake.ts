@@ -59,7 +59,8 @@ export class Intake {
     const age = this.ageOf(reader, sighting);
     // The network takes its time over a message; the read is its arrival.
     const carried = method === 'sms' || method === 'phone';
-    if (Math.abs(age) >= (carried ? MINUTE : DECISION_WINDOW_MS)) {
+    const fresh = Math.abs(age) < (carried ? MINUTE : DECISION_WINDOW_MS);
+    if (!fresh) {
       // A camera goes on telling of a vehicle under the time at which it first saw it.
       if (!this.recall(id && vehicleKey(name, id))) skipLate(age, health);
       return;
