@@ -12,7 +12,10 @@ const EXPECTED: [route: RegExp, callers: string][] = [
     `anonymous ${EVERYONE}`,
   ],
   [/ \/auth\/|^GET \/forgotten$/, EVERYONE],
-  [/^GET \/(barriers|groups|schedules|controllers|settings)\b/, EVERYONE],
+  [
+    /^GET \/(barriers|groups|schedules|holidays|controllers|settings)\b/,
+    EVERYONE,
+  ],
   [
     /^POST \/commands$|^POST \/emergencies\/.*\/notes$|\/release-effects$/,
     'admin operator',
@@ -22,9 +25,13 @@ const EXPECTED: [route: RegExp, callers: string][] = [
     'admin operator viewer',
   ],
   [/^GET \/alerts\b|^POST \/alerts\/.*ack$/, 'admin operator service'],
-  [/^GET \/permissions\b|^POST \/permissions\/check$/, 'admin operator'],
+  [/ \/blocks\b/, 'admin operator'],
   [
-    /^(POST|PUT|DELETE) \/(barriers|groups|schedules|controllers|settings|permissions)\b/,
+    /^GET \/(permissions|profiles)\b|^POST \/permissions\/check$/,
+    'admin operator',
+  ],
+  [
+    /^(POST|PUT|DELETE) \/(barriers|groups|schedules|holidays|controllers|settings|permissions|profiles)\b/,
     'admin',
   ],
   [/ \/(users|recipients|privacy|night)\b/, 'admin'],

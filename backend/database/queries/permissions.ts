@@ -3,7 +3,7 @@ import type { Database } from '..';
 import { type Change, insert, query } from '../change';
 import type { Tables } from '../tables';
 import type { HolderRow } from '../tables/history';
-import type { PermissionRow } from '../tables/permissions';
+import type { CredentialPeriodRow, PermissionRow } from '../tables/permissions';
 
 type Db = Kysely<Tables>;
 
@@ -54,35 +54,48 @@ export async function permissionsClaiming(
   );
 }
 
-/** Who had a credential with this key at that time. The last to be given it comes first. */
-export function holdersAt(
+type PastHolder = Pick<HolderRow, 'id' | 'permissionId' | 'name' | 'company'> &
+  Pick<CredentialPeriodRow, 'key' | 'value'>;
+
+/**
+ * Who had a credential with this key at that time, the last to be given it first. Its very first holder
+ * also counts before their permission was entered, if that was entered as valid by then.
+ */
+export async function holdersAt(
   db: Database,
   key: string,
   at: number,
-): Promise<
-  (Pick<HolderRow, 'id' | 'permissionId' | 'name' | 'company'> & {
-    key: string;
-    value: string | null;
-  })[]
-> {
-  return db.read
+): Promise<PastHolder[]> {
+  const periods = await db.read
     .selectFrom('credentialPeriods as period')
     .innerJoin('holders', 'holders.id', 'period.holder')
+    .leftJoin('permissions', 'permissions.id', 'period.permissionId')
     .select([
       'holders.id',
       'holders.permissionId',
-      'name',
-      'company',
-      'key',
-      'value',
+      'holders.name',
+      'holders.company',
+      'holders.since as entered',
+      'period.key',
+      'period.value',
+      'period.since',
+      'period.until',
+      'permissions.validFrom',
     ])
-    .where('key', '=', key)
-    .where('period.since', '<=', at)
-    .where(({ or, eb }) =>
-      or([eb('period.until', 'is', null), eb('period.until', '>', at)]),
-    )
+    .where('period.key', '=', key)
     .orderBy('period.since', 'desc')
+    .orderBy('period.holder', 'desc')
     .execute();
+  const first = periods.at(-1);
+  if (first && at < first.since) {
+    const cameWithPermission = first.since === first.entered;
+    return cameWithPermission && (first.validFrom ?? Infinity) <= at
+      ? [first]
+      : [];
+  }
+  return periods.filter(
+    ({ since, until }) => since <= at && at < (until ?? Infinity),
+  );
 }
 
 export function addHolder(holder: HolderRow): Change[] {

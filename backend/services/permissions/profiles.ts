@@ -12,6 +12,7 @@ import type { Principal } from '../../principal';
 import { found, invalid, Refusal } from '../../refusal';
 import type { Activity } from '../activity/activity';
 import type { Edits } from '../oneAtATime';
+import { refuseDuplicateName } from '../setup/editing';
 import type { Layout } from '../setup/layout';
 import type { AccessChanges } from './accessChanges';
 import type { Holidays } from './holidays';
@@ -49,13 +50,6 @@ export class Profiles {
 
   get(id: string): Profile {
     return found(this.profiles.get(id), 'profile');
-  }
-
-  /** In any case, as a person would write it in a spreadsheet. */
-  named(name: string): Profile | undefined {
-    return [...this.profiles.values()].find(
-      each => each.name.toLowerCase() === name.toLowerCase(),
-    );
   }
 
   create(input: ProfileInput, principal: Principal | null): Promise<Profile> {
@@ -116,12 +110,7 @@ export class Profiles {
       !layout.barrier(id) && !layout.group(id) && !before?.targets.includes(id);
     if (after.targets.some(isUnknown))
       throw invalid('targets', 'No such barrier or group');
-    if ((this.named(after.name) ?? after).id !== after.id) {
-      const message = 'This name is in use';
-      throw new Refusal(409, 'name_in_use', message, {
-        fields: { name: message },
-      });
-    }
+    refuseDuplicateName('profile', after, this.list());
     if (!after.onHolidays) await holidays.fillOnce();
     await this.context.db.commit([
       saveDocument('profiles', after.id, after),
