@@ -6,7 +6,16 @@ import {
   pressByKeyboard,
   question,
 } from './steps/app';
-import { expect, expectAccessible, PHONE, signIn, test } from './support';
+import {
+  DESKTOP,
+  expect,
+  expectAccessible,
+  PHONE,
+  screenshot,
+  signIn,
+  TABLET,
+  test,
+} from './support';
 import { doubleText, expectTextToFit } from './support/layout';
 import { fillWithLongNames, LONG_NAMES, unbroken } from './support/longNames';
 
@@ -90,6 +99,44 @@ for (const [area, pathsOf] of Object.entries(AREAS)) {
     }
   });
 }
+
+test('beside the rail, each list and its open record are accessible and fit the longest names', async ({
+  page,
+  startSite,
+}) => {
+  test.slow();
+  const site = await startSite(LONG_NAMES);
+  const ids = await fillWithLongNames(site);
+  await signIn(page, site, 'admin', { language: 'de' });
+  const lists = {
+    groups: ids.group,
+    controllers: ids.controller,
+    schedules: ids.schedule,
+    recipients: ids.recipient,
+    emergencies: ids.emergency,
+    alerts: null,
+    users: null,
+  };
+  for (const [list, openId] of Object.entries(lists)) {
+    await test.step(list, async () => {
+      await page.setViewportSize(DESKTOP);
+      await page.goto(
+        `${site.url}/app/${list}${openId ? `?openId=${openId}` : ''}`,
+      );
+      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+      await expect(page.getByRole('dialog')).toHaveCount(openId ? 1 : 0);
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await screenshot(page, `list-${list}`, [TABLET, DESKTOP]);
+      await expectAccessible(page);
+      expect(await page.getByRole('main').innerText()).not.toMatch(
+        UNTRANSLATED,
+      );
+      await expectTextToFit(page);
+      await page.setViewportSize(TABLET);
+      await expectTextToFit(page);
+    });
+  }
+});
 
 test('a question over a sheet, and the signed-out screens, are accessible and fit the longest names', async ({
   page,

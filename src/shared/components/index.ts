@@ -8,6 +8,7 @@ export { Confirmation } from './Confirmation';
 export { ConfirmedButton } from './ConfirmedButton';
 export { DeleteButton } from './DeleteButton';
 export { Dialog } from './Dialog';
+export { DockContext } from './dock';
 export { DockingSheet } from './DockingSheet';
 export { FieldFrame } from './FieldFrame';
 export { FilterChip } from './FilterChip';

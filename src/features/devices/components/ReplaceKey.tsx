@@ -1,7 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Controller } from '../../../../domain/controller';
-import { Button, Confirmation } from '../../../shared/components';
+import {
+  Button,
+  Confirmation,
+  Dialog,
+  DockContext,
+} from '../../../shared/components';
 import { useReplaceKey } from '../api/controllers';
 import { KeyHandover } from './KeyHandover';
 
@@ -13,10 +18,20 @@ export function ReplaceKey({
   const { t } = useTranslation('devices');
   const [asking, setAsking] = useState(false);
   const replacement = useReplaceKey(controller.id, () => setAsking(false));
-  if (replacement.data)
-    return (
+  const docked = useContext(DockContext) !== null;
+  if (replacement.data) {
+    const handover = (
       <KeyHandover hubKey={replacement.data.key} onKept={replacement.reset} />
     );
+    // The key is shown once, and a panel would go with the next tap on its list.
+    return docked ? (
+      <Dialog visible title={controller.name} onClose={() => undefined}>
+        {handover}
+      </Dialog>
+    ) : (
+      handover
+    );
+  }
   return (
     <>
       <Button
