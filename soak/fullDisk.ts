@@ -65,8 +65,24 @@ export async function fullDisk(rig: Rig): Promise<Findings> {
   );
   assert.equal((await admin.ok.get(`/barriers/${barrierId}`)).state, 'closed');
 
+  const lock = await admin.ok.post('/commands', {
+    action: 'emergency_lock',
+    barrierId,
+  });
+  assert.equal(lock.recorded, false);
+  const denial = await hub.read('north', { method: 'rfid', value: '04AA0001' });
+  assert.equal(denial.reasonCode, 'emergency_lock');
+  assert.equal(hub.policy('north').lock, 'emergency');
+
   limitFiles('unlimited');
   await healthIs(200);
+  const { name } = await admin.ok.get(`/emergencies/${lock.emergencyId}`);
+  await admin.ok.post('/commands', {
+    action: 'emergency_release',
+    barrierId,
+    confirmName: name,
+  });
+  await hub.settle();
   await hub.event('north', event);
   await rig.permit('04AA0002', barrierId);
   assert.equal(
@@ -76,7 +92,8 @@ export async function fullDisk(rig: Rig): Promise<Findings> {
   await admin.ok.post('/commands', { action: 'close', barrierId });
 
   await rig.killAndRestart();
-  assert.equal((await rig.all('/movements')).length, 2);
+  assert.equal((await rig.all('/movements')).length, 3);
+  assert.equal((await rig.all('/emergencies')).length, 1);
   assert.equal((await rig.all('/permissions')).length, 2);
   assert.notEqual((await admin.ok.get('/settings')).siteName, 'Not saved');
   return {};

@@ -144,6 +144,7 @@ export async function createServices(context: Context) {
     keypads: await restoreKeypadLimit(context),
   });
   const access = new Access(context, {
+    backlog,
     finder,
     decisions,
     entries,

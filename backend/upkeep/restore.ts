@@ -61,6 +61,8 @@ async function markRestored(
   const restoredFrom = takenAt ?? (await lastUse(db)) ?? 0;
   await db.updateTable('instance').set({ restoredFrom }).execute();
   await db.deleteFrom('sessions').execute();
+  // A release from before the back-up must not explain away a lock from after it.
+  await db.deleteFrom('pendingUnlocks').execute();
 }
 
 async function fill(

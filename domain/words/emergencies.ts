@@ -14,6 +14,7 @@ interface EmergencyWords {
   controller: (barrier: string) => string;
   times: (count: number) => string;
   omitted: (count: number) => string;
+  unrecorded: string;
   secured: string;
   notSecured: string;
   why: Record<UnsecuredCause, string>;
@@ -28,6 +29,8 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     controller: barrier => `the controller of ${barrier}`,
     times: count => `last of ${count} times`,
     omitted: count => `Entries left out of this long timeline: ${count}.`,
+    unrecorded:
+      "The lock is in force, but not yet recorded, and no message has gone out. Free the server's disk: it is then stored, and can be released.",
     secured: 'Secured',
     notSecured: 'Not secured',
     why: {
@@ -63,6 +66,8 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     times: count => `letztes von ${count} Malen`,
     omitted: count =>
       `In diesem langen Ablauf ausgelassene Einträge: ${count}.`,
+    unrecorded:
+      'Die Sperre gilt, ist aber noch nicht gespeichert, und es ging keine Nachricht hinaus. Schaffen Sie Platz auf dem Server: Dann wird sie gespeichert und lässt sich aufheben.',
     secured: 'Gesichert',
     notSecured: 'Nicht gesichert',
     why: {

@@ -12,6 +12,7 @@ import type { MovementLog, NewMovement } from '../movements/movementLog';
 import type { CredentialFinder, Recognised } from './credentialFinder';
 import { type Decisions, holderOf } from './decisions';
 import type { Entries } from './entries';
+import type { Backlog } from '../backlog';
 
 interface Deps {
   finder: CredentialFinder;
@@ -20,6 +21,7 @@ interface Deps {
   movementLog: MovementLog;
   states: BarrierStates;
   alerts: Alerts;
+  backlog: Backlog;
 }
 
 type Envelope = 'type' | 'kind' | 'channel';
@@ -88,7 +90,7 @@ export class Access {
           entriesOf,
         });
         const isBlocked = checks.some(({ check }) => check === 'block');
-        const storing = this.context.db.commit([
+        const changes = [
           ...movementLog.record({
             id,
             barrier,
@@ -111,12 +113,13 @@ export class Access {
           ...(isBlocked
             ? alerts.raise({ code: 'blocked_credential', barrierId })
             : []),
-        ]);
-        await storing.catch((err: unknown) => {
-          // Other reads stay unanswered, so that the hub denies them and keeps their record for later.
-          if (reasonCode !== 'emergency_lock') throw err;
-          this.context.log.error({ err }, 'A denied read was not recorded');
-        });
+        ];
+        if (reasonCode === 'emergency_lock') {
+          await this.deps.backlog.storeIfRoom(changes);
+        } else {
+          // If this fails the read stays unanswered: the hub denies it, and keeps its record for later.
+          await this.context.db.commit(changes);
+        }
         return granted
           ? this.withholdUnderLock(id, barrier)
           : { granted, reasonCode };

@@ -82,7 +82,8 @@ export async function runCommand(
     reason: command.reason,
     command,
   });
-  if (useSite.getState().link !== 'live') return failed('link_down', null);
+  if (useSite.getState().link !== 'live' && input.action !== 'emergency_lock')
+    return failed('link_down', null);
 
   let command: Command;
   try {

@@ -78,7 +78,7 @@ function Progress({
   onDismiss,
 }: {
   run: Run;
-  onDismiss: () => void;
+  onDismiss?: () => void;
 }): ReactElement {
   const { t } = useTranslation('commands');
   const { tone, title, detail } = useOutcome(run);
@@ -88,7 +88,7 @@ function Progress({
   }, [title]);
   // A failure stays until it has been read.
   useEffect(() => {
-    if (tone !== 'ok' && tone !== 'soft') return undefined;
+    if ((tone !== 'ok' && tone !== 'soft') || !onDismiss) return undefined;
     const timer = setTimeout(onDismiss, SUCCESS_STAYS_MS);
     return () => clearTimeout(timer);
   }, [tone, onDismiss]);
@@ -109,7 +109,7 @@ function Progress({
             </Text>
           )}
         </View>
-        {run.status !== 'pending' && (
+        {run.status !== 'pending' && onDismiss && (
           <IconButton icon="close" label={t('dismiss')} onPress={onDismiss} />
         )}
       </View>
@@ -122,11 +122,22 @@ function Progress({
 
 export function CommandProgress({
   flow: { run, dismiss },
+  lasting = false,
 }: {
   flow: CommandFlowState;
+  /** It stays until whatever holds it is closed. */
+  lasting?: boolean;
 }): ReactElement | null {
   // The key gives each command a fresh memory of how far its barrier has come.
-  return run && <Progress key={run.serial} run={run} onDismiss={dismiss} />;
+  return (
+    run && (
+      <Progress
+        key={run.serial}
+        run={run}
+        onDismiss={lasting ? undefined : dismiss}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,9 @@ export function useCommandGate(
   const { t } = useTranslation('commands');
   const visible = useCan('command');
   const code = useSite(site => {
-    if (site.link !== 'live') return 'link_down';
+    // An emergency lock is worth trying: HTTPS may work where the live link does not.
+    if (site.link !== 'live')
+      return action === 'emergency_lock' ? null : 'link_down';
     const barrier = site.barriers.get(barrierId ?? '');
     return barrier ? obstacle(barrier, action) : null;
   });

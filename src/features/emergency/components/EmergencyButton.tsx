@@ -7,22 +7,24 @@ import {
   RoundButton,
 } from '../../../shared/components';
 import { useGroups } from '../../../shared/hooks';
-import { useBarrierIds } from '../../../store/site';
+import { useBarrierIds, useIsLive } from '../../../store/site';
 import {
   CommandDialog,
   commandReasonText,
   useCommandGate,
 } from '../../commands';
 import { useLockFlow } from '../hooks/useLockFlow';
+import { LockWithoutLink } from './LockWithoutLink';
 import { TargetSheet } from './TargetSheet';
 
 /** Three taps: this button, the target, the confirmation. */
 export function EmergencyButton(): ReactElement | null {
   const { t } = useTranslation('emergency');
-  const gate = useCommandGate();
+  const gate = useCommandGate(null, 'emergency_lock');
   const { flow, refused, askToLock } = useLockFlow();
   const [choosing, setChoosing] = useState(false);
-  const nothingToLock = useBarrierIds().length === 0;
+  const live = useIsLive();
+  const nothingToLock = useBarrierIds().length === 0 && live;
   // Fetched ahead, so that the targets are there at the first tap.
   useGroups();
   if (!gate.visible) return null;
@@ -38,13 +40,14 @@ export function EmergencyButton(): ReactElement | null {
         danger
         icon="shield-lock"
         label={t('lock')}
-        disabled={!gate.allowed || nothingToLock}
+        disabled={nothingToLock}
         onPress={() => setChoosing(true)}
       />
       {choosing && (
         <TargetSheet onPick={pick} onClose={() => setChoosing(false)} />
       )}
       <CommandDialog flow={flow} />
+      <LockWithoutLink flow={flow} />
       <Dialog
         visible={refused}
         tone="danger"

@@ -12,6 +12,7 @@ import { CommandDialog, CommandProgress, useCommandGate } from '../../commands';
 import { useLockFlow } from '../hooks/useLockFlow';
 import { useLocks, type StandingLock } from '../hooks/useLocks';
 import { showLock } from '../utils/sheetStore';
+import { LockWithoutLink } from './LockWithoutLink';
 
 /** The locks that stand over a barrier or a group, and the button for one of its own. */
 export function EmergencyLockAction(
@@ -58,6 +59,7 @@ export function EmergencyLockAction(
         />
       )}
       <CommandDialog flow={flow} />
+      <LockWithoutLink flow={flow} />
       {(refused || (flow.pending && !hasOwn)) && (
         <CommandProgress flow={flow} />
       )}

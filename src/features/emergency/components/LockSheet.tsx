@@ -31,6 +31,7 @@ import { MemberList } from './MemberList';
 import { NoteForm } from './NoteForm';
 import { ReleaseButton } from './ReleaseButton';
 import { StillLocked } from './StillLocked';
+import { Unrecorded } from './Unrecorded';
 
 export function LockSheet({
   lock,
@@ -92,6 +93,7 @@ export function LockSheet({
         </ChipRow>
       )}
       {record?.note ? <Text>{record.note}</Text> : null}
+      <Unrecorded lock={record} />
       {!live && <Notice tone="warn">{t('notLive')}</Notice>}
       {standing ? (
         <>

@@ -5,6 +5,7 @@ import { lockedBy } from '../../../../domain/words/emergencies';
 import { IconText, Text } from '../../../shared/components';
 import type { Tone } from '../../../shared/constants/theme';
 import { useLanguage, useSiteTime } from '../../../shared/hooks';
+import { Unrecorded } from './Unrecorded';
 
 export function recordTone({ releasedAt, drill }: Emergency): Tone {
   if (!releasedAt) return 'danger';
@@ -33,6 +34,7 @@ export function RecordSummary({ record }: { record: Emergency }): ReactElement {
           {t('standing')}
         </IconText>
       )}
+      <Unrecorded lock={record} />
       {note ? <Text variant="small">{note}</Text> : null}
     </>
   );

@@ -9,7 +9,6 @@ import {
 } from '../../../shared/components';
 import { useSiteName } from '../../../shared/hooks';
 import { useBarrierIds } from '../../../store/site';
-import { useCommandGate } from '../../commands';
 import { useLockTargets } from '../api/useLockTargets';
 import type { LockTarget } from '../utils/lockTarget';
 
@@ -21,9 +20,9 @@ export function TargetSheet({
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation('emergency');
-  const gate = useCommandGate();
   const query = useLockTargets();
-  const groups = query.data?.items ?? [];
+  const groups =
+    query.data?.items.filter(group => group.barrierIds.length > 0) ?? [];
   const siteName = useSiteName();
   const barrierCount = useBarrierIds().length;
   const [drill, setDrill] = useState(false);
@@ -48,12 +47,15 @@ export function TargetSheet({
         />
       }
     >
-      {gate.reason !== null && <Notice tone="warn">{gate.reason}</Notice>}
       <IconRow
         icon="shield-lock"
         tone="danger"
         title={t('wholeSite')}
-        detail={`${siteName} · ${t('barrierCount', { count: barrierCount })}`}
+        detail={
+          barrierCount > 0
+            ? `${siteName} · ${t('barrierCount', { count: barrierCount })}`
+            : siteName
+        }
         onPress={() => pick({ site: true }, siteName)}
       />
       {query.isError && !query.data && (

@@ -5,7 +5,10 @@ import type {
   EmergencyRecord,
   TimelineEntry,
 } from '../../../../domain/emergency';
-import { timelineRows } from '../../../../domain/words/emergencies';
+import {
+  EMERGENCY_WORDS,
+  timelineRows,
+} from '../../../../domain/words/emergencies';
 import {
   Column,
   Row,
@@ -67,6 +70,11 @@ export function Timeline({
           </StatusCard>
         )}
       />
+      {record.omittedEntries > 0 && (
+        <Text variant="small" tone="soft">
+          {EMERGENCY_WORDS[language].omitted(record.omittedEntries)}
+        </Text>
+      )}
       {record.moreAttempts && (
         <Text variant="small" tone="soft">
           {t('moreAttempts')}

@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSameTarget, targetOf } from '../../../../domain/command';
-import { useSite } from '../../../store/site';
+import { useIsLive, useSite } from '../../../store/site';
 import { useCommandFlow, type CommandFlowState } from '../../commands';
 import type { LockTarget } from '../utils/lockTarget';
 import { showLock } from '../utils/sheetStore';
@@ -15,11 +16,17 @@ interface LockFlow {
 export function useLockFlow(): LockFlow {
   const { t } = useTranslation('emergency');
   const flow = useCommandFlow();
+  const { run, pending, dismiss } = flow;
+  // Once the sheet can tell of the lock, its result must not come back with the next loss of the link.
+  const isTold = useIsLive() && !pending && Boolean(run?.command);
+  useEffect(() => {
+    if (isTold) dismiss();
+  }, [isTold, dismiss]);
   return {
     flow,
-    refused: flow.run !== null && !flow.pending && flow.run.command === null,
+    refused: run !== null && !pending && run.command === null,
     askToLock(target, drill) {
-      const standing = useSite
+      const existing = useSite
         .getState()
         .emergencies.find(lock => isSameTarget(lock, targetOf(target)));
       flow.ask({
@@ -32,7 +39,7 @@ export function useLockFlow(): LockFlow {
             }
           : {}),
         // A new lock opens its own sheet as it arrives.
-        onEnd: () => standing && showLock(standing.id),
+        onEnd: () => existing && showLock(existing.id),
       });
     },
   };
