@@ -145,6 +145,15 @@ export const alert = z.object({
 });
 export type Alert = z.infer<typeof alert>;
 
+/** The alerts of one offline controller's barriers are shown, counted and acknowledged as one. */
+export function groupKey({
+  id,
+  code,
+  controllerId,
+}: Pick<Alert, 'id' | 'code' | 'controllerId'>): string {
+  return (code === 'controller_offline' && controllerId) || id;
+}
+
 export const alertQuery = pageQuery.extend({
   /** An alert's id; for those that stand, after its severity's rank. */
   cursor: z

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
 import type { Page } from '@playwright/test';
 import { startInbox } from '../demo/inbox';
 import { button, confirm, field, fromMenu, heading, link } from './steps/app';
@@ -83,10 +85,11 @@ test('an admin adds recipients, sends a test, and sees which channel is not conf
     await screenshot(page, 'recipient-form');
     await expectAccessible(page);
     await field(page, 'Mobile number').fill('+49 170 1234567');
+    await field(page, 'Only if not acknowledged within (minutes)').fill('10');
     await button(page, 'Save').click();
     await row(page, '.491701234567').click();
     await expect(card(page, '+491701234567')).toContainText(
-      /Service provider.*Not configured.*SMS_URL/,
+      /in 10 min.*Service provider.*Not configured.*SMS_URL/,
     );
     await screenshot(page, 'recipients');
     await expectAccessible(page);
@@ -100,6 +103,72 @@ test('an admin adds recipients, sends a test, and sees which channel is not conf
     await expect(page.getByText('+491701234567')).toHaveCount(0);
   } finally {
     await inbox.stop();
+  }
+});
+
+test('a silent hub is one alert, which names it, its barriers and whom it reached', async ({
+  page,
+  startSite,
+}) => {
+  const inbox = await startInbox();
+  try {
+    const site = await startSite({ env: { SMTP_URL: inbox.smtpUrl } });
+    await site.admin.ok.post('/recipients', {
+      channel: 'email',
+      address: 'owner@example.org',
+      severities: ['critical', 'warning'],
+    });
+    await signIn(page, site, 'operator', { path: 'alerts' });
+    for (const fault of ['Lamp failed', 'Photocell', 'Boom torn off']) {
+      site.machine('South gate').setFault(fault);
+      await expect(row(page, 'Fault')).toHaveText([new RegExp(fault)]);
+    }
+    await expect(row(page, 'Fault')).toContainText('2 times');
+
+    await site.hub().stop();
+    await site.clock.skip(62_000);
+    await expect(row(page, 'Controller offline')).toHaveCount(1);
+    await row(page, 'Controller offline').click();
+    const hub = card(page, 'Controller offline, Main hub');
+    await expect(hub).toContainText(
+      /North gate: last seen closed.*Sent to owner@example.org/,
+    );
+    await screenshot(page, 'alerts-offline');
+    await expectAccessible(page);
+    await hub.getByRole('button', { name: 'Acknowledge' }).click();
+    await expect(link(page, 'Alerts: 1 active')).toBeVisible();
+  } finally {
+    await inbox.stop();
+  }
+});
+
+test('a hanging mail server is named as the cause of a failed test', async ({
+  page,
+  startSite,
+}) => {
+  const mute = createServer(socket => socket.resume().on('error', () => {}));
+  await once(mute.listen(0, '127.0.0.1'), 'listening');
+  try {
+    const { port } = mute.address() as AddressInfo;
+    const site = await startSite({
+      env: { SMTP_URL: `smtp://127.0.0.1:${port}` },
+    });
+    await site.admin.ok.post('/recipients', {
+      channel: 'email',
+      address: 'owner@example.org',
+      severities: ['critical'],
+    });
+    await signIn(page, site, 'admin', { path: 'alerts' });
+    await button(page, 'Alert recipients').click();
+    await row(page, 'owner@example.org').click();
+    await button(page, 'Send a test').click();
+    const owner = card(page, 'owner@example.org');
+    await expect(owner).toContainText('The mail server did not answer', {
+      timeout: 40_000,
+    });
+    await expect(owner).not.toContainText(/site did not answer/i);
+  } finally {
+    mute.close();
   }
 });
 

@@ -10,10 +10,11 @@ import {
   type Server,
   type Socket,
 } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startInbox } from '../../demo/inbox';
-import { SECOND } from '../../domain/time';
+import { SECOND, toIso } from '../../domain/time';
 import { alertingSite } from '../support/alertingSite';
 import { driftDays } from '../support/drift';
 
@@ -90,6 +91,17 @@ describe('a mail server in trouble', () => {
     await site.report('north', { fault: 'Photocell' });
     await site.wait(120 * SECOND);
     await expect.poll(site.recipients).toMatchObject([{ waiting: 2 }]);
+    // An attempt takes real time, and must not still be under way when the server returns.
+    const since = toIso(site.clock.now());
+    await expect
+      .poll(
+        async () => {
+          await site.wait(SECOND);
+          return (await site.recipients())[0].lastDelivery?.at > since;
+        },
+        { interval: 100, timeout: 20_000 },
+      )
+      .toBe(true);
 
     mail.state = 'up';
     await site.wait(30 * SECOND);
@@ -140,6 +152,117 @@ describe('a mail server in trouble', () => {
     ]);
     expect(site.backend.logs.join()).toContain('not delivered');
     expect(site.backend.logs.join()).not.toContain(OWNER);
+  });
+
+  /** Refuses each message for which `refusal` has an answer. */
+  async function choosySite(refusal: (text: string) => string | undefined) {
+    const taken: string[] = [];
+    const offered: string[] = [];
+    const server = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      async onData(stream, _session, done) {
+        const mail = await text(stream);
+        const [, code, words] = /(\d+) (.*)/.exec(refusal(mail) ?? '') ?? [];
+        const title = /Subject: .*?] (.*) -/.exec(mail)![1]!;
+        offered.push(title);
+        if (!code) taken.push(title);
+        done(
+          code
+            ? Object.assign(new Error(words), { responseCode: Number(code) })
+            : null,
+        );
+      },
+    });
+    const site = await alertingSite(
+      { north: {} },
+      { SMTP_URL: `smtp://${await addressOf(server.server)}` },
+    );
+    await site.addRecipient(OWNER);
+    await site.command({ action: 'emergency_lock', site: true });
+    await site.command({
+      action: 'emergency_release',
+      site: true,
+      confirmName: 'Test site',
+    });
+    const retriedUntil = (waiting: number) =>
+      expect
+        .poll(
+          async () => {
+            await site.wait(5 * SECOND);
+            return site.recipients();
+          },
+          { timeout: 20_000 },
+        )
+        .toMatchObject([{ waiting }]);
+    return { site, taken, offered, retriedUntil };
+  }
+
+  test.each([
+    '554 5.7.1 Relay access denied',
+    '550 5.4.5 Daily user sending limit exceeded',
+  ])(
+    'after "%s" the messages wait until the owner has mended it',
+    async answer => {
+      let mended = false;
+      const { site, taken, offered, retriedUntil } = await choosySite(() =>
+        mended ? undefined : answer,
+      );
+      await expect
+        .poll(site.recipients)
+        .toMatchObject([
+          { waiting: 2, lastDelivery: { status: 'retrying', error: answer } },
+        ]);
+      await expect
+        .poll(() => site.wait(SECOND).then(() => offered), { timeout: 20_000 })
+        .toContain('All clear');
+      mended = true;
+      await retriedUntil(0);
+      expect(taken).toEqual(['Emergency lock', 'All clear']);
+    },
+  );
+
+  test('one message that it always refuses holds up no other, and shows as failed', async () => {
+    const { site, taken, retriedUntil } = await choosySite(mail =>
+      mail.includes('] Emergency lock')
+        ? '554 5.7.1 Looks like spam'
+        : undefined,
+    );
+    await retriedUntil(0);
+    expect(taken).toEqual(['All clear']);
+    await expect
+      .poll(() => site.alerts())
+      .toMatchObject([
+        { code: 'emergency_released', messages: [{ status: 'sent' }] },
+        { code: 'emergency_lock', messages: [{ status: 'failed' }] },
+      ]);
+  });
+
+  test("a recipient who becomes a service provider while messages wait gets no user's name or note", async () => {
+    const mail = await unreliableMail('down');
+    const site = await alertingSite({ north: {} }, { SMTP_URL: mail.url });
+    const { id } = await site.addRecipient(OWNER, { language: 'de' });
+    await site.command({
+      action: 'emergency_lock',
+      site: true,
+      note: 'Intruder at the dock',
+    });
+    await site.admin.ok.put(`/recipients/${id}`, {
+      address: 'firm@example.org',
+      isServiceProvider: true,
+      language: 'en',
+    });
+    await site.backend.halt();
+    mail.state = 'up';
+    await site.backend.start();
+    await site.delivered();
+    expect(mail.messages).toMatchObject([
+      {
+        to: 'firm@example.org',
+        text: expect.stringContaining('Notfallsperre'),
+      },
+    ]);
+    expect(JSON.stringify(mail.messages)).not.toMatch(/Desk 2|Intruder/);
   });
 
   test('messages that wait go with their recipient, or after the retention period', async () => {

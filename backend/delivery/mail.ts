@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { CARRIER_TIMEOUT_MS, Undeliverable, type Carrier } from './carrier';
+import {
+  CARRIER_TIMEOUT_MS,
+  Refused,
+  Undeliverable,
+  type Carrier,
+} from './carrier';
 
 /** Enhanced status codes (RFC 3463) for a mailbox that does not exist, is disabled or has moved. */
 const BAD_MAILBOX = /^5\d\d[ -]5\.(1\.[1236]|1\.10|2\.1)\b/;
@@ -11,11 +16,15 @@ const BAD_MAILBOX_IN_WORDS =
  * SMTP calls much permanent that the owner can mend, such as a wrong password, a denied relay or a daily
  * limit. Those messages must wait, so only a refusal of the mailbox itself is final.
  */
-const finalRefusal = z.object({
+function refusalFor(response: string): Error {
+  return BAD_MAILBOX.test(response) || BAD_MAILBOX_IN_WORDS.test(response)
+    ? new Undeliverable(response)
+    : new Refused(response);
+}
+
+const permanent = z.object({
   command: z.enum(['RCPT TO', 'DATA']),
-  response: z
-    .string()
-    .refine(text => BAD_MAILBOX.test(text) || BAD_MAILBOX_IN_WORDS.test(text)),
+  response: z.string().startsWith('5'),
 });
 const timeout = z.object({ code: z.literal('ETIMEDOUT') });
 const noTls = z.object({ command: z.literal('STARTTLS') });
@@ -30,8 +39,8 @@ function requiringTlsForSignIn(smtpUrl: string): string {
 }
 
 function explained(error: unknown): unknown {
-  const refusal = finalRefusal.safeParse(error);
-  if (refusal.success) return new Undeliverable(refusal.data.response);
+  const refusal = permanent.safeParse(error);
+  if (refusal.success) return refusalFor(refusal.data.response);
   if (timeout.safeParse(error).success)
     return new Error('The mail server did not answer');
   if (noTls.safeParse(error).success)

@@ -5,7 +5,7 @@ import { afterwards, insert, query, type Change } from '../database/change';
 import type { OutboxRow } from '../database/tables/alerts';
 import type { Context } from '../context';
 import { messageOf } from '../startupError';
-import { Undeliverable, type Wording } from './carrier';
+import { Refused, Undeliverable, type Wording } from './carrier';
 
 const LONGEST_PAUSE_MS = 15 * SECOND;
 
@@ -23,7 +23,18 @@ interface RecipientQueue {
   waiting: OutboxRow[];
   sending: boolean;
   failures: number;
+  /** The ids of later messages that were tried in place of a refused one, and refused too. */
+  refused: Set<string>;
   cancelPause?: Cancel;
+}
+
+interface Attempt {
+  status: Delivery['status'];
+  refused: boolean;
+}
+
+function mostUrgent(messages: readonly OutboxRow[]): OutboxRow | undefined {
+  return messages.find(each => each.urgent) ?? messages[0];
 }
 
 /** Keeps each message until a server has taken it. Recipients never wait for each other. */
@@ -120,6 +131,7 @@ export class Outbox {
       waiting: [],
       sending: false,
       failures: 0,
+      refused: new Set(),
     };
     this.queues.set(message.recipientId, queue);
     queue.waiting.push(message);
@@ -130,36 +142,78 @@ export class Outbox {
     recipientId: string,
     queue: RecipientQueue,
   ): Promise<void> {
-    const { clock, log } = this.context;
     for (;;) {
-      const message =
-        queue.waiting.find(each => each.urgent) ?? queue.waiting[0];
-      const send = this.addressees.senderFor(recipientId);
-      if (!message || !send || this.stopped) break;
-
-      const addressDigest = this.addressees.addressDigest(recipientId);
-      const result = await this.attempt(() => send(message));
-      if (this.stopped) break;
-      // The server's answer may quote the address, so it is kept for admins and not logged.
-      if (result.status !== 'sent')
-        log.warn(
-          { recipientId, status: result.status },
-          'An alert message was not delivered',
-        );
-      await this.record(queue, message, result, addressDigest);
+      const message = mostUrgent(queue.waiting);
+      if (!message) break;
+      let result = await this.deliver(queue, message);
+      if (result?.refused) result = await this.getPast(queue, message);
+      if (!result || this.stopped) break;
 
       if (result.status === 'retrying') {
         const pause = Math.min(
           SECOND * 2 ** queue.failures++,
           LONGEST_PAUSE_MS,
         );
-        if (!this.stopped)
-          queue.cancelPause = clock.after(pause, () => this.wake(recipientId));
+        queue.cancelPause = this.context.clock.after(pause, () =>
+          this.wake(recipientId),
+        );
         break;
       }
       queue.failures = 0;
+      queue.refused.clear();
     }
     queue.sending = false;
+  }
+
+  /**
+   * One message that a server will never take must not hold up later alerts. If it takes another one and
+   * still refuses this one, the fault lies with the message, which is then given up.
+   */
+  private async getPast(
+    queue: RecipientQueue,
+    message: OutboxRow,
+  ): Promise<Attempt | undefined> {
+    // Each gets one such try, or it could overtake this one at the moment when the owner mends the server.
+    const other = mostUrgent(
+      queue.waiting.filter(
+        each => each !== message && !queue.refused.has(each.id),
+      ),
+    );
+    const result = other && (await this.deliver(queue, other));
+    if (other && result?.refused) queue.refused.add(other.id);
+    return result?.status === 'sent'
+      ? this.deliver(queue, message, { refusalIsFinal: true })
+      : { status: 'retrying', refused: true };
+  }
+
+  /** One attempt, with its result stored. Undefined if there is nothing to send with, or the backend stops. */
+  private async deliver(
+    queue: RecipientQueue,
+    message: OutboxRow,
+    { refusalIsFinal = false } = {},
+  ): Promise<Attempt | undefined> {
+    const { recipientId } = message;
+    const send = this.addressees.senderFor(recipientId);
+    if (!send || this.stopped) return undefined;
+    const addressDigest = this.addressees.addressDigest(recipientId);
+    let refused = false;
+    const result = await this.attempt(() =>
+      send(message).catch((error: unknown) => {
+        refused = error instanceof Refused;
+        throw refused && refusalIsFinal
+          ? new Undeliverable(messageOf(error))
+          : error;
+      }),
+    );
+    if (this.stopped) return undefined;
+    // The server's answer may quote the address, so it is kept for admins and not logged.
+    if (result.status !== 'sent')
+      this.context.log.warn(
+        { recipientId, status: result.status },
+        'An alert message was not delivered',
+      );
+    await this.record(queue, message, result, addressDigest);
+    return { status: result.status, refused };
   }
 
   private async record(

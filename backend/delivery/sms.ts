@@ -2,8 +2,9 @@ import http from 'node:http';
 import https from 'node:https';
 import { escape } from 'node:querystring';
 import { text as readText } from 'node:stream/consumers';
-import { CARRIER_TIMEOUT_MS, Undeliverable, type Carrier } from './carrier';
+import { CARRIER_TIMEOUT_MS, Refused, type Carrier } from './carrier';
 
+/** These can mean a text that is too long, and just as well a wrong sender in `SMS_URL`. */
 const MESSAGE_REFUSED = [400, 413, 414, 422];
 
 /** Teltonika routers report a failure in the body. */
@@ -25,7 +26,7 @@ export function smsCarrier(template: string): Carrier {
     const quotable = /^[\w .,:-]{1,80}$/.test(body);
     const answer = `The SMS gateway answered ${status} ${quotable ? body : response.statusMessage}`;
     throw MESSAGE_REFUSED.includes(status)
-      ? new Undeliverable(answer)
+      ? new Refused(answer)
       : new Error(answer);
   };
 }

@@ -280,9 +280,13 @@ test('9. A controller offline for over 60 seconds shows on its pin and sends one
   site.hub().start();
   await expect(link(page, 'Alerts')).toBeVisible();
   await dropController();
-  await link(page, 'Alerts: 5 active').click();
+  await link(page, 'Alerts: 1 active').click();
+  await page
+    .getByRole('button')
+    .filter({ hasText: /^Controller offline/ })
+    .click();
   await expect(
-    page.getByRole('group', { name: 'Controller offline, North gate' }),
+    page.getByRole('group', { name: 'Controller offline, Main hub' }),
   ).toContainText('No message sent');
   await site.clock.skip(30 * SECOND);
   expect(await site.admin.ok.get(`/recipients/${recipient.id}`)).toMatchObject({

@@ -1,4 +1,5 @@
 import {
+  groupKey,
   SEVERITIES_WORST_FIRST,
   type Alert,
   type AlertMessage,
@@ -13,7 +14,7 @@ import { alertPage, sentMessagesById } from '../../database/queries/alerts';
 import type { AlertRow } from '../../database/tables/alerts';
 import type { Outbox } from '../../delivery/outbox';
 import type { AddressBook } from './addressBook';
-import { alertOf, groupKey, idsIn, severityOf } from './alertRow';
+import { alertOf, idsIn, severityOf } from './alertRow';
 import type { AlertStore } from './alertStore';
 
 interface Deps {

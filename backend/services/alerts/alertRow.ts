@@ -43,11 +43,6 @@ export function causeKey(cause: Cause): string {
   return `${source} ${cause.code} ${severityOf(cause)} ${Boolean(cause.drill)}`;
 }
 
-/** The alerts of one offline controller's barriers are shown, counted and acknowledged as one. */
-export function groupKey({ id, code, controllerId }: AlertRow): string {
-  return (code === 'controller_offline' && controllerId) || id;
-}
-
 export function idsIn(json: string): string[] {
   return JSON.parse(json) as string[];
 }

@@ -1,4 +1,4 @@
-import { SUPPRESSION_MS } from '../../../domain/alert';
+import { groupKey, SUPPRESSION_MS } from '../../../domain/alert';
 import type { Emergency } from '../../../domain/emergency';
 import { MINUTE } from '../../../domain/time';
 import type { Context } from '../../context';
@@ -12,13 +12,7 @@ import {
 import type { AlertRow } from '../../database/tables/alerts';
 import { newId } from '../../newId';
 import { countFault } from '../stats/counting';
-import {
-  alertOf,
-  groupKey,
-  rowOf,
-  withRepeat,
-  type NewAlert,
-} from './alertRow';
+import { alertOf, rowOf, withRepeat, type NewAlert } from './alertRow';
 import type { Notifier, Notified } from './notifier';
 import { Suppression } from './suppression';
 

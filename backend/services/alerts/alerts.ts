@@ -1,4 +1,5 @@
 import {
+  groupKey,
   ALERT_RULES,
   abilityToAcknowledge,
   type Alert,
@@ -15,7 +16,7 @@ import type { AlertRow } from '../../database/tables/alerts';
 import type { Principal } from '../../principal';
 import { found, Refusal } from '../../refusal';
 import type { BarrierStates } from '../barriers/barrierStates';
-import { alertOf, causeKey, groupKey, idsIn, type NewAlert } from './alertRow';
+import { alertOf, causeKey, idsIn, type NewAlert } from './alertRow';
 import type { AlertList } from './alertList';
 import type { AlertStore } from './alertStore';
 import type { Notifier } from './notifier';

@@ -1,3 +1,4 @@
+import { groupKey } from '../../../domain/alert';
 import type { Controller } from '../../../domain/controller';
 import type { Emergency } from '../../../domain/emergency';
 import type { Change } from '../../database/change';
@@ -10,7 +11,7 @@ import type { BarrierStates } from '../barriers/barrierStates';
 import type { Connections } from '../barriers/connections';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import type { AddressBook, Entry } from './addressBook';
-import { alertOf, groupKey, idsIn, severityOf, type Cause } from './alertRow';
+import { alertOf, idsIn, severityOf, type Cause } from './alertRow';
 
 interface Deps {
   states: BarrierStates;

@@ -15,7 +15,11 @@ export type Params = Record<
 export interface ApiClient {
   baseUrl: string;
   get<Answer>(path: string, params?: Params): Promise<Answer>;
-  post<Answer>(path: string, body?: unknown): Promise<Answer>;
+  post<Answer>(
+    path: string,
+    body?: unknown,
+    timeoutMs?: number,
+  ): Promise<Answer>;
   put<Answer>(path: string, body: unknown): Promise<Answer>;
   delete(path: string): Promise<void>;
   /** Hands the answer to the share sheet, or to the browser's downloads. */
@@ -80,6 +84,7 @@ export function createClient({
   async function post<Answer>(
     url: string,
     data: unknown = {},
+    timeout = timeoutMs,
   ): Promise<Answer> {
     const key = failedKeys.get(url) ?? randomId();
     failedKeys.delete(url);
@@ -88,6 +93,7 @@ export function createClient({
         method: 'POST',
         url,
         data,
+        timeout,
         headers: { 'Idempotency-Key': key },
       });
     } catch (error) {

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { Alert } from '../../../../domain/alert';
 import type { Barrier } from '../../../../domain/barrier';
 import {
@@ -6,9 +7,15 @@ import {
   usePagedQuery,
 } from '../../../shared/api';
 import type { Mutation, PagedQuery } from '../../../shared/api';
+import { namedForController } from '../utils/namedForController';
 
 export function useAlerts(archived: boolean): PagedQuery<Alert> {
-  return usePagedQuery('/alerts', { archived });
+  const query = usePagedQuery<Alert>('/alerts', { archived, grouped: true });
+  const items = useMemo(
+    () => query.items.map(namedForController),
+    [query.items],
+  );
+  return { ...query, items };
 }
 
 export function useAcknowledge(id: string): Mutation<Alert> {

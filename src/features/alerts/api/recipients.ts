@@ -1,4 +1,5 @@
 import type { Recipient, RecipientInput } from '../../../../domain/recipient';
+import { MINUTE } from '../../../../domain/time';
 import {
   useApiMutation,
   useDeleteRecord,
@@ -13,6 +14,9 @@ import type {
   PagedQuery,
   Save,
 } from '../../../shared/api';
+
+/** The backend gives up on a hanging mail server first, and says so. */
+const TEST_TIMEOUT_MS = MINUTE;
 
 export function useRecipientList(): PagedQuery<Recipient> {
   return usePagedQuery('/recipients');
@@ -35,7 +39,10 @@ export function useDeleteRecipient(): Delete {
 }
 
 export function useTestMessage(id: string): Mutation<Recipient> {
-  return useApiMutation(api => api.post<Recipient>(`/recipients/${id}/test`), {
-    invalidates: ['recipients'],
-  });
+  return useApiMutation(
+    api => api.post<Recipient>(`/recipients/${id}/test`, {}, TEST_TIMEOUT_MS),
+    {
+      invalidates: ['recipients'],
+    },
+  );
 }

@@ -13,7 +13,6 @@ import { useErrorWords } from '../../../shared/api';
 import {
   Badge,
   Button,
-  IconText,
   Notice,
   Row,
   StatusCard,
@@ -23,8 +22,11 @@ import {
 import { useCan, useLanguage, useSiteTime } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
 import { useAcknowledge } from '../api/alerts';
+import { useAcknowledgeLabel } from '../hooks/useAcknowledgeLabel';
 import { SEVERITY_LOOK } from '../utils/severityLook';
+import { AlertTrail } from './AlertTrail';
 import { HeldTwiceLinks } from './HeldTwiceLinks';
+import { OfflineBarriers } from './OfflineBarriers';
 import { RecordOnlyOffer } from './RecordOnlyOffer';
 
 export const AlertCard = memo(function AlertCardContent({
@@ -32,7 +34,7 @@ export const AlertCard = memo(function AlertCardContent({
 }: {
   alert: Alert;
 }): ReactElement {
-  const { t } = useTranslation('alerts');
+  const acknowledgeLabel = useAcknowledgeLabel(alert);
   const language = useLanguage();
   const time = useSiteTime();
   const errorWords = useErrorWords();
@@ -53,24 +55,18 @@ export const AlertCard = memo(function AlertCardContent({
       </TitleRow>
       <Text variant="small">{alertDetail(alert, language)}</Text>
       <Text variant="small" tone="soft" figures>
-        {phrases(time.dateTime(alert.at), alert.by, alert.note)}
+        {phrases(
+          time.dateTime(alert.occurrences[0]?.at ?? alert.at),
+          alert.by,
+          alert.note,
+        )}
       </Text>
-      {alert.suppressed && (
-        <IconText icon="email-off-outline">{t('suppressed')}</IconText>
-      )}
-      {alert.ackAt && (
-        <IconText icon="check">
-          {t(alert.ackByName ? 'acknowledgedBy' : 'acknowledged', {
-            name: alert.ackByName,
-            time: time.moment(alert.ackAt),
-          })}
-        </IconText>
-      )}
-      {alert.clearedAt && alert.clearedAt !== alert.ackAt && (
-        <IconText icon="check-circle" tone="ok">
-          {t('cleared', { time: time.moment(alert.clearedAt) })}
-        </IconText>
-      )}
+      {alert.code === 'controller_offline' &&
+        alert.controllerId &&
+        alert.state !== 'cleared' && (
+          <OfflineBarriers controllerId={alert.controllerId} />
+        )}
+      <AlertTrail alert={alert} />
       {alert.facts.heldTwice && (
         <HeldTwiceLinks heldTwice={alert.facts.heldTwice} />
       )}
@@ -83,11 +79,11 @@ export const AlertCard = memo(function AlertCardContent({
       {alert.state !== 'cleared' && (
         <Row wrap style={styles.actions}>
           <SourceButton alert={alert} />
-          {alert.state === 'active' && (
+          {acknowledgeLabel && (
             <Button
               compact
               kind="outline"
-              label={t('acknowledge')}
+              label={acknowledgeLabel}
               busy={acknowledge.isPending}
               onPress={acknowledge.mutate}
             />

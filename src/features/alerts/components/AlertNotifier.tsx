@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { SEVERITIES_WORST_FIRST } from '../../../../domain/alert';
+import { useEffect, useRef } from 'react';
+import {
+  groupKey,
+  SEVERITIES_WORST_FIRST,
+  type Alert,
+} from '../../../../domain/alert';
 import {
   ALERT_WORDS,
   alertDetail,
@@ -14,6 +18,7 @@ import {
   useNotifiedSeverities,
 } from '../hooks/notificationChoices';
 import { useAlertBursts } from '../hooks/useAlertBursts';
+import { namedForController } from '../utils/namedForController';
 
 /** Keeps the bell and the list fresh, and shows new alerts as notifications of the device. */
 export function AlertNotifier(): null {
@@ -23,19 +28,24 @@ export function AlertNotifier(): null {
   const siteName = useSiteName();
   const [severities] = useNotifiedSeverities();
   const [sound] = useNotificationSound();
+  // An alert is sent again whenever its facts change, and must ring only once.
+  const rung = useRef(new Set<string>()).current;
 
   useAlertBursts(alerts => {
     refresh();
     const wanted = SEVERITIES_WORST_FIRST.filter(severity =>
       severities.includes(severity),
     );
+    const news = new Map<string, Alert>();
+    for (const alert of alerts) {
+      if (alert.state !== 'active') rung.delete(alert.id);
+      else if (!alert.suppressed && !rung.has(alert.id)) {
+        rung.add(alert.id);
+        news.set(groupKey(alert), namedForController(alert));
+      }
+    }
     const [first, ...others] = wanted.flatMap(severity =>
-      alerts.filter(
-        alert =>
-          alert.severity === severity &&
-          alert.state === 'active' &&
-          !alert.suppressed,
-      ),
+      [...news.values()].filter(alert => alert.severity === severity),
     );
     if (!first) return;
     const more =

@@ -6,6 +6,7 @@ import {
   alertDetail,
   alertTitle,
 } from '../../../../domain/words/alerts';
+import { phrases } from '../../../../domain/words/phrases';
 import { useErrorWords } from '../../../shared/api';
 import {
   Badge,
@@ -20,6 +21,7 @@ import {
   type OpenRecord,
 } from '../../../shared/hooks';
 import { useAcknowledge } from '../api/alerts';
+import { useAcknowledgeLabel } from '../hooks/useAcknowledgeLabel';
 import { SEVERITY_LOOK } from '../utils/severityLook';
 import { AlertCard } from './AlertCard';
 
@@ -29,18 +31,19 @@ interface Props {
   empty: ReactElement;
 }
 
-function AcknowledgeButton({ alert }: { alert: Alert }): ReactElement {
-  const { t } = useTranslation('alerts');
+function AcknowledgeButton({ alert }: { alert: Alert }): ReactElement | null {
+  const label = useAcknowledgeLabel(alert);
   const title = alertTitle(alert, useLanguage());
   const errorWords = useErrorWords();
   const { mutate, isPending, error } = useAcknowledge(alert.id);
   useEffect(() => {
     if (error) toast(errorWords(error));
   }, [error, errorWords]);
+  if (!label) return null;
   return (
     <IconButton
       icon="check"
-      label={`${t('acknowledge')}: ${title}, ${alert.name}`}
+      label={`${label}: ${title}, ${alert.name}`}
       disabled={isPending}
       onPress={mutate}
     />
@@ -66,15 +69,17 @@ export function AlertTable({ query, open, empty }: Props): ReactElement {
       selectedId={open.id}
       onPress={({ id }) => open.show(id)}
       renderCard={alert => <AlertCard alert={alert} />}
-      trail={alert =>
-        alert.state === 'active' && <AcknowledgeButton alert={alert} />
-      }
+      trail={alert => <AcknowledgeButton alert={alert} />}
       columns={[
         {
           key: 'alert',
           title: t('column.alert'),
           flex: 3,
-          render: alert => alertTitle(alert, language),
+          render: alert =>
+            phrases(
+              alertTitle(alert, language),
+              alert.count > 1 && ALERT_WORDS[language].times(alert.count),
+            ),
         },
         {
           key: 'detail',

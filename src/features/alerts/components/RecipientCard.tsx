@@ -60,11 +60,12 @@ export function DeliveryStatus({
 export function useWhatIsSent(): (recipient: Recipient) => string {
   const { t } = useTranslation('alerts');
   const words = ALERT_WORDS[useLanguage()];
-  return ({ severities, isServiceProvider }) =>
+  return ({ severities, isServiceProvider, afterMinutes }) =>
     phrases(
       SEVERITIES_WORST_FIRST.filter(each => severities.includes(each))
         .map(each => words.severity[each])
         .join(', '),
+      afterMinutes !== null && t('recipients.after', { minutes: afterMinutes }),
       isServiceProvider && t('recipients.provider'),
     );
 }

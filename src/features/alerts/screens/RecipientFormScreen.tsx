@@ -15,6 +15,7 @@ import {
   FormScreen,
   LoadedForm,
   MultiChoiceField,
+  NumberField,
   SwitchField,
   TextField,
   useZodForm,
@@ -60,6 +61,7 @@ function RecipientForm({
       severities: ['critical', 'warning'],
       isServiceProvider: false,
       language: ownLanguage,
+      afterMinutes: null,
     },
   );
   const { control } = form;
@@ -95,6 +97,13 @@ function RecipientForm({
           value,
           label: ALERT_WORDS[ownLanguage].severity[value],
         }))}
+      />
+      <NumberField
+        control={control}
+        name="afterMinutes"
+        label={t('form.afterMinutes')}
+        hint={t('form.afterMinutesHint')}
+        nullable
       />
       <ChoiceField
         control={control}
