@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Text } from '../../../shared/components';
+import { Button, Column, Row, Text } from '../../../shared/components';
 import { useCan } from '../../../shared/hooks';
 
 /** An alert names no people, so it leads to the permissions that share each credential. */
@@ -12,24 +12,26 @@ export function HeldTwiceLinks({
 }): ReactElement | null {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
-  if (!useCan('readPermissions')) return null;
+  if (!useCan('managePermissions')) return null;
   return (
     <>
       {heldTwice.map((ids, index) => (
-        <Row key={index} wrap>
+        <Column key={index} gap="xs">
           <Text variant="small" tone="soft">
             {t('heldTwice.credential', { number: index + 1 })}
           </Text>
-          {ids.map((openId, at) => (
-            <Button
-              key={openId}
-              compact
-              kind="quiet"
-              label={t('heldTwice.permission', { number: at + 1 })}
-              onPress={() => navigation.navigate('Permissions', { openId })}
-            />
-          ))}
-        </Row>
+          <Row wrap>
+            {ids.map((id, at) => (
+              <Button
+                key={id}
+                compact
+                kind="outline"
+                label={t('heldTwice.permission', { number: at + 1 })}
+                onPress={() => navigation.navigate('PermissionForm', { id })}
+              />
+            ))}
+          </Row>
+        </Column>
       ))}
     </>
   );
