@@ -64,7 +64,7 @@ export function ListScreen({
   );
 }
 
-function AddButton(action: Action): ReactElement {
+export function AddButton(action: Action): ReactElement {
   const { t } = useTranslation();
   return useIsWide() ? (
     <Button

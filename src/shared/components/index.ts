@@ -15,7 +15,7 @@ export { FilterChip } from './FilterChip';
 export { IconDisc, IconRow } from './IconRow';
 export { Input } from './Input';
 export { Column, Row } from './Layout';
-export { ListScreen } from './ListScreen';
+export { AddButton, ListScreen } from './ListScreen';
 export { Name } from './Name';
 export { Notice } from './Notice';
 export { PagedList, useListStates } from './PagedList';

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, EmptyState, Screen } from '../../../shared/components';
+import {
+  AddButton,
+  Column,
+  EmptyState,
+  Screen,
+} from '../../../shared/components';
 import { LanguageButton } from '../../../shared/components/LanguageChoice';
 import type { Instance } from '../../../shared/types/instance';
 import type { ScreenProps } from '../../../shared/types/navigation';
@@ -25,8 +30,12 @@ export function InstancesScreen({
       title={t('title')}
       subtitle={t('appName')}
       width="narrow"
-      actions={<LanguageButton />}
-      footer={instances.length > 0 && <Button icon="plus" {...add} />}
+      actions={
+        <>
+          <LanguageButton />
+          {instances.length > 0 && <AddButton {...add} />}
+        </>
+      }
     >
       {instances.length === 0 ? (
         <EmptyState
