@@ -140,11 +140,11 @@ export type Barrier = z.infer<typeof barrier>;
 
 /** Unless an admin chose otherwise, a door with no exit input raises nothing: its handle opens it. */
 export function isRecordOnly(
-  barrier: Pick<Barrier, 'whenForced' | 'type' | 'exitInput'>,
+  facts: Pick<Barrier, 'whenForced' | 'type' | 'exitInput'>,
 ): boolean {
-  return barrier.whenForced
-    ? barrier.whenForced === 'record_only'
-    : barrier.type === 'door' && barrier.exitInput === false;
+  return facts.whenForced
+    ? facts.whenForced === 'record_only'
+    : facts.type === 'door' && facts.exitInput === false;
 }
 
 export function stateOf(
