@@ -73,6 +73,7 @@ test("a group command shows each barrier's result, and the page has the emergenc
   await expectAccessible(page);
 
   await page
+    .getByRole('main')
     .getByRole('button', { name: 'Emergency lock', exact: true })
     .click();
   await page

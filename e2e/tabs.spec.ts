@@ -50,8 +50,11 @@ test('an address at which something else answers says so', async ({
   allowConsoleErrors,
 }) => {
   allowConsoleErrors(/status of 404/);
+  await page.route('**/portal/**', route =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Guest network</h1>' }),
+  );
   await page.goto(site.url);
-  for (const path of ['app', 'wrong']) {
+  for (const path of ['portal', 'wrong']) {
     await addInstance(page, path, `${site.url}/${path}`);
     await expect(instanceCard(page, path)).toContainText(
       'Something else answers',

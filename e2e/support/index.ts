@@ -97,6 +97,7 @@ export async function signIn(
   await page.goto(blank);
   await page.evaluate(
     ({ plain, secret }) => {
+      sessionStorage.clear();
       Object.assign(localStorage, plain);
       Object.assign(sessionStorage, secret);
     },

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PANEL_WIDTH, space } from '../constants/theme';
-import { useIsWide } from '../hooks/layout';
+import { useIsWide, useScreenWidth } from '../hooks/layout';
 import type { OpenRecord } from '../hooks/openRecord';
 import { usePanelFocus } from '../hooks/panelFocus';
 import { useSiteName } from '../hooks/site';
@@ -12,6 +12,9 @@ import { DockContext } from './dock';
 import { IconButton } from './RoundButton';
 import { Screen, type ScreenFrameProps } from './Screen';
 import type { Action } from './SectionLabel';
+
+/** With less room, Add is an icon alone. */
+const LABELLED_FROM = 560;
 
 interface Props extends Omit<ScreenFrameProps, 'width' | 'scroll'> {
   /** Left out for a role that may not add. */
@@ -44,7 +47,7 @@ export function ListScreen({
           actions={
             <>
               {actions}
-              {add && <AddButton {...add} />}
+              {add && <AddButton {...add} besidePanel={Boolean(open?.id)} />}
             </>
           }
         />
@@ -64,9 +67,13 @@ export function ListScreen({
   );
 }
 
-export function AddButton(action: Action): ReactElement {
+export function AddButton({
+  besidePanel,
+  ...action
+}: Action & { besidePanel?: boolean }): ReactElement {
   const { t } = useTranslation();
-  return useIsWide() ? (
+  const room = useScreenWidth() - (besidePanel ? PANEL_WIDTH : 0);
+  return room >= LABELLED_FROM ? (
     <Button
       compact
       icon="plus"

@@ -51,6 +51,7 @@ export function ControllerFormScreen({
   const id = route.params?.id;
   const [created, setCreated] = useState<ControllerWithKey | null>(null);
 
+  const record = useControllerToEdit(id);
   if (created) {
     const proceed = (): void => {
       navigation.goBack();
@@ -67,7 +68,6 @@ export function ControllerFormScreen({
     );
   }
   const title = t(id ? 'controller.rename' : 'controller.add');
-  const record = useControllerToEdit(id);
   return (
     <LoadedForm title={title} record={record}>
       {controller => (
