@@ -159,8 +159,8 @@ export function createOnlyOnce(
   }
 
   app.addHook('onRoute', route => {
-    const answers = (route.schema?.response ?? {}) as object;
-    if (route.method !== 'POST' || !(201 in answers)) return;
+    const answers = route.schema?.response ?? {};
+    if (route.method !== 'POST' || !Object.hasOwn(answers, 201)) return;
     route.schema = { ...route.schema, headers };
     route.preHandler = [route.preHandler ?? [], begin].flat();
     route.onSend = [route.onSend ?? [], finish].flat();

@@ -24,7 +24,8 @@ export const permissionRoutes: FastifyPluginAsyncZod<{
   keepVersions(app, {
     entity: permission,
     fields: permissionPatch,
-    current: (id, principal) => permissions.get(principal, id),
+    current: (permissionId, principal) =>
+      permissions.get(principal, permissionId),
   });
 
   app.get(

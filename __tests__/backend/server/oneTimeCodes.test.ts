@@ -1,6 +1,11 @@
-import { expect, test } from 'vitest';
+import { cpSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { expect, onTestFinished, test } from 'vitest';
 import { SECOND } from '../../../domain/time';
 import { PASSWORD } from '../../support/backend';
+import { FakeClock } from '../../support/fakeClock';
+import { emptyStorage } from '../../support/storage';
 import { backendForTest, codeAt, signIn } from './support';
 
 const STEP = 30 * SECOND;
@@ -160,4 +165,24 @@ test('requiring codes signs out the other users who have none, for good', async 
   expect(await statuses()).toEqual([200, 200, 401]);
   await backend.restart();
   expect(await statuses()).toEqual([200, 200, 401]);
+});
+
+test('a site that required codes under 0.1.0 signs out the users without them when it is upgraded', async () => {
+  const { dataDir, remove } = await emptyStorage();
+  onTestFinished(remove);
+  cpSync('__tests__/fixtures/releases/0.1.0/sqlite', dataDir, {
+    recursive: true,
+  });
+  const { token, now } = JSON.parse(
+    readFileSync(path.join(dataDir, 'expected.json'), 'utf8'),
+  );
+  new Sqlite(path.join(dataDir, 'barrier-access.sqlite'))
+    .exec('update settings set requireOneTimeCodes = 1')
+    .close();
+
+  const backend = await backendForTest({
+    existing: { DATA_DIR: dataDir },
+    clock: new FakeClock(now),
+  });
+  expect((await backend.client(token).get('/auth/me')).status).toBe(401);
 });

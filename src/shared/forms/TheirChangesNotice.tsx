@@ -34,7 +34,7 @@ function useChangeWords(
     if (typeof value === 'boolean')
       return t(value ? 'meanwhile.on' : 'meanwhile.off');
     const moment = instant.safeParse(value).data;
-    if (moment) return time.dateTime(moment);
+    if (moment) return time.full(moment);
     const window = weeklyWindow.safeParse(value).data;
     if (window)
       return `${time.weekday(window.day)} ${window.start}–${window.end}`;
