@@ -4,7 +4,7 @@ import type { PermissionRow } from './tables/permissions';
 
 /** A shorter text is in so many permissions that reading them in order fills a page at once. */
 export const SHORTEST_TERM = 3;
-const LONGEST_TERM = 20;
+const LONGEST_TERM = 40;
 
 export function termOf(text: string): string {
   return [...text].slice(0, LONGEST_TERM).join('');

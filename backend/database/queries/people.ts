@@ -131,3 +131,21 @@ export function deleteActivity(seqs: readonly number[]): Change {
     db.deleteFrom('activity').where('seq', 'in', seqs).execute(),
   );
 }
+
+/** Forgets who formerly held a credential, but for the spared holders. */
+export function deleteEndedPeriods(
+  key: string | null,
+  spared: readonly number[],
+): Change[] {
+  if (key === null) return [];
+  return [
+    query(db =>
+      db
+        .deleteFrom('credentialPeriods')
+        .where('key', '=', key)
+        .where('until', 'is not', null)
+        .$if(spared.length > 0, rows => rows.where('holder', 'not in', spared))
+        .execute(),
+    ),
+  ];
+}

@@ -47,6 +47,8 @@ export interface Dossier {
   included: Holding[];
   spared: Holding[];
   /** Oldest first. */
+  /** The key of the credential that was asked about, if one was. */
+  credentialKey: string | null;
   movements: MovementTrace[];
   mentions: Mentions;
 }
@@ -107,6 +109,9 @@ export class DossierFinder {
     return {
       included,
       spared,
+      credentialKey:
+        credential &&
+        keyOf(this.context.secrets.digest, credential.method, credential.value),
       movements: movements.sort((a, b) => a.at - b.at),
       mentions: await findMentions(
         this.context.db,

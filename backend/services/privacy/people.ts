@@ -13,6 +13,7 @@ import type { Principal } from '../../principal';
 import {
   anonymiseMovements,
   deleteActivity,
+  deleteEndedPeriods,
 } from '../../database/queries/people';
 import type { Context } from '../../context';
 import { credentialsOf, DossierFinder, type Dossier } from './dossier';
@@ -108,6 +109,10 @@ export class People {
       ),
       ...portionsOf(included.flatMap(each => each.edits)).map(edits =>
         deleteActivity(edits.map(edit => edit.seq)),
+      ),
+      ...deleteEndedPeriods(
+        dossier.credentialKey,
+        dossier.spared.flatMap(each => each.holders),
       ),
       ...permissions.forget(included.map(each => each.id)),
       ...holders.flatMap(holder =>
