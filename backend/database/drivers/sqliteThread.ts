@@ -15,6 +15,7 @@ interface Waiter {
 export function createThread(
   file: string,
   pragmas: readonly string[],
+  answered?: (result: QueryResult<unknown>) => void,
 ): Connection {
   const waiting: Waiter[] = [];
   let worker: Worker | undefined;
@@ -30,8 +31,9 @@ export function createThread(
       .on('message', (answer: Answer) => {
         const waiter = waiting.shift();
         if (answer.failure)
-          waiter?.reject(Object.assign(new Error(), answer.failure));
-        else waiter?.resolve(answer);
+          return waiter?.reject(Object.assign(new Error(), answer.failure));
+        answered?.(answer);
+        waiter?.resolve(answer);
       })
       .on('error', error => {
         worker = undefined;

@@ -84,11 +84,12 @@ function allOf(tests: (Fragment | false | null | undefined)[]): Fragment {
   return sql.join([sql`true`, ...tests.filter(Boolean)], sql` and `);
 }
 
-async function areFew(db: Database, sources: Streams[]): Promise<boolean> {
-  const values = sources.map(
-    ({ values }) => sql`select 1 from (${values}) as stream`,
-  );
-  const beyond = sql`${sql.join(values, sql` union all `)} limit 1 offset ${FEW_STREAMS}`;
+async function hasAtMost(
+  db: Database,
+  rows: Fragment,
+  count: number,
+): Promise<boolean> {
+  const beyond = sql`select 1 from (${rows}) as counted limit 1 offset ${count}`;
   return (await rowsOf(db, beyond)).length === 0;
 }
 
@@ -130,21 +131,27 @@ export async function prepareSearch(
     outcome && sql`entry.outcome = ${outcome}`,
     ...others.map(({ test }) => test),
   ]);
-  const few = await areFew(db, narrowest.sources);
+  const values = narrowest.sources.map(
+    source => sql`select 1 from (${source.values}) as stream`,
+  );
+  const few = await hasAtMost(
+    db,
+    sql.join(values, sql` union all `),
+    FEW_STREAMS,
+  );
   return async bounds => {
     const { limit } = bounds;
     if (!few) {
-      const sample = newestOfKind(db, search, {
-        ...bounds,
-        limit: limit * SAMPLE_PER_ROW,
-      });
+      const size = limit * SAMPLE_PER_ROW;
+      const sample = newestOfKind(db, search, { ...bounds, limit: size });
       const found = await rowsOf<LogPosition>(
         db,
         sql`select sample.at, sample.seq from (${sample}) as sample
         where (select 1 from movements as entry where entry.seq = sample.seq and ${allOf(filters.map(({ test }) => test))}) = 1
         order by sample.at desc, sample.seq desc limit ${limit}`,
       );
-      if (found.length === limit) return found;
+      if (found.length === limit || (await hasAtMost(db, sample, size - 1)))
+        return found;
     }
     const parts = narrowest.sources.map(
       source =>
