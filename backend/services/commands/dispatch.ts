@@ -30,11 +30,7 @@ import {
   type Outcome,
   type Sender,
 } from './commandRecord';
-import {
-  isLockOrRelease,
-  isOpening,
-  type CommandEffects,
-} from './commandEffects';
+import { isOpening, type CommandEffects } from './commandEffects';
 import {
   PendingCommands,
   type PendingAck,
