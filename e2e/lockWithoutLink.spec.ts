@@ -1,5 +1,4 @@
 import {
-  DESKTOP,
   expect,
   expectAccessible,
   NETWORK_ERRORS,
@@ -15,16 +14,10 @@ test('with only the live link down, the emergency button still locks, and shows 
   allowConsoleErrors,
 }) => {
   allowConsoleErrors(NETWORK_ERRORS);
-  let blocked = false;
-  let cut = () => {};
-  await page.routeWebSocket(/\/events$/, socket => {
-    if (blocked) return void socket.close();
-    socket.connectToServer();
-    cut = () => void socket.close();
-  });
+  await page.setViewportSize(PHONE);
   await signIn(page, site);
-  blocked = true;
-  cut();
+  await page.routeWebSocket(/\/events$/, socket => socket.close());
+  await page.reload();
 
   await page
     .getByRole('button', { name: 'Emergency lock', exact: true })
@@ -38,7 +31,8 @@ test('with only the live link down, the emergency button still locks, and shows 
   await expect(
     page.getByText(/whether each barrier is shut cannot be shown/),
   ).toBeVisible();
+  await expect(page.getByText(/Deleted barrier/)).toHaveCount(0);
   expect(site.barrier('North gate').lock).toBe('emergency');
   await expectAccessible(page);
-  await screenshot(page, 'lock-without-link', [DESKTOP, PHONE]);
+  await screenshot(page, 'lock-without-link', [PHONE]);
 });

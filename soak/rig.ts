@@ -63,7 +63,8 @@ export async function withRig(
           const barrier = await admin.ok.post('/barriers', {
             controllerId,
             channel,
-            name: channel,
+            // Barriers need names of their own, and a crowd of hubs all have the channel "gate".
+            name: channel === 'gate' ? `gate of ${controllerId}` : channel,
             type: 'turnstile',
             lat: 53.5,
             lng: 10,

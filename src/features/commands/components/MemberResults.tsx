@@ -33,7 +33,10 @@ export function MemberResults({
   results,
 }: {
   results: readonly CommandResult[];
-}): ReactElement {
+}): ReactElement | null {
+  // Names come from the live link, and an emergency lock can be sent before it was ever up.
+  const hasNames = useSite(site => site.barriers.size > 0);
+  if (!hasNames) return null;
   const ordered = ORDER.flatMap(status =>
     results.filter(result => result.status === status),
   );
