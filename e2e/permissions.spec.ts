@@ -229,3 +229,27 @@ test('an operator reads permissions, without tag ids or any way to change them',
   ).toHaveCount(0);
   expect(await page.content()).not.toContain('040BA906');
 });
+
+test('typing the replacement for a lost tag admits the new one and keeps the lost one revoked', async ({
+  page,
+  site,
+}) => {
+  const { id } = await permit(site, 'Van 4', [
+    { method: 'rfid', value: 'LOST01', revoked: true },
+  ]);
+  await signIn(page, site, 'admin', { path: `permission-form/${id}` });
+  await page.getByLabel('Credential 1').getByRole('textbox').fill('NEW02');
+  await expect(page.getByText(/A new value is a new credential/)).toBeVisible();
+  await screenshot(page, 'permission-replacement');
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => savedPermissions(site))
+    .toMatchObject([
+      {
+        credentials: [
+          { value: 'NEW02', revoked: false },
+          { value: 'LOST01', revoked: true },
+        ],
+      },
+    ]);
+});
