@@ -146,12 +146,10 @@ export const alert = z.object({
 export type Alert = z.infer<typeof alert>;
 
 /** The alerts of one offline controller's barriers are shown, counted and acknowledged as one. */
-export function groupKey({
-  id,
-  code,
-  controllerId,
-}: Pick<Alert, 'id' | 'code' | 'controllerId'>): string {
-  return (code === 'controller_offline' && controllerId) || id;
+export function groupKey(
+  each: Pick<Alert, 'id' | 'code' | 'controllerId'>,
+): string {
+  return (each.code === 'controller_offline' && each.controllerId) || each.id;
 }
 
 export const alertQuery = pageQuery.extend({

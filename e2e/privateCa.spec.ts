@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import type { Page } from '@playwright/test';
 import { expect, signIn, test } from './support';
 
 test('a browser refuses the private CA until it is installed, and then runs the console and its live link', async ({
@@ -15,7 +16,7 @@ test('a browser refuses the private CA until it is installed, and then runs the 
   const certutil = (...args: string[]) =>
     execFileSync('certutil', ['-d', `sql:${database}`, ...args]);
   certutil('-N', '--empty-password');
-  async function withStrictBrowser(use: (page: any) => Promise<void>) {
+  async function withStrictBrowser(use: (page: Page) => Promise<void>) {
     const browser = await playwright.chromium.launch({
       ...launchOptions,
       env: { ...process.env, HOME: home },
@@ -37,7 +38,7 @@ test('a browser refuses the private CA until it is installed, and then runs the 
   await withStrictBrowser(async page => {
     await signIn(page, site, 'operator', { path: 'alerts' });
     await expect(page.getByText('No alerts')).toBeVisible();
-    await site.setBarrier('South gate', { fault: 'Motor overheated' });
+    site.machine('South gate').setFault('Motor overheated');
     await expect(page.getByText('South gate: Motor overheated')).toBeVisible();
   });
 });

@@ -184,6 +184,15 @@ describe('escalation', () => {
     expect(JSON.stringify(await site.alerts())).not.toContain(MANAGER);
   });
 
+  test('the minutes stay through other edits, and can be cleared', async () => {
+    const { site, manager } = await lockedSite();
+    const put = (changes: object) =>
+      site.admin.put(`/recipients/${manager.id}`, changes);
+    expect((await put({ afterMinutes: 0 })).status).toBe(400);
+    expect((await put({ language: 'de' })).body.afterMinutes).toBe(10);
+    expect((await put({ afterMinutes: null })).body.afterMinutes).toBeNull();
+  });
+
   test.each(['acknowledged', 'released'])(
     'one that is %s in time reaches the manager neither itself nor as an all-clear',
     async outcome => {

@@ -20,7 +20,13 @@ export function AlertTrail({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation('alerts');
   const time = useSiteTime();
   const unnamed = useCan('readHistory') ? 'formerRecipient' : 'aRecipient';
-  const times = alert.occurrences.map(({ at }) => time.seconds(at)).join(', ');
+  const times = alert.occurrences
+    .map(({ at, fault }) =>
+      fault && fault !== alert.facts.fault
+        ? `${time.seconds(at)} (${fault})`
+        : time.seconds(at),
+    )
+    .join(', ');
   return (
     <>
       {alert.count > 1 && (

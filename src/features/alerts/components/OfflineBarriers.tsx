@@ -30,7 +30,7 @@ export function OfflineBarriers({
       {listed.map(({ id, name, position }) => (
         <IconText
           key={id}
-          icon={position === 'closed' ? 'circle-outline' : 'alert'}
+          icon={position === 'closed' ? 'boom-gate' : 'alert'}
           tone={position === 'closed' ? undefined : 'warn'}
         >
           {`${name}: ${words.lastSeen[position]}`}
