@@ -129,19 +129,19 @@ export class MovementReader {
       end: after ? Math.min(range.end, after.at + 1) : range.end,
     };
     const stored = overlapOf(rest, await spanOfMovements(db));
-    const found: LogPosition[] = [];
-    if (stored.start >= stored.end) return found;
+    const rows: LogPosition[] = [];
+    if (stored.start >= stored.end) return rows;
     for (const hours of timesOfDayIn(
       stored,
       filter,
       this.deps.settings.current().timezone,
     )) {
-      found.push(
-        ...(await search(pageBounds(hours, limit - found.length, after))),
+      rows.push(
+        ...(await search(pageBounds(hours, limit - rows.length, after))),
       );
-      if (found.length === limit) break;
+      if (rows.length === limit) break;
     }
-    return found;
+    return rows;
   }
 
   /** Newest first, with nothing hidden. */
