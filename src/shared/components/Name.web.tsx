@@ -9,7 +9,7 @@ export function Name({
   children,
   style,
   ...text
-}: TextProps & { children: string }): ReactElement {
+}: Omit<TextProps, 'children'> & { children: string }): ReactElement {
   const letters = [...children];
   if (letters.length <= 2 * KEPT_LETTERS)
     return (

@@ -50,6 +50,10 @@ function AcknowledgeButton({ alert }: { alert: Alert }): ReactElement | null {
   );
 }
 
+function acknowledgeIfActive(alert: Alert): ReactElement | null {
+  return alert.state === 'active' ? <AcknowledgeButton alert={alert} /> : null;
+}
+
 export function AlertTable({ query, open, empty }: Props): ReactElement {
   const { t } = useTranslation('alerts');
   const language = useLanguage();
@@ -69,7 +73,7 @@ export function AlertTable({ query, open, empty }: Props): ReactElement {
       selectedId={open.id}
       onPress={({ id }) => open.show(id)}
       renderCard={alert => <AlertCard alert={alert} />}
-      trail={alert => <AcknowledgeButton alert={alert} />}
+      trail={acknowledgeIfActive}
       columns={[
         {
           key: 'alert',
