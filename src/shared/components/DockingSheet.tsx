@@ -28,6 +28,8 @@ import { useSheetDrag } from './useSheetDrag';
 const FULL_SHARE = 0.94;
 /** A window as low as a phone on its side, or as one that is zoomed in. */
 const LOW_BELOW = 520;
+/** A longer one is set smaller, so that its end still shows. */
+const LONG_TITLE = 36;
 
 interface Props {
   visible: boolean;
@@ -81,6 +83,7 @@ function Panel({
   const overlaid = useIsModalOpen();
   useDismissKey(!modal && !covered && !overlaid, onClose);
 
+  const usual = low ? 'heading' : 'title';
   const share = raised || low ? FULL_SHARE : heightShare;
   const placement = wide
     ? [
@@ -122,8 +125,8 @@ function Panel({
               <Text
                 role="heading"
                 aria-level={2}
-                variant={low ? 'heading' : 'title'}
-                numberOfLines={low ? 2 : 3}
+                variant={title.length > LONG_TITLE ? 'strong' : usual}
+                numberOfLines={low ? 2 : 5}
                 style={styles.title}
               >
                 {title}
