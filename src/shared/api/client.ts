@@ -2,7 +2,7 @@ import axios, { isAxiosError } from 'axios';
 import type { AxiosRequestConfig } from 'axios';
 import { v4 as randomId } from 'uuid';
 import { errorBody } from '../../../domain/fields';
-import { SECOND } from '../../../domain/time';
+import { MINUTE, SECOND } from '../../../domain/time';
 import { saveDownload } from '../platform/files';
 import type { Download } from '../platform/types';
 import { ApiError, hasCode } from './errors';
@@ -22,6 +22,16 @@ export interface ApiClient {
   ): Promise<Answer>;
   put<Answer>(path: string, body: unknown): Promise<Answer>;
   delete(path: string): Promise<void>;
+  /** Sends a file as the request's body. `onProgress` gets the share that has been sent, from 0 to 1. */
+  upload<Answer>(
+    path: string,
+    content: Blob,
+    options?: {
+      method?: 'POST' | 'PUT';
+      params?: Params;
+      onProgress?: (share: number) => void;
+    },
+  ): Promise<Answer>;
   /** Hands the answer to the share sheet, or to the browser's downloads. */
   save(
     path: string,
@@ -39,6 +49,7 @@ interface ClientOptions {
   onUnauthorized?: () => void;
 }
 
+const UPLOAD_TIMEOUT_MS = 5 * MINUTE;
 const refusalBody = errorBody.loose();
 
 /** The address and the token are fixed together, so a token can never reach another instance. */
@@ -112,6 +123,16 @@ export function createClient({
     post,
     put: (url, data) => send({ method: 'PUT', url, data }),
     delete: url => send({ method: 'DELETE', url }),
+    upload: (url, data, { method = 'POST', params, onProgress } = {}) =>
+      send({
+        method,
+        url,
+        params,
+        data,
+        timeout: UPLOAD_TIMEOUT_MS,
+        headers: { 'Content-Type': 'application/octet-stream' },
+        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+      }),
     save: async (url, params, file) => {
       const refused = await saveDownload({
         ...file,

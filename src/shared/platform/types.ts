@@ -94,3 +94,17 @@ export interface Tab {
   /** Another tab has saved something. */
   onStorageChange: (listener: () => void) => void;
 }
+
+export type FileKind = 'spreadsheet' | 'picture';
+
+/** Its content is read once, so what is sent later is what was previewed. */
+export interface PickedFile {
+  name: string;
+  content: Blob;
+}
+
+/** Asks the user for a file. Resolves with null if they cancel. */
+export type PickFile = (
+  kind: FileKind,
+  maxBytes: number,
+) => Promise<PickedFile | 'too_large' | null>;
