@@ -2,6 +2,8 @@ import type { ScreenEntry } from '../../shared/types/navigation';
 import { PermissionFormScreen } from './screens/PermissionFormScreen';
 import { PermissionsScreen } from './screens/PermissionsScreen';
 
+export { BlockAction } from './components/BlockAction';
+
 export const permissionsScreens: ScreenEntry[] = [
   {
     name: 'Permissions',

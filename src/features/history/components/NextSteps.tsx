@@ -7,6 +7,7 @@ import { useCan } from '../../../shared/hooks';
 import type { Routes } from '../../../shared/types/navigation';
 import { useBarrier } from '../../../store/site';
 import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
+import { BlockAction } from '../../permissions';
 
 interface Props {
   movement: MovementDetail;
@@ -58,6 +59,7 @@ export function NextSteps({ movement, onLeave }: Props): ReactElement {
             onPress={() => edit({ movementId: id })}
           />
         )}
+        <BlockAction grow movement={movement} />
         {mayOpen && (
           <Button
             grow
