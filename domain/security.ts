@@ -39,3 +39,17 @@ export function isStillLockedOnSite({
 }: Pick<Barrier, 'lock' | 'lockOnSite'>): boolean {
   return lockOnSite === 'emergency' && lock !== 'emergency';
 }
+
+/** A lock covers it, and its hub says that it is not shut. An offline barrier's position is not known. */
+export function isOpenUnderLock({
+  state,
+  lock,
+  position,
+}: Pick<Barrier, 'state' | 'lock' | 'position'>): boolean {
+  return (
+    lock !== 'none' &&
+    state !== 'offline' &&
+    position !== 'closed' &&
+    position !== 'unknown'
+  );
+}

@@ -256,6 +256,19 @@ describe('pins and clusters', () => {
     );
   });
 
+  test('a cluster counts the members that are open under a lock', () => {
+    const members = [
+      { state: 'locked', lock: 'locked', position: 'open' },
+      { state: 'emergency_locked', lock: 'emergency', position: 'closing' },
+      { state: 'emergency_locked', lock: 'emergency', position: 'closed' },
+      { state: 'offline', lock: 'locked', position: 'open' },
+      { state: 'open', lock: 'none', position: 'open' },
+    ] as const;
+    expect(
+      clusterState(members.map(each => ({ ...each, exitWaitingSince: null }))),
+    ).toMatchObject({ worst: 'emergency_locked', stillOpen: 2 });
+  });
+
   test('one fault among many closed and open barriers colours their cluster', () => {
     const member = (
       state: 'open' | 'closed' | 'fault' | 'offline',

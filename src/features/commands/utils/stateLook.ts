@@ -4,8 +4,10 @@ import type {
   BarrierState,
   BarrierType,
 } from '../../../../domain/barrier';
+import { isOpenUnderLock } from '../../../../domain/security';
+import { phrases } from '../../../../domain/words/phrases';
 import type { IconName } from '../../../shared/components';
-import { stateColor } from '../../../shared/constants/theme';
+import { stateColor, type Tone } from '../../../shared/constants/theme';
 
 export const TYPE_ICONS: Record<
   BarrierType,
@@ -41,20 +43,31 @@ export function stateLook({ state, type }: Pick<Barrier, 'state' | 'type'>): {
   };
 }
 
+const STATE_TONES: Record<BarrierState, Tone> = {
+  open: 'ok',
+  closed: 'soft',
+  locked: 'danger',
+  emergency_locked: 'danger',
+  fault: 'warn',
+  offline: 'soft',
+};
+
+export function stateTone(barrier: Barrier): Tone {
+  return isOpenUnderLock(barrier) ? 'warn' : STATE_TONES[barrier.state];
+}
+
 /** A barrier on its way counts as open, but the word says which way it is going. */
-export function stateWord(
-  t: TFunction,
-  {
-    state,
-    position,
-    emergency,
-  }: Pick<Barrier, 'state' | 'position' | 'emergency'>,
-): string {
-  if (state === 'emergency_locked' && emergency?.drill)
-    return t('commands:drillLocked');
-  return state === 'open'
-    ? t(`commands:position.${position}`)
-    : t(`common:barrierState.${state}`);
+export function stateWord(t: TFunction, barrier: Barrier): string {
+  const { state, position, emergency } = barrier;
+  if (state === 'open') return t(`commands:position.${position}`);
+  const word =
+    state === 'emergency_locked' && emergency?.drill
+      ? t('commands:drillLocked')
+      : t(`common:barrierState.${state}`);
+  // The opening comes first, so that a narrow column cuts off the lesser half.
+  return isOpenUnderLock(barrier)
+    ? phrases(t('commands:stillOpen'), word)
+    : word;
 }
 
 export function typeWord(t: TFunction, type: BarrierType): string {

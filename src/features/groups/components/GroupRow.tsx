@@ -5,6 +5,7 @@ import { phrases } from '../../../../domain/words/phrases';
 import { IconRow, IconText } from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
 import { useSite, type SiteState } from '../../../store/site';
+import { useOpenUnderLock } from '../../commands';
 import { useGroupSummary } from '../hooks/useGroupSummary';
 
 /** Read off the members, since not every role is told the locks' records. */
@@ -20,6 +21,13 @@ function lockOver(
 export function GroupLock({ group }: { group: Group }): ReactElement | null {
   const words = EMERGENCY_WORDS[useLanguage()];
   const lock = useSite(site => lockOver(group, site));
+  const stillOpen = useOpenUnderLock(group.barrierIds);
+  if (stillOpen)
+    return (
+      <IconText icon="lock-alert" tone="warn">
+        {phrases(lock && words[lock], stillOpen)}
+      </IconText>
+    );
   return (
     lock && (
       <IconText icon="shield-lock" tone="danger">
@@ -39,12 +47,14 @@ export function GroupRow({
   const words = EMERGENCY_WORDS[useLanguage()];
   const summarise = useGroupSummary();
   const lock = useSite(site => lockOver(group, site));
+  const stillOpen = useOpenUnderLock(group.barrierIds);
   return (
     <IconRow
       icon={lock ? 'shield-lock' : 'select-group'}
       tone={lock ? 'danger' : 'glow'}
       title={group.name}
-      detail={phrases(lock && words[lock], summarise(group))}
+      detail={phrases(lock && words[lock], stillOpen, summarise(group))}
+      detailTone={stillOpen ? 'warn' : 'soft'}
       onPress={onPress}
     />
   );

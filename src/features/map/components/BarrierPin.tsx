@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOpenUnderLock } from '../../../../domain/security';
 import { useBarrier } from '../../../store/site';
 import { StateDisc } from '../../commands';
 import type { LabelSpot } from '../utils/labels';
@@ -26,6 +27,7 @@ export const BarrierPin = memo(function Pin({
     <MarkFace
       spoken={spokenName(t, barrier)}
       label={barrier.name}
+      warning={isOpenUnderLock(barrier) ? t('commands:stillOpen') : undefined}
       spot={spot}
       selected={selected}
       signs={signsOf(barrier)}

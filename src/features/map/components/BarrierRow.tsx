@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Name, Text, Touchable } from '../../../shared/components';
 import { palette, space } from '../../../shared/constants/theme';
 import { useBarrier } from '../../../store/site';
-import { STATE_TONES, StateDisc, stateWord, typeWord } from '../../commands';
+import { StateDisc, stateTone, stateWord, typeWord } from '../../commands';
 import { signsOf, spokenName } from '../utils/signs';
 import { SignDots } from './SignDots';
 
@@ -57,7 +57,7 @@ export const BarrierRow = memo(function TableRow({
     <>
       <Text
         variant="small"
-        tone={STATE_TONES[barrier.state]}
+        tone={stateTone(barrier)}
         numberOfLines={1}
         style={styles.word}
       >

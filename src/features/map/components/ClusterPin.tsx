@@ -8,6 +8,7 @@ import { useSite } from '../../../store/site';
 import { StateDisc } from '../../commands';
 import { clusterState, type ClusterState } from '../utils/clusterState';
 import type { Mark } from '../utils/marks';
+import type { Sign } from '../utils/signs';
 import { MarkFace } from './MarkFace';
 
 interface Props {
@@ -55,17 +56,21 @@ export const ClusterPin = memo(function Cluster({
   onPress,
 }: Props): ReactElement {
   const { t } = useTranslation('map');
-  const { worst, count, emergency, waiting } = useSite(
+  const { worst, count, emergency, waiting, stillOpen } = useSite(
     useShallow(({ barriers }) =>
       clusterState(mark.members.map(({ id }) => barriers.get(id))),
     ),
   );
   const total = mark.members.length;
   const state = t(`common:barrierState.${worst}`);
+  const signs: Sign[] = [];
+  if (stillOpen > 0) signs.push('still_open');
+  if (waiting) signs.push('waiting');
+  const context = stillOpen > 0 ? 'stillOpen' : undefined;
   return (
     <MarkFace
-      spoken={t('cluster', { total, some: count, state })}
-      signs={waiting ? ['waiting'] : []}
+      spoken={t('cluster', { total, some: count, state, stillOpen, context })}
+      signs={signs}
       onPress={onPress && (() => onPress(mark))}
     >
       <ClusterRing total={total} worst={worst} emergency={emergency} />

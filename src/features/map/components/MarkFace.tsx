@@ -15,6 +15,8 @@ const TARGET = 48;
 interface Props {
   spoken: string;
   label?: string;
+  /** A line under the label, which then shows even where it has no room. */
+  warning?: string;
   /** Without one the label shows only under the pointer or the keyboard's focus. */
   spot?: LabelSpot | null;
   selected?: boolean;
@@ -27,6 +29,7 @@ interface Props {
 export function MarkFace({
   spoken,
   label,
+  warning,
   spot,
   selected,
   signs,
@@ -43,6 +46,7 @@ export function MarkFace({
       style={[
         styles.box,
         spot?.wrapped && (beside ? styles.wider : styles.taller),
+        warning !== undefined && styles.tallest,
         !live && styles.stale,
       ]}
     >
@@ -69,8 +73,12 @@ export function MarkFace({
           {children}
         </View>
       )}
-      {label !== undefined && (spot || selected || noticed) && (
-        <PinLabel name={label} spot={spot ?? LABEL_SPOTS[0]} />
+      {label !== undefined && (spot || selected || noticed || warning) && (
+        <PinLabel
+          name={label}
+          warning={warning}
+          spot={spot ?? LABEL_SPOTS[0]}
+        />
       )}
       {signs.length > 0 && (
         <View
@@ -96,6 +104,7 @@ const styles = StyleSheet.create({
   },
   wider: { width: PIN + 2 * LABEL.widest },
   taller: { height: MARK_BOX.height + 2 * LABEL.line },
+  tallest: { height: MARK_BOX.height + 4 * LABEL.line },
   stale: { opacity: 0.7 },
   target: {
     width: TARGET,

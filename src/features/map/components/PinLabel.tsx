@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Name } from '../../../shared/components';
+import { Name, Text } from '../../../shared/components';
 import { palette, radii } from '../../../shared/constants/theme';
 import { LABEL, linesOf, PIN, type LabelSpot } from '../utils/labels';
 
 interface Props {
   name: string;
+  warning?: string;
   spot: LabelSpot;
 }
 
 /** A pin's name. Its parent must be centred on the pin. */
-export function PinLabel({ name, spot }: Props): ReactElement {
+export function PinLabel({ name, warning, spot }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.anchor, sides[spot.side]]}>
       <View style={styles.label}>
@@ -24,6 +25,16 @@ export function PinLabel({ name, spot }: Props): ReactElement {
             {line}
           </Name>
         ))}
+        {warning !== undefined && (
+          <Text
+            variant="caption"
+            tone="warn"
+            maxFontSizeMultiplier={1}
+            style={styles.name}
+          >
+            {warning}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { BarrierState } from '../../../../domain/barrier';
 import { Text } from '../../../shared/components';
 import { useSite } from '../../../store/site';
+import { useOpenUnderLock } from '../../commands';
 import type { Listed } from '../utils/filters';
 
 const TROUBLE: BarrierState[] = ['emergency_locked', 'fault', 'offline'];
@@ -22,12 +23,16 @@ export function SiteSummary({
       return TROUBLE.map(bad => states.filter(state => state === bad).length);
     }),
   );
+  const stillOpen = useOpenUnderLock(barriers.map(({ id }) => id));
   const troubles = TROUBLE.flatMap((state, index) =>
     counts[index] ? t(`summary.${state}`, { count: counts[index] }) : [],
   );
   return (
     <Text variant="small" tone="soft" figures style={styles.summary}>
       {[t('summary.all', { count: barriers.length }), ...troubles].join(' · ')}
+      {stillOpen && (
+        <Text variant="small" tone="warn" figures>{` · ${stillOpen}`}</Text>
+      )}
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import type { Barrier, BarrierState } from '../../../../domain/barrier';
+import { isOpenUnderLock } from '../../../../domain/security';
 
-type Member = Pick<Barrier, 'state' | 'lock' | 'exitWaitingSince'>;
+type Member = Pick<Barrier, 'state' | 'lock' | 'position' | 'exitWaitingSince'>;
 
 export interface ClusterState {
   worst: BarrierState;
@@ -8,6 +9,8 @@ export interface ClusterState {
   count: number;
   emergency: boolean;
   waiting: boolean;
+  /** How many members are open under a lock. */
+  stillOpen: number;
 }
 
 const CONCERN: Record<BarrierState, number> = {
@@ -27,6 +30,7 @@ export function clusterState(
     count: 0,
     emergency: false,
     waiting: false,
+    stillOpen: 0,
   };
   for (const member of members) {
     if (!member) continue;
@@ -35,6 +39,7 @@ export function clusterState(
       summary.count = 0;
     }
     if (member.state === summary.worst) summary.count++;
+    if (isOpenUnderLock(member)) summary.stillOpen++;
     summary.emergency ||= member.lock === 'emergency';
     summary.waiting ||= member.exitWaitingSince !== null;
   }

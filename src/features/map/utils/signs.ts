@@ -1,12 +1,14 @@
 import type { TFunction } from 'i18next';
 import type { Barrier, BarrierMode } from '../../../../domain/barrier';
+import { isOpenUnderLock } from '../../../../domain/security';
 import type { IconName } from '../../../shared/components';
 import { stateWord } from '../../commands';
 
 /** What a pin shows beside its state. */
-export type Sign = BarrierMode | 'waiting' | 'silent';
+export type Sign = BarrierMode | 'waiting' | 'silent' | 'still_open';
 
 export const SIGN_ICONS: Record<Sign, IconName> = {
+  still_open: 'boom-gate-up',
   silent: 'lan-disconnect',
   waiting: 'car',
   night: 'weather-night',
@@ -15,10 +17,15 @@ export const SIGN_ICONS: Record<Sign, IconName> = {
 };
 
 /** These ask for attention, where a mode only informs. */
-export const WARNING_SIGNS: readonly Sign[] = ['silent', 'waiting'];
+export const WARNING_SIGNS: readonly Sign[] = [
+  'still_open',
+  'silent',
+  'waiting',
+];
 
 export function signsOf(barrier: Barrier): Sign[] {
   const signs: Sign[] = [];
+  if (isOpenUnderLock(barrier)) signs.push('still_open');
   // For the minute until it counts as offline, its state is only the last one heard.
   if (barrier.link === 'silent') signs.push('silent');
   if (barrier.exitWaitingSince) signs.push('waiting');
@@ -33,6 +40,8 @@ export function spokenName(t: TFunction, barrier: Barrier): string {
     barrier.name,
     stateWord(t, barrier),
     ...(lockUnsaid ? [t(`map:lock.${barrier.lock}`)] : []),
-    ...signsOf(barrier).map(sign => t(`map:sign.${sign}`)),
+    ...signsOf(barrier)
+      .filter(sign => sign !== 'still_open')
+      .map(sign => t(`map:sign.${sign}`)),
   ].join(', ');
 }
