@@ -26,7 +26,7 @@ export interface Database {
   longRead: Kysely<Tables>;
   /** Commits all or nothing, durably and in call order, grouped with other commits of the same tick. */
   commit(changes: readonly Change[]): Promise<void>;
-  /** Empties SQLite's write-ahead log, which still holds deleted rows. A long read can prevent it. */
+  /** Empties SQLite's write-ahead log, which still holds deleted rows. A back-up under way can prevent it. */
   scrub(): Promise<void>;
   /** Waits for the commits already asked for. Whoever may still ask for one must be stopped first. */
   close(): Promise<void>;

@@ -25,6 +25,8 @@ interface Commit {
 
 /** For a lone commit of up to this many, writing on the spot is quicker than the trip to a thread and back. */
 const LIGHT_CHANGES = 16;
+/** Only the thread keeps SQLite's log from growing, so it gets a commit at least this often. */
+const MOST_LIGHT_IN_A_ROW = 100;
 
 /** Commits that arrive together share a transaction, and so one wait for the disk. */
 export function createWriter(
@@ -36,6 +38,7 @@ export function createWriter(
   const queue: Commit[] = [];
   let draining: Promise<void> | undefined;
   let closed = false;
+  let lightInARow = 0;
 
   async function write(commits: Commit[]): Promise<void> {
     const changes = commits.flatMap(commit => commit.changes);
@@ -43,8 +46,10 @@ export function createWriter(
     if (steps.length === 0) return;
     const isLight =
       commits.length === 1 &&
+      lightInARow < MOST_LIGHT_IN_A_ROW &&
       changes.length <= LIGHT_CHANGES &&
       steps.every(step => step.kind !== 'query');
+    lightInARow = isLight ? lightInARow + 1 : 0;
     await inTransaction(
       isLight ? driver : background,
       ...steps.map(step =>

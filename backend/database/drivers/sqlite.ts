@@ -4,7 +4,6 @@ import Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { makePrivateFolder, OWNER_ONLY } from '../../files';
 import { StartupError } from '../../startupError';
-import { createCheckpoints } from './checkpoints';
 import {
   SCAN_PAGE_ROWS,
   type Connection,
@@ -16,17 +15,19 @@ import { createThread } from './sqliteThread';
 const WRITER_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
-  // Room for the checkpoint thread to get there first.
-  'wal_autocheckpoint = 15000',
   `journal_size_limit = ${64 * 1024 * 1024}`,
   // Erased personal data must not linger in free pages.
   'secure_delete = ON',
 ];
 const WRITER_THREAD_PRAGMAS = [
   ...WRITER_PRAGMAS,
+  'wal_autocheckpoint = 4000',
   // A statement of many rows keeps an undo log, which would otherwise spill into a new file each time.
   'temp_store = MEMORY',
 ];
+/** The timeout is short because commits wait while this thread waits to empty the log. */
+const READER_THREAD_PRAGMAS = ['query_only = ON', 'busy_timeout = 20'];
+const SCRUB_TRIES = 10;
 
 export function sqliteFile(dataDir: string): string {
   return path.join(dataDir, 'barrier-access.sqlite');
@@ -110,6 +111,8 @@ export async function openSqlite(
     for (const pragma of WRITER_PRAGMAS)
       await writer.execute(`pragma ${pragma}`);
     await prepare(writer);
+    // From here on only the writer thread copies the log into the database, which would block the event loop.
+    await writer.execute('pragma wal_autocheckpoint = 0');
   } catch (error) {
     await writer.close();
     lock.close();
@@ -117,30 +120,29 @@ export async function openSqlite(
   }
 
   const reader = connectionTo(new Sqlite(file, { readonly: true }));
-  const readerThread = createThread(file, ['query_only = ON']);
-  const checkpoints = createCheckpoints(file);
-  const writerThread = createThread(
-    file,
-    WRITER_THREAD_PRAGMAS,
-    checkpoints.after,
-  );
+  const readerThread = createThread(file, READER_THREAD_PRAGMAS);
+  const writerThread = createThread(file, WRITER_THREAD_PRAGMAS);
   // Starts the thread, so that the first lock need not wait for it. A failure shows again at that commit.
   writerThread.execute('select 1').catch(() => {});
 
   return {
     kind: 'sqlite',
-    execute: (sql, parameters) =>
-      writer.execute(sql, parameters).then(checkpoints.after),
+    execute: writer.execute,
     background: writerThread,
     read: reader.execute,
     longRead: readerThread.execute,
-    scrub: checkpoints.scrub,
+    async scrub() {
+      for (let tries = 0; tries < SCRUB_TRIES; tries += 1) {
+        // Truncating holds up commits, so the copying is done first.
+        await readerThread.execute('pragma wal_checkpoint(passive)');
+        const { rows } = await readerThread.execute(
+          'pragma wal_checkpoint(truncate)',
+        );
+        if ((rows[0] as { busy: number }).busy === 0) return;
+      }
+    },
     async close() {
-      await Promise.all([
-        readerThread.close(),
-        writerThread.close(),
-        checkpoints.close(),
-      ]);
+      await Promise.all([readerThread.close(), writerThread.close()]);
       await reader.close();
       await writer.close();
       lock.close();

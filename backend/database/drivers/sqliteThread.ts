@@ -15,7 +15,6 @@ interface Waiter {
 export function createThread(
   file: string,
   pragmas: readonly string[],
-  answered?: (result: QueryResult<unknown>) => void,
 ): Connection {
   const waiting: Waiter[] = [];
   let worker: Worker | undefined;
@@ -31,9 +30,8 @@ export function createThread(
       .on('message', (answer: Answer) => {
         const waiter = waiting.shift();
         if (answer.failure)
-          return waiter?.reject(Object.assign(new Error(), answer.failure));
-        answered?.(answer);
-        waiter?.resolve(answer);
+          waiter?.reject(Object.assign(new Error(), answer.failure));
+        else waiter?.resolve(answer);
       })
       .on('error', error => {
         worker = undefined;
