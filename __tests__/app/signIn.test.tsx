@@ -114,26 +114,6 @@ test.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-test('a user who must enrol is shown the key, and gets in with its code', async () => {
-  const { email } = await newUser();
-  await site.admin.ok.put('/settings', { requireOneTimeCodes: true });
-  try {
-    await openSignIn();
-    await enterLogin(email);
-    const key = await screen.findByText(/^([A-Z2-7]{4} ){4,}/);
-    await press('Sign in');
-    await screen.findByText('Enter the 6-digit code');
-    await type(
-      'One-time code',
-      new TOTP({ secret: key.props.children.replaceAll(' ', '') }).generate(),
-    );
-    await press('Sign in');
-    expect(await map()).toBeOnTheScreen();
-  } finally {
-    await site.admin.ok.put('/settings', { requireOneTimeCodes: false });
-  }
-});
-
 test('a token that the backend ends returns to Sign-in, with the site wiped', async () => {
   const { id, email } = await newUser();
   await openSignIn();
@@ -164,4 +144,25 @@ test('signing out ends the token on the backend too', async () => {
   await waitFor(async () =>
     expect((await site.viewer.get('/barriers')).status).toBe(401),
   );
+});
+
+// Last, since requiring codes ends the tokens that the other tests use.
+test('a user who must enrol is shown the key, and gets in with its code', async () => {
+  const { email } = await newUser();
+  await site.admin.ok.put('/settings', { requireOneTimeCodes: true });
+  try {
+    await openSignIn();
+    await enterLogin(email);
+    const key = await screen.findByText(/^([A-Z2-7]{4} ){4,}/);
+    await press('Sign in');
+    await screen.findByText('Enter the 6-digit code');
+    await type(
+      'One-time code',
+      new TOTP({ secret: key.props.children.replaceAll(' ', '') }).generate(),
+    );
+    await press('Sign in');
+    expect(await map()).toBeOnTheScreen();
+  } finally {
+    await site.admin.ok.put('/settings', { requireOneTimeCodes: false });
+  }
 });

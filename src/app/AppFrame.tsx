@@ -38,11 +38,11 @@ export function AppFrame({ signedIn, children }: Props): ReactElement {
             style={styles.body}
             onLayout={event => setScreenTop(event.nativeEvent.layout.y)}
           >
-            {signedIn && wide && <Rail />}
             <View role="main" style={styles.screens}>
               {children}
               {signedIn && <EmergencySheet />}
             </View>
+            {signedIn && wide && <Rail />}
           </View>
         </SafeAreaView>
       </ModalHost>
@@ -53,6 +53,7 @@ export function AppFrame({ signedIn, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: palette.header },
-  body: { flex: 1, flexDirection: 'row' },
+  // The rail stands on the left but comes last, so that Tab reaches the screen first.
+  body: { flex: 1, flexDirection: 'row-reverse' },
   screens: { flex: 1, backgroundColor: palette.ground },
 });

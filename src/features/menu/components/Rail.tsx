@@ -27,6 +27,9 @@ export function Rail(): ReactElement {
       aria-label={t('rail')}
       style={[styles.rail, { paddingBottom: bottom }]}
     >
+      <View style={styles.foot}>
+        <EmergencyButton />
+      </View>
       <ScrollView contentContainerStyle={styles.items}>
         {RAIL.filter(({ route }) => stack?.routeNames.includes(route)).map(
           ({ route, icon }) => {
@@ -52,9 +55,7 @@ export function Rail(): ReactElement {
           onPress={() => setMenuOpen(true)}
         />
       </ScrollView>
-      <View style={styles.foot}>
-        <EmergencyButton />
-      </View>
+
       {menuOpen && <MenuSheet onClose={() => setMenuOpen(false)} />}
     </View>
   );
@@ -62,6 +63,8 @@ export function Rail(): ReactElement {
 
 const styles = StyleSheet.create({
   rail: {
+    // The emergency button stands at the foot but comes first for the keyboard.
+    flexDirection: 'column-reverse',
     width: RAIL_WIDTH,
     backgroundColor: palette.sheet,
     borderRightWidth: 1,
