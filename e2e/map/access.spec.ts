@@ -24,6 +24,7 @@ test('by keyboard alone: find a barrier, open it with a reason, lock the site an
   site,
 }) => {
   await signIn(page, site);
+  await tabTo(page, button(page, 'Emergency lock'), 1);
   await tabTo(page, page.getByRole('searchbox'), 1);
   await page.keyboard.type('south');
   await page.keyboard.press('Enter');
@@ -38,7 +39,8 @@ test('by keyboard alone: find a barrier, open it with a reason, lock the site an
 
   await page.keyboard.press('Escape');
   await pressWithin(page, button(page, 'Clear search'), 1);
-  await pressWithin(page, button(page, 'Emergency lock'), 14);
+  await page.getByRole('searchbox').press('Shift+Tab');
+  await pressWithin(page, button(page, 'Emergency lock'), 0);
   await pressWithin(page, button(page, /^Whole site/), 2);
   await pressWithin(page, button(question(page), 'Emergency lock'), 2);
   const sheet = page.getByRole('dialog', { name: 'Test site', exact: true });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertNotifier } from '../features/alerts';
 import { EmergencySheet, EmergencyStrip } from '../features/emergency';
-import { Rail } from '../features/menu';
+import { Rail, RailEmergencyButton } from '../features/menu';
 import { ExitChime } from '../features/modes';
 import { ScreenTopContext } from '../shared/components/KeyboardSpace';
 import { ToastHost } from '../shared/components/Toast';
@@ -38,6 +38,7 @@ export function AppFrame({ signedIn, children }: Props): ReactElement {
             style={styles.body}
             onLayout={event => setScreenTop(event.nativeEvent.layout.y)}
           >
+            {signedIn && wide && <RailEmergencyButton />}
             <View role="main" style={styles.screens}>
               {children}
               {signedIn && <EmergencySheet />}

@@ -1,2 +1,2 @@
 export { MenuButton } from './components/MenuButton';
-export { Rail } from './components/Rail';
+export { Rail, RailEmergencyButton } from './components/Rail';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, RAIL_WIDTH, space } from '../../../shared/constants/theme';
+import { useCan } from '../../../shared/hooks';
 import { useActiveAlertCount } from '../../alerts';
 import { EmergencyButton } from '../../emergency';
 import { useRootStack } from '../hooks/useRootStack';
@@ -11,13 +12,26 @@ import { goTo, RAIL } from '../utils/entries';
 import { MenuSheet } from './MenuSheet';
 import { RailItem } from './RailItem';
 
-/** From tablet width: the main screens and the emergency button, beside every screen. */
+const FOOT_HEIGHT = 88;
+
+/** Lies on the rail's foot. It is drawn apart from the rail, so that it can be the keyboard's first stop on every screen. */
+export function RailEmergencyButton(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.foot, { bottom }]}>
+      <EmergencyButton />
+    </View>
+  );
+}
+
+/** From tablet width: the main screens, beside every screen. */
 export function Rail(): ReactElement {
   const { t } = useTranslation('menu');
   const navigation = useNavigation();
   const stack = useRootStack();
   const alerts = useActiveAlertCount();
   const { bottom } = useSafeAreaInsets();
+  const foot = useCan('command') ? FOOT_HEIGHT : 0;
   const [menuOpen, setMenuOpen] = useState(false);
   const current = stack?.routes[stack.index]?.name;
 
@@ -25,11 +39,8 @@ export function Rail(): ReactElement {
     <View
       role="navigation"
       aria-label={t('rail')}
-      style={[styles.rail, { paddingBottom: bottom }]}
+      style={[styles.rail, { paddingBottom: bottom + foot }]}
     >
-      <View style={styles.foot}>
-        <EmergencyButton />
-      </View>
       <ScrollView contentContainerStyle={styles.items}>
         {RAIL.filter(({ route }) => stack?.routeNames.includes(route)).map(
           ({ route, icon }) => {
@@ -63,13 +74,20 @@ export function Rail(): ReactElement {
 
 const styles = StyleSheet.create({
   rail: {
-    // The emergency button stands at the foot but comes first for the keyboard.
-    flexDirection: 'column-reverse',
     width: RAIL_WIDTH,
     backgroundColor: palette.sheet,
     borderRightWidth: 1,
     borderRightColor: palette.line,
   },
   items: { gap: space.xs, paddingHorizontal: space.xs, paddingTop: 12 },
-  foot: { alignItems: 'center', paddingVertical: space.md },
+  foot: {
+    position: 'absolute',
+    left: 0,
+    zIndex: 1,
+    width: RAIL_WIDTH,
+    height: FOOT_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
 });
