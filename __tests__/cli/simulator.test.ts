@@ -27,7 +27,10 @@ test("each of a barrier's controls reaches the backend through the hub", async (
   await simulator.ok.put(GATE, { keySwitch: true });
   await expect
     .poll(async () => (await site.admin.ok.get('/movements')).items)
-    .toMatchObject([{ reasonCode: 'key_switch' }]);
+    .toMatchObject([
+      { reasonCode: 'key_switch' },
+      { reasonCode: 'forced_open' },
+    ]);
 
   await simulator.ok.put(GATE, {
     jammed: { siren: true },
