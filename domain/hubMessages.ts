@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { check } from './access/checks';
 import { barrierType } from './barrier';
 import { readerProblem, wear } from './channelHealth';
 import { commandAction } from './command';
+import { copyRecord } from './copy/records';
 import { hubName, id, instant } from './fields';
 import { movementOutcome } from './movement';
 import {
@@ -17,6 +19,8 @@ import {
 export const HUB_PROTOCOL = 1;
 /** A hub acts on a decision only this soon after the physical read. */
 export const DECISION_WINDOW_MS = 5000;
+/** A hub with a copy waits this long for the backend, and then decides by itself. */
+export const BACKEND_DECIDES_WITHIN_MS = 1000;
 export const MOST_HUB_OUTPUTS = 64;
 
 const channel = hubName;
@@ -95,6 +99,19 @@ const forcedOpenEvent = z.object({
 });
 export type ForcedOpenEvent = z.infer<typeof forcedOpenEvent>;
 
+/** How a hub decided a read from its copy. */
+const hubDecision = z.object({
+  checks: z.array(check).max(32),
+  permissionId: id.nullish(),
+  holder: z.int32().nullish(),
+  credentialId: id.nullish(),
+  /** Set if this PIN blocked the keypad. */
+  keypadBlockedUntil: instant.nullish(),
+});
+export type HubDecision = z.infer<typeof hubDecision>;
+
+const stamp = z.string().max(64).nullable();
+
 export const fromHub = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('hello'),
@@ -112,7 +129,10 @@ export const fromHub = z.discriminatedUnion('type', [
         }),
       )
       .max(2000),
+    /** Asks for a copy. `stamp` is that of the one that the hub has. */
+    copy: z.object({ stamp }).nullish().catch(null),
   }),
+  z.object({ type: z.literal('copied'), ok: z.boolean() }),
   z.object({ type: z.literal('ping') }),
   hubStatus,
   z.object({
@@ -145,6 +165,8 @@ export const fromHub = z.discriminatedUnion('type', [
         reasonCode: reasonCode.catch('device_fault'),
         value: deviceText,
         vehicleClass: deviceText,
+        /** A mistake in it must not cost the history the passage. */
+        decision: hubDecision.nullish().catch({ checks: [] }),
       })
       .refine(
         sent => sent.result === 'denied' || sent.reasonCode !== 'device_fault',
@@ -210,6 +232,17 @@ export const toHub = z.discriminatedUnion('type', [
     ...about,
     granted: z.boolean(),
     reasonCode: z.string(),
+    /** For a PIN that is known, its record in the hub's copy. */
+    pinRecord: z.string().nullish(),
+  }),
+  z.object({
+    type: z.literal('copy'),
+    /** The parts make a new copy. Otherwise they change the present one. */
+    whole: z.boolean(),
+    first: z.boolean(),
+    /** Only on the last part. */
+    stamp,
+    records: z.array(copyRecord),
   }),
   z.object({ type: z.literal('stored'), ...about }),
 ]);

@@ -163,7 +163,12 @@ export const accessAnswer = movementDetail
     vehicleClass: true,
     checks: true,
   })
-  .extend({ method: movementMethod, result: movementResult });
+  .extend({
+    method: movementMethod,
+    result: movementResult,
+    /** Set when the barrier's hub is away, and the answer is that of its copy. */
+    fromCopy: z.object({ asOf: instant.nullable() }).nullish(),
+  });
 export type AccessAnswer = z.infer<typeof accessAnswer>;
 
 export function reasonOf(code: ReasonCode): string {

@@ -8,12 +8,16 @@ import {
 } from '../domain/hubMessages';
 import { fromIso, toIso } from '../domain/time';
 import { Channel } from './control/channel';
+import { Copy } from './copy/copy';
+import { OfflineAccess } from './copy/offlineAccess';
 import type { Dial } from './link/dial';
 import { Link } from './link/link';
 import { Outbox } from './link/outbox';
 import type { Log } from './log';
 import { PersistentState } from './persistentState';
 import type { Store } from './store';
+import type { Machine } from './time/machine';
+import { TrustedTime } from './time/trustedTime';
 import type { Presented, Wiring } from './wiring';
 
 const MOVING: readonly CommandAction[] = [
@@ -31,6 +35,7 @@ export type Identity = Pick<
 export interface HubOptions {
   identity: Identity;
   wirings: ReadonlyMap<string, Wiring>;
+  machine: Machine;
   clock: Clock;
   store: Store;
   dial: Dial;
@@ -41,6 +46,8 @@ export interface HubOptions {
 export class Hub {
   private readonly channels = new Map<string, Channel>();
   private readonly persistent: PersistentState;
+  private readonly time: TrustedTime;
+  private readonly copy: Copy;
   private readonly link: Link;
   private readonly outbox: Outbox;
   /** When each command that was received expires. A repeat within that time is dropped. */
@@ -48,10 +55,21 @@ export class Hub {
   private flushing = false;
   private stopped = false;
 
-  constructor({ identity, wirings, clock, store, dial, log }: HubOptions) {
+  constructor({
+    identity,
+    wirings,
+    machine,
+    clock,
+    store,
+    dial,
+    log,
+  }: HubOptions) {
     this.persistent = new PersistentState(store, clock, log, () =>
       this.flushSoon(),
     );
+    this.time = new TrustedTime(clock, machine, this.persistent);
+    this.copy = new Copy(store.copy, this.persistent, this.time, log);
+    const offline = new OfflineAccess(this.copy, this.persistent, clock, log);
     const channels = [...wirings].map(([channel, { type, outputs }]) => ({
       channel,
       type,
@@ -61,13 +79,23 @@ export class Hub {
       dial,
       clock,
       log,
-      hello: { type: 'hello', protocol: HUB_PROTOCOL, ...identity, channels },
+      hello: () => ({
+        type: 'hello',
+        protocol: HUB_PROTOCOL,
+        ...identity,
+        channels,
+        copy: { stamp: this.copy.stamp() },
+      }),
       onQueued: () => this.flushSoon(),
       onOpened: () => {
+        this.copy.connectionOpened();
         this.outbox.requeue(true);
         for (const channel of this.channels.values()) channel.reportAfresh();
       },
-      onAnswered: sentAt => {
+      onAnswered: (sentAt, now) => {
+        this.time.set(now);
+        this.copy.backendAnswered();
+        offline.backendAnswered(this.outbox.size === 0);
         this.outbox.requeue(false);
         for (const channel of this.channels.values())
           channel.policy.answered(sentAt);
@@ -80,6 +108,9 @@ export class Hub {
       persistent: this.persistent,
       link: this.link,
       outbox: this.outbox,
+      time: this.time,
+      copy: this.copy,
+      offline,
     };
     for (const [name, wiring] of wirings)
       this.channels.set(name, new Channel(name, wiring, deps));
@@ -95,14 +126,14 @@ export class Hub {
     return this.outbox.size;
   }
 
-  /** The backend's time; null before the first connection. */
+  /** Null while the hub has no time that it can trust. */
   now(): number | null {
-    return this.link.now();
+    return this.time.now();
   }
 
-  /** The site's time zone; null before the first connection. */
+  /** The site's time zone; null until a backend has told it. */
   timezone(): string | null {
-    return this.link.timezone;
+    return this.link.timezone ?? this.copy.find('site', '')?.timezone ?? null;
   }
 
   /** Resolves to whether the barrier was opened for it. */
@@ -113,9 +144,11 @@ export class Hub {
   async stop(): Promise<void> {
     this.flush();
     this.link.stop();
-    await Promise.all(
-      [...this.channels.values()].map(channel => channel.stop()),
-    );
+    this.time.stop();
+    await Promise.all([
+      ...[...this.channels.values()].map(channel => channel.stop()),
+      this.copy.stop(),
+    ]);
     await new Promise(resolve => process.nextTick(resolve));
     this.flush();
     this.persistent.stop();
@@ -123,6 +156,8 @@ export class Hub {
   }
 
   private receive(message: Exclude<ToHub, { now: string }>): void {
+    if (message.type === 'copy')
+      return this.copy.take(message, answer => this.link.send(answer));
     const channel = this.channels.get(message.channel);
     const now = this.link.now() ?? Infinity;
     switch (message.type) {

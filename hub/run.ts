@@ -7,6 +7,7 @@ import type { Log } from './log';
 import type { Presenter } from './readers/intake';
 import { Site } from './site';
 import type { Store } from './store';
+import { thisMachine } from './time/machine';
 
 export interface RunOptions {
   identity: Identity;
@@ -48,7 +49,15 @@ export async function runHub(
   try {
     await site.readers.hook?.start();
     await site.start();
-    hub = new Hub({ identity, wirings: site.wirings, clock, store, dial, log });
+    hub = new Hub({
+      identity,
+      wirings: site.wirings,
+      machine: thisMachine(file.batteryClock),
+      clock,
+      store,
+      dial,
+      log,
+    });
     site.renewHolds();
     return { hub, hookPort: site.readers.hook?.port, stop };
   } catch (error) {

@@ -9,6 +9,8 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
+import { memoryCopyStore, type CopyStore } from './copy/copyStore';
+import { diskCopyStore } from './copy/diskCopyStore';
 import { causeOf, noLog, type Log } from './log';
 
 /** What the hub must still know after a power cut, as JSON text by key. */
@@ -22,12 +24,31 @@ export interface Store {
   /** Wipes the copies of removed values that earlier commits left on disk. */
   scrub(): void;
   close(): void;
+  readonly copy: CopyStore;
 }
+
+type StateStore = Omit<Store, 'copy'>;
 
 /** Whatever state the disk is in, this returns a store: the fire input must work without one. */
 export function diskStore(folder: string, log: Log = noLog): Store {
+  const state = diskState(folder, log);
+  const copy = diskCopyStore(folder, log);
+  return {
+    ...state,
+    get lost() {
+      return state.lost;
+    },
+    copy,
+    close() {
+      copy.close();
+      state.close();
+    },
+  };
+}
+
+function diskState(folder: string, log: Log): StateStore {
   const file = join(folder, 'hub.sqlite');
-  const open = (): Store => {
+  const open = (): StateStore => {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
     return sqliteStore(file);
   };
@@ -61,12 +82,13 @@ export function memoryStore(): Store {
     },
     scrub: () => undefined,
     close: () => undefined,
+    copy: memoryCopyStore(),
   };
 }
 
 /** Opens at its first commit, and at each later one until that works: the folder may be read-only too. */
-function replacement(open: () => Store): Store {
-  let store: Store | undefined;
+function replacement(open: () => StateStore): StateStore {
+  let store: StateStore | undefined;
   return {
     get lost() {
       return store === undefined;
@@ -87,7 +109,7 @@ function setAside(file: string): void {
   renameSync(file, `${file}.damaged`);
 }
 
-function sqliteStore(file: string): Store {
+function sqliteStore(file: string): StateStore {
   if (existsSync(file)) {
     accessSync(file, constants.W_OK);
     // SQLite would take an emptied file for a new database.

@@ -83,6 +83,12 @@ export const check = z.discriminatedUnion('check', [
     passed,
     state: z.enum(['offline', 'fault']),
   }),
+  /** A hub could not go by dates and hours. It then lets known credentials out, whatever those say. */
+  z.object({
+    check: z.literal('copy'),
+    passed,
+    state: z.enum(['lapsed', 'no_time']),
+  }),
   /** A signed-in user sent the command. */
   z.object({
     check: z.literal('operator'),

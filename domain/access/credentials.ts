@@ -70,6 +70,11 @@ function separatorsOf(plate: string): number[] {
     .map(part => (position += part.length));
 }
 
+/** `X-XX-XXX` for `B-XY-123`. Of two plates with one key, the shapes match if the plates do. */
+export function plateShape(plate: string): string {
+  return withoutAccents(normalisePlate(plate)).replace(/[^-]/g, 'X');
+}
+
 /** Cameras drop separators but do not move them: `BX Y 123` is another vehicle than `B-XY-123`. */
 export function platesMatch(first: string, second: string): boolean {
   if (first === second) return true;

@@ -57,6 +57,7 @@ export const hubFile = z.strictObject({
   key: text.regex(/^[!-~]+$/, 'Paste the key as it was shown, with no spaces'),
   caFile: text.optional(),
   dataDir: text.optional(),
+  batteryClock: flag.default(false),
   hook: hookSettings.optional(),
   devices: section(z.record(hubName, deviceSettings)),
   channels: section(z.record(hubName, section(channel))),

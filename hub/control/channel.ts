@@ -1,9 +1,12 @@
 import type { Cancel, Clock } from '../../domain/clock';
 import type { CommandReason } from '../../domain/command';
 import type { HubPolicy, HubStatus, ToHubOf } from '../../domain/hubMessages';
+import type { Copy } from '../copy/copy';
+import type { OfflineAccess } from '../copy/offlineAccess';
 import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
 import type { PersistentState } from '../persistentState';
+import type { TrustedTime } from '../time/trustedTime';
 import type { InputName, Wiring } from '../wiring';
 import { BreakInDetector } from './breakIn';
 import { Closer } from './closer';
@@ -28,6 +31,9 @@ export interface ChannelDeps {
   persistent: PersistentState;
   link: Link;
   outbox: Outbox;
+  time: TrustedTime;
+  copy: Copy;
+  offline: OfflineAccess;
 }
 
 /** The control of one barrier of any type: joins its points, its policy and the link. */
@@ -52,7 +58,7 @@ export class Channel {
     wiring: Wiring,
     private readonly deps: ChannelDeps,
   ) {
-    const { clock, persistent, link, outbox } = deps;
+    const { clock, persistent, outbox, time, offline } = deps;
     const owedKey = `owesClose/${name}`;
     const owesClose = persistent.recall<boolean>(owedKey) ?? false;
     const scheduler = new ReviewScheduler(clock, () => this.review());
@@ -68,12 +74,13 @@ export class Channel {
       loop: new Loop(wiring.inputs.loop, scheduler),
       drive: new Drive(wiring, travel, scheduler),
     };
-    this.reporter = new Reporter(name, link, outbox);
+    this.reporter = new Reporter(name, time, outbox);
     this.closer = new Closer(this.parts, persistent, owedKey, owesClose);
     this.breakIns = new BreakInDetector(this.parts);
-    this.outcomes = new Outcomes(this.parts, (id, outcome) =>
-      this.reporter.outcome(id, outcome),
-    );
+    this.outcomes = new Outcomes(this.parts, (id, outcome) => {
+      offline.concluded(id, outcome, wiring.type);
+      this.reporter.outcome(id, outcome);
+    });
     this.motion = new Motion(
       this.parts,
       this.closer,
@@ -81,13 +88,7 @@ export class Channel {
       this.breakIns,
     );
     this.requests = new Requests(this.parts, this.motion, this.reporter);
-    this.reads = new Reads(
-      this.parts,
-      this.motion,
-      this.reporter,
-      link,
-      outbox,
-    );
+    this.reads = new Reads(this.parts, this.motion, this.reporter, deps);
     this.outputs = new Outputs(this.parts);
     this.sensors = new Sensors(this.parts);
     this.wear = new WearMeter(name, wiring, persistent);

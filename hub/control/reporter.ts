@@ -4,8 +4,8 @@ import type { FromHubOf } from '../../domain/hubMessages';
 import type { MovementOutcome } from '../../domain/movement';
 import { toIso } from '../../domain/time';
 import type { Lock, MovementResult, ReasonCode } from '../../domain/vocabulary';
-import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
+import type { TrustedTime } from '../time/trustedTime';
 import type { Presented } from '../wiring';
 
 export type MovementEvent = Extract<FromHubOf<'event'>, { kind: 'movement' }>;
@@ -16,7 +16,7 @@ export type Attempt = Omit<MovementEvent, 'result' | 'reasonCode'>;
 export class Reporter {
   constructor(
     private readonly channel: string,
-    private readonly link: Link,
+    private readonly time: TrustedTime,
     private readonly outbox: Outbox,
   ) {}
 
@@ -67,7 +67,7 @@ export class Reporter {
   private event(
     ageMs: number,
   ): Pick<Attempt, 'type' | 'id' | 'channel' | 'at'> {
-    const now = this.link.now();
+    const now = this.time.now();
     return {
       type: 'event',
       id: v7(),

@@ -18,12 +18,12 @@ export interface LinkOptions {
   dial: Dial;
   clock: Clock;
   log: Log;
-  hello: FromHubOf<'hello'>;
+  hello(): FromHubOf<'hello'>;
   /** Something waits to be sent: the owner calls `flush` once its disk is up to date. */
   onQueued(): void;
   onOpened(): void;
   /** The backend answered a hello or ping that left at this monotonic time. */
-  onAnswered(sentAt: number): void;
+  onAnswered(sentAt: number, now: number): void;
   onMessage(message: Exclude<ToHub, { now: string }>): void;
 }
 
@@ -90,7 +90,7 @@ export class Link {
 
   private greet(): void {
     this.state = 'greeting';
-    this.ask(this.options.hello);
+    this.ask(this.options.hello());
     this.cancelPings = this.options.clock.every(PING_EVERY_MS, () => {
       if (this.isUp) this.ask({ type: 'ping' });
     });
@@ -124,7 +124,10 @@ export class Link {
     this.redialMs = FIRST_REDIAL_MS;
     this.lastCause = '';
     this.awaitAnswer();
-    this.options.onAnswered(sentAt);
+    this.options.onAnswered(
+      sentAt,
+      this.offset + this.options.clock.monotonic(),
+    );
   }
 
   private awaitAnswer(): void {

@@ -105,6 +105,8 @@ export function factsOf(
         used: check.used,
         most: check.maxEntries,
       });
+    case 'copy':
+      return t(`check.copy.${check.state}`);
     case 'controller':
       return t(`check.controller.${check.state}`);
     case 'credential':
