@@ -53,6 +53,9 @@ const TIMED_ACTIONS: readonly CommandAction[] = [
 /** The `reason` of a pulse that is `done`, but whose relay nobody saw switch: it was only sent. */
 export const UNVERIFIED = 'unverified';
 
+/** The `reason` of the activity entry that follows a timeout when the hub turns out to have carried the command out. */
+export const ANSWERED_LATE = 'answered_late';
+
 export const commandInput = z
   .object({
     action: commandAction,
@@ -104,6 +107,8 @@ export const commandResult = z.object({
   barrierId: id,
   status: commandStatus,
   reason: z.string().nullable(),
+  /** The hub carried it out after it had been given up. `status` stays as it was reported. */
+  late: z.literal(true).optional(),
 });
 export type CommandResult = z.infer<typeof commandResult>;
 
@@ -130,6 +135,37 @@ export const command = z.object({
   results: z.array(commandResult),
 });
 export type Command = z.infer<typeof command>;
+
+/** A command at one barrier that is slow to be answered, or has failed and is neither dismissed nor overtaken. */
+export const outstandingCommand = commandResult.extend({
+  ...command.pick({ action: true, outputName: true, createdAt: true }).shape,
+  commandId: id,
+  userName: z.string(),
+});
+export type OutstandingCommand = z.infer<typeof outstandingCommand>;
+
+/** With no barrier, the command is dismissed at all of its members. */
+export const dismissalInput = z.object({ barrierId: id.nullish() });
+
+export const commandPreviewQuery = z.object({
+  barrierId: id,
+  action: commandAction.extract(['open', 'unlock', 'resume']),
+  durationSeconds: z.coerce.number().int().min(1).max(86_400).optional(),
+});
+export type CommandPreviewQuery = z.infer<typeof commandPreviewQuery>;
+
+/**
+ * The id of a command's movement at one barrier, by which its outcome finds it. It begins as the command's
+ * id does, so that ids stay in the order of time.
+ */
+export function commandMovementId(
+  commandId: string,
+  barrierId: string,
+): string {
+  const tail = (uuid: string): number => parseInt(uuid.slice(-12), 16);
+  const sum = (tail(commandId) + tail(barrierId)) % 2 ** 48;
+  return commandId.slice(0, -12) + sum.toString(16).padStart(12, '0');
+}
 
 export function outcomeOf(
   results: readonly CommandResult[],

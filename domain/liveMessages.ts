@@ -23,6 +23,7 @@ export const CHANGED_BY_ERASURE = [
 
 /** A list whose change has no live message of its own: clients fetch it again. */
 const changedSubject = z.enum([
+  'commands',
   'groups',
   'schedules',
   'controllers',

@@ -17,6 +17,7 @@ import * as commandDenials from './migrations/0008-command-denials';
 import * as escalation from './migrations/0009-escalation';
 import * as locks from './migrations/0010-locks';
 import * as credentialKeys from './migrations/0011-credential-keys';
+import * as outstandingCommands from './migrations/0012-outstanding-commands';
 
 type Report = (progress: string) => void;
 
@@ -37,6 +38,7 @@ export const MIGRATIONS: Migrations = {
   '0009-escalation': escalation,
   '0010-locks': locks,
   '0011-credential-keys': credentialKeys,
+  '0012-outstanding-commands': outstandingCommands,
 };
 
 export async function appliedMigrations(

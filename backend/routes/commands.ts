@@ -1,6 +1,14 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { command, commandInput } from '../../domain/command';
+import { z } from 'zod';
+import {
+  command,
+  commandInput,
+  commandPreviewQuery,
+  dismissalInput,
+  outstandingCommand,
+} from '../../domain/command';
 import { idParams } from '../../domain/fields';
+import { intent } from '../../domain/policy/intent';
 import { SMALL_BYTES } from '../http/limits';
 import type { Services } from '../services';
 
@@ -20,6 +28,49 @@ export const commandRoutes: FastifyPluginAsyncZod<{
     },
     async ({ body, principal }, reply) =>
       reply.code(202).send(await services.commands.send(body, principal)),
+  );
+
+  app.get(
+    '/commands/outstanding',
+    {
+      config: { access: 'readHistory' },
+      schema: {
+        tags,
+        response: { 200: z.object({ items: z.array(outstandingCommand) }) },
+      },
+    },
+    async () => ({ items: await services.commands.outstanding() }),
+  );
+
+  app.get(
+    '/commands/preview',
+    {
+      config: { access: 'readHistory' },
+      schema: {
+        tags,
+        querystring: commandPreviewQuery,
+        response: { 200: intent },
+      },
+    },
+    ({ query, principal }) => services.commands.preview(query, principal),
+  );
+
+  app.post(
+    '/commands/:id/dismiss',
+    {
+      config: { access: 'command' },
+      bodyLimit: SMALL_BYTES,
+      schema: {
+        tags,
+        params: idParams,
+        body: dismissalInput.nullish(),
+        response: { 204: z.undefined() },
+      },
+    },
+    async ({ params, body }, reply) => {
+      await services.commands.dismiss(params.id, body?.barrierId);
+      reply.code(204);
+    },
   );
 
   app.get(

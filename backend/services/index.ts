@@ -23,6 +23,7 @@ import { Readings } from './barriers/readings';
 import { CommandEffects } from './commands/commandEffects';
 import { Commands } from './commands/commands';
 import { Dispatch } from './commands/dispatch';
+import { FailedCommands } from './commands/failedCommands';
 import { ActiveLocks } from './emergency/activeLocks';
 import { Emergencies } from './emergency/emergencies';
 import { EmergencyRecords } from './emergency/emergencyRecords';
@@ -158,7 +159,9 @@ export async function createServices(context: Context) {
   const pendingUnlocks = await PendingUnlocks.load(context);
   const timeline = run(new Timeline(context, { states, activeLocks, backlog }));
   const hubLines = new HubLines({ layout, states, connections });
+  const failedCommands = await FailedCommands.load(context);
   const effects = new CommandEffects({
+    failedCommands,
     pendingUnlocks,
     states,
     activeLocks,
@@ -221,6 +224,7 @@ export async function createServices(context: Context) {
     activity,
   });
   const commands = new Commands(context, {
+    failedCommands,
     layout,
     states,
     activeLocks,

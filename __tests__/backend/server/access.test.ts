@@ -17,7 +17,7 @@ const EXPECTED: [route: RegExp, callers: string][] = [
     EVERYONE,
   ],
   [
-    /^POST \/commands$|^POST \/emergencies\/.*\/notes$|\/release-effects$/,
+    /^POST \/commands\b|^POST \/emergencies\/.*\/notes$|\/release-effects$/,
     'admin operator',
   ],
   [

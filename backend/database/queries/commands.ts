@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import type { Database } from '..';
 import { MINUTE } from '../../../domain/time';
 import { idPrefixAt } from '../../newId';
+import { query, type Change } from '../change';
 import type { CommandResultRow, CommandRow } from '../tables/site';
 
 export interface StoredCommand {
@@ -54,4 +56,34 @@ export async function unfinishedCommands(
   );
   const stored = await Promise.all(open.map(row => findCommand(db, row.id)));
   return stored.filter(command => command !== undefined);
+}
+
+export type StoredFailure = Pick<
+  CommandRow,
+  'id' | 'action' | 'outputName' | 'userName' | 'createdAt'
+> &
+  Pick<CommandResultRow, 'barrierId' | 'status' | 'reason' | 'acknowledged'>;
+
+export function outstandingFailures(db: Database): Promise<StoredFailure[]> {
+  return (
+    db.read
+      .selectFrom('commandResults')
+      .innerJoin('commands', 'commands.id', 'commandId')
+      .select(['id', 'action', 'outputName', 'userName', 'createdAt'])
+      .select(['commandResults.barrierId', 'status', 'reason', 'acknowledged'])
+      // A literal, since a partial index does not serve a parameter.
+      .where('outstanding', '=', sql.lit(1))
+      .execute()
+  );
+}
+
+export function settleFailure(commandId: string, barrierId: string): Change {
+  return query(db =>
+    db
+      .updateTable('commandResults')
+      .set({ outstanding: 0 })
+      .where('commandId', '=', commandId)
+      .where('barrierId', '=', barrierId)
+      .execute(),
+  );
 }

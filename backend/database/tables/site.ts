@@ -36,6 +36,8 @@ export interface CommandResultRow {
   reason: string | null;
   /** Tells a repeated acknowledgement from a late one. */
   acknowledged: 0 | 1;
+  /** It failed, and has been neither dismissed nor overtaken. */
+  outstanding: 0 | 1;
   at: number;
 }
 
@@ -51,6 +53,8 @@ export interface EmergencyRow {
   startedAt: number;
   userId: string | null;
   startedBy: string;
+  /** Who started the drill that `startedBy` made real. */
+  drillStartedBy?: string | null;
   releasedAt: number | null;
   releasedBy: string | null;
   /** JSON, written at the release. */

@@ -1,8 +1,9 @@
 import type { Barrier } from '../../../domain/barrier';
-import type {
-  Command,
-  CommandAction,
-  CommandInput,
+import {
+  ANSWERED_LATE,
+  type Command,
+  type CommandAction,
+  type CommandInput,
 } from '../../../domain/command';
 import { isLockRefusal, type LockRefusal } from '../../../domain/lockRefusal';
 import { manualStateAfter, type Order } from '../../../domain/policy';
@@ -13,7 +14,13 @@ import {
   type ManualEdit,
   type Step,
 } from '../barriers/manualStates';
-import { storedOrder, type Outcome } from './commandRecord';
+import {
+  isLockOrRelease,
+  pulseMsOf,
+  storedOrder,
+  type Outcome,
+} from './commandRecord';
+import { needsAttention, type FailedCommands } from './failedCommands';
 import { timelineEntry } from '../emergency/timeline';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from '../emergency/activeLocks';
@@ -27,6 +34,7 @@ interface Deps {
   pendingUnlocks: PendingUnlocks;
   movementLog: MovementLog;
   activity: Activity;
+  failedCommands: FailedCommands;
 }
 
 type Opening = 'open' | 'emergency_passage' | 'convoy_on';
@@ -37,11 +45,6 @@ export function isOpening(action: CommandAction): action is Opening {
     action === 'emergency_passage' ||
     action === 'convoy_on'
   );
-}
-
-/** A lock and its release are committed first, so their acknowledgements change nothing. */
-export function isLockOrRelease(action: CommandAction): boolean {
-  return action === 'emergency_lock' || action === 'emergency_release';
 }
 
 /** What is written when a command ends at one barrier. */
@@ -57,7 +60,12 @@ export class CommandEffects {
   ): Change[] {
     const barrier = this.deps.states.get(barrierId);
     return [
-      this.resultRow(row, barrierId, outcome, acknowledged, at),
+      this.resultRow(row, barrierId, outcome, {
+        acknowledged,
+        outstanding: needsAttention(row, outcome),
+        at,
+      }),
+      ...this.deps.failedCommands.ended(row, barrierId, outcome),
       ...(barrier
         ? this.deps.activity.commandResult({
             command,
@@ -69,12 +77,50 @@ export class CommandEffects {
     ];
   }
 
-  resultRow(
+  /** A movement or a pulse has happened all the same. Whatever was to last has not begun, and stays a failure. */
+  lateResult(
+    row: CommandRow,
+    command: Command,
+    barrier: Barrier,
+    ended: Outcome,
+    at: number,
+  ): Change[] {
+    const { failedCommands, activity } = this.deps;
+    const happened = ['open', 'close', 'emergency_passage'].includes(row.action)
+      ? row.durationSeconds === null
+      : pulseMsOf(row, barrier) !== undefined;
+    const outstanding = !happened && failedCommands.has(row.id, barrier.id);
+    const stored = this.resultRow(row, barrier.id, ended, {
+      acknowledged: true,
+      outstanding,
+      at,
+    });
+    if (!happened) return [stored];
+    return [
+      stored,
+      ...failedCommands.settle(row.id, barrier.id),
+      ...activity.commandResult({
+        command,
+        by: row.userName,
+        barrier,
+        result: {
+          barrierId: barrier.id,
+          status: 'done',
+          reason: ANSWERED_LATE,
+        },
+      }),
+    ];
+  }
+
+  private resultRow(
     row: CommandRow,
     barrierId: string,
     { status, reason }: Outcome,
-    acknowledged: boolean,
-    at: number,
+    {
+      acknowledged,
+      outstanding,
+      at,
+    }: { acknowledged: boolean; outstanding: boolean; at: number },
   ): Change {
     return put('commandResults', ['commandId', 'barrierId'], {
       commandId: row.id,
@@ -82,6 +128,7 @@ export class CommandEffects {
       status,
       reason,
       acknowledged: acknowledged ? 1 : 0,
+      outstanding: outstanding ? 1 : 0,
       at,
     });
   }

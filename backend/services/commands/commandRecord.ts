@@ -4,6 +4,7 @@ import {
   outcomeOf,
   targetOf,
   type Command,
+  type CommandAction,
   type CommandInput,
   type CommandResult,
 } from '../../../domain/command';
@@ -26,6 +27,21 @@ export type Outcome = Pick<CommandResult, 'status' | 'reason'>;
 export const PENDING: Outcome = { status: 'pending', reason: null };
 export const NO_ANSWER: Outcome = { status: 'timeout', reason: 'no_answer' };
 export const SUPERSEDED: Outcome = { status: 'failed', reason: 'superseded' };
+
+/** A lock and its release are committed first, so their acknowledgements change nothing. */
+export function isLockOrRelease(action: CommandAction): boolean {
+  return action === 'emergency_lock' || action === 'emergency_release';
+}
+
+/** Whether the hub acknowledged a result that had been given up. */
+export function lateMark({
+  status,
+  reason,
+  acknowledged,
+}: Outcome & { acknowledged?: 0 | 1 }): Pick<CommandResult, 'late'> {
+  const givenUp = status === 'timeout' || reason === SUPERSEDED.reason;
+  return givenUp && acknowledged ? { late: true } : {};
+}
 
 export function orderOf(
   input: Pick<
@@ -90,7 +106,12 @@ export function describeCommand(
   );
   const results = (JSON.parse(row.memberIds) as string[]).map(barrierId => {
     const own = byBarrier.get(barrierId) ?? otherwise;
-    return { barrierId, status: own.status, reason: own.reason };
+    return {
+      barrierId,
+      status: own.status,
+      reason: own.reason,
+      ...lateMark(own),
+    };
   });
   const { status, reason } = outcomeOf(results);
   return {
@@ -112,6 +133,17 @@ export function describeCommand(
     reason,
     results,
   };
+}
+
+export function pulseMsOf(
+  { action, outputName }: CommandRow,
+  barrier: Barrier,
+): number | undefined {
+  const output =
+    action === 'output_on'
+      ? barrier.outputs.find(each => each.name === outputName)
+      : undefined;
+  return output?.kind === 'pulse' ? output.pulseMs : undefined;
 }
 
 /** A hub obeys only between a command's creation and its expiry, whatever time it claims. */

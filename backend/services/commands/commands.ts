@@ -3,16 +3,25 @@ import {
   targetOf,
   type Command,
   type CommandInput,
+  type CommandPreviewQuery,
+  type OutstandingCommand,
 } from '../../../domain/command';
 import { isLockRefusal } from '../../../domain/lockRefusal';
-import { refusalOf, type Order } from '../../../domain/policy';
-import { fromIso } from '../../../domain/time';
+import {
+  manualStateAfter,
+  refusalOf,
+  resolvePolicy,
+  type Order,
+} from '../../../domain/policy';
+import type { Intent } from '../../../domain/policy/intent';
+import { fromIso, toIso } from '../../../domain/time';
 import type { EmergencyRow } from '../../database/tables/site';
 import type { Context } from '../../context';
 import { found, invalid, Refusal } from '../../refusal';
-import { newCommandRow, orderOf, type Sender } from './commandRecord';
+import { lateMark, newCommandRow, orderOf, type Sender } from './commandRecord';
 import type { CommandEffects } from './commandEffects';
 import type { Dispatch } from './dispatch';
+import type { FailedCommands } from './failedCommands';
 import { requireName, type Emergencies } from '../emergency/emergencies';
 import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
@@ -25,6 +34,7 @@ interface Deps {
   dispatch: Dispatch;
   effects: CommandEffects;
   emergencies: Emergencies;
+  failedCommands: FailedCommands;
 }
 
 const CONFLICTS = {
@@ -44,6 +54,44 @@ export class Commands {
 
   get(id: string): Promise<Command> {
     return this.deps.dispatch.get(id);
+  }
+
+  /** Newest first. */
+  async outstanding(): Promise<OutstandingCommand[]> {
+    const { failedCommands, dispatch, states } = this.deps;
+    const failed = await failedCommands.list();
+    const slow = dispatch
+      .slowCommands()
+      .flatMap(({ row, acks }) =>
+        Array.from(acks.values(), ({ result }) => ({ ...row, ...result })),
+      );
+    return [...slow, ...failed]
+      .filter(({ barrierId }) => states.get(barrierId))
+      .sort((one, other) => other.createdAt - one.createdAt)
+      .map(each => ({
+        commandId: each.id,
+        barrierId: each.barrierId,
+        action: each.action,
+        outputName: each.outputName,
+        status: each.status,
+        reason: each.reason,
+        ...lateMark(each),
+        userName: each.userName,
+        createdAt: toIso(each.createdAt),
+      }));
+  }
+
+  async dismiss(id: string, barrierId?: string | null): Promise<void> {
+    await this.get(id);
+    await this.deps.failedCommands.dismiss(id, barrierId);
+  }
+
+  /** What would be wanted of the barrier once its hub has accepted the command. */
+  preview(query: CommandPreviewQuery, sender: Sender): Intent {
+    const inputs = this.deps.states.policyInputs(query.barrierId);
+    const now = this.context.clock.now();
+    const manual = manualStateAfter(inputs, orderOf(query, sender), now);
+    return resolvePolicy({ ...inputs, manual }, now).intent;
   }
 
   async send(input: CommandInput, sender: Sender): Promise<Command> {

@@ -22,10 +22,12 @@ import type { HubLines } from '../../links/hubLines';
 import { found } from '../../refusal';
 import {
   describeCommand,
+  isLockOrRelease,
   newCommandRow,
   NO_ANSWER,
   obeyedAt,
   PENDING,
+  pulseMsOf,
   SUPERSEDED,
   type Outcome,
   type Sender,
@@ -51,6 +53,7 @@ interface Deps {
 
 /** Most commands end sooner, and consoles are then sent only the result. */
 const ANNOUNCE_PENDING_AFTER_MS = 50;
+const SLOW_AFTER_MS = SECOND;
 
 export interface Launch {
   input: CommandInput;
@@ -73,7 +76,17 @@ export class Dispatch {
     private readonly context: Context,
     private readonly deps: Deps,
   ) {
-    this.lateAcks = new LateAcks(context, deps);
+    this.lateAcks = new LateAcks(context, {
+      ...deps,
+      announce: (stored, result) => {
+        // Other members may still be pending, which the stored command cannot say.
+        const command = this.pending.get(stored.id)?.command ?? stored;
+        command.results = command.results.map(each =>
+          each.barrierId === result.barrierId ? result : each,
+        );
+        context.feed.publish({ type: 'command', command });
+      },
+    });
   }
 
   /** Commands cut off by a stop wait out the rest of their time. They are not sent again. */
@@ -90,6 +103,10 @@ export class Dispatch {
 
   isBusy(barrierId: string): boolean {
     return this.pending.isBusy(barrierId);
+  }
+
+  slowCommands(): PendingCommand[] {
+    return [...this.pending.all()].filter(({ slow }) => slow);
   }
 
   async get(id: string): Promise<Command> {
@@ -259,15 +276,20 @@ export class Dispatch {
   }
 
   private arm(pendingCommand: PendingCommand): void {
-    const { clock } = this.context;
-    const age = Math.max(0, clock.now() - pendingCommand.row.createdAt);
-    pendingCommand.cancelTimeout = clock.after(
-      Math.max(0, COMMAND_TIMEOUT_MS - age),
-      () => {
-        for (const awaited of pendingCommand.acks.values())
-          this.giveUp(awaited, NO_ANSWER);
-      },
-    );
+    const { clock, feed } = this.context;
+    const { row, acks } = pendingCommand;
+    const age = Math.max(0, clock.now() - row.createdAt);
+    const cancels = [
+      clock.after(Math.max(0, SLOW_AFTER_MS - age), () => {
+        if (isLockOrRelease(row.action)) return;
+        pendingCommand.slow = true;
+        feed.publish({ type: 'changed', subject: 'commands' });
+      }),
+      clock.after(Math.max(0, COMMAND_TIMEOUT_MS - age), () => {
+        for (const awaited of acks.values()) this.giveUp(awaited, NO_ANSWER);
+      }),
+    ];
+    pendingCommand.cancelTimeout = () => cancels.forEach(cancel => cancel());
   }
 
   private giveUp(awaited: PendingAck, outcome: Outcome): void {
@@ -286,7 +308,10 @@ export class Dispatch {
     const { row, command } = awaited.pendingCommand;
     const show = (shown: Outcome): void => {
       this.pending.end(awaited, shown);
-      this.context.feed.publish({ type: 'command', command });
+      const { feed } = this.context;
+      feed.publish({ type: 'command', command });
+      if (awaited.pendingCommand.slow)
+        feed.publish({ type: 'changed', subject: 'commands' });
     };
     const result = this.deps.effects.result(
       row,
@@ -311,15 +336,4 @@ export class Dispatch {
     awaited.ending = committed.catch(() => show(NO_ANSWER));
     return committed;
   }
-}
-
-function pulseMsOf(
-  { action, outputName }: CommandRow,
-  barrier: Barrier,
-): number | undefined {
-  const output =
-    action === 'output_on'
-      ? barrier.outputs.find(each => each.name === outputName)
-      : undefined;
-  return output?.kind === 'pulse' ? output.pulseMs : undefined;
 }

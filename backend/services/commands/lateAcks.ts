@@ -1,4 +1,5 @@
 import type { Barrier } from '../../../domain/barrier';
+import type { Command, CommandResult } from '../../../domain/command';
 import type { FromHubOf } from '../../../domain/hubMessages';
 import { findCommand } from '../../database/queries/commands';
 import type { Context } from '../../context';
@@ -17,6 +18,7 @@ interface Deps {
   states: BarrierStates;
   manualStates: ManualStates;
   effects: CommandEffects;
+  announce(command: Command, result: CommandResult): void;
 }
 
 /** Acknowledgements of ended commands. The result stays as reported, but the barrier did move, and a Close must not be undone. */
@@ -34,31 +36,28 @@ export class LateAcks {
   }
 
   private async commit(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<void> {
-    const { db, clock } = this.context;
+    const { db, clock, feed } = this.context;
     const { states, manualStates, effects } = this.deps;
     const stored = ack.ok ? await findCommand(db, ack.id) : undefined;
     if (!stored || !states.get(barrier.id)) return;
     const { row } = stored;
-    const ended = describeCommand(stored, NO_ANSWER).results.find(
+    const command = describeCommand(stored, NO_ANSWER);
+    const ended = command.results.find(
       result => result.barrierId === barrier.id,
     );
     const wasAsked =
       ended?.status === 'timeout' || ended?.reason === SUPERSEDED.reason;
-    if (
-      !ended ||
-      !wasAsked ||
-      stored.results.some(
-        result => result.barrierId === barrier.id && result.acknowledged,
-      )
-    )
-      return;
+    if (!ended || !wasAsked || ended.late) return;
     const denial = await effects.denialOf(row);
     const at = obeyedAt(row, ack, clock.now());
     const endsHold = row.action === 'close' && ended.status === 'timeout';
     await manualStates.commit([
-      effects.resultRow(row, barrier.id, ended, true, at),
+      ...effects.lateResult(row, command, barrier, ended, at),
       ...effects.moved(row, barrier, at, denial),
       ...(endsHold ? [effects.closedLate(row, barrier.id, at)] : []),
     ]);
+    ended.late = true;
+    this.deps.announce(command, ended);
+    feed.publish({ type: 'changed', subject: 'commands' });
   }
 }

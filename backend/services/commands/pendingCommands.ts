@@ -5,8 +5,7 @@ import {
   type CommandResult,
 } from '../../../domain/command';
 import type { CommandRow } from '../../database/tables/site';
-import type { Outcome } from './commandRecord';
-import { isLockOrRelease } from './commandEffects';
+import { isLockOrRelease, type Outcome } from './commandRecord';
 
 /** A command with members that have yet to answer. */
 export interface PendingCommand {
@@ -14,6 +13,8 @@ export interface PendingCommand {
   command: Command;
   acks: Map<string, PendingAck>;
   cancelTimeout?: Cancel;
+  /** It has waited long enough to be listed as outstanding. */
+  slow?: boolean;
 }
 
 /** The acknowledgement that one member owes. */

@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { Check } from '../../../domain/access/checks';
 import { emergencyCheck, lockCheck } from '../../../domain/access/decide';
 import type { Barrier } from '../../../domain/barrier';
+import { commandMovementId } from '../../../domain/command';
 import type { LockRefusal } from '../../../domain/lockRefusal';
 import {
   type Movement,
@@ -85,16 +86,6 @@ export interface MovementChange {
   /** `undelivered`: a grant has turned into a denial, also by the outcome `did_not_open`. */
   change: 'recorded' | 'outcome' | 'undelivered';
   movement: Movement;
-}
-
-/**
- * The id of a command's movement at one barrier, by which its outcome finds it. It begins as the command's
- * id does, so that ids stay in the order of time.
- */
-function commandMovementId(commandId: string, barrierId: string): string {
-  const tail = (id: string): number => parseInt(id.slice(-12), 16);
-  const sum = (tail(commandId) + tail(barrierId)) % 2 ** 48;
-  return commandId.slice(0, -12) + sum.toString(16).padStart(12, '0');
 }
 
 export function describeMovement(
