@@ -1,8 +1,11 @@
 import type { ScreenEntry } from '../../shared/types/navigation';
 import { PermissionFormScreen } from './screens/PermissionFormScreen';
 import { PermissionsScreen } from './screens/PermissionsScreen';
+import { ProfileFormScreen } from './screens/ProfileFormScreen';
+import { VisitorFormScreen } from './screens/VisitorFormScreen';
 
 export { BlockAction } from './components/BlockAction';
+export { DependantsNotice } from './components/DependantsNotice';
 
 export const permissionsScreens: ScreenEntry[] = [
   {
@@ -15,7 +18,21 @@ export const permissionsScreens: ScreenEntry[] = [
     name: 'PermissionForm',
     component: PermissionFormScreen,
     path: 'permission-form/:id?',
-    ability: 'administer',
+    ability: 'managePermissions',
+    modal: true,
+  },
+  {
+    name: 'VisitorForm',
+    component: VisitorFormScreen,
+    path: 'visitor-pass',
+    ability: 'managePermissions',
+    modal: true,
+  },
+  {
+    name: 'ProfileForm',
+    component: ProfileFormScreen,
+    path: 'profile-form/:id?',
+    ability: 'managePermissions',
     modal: true,
   },
 ];

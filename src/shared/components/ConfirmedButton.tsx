@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
 import { Confirmation } from './Confirmation';
@@ -8,6 +8,8 @@ import { Confirmation } from './Confirmation';
 interface Props extends Omit<ButtonProps, 'onPress' | 'busy'> {
   question: string;
   message: string;
+  /** Below the message. It is mounted only while the question is open. */
+  detail?: ReactNode;
   confirmLabel: string;
   write: () => Promise<unknown>;
   onDone?: () => void;
@@ -17,6 +19,7 @@ interface Props extends Omit<ButtonProps, 'onPress' | 'busy'> {
 export function ConfirmedButton({
   question,
   message,
+  detail,
   confirmLabel,
   write,
   onDone,
@@ -51,7 +54,9 @@ export function ConfirmedButton({
         error={writing.error}
         onConfirm={() => writing.mutate()}
         onCancel={() => setAsking(false)}
-      />
+      >
+        {detail}
+      </Confirmation>
     </>
   );
 }

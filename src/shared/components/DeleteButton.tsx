@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormContext } from '../forms/formContext';
 import { ConfirmedButton } from './ConfirmedButton';
@@ -9,6 +9,7 @@ interface Props {
   label: string;
   question: string;
   message?: string;
+  detail?: ReactNode;
   write: () => Promise<void>;
   /** By default the screen is left. */
   onDeleted?: () => void;

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modules from 'react-native-qrcode-svg';
 import { palette, radii } from '../constants/theme';
@@ -10,20 +10,13 @@ const MARGINS = 66;
 interface Props {
   value: string;
   label: string;
-  ref?: Ref<View>;
 }
 
-export function QrCode({ value, label, ref }: Props): ReactElement {
+export function QrCode({ value, label }: Props): ReactElement {
   const { width } = useWindowDimensions();
   return (
     <View style={styles.frame}>
-      <View
-        ref={ref}
-        accessible
-        role="img"
-        aria-label={label}
-        collapsable={false}
-      >
+      <View accessible role="img" aria-label={label}>
         <Modules
           value={value}
           size={Math.min(SIZE, width - MARGINS)}

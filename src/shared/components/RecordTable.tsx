@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette, radii, space, TOUCH } from '../constants/theme';
+import { Icon } from '../platform/Icon';
 import { PagedList, type ListQuery } from './PagedList';
 import { cellStyle, type TableColumn } from './Table';
 import { Text } from './Text';
@@ -16,6 +18,37 @@ export interface RecordColumn<Item> extends Omit<
 > {
   /** Left out while the table is narrower than this. */
   from?: number;
+  /** Makes its title a button. `order` is set while the list is sorted by it. */
+  sort?: { order?: 'asc' | 'desc'; onPress: () => void };
+}
+
+function ColumnTitle({
+  title,
+  sort,
+}: Pick<RecordColumn<never>, 'title' | 'sort'>): ReactElement {
+  const { t } = useTranslation();
+  const words = (
+    <Text aria-hidden variant="label" tone={sort?.order ? 'glow' : 'faint'}>
+      {title}
+    </Text>
+  );
+  if (!sort) return words;
+  return (
+    <Touchable
+      aria-label={t('sortBy', { title })}
+      onPress={sort.onPress}
+      style={styles.sort}
+    >
+      {words}
+      {sort.order && (
+        <Icon
+          name={sort.order === 'asc' ? 'arrow-up' : 'arrow-down'}
+          size={14}
+          color={palette.glow}
+        />
+      )}
+    </Touchable>
+  );
 }
 
 interface Props<Item> {
@@ -98,14 +131,12 @@ export function RecordTable<Item extends { id: string }>({
       }
     >
       {table && query.items.length > 0 && (
-        <View aria-hidden style={styles.line}>
+        <View style={styles.line}>
           {lead && <View style={styles.control} />}
           <View style={[styles.cells, styles.head]}>
             {shown.map(column => (
               <View key={column.key} style={[styles.cell, cellStyle(column)]}>
-                <Text variant="label" tone="faint">
-                  {column.title}
-                </Text>
+                <ColumnTitle title={column.title} sort={column.sort} />
               </View>
             ))}
           </View>
@@ -140,7 +171,15 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radii.sm,
   },
-  head: { minHeight: 36 },
+  head: { minHeight: 36, paddingVertical: 0 },
+  sort: {
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   cell: { alignItems: 'flex-start' },
   control: { width: TOUCH },
 });

@@ -32,6 +32,7 @@ export { EmptyState, Loaded, LoadingState } from './States';
 export { Fact, StatusCard, TitleRow } from './StatusCard';
 export { Strip } from './Strip';
 export { Table } from './Table';
+export { Tabs } from './Tabs';
 export { IconText, Text } from './Text';
 export { toast } from './Toast';
 export { Toggle } from './Toggle';

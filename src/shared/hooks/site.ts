@@ -31,7 +31,7 @@ export function useSiteName(): string {
   return useSettings()?.siteName ?? instance.name;
 }
 
-export type WholeList = '/groups' | '/schedules' | '/controllers';
+export type WholeList = '/groups' | '/schedules' | '/controllers' | '/profiles';
 
 export function useWholeListQuery<Item>(
   path: WholeList,

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { ActivityKind } from '../../../domain/activity';
 import type { MovementFilter } from '../../../domain/movement';
+import type { PermissionQuery } from '../../../domain/permission';
 import type { Ability } from '../../../domain/roles';
 import type { StatsRange } from '../../../domain/stats';
 
@@ -36,7 +37,16 @@ export type Routes = {
   GroupForm: Edit;
   Schedules: ListParams;
   ScheduleForm: Edit;
-  Permissions: ListParams;
+  Holidays: undefined;
+  HolidayForm: Edit;
+  Permissions:
+    | (Pick<
+        PermissionQuery,
+        'company' | 'profileId' | 'status' | 'endingSoon' | 'sort' | 'order'
+      > & { tab?: 'expected' | 'profiles' | 'blocks'; openId?: string })
+    | undefined;
+  VisitorForm: undefined;
+  ProfileForm: Edit;
   PermissionForm: { id?: string; movementId?: string } | undefined;
   Controllers: ListParams;
   Controller: { id: string };

@@ -19,6 +19,7 @@ import {
 } from '../../../shared/forms';
 import { useControllers, useSchedules } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { DependantsNotice } from '../../permissions';
 import { typeWord } from '../../commands';
 import {
   useBarrierToEdit,
@@ -150,6 +151,7 @@ function BarrierForm({
           label={t('barrier.delete')}
           question={t('deleteQuestion', { name: barrier.name })}
           message={t('barrier.deleteEffect')}
+          detail={<DependantsNotice kind="barrier" id={barrier.id} />}
           write={() => remove(barrier.id)}
         />
       )}

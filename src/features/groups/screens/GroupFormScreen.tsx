@@ -13,6 +13,7 @@ import {
 } from '../../../shared/forms';
 import { useBarrierOptions, useSchedules } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { DependantsNotice } from '../../permissions';
 import { useDeleteGroup, useGroupToEdit, useSaveGroup } from '../api/groups';
 
 function GroupForm({
@@ -62,6 +63,7 @@ function GroupForm({
           label={t('deleteGroup')}
           question={t('deleteQuestion', { name: group.name })}
           message={t('deleteText')}
+          detail={<DependantsNotice kind="group" id={group.id} />}
           write={() => remove(group.id)}
           onDeleted={onDeleted}
         />

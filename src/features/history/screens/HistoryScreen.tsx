@@ -1,14 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListScreen } from '../../../shared/components';
+import { IconButton, ListScreen, Tabs } from '../../../shared/components';
 import { useCan, useOpenRecord, useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { ActivityTab } from '../components/ActivityTab';
 import { ExportDialog } from '../components/ExportDialog';
-import { HistoryTabs } from '../components/HistoryTabs';
 import { MovementsTab } from '../components/MovementsTab';
 import { WhySheet } from '../components/WhySheet';
 import { useHistoryFilter } from '../hooks/useHistoryFilter';
+
+const TABS = ['movements', 'activity'] as const;
 
 export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
   const { t } = useTranslation('history');
@@ -48,7 +49,11 @@ export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
         </>
       }
     >
-      <HistoryTabs value={tab} onChange={filter.setTab} />
+      <Tabs
+        tabs={TABS.map(value => ({ value, label: t(`tab.${value}`) }))}
+        value={tab}
+        onChange={filter.setTab}
+      />
       {tab === 'movements' ? (
         <MovementsTab {...filter} open={open} />
       ) : (

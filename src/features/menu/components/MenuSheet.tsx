@@ -38,21 +38,28 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
           <SectionLabel>{t(`section.${section}`)}</SectionLabel>
           {entries
             .filter(({ route }) => available.includes(route))
-            .map(({ route, icon }) => (
+            .map(({ route, tab, icon }) => (
               <IconRow
-                key={route}
+                key={tab ?? route}
                 icon={icon}
-                title={t(`${route}.title`)}
+                title={t(`${tab ?? route}.title`)}
                 {...(route === 'Alerts' && activeAlerts > 0
                   ? {
                       tone: 'warn',
                       detail: t('activeAlerts', { count: activeAlerts }),
                     }
-                  : { detail: t(`${route}.detail`) })}
+                  : { detail: t(`${tab ?? route}.detail`) })}
                 right={null}
                 onPress={() => {
                   onClose();
-                  navigation.dispatch(goTo(route));
+                  navigation.dispatch(
+                    goTo(
+                      route,
+                      route === 'Permissions'
+                        ? { tab, openId: undefined }
+                        : undefined,
+                    ),
+                  );
                 }}
               />
             ))}

@@ -1,24 +1,89 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import type { Dependants, Page } from '../../../../domain/fields';
 import type { Movement } from '../../../../domain/movement';
 import type {
+  BulkEdit,
+  BulkResult,
+  Company,
   Permission,
+  PermissionFilter,
   PermissionInput,
+  PermissionQuery,
 } from '../../../../domain/permission';
+import type { Settings } from '../../../../domain/settings';
+import { MINUTE } from '../../../../domain/time';
 import {
+  ApiError,
+  hasCode,
+  useApiMutation,
   useApiQuery,
   useFormRecord,
   usePagedQuery,
   useSaveRecord,
   useWrite,
 } from '../../../shared/api';
-import type { FormRecord, PagedQuery, Query, Save } from '../../../shared/api';
+import type {
+  FormRecord,
+  Mutation,
+  PagedQuery,
+  Query,
+  Save,
+} from '../../../shared/api';
 
-export function usePermissions(q: string | undefined): PagedQuery<Permission> {
-  return usePagedQuery<Permission>(
-    '/permissions',
-    { q },
-    { placeholderData: keepPreviousData },
+export type Sorting = Pick<PermissionQuery, 'sort' | 'order'>;
+
+export function usePermissions(
+  query: PermissionFilter & Sorting,
+): PagedQuery<Permission> {
+  return usePagedQuery<Permission>('/permissions', query, {
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function usePermissionCount(
+  filter: PermissionFilter,
+): number | undefined {
+  return useApiQuery<{ count: number }>('/permissions/count', filter).data
+    ?.count;
+}
+
+export function useExpectedVisitors(date: string): PagedQuery<Permission> {
+  return usePagedQuery('/permissions', { expectedOn: date, limit: 500 });
+}
+
+export function useCompanies(): string[] {
+  const { data } = useApiQuery<Page<Company>>('/permissions/companies');
+  return data?.items.map(({ name }) => name) ?? [];
+}
+
+/** Counted anew each time that it is asked. */
+export function useDependants(targetId: string): Query<Dependants> {
+  return useApiQuery('/permissions/dependants', { targetId }, { gcTime: 0 });
+}
+
+export function useBulkEdit(): Mutation<BulkResult, BulkEdit> {
+  return useApiMutation(
+    (api, edit) => api.post('/permissions/bulk', edit, 2 * MINUTE),
+    { invalidates: ['permissions'] },
   );
+}
+
+/** A visitor pass is entered on the site's clock. */
+export function usePassDefaults(): FormRecord<Settings> {
+  return useFormRecord('/settings');
+}
+
+/** The short form has no list of credentials, so a plate that is taken is refused as a whole, with its holder's name. */
+export function useCreatePermission(): Save<PermissionInput, Permission> {
+  const create = useSaveRecord<PermissionInput, Permission>(
+    'permissions',
+    undefined,
+  );
+  return input =>
+    create(input).catch((error: unknown) => {
+      if (!hasCode(error, 'credential_in_use')) throw error;
+      throw new ApiError(error.status, { ...error.body, fields: undefined });
+    });
 }
 
 export function usePermission(id: string): Query<Permission> {

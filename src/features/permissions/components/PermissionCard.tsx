@@ -17,6 +17,20 @@ interface Props {
   onPress: () => void;
 }
 
+/** A block shows only on a permission that would otherwise admit. */
+export function StatusBadge({
+  permission: { status, blockedCredentialIds },
+}: {
+  permission: Permission;
+}): ReactElement {
+  const { t } = useTranslation('permissions');
+  return status === 'active' && blockedCredentialIds.length > 0 ? (
+    <Badge tone="danger" label={t('blocks:blocked')} />
+  ) : (
+    <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
+  );
+}
+
 export function PermissionCard({ permission, onPress }: Props): ReactElement {
   const { t } = useTranslation('permissions');
   const words = usePermissionWords();
@@ -25,8 +39,11 @@ export function PermissionCard({ permission, onPress }: Props): ReactElement {
   return (
     <StatusCard tone={STATUS_TONES[status]} onPress={onPress}>
       <TitleRow title={holderName}>
-        <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
+        <StatusBadge permission={permission} />
       </TitleRow>
+      {permission.company ? (
+        <IconText icon="domain">{permission.company}</IconText>
+      ) : null}
       <Row wrap gap="xs" style={styles.credentials}>
         {anyOfClass && vehicleClass ? (
           <IconText icon="car-multiple">

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Movement } from '../../../../domain/movement';
-import { holderKind, permissionInput } from '../../../../domain/permission';
+import { holderKind, nameChange } from '../../../../domain/permission';
 import type {
   Permission,
   PermissionInput,
@@ -18,6 +18,7 @@ import {
   FormScreen,
   MissingChoices,
   MultiChoiceField,
+  NumberField,
   SwitchField,
   TextField,
   useZodForm,
@@ -26,9 +27,16 @@ import {
 import { serverNow } from '../../../store/site';
 import { useSavePermission } from '../api/permissions';
 import { usePermissionWords } from '../hooks/usePermissionWords';
+import { useProfileOptions } from '../hooks/useProfileOptions';
 import { useTargetOptions } from '../hooks/useTargetOptions';
-import { newValues, valuesOf } from '../utils/formValues';
+import {
+  isRenamed,
+  newValues,
+  permissionForm,
+  valuesOf,
+} from '../utils/formValues';
 import type { PermissionForm } from '../utils/formValues';
+import { codeToShare } from '../utils/sharing';
 import { CredentialFields } from './CredentialFields';
 import { QrDialog } from './QrDialog';
 import { ValidityFields } from './ValidityFields';
@@ -44,13 +52,19 @@ export function PermissionEditor({ saved, seen }: Props): ReactElement {
   const [blank] = useState(() => newValues(serverNow(), seen));
   const defaults = saved ? valuesOf(saved) : blank;
   const write = useSavePermission(saved, defaults);
-  const form = useZodForm(permissionInput, defaults);
+  const form = useZodForm(permissionForm(saved), defaults);
   const [duplicate, setDuplicate] = useState<ApiError | null>(null);
   const [generated, setGenerated] = useState<{
     permission: Permission;
     value: string;
   }>();
   const { control } = form;
+  const profiles = useProfileOptions();
+  const [holderName, profileIds, targets] = useWatch({
+    control,
+    name: ['holderName', 'profileIds', 'targets'],
+  });
+  const hasProfile = Boolean(profileIds?.length);
 
   async function save(values: PermissionInput): Promise<Permission> {
     try {
@@ -63,9 +77,10 @@ export function PermissionEditor({ saved, seen }: Props): ReactElement {
 
   function finish(permission: Permission): void {
     const known = defaults.credentials.map(({ id }) => id);
-    const value = permission.credentials.find(
-      ({ id, method }) => method === 'qr' && !known.includes(id),
-    )?.value;
+    const value = permission.credentials
+      .filter(({ id }) => !known.includes(id))
+      .map(credential => codeToShare(permission, credential, serverNow()))
+      .find(Boolean);
     if (value) return setGenerated({ permission, value });
     toast(t('savedFor', { name: permission.holderName }));
     if (navigation.isFocused()) navigation.goBack();
@@ -86,6 +101,18 @@ export function PermissionEditor({ saved, seen }: Props): ReactElement {
         label={t('holderName')}
         autoComplete="off"
       />
+      {isRenamed(saved, holderName) && (
+        <ChoiceField
+          control={control}
+          name="nameChange"
+          label={t('rename.question')}
+          hint={t('rename.hint', { name: saved?.holderName })}
+          options={nameChange.options.map(value => ({
+            value,
+            label: t(`rename.${value}`),
+          }))}
+        />
+      )}
       <ChoiceField
         control={control}
         name="holderKind"
@@ -96,26 +123,70 @@ export function PermissionEditor({ saved, seen }: Props): ReactElement {
         }))}
       />
       <VehicleClassFields form={form} />
+      <TextField
+        nullable
+        control={control}
+        name="company"
+        label={t('company')}
+        autoComplete="off"
+      />
+      <TextField
+        nullable
+        control={control}
+        name="externalId"
+        label={t('externalId')}
+        hint={t('externalIdHint')}
+        autoCapitalize="none"
+        autoComplete="off"
+      />
+      {saved?.host ? (
+        <TextField
+          nullable
+          control={control}
+          name="host"
+          label={t('visitors:host')}
+        />
+      ) : null}
 
       <SectionLabel>{t('credentials')}</SectionLabel>
       <CredentialFields form={form} saved={saved} duplicate={duplicate} />
 
       <SectionLabel>{t('where')}</SectionLabel>
+      <MissingChoices list="/profiles" />
+      {profiles.length > 0 && (
+        <MultiChoiceField
+          control={control}
+          name="profileIds"
+          label={t('profiles:profiles')}
+          options={profiles}
+        />
+      )}
       <MissingChoices list="/groups" />
       <MultiChoiceField
         control={control}
         name="targets"
         label={t('targets')}
+        hint={hasProfile ? t('targetsBesideProfiles') : undefined}
         options={useTargetOptions()}
       />
 
       <SectionLabel>{t('when')}</SectionLabel>
       <ValidityFields form={form} />
-      <WeeklyWindowsField
+      {(!hasProfile || Boolean(targets?.length)) && (
+        <WeeklyWindowsField
+          control={control}
+          name="weeklyWindows"
+          label={t('weeklyWindows')}
+          hint={hasProfile ? t('windowsBesideProfiles') : undefined}
+          emptyText={t('noWindows')}
+        />
+      )}
+      <NumberField
+        nullable
         control={control}
-        name="weeklyWindows"
-        label={t('weeklyWindows')}
-        emptyText={t('noWindows')}
+        name="maxEntries"
+        label={t('visitors:maxEntries')}
+        hint={t('visitors:maxEntriesHint')}
       />
       {generated && (
         <QrDialog {...generated} onClose={() => navigation.goBack()} />

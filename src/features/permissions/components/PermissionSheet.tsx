@@ -4,54 +4,63 @@ import { useTranslation } from 'react-i18next';
 import type { Permission } from '../../../../domain/permission';
 import { hasCode } from '../../../shared/api';
 import {
-  Badge,
   Button,
   ConfirmedButton,
   DockingSheet,
   IconRow,
+  Loaded,
   Row,
   SectionLabel,
 } from '../../../shared/components';
-import { patternInWords, patternsOf } from '../../../shared/forms';
 import { useCan, useSiteTime } from '../../../shared/hooks';
 import { usePermission, useSetRevoked } from '../api/permissions';
+import { useAccessWords } from '../hooks/useAccessWords';
 import { usePermissionWords } from '../hooks/usePermissionWords';
-import { useTargetOptions } from '../hooks/useTargetOptions';
-import { STATUS_TONES } from '../utils/looks';
 import { CredentialRow } from './CredentialRow';
+import { StatusBadge } from './PermissionCard';
 
 interface Props {
-  /** As the list had it. The sheet follows later changes by itself. */
-  listed: Permission;
+  id: string;
   onClose: () => void;
 }
 
-export function PermissionSheet({ listed, onClose }: Props): ReactElement {
+export function PermissionSheet({ id, onClose }: Props): ReactElement {
+  const { t } = useTranslation('permissions');
+  const query = usePermission(id);
+  return query.data && !hasCode(query.error, 'not_found') ? (
+    <LoadedSheet permission={query.data} onClose={onClose} />
+  ) : (
+    <DockingSheet visible title={t('holder')} onClose={onClose}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </DockingSheet>
+  );
+}
+
+function LoadedSheet({
+  permission,
+  onClose,
+}: {
+  permission: Permission;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation('permissions');
   const navigation = useNavigation();
   const words = usePermissionWords();
-  const { weekday } = useSiteTime();
-  const targetOptions = useTargetOptions();
-  const administers = useCan('administer');
-  const { data: permission = listed, error } = usePermission(listed.id);
-  const { id, holderName, holderKind, status, vehicleClass } = permission;
-
-  const targets = targetOptions
-    .filter(({ value }) => permission.targets.includes(value))
-    .map(({ label }) => label);
-  const windows = patternsOf(permission.weeklyWindows).map(pattern =>
-    patternInWords(pattern, weekday),
-  );
+  const access = useAccessWords();
+  const { moment } = useSiteTime();
+  const administers = useCan('managePermissions');
+  const { id, holderName, holderKind, company, externalId, vehicleClass } =
+    permission;
+  const { host, arrivedAt, entries, maxEntries } = permission;
 
   return (
     <DockingSheet
-      modal
-      visible={!hasCode(error, 'not_found')}
+      visible
       title={holderName}
-      subtitle={t(`kind.${holderKind}`)}
-      badge={
-        <Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
-      }
+      subtitle={[t(`kind.${holderKind}`), company, externalId]
+        .filter(Boolean)
+        .join(' · ')}
+      badge={<StatusBadge permission={permission} />}
       onClose={onClose}
       footer={
         administers && (
@@ -80,20 +89,57 @@ export function PermissionSheet({ listed, onClose }: Props): ReactElement {
       ))}
       <SectionLabel>{t('access')}</SectionLabel>
       <IconRow
-        icon="boom-gate-outline"
-        title={t('targets')}
-        detail={targets.join(', ') || t('none')}
-      />
-      <IconRow
         icon="calendar-blank-outline"
         title={t('validity')}
         detail={words.validity(permission)}
       />
-      <IconRow
-        icon="clock-outline"
-        title={t('weeklyWindows')}
-        detail={windows.join('\n') || t('anyTime')}
-      />
+      {host ? (
+        <IconRow
+          icon="account-arrow-right-outline"
+          title={t('visitors:visits', { host })}
+          detail={
+            arrivedAt && t('visitors:arrived', { time: moment(arrivedAt) })
+          }
+        />
+      ) : null}
+      {maxEntries !== null && (
+        <IconRow
+          icon="counter"
+          title={t('visitors:entries')}
+          detail={t('visitors:entriesUsed', {
+            used: entries,
+            most: maxEntries,
+          })}
+        />
+      )}
+      {access.profilesOf(permission).map(profile => (
+        <IconRow
+          key={profile.id}
+          icon="account-group-outline"
+          title={profile.name}
+          detail={[
+            access.targets(profile.targets),
+            access.windows(profile.weeklyWindows),
+            !profile.onHolidays && t('profiles:notOnHolidays'),
+          ]
+            .filter(Boolean)
+            .join('\n')}
+        />
+      ))}
+      {permission.targets.length > 0 && (
+        <>
+          <IconRow
+            icon="boom-gate-outline"
+            title={t('targets')}
+            detail={access.targets(permission.targets)}
+          />
+          <IconRow
+            icon="clock-outline"
+            title={t('weeklyWindows')}
+            detail={access.windows(permission.weeklyWindows)}
+          />
+        </>
+      )}
       {vehicleClass ? (
         <IconRow
           icon="car-multiple"

@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import type { Permission } from '../../../../domain/permission';
 import { Button, Dialog, Notice, Text } from '../../../shared/components';
-import { QrCode } from '../../../shared/components/QrCode';
+import { useSiteName } from '../../../shared/hooks';
 import { shareView } from '../../../shared/platform/shareView';
+import { useAccessWords } from '../hooks/useAccessWords';
 import { usePermissionWords } from '../hooks/usePermissionWords';
+import { PassImage } from './PassImage';
+
+const MOST_GATES = 8;
 
 interface Props {
   permission: Permission;
@@ -20,6 +24,9 @@ export function QrDialog({ permission, value, onClose }: Props): ReactElement {
   const code = useRef<View>(null);
   const [failed, setFailed] = useState(false);
   const title = t('qr.title', { name: permission.holderName });
+  const gates = useAccessWords().gates(permission);
+  const more = gates.length - MOST_GATES;
+  const names = gates.slice(0, MOST_GATES).join(', ');
 
   function share(): void {
     setFailed(false);
@@ -44,8 +51,21 @@ export function QrDialog({ permission, value, onClose }: Props): ReactElement {
         </>
       }
     >
-      <QrCode ref={code} value={value} label={title} />
-      <Text center>{words.validity(permission)}</Text>
+      <PassImage
+        ref={code}
+        value={value}
+        label={title}
+        site={useSiteName()}
+        details={[
+          words.validity(permission),
+          t('visitors:gates', {
+            names:
+              more > 0
+                ? `${names} ${t('visitors:moreGates', { more })}`
+                : names,
+          }),
+        ]}
+      />
       <Text variant="small" tone="soft" center>
         {t('qr.warning')}
       </Text>

@@ -6,6 +6,9 @@ import { useSiteTime } from '../../../shared/hooks';
 
 interface PermissionWords {
   credential: (credential: Credential) => string;
+  /** Those that are not revoked, in one line. */
+  credentials: (permission: Permission) => string;
+  end: (permission: Permission) => string;
   vehicleClass: (name: string) => string;
   validity: (permission: Pick<Permission, 'validFrom' | 'validTo'>) => string;
 }
@@ -16,18 +19,40 @@ export function usePermissionWords(): PermissionWords {
   const moment = (at: string): string =>
     `${calendarDate(day(at))}, ${time(at)}`;
 
+  const credential = ({ method, value }: Credential): string =>
+    value && !isSecret(method) ? value : t(`method.${method}`);
+  // An outside program may have saved a class of its own.
+  const className = (name: string): string =>
+    t(`history:vehicleClass.${name}`, { defaultValue: name });
+
   return {
-    credential: ({ method, value }) =>
-      value && !isSecret(method) ? value : t(`method.${method}`),
-    // An outside program may have saved a class of its own.
-    vehicleClass: name =>
-      t(`history:vehicleClass.${name}`, { defaultValue: name }),
+    credential,
+    vehicleClass: className,
+    credentials: ({ credentials, anyOfClass, vehicleClass }) =>
+      [
+        ...(anyOfClass && vehicleClass
+          ? [t('everyOfClass', { name: className(vehicleClass) })]
+          : []),
+        ...credentials.filter(({ revoked }) => !revoked).map(credential),
+      ].join(' · '),
+    end: ({ validTo }) => {
+      if (!validTo) return t('noEnd');
+      const last = day(Date.parse(validTo) - 1);
+      return dayBounds(last, zone).end === Date.parse(validTo)
+        ? calendarDate(last)
+        : moment(validTo);
+    },
     validity: ({ validFrom, validTo }) => {
       if (!validTo) return t('valid.from', { from: moment(validFrom) });
       const [first, last] = [day(validFrom), day(Date.parse(validTo) - 1)];
       const wholeDays =
         dayBounds(first, zone).start === Date.parse(validFrom) &&
         dayBounds(last, zone).end === Date.parse(validTo);
+      if (!wholeDays && first === day(validTo))
+        return t('valid.between', {
+          from: moment(validFrom),
+          to: time(validTo),
+        });
       if (!wholeDays)
         return t('valid.between', {
           from: moment(validFrom),

@@ -5,9 +5,9 @@ import {
   isSecret,
 } from '../../../../domain/access/credentials';
 import type { Movement } from '../../../../domain/movement';
-import type {
-  Permission,
-  PermissionInput,
+import {
+  type Permission,
+  type PermissionInput,
   permissionInput,
 } from '../../../../domain/permission';
 import { MINUTE, toIso } from '../../../../domain/time';
@@ -19,12 +19,34 @@ export type PermissionForm = UseFormReturn<
   PermissionInput
 >;
 
+export function isRenamed(
+  saved: Permission | undefined,
+  name: string,
+): boolean {
+  return saved !== undefined && saved.holderName !== name.trim();
+}
+
+/** A new name must say whether it is the same person, as that decides whose history is exported and erased. */
+export function permissionForm(
+  saved: Permission | undefined,
+): typeof permissionInput {
+  return permissionInput.refine(
+    ({ holderName, nameChange }) => nameChange || !isRenamed(saved, holderName),
+    { path: ['nameChange'], message: 'Say what the new name means' },
+  );
+}
+
 /** `seen` is a denied movement whose credential and barrier the new permission is for. */
 export function newValues(now: number, seen?: Movement): PermissionValues {
   const method = (seen?.method && credentialMethodOf(seen.method)) ?? 'plate';
   return {
     holderName: '',
     holderKind: method === 'plate' ? 'vehicle' : 'person',
+    company: null,
+    externalId: null,
+    profileIds: [],
+    host: null,
+    maxEntries: null,
     credentials: [{ method, value: seen?.plate ?? seen?.reading ?? '' }],
     targets: seen ? [seen.barrierId] : [],
     validFrom: toIso(now - (now % MINUTE)),
@@ -40,6 +62,10 @@ export function valuesOf(permission: Permission): PermissionValues {
   const {
     holderName,
     holderKind,
+    company,
+    externalId,
+    host,
+    maxEntries,
     targets,
     profileIds,
     validFrom,
@@ -56,6 +82,11 @@ export function valuesOf(permission: Permission): PermissionValues {
   return {
     holderName,
     holderKind,
+    nameChange: null,
+    company,
+    externalId,
+    host,
+    maxEntries,
     credentials,
     targets,
     profileIds,

@@ -36,6 +36,8 @@ export function ScheduleCard({ schedule, onEdit }: Props): ReactElement {
       each =>
         `${patternInWords(each, time.weekday)} · ${t(`mode.${each.mode}`)}`,
     ),
+    schedule.holidayMode &&
+      `${t('holidayMode')} · ${t(`mode.${schedule.holidayMode}`)}`,
     schedule.timezone !== time.zone && `${t('timezone')}: ${schedule.timezone}`,
     exception &&
       t('nextException', {

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { withHolidays } from '../../../../domain/holiday';
 import { scheduleTimeline } from '../../../../domain/policy/scheduleTimeline';
 import type { Schedule } from '../../../../domain/schedule';
 import { MINUTE } from '../../../../domain/time';
 import { useGroups, useNow, useSiteTime } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
+import { useHolidayList } from '../api/holidays';
 
 export function useUsedBy(scheduleId: string): string {
   const { t } = useTranslation('schedules');
@@ -24,7 +26,12 @@ export function useUsedBy(scheduleId: string): string {
 export function useCurrentMode(schedule: Schedule): string {
   const { t } = useTranslation('schedules');
   const time = useSiteTime();
-  const { value, until } = scheduleTimeline([schedule])(useNow(MINUTE));
+  const holidays = new Set(
+    useHolidayList().data?.items.map(({ date }) => date),
+  );
+  const { value, until } = scheduleTimeline([withHolidays(schedule, holidays)])(
+    useNow(MINUTE),
+  );
   const mode = t(`mode.${value}`);
   return until === null
     ? t('now', { mode })

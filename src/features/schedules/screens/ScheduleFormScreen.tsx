@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { scheduleInput, type Schedule } from '../../../../domain/schedule';
 import { DeleteButton } from '../../../shared/components';
 import {
+  ChoiceField,
   FormScreen,
   LoadedForm,
   TextField,
@@ -33,7 +34,13 @@ function ScheduleForm({ title, schedule, timezone }: Props): ReactElement {
   const remove = useDeleteSchedule();
   const form = useZodForm(
     scheduleInput,
-    schedule ?? { name: '', timezone, windows: [], exceptions: [] },
+    schedule ?? {
+      name: '',
+      timezone,
+      windows: [],
+      exceptions: [],
+      holidayMode: null,
+    },
   );
   const { control } = form;
   return (
@@ -46,6 +53,15 @@ function ScheduleForm({ title, schedule, timezone }: Props): ReactElement {
         hint={t('windowsHint')}
         modes={modeOptions(t)}
         emptyText={t('noWindows')}
+      />
+      <ChoiceField
+        control={control}
+        name="holidayMode"
+        look="menu"
+        label={t('holidayMode')}
+        hint={t('holidayModeHint')}
+        noneLabel={t('likeAnyDay')}
+        options={modeOptions(t)}
       />
       <ExceptionsField control={control} />
       <TimeZoneField control={control} name="timezone" label={t('timezone')} />

@@ -17,7 +17,7 @@ import {
 import { useLanguage, useSession } from '../../../shared/hooks';
 import { RetentionImpact } from '../../privacy';
 import { useSaveSettings, useSettingsToEdit } from '../api/settings';
-import { countryOptions } from '../utils/countries';
+import { countryOptions } from '../../../shared/utils/countries';
 
 export function SiteSettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');

@@ -1,6 +1,6 @@
 import de from 'i18n-iso-countries/langs/de.json';
 import en from 'i18n-iso-countries/langs/en.json';
-import type { Option } from '../../../shared/types/option';
+import type { Option } from '../types/option';
 
 const NAMES = { en, de };
 

@@ -1,24 +1,27 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../../shared/components';
-import { palette, space, TOUCH } from '../../../shared/constants/theme';
-import { useIsWide } from '../../../shared/hooks';
+import { palette, space, TOUCH } from '../constants/theme';
+import { useIsWide } from '../hooks/layout';
+import type { Option } from '../types/option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-const TABS = ['movements', 'activity'] as const;
-type HistoryTab = (typeof TABS)[number];
-
-interface Props {
-  value: HistoryTab;
-  onChange: (tab: HistoryTab) => void;
+interface Props<Tab> {
+  tabs: readonly Option<Tab>[];
+  value: Tab;
+  onChange: (tab: Tab) => void;
 }
 
-export function HistoryTabs({ value, onChange }: Props): ReactElement {
-  const { t } = useTranslation('history');
+/** Goes first in a `ListScreen`, right under its header. */
+export function Tabs<Tab extends string>({
+  tabs,
+  value,
+  onChange,
+}: Props<Tab>): ReactElement {
   const wide = useIsWide();
   return (
     <View role="tablist" style={styles.tabs}>
-      {TABS.map(tab => (
+      {tabs.map(({ value: tab, label }) => (
         <Touchable
           key={tab}
           wash
@@ -32,7 +35,7 @@ export function HistoryTabs({ value, onChange }: Props): ReactElement {
           ]}
         >
           <Text variant="strong" tone={tab === value ? 'glow' : 'soft'}>
-            {t(`tab.${tab}`)}
+            {label}
           </Text>
         </Touchable>
       ))}
@@ -58,6 +61,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: palette.transparent,
   },
-  wideTab: { flexGrow: 0, minWidth: 200 },
+  wideTab: { flexGrow: 0, paddingHorizontal: space.md },
   chosen: { borderBottomColor: palette.glow },
 });
