@@ -12,6 +12,7 @@ export const COMPILED_IN = [
 /** Programs that the command starts as threads, and finds beside itself. */
 export const THREADS = {
   sqliteWorker: 'backend/database/drivers/sqliteWorker.mjs',
+  workbookWorker: 'backend/services/permissions/import/workbookWorker.mjs',
 };
 
 /** How the command is bundled, for a release and for the tests that run it as a process. */

@@ -18,6 +18,7 @@ import * as escalation from './migrations/0009-escalation';
 import * as locks from './migrations/0010-locks';
 import * as credentialKeys from './migrations/0011-credential-keys';
 import * as outstandingCommands from './migrations/0012-outstanding-commands';
+import * as editJournal from './migrations/0013-edit-journal';
 
 type Report = (progress: string) => void;
 
@@ -39,6 +40,7 @@ export const MIGRATIONS: Migrations = {
   '0010-locks': locks,
   '0011-credential-keys': credentialKeys,
   '0012-outstanding-commands': outstandingCommands,
+  '0013-edit-journal': editJournal,
 };
 
 export async function appliedMigrations(

@@ -11,6 +11,7 @@ import { healthRoutes } from './health';
 import { holidayRoutes } from './holidays';
 import { movementRoutes } from './movements';
 import { nightRoutes } from './night';
+import { permissionFileRoutes } from './permissionFiles';
 import { permissionRoutes } from './permissions';
 import { privacyRoutes } from './privacy';
 import { profileRoutes } from './profiles';
@@ -34,6 +35,7 @@ export const ROUTES = [
   holidayRoutes,
   movementRoutes,
   nightRoutes,
+  permissionFileRoutes,
   permissionRoutes,
   privacyRoutes,
   profileRoutes,

@@ -37,6 +37,8 @@ import { Openings } from './movements/openings';
 import { Edits } from './oneAtATime';
 import { AccessChanges } from './permissions/accessChanges';
 import { Holidays } from './permissions/holidays';
+import { Exports } from './permissions/import/exports';
+import { Imports } from './permissions/import/imports';
 import { Permissions } from './permissions/permissions';
 import { PermissionWriter } from './permissions/permissionWriter';
 import { Profiles } from './permissions/profiles';
@@ -121,16 +123,31 @@ export async function createServices(context: Context) {
     activity,
     accessChanges,
   });
-  const permissionWriter = new PermissionWriter(
-    context,
-    { layout, profiles, edits, activity, accessChanges },
-    await highest(db, 'holders', 'id'),
+  const permissionWriter = run(
+    new PermissionWriter(
+      context,
+      { layout, profiles, edits, activity, accessChanges },
+      await highest(db, 'holders', 'id'),
+    ),
   );
+  await permissionWriter.resume();
   const permissions = new Permissions(context, {
     writer: permissionWriter,
     profiles,
     blocks,
     settings,
+  });
+  const permissionImports = new Imports(context, {
+    writer: permissionWriter,
+    permissions,
+    profiles,
+    settings,
+  });
+  const permissionExports = new Exports(context, {
+    permissions,
+    profiles,
+    settings,
+    activity,
   });
   const entries = new Entries(context, { layout, movementLog, accessChanges });
   const decisions = new Decisions(context, {
@@ -271,6 +288,7 @@ export async function createServices(context: Context) {
   const { stats } = await createStats(context, { states, settings, activity });
   const { retention, people } = run(
     await createPrivacy(context, {
+      permissionWriter,
       permissions,
       blocks,
       movements,
@@ -309,6 +327,8 @@ export async function createServices(context: Context) {
     movements,
     openings,
     people,
+    permissionExports,
+    permissionImports,
     permissions,
     permissionWriter,
     profiles,

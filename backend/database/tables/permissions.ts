@@ -66,6 +66,8 @@ export interface PermissionTables {
   /** The inward grants of a visitor pass, or of a permission with `maxEntries`. */
   entries: { movementId: string; permissionId: string; at: number };
   blocks: BlockRow;
+  /** An import or bulk edit while it is being saved. Empty at any other time. */
+  editJournal: { part: number; body: string };
   profiles: { id: string; body: string };
   /** One document: the calendar is small, and always read whole. */
   holidayCalendar: { id: string; body: string };

@@ -1,5 +1,6 @@
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
+import type { Cancel } from '../../../domain/clock';
+import { MINUTE } from '../../../domain/time';
 import type { Context } from '../../context';
 import type { Change } from '../../database/change';
 import {
@@ -11,11 +12,13 @@ import {
 import type { Principal } from '../../principal';
 import { invalid, Refusal } from '../../refusal';
 import type { Activity } from '../activity/activity';
+import { inSlices, SLICE } from '../inSlices';
 import { type Edits, oneAtATime } from '../oneAtATime';
 import type { Layout } from '../setup/layout';
 import type { AccessChanges } from './accessChanges';
 import { Claims } from './claims';
 import { type Draft, inputOf, permissionFrom } from './drafts';
+import { EditJournal, type OnProgress } from './editJournal';
 import { loggedView } from './loggedView';
 import { type Edit, rowsOf } from './permissionRows';
 import type { Profiles } from './profiles';
@@ -37,44 +40,57 @@ export interface Plan {
   problems: { index: number; refusal: Refusal }[];
 }
 
-/** A few milliseconds of work, after which barriers are served. */
-const SLICE = 100;
 /** A draft may want a tag that a later one gives up, so the refused ones are tried again. */
 const ROUNDS = 3;
-
-async function inSlices<Item>(
-  items: readonly Item[],
-  work: (slice: Item[]) => void | Promise<void>,
-): Promise<void> {
-  for (let start = 0; start < items.length; start += SLICE) {
-    if (start > 0) await nextLoopTurn();
-    await work(items.slice(start, start + SLICE));
-  }
-}
 
 /** Saves one permission or thousands by the same rules: within `inTurn`, read the old ones, `plan`, then `commit`. */
 export class PermissionWriter {
   private readonly turns = oneAtATime();
+  private readonly journal: EditJournal;
+  private readonly cancelRetries: Cancel;
 
   constructor(
     private readonly context: Context,
     private readonly deps: Deps,
     private lastHolder: number,
-  ) {}
+  ) {
+    this.journal = new EditJournal(context, (author, edits) =>
+      this.changesOf(author, edits),
+    );
+    this.cancelRetries = context.clock.every(MINUTE, () => void this.resume());
+  }
+
+  /** Finishes a long save that a crash or a full disk interrupted. */
+  resume(): Promise<void> {
+    return this.inTurn(() => Promise.resolve()).catch((err: unknown) =>
+      this.context.log.error({ err }, 'A long save could not be finished'),
+    );
+  }
+
+  stop(): Promise<void> {
+    this.cancelRetries();
+    return this.turns(() => Promise.resolve());
+  }
 
   /** Meanwhile no other permission is saved, and no barrier, group or profile is deleted. */
   inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-    return this.deps.edits.shared(() => this.turns(job));
+    return this.deps.edits.shared(() =>
+      this.turns(async () => {
+        await this.journal.finish();
+        return job();
+      }),
+    );
   }
 
   /** Checks each draft against the stored permissions and the other drafts. It stores nothing. */
-  async plan(drafts: readonly Draft[]): Promise<Plan> {
+  async plan(drafts: readonly Draft[], onProgress?: OnProgress): Promise<Plan> {
     const now = this.context.clock.now();
     const plan: Plan = { edits: [], unchanged: 0, problems: [] };
     const claims = new Claims(now);
     let waiting: Plan['edits'] = [];
 
-    await inSlices([...drafts.entries()], async slice => {
+    await inSlices([...drafts.entries()], async (slice, share) => {
+      onProgress?.(share);
       const made = slice.flatMap(([index, draft]) => {
         const after = this.make(draft, now);
         if (after instanceof Refusal)
@@ -110,22 +126,16 @@ export class PermissionWriter {
     return plan;
   }
 
-  /** All or nothing. Reads wait for the disk meanwhile, so pass a few hundred at a time where parts are acceptable. */
+  /** All or nothing, however many they are. */
   async commit(
     principal: Principal | null,
     edits: readonly Edit[],
+    onProgress?: OnProgress,
   ): Promise<void> {
-    if (edits.length === 0) return;
-    const { db, clock } = this.context;
-    const now = clock.now();
-    const changes: Change[] = [];
-    await inSlices(edits, slice => {
-      changes.push(...rowsOf(slice, now));
-      for (const { before, after } of slice)
-        changes.push(...this.logged(principal, after, before, after));
-    });
-    const ids = edits.map(({ after }) => after.id);
-    await db.commit([...changes, this.announce(ids)]);
+    if (edits.length > SLICE)
+      await this.journal.save(principal, edits, onProgress);
+    else if (edits.length > 0)
+      await this.context.db.commit(this.changesOf(principal, edits));
   }
 
   /** Its holder's periods stay, so that their movements can still be named, exported and erased. */
@@ -145,6 +155,24 @@ export class PermissionWriter {
       ...deletePermissions(ids),
       ...forgetCredentialPeriods(ids),
       this.announce(ids),
+    ];
+  }
+
+  private changesOf(
+    principal: Principal | null,
+    edits: readonly Edit[],
+  ): Change[] {
+    // A journal from before a restart holds numbers that no stored holder has yet.
+    this.lastHolder = Math.max(
+      this.lastHolder,
+      ...edits.map(({ after }) => after.holder),
+    );
+    return [
+      ...rowsOf(edits, this.context.clock.now()),
+      ...edits.flatMap(({ before, after }) =>
+        this.logged(principal, after, before, after),
+      ),
+      this.announce(edits.map(({ after }) => after.id)),
     ];
   }
 

@@ -1,3 +1,4 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import type { Dependants, Page } from '../../../domain/fields';
 import {
   type BulkEdit,
@@ -86,6 +87,27 @@ export class Permissions {
       items: await this.describe(caller, rows.slice(0, limit).map(fromRow)),
       next: last ? cursorAfter(last) : null,
     };
+  }
+
+  /** All that match, by name. */
+  async *pages(
+    caller: Caller,
+    filter: PermissionFilter,
+  ): AsyncGenerator<StoredPermission[]> {
+    const search = this.searchOf(caller, filter);
+    const order = { by: 'name', direction: 'asc' } as const;
+    let after = null;
+    do {
+      const rows = await findPermissions(
+        this.context.db,
+        search,
+        { ...order, after },
+        ROWS_PER_READ,
+      );
+      yield rows.map(fromRow);
+      after = rows[ROWS_PER_READ - 1] ?? null;
+      await nextLoopTurn();
+    } while (after);
   }
 
   count(caller: Caller, filter: PermissionFilter): Promise<number> {
@@ -223,25 +245,13 @@ export class Permissions {
     caller: Caller,
     filter: PermissionFilter,
   ): Promise<StoredPermission[]> {
-    const search = this.searchOf(caller, filter);
     const all: StoredPermission[] = [];
-    let after = null;
-    do {
-      const order = { by: 'name', direction: 'asc' } as const;
-      const rows = await findPermissions(
-        this.context.db,
-        search,
-        { ...order, after },
-        ROWS_PER_READ,
-      );
-      all.push(...rows.map(fromRow));
-      if (all.length > MOST_IN_BULK)
+    for await (const page of this.pages(caller, filter))
+      if (all.push(...page) > MOST_IN_BULK)
         throw invalid(
           'filter',
           'Too many permissions match. Narrow the filter',
         );
-      after = rows[ROWS_PER_READ - 1] ?? null;
-    } while (after);
     return all;
   }
 

@@ -6,11 +6,13 @@ import type { ManualStates } from '../barriers/manualStates';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import type { Movements } from '../movements';
 import type { Permissions } from '../permissions/permissions';
+import type { PermissionWriter } from '../permissions/permissionWriter';
 
 export interface PrivacyDeps {
   settings: SiteSettings;
   activity: Activity;
   permissions: Permissions;
+  permissionWriter: PermissionWriter;
   blocks: Blocks;
   movements: Movements;
   recipients: Recipients;
