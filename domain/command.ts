@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { hubName, id, instant, line, note } from './fields';
+import type { OutputSetup } from './outputs';
 import { direction } from './vocabulary';
 
 export const commandAction = z.enum([
@@ -165,6 +166,24 @@ export function commandMovementId(
   const tail = (uuid: string): number => parseInt(uuid.slice(-12), 16);
   const sum = (tail(commandId) + tail(barrierId)) % 2 ** 48;
   return commandId.slice(0, -12) + sum.toString(16).padStart(12, '0');
+}
+
+/** Acknowledged late, a movement or a pulse has happened all the same. Whatever was to last does not begin. */
+export function takesEffectLate(
+  {
+    action,
+    outputName,
+    durationSeconds,
+  }: Pick<Command, 'action' | 'outputName' | 'durationSeconds'>,
+  { outputs }: { outputs: readonly OutputSetup[] },
+): boolean {
+  if (action === 'output_on')
+    return outputs.some(
+      ({ name, kind }) => name === outputName && kind === 'pulse',
+    );
+  return action === 'open'
+    ? durationSeconds === null
+    : action === 'close' || action === 'emergency_passage';
 }
 
 export function outcomeOf(

@@ -1,6 +1,7 @@
 import type { Barrier } from '../../../domain/barrier';
 import {
   ANSWERED_LATE,
+  takesEffectLate,
   type Command,
   type CommandAction,
   type CommandInput,
@@ -14,12 +15,7 @@ import {
   type ManualEdit,
   type Step,
 } from '../barriers/manualStates';
-import {
-  isLockOrRelease,
-  pulseMsOf,
-  storedOrder,
-  type Outcome,
-} from './commandRecord';
+import { isLockOrRelease, storedOrder, type Outcome } from './commandRecord';
 import { needsAttention, type FailedCommands } from './failedCommands';
 import { timelineEntry } from '../emergency/timeline';
 import type { BarrierStates } from '../barriers/barrierStates';
@@ -77,7 +73,6 @@ export class CommandEffects {
     ];
   }
 
-  /** A movement or a pulse has happened all the same. Whatever was to last has not begun, and stays a failure. */
   lateResult(
     row: CommandRow,
     command: Command,
@@ -86,9 +81,7 @@ export class CommandEffects {
     at: number,
   ): Change[] {
     const { failedCommands, activity } = this.deps;
-    const happened = ['open', 'close', 'emergency_passage'].includes(row.action)
-      ? row.durationSeconds === null
-      : pulseMsOf(row, barrier) !== undefined;
+    const happened = takesEffectLate(row, barrier);
     const outstanding = !happened && failedCommands.has(row.id, barrier.id);
     const stored = this.resultRow(row, barrier.id, ended, {
       acknowledged: true,

@@ -2,6 +2,8 @@ export { CommandButtons } from './components/CommandButtons';
 export { CommandDialog } from './components/CommandDialog';
 export { CommandFlow } from './components/CommandFlow';
 export { CommandProgress } from './components/CommandProgress';
+export { OutstandingCommandCard } from './components/OutstandingCommandCard';
+export { useOutstandingCommands } from './api/commands';
 export { StateBadge } from './components/StateBadge';
 export { StateDisc } from './components/StateDisc';
 export { useCommandFlow } from './api/useCommandFlow';

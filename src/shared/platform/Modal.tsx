@@ -12,16 +12,30 @@ import { FormContext } from '../forms/formContext';
 import { useDismissKey } from '../hooks/dismissKey';
 import type { ModalProps } from './types';
 
+const DOUBLE_TAP_MS = 300;
+let changedAt = -Infinity;
+
+function noteChange(): void {
+  changedAt = Date.now();
+}
+
+/** The second half of a double tap must not hit what a dialog has just brought or uncovered. */
+function isSecondTap(): boolean {
+  return Math.abs(Date.now() - changedAt) < DOUBLE_TAP_MS;
+}
+
 /** Draws every `Modal` over its children, and hides those from screen readers meanwhile. */
 export function ModalHost({ children }: { children: ReactNode }): ReactElement {
   const open = useIsModalOpen();
   useDismissKey(open, closeTopLayer);
   return (
-    <Portal.Host>
-      <View aria-hidden={open} style={styles.fill}>
-        {children}
-      </View>
-    </Portal.Host>
+    <View style={styles.fill} onStartShouldSetResponderCapture={isSecondTap}>
+      <Portal.Host>
+        <View aria-hidden={open} style={styles.fill}>
+          {children}
+        </View>
+      </Portal.Host>
+    </View>
   );
 }
 
@@ -39,7 +53,11 @@ export function Modal({
   const route = useContext(NavigationRouteContext);
   const form = useContext(FormContext);
   const dock = useContext(DockContext);
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    noteChange();
+    return noteChange;
+  }, []);
   return (
     <Portal>
       <NavigationContext value={navigation}>

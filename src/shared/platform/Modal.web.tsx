@@ -1,11 +1,13 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal as PageModal } from 'react-native';
 import { closeLayersOnBack } from './browserBack.web';
+import { absorbSecondPress, watchPresses } from './secondPress.web';
 import type { ModalProps } from './types';
 
 export function ModalHost({ children }: { children: ReactNode }): ReactElement {
   useEffect(closeLayersOnBack, []);
+  useEffect(watchPresses, []);
   return <>{children}</>;
 }
 
@@ -16,6 +18,11 @@ export function Modal({
   onClose,
   children,
 }: ModalProps): ReactElement {
+  // As it comes and as it goes, something else lies under the pointer.
+  useLayoutEffect(() => {
+    absorbSecondPress();
+    return absorbSecondPress;
+  }, []);
   return (
     <PageModal
       transparent

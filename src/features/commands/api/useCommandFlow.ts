@@ -20,9 +20,14 @@ export function useCommandFlow(): CommandFlowState {
   /** The command whose progress is on the screen. */
   const shown = useRef<CommandInbox | null>(null);
 
-  useLiveMessage('command', ({ command }) =>
-    inboxes.current.forEach(inbox => inbox.put(command)),
-  );
+  useLiveMessage('command', ({ command }) => {
+    inboxes.current.forEach(inbox => inbox.put(command));
+    // A hub can still answer after the command has ended.
+    if (command.id === run?.command?.id && run.status !== 'pending')
+      setRun(ended =>
+        ended?.serial === run.serial ? { ...ended, command } : ended,
+      );
+  });
   useEffect(
     () => () => {
       shown.current = null;

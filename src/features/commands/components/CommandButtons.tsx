@@ -7,6 +7,7 @@ import { useCommandFlow } from '../api/useCommandFlow';
 import { useCommandGate } from '../hooks/useCommandGate';
 import { TYPE_ICONS } from '../utils/stateLook';
 import { CommandFlow } from './CommandFlow';
+import { OutstandingCommands } from './OutstandingCommands';
 
 type Action = 'open' | 'close' | 'lock' | 'unlock';
 
@@ -34,14 +35,9 @@ export function CommandButtons({
     lock: 'lock',
     unlock: 'lock-open-variant',
   } as const;
-  const underEmergency = barrier?.lock === 'emergency';
   const ask = (action: Action): void =>
     flow.ask({
       input: { action, ...target },
-      text:
-        action === 'unlock' && underEmergency
-          ? t('unlockUnderEmergency')
-          : undefined,
       askDirection: action === 'open' && barrierId !== null,
       durations: action === 'open' ? KEEP_OPEN_SECONDS : undefined,
     });
@@ -76,6 +72,7 @@ export function CommandButtons({
         </Text>
       )}
       <CommandFlow flow={flow} />
+      <OutstandingCommands target={target} />
     </Column>
   );
 }

@@ -2,11 +2,10 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commandInput, type CommandInput } from '../../../../domain/command';
 import { namesMatch } from '../../../../domain/emergency';
-import { SECOND } from '../../../../domain/time';
 import { useProblemWords } from '../../../shared/api';
 import { Confirmation, Input, Notice } from '../../../shared/components';
-import { useSiteTime } from '../../../shared/hooks';
 import { type SiteState, useSite } from '../../../store/site';
+import { useCommandEffect } from '../hooks/useCommandEffect';
 import { useCommandGate } from '../hooks/useCommandGate';
 import { useCommandSubject } from '../hooks/useCommandSubject';
 import type { CommandFlowState, CommandRequest } from '../types';
@@ -33,7 +32,6 @@ function Question({
 }): ReactElement {
   const { t } = useTranslation('commands');
   const problemWords = useProblemWords();
-  const { duration } = useSiteTime();
   const [input, setInput] = useState(() => preselected(request));
   const [problem, setProblem] = useState<string>();
   const [typed, setTyped] = useState<string | null>(null);
@@ -42,6 +40,7 @@ function Question({
   const { typedName } = request;
   const gate = useCommandGate(input.barrierId, action);
   const subject = useCommandSubject(input);
+  const effect = useCommandEffect(input);
 
   const note =
     request.note ?? (action === 'emergency_passage' ? 'required' : 'optional');
@@ -71,12 +70,6 @@ function Question({
     }
   };
 
-  const held = action === 'open' && input.durationSeconds;
-  const effect = held
-    ? t('heldOpen', { duration: duration(held * SECOND) })
-    : t(`action.${action}.text`, {
-        context: input.barrierId ? undefined : 'many',
-      });
   return (
     <Confirmation
       visible

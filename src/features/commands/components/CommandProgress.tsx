@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { UNVERIFIED } from '../../../../domain/command';
+import { takesEffectLate, UNVERIFIED } from '../../../../domain/command';
 import { SECOND } from '../../../../domain/time';
 import { Icon, IconButton, Text } from '../../../shared/components';
 import {
@@ -12,11 +12,14 @@ import {
   TOUCH,
 } from '../../../shared/constants/theme';
 import { announce } from '../../../shared/platform/device';
+import { useBarrier } from '../../../store/site';
+import { useDismissCommand } from '../api/commands';
 import { useCommandSubject } from '../hooks/useCommandSubject';
 import { useFollowUp } from '../hooks/useFollowUp';
 import type { CommandFlowState } from '../types';
 import { commandReasonText, failureTitle } from '../utils/commandWords';
 import { isUnderWay } from '../utils/followUp';
+import { useShowsCommand } from '../utils/shownCommands';
 import { MemberResults } from './MemberResults';
 
 const SUCCESS_STAYS_MS = 6 * SECOND;
@@ -39,6 +42,7 @@ function useOutcome(run: Run): Outcome {
   const { t } = useTranslation('commands');
   const subject = useCommandSubject(run.input);
   const step = useFollowUp(run);
+  const barrier = useBarrier(run.input.barrierId);
   const action = t(`action.${run.input.action}.word`);
   const results = run.input.barrierId ? [] : (run.command?.results ?? []);
   const done = results.filter(({ status }) => status === 'done').length;
@@ -48,6 +52,14 @@ function useOutcome(run: Run): Outcome {
   if (run.status === 'pending') {
     const title = t('pending', { action });
     return { tone: 'glow', title, detail: tally ?? t('awaitingController') };
+  }
+  if (run.input.barrierId && run.command?.results[0]?.late) {
+    const happened = barrier && takesEffectLate(run.command, barrier);
+    return {
+      tone: happened ? 'ok' : 'warn',
+      title: t('late.title', { action }),
+      detail: t(happened ? 'late.happened' : 'late.lapsed'),
+    };
   }
   if (run.status !== 'done') {
     return {
@@ -67,7 +79,8 @@ function useOutcome(run: Run): Outcome {
     return { tone: 'ok', title, detail: tally ?? t('accepted') };
   }
   const title = t(`followUp.${step}`, subject);
-  if (step === 'trouble') return { tone: 'warn', title, detail: t('accepted') };
+  if (step === 'trouble' || step === 'notOpened')
+    return { tone: 'warn', title, detail: t('accepted') };
   return isUnderWay(step)
     ? { tone: 'glow', title, detail: t('accepted') }
     : { tone: 'ok', title: run.doneText ?? title, detail: null };
@@ -82,6 +95,8 @@ function Progress({
 }): ReactElement {
   const { t } = useTranslation('commands');
   const { tone, title, detail } = useOutcome(run);
+  const dismissForAll = useDismissCommand();
+  useShowsCommand(run.command?.id);
 
   useEffect(() => {
     announce(title);
@@ -110,7 +125,15 @@ function Progress({
           )}
         </View>
         {run.status !== 'pending' && onDismiss && (
-          <IconButton icon="close" label={t('dismiss')} onPress={onDismiss} />
+          <IconButton
+            icon="close"
+            label={t('dismiss')}
+            onPress={() => {
+              if (run.command && run.status !== 'done')
+                dismissForAll.mutate({ commandId: run.command.id });
+              onDismiss();
+            }}
+          />
         )}
       </View>
       {!run.input.barrierId && run.command && (

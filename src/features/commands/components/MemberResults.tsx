@@ -23,7 +23,7 @@ function MemberResult({ result }: { result: CommandResult }): ReactElement {
       : commandReasonText(t, result.reason);
   return (
     <IconText {...LOOKS[result.status]}>
-      {`${name ?? t('member.deleted')}: ${outcome}`}
+      {`${name ?? t('member.deleted')}: ${result.late ? t('member.late') : outcome}`}
     </IconText>
   );
 }

@@ -1,11 +1,14 @@
 import { useEffect, useState } from 'react';
 import { MINUTE } from '../../../../domain/time';
 import { useSite } from '../../../store/site';
+import { useOpeningOutcome } from '../api/commands';
 import type { CommandRun } from '../types';
 import { followUp, isUnderWay, type FollowUp } from '../utils/followUp';
 
 /** Follows a barrier after its command was acknowledged, up to the first step that ends the move. */
-export function useFollowUp({ input, status }: CommandRun): FollowUp | null {
+export function useFollowUp(run: CommandRun): FollowUp | null {
+  const { input, status } = run;
+  const outcome = useOpeningOutcome(run);
   const [reached, setReached] = useState<FollowUp | null>(null);
   const step = useSite(site => {
     const barrier = site.barriers.get(input.barrierId ?? '');
@@ -25,5 +28,8 @@ export function useFollowUp({ input, status }: CommandRun): FollowUp | null {
     return () => clearTimeout(timer);
   }, []);
   if (status !== 'done') return null;
+  if (outcome === 'did_not_open') return 'notOpened';
+  if (outcome && !reached)
+    return outcome === 'nobody_passed' ? 'nobodyPassed' : 'open';
   return reached ?? (overdue && step ? 'trouble' : step);
 }

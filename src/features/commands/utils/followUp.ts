@@ -10,6 +10,8 @@ export type FollowUp =
   | 'locked'
   | 'unlocked'
   | 'unsensed'
+  | 'nobodyPassed'
+  | 'notOpened'
   | 'trouble';
 
 export function isUnderWay(step: FollowUp | null): boolean {

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ActivityEntry } from '../../../../domain/activity';
+import { ANSWERED_LATE } from '../../../../domain/command';
 import { SECOND } from '../../../../domain/time';
 import type { Language } from '../../../../domain/vocabulary';
 import { describeAutomatic } from '../../../../domain/words/automatic';
@@ -53,7 +54,10 @@ function command(
       icon: 'gesture-tap-button',
       tone: 'ok',
       what,
-      outcome: t('activity.done'),
+      outcome: phrases(
+        t('activity.done'),
+        reason === ANSWERED_LATE && t('commands:member.late'),
+      ),
     };
   const outcome =
     status === 'timeout'
