@@ -74,6 +74,7 @@ export const barrierInput = z.object({
   leftOpenSeconds: leftOpenSeconds.optional(),
   whenForced: whenForced.nullish(),
   escapeRoute: z.boolean().nullish(),
+  leavesSite: z.boolean().nullish(),
   panicTarget: panicTarget.nullish(),
   night: nightSetup.nullish(),
   outputs: outputList.nullish(),
@@ -89,6 +90,8 @@ const barrierSetup = z.object({
   /** Null: record only at a door with no exit input, and alert elsewhere. */
   whenForced: whenForced.nullable(),
   escapeRoute: z.boolean(),
+  /** Whoever passes it outwards is no longer on site. */
+  leavesSite: z.boolean(),
   panicTarget: panicTarget.nullable(),
   night: nightSetup,
   outputs: outputList,

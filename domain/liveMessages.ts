@@ -5,6 +5,7 @@ import { command } from './command';
 import { emergency } from './emergency';
 import { id, instant } from './fields';
 import { movement } from './movement';
+import { rollCallEntry } from './rollCall';
 
 /** The close code for a token that is wrong or no longer valid. */
 export const LIVE_UNAUTHORIZED = 4401;
@@ -19,6 +20,8 @@ export const CHANGED_BY_ERASURE = [
   'activity',
   'emergencies',
   'alerts',
+  'on-site',
+  'roll-calls',
 ] as const;
 
 /** A list whose change has no live message of its own: clients fetch it again. */
@@ -54,6 +57,12 @@ export const liveMessage = z.discriminatedUnion('type', [
   z.object({ type: z.literal('alert'), alert }),
   z.object({ type: z.literal('reading'), reading: sensorReading }),
   z.object({ type: z.literal('emergency'), emergency }),
+  z.object({
+    type: z.literal('roll_call'),
+    id,
+    /** Those that are new or have changed. */
+    entries: z.array(rollCallEntry),
+  }),
   z.object({ type: z.literal('changed'), subject: changedSubject }),
 ]);
 export type LiveMessage = z.infer<typeof liveMessage>;

@@ -12,6 +12,8 @@ export const ROLE_TABLE = {
   readHistory: ['admin', 'operator', 'viewer'],
   handleAlerts: ['admin', 'operator', 'service'],
   readPermissions: ['admin', 'operator'],
+  /** Who is on site, and roll calls. */
+  accountForPeople: ['admin', 'operator'],
   /** Setting and lifting blocks on credentials. */
   block: ['admin', 'operator'],
   /** Credential values, raw readings other than plates, sign-ins and edits. */

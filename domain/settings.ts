@@ -13,6 +13,9 @@ export const settingsInput = z.object({
     .regex(/^[A-Z]{2}$/, NOT_A_COUNTRY),
   retentionDays: z.number().int().min(1).max(3650),
   requireOneTimeCodes: z.boolean(),
+  listsWhoIsOnSite: z.boolean(),
+  /** Somebody unseen for this long no longer counts as on site. */
+  onSiteHours: z.number().int().min(1).max(168),
 });
 export type SettingsInput = z.infer<typeof settingsInput>;
 

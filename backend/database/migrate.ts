@@ -19,6 +19,7 @@ import * as locks from './migrations/0010-locks';
 import * as credentialKeys from './migrations/0011-credential-keys';
 import * as outstandingCommands from './migrations/0012-outstanding-commands';
 import * as editJournal from './migrations/0013-edit-journal';
+import * as rollCalls from './migrations/0014-roll-calls';
 
 type Report = (progress: string) => void;
 
@@ -41,6 +42,7 @@ export const MIGRATIONS: Migrations = {
   '0011-credential-keys': credentialKeys,
   '0012-outstanding-commands': outstandingCommands,
   '0013-edit-journal': editJournal,
+  '0014-roll-calls': rollCalls,
 };
 
 export async function appliedMigrations(

@@ -96,6 +96,8 @@ function seenBy(caller: Caller, message: LiveMessage): LiveMessage | null {
     case 'command':
     case 'emergency':
       return readsHistory ? message : null;
+    case 'roll_call':
+      return can(caller, 'accountForPeople') ? message : null;
     case 'ping':
     case 'barrier_removed':
     case 'reading':
@@ -118,6 +120,8 @@ function subjectOf(message: LiveMessage): string {
       return `alert ${message.alert.id}`;
     case 'emergency':
       return `emergency ${message.emergency.id}`;
+    case 'roll_call':
+      return `roll call ${message.id} ${message.entries[0]?.revision}`;
     case 'reading':
       return `${message.reading.kind} ${message.reading.barrierId}`;
     case 'changed':

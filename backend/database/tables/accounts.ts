@@ -20,6 +20,8 @@ export interface SettingsRow {
   country: string;
   retentionDays: number;
   requireOneTimeCodes: number;
+  listsWhoIsOnSite: number;
+  onSiteHours: number;
 }
 
 export interface UserRow {

@@ -2,6 +2,7 @@ import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { HistoryTables } from './history';
 import type { PermissionTables } from './permissions';
+import type { RollCallTables } from './rollCalls';
 import type { SiteTables } from './site';
 
 /** Both databases store times as epoch milliseconds, flags as 0 or 1, and JSON as text. */
@@ -9,4 +10,5 @@ export type Tables = AccountTables &
   SiteTables &
   HistoryTables &
   PermissionTables &
+  RollCallTables &
   AlertTables;

@@ -1,4 +1,5 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
+import { DEFAULT_ON_SITE_HOURS } from '../../../domain/onSite';
 import {
   NOT_A_COUNTRY,
   type Settings,
@@ -17,6 +18,8 @@ const DEFAULTS: SettingsInput = {
   country: 'DE',
   retentionDays: 90,
   requireOneTimeCodes: false,
+  listsWhoIsOnSite: true,
+  onSiteHours: DEFAULT_ON_SITE_HOURS,
 };
 
 export interface SiteSettings {
@@ -47,6 +50,8 @@ export async function createSettings({
         country: row.country,
         retentionDays: row.retentionDays,
         requireOneTimeCodes: row.requireOneTimeCodes === 1,
+        listsWhoIsOnSite: row.listsWhoIsOnSite === 1,
+        onSiteHours: row.onSiteHours,
       }
     : DEFAULTS;
   let current: Settings = { ...saved, setUp: Boolean(row), mapsKey };
@@ -79,6 +84,7 @@ export async function createSettings({
             instanceId,
             ...after,
             requireOneTimeCodes: Number(after.requireOneTimeCodes),
+            listsWhoIsOnSite: Number(after.listsWhoIsOnSite),
           }),
           ...activity.edit(principal, {
             subject: 'settings',

@@ -82,6 +82,7 @@ export class BarrierTracker {
       leftOpenSeconds: setup.leftOpenSeconds,
       whenForced: setup.whenForced,
       escapeRoute: setup.escapeRoute,
+      leavesSite: Boolean(setup.leavesSite),
       panicTarget: setup.panicTarget,
       night: setup.night,
       groupIds,

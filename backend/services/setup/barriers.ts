@@ -50,6 +50,7 @@ function withDefaults(input: BarrierInput & { id: string }): BarrierSetup {
         : input.leftOpenSeconds,
     whenForced: input.whenForced ?? null,
     escapeRoute: input.escapeRoute ?? isEscapeRouteByDefault(input.type),
+    leavesSite: input.leavesSite ?? false,
     panicTarget: input.panicTarget ?? null,
     night: input.night ?? NIGHT_BY_HAND,
     outputs: input.outputs ?? [],
