@@ -3,7 +3,7 @@ import {
   DEFAULT_LEFT_OPEN_SECONDS,
   type BarrierSetup,
 } from '../../../domain/barrier';
-import { isSite, type Target } from '../../../domain/command';
+import { isSite, targetOf, type Target } from '../../../domain/command';
 import type { Group } from '../../../domain/group';
 import { withHolidays } from '../../../domain/holiday';
 import type { Schedule } from '../../../domain/schedule';
@@ -16,6 +16,9 @@ const ADDED_SINCE_FIRST_RELEASE = {
   leftOpenSeconds: DEFAULT_LEFT_OPEN_SECONDS,
   whenForced: null,
 } satisfies Partial<BarrierSetup>;
+
+/** `limitedTo` narrows a lock to some of its target's barriers: their ids, with commas between. */
+export type Scope = Target & { limitedTo?: string | null };
 
 interface LayoutEvents {
   /** What is set up for these barriers has changed, or they are gone. */
@@ -98,15 +101,28 @@ export class Layout extends EventEmitter<LayoutEvents> {
     return this.memberships.get(barrierId) ?? [];
   }
 
-  membersOf({ barrierId, groupId }: Target): string[] {
+  membersOf({ barrierId, groupId, limitedTo }: Scope): string[] {
+    if (limitedTo) return limitedTo.split(',');
     if (barrierId) return this.barriersById.has(barrierId) ? [barrierId] : [];
     if (groupId) return this.groupsById.get(groupId)?.barrierIds ?? [];
     return [...this.barriersById.keys()];
   }
 
-  covers({ barrierId, groupId }: Target, memberId: string): boolean {
+  covers({ barrierId, groupId, limitedTo }: Scope, memberId: string): boolean {
+    if (limitedTo) return limitedTo.includes(memberId);
     if (barrierId) return barrierId === memberId;
     return !groupId || this.groupIdsOf(memberId).includes(groupId);
+  }
+
+  /** A target with no barriers would lock nothing, so the panic input then locks its own barrier. */
+  panicTargetOf({
+    id,
+    panicTarget,
+  }: Pick<BarrierSetup, 'id' | 'panicTarget'>): Target {
+    const chosen = panicTarget && targetOf(panicTarget);
+    return chosen && this.membersOf(chosen).length > 0
+      ? chosen
+      : targetOf({ barrierId: id });
   }
 
   /** A barrier's own schedule wins over those of its groups. */
