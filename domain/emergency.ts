@@ -43,6 +43,8 @@ export const emergency = z.object({
   startedBy: z.string(),
   releasedAt: instant.nullable(),
   releasedBy: z.string().nullable(),
+  /** The rest of the target, while a lock that came from a hub covers only a part. Locking the target adds them. */
+  notLocked: z.array(z.object({ barrierId: id, name: z.string() })),
   members: z.array(
     security.extend({
       barrierId: id,
@@ -60,6 +62,7 @@ export const timelineEntry = z.object({
     'locked',
     'adopted',
     'asked_again',
+    'widened',
     'made_real',
     'secured',
     'unsecured',
@@ -67,6 +70,7 @@ export const timelineEntry = z.object({
     'passage',
     'note',
     'released',
+    'released_on_site',
   ]),
   by: z.string().nullable(),
   barrierId: id.nullable(),

@@ -5,6 +5,8 @@ import { readerProblem, wear } from './channelHealth';
 import { commandAction } from './command';
 import { copyRecord } from './copy/records';
 import { hubName, id, instant } from './fields';
+import { lockOrigin, panicLock } from './hubLocks';
+import { channelRules } from './hubRules';
 import { movementOutcome } from './movement';
 import {
   direction,
@@ -42,6 +44,10 @@ export const hubStatus = z.object({
   channel,
   position,
   lock,
+  /** Only while the hub's own panic lock stands: the lock of its last policy. */
+  policyLock: lock.nullish(),
+  /** That of the last policy, until this connection has brought another. */
+  lockOrigin: lockOrigin.nullish().catch(null),
   /** False when the position is only assumed. Absent counts as true. */
   sensed: z.boolean().nullish(),
   /** Absent where there is no loop; true while the loop cannot be read. */
@@ -90,6 +96,13 @@ const outcomeEvent = z.object({
   outcome: movementOutcome,
 });
 export type OutcomeEvent = z.infer<typeof outcomeEvent>;
+
+const panicEvent = z.object({
+  ...event,
+  kind: z.literal('panic'),
+  locked: panicLock.nullish().catch(null),
+});
+export type PanicEvent = z.infer<typeof panicEvent>;
 
 const forcedOpenEvent = z.object({
   ...event,
@@ -172,7 +185,7 @@ export const fromHub = z.discriminatedUnion('type', [
         sent => sent.result === 'denied' || sent.reasonCode !== 'device_fault',
         { path: ['reasonCode'] },
       ),
-    z.object({ ...event, kind: z.literal('panic') }),
+    panicEvent,
     forcedOpenEvent,
     outcomeEvent,
     droppedEvent,
@@ -192,6 +205,8 @@ export type FromHubOf<Type extends FromHub['type']> = Extract<
 
 export const hubPolicy = z.object({
   lock,
+  /** With an emergency lock, for a hub that asked for the copy. */
+  lockOrigin: lockOrigin.nullish().catch(null),
   holdOpenUntil: instant.nullable(),
   holdSeconds: z.number(),
   convoy: z.boolean(),
@@ -216,6 +231,11 @@ export const toHub = z.discriminatedUnion('type', [
     type: z.literal('policy'),
     channel,
     policy: hubPolicy.nullable(),
+  }),
+  z.object({
+    type: z.literal('rules'),
+    channel,
+    rules: channelRules.nullable(),
   }),
   z.object({
     type: z.literal('command'),

@@ -93,3 +93,7 @@ export type ScheduleInput = z.infer<typeof scheduleInput>;
 
 export const schedule = z.object({ id, ...scheduleInput.shape });
 export type Schedule = z.infer<typeof schedule>;
+export type ScheduleTimes = Pick<
+  Schedule,
+  'timezone' | 'windows' | 'exceptions'
+>;

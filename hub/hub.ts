@@ -6,10 +6,13 @@ import {
   type ToHub,
   type ToHubOf,
 } from '../domain/hubMessages';
+import type { OnSiteReleaseInput, PanicLock } from '../domain/hubLocks';
+import { isWithin } from '../domain/hubRules';
 import { fromIso, toIso } from '../domain/time';
 import { Channel } from './control/channel';
 import { Copy } from './copy/copy';
 import { OfflineAccess } from './copy/offlineAccess';
+import { PanicLocks } from './control/panicLocks';
 import type { Dial } from './link/dial';
 import { Link } from './link/link';
 import { Outbox } from './link/outbox';
@@ -42,6 +45,14 @@ export interface HubOptions {
   log: Log;
 }
 
+export interface OnSiteRelease {
+  /** The backend can be reached, so nothing was released. */
+  linked: boolean;
+  released: string[];
+  /** The channels under a lock of the backend's, which only it can end. */
+  stillLocked: string[];
+}
+
 /** One run of the hub: it controls its channels from the moment it is made, and dials the backend. */
 export class Hub {
   private readonly channels = new Map<string, Channel>();
@@ -50,6 +61,7 @@ export class Hub {
   private readonly copy: Copy;
   private readonly link: Link;
   private readonly outbox: Outbox;
+  private readonly panics: PanicLocks;
   /** When each command that was received expires. A repeat within that time is dropped. */
   private readonly taken = new Map<string, number>();
   private flushing = false;
@@ -92,6 +104,7 @@ export class Hub {
         this.outbox.requeue(true);
         for (const channel of this.channels.values()) channel.reportAfresh();
       },
+      onLost: () => this.reconsider(),
       onAnswered: (sentAt, now) => {
         this.time.set(now);
         this.copy.backendAnswered();
@@ -103,7 +116,15 @@ export class Hub {
       onMessage: message => this.receive(message),
     });
     this.outbox = new Outbox(this.persistent, this.link, clock, log);
+    this.panics = new PanicLocks(
+      this.outbox,
+      clock,
+      () => this.time.now(),
+      () => this.reconsider(),
+    );
     const deps = {
+      panics: this.panics,
+      panicLockOf: (channel: string) => this.panicLockOf(channel),
       clock,
       persistent: this.persistent,
       link: this.link,
@@ -141,6 +162,18 @@ export class Hub {
     return (await this.channels.get(channel)?.reads.present(read)) ?? false;
   }
 
+  /** Ends the hub's own panic locks. With a link that is for the desk to do. */
+  releaseOnSite(input: OnSiteReleaseInput): OnSiteRelease {
+    const linked = this.link.isUp;
+    const covered = linked ? [] : this.panics.release(input);
+    this.flush();
+    const stillLocked = [...this.channels.values()]
+      .filter(({ policy }) => policy.lock !== 'none')
+      .map(({ name }) => name);
+    const released = covered.filter(name => !stillLocked.includes(name));
+    return { linked, released, stillLocked };
+  }
+
   async stop(): Promise<void> {
     this.flush();
     this.link.stop();
@@ -169,6 +202,9 @@ export class Hub {
         )
           this.persistent.recovered();
         break;
+      case 'rules':
+        channel?.modes.takeRules(message.rules);
+        break;
       case 'command':
         void this.obey(message, channel, now);
         break;
@@ -179,8 +215,23 @@ export class Hub {
         if (this.outbox.hasClose(message.channel))
           channel?.policy.closeStored();
         this.outbox.remove(message);
+        this.panics.stored(message.id);
         break;
     }
+  }
+
+  private reconsider(): void {
+    for (const channel of this.channels.values()) channel.reconsider();
+  }
+
+  /** Null where no backend has said what the input locks: one that sends no rules would not adopt the lock. */
+  private panicLockOf(pressed: string): PanicLock | null {
+    const target = this.channels.get(pressed)?.modes.rules?.panicTarget;
+    if (!target) return null;
+    const channels = [...this.channels.values()]
+      .filter(({ modes: { rules } }) => rules && isWithin(target, rules))
+      .map(({ name }) => name);
+    return { target, channels };
   }
 
   private async obey(

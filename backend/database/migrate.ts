@@ -20,6 +20,7 @@ import * as credentialKeys from './migrations/0011-credential-keys';
 import * as outstandingCommands from './migrations/0012-outstanding-commands';
 import * as editJournal from './migrations/0013-edit-journal';
 import * as rollCalls from './migrations/0014-roll-calls';
+import * as partialLocks from './migrations/0015-partial-locks';
 
 type Report = (progress: string) => void;
 
@@ -43,6 +44,7 @@ export const MIGRATIONS: Migrations = {
   '0012-outstanding-commands': outstandingCommands,
   '0013-edit-journal': editJournal,
   '0014-roll-calls': rollCalls,
+  '0015-partial-locks': partialLocks,
 };
 
 export async function appliedMigrations(

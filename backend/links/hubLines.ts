@@ -1,4 +1,6 @@
 import type { HubPolicy, ToHub } from '../../domain/hubMessages';
+import { toIso } from '../../domain/time';
+import type { ActiveLocks } from '../services/emergency/activeLocks';
 import type { BarrierStates } from '../services/barriers/barrierStates';
 import type { Connections } from '../services/barriers/connections';
 import type { Layout } from '../services/setup/layout';
@@ -7,6 +9,7 @@ interface Deps {
   layout: Layout;
   states: BarrierStates;
   connections: Connections;
+  activeLocks: ActiveLocks;
 }
 
 /** The part of a WebSocket that a hub's line needs. */
@@ -24,6 +27,8 @@ const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 export class HubLine {
   /** Until its hello, a hub gets answers only. */
   greeted = false;
+  /** Its hello asked for the copy. */
+  worksAlone = false;
   private messages: ToHub[] = [];
   private readonly policiesOwed = new Set<string>();
   /** The channels whose hub is known to enforce no lock beyond those on record. */
@@ -87,14 +92,29 @@ export class HubLines {
     deps.states.on('policy', (controllerId, channel) =>
       this.lines.get(controllerId)?.sendPolicy(channel),
     );
+    // A member that another lock keeps shut must learn which one that is.
+    deps.activeLocks.on('change', lock => {
+      if (lock.releasedAt !== null)
+        for (const member of deps.states.membersOf(lock))
+          if (member.lock === 'emergency') deps.states.resendPolicy(member);
+    });
   }
 
   /** A second connection with the same key replaces the first. */
   open(controllerId: string, socket: HubSocket): HubLine {
     this.cut(controllerId);
-    const line = new HubLine(socket, channel => {
+    const line: HubLine = new HubLine(socket, channel => {
       const barrierId = this.deps.layout.barrierIdAt(controllerId, channel);
-      return barrierId ? this.deps.states.policy(barrierId) : null;
+      if (!barrierId) return null;
+      const policy = this.deps.states.policy(barrierId);
+      const lock = this.deps.activeLocks.over(barrierId).at(-1);
+      if (!policy || !lock || !line.worksAlone) return policy;
+      const lockOrigin = {
+        target: { barrierId: lock.barrierId, groupId: lock.groupId },
+        since: toIso(lock.startedAt),
+        drill: lock.drill === 1,
+      };
+      return { ...policy, lockOrigin };
     });
     this.lines.set(controllerId, line);
     return line;

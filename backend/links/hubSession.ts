@@ -57,6 +57,7 @@ export class HubSession {
 
   /** Resolves when every message that had arrived is dealt with. */
   closed(): Promise<void> {
+    this.services.ruleSender.end(this.controllerId, this.line);
     if (this.isCurrent()) this.services.hubLines.cut(this.controllerId);
     return this.backpressure.settled();
   }
@@ -71,6 +72,7 @@ export class HubSession {
       case 'hello':
         return this.greet(message);
       case 'ping':
+        this.services.ruleSender.resume(this.controllerId);
         return this.line.send({ type: 'pong', ...this.siteClock() });
       case 'status': {
         this.controller.connection.record(message);
@@ -111,7 +113,14 @@ export class HubSession {
   private greet(hello: FromHubOf<'hello'>): void {
     const { layout } = this.services;
     this.controller.connection.greet(hello);
+    this.line.worksAlone = Boolean(hello.copy);
     this.line.welcome(this.siteClock());
+    if (hello.copy)
+      this.services.ruleSender.start(
+        this.controllerId,
+        this.line,
+        hello.channels.map(({ channel }) => channel),
+      );
     for (const { channel } of hello.channels) this.line.sendPolicy(channel);
     for (const channel of layout.channelsOf(this.controllerId).keys())
       this.line.sendPolicy(channel);
@@ -123,7 +132,8 @@ export class HubSession {
   ): Promise<void> {
     const { states, dispatch, access } = this.services;
     const { id, channel } = message;
-    const barrier = states.at(this.controllerId, channel);
+    const barrier =
+      states.at(this.controllerId, channel) ?? this.lockedBarrierIn(message);
     if (message.type === 'read') {
       return this.line.send({
         type: 'decision',
@@ -140,6 +150,14 @@ export class HubSession {
       await this.record(barrier, message);
     }
     this.line.send({ type: 'stored', id, channel });
+  }
+
+  /** A panic lock is adopted even if the barrier with the input was deleted during the outage. */
+  private lockedBarrierIn(message: FromHub): Barrier | undefined {
+    if (message.type !== 'event' || message.kind !== 'panic') return undefined;
+    return message.locked?.channels
+      .map(channel => this.services.states.at(this.controllerId, channel))
+      .find(Boolean);
   }
 
   private async record(

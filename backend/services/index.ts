@@ -2,6 +2,7 @@ import type { ActivityQuery } from '../../domain/activity';
 import type { Caller } from '../../domain/roles';
 import type { Context } from '../context';
 import { highest } from '../database/queries/streams';
+import { HubRuleSender } from '../links/hubRuleSender';
 import { HubLines } from '../links/hubLines';
 import { Access } from './access/access';
 import { Blocks } from './access/blocks';
@@ -30,6 +31,7 @@ import { EmergencyRecords } from './emergency/emergencyRecords';
 import { Incidents } from './emergency/incidents';
 import { LockAdoption } from './emergency/lockAdoption';
 import { LockAnnouncer } from './emergency/lockAnnouncer';
+import { Panics } from './emergency/panics';
 import { PendingUnlocks } from './emergency/pendingUnlocks';
 import { Timeline } from './emergency/timeline';
 import { createMovements } from './movements';
@@ -175,7 +177,13 @@ export async function createServices(context: Context) {
   // Commands and emergency locks.
   const pendingUnlocks = await PendingUnlocks.load(context);
   const timeline = run(new Timeline(context, { states, activeLocks, backlog }));
-  const hubLines = new HubLines({ layout, states, connections });
+  const hubLines = new HubLines({ layout, states, connections, activeLocks });
+  const ruleSender = new HubRuleSender({
+    layout,
+    states,
+    manualStates,
+    settings,
+  });
   const failedCommands = await FailedCommands.load(context);
   const effects = new CommandEffects({
     failedCommands,
@@ -217,14 +225,20 @@ export async function createServices(context: Context) {
     settings,
     activity,
   });
-  const incidents = new Incidents(context, {
+  const panics = new Panics(context, {
     layout,
-    connections,
-    timeline,
-    backlog,
     states,
+    backlog,
     activeLocks,
     emergencies,
+    alerts,
+  });
+  const incidents = new Incidents(context, {
+    connections,
+    timeline,
+    states,
+    activeLocks,
+    panics,
     alerts,
     settings,
   });
@@ -335,6 +349,7 @@ export async function createServices(context: Context) {
     readings,
     recipients,
     retention,
+    ruleSender,
     schedules,
     states,
     stats,

@@ -1,5 +1,5 @@
 export { manualStateAfterExpiry, manualStateAtNewLock } from './expiry';
-export type { PolicyInputs } from './inputs';
+export type { PolicyInputs, RuleInputs } from './inputs';
 export {
   refusalOf,
   manualStateAfter,
@@ -7,3 +7,4 @@ export {
   type Order,
 } from './orders';
 export { resolvePolicy, type Resolved } from './resolve';
+export { underEmergencyLock } from './switches';

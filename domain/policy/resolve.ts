@@ -3,7 +3,7 @@ import type { HubPolicy } from '../hubMessages';
 import { memo } from '../memo';
 import { NIGHT } from '../outputs';
 import { DAY, HOUR, toIso } from '../time';
-import { lockIn, type PolicyInputs } from './inputs';
+import { lockIn, type RuleInputs } from './inputs';
 import {
   isForcedOff,
   type Intent,
@@ -78,7 +78,7 @@ function lease(
 }
 
 /** What the hub should enforce now, and why. It depends on nothing but its arguments. */
-export function resolvePolicy(inputs: PolicyInputs, now: number): Resolved {
+export function resolvePolicy(inputs: RuleInputs, now: number): Resolved {
   const { setup, manual } = inputs;
   const lock = lockIn(inputs);
   const free = lock === 'none';

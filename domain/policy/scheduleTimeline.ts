@@ -1,5 +1,9 @@
 import { memo } from '../memo';
-import { scheduleMode, type Schedule, type ScheduleMode } from '../schedule';
+import {
+  scheduleMode,
+  type ScheduleTimes,
+  type ScheduleMode,
+} from '../schedule';
 import {
   dayAt,
   dayOfDate,
@@ -13,7 +17,10 @@ import { timelineOf, type Rule, type Timeline } from './timeline';
 /** Two weeks and a margin: a clock change can swallow one week's only window. */
 const SEARCH_DAYS = 17;
 
-function ruleOf(schedule: Schedule): Omit<Rule<ScheduleMode>, 'daysFrom'> & {
+function ruleOf(schedule: ScheduleTimes): Omit<
+  Rule<ScheduleMode>,
+  'daysFrom'
+> & {
   exceptionDays: number[];
 } {
   const { timezone, windows } = schedule;
@@ -45,7 +52,7 @@ function ruleOf(schedule: Schedule): Omit<Rule<ScheduleMode>, 'daysFrom'> & {
   };
 }
 
-function strictestOf(schedules: readonly Schedule[]): Rule<ScheduleMode> {
+function strictestOf(schedules: readonly ScheduleTimes[]): Rule<ScheduleMode> {
   const rules = schedules.map(ruleOf);
   return {
     valueAt(time) {
@@ -72,11 +79,11 @@ function strictestOf(schedules: readonly Schedule[]): Rule<ScheduleMode> {
 }
 
 const timelines = memo<string, Timeline<ScheduleMode>>(2000);
-const serials = new WeakMap<Schedule, number>();
+const serials = new WeakMap<ScheduleTimes, number>();
 let lastSerial = 0;
 
 /** An edit makes a new object, so identity tells the versions of a schedule apart. */
-function serialOf(schedule: Schedule): number {
+function serialOf(schedule: ScheduleTimes): number {
   const serial = serials.get(schedule) ?? ++lastSerial;
   serials.set(schedule, serial);
   return serial;
@@ -84,7 +91,7 @@ function serialOf(schedule: Schedule): number {
 
 /** The strictest mode among the schedules, each read in its own zone. */
 export function scheduleTimeline(
-  schedules: readonly Schedule[],
+  schedules: readonly ScheduleTimes[],
 ): Timeline<ScheduleMode> {
   return timelines(schedules.map(serialOf).join(), () =>
     timelineOf(strictestOf(schedules)),

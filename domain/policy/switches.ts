@@ -1,6 +1,6 @@
 import { MANUAL_EXIT, NIGHT, type OutputSetup } from '../outputs';
 import { SECOND } from '../time';
-import type { PolicyInputs } from './inputs';
+import type { RuleInputs } from './inputs';
 import type { SwitchCause } from './intent';
 import { isSunEdge, nightTimeline } from './nightTimeline';
 import { stillRunning, type Override } from './manualState';
@@ -108,7 +108,7 @@ function following(night: Course): Course {
   };
 }
 
-function nightSwitch({ setup, manual, timezone }: PolicyInputs): Switch {
+function nightSwitch({ setup, manual, timezone }: RuleInputs): Switch {
   const timeline = nightTimeline(setup.night, setup, timezone);
   const rule: Course | null =
     timeline &&
@@ -151,8 +151,19 @@ function forcedOn(
   return { rule, course: answered ? byHand(null, override).course : rule };
 }
 
+function isOffInEmergency({ movesBarrier, inEmergency }: OutputSetup): boolean {
+  return movesBarrier || inEmergency === 'off';
+}
+
+/** What a new emergency lock makes of an output, with `ends` counted from its start. Null where it leaves it alone. */
+export function underEmergencyLock(output: OutputSetup): Phase | null {
+  if (output.inEmergency === 'on')
+    return forcedOn(output, 0, undefined).course(0);
+  return isOffInEmergency(output) ? offFor('emergency', 0)(0) : null;
+}
+
 function outputSwitch(
-  { manual, emergencySince }: PolicyInputs,
+  { manual, emergencySince }: RuleInputs,
   output: OutputSetup,
   night: Course,
 ): Switch {
@@ -165,8 +176,7 @@ function outputSwitch(
     night,
     override?.underEmergency ? undefined : override,
   );
-  const forcedOff = output.movesBarrier || output.inEmergency === 'off';
-  if (emergencySince !== null && forcedOff) {
+  if (emergencySince !== null && isOffInEmergency(output)) {
     return { rule, course: offFor('emergency', emergencySince) };
   }
   if (manual.lock && output.movesBarrier) {
@@ -181,7 +191,7 @@ export interface Switches {
   outputs: Map<string, Switch>;
 }
 
-export function switchesOf(inputs: PolicyInputs): Switches {
+export function switchesOf(inputs: RuleInputs): Switches {
   const { setup, manual } = inputs;
   const night = nightSwitch(inputs);
   return {
@@ -200,7 +210,7 @@ export function switchesOf(inputs: PolicyInputs): Switches {
 }
 
 export function switchNamed(
-  inputs: PolicyInputs,
+  inputs: RuleInputs,
   name: string,
 ): Switch | undefined {
   const { night, manualExit, outputs } = switchesOf(inputs);

@@ -10,6 +10,7 @@ import { MOVEMENT_WORDS } from './movements';
 interface EmergencyWords {
   lock: string;
   drill: string;
+  partOf: (target: string) => string;
   panic: (barrier: string) => string;
   controller: (barrier: string) => string;
   times: (count: number) => string;
@@ -25,6 +26,7 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
   en: {
     lock: 'Emergency lock',
     drill: 'Emergency drill',
+    partOf: target => `part of ${target}`,
     panic: barrier => `panic input at ${barrier}`,
     controller: barrier => `the controller of ${barrier}`,
     times: count => `last of ${count} times`,
@@ -49,6 +51,7 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
       locked: 'Locked',
       adopted: 'Found locked on site',
       asked_again: 'Asked again',
+      widened: 'The rest locked too',
       made_real: 'No longer a drill',
       secured: 'Secured',
       unsecured: 'No longer secured',
@@ -56,11 +59,13 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
       passage: 'One let through',
       note: 'Note',
       released: 'Released',
+      released_on_site: "Released on the hub's machine",
     },
   },
   de: {
     lock: 'Notfallsperre',
     drill: 'Notfallsperre (Übung)',
+    partOf: target => `Teil von ${target}`,
     panic: barrier => `Paniktaster an ${barrier}`,
     controller: barrier => `Steuerung von ${barrier}`,
     times: count => `letztes von ${count} Malen`,
@@ -86,6 +91,7 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
       locked: 'Gesperrt',
       adopted: 'Vor Ort gesperrt vorgefunden',
       asked_again: 'Erneut angefordert',
+      widened: 'Auch der Rest gesperrt',
       made_real: 'Keine Übung mehr',
       secured: 'Gesichert',
       unsecured: 'Nicht mehr gesichert',
@@ -93,15 +99,18 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
       passage: 'Einmal durchgelassen',
       note: 'Notiz',
       released: 'Aufgehoben',
+      released_on_site: 'Am Rechner des Hubs aufgehoben',
     },
   },
 };
 
 export function emergencyTitle(
-  { name, drill }: Pick<Emergency, 'name' | 'drill'>,
+  { name, drill, notLocked }: Pick<Emergency, 'name' | 'drill' | 'notLocked'>,
   language: Language,
 ): string {
-  return `${EMERGENCY_WORDS[language][drill ? 'drill' : 'lock']}: ${name}`;
+  const words = EMERGENCY_WORDS[language];
+  const what = notLocked.length > 0 ? words.partOf(name) : name;
+  return `${words[drill ? 'drill' : 'lock']}: ${what}`;
 }
 
 export function lockedBy(
@@ -123,6 +132,7 @@ export interface TimelineRow {
 const LOCKING: readonly TimelineEntry['kind'][] = [
   'locked',
   'asked_again',
+  'widened',
   'made_real',
 ];
 

@@ -1,9 +1,11 @@
-import type { HubPolicy } from '../../domain/hubMessages';
+import type { HubPolicy, HubStatus } from '../../domain/hubMessages';
 import { lockRefusal, type LockRefusal } from '../../domain/lockRefusal';
 import { fromIso, SECOND } from '../../domain/time';
 import type { Lock } from '../../domain/vocabulary';
 import type { PersistentState } from '../persistentState';
 import { EndedTimes } from './endedTimes';
+import type { OfflineModes } from './offlineModes';
+import type { PanicLocks } from './panicLocks';
 import type { ReviewScheduler } from './reviewScheduler';
 
 /** Long enough for a fresh policy to arrive, so that a restart does not blink a floodlight. */
@@ -12,6 +14,7 @@ const START_GRACE_MS = 3 * SECOND;
 /**
  * A channel's policy, as it applies now. Its times become monotonic deadlines when it arrives, so they
  * end with or without a link. A policy read from disk has no deadlines: all that is timed in it is over.
+ * The hub's own panic lock lies over it, and with no link the channel's rules carry it on.
  */
 export class ActivePolicy {
   /** Null on a channel that is no barrier. */
@@ -22,15 +25,21 @@ export class ActivePolicy {
   /** While set, no hold applies. It is the time of a Close, or of the news that the Close was stored. */
   private barredSince: number | null = null;
   private closing = false;
+  /** From the loss of the link until the next policy. */
+  private alone = true;
+  /** A panic lock has come since the policy: what that stopped does not start again at a release on site. */
+  private interrupted = false;
   private readonly key: string;
   private readonly ended: EndedTimes;
   private readonly graceUntil: number;
 
   constructor(
-    channel: string,
+    private readonly channel: string,
     private readonly persistent: PersistentState,
     private readonly scheduler: ReviewScheduler,
     private readonly closeUnstored: () => boolean,
+    private readonly modes: OfflineModes,
+    private readonly panics: PanicLocks,
   ) {
     this.key = `policy/${channel}`;
     this.ended = new EndedTimes(`ended/${channel}`, persistent);
@@ -42,7 +51,22 @@ export class ActivePolicy {
   }
 
   get lock(): Lock {
+    if (this.panics.covers(this.channel)) return 'emergency';
     return this.current?.lock ?? 'none';
+  }
+
+  /** What the backend needs in order to adopt a lock that it does not know. */
+  get lockReport(): Pick<HubStatus, 'policyLock' | 'lockOrigin'> {
+    const { lock = 'none', lockOrigin } = this.current ?? {};
+    return {
+      policyLock: this.panics.covers(this.channel) ? lock : undefined,
+      lockOrigin: this.alone ? lockOrigin : undefined,
+    };
+  }
+
+  get exit(): HubPolicy['exit'] {
+    const last = this.current?.exit ?? 'free';
+    return this.alone ? this.modes.exit(last) : last;
   }
 
   get lockReason(): LockRefusal | null {
@@ -51,11 +75,11 @@ export class ActivePolicy {
 
   get held(): boolean {
     const until = this.current?.holdOpenUntil;
-    return Boolean(
-      until &&
+    return (
       this.lock === 'none' &&
       this.barredSince === null &&
-      this.runs(until),
+      (this.modes.holdsOpen ||
+        Boolean(until && !this.interrupted && this.runs(until)))
     );
   }
 
@@ -63,25 +87,36 @@ export class ActivePolicy {
     return Boolean(
       this.current?.convoy &&
       this.lock === 'none' &&
+      !this.interrupted &&
       this.runs(this.current.convoyUntil),
     );
   }
 
   /** Null: leave it as it is found. */
   outputOn(name: string): boolean | null {
+    const own = this.underPanic(name) ?? this.modes.outputOn(name);
+    if (own !== undefined) return own;
+    if (this.interrupted && this.modes.movesBarrier(name)) return false;
     const output = this.current?.outputs[name];
     const awaitsNews = output?.on && output.until && this.offset === null;
     if (awaitsNews && !this.scheduler.passed(this.graceUntil)) return null;
     return Boolean(output?.on && this.runs(output.until));
   }
 
-  review(): void {
-    if (this.offset !== null)
-      this.ended.review(this.current, until => this.runs(until));
+  /** Whether a lock forbids a pulse. The policy lists those as off, and no other pulse. */
+  forbids(name: string): boolean {
+    return (this.underPanic(name) ?? this.current?.outputs[name]?.on) === false;
+  }
+
+  review(isLinked: boolean): void {
+    this.noteEnded();
+    this.alone ||= !isLinked;
+    this.interrupted ||= this.panics.covers(this.channel);
+    if (this.alone) this.modes.review(this.current, this.lock !== 'none');
   }
 
   take(policy: HubPolicy | null, backendNow: number): void {
-    this.review();
+    this.noteEnded();
     if (
       !this.known ||
       JSON.stringify(policy) !== JSON.stringify(this.current)
@@ -90,6 +125,8 @@ export class ActivePolicy {
     }
     this.current = policy;
     this.known = true;
+    this.alone = this.interrupted = false;
+    this.modes.handOver(policy, backendNow);
     this.offset = backendNow - this.scheduler.now;
     if (!this.closeOutstanding) this.barredSince = null;
   }
@@ -117,6 +154,19 @@ export class ActivePolicy {
       this.barredSince = null;
       this.scheduler.changed();
     }
+  }
+
+  /** Under the backend's own emergency lock, its policy says what sounds. */
+  private underPanic(name: string): boolean | undefined {
+    const { channel, panics } = this;
+    return panics.covers(channel) && this.current?.lock !== 'emergency'
+      ? this.modes.underPanic(name, panics.pressedAt(channel))
+      : undefined;
+  }
+
+  private noteEnded(): void {
+    if (this.offset !== null)
+      this.ended.review(this.current, until => this.runs(until));
   }
 
   private get closeOutstanding(): boolean {

@@ -3,6 +3,8 @@ import type { CommandReason } from '../../domain/command';
 import type { HubPolicy, HubStatus, ToHubOf } from '../../domain/hubMessages';
 import type { Copy } from '../copy/copy';
 import type { OfflineAccess } from '../copy/offlineAccess';
+import type { PanicLock } from '../../domain/hubLocks';
+import type { Lock } from '../../domain/vocabulary';
 import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
 import type { PersistentState } from '../persistentState';
@@ -14,6 +16,8 @@ import { Drive } from './drive';
 import { Loop } from './loop';
 import { Motion } from './motion';
 import { ActivePolicy } from './activePolicy';
+import { OfflineModes } from './offlineModes';
+import type { PanicLocks } from './panicLocks';
 import { Outcomes } from './outcomes';
 import { Outputs, type CommandAnswer } from './outputs';
 import { ReviewScheduler } from './reviewScheduler';
@@ -31,6 +35,9 @@ export interface ChannelDeps {
   persistent: PersistentState;
   link: Link;
   outbox: Outbox;
+  panics: PanicLocks;
+  /** What the hub locks by itself for this channel's panic input. */
+  panicLockOf(channel: string): PanicLock | null;
   time: TrustedTime;
   copy: Copy;
   offline: OfflineAccess;
@@ -40,6 +47,7 @@ export interface ChannelDeps {
 export class Channel {
   readonly reads: Reads;
   readonly policy: ActivePolicy;
+  readonly modes: OfflineModes;
   private readonly parts: Parts;
   private readonly closer: Closer;
   private readonly breakIns: BreakInDetector;
@@ -52,6 +60,7 @@ export class Channel {
   private readonly reporter: Reporter;
   private readonly watches: Cancel[] = [];
   private lastStatus = '';
+  private lastLock: Lock;
 
   constructor(
     readonly name: string,
@@ -63,9 +72,18 @@ export class Channel {
     const owesClose = persistent.recall<boolean>(owedKey) ?? false;
     const scheduler = new ReviewScheduler(clock, () => this.review());
     const travel = new Travel(wiring, scheduler, owesClose ? 'open' : 'closed');
-    this.policy = new ActivePolicy(name, persistent, scheduler, () =>
-      outbox.hasClose(name),
+    this.modes = new OfflineModes(`rules/${name}`, persistent, scheduler, () =>
+      deps.copy.time(),
     );
+    this.policy = new ActivePolicy(
+      name,
+      persistent,
+      scheduler,
+      () => outbox.hasClose(name),
+      this.modes,
+      deps.panics,
+    );
+    this.lastLock = this.policy.lock;
     this.parts = {
       wiring,
       scheduler,
@@ -106,17 +124,23 @@ export class Channel {
 
   takePolicy(next: HubPolicy | null, backendNow: number): void {
     const { policy } = this;
-    const { lock, current: before } = policy;
+    const before = policy.current;
     policy.take(next, backendNow);
-    if (policy.lock !== 'none') {
-      this.closer.restUntil(0);
-      if (policy.lock !== lock) {
-        this.closer.lockAsked();
-        this.outputs.lockAsked();
-      }
-    }
+    if (policy.lock !== 'none') this.closer.restUntil(0);
     if (policy.held && next?.holdOpenUntil !== before?.holdOpenUntil)
       this.motion.holdArrived();
+    this.reconsider();
+  }
+
+  /** After a change to what the policy depends on: the link, or the hub's own locks. */
+  reconsider(): void {
+    const { lock } = this.policy;
+    if (lock !== 'none' && lock !== this.lastLock) {
+      this.closer.restUntil(0);
+      this.closer.lockAsked();
+      this.outputs.lockAsked();
+    }
+    this.lastLock = lock;
     this.parts.scheduler.changed();
   }
 
@@ -190,6 +214,7 @@ export class Channel {
       ...(wiring.readerProblems ?? []),
       wiring.position,
       this.deps.persistent.trouble,
+      this.deps.time.trusted,
     ];
     for (const signal of signals)
       if (signal) this.watches.push(signal.watch(scheduler.changed));
@@ -203,7 +228,12 @@ export class Channel {
     this.onEdge('exitButton', on => on && this.requests.exitButton());
     this.onEdge('keySwitch', on => on && this.requests.keySwitch());
     this.onEdge('fire', on => this.requests.fire(on));
-    this.onEdge('panic', on => on && this.reporter.panic());
+    this.onEdge('panic', on => on && this.panic());
+  }
+
+  private panic(): void {
+    const { deps, reporter, name } = this;
+    deps.panics.press(reporter.panic(deps.panicLockOf(name)));
   }
 
   /** An input that cannot be read keeps its last level, so a device's return is no new request. */
@@ -222,7 +252,7 @@ export class Channel {
 
   private review(): void {
     const { link } = this.deps;
-    this.policy.review();
+    this.policy.review(link.isUp);
     this.parts.travel.review();
     this.wear.notice(this.parts.travel.position, this.parts.scheduler.now);
     if (this.breakIns.notice(this.motion.wantsOpen)) {
@@ -256,6 +286,7 @@ export class Channel {
       position:
         released && travel.position === 'closed' ? 'opening' : travel.position,
       lock,
+      ...this.policy.lockReport,
       sensed: travel.sensed,
       loopOccupied: loop.wired ? loop.occupied : undefined,
       exitWaiting: this.requests.exitWaiting,

@@ -41,11 +41,10 @@ export class Outputs {
     }
   }
 
-  /** Cuts short the pulses that the lock forbids. The policy lists those as off, and no other pulse. */
+  /** Cuts short the pulses that the lock forbids. */
   lockAsked(): void {
     for (const [name, contact] of this.contacts) {
-      if (this.parts.policy.current?.outputs[name]?.on === false)
-        contact.cutPulse();
+      if (this.parts.policy.forbids(name)) contact.cutPulse();
     }
   }
 

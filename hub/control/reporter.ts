@@ -1,6 +1,7 @@
 import { v7 } from 'uuid';
 import { isSecret } from '../../domain/access/credentials';
-import type { FromHubOf } from '../../domain/hubMessages';
+import type { PanicLock } from '../../domain/hubLocks';
+import type { FromHubOf, PanicEvent } from '../../domain/hubMessages';
 import type { MovementOutcome } from '../../domain/movement';
 import { toIso } from '../../domain/time';
 import type { Lock, MovementResult, ReasonCode } from '../../domain/vocabulary';
@@ -56,8 +57,8 @@ export class Reporter {
     this.outbox.addOutcome({ ...this.event(0), kind: 'outcome', of, outcome });
   }
 
-  panic(): void {
-    this.outbox.add({ ...this.event(0), kind: 'panic' });
+  panic(locked: PanicLock | null): PanicEvent {
+    return { ...this.event(0), kind: 'panic', locked };
   }
 
   forcedOpen(lock: Lock): void {

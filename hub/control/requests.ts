@@ -33,7 +33,7 @@ export class Requests {
   get exitWaiting(): boolean {
     const { policy, scheduler } = this.parts;
     return (
-      policy.current?.exit === 'manual' &&
+      policy.exit === 'manual' &&
       (this.vehicleWaits || !scheduler.passed(this.buttonWaitsUntil))
     );
   }
@@ -46,7 +46,7 @@ export class Requests {
 
   exitButton(): void {
     const { policy, scheduler } = this.parts;
-    if (!this.exit() && policy.current?.exit === 'manual')
+    if (!this.exit() && policy.exit === 'manual')
       this.buttonWaitsUntil = scheduler.now + BUTTON_WAITS_MS;
   }
 
@@ -72,7 +72,7 @@ export class Requests {
     if (this.motion.wantsOpen) {
       this.vehicleWaits = false;
       this.buttonWaitsUntil = 0;
-    } else if (this.parts.policy.current?.exit === 'manual') {
+    } else if (this.parts.policy.exit === 'manual') {
       // The opening may have been for the vehicle ahead, or for one coming in.
       this.vehicleWaits = this.loopOccupied;
     } else if (this.vehicleWaits && !this.foundWaiting && this.exitIsFree) {
@@ -82,13 +82,13 @@ export class Requests {
   }
 
   private get exitIsFree(): boolean {
-    const { current, lock } = this.parts.policy;
-    return lock === 'none' && (current?.exit ?? 'free') === 'free';
+    const { exit, lock } = this.parts.policy;
+    return lock === 'none' && exit === 'free';
   }
 
   /** Whether the exit is being opened. */
   private exit(): boolean {
-    const { current, lockReason } = this.parts.policy;
+    const { current, exit, lockReason } = this.parts.policy;
     if (this.exitIsFree || current?.escapeRoute) {
       const kind = current?.escapeRoute ? 'escape' : 'ordinary';
       void this.admit(
@@ -99,8 +99,7 @@ export class Requests {
       return true;
     }
     const denial =
-      lockReason ??
-      (current?.exit === 'credential' ? 'exit_needs_credential' : null);
+      lockReason ?? (exit === 'credential' ? 'exit_needs_credential' : null);
     if (denial && !this.motion.wantsOpen)
       this.reporter.ended(this.reporter.attempt(EXIT), 'denied', denial);
     return false;

@@ -22,6 +22,7 @@ export interface LinkOptions {
   /** Something waits to be sent: the owner calls `flush` once its disk is up to date. */
   onQueued(): void;
   onOpened(): void;
+  onLost(): void;
   /** The backend answered a hello or ping that left at this monotonic time. */
   onAnswered(sentAt: number, now: number): void;
   onMessage(message: Exclude<ToHub, { now: string }>): void;
@@ -138,7 +139,9 @@ export class Link {
   }
 
   private redial(cause: string): void {
+    const wasUp = this.isUp;
     this.stop();
+    if (wasUp) this.options.onLost();
     if (cause !== this.lastCause)
       this.options.log.warn(`No link to the backend: ${cause}`);
     this.lastCause = cause;

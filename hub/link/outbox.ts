@@ -1,5 +1,9 @@
 import type { Clock } from '../../domain/clock';
-import type { FromHubOf, OutcomeEvent } from '../../domain/hubMessages';
+import type {
+  FromHubOf,
+  OutcomeEvent,
+  PanicEvent,
+} from '../../domain/hubMessages';
 import type { Log } from '../log';
 import type { PersistentState } from '../persistentState';
 import type { Link } from './link';
@@ -17,6 +21,8 @@ interface Entry {
   message: Report;
   /** It acknowledges a Close: the channel takes up no hold until it is stored. */
   closes?: boolean;
+  /** It sets a panic lock, so it is kept even if there is no room. */
+  locks?: boolean;
   /** It is sent once `message` is stored, so that the backend has the movement that it is about. */
   outcome?: OutcomeEvent;
 }
@@ -57,17 +63,32 @@ export class Outbox {
     return [...this.closes.values()].includes(channel);
   }
 
+  panics(): PanicEvent[] {
+    return [...this.waiting.values(), ...this.sent.values()].flatMap(
+      ({ message }) =>
+        message.type === 'event' && message.kind === 'panic' ? message : [],
+    );
+  }
+
   add(message: Report, closes = false): void {
     const key = keyOf(message);
-    const entry = { message, closes, outcome: this.expected.get(key) };
+    const outcome = this.expected.get(key);
     this.expected.delete(key);
-    if (!this.enqueue(entry)) {
-      this.link.send(message);
-      return;
-    }
+    this.keep({ message, closes, outcome });
+  }
+
+  /** Whether it is kept until the backend has stored it. */
+  addPanic(message: PanicEvent, locks: boolean): boolean {
+    return this.keep({ message, locks });
+  }
+
+  /** Replaces a report that the backend has not yet confirmed. */
+  amend(message: Report): void {
+    const key = keyOf(message);
+    const entry = this.waiting.get(key) ?? this.sent.get(key);
+    if (!entry) return;
+    entry.message = message;
     this.persistent.keep(key, entry);
-    // A new report is sent ahead of any backlog, since a panic cannot wait.
-    if (this.link.isUp) this.send(key, entry);
   }
 
   /** Announces a report that `add` or `abandon` will settle, so that its outcome does not overtake it. */
@@ -120,6 +141,18 @@ export class Outbox {
     this.sendBacklog();
   }
 
+  private keep(entry: Entry): boolean {
+    if (!this.enqueue(entry)) {
+      this.link.send(entry.message);
+      return false;
+    }
+    const key = keyOf(entry.message);
+    this.persistent.keep(key, entry);
+    // A new report is sent ahead of any backlog, since a panic cannot wait.
+    if (this.link.isUp) this.send(key, entry);
+    return true;
+  }
+
   /** False if there is no room: it is then only counted. Acknowledgements and such counts always fit, as an outage adds few. */
   private enqueue(entry: Entry): boolean {
     const { message } = entry;
@@ -127,7 +160,8 @@ export class Outbox {
     if (
       message.type === 'event' &&
       message.kind !== 'dropped' &&
-      !this.quota.take(key, message)
+      !this.quota.take(key, message) &&
+      !entry.locks
     ) {
       this.persistent.forget(key);
       // Without its outcome a movement is still whole, so that is no gap in the history.

@@ -47,6 +47,8 @@ export interface EmergencyRow {
   name: string;
   barrierId: string | null;
   groupId: string | null;
+  /** Set while it covers only some of its target's barriers: their ids, with commas between. */
+  limitedTo: string | null;
   drill: 0 | 1;
   note: string | null;
   adopted: 0 | 1;

@@ -24,7 +24,15 @@ export function describeEmergency(
   row: EmergencyRow,
   { layout, states, activeLocks }: Deps,
 ): Emergency {
-  const { members, drill, adopted, startedAt, releasedAt, ...asStored } = row;
+  const {
+    members,
+    limitedTo,
+    drill,
+    adopted,
+    startedAt,
+    releasedAt,
+    ...asStored
+  } = row;
   return {
     ...asStored,
     // A lock in force goes by its target's present name, since that is what a release must type.
@@ -35,6 +43,13 @@ export function describeEmergency(
     recorded: activeLocks.isRecorded(row.id),
     startedAt: toIso(startedAt),
     releasedAt: toIso(releasedAt),
+    notLocked:
+      limitedTo === null || releasedAt !== null
+        ? []
+        : states
+            .membersOf({ barrierId: row.barrierId, groupId: row.groupId })
+            .filter(({ id }) => !layout.covers(row, id))
+            .map(({ id, name }) => ({ barrierId: id, name })),
     members:
       members === null
         ? states.membersOf(row).map(lockedMember)

@@ -21,6 +21,7 @@ import {
   type ManualStates,
 } from '../barriers/manualStates';
 import type { Dispatch } from '../commands/dispatch';
+import { presentTarget, rowOfFoundLock, type FoundLock } from './foundLock';
 import { timelineEntry, type Timeline } from './timeline';
 import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
@@ -65,7 +66,7 @@ export class Emergencies {
     private readonly deps: Deps,
   ) {}
 
-  /** Locking a locked target keeps its record and asks the members again. */
+  /** Locking a locked target keeps its record, widens it to the whole target, and asks the members again. */
   async lock(
     input: CommandInput,
     sender: Sender,
@@ -79,9 +80,10 @@ export class Emergencies {
     // A real emergency during a drill must not pass for a drill; a drill never downgrades a real one.
     const madeReal = existing?.drill === 1 && !input.drill;
     const lock: EmergencyRow = existing
-      ? { ...existing, ...(madeReal && { drill: 0, note }) }
+      ? { ...existing, limitedTo: null, ...(madeReal && { drill: 0, note }) }
       : { ...this.newLock(target, sender), drill: input.drill ? 1 : 0, note };
-    const kind = existing ? (madeReal ? 'made_real' : 'asked_again') : 'locked';
+    const again = existing?.limitedTo ? 'widened' : 'asked_again';
+    const kind = existing ? (madeReal ? 'made_real' : again) : 'locked';
     const entry = timelineEntry(lock.id, {
       at,
       kind,
@@ -91,7 +93,7 @@ export class Emergencies {
     const members = states.membersOf(target);
 
     dispatch.supersede(members);
-    this.takeEffect(lock, !existing);
+    const added = this.takeEffect(lock, existing);
     const { command, changes } = dispatch.sendAtOnce({
       input,
       sender,
@@ -112,10 +114,9 @@ export class Emergencies {
             }),
           ]),
       this.editSirens(
-        members.flatMap(member => {
-          if (madeReal) return this.soundAgain(member, sender, at);
+        (madeReal ? members : added).flatMap(member => {
           return existing
-            ? []
+            ? this.soundAgain(states.get(member.id) ?? member, sender, at)
             : editManualState(member.id, manual =>
                 manualStateAtNewLock(manual, at),
               );
@@ -126,25 +127,32 @@ export class Emergencies {
     return command;
   }
 
-  /** Makes a record for a lock that the barrier's hub is found to enforce. */
-  async adopt(barrier: Barrier): Promise<void> {
-    const target = targetOf({ barrierId: barrier.id });
-    const lock: EmergencyRow = {
-      ...this.newLock(target, { id: null, name: barrier.name }),
-      adopted: 1,
-    };
-    const entry = timelineEntry(lock.id, {
-      at: lock.startedAt,
-      kind: 'adopted',
-      barrier,
-    });
-    this.takeEffect(lock, true);
-    this.deps.states.refreshStatus(barrier.id, tracker =>
-      tracker.trustLockReport(),
+  /** Makes a record for a lock that a hub is found to enforce, or adds its barriers to the record on that target. */
+  async adopt(
+    onSite: FoundLock,
+    alongside: readonly Change[] = [],
+  ): Promise<void> {
+    const { layout, states, activeLocks, alerts } = this.deps;
+    const existing = activeLocks.of(presentTarget(layout, onSite));
+    const lock = rowOfFoundLock(layout, onSite, existing);
+    const at = this.context.clock.now();
+    const entries = this.takeEffect(lock, existing).map(barrier =>
+      timelineEntry(lock.id, { at, kind: 'adopted', barrier }),
     );
+    if (onSite.panicAt)
+      entries.push(
+        timelineEntry(lock.id, {
+          at: onSite.since,
+          kind: 'locked',
+          barrierName: onSite.panicAt.name,
+        }),
+      );
+    for (const { id } of onSite.barriers)
+      states.refreshStatus(id, tracker => tracker.trustLockReport());
     await this.store(lock, [
-      entry,
-      ...this.deps.alerts.emergencyLocked(describeEmergency(lock, this.deps)),
+      ...entries,
+      ...alongside,
+      ...alerts.emergencyLocked(describeEmergency(lock, this.deps)),
     ]);
   }
 
@@ -173,7 +181,7 @@ export class Emergencies {
     requireName(input, name);
 
     const at = this.context.clock.now();
-    const members = states.membersOf(target);
+    const members = states.membersOf(lock);
     const kept = last.map((member): ReleasedMember => ({
       barrierId: member.barrierId,
       name: member.name,
@@ -219,6 +227,7 @@ export class Emergencies {
       id: newId(),
       name: found(this.deps.layout.nameOf(target), 'target'),
       ...target,
+      limitedTo: null,
       drill: 0,
       adopted: 0,
       note: null,
@@ -254,7 +263,7 @@ export class Emergencies {
       );
   }
 
-  /** When a drill becomes real, a siren that was silenced or has timed out must sound again. */
+  /** When a drill becomes real or a lock widens, a siren that was silenced or has timed out must sound again. */
   private soundAgain(
     member: Barrier,
     sender: Sender,
@@ -275,14 +284,17 @@ export class Emergencies {
       );
   }
 
-  private takeEffect(lock: EmergencyRow, isNew: boolean): void {
-    const { states, activeLocks, timeline } = this.deps;
-    const securedByAnother = isNew
-      ? states.membersOf(lock).filter(member => member.emergency?.secured)
-      : [];
+  /** Returns the barriers that it did not cover before. */
+  private takeEffect(lock: EmergencyRow, before?: EmergencyRow): Barrier[] {
+    const { layout, states, activeLocks, timeline } = this.deps;
+    const added = states
+      .membersOf(lock)
+      .filter(({ id }) => !before || !layout.covers(before, id));
+    const securedByAnother = added.filter(member => member.emergency?.secured);
     activeLocks.update(lock);
     for (const member of states.membersOf(lock)) states.resendPolicy(member);
     for (const member of securedByAnother)
       timeline.noteSecurity(lock.id, member);
+    return added;
   }
 }

@@ -1,5 +1,7 @@
 import type { Barrier } from '../../../domain/barrier';
 import { targetOf } from '../../../domain/command';
+import type { LockOrigin } from '../../../domain/hubLocks';
+import { filedAt } from '../../../domain/movement';
 import { SECOND } from '../../../domain/time';
 import type { Lock } from '../../../domain/vocabulary';
 import type { Context } from '../../context';
@@ -11,6 +13,7 @@ import type { ManualStates } from '../barriers/manualStates';
 import type { ActiveLocks } from './activeLocks';
 import type { PendingUnlocks } from './pendingUnlocks';
 import type { Emergencies } from './emergencies';
+import type { FoundLock } from './foundLock';
 import type { CommandEffects } from '../commands/commandEffects';
 import type { HubLines } from '../../links/hubLines';
 import type { Activity } from '../activity/activity';
@@ -36,6 +39,11 @@ const RETRY_AFTER_MS = 5 * SECOND;
  */
 export class LockAdoption {
   private readonly adopting = new Set<string>();
+  /** By target: the barriers of one frame of statuses are adopted together. */
+  private readonly batches = new Map<
+    string,
+    { found: FoundLock; adopted: Promise<void> }
+  >();
 
   constructor(
     private readonly context: Context,
@@ -54,8 +62,10 @@ export class LockAdoption {
     const { states, connections, pendingUnlocks, hubLines } = this.deps;
     const place = { controllerId, channel };
     const connection = connections.get(controllerId)?.connection;
-    const lock = connection?.freshStatus(channel)?.lock;
-    if (!lock) return;
+    const status = connection?.freshStatus(channel);
+    if (!status) return;
+    // A hub's own panic lock is adopted with the event that tells of it.
+    const lock = status.policyLock ?? status.lock;
     pendingUnlocks.settle(place, lock);
     if (!hubLines.isHoldingBack(controllerId, channel)) return;
 
@@ -67,7 +77,7 @@ export class LockAdoption {
     ) {
       hubLines.allowUnlock(controllerId, channel);
     } else if (barrier && !this.adopting.has(barrier.id)) {
-      void this.adopt(barrier, lock);
+      void this.adopt(barrier, lock, status.lockOrigin);
     }
   }
 
@@ -79,14 +89,18 @@ export class LockAdoption {
       : this.deps.manualStates.of(barrier.id).lock !== null;
   }
 
-  private async adopt(barrier: Barrier, lock: Lock): Promise<void> {
-    const { activeLocks, emergencies } = this.deps;
+  private async adopt(
+    barrier: Barrier,
+    lock: Lock,
+    origin?: LockOrigin | null,
+  ): Promise<void> {
+    const { activeLocks } = this.deps;
     const { id, controllerId, channel } = barrier;
     const edit = activeLocks.editUnderWay(targetOf({ barrierId: id }));
     this.adopting.add(id);
     try {
       if (edit) await edit;
-      else if (lock === 'emergency') await emergencies.adopt(barrier);
+      else if (lock === 'emergency') await this.adoptEmergency(barrier, origin);
       else await this.adoptOrdinary(barrier);
     } catch (err) {
       this.context.log.error({ err }, "a hub's lock not adopted yet");
@@ -96,6 +110,31 @@ export class LockAdoption {
     }
     this.adopting.delete(id);
     this.examine(controllerId, channel);
+  }
+
+  private adoptEmergency(
+    barrier: Barrier,
+    origin?: LockOrigin | null,
+  ): Promise<void> {
+    const target = origin?.target ?? targetOf({ barrierId: barrier.id });
+    const key = JSON.stringify([target, origin?.drill]);
+    const batch = this.batches.get(key);
+    if (batch) {
+      batch.found.barriers.push(barrier);
+      return batch.adopted;
+    }
+    const found: FoundLock = {
+      target,
+      barriers: [barrier],
+      since: filedAt(origin?.since ?? null, this.context.clock.now()).at,
+      drill: origin?.drill ?? false,
+    };
+    const adopted = Promise.resolve().then(() => {
+      this.batches.delete(key);
+      return this.deps.emergencies.adopt(found);
+    });
+    this.batches.set(key, { found, adopted });
+    return adopted;
   }
 
   private adoptOrdinary(barrier: Barrier): Promise<void> {

@@ -23,6 +23,7 @@ const TONES: Record<TimelineEntry['kind'] | 'attempt', Tone> = {
   locked: 'danger',
   adopted: 'danger',
   asked_again: 'soft',
+  widened: 'danger',
   made_real: 'danger',
   secured: 'ok',
   unsecured: 'warn',
@@ -30,6 +31,7 @@ const TONES: Record<TimelineEntry['kind'] | 'attempt', Tone> = {
   passage: 'warn',
   note: 'glow',
   released: 'ok',
+  released_on_site: 'ok',
   attempt: 'soft',
 };
 

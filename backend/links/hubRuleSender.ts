@@ -1,0 +1,111 @@
+import { rulesOf, type ChannelRules } from '../../domain/hubRules';
+import type { SiteSettings } from '../services/accounts/settings';
+import type { BarrierStates } from '../services/barriers/barrierStates';
+import type { ManualStates } from '../services/barriers/manualStates';
+import type { Layout } from '../services/setup/layout';
+import type { HubLine } from './hubLines';
+
+interface Deps {
+  layout: Layout;
+  states: BarrierStates;
+  manualStates: ManualStates;
+  settings: SiteSettings;
+}
+
+interface Listener {
+  line: HubLine;
+  owed: Set<string>;
+  /** By channel, as text. */
+  sent: Map<string, string>;
+}
+
+/** Rules go out in small portions between other work, so that they hold up no lock. */
+const PORTION = 20;
+const MAX_UNSENT_BYTES = 256 * 1024;
+
+/** Keeps each hub's rules for an outage current. */
+export class HubRuleSender {
+  private readonly listeners = new Map<string, Listener>();
+  private isScheduled = false;
+
+  constructor(private readonly deps: Deps) {
+    const { layout, manualStates, settings } = deps;
+    // An edit can also vacate a channel, or empty the target of another barrier's panic input.
+    const oweAll = (): void => {
+      for (const id of this.listeners.keys()) this.oweAll(id);
+    };
+    settings.onChange(oweAll);
+    layout.on('barriers', oweAll);
+    manualStates.on('change', ids => {
+      for (const id of ids) {
+        const setup = layout.barrier(id);
+        if (setup)
+          this.listeners.get(setup.controllerId)?.owed.add(setup.channel);
+      }
+      this.sendSoon();
+    });
+  }
+
+  /** For a hub whose `hello` says that it can work alone. */
+  start(controllerId: string, line: HubLine, channels: string[]): void {
+    this.listeners.set(controllerId, {
+      line,
+      owed: new Set(),
+      sent: new Map(channels.map(channel => [channel, ''])),
+    });
+    this.oweAll(controllerId);
+  }
+
+  end(controllerId: string, line: HubLine): void {
+    if (this.listeners.get(controllerId)?.line === line)
+      this.listeners.delete(controllerId);
+  }
+
+  private oweAll(controllerId: string): void {
+    const listener = this.listeners.get(controllerId);
+    if (listener) listener.owed = new Set(listener.sent.keys());
+    this.sendSoon();
+  }
+
+  private sendSoon(): void {
+    if (this.isScheduled) return;
+    this.isScheduled = true;
+    setImmediate(() => {
+      this.isScheduled = false;
+      this.sendPortion();
+    });
+  }
+
+  private sendPortion(): void {
+    let room = PORTION;
+    for (const [controllerId, listener] of this.listeners) {
+      const { line, owed, sent } = listener;
+      if (line.socket.bufferedAmount > MAX_UNSENT_BYTES) continue;
+      for (const channel of owed) {
+        if (room-- === 0) return this.sendSoon();
+        owed.delete(channel);
+        const rules = this.rulesAt(controllerId, channel);
+        const text = JSON.stringify(rules);
+        if (sent.get(channel) === text) continue;
+        sent.set(channel, text);
+        line.send({ type: 'rules', channel, rules });
+      }
+    }
+  }
+
+  /** To be called when a hub is heard: what its full socket held back can go now. */
+  resume(controllerId: string): void {
+    if (this.listeners.get(controllerId)?.owed.size) this.sendSoon();
+  }
+
+  private rulesAt(controllerId: string, channel: string): ChannelRules | null {
+    const { layout, states } = this.deps;
+    const id = layout.barrierIdAt(controllerId, channel);
+    if (!id) return null;
+    const inputs = states.policyInputs(id);
+    return rulesOf(inputs, {
+      groupIds: layout.groupIdsOf(id),
+      panicTarget: layout.panicTargetOf(inputs.setup),
+    });
+  }
+}
