@@ -1,6 +1,9 @@
 import { v7 } from 'uuid';
 import type { Backend } from '../backend';
+import { query } from '../backend/database/change';
 import type { Principal } from '../backend/principal';
+import type { Barrier } from '../domain/barrier';
+import type { MovementOutcome } from '../domain/movement';
 import {
   addDays,
   dayBounds,
@@ -28,14 +31,35 @@ const NOTES = [
   null,
 ];
 
-async function record(
+function unusualOutcome(): MovementOutcome | null {
+  const chance = Math.random();
+  if (chance < 0.002) return 'did_not_open';
+  return chance < 0.04 ? 'nobody_passed' : null;
+}
+
+/** Every other grant was passed. One statement says so far sooner than a report for each. */
+const restPassed = query(db =>
+  db
+    .updateTable('movements')
+    .set({ outcome: 'passed' })
+    .where('outcome', 'is', null)
+    .where(
+      'category',
+      'in',
+      db
+        .selectFrom('movementCategories')
+        .select('id')
+        .where('result', '=', 'granted'),
+    )
+    .execute(),
+);
+
+async function decide(
   { services, context }: Backend,
   desk: Principal,
   visit: Visit,
-  at: number,
+  { id, barrier, at }: { id: string; barrier: Barrier; at: number },
 ): Promise<void> {
-  const barrier = named(services.barriers.list(), visit.barrier);
-  const id = v7({ msecs: at });
   switch (visit.kind) {
     case 'credential':
       await services.access.decide(barrier, { id, ...visit.read }, at);
@@ -71,6 +95,24 @@ async function record(
   }
 }
 
+/** Records a visit and, if it is granted, what followed. */
+export async function recordVisit(
+  backend: Backend,
+  desk: Principal,
+  visit: Visit,
+  at: number,
+  outcome: MovementOutcome | null,
+): Promise<void> {
+  const { barriers, movementLog } = backend.services;
+  const barrier = named(barriers.list(), visit.barrier);
+  const id = v7({ msecs: at });
+  await decide(backend, desk, visit, { id, barrier, at });
+  if (outcome)
+    await backend.context.db.commit(
+      await movementLog.conclude(id, barrier.id, outcome),
+    );
+}
+
 /** Fills the last 30 days. Each read goes through the real decision, so every row explains itself truly. */
 export async function fillPast(
   backend: Backend,
@@ -91,7 +133,10 @@ export async function fillPast(
       .filter(({ at }) => at < now)
       .sort((one, other) => one.at - other.at);
     await Promise.all(
-      visits.map(({ visit, at }) => record(backend, desk, visit, at)),
+      visits.map(({ visit, at }) =>
+        recordVisit(backend, desk, visit, at, unusualOutcome()),
+      ),
     );
   }
+  await backend.context.db.commit([restPassed]);
 }

@@ -3,7 +3,7 @@ import type { SampleCredential } from './controls';
 import type { SampleSite } from './sites/sampleSite';
 import { READERS } from './visits';
 
-const MOST_HOLDERS = 100;
+const MOST_HOLDERS = 500;
 
 /** What the simulator offers to present: the site's credentials as they now stand, the user's own included. */
 export async function sampleCredentials(
@@ -11,6 +11,9 @@ export async function sampleCredentials(
   site: SampleSite,
 ): Promise<SampleCredential[]> {
   const { items } = await permissions.list('admin', { limit: MOST_HOLDERS });
+  const unlisted = new Set(
+    site.holders.filter(each => each.unlisted).map(each => each.holderName),
+  );
   return items.flatMap(
     ({
       holderName: holder,
@@ -18,6 +21,7 @@ export async function sampleCredentials(
       anyOfClass,
       vehicleClass,
     }): SampleCredential[] => {
+      if (unlisted.has(holder)) return [];
       if (anyOfClass && vehicleClass) {
         return [{ holder, method: 'vehicle_ai', vehicleClass }];
       }

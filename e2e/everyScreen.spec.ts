@@ -40,14 +40,23 @@ const AREAS: Record<string, (ids: Ids) => string[]> = {
     `group-form/${ids.group}`,
     'schedules',
     `schedule-form/${ids.schedule}`,
-    'permissions',
-    `permission-form/${ids.permission}`,
     'controllers',
     `controllers/${ids.controller}`,
     'controller-form',
     `barrier-form/${ids.barrier}`,
     `night-setup/${ids.barrier}`,
     `output-setup/${ids.barrier}`,
+  ],
+  permissions: ids => [
+    'permissions',
+    'permissions?tab=expected',
+    'permissions?tab=profiles',
+    'permissions?tab=blocks',
+    `permission-form/${ids.permission}`,
+    `profile-form/${ids.profile}`,
+    'visitor-pass',
+    'holidays',
+    `holiday-form/${ids.holiday}`,
   ],
   settings: ids => [
     'settings',
@@ -110,6 +119,7 @@ test('beside the rail, each list and its open record are accessible and fit the 
   await signIn(page, site, 'admin', { language: 'de' });
   const lists = {
     groups: ids.group,
+    permissions: ids.permission,
     controllers: ids.controller,
     schedules: ids.schedule,
     recipients: ids.recipient,

@@ -35,6 +35,12 @@ test('the shared QR image is read by a scanner, and its value opens the barrier'
   await button(page, 'Edit').click();
   await field(page, 'Holder name').fill('Visitor pass 8');
   await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(
+    'Say what the new name means',
+  );
+  await screenshot(page, 'rename');
+  await page.getByRole('radio', { name: 'Another person' }).click();
+  await button(page, 'Save').click();
   await expect(
     page.getByRole('dialog', { name: 'Visitor pass 8' }),
   ).toBeVisible();
@@ -180,6 +186,7 @@ test('renaming a holder does not undo an end date that another admin has set mea
   ]);
   await signIn(page, site, 'admin', { path: `permission-form/${id}` });
   await field(page, 'Holder name').fill('Van 5');
+  await page.getByRole('radio', { name: 'A correction' }).click();
   const validTo = '2021-01-01T00:00:00.000Z';
   const { version } = await site.admin.ok.put(`/permissions/${id}`, {
     validTo,
@@ -190,6 +197,7 @@ test('renaming a holder does not undo an end date that another admin has set mea
   await button(page, 'Save').click();
   expect((await saving).postDataJSON()).toEqual({
     holderName: 'Van 5',
+    nameChange: 'correction',
     version,
   });
   await expect

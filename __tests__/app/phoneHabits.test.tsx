@@ -8,6 +8,7 @@ import {
   BackHandler,
   Platform,
 } from 'react-native';
+import Share from 'react-native-share';
 import { useSite } from '../../src/store/site';
 import { signIn, startSite, type Site } from './support';
 
@@ -99,5 +100,27 @@ test("Android's picker chooses a credential's method, and the field's error is s
   await screen.findByText('A PIN has 4 to 8 digits');
   await waitFor(() =>
     expect(spoken()).toContain('PIN: A PIN has 4 to 8 digits'),
+  );
+});
+
+test('a visitor pass goes to the share sheet as an image that names its gate', async () => {
+  await signIn(site, 'admin', { path: 'permissions' });
+  await press('Visitor pass');
+  fireEvent.changeText(
+    await screen.findByLabelText('Visitor'),
+    'Lift inspection',
+  );
+  fireEvent.changeText(screen.getByLabelText('Host'), 'Site office');
+  // A site with no profiles offers its barriers instead.
+  await press('North gate');
+  await press('Create pass');
+  await screen.findByLabelText(
+    /^QR code for Lift inspection\..*Entrance: North gate$/,
+  );
+  await press('Share image');
+  await waitFor(() =>
+    expect(Share.open).toHaveBeenCalledWith(
+      expect.objectContaining({ type: 'image/png' }),
+    ),
   );
 });

@@ -8,6 +8,7 @@ import {
   type SampleSite,
 } from './sampleSite';
 import { parkHolders } from './parkHolders';
+import { parkProfiles, parkTenants, parkVisitors } from './parkTenants';
 
 const dusk = { from: 'sunset', to: 'sunrise' };
 
@@ -25,6 +26,7 @@ export const logisticsPark: SampleSite = {
         mode: 'permanently_open',
       })),
       exceptions: [],
+      holidayMode: 'normally_closed',
     },
     {
       name: 'Warehouse at night',
@@ -181,7 +183,17 @@ export const logisticsPark: SampleSite = {
       schedule: 'Warehouse at night',
     },
   ],
-  holders: parkHolders,
+  holders: [...parkHolders, ...parkTenants],
+  profiles: parkProfiles,
+  visitors: parkVisitors,
+  blocks: [
+    {
+      method: 'plate',
+      value: 'OD-SP-660',
+      reason: 'Banned after ramming the loading yard barrier',
+    },
+  ],
+  holidayRegion: 'HH',
   recipients: [
     {
       channel: 'email',

@@ -102,6 +102,15 @@ export const parkHolders: Holder[] = [
     visitsADay: 1,
   },
   {
+    holderName: 'Tipper lorry',
+    holderKind: 'vehicle',
+    credentials: [{ method: 'plate', value: 'OD-SP-660' }],
+    targets: [],
+    profiles: ['Deliveries'],
+    visits: ['Lorry gate'],
+    visitsADay: 0,
+  },
+  {
     holderName: 'Lost badge',
     holderKind: 'person',
     credentials: [{ method: 'rfid', value: '04DD0F19' }],

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
+import type { BlockInput } from '../../domain/block';
 import type { outputSetup } from '../../domain/outputs';
 import type { PermissionInput } from '../../domain/permission';
+import type { ProfileInput } from '../../domain/profile';
 import type { RecipientInput } from '../../domain/recipient';
 import type { WeeklyWindow } from '../../domain/schedule';
 import type { SitePlan } from '../plan';
@@ -13,6 +15,10 @@ export interface Holder extends Omit<
 > {
   /** Names of groups or barriers. */
   targets: string[];
+  /** Names of profiles. */
+  profiles?: string[];
+  /** One of many alike, which the simulator does not offer. */
+  unlisted?: boolean;
   /** Days from today. */
   from?: number;
   to?: number;
@@ -21,11 +27,34 @@ export interface Holder extends Omit<
   visitsADay: number;
 }
 
+/** Its `targets` are names of groups or barriers. */
+export type SampleProfile = ProfileInput;
+
+export interface Visitor {
+  name: string;
+  host: string;
+  profile: string;
+  /** With none, the pass is a QR code. */
+  plate?: string;
+  /** Hours from the present one. */
+  from: number;
+  hours: number;
+  maxEntries?: number;
+  arrived?: boolean;
+  /** Where they come in. */
+  barrier: string;
+}
+
 export interface SampleSite extends SitePlan {
   folder: string;
   name: string;
   kind: 'cloud' | 'on-premises';
   holders: Holder[];
+  profiles?: SampleProfile[];
+  visitors?: Visitor[];
+  blocks?: BlockInput[];
+  /** Whose public holidays fill the calendar. */
+  holidayRegion?: string;
   /** Where strangers turn up, the desk lets visitors in, and vehicles leave. */
   mainEntrance: string;
   recipients: RecipientInput[];

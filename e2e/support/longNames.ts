@@ -56,9 +56,25 @@ export async function fillWithLongNames(site: Site) {
     exceptions: [{ date: '2099-12-24', mode: 'normally_closed' }],
   });
   await ok.put(`/groups/${group.id}`, { scheduleId: schedule.id });
+  const profile = await ok.post('/profiles', {
+    name: unbroken('Profile'),
+    targets: [barrier.id, group.id],
+  });
+  const holiday = await ok.post('/holidays', {
+    name: unbroken('Holiday'),
+    date: '2099-12-24',
+  });
+  await ok.post('/blocks', {
+    method: 'rfid',
+    value: 'CD'.repeat(32),
+    reason: unbroken('Reason', 500),
+  });
   const permission = await ok.post('/permissions', {
     holderName: unbroken('Holder'),
     holderKind: 'vehicle',
+    company: unbroken('Company'),
+    host: unbroken('Host'),
+    profileIds: [profile.id],
     credentials: [
       { method: 'plate', value: 'WWW-WW-12345' },
       { method: 'rfid', value: 'AB'.repeat(32) },
@@ -93,6 +109,8 @@ export async function fillWithLongNames(site: Site) {
     user: user.id,
     schedule: schedule.id,
     permission: permission.id,
+    profile: profile.id,
+    holiday: holiday.id,
     emergency: emergency.id,
     recipient: recipient.id,
   };

@@ -81,7 +81,12 @@ export function BlockDialog({ subject, onClose }: Props): ReactElement {
           />
         </>
       )}
-      <TextField control={control} name="reason" label={t('reason')} />
+      <TextField
+        control={control}
+        name="reason"
+        label={t('reason')}
+        onSubmitEditing={() => setting.isPending || void submit()}
+      />
       <DateTimeField
         control={control}
         name="until"

@@ -2,9 +2,14 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HolidayRegion } from '../../../../domain/holiday';
-import { Button, Confirmation, IconRow } from '../../../shared/components';
+import {
+  Button,
+  Confirmation,
+  IconButton,
+  IconRow,
+} from '../../../shared/components';
 import { MenuInput } from '../../../shared/forms';
-import { useCan, useLanguage } from '../../../shared/hooks';
+import { useCan, useIsWide, useLanguage } from '../../../shared/hooks';
 import { countryOptions } from '../../../shared/utils/countries';
 import { useSetHolidayRegion } from '../api/holidays';
 
@@ -21,6 +26,14 @@ export function HolidayRegionRow({
     countryOptions(useLanguage()).find(({ value }) => value === code)?.label ??
     code;
   const regionName = regions.find(each => each.code === region)?.name;
+  const wide = useIsWide();
+  const choose = {
+    label: t('choose'),
+    onPress: () => {
+      filling.reset();
+      setChosen({ region });
+    },
+  };
   const close = (): void => setChosen(undefined);
 
   return (
@@ -32,17 +45,12 @@ export function HolidayRegionRow({
           filledThrough ? t('filled', { year: filledThrough }) : t('notFilled')
         }
         right={
-          useCan('administer') && (
-            <Button
-              compact
-              kind="outline"
-              label={t('choose')}
-              onPress={() => {
-                filling.reset();
-                setChosen({ region });
-              }}
-            />
-          )
+          useCan('administer') &&
+          (wide ? (
+            <Button compact kind="outline" {...choose} />
+          ) : (
+            <IconButton icon="pencil-outline" {...choose} />
+          ))
         }
       />
       {chosen && (
