@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { readerProblem, wear } from './channelHealth';
+import { whenOffline } from './copy/status';
 import { security } from './emergency';
 import { hubName, id, instant, name } from './fields';
 import { nightSetup } from './night';
@@ -73,6 +74,9 @@ export const barrierInput = z.object({
   holdSeconds: holdSeconds.nullish(),
   leftOpenSeconds: leftOpenSeconds.optional(),
   whenForced: whenForced.nullish(),
+  whenOffline: whenOffline.optional(),
+  opensWindowsOffline: z.boolean().nullish(),
+  loopExitOffline: z.boolean().nullish(),
   escapeRoute: z.boolean().nullish(),
   leavesSite: z.boolean().nullish(),
   panicTarget: panicTarget.nullish(),
@@ -89,6 +93,11 @@ const barrierSetup = z.object({
   leftOpenSeconds,
   /** Null: record only at a door with no exit input, and alert elsewhere. */
   whenForced: whenForced.nullable(),
+  whenOffline,
+  /** With no link, a schedule's open window still starts. */
+  opensWindowsOffline: z.boolean(),
+  /** With no link, the exit loop lets out under manual exit. */
+  loopExitOffline: z.boolean(),
   escapeRoute: z.boolean(),
   /** Whoever passes it outwards is no longer on site. */
   leavesSite: z.boolean(),
@@ -121,6 +130,8 @@ export const barrier = barrierSetup.extend({
   link,
   /** Null while connected, and for a controller that was never seen. */
   lastSeen: instant.nullable(),
+  /** What its hub does with no link, by the copy that it has. `until` is when that lapses; null while connected. */
+  offline: z.object({ does: whenOffline, until: instant.nullable() }),
   /** Null where there is no loop. */
   loopOccupied: z.boolean().nullable(),
   exitWaitingSince: instant.nullable(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { barrierType } from './barrier';
+import { copyStatus } from './copy/status';
 import { id, instant, name } from './fields';
 
 export const controllerInput = z.object({ name });
@@ -13,6 +14,8 @@ export const controller = z.object({
   firmware: z.string().nullable(),
   lastSeen: instant.nullable(),
   online: z.boolean(),
+  /** Null for a hub that has not asked for a copy. */
+  copy: copyStatus.nullable(),
   /** What the hub announced when it last connected. */
   channels: z.array(
     z.object({

@@ -33,6 +33,10 @@ export function circumstancesOf({
     holdSeconds: 20,
     leftOpenSeconds: 120,
     whenForced: null,
+    whenOffline: 'permissions',
+    opensWindowsOffline: false,
+    loopExitOffline: false,
+
     escapeRoute: false,
     panicTarget: null,
     night: nightSetup.parse({ from: null, to: null, ...night }),

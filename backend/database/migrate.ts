@@ -21,6 +21,7 @@ import * as outstandingCommands from './migrations/0012-outstanding-commands';
 import * as editJournal from './migrations/0013-edit-journal';
 import * as rollCalls from './migrations/0014-roll-calls';
 import * as partialLocks from './migrations/0015-partial-locks';
+import * as copies from './migrations/0016-copies';
 
 type Report = (progress: string) => void;
 
@@ -45,6 +46,7 @@ export const MIGRATIONS: Migrations = {
   '0013-edit-journal': editJournal,
   '0014-roll-calls': rollCalls,
   '0015-partial-locks': partialLocks,
+  '0016-copies': copies,
 };
 
 export async function appliedMigrations(

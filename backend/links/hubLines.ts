@@ -3,12 +3,14 @@ import { toIso } from '../../domain/time';
 import type { ActiveLocks } from '../services/emergency/activeLocks';
 import type { BarrierStates } from '../services/barriers/barrierStates';
 import type { Connections } from '../services/barriers/connections';
+import type { Copies } from '../services/copies/copies';
 import type { Layout } from '../services/setup/layout';
 
 interface Deps {
   layout: Layout;
   states: BarrierStates;
   connections: Connections;
+  copies: Copies;
   activeLocks: ActiveLocks;
 }
 
@@ -149,6 +151,7 @@ export class HubLines {
     if (!line) return;
     this.lines.delete(controllerId);
     line.socket.terminate();
+    this.deps.copies.disconnected(controllerId);
     const known = this.deps.connections.get(controllerId);
     if (!known) return;
     known.connection.disconnect();

@@ -74,6 +74,8 @@ export class HubSession {
       case 'ping':
         this.services.ruleSender.resume(this.controllerId);
         return this.line.send({ type: 'pong', ...this.siteClock() });
+      case 'copied':
+        return this.services.copies.answered(this.controllerId, message.ok);
       case 'status': {
         this.controller.connection.record(message);
         adoption.examine(this.controllerId, message.channel);
@@ -124,6 +126,9 @@ export class HubSession {
     for (const { channel } of hello.channels) this.line.sendPolicy(channel);
     for (const channel of layout.channelsOf(this.controllerId).keys())
       this.line.sendPolicy(channel);
+    this.services.copies.greeted(this.controller, hello, part =>
+      this.line.send(part),
+    );
     this.context.feed.publish({ type: 'changed', subject: 'controllers' });
   }
 

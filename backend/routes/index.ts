@@ -15,6 +15,7 @@ import { permissionFileRoutes } from './permissionFiles';
 import { permissionRoutes } from './permissions';
 import { privacyRoutes } from './privacy';
 import { profileRoutes } from './profiles';
+import { reachRoutes } from './reach';
 import { recipientRoutes } from './recipients';
 import { scheduleRoutes } from './schedules';
 import { settingsRoutes } from './settings';
@@ -39,6 +40,7 @@ export const ROUTES = [
   permissionRoutes,
   privacyRoutes,
   profileRoutes,
+  reachRoutes,
   recipientRoutes,
   scheduleRoutes,
   settingsRoutes,

@@ -9,6 +9,7 @@ import { Blocks } from './access/blocks';
 import { CredentialFinder } from './access/credentialFinder';
 import { Decisions } from './access/decisions';
 import { Entries } from './access/entries';
+import { HubDecisions } from './access/hubDecisions';
 import { restoreKeypadLimit } from './access/keypads';
 import { createAccounts } from './accounts';
 import { createActivity } from './activity/activity';
@@ -25,6 +26,8 @@ import { CommandEffects } from './commands/commandEffects';
 import { Commands } from './commands/commands';
 import { Dispatch } from './commands/dispatch';
 import { FailedCommands } from './commands/failedCommands';
+import { ChangeLog } from './copies/changeLog';
+import { Copies } from './copies/copies';
 import { ActiveLocks } from './emergency/activeLocks';
 import { Emergencies } from './emergency/emergencies';
 import { EmergencyRecords } from './emergency/emergencyRecords';
@@ -120,6 +123,7 @@ export async function createServices(context: Context) {
     activity,
     accessChanges,
   });
+  const changeLog = await ChangeLog.load(context);
   const blocks = await Blocks.load(context, {
     settings,
     activity,
@@ -151,8 +155,28 @@ export async function createServices(context: Context) {
     settings,
     activity,
   });
-  const entries = new Entries(context, { layout, movementLog, accessChanges });
+  const entries = new Entries(context, {
+    changeLog,
+    layout,
+    movementLog,
+    accessChanges,
+  });
+  const copies = run(
+    await Copies.load(context, {
+      layout,
+      states,
+      connections,
+      activeLocks,
+      settings,
+      profiles,
+      holidays,
+      blocks,
+      changeLog,
+      accessChanges,
+    }),
+  );
   const decisions = new Decisions(context, {
+    copies,
     layout,
     states,
     settings,
@@ -164,6 +188,14 @@ export async function createServices(context: Context) {
     keypads: await restoreKeypadLimit(context),
   });
   const access = new Access(context, {
+    copies,
+    hubDecisions: new HubDecisions(context, {
+      finder,
+      decisions,
+      entries,
+      movementLog,
+      alerts,
+    }),
     backlog,
     finder,
     decisions,
@@ -177,7 +209,13 @@ export async function createServices(context: Context) {
   // Commands and emergency locks.
   const pendingUnlocks = await PendingUnlocks.load(context);
   const timeline = run(new Timeline(context, { states, activeLocks, backlog }));
-  const hubLines = new HubLines({ layout, states, connections, activeLocks });
+  const hubLines = new HubLines({
+    copies,
+    layout,
+    states,
+    connections,
+    activeLocks,
+  });
   const ruleSender = new HubRuleSender({
     layout,
     states,
@@ -329,6 +367,7 @@ export async function createServices(context: Context) {
     commands,
     connections,
     controllers,
+    copies,
     decisions,
     dispatch,
     emergencyRecords,

@@ -116,7 +116,7 @@ export function decideFromCopy(
 ): Decision<CopiedMatch> | null {
   const site = copy.get('site', '');
   const barrier = copy.get('barrier', channel);
-  if (!site || barrier?.whenOffline !== 'permissions') return null;
+  if (!site || !barrier) return null;
 
   const recordOf = (key?: string | null): BodyOf<'credential'> =>
     (key ? copy.get('credential', idOf(key)) : null) ?? {

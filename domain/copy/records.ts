@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { whenOffline } from './status';
 import { id } from '../fields';
 import { weeklyWindow } from '../schedule';
 
@@ -39,14 +38,13 @@ const BODIES = {
     country: z.string(),
     offlineDays: z.number(),
     /** For this hub alone: the key of the digests by which credentials are found. */
-    digestKey: z.string(),
+    digestKey: z.string().optional(),
   }),
   /** One record, with an empty id. */
   holidays: z.array(z.string()),
-  /** By channel. */
+  /** By channel, for each barrier at which the hub decides. */
   barrier: z.object({
     id,
-    whenOffline,
     groups: z.array(z.object({ id, name: z.string() })),
     /** What a decision says of an emergency lock. Whether one is in force is the policy's matter. */
     emergency: z
@@ -64,25 +62,40 @@ const BODIES = {
 export type RecordKind = keyof typeof BODIES;
 export type BodyOf<Kind extends RecordKind> = z.infer<(typeof BODIES)[Kind]>;
 
-/** A hub's copy is a set of these. A null body removes the record. */
-export interface CopyRecord<Kind extends RecordKind = RecordKind> {
-  kind: Kind;
-  id: string;
-  /** A second id. A QR code's record is found by the digest of the code itself. */
-  alias?: string;
-  body: BodyOf<Kind> | null;
+function recordOf<Kind extends RecordKind>(
+  kind: Kind,
+): z.ZodObject<{
+  kind: z.ZodLiteral<Kind>;
+  id: z.ZodString;
+  alias: z.ZodOptional<z.ZodString>;
+  body: z.ZodNullable<(typeof BODIES)[Kind]>;
+}> {
+  return z.object({
+    kind: z.literal(kind),
+    id: z.string(),
+    /** A second id. A QR code's record is found by the digest of the code itself. */
+    alias: z.string().optional(),
+    body: z.nullable(BODIES[kind]),
+  });
 }
 
-export const copyRecord: z.ZodType<CopyRecord> = z.union(
-  Object.entries(BODIES).map(([kind, body]) =>
-    z.object({
-      kind: z.literal(kind as RecordKind),
-      id: z.string(),
-      alias: z.string().optional(),
-      body: body.nullable(),
-    }),
-  ),
-);
+/** A hub's copy is a set of these. A null body removes the record. */
+export const copyRecord = z.discriminatedUnion('kind', [
+  recordOf('site'),
+  recordOf('holidays'),
+  recordOf('barrier'),
+  recordOf('profile'),
+  recordOf('credential'),
+]);
+export type CopyRecord = z.infer<typeof copyRecord>;
+
+export function readerOf(records: readonly CopyRecord[]): CopyReader {
+  return {
+    get: <Kind extends RecordKind>(kind: Kind, recordId: string) =>
+      (records.find(each => each.kind === kind && each.id === recordId)?.body ??
+        null) as BodyOf<Kind> | null,
+  };
+}
 
 export interface CopyReader {
   get<Kind extends RecordKind>(

@@ -44,6 +44,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       reader_skipped: 'Reader not working',
       keypad_blocked: 'Keypad blocked',
       blocked_credential: 'Blocked credential',
+      revoked_passage: 'Revoked credential let through',
       history_incomplete: 'History incomplete',
       credential_held_twice: 'Credential held twice',
       restored: 'Restored from a back-up',
@@ -65,6 +66,8 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       reader_skipped: "the hub keeps skipping a reader's messages",
       keypad_blocked: 'too many wrong PINs',
       blocked_credential: 'a blocked credential was presented and denied',
+      revoked_passage:
+        'a hub with no link opened for a credential that had been revoked or blocked meanwhile',
       history_incomplete:
         'the hub ran out of room in an outage and dropped events',
       credential_held_twice:
@@ -128,6 +131,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       reader_skipped: 'Leser gestört',
       keypad_blocked: 'Tastenfeld gesperrt',
       blocked_credential: 'Gesperrtes Zugangsmittel',
+      revoked_passage: 'Widerrufenes Zugangsmittel durchgelassen',
       history_incomplete: 'Verlauf unvollständig',
       credential_held_twice: 'Zugangsmittel doppelt vergeben',
       restored: 'Aus einer Sicherung wiederhergestellt',
@@ -150,6 +154,8 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       keypad_blocked: 'zu viele falsche PINs',
       blocked_credential:
         'ein Zugangsmittel von der Sperrliste wurde abgewiesen',
+      revoked_passage:
+        'ein Hub ohne Verbindung hat für ein Zugangsmittel geöffnet, das inzwischen widerrufen oder gesperrt war',
       history_incomplete:
         'der Hub hatte während eines Ausfalls keinen Platz mehr und hat Ereignisse verworfen',
       credential_held_twice:

@@ -98,7 +98,8 @@ export class OfflineAccess {
   ): Verdict | null {
     const site = this.copy.get('site', '');
     const time = this.copy.time();
-    if (!site || !time) return null;
+    if (!site?.digestKey || !time) return null;
+    const { digestKey } = site;
     const { method, direction } = read;
     const lookup = lookupIn(site.country, read);
     const isPin = method === 'pin';
@@ -113,7 +114,7 @@ export class OfflineAccess {
       idOf: key =>
         isPin
           ? (this.pinRecords.get(key) ?? '')
-          : createHmac('sha256', site.digestKey)
+          : createHmac('sha256', digestKey)
               .update(key)
               .digest('base64url')
               .slice(0, COPY_DIGEST_LENGTH),

@@ -3,6 +3,7 @@ import { put, query, type Change } from '../change';
 
 export type DocumentTable =
   | 'controllerReports'
+  | 'hubCopies'
   | 'barriers'
   | 'standings'
   | 'groups'

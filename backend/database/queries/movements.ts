@@ -86,6 +86,12 @@ export function updateMovement(
   );
 }
 
+export function deleteMovement(seq: number): Change {
+  return query(db =>
+    db.deleteFrom('movements').where('seq', '=', seq).execute(),
+  );
+}
+
 /** Names that neither a permission nor a movement uses any more, among the holders numbered `from` to `to`. */
 export function forgetUnusedHolders(from = 0, to = 2 ** 31 - 1): Change {
   return query(async db => {

@@ -20,6 +20,7 @@ export interface SettingsRow {
   country: string;
   retentionDays: number;
   requireOneTimeCodes: number;
+  offlineDays: number;
   listsWhoIsOnSite: number;
   onSiteHours: number;
 }

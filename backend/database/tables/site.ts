@@ -76,10 +76,24 @@ export interface EmergencyEntryRow {
   note: string | null;
 }
 
+/** A permission or a block changed what one credential's key finds. It is kept until every hub has the change. */
+export interface CopyChangeRow {
+  revision: number;
+  keyDigest: string;
+  /** The permission or the block. */
+  subjectId: string;
+  sealedKey: string;
+  /** JSON: what a copy held of the subject under that key until then, if anything. */
+  before: string | null;
+}
+
 export interface SiteTables {
   controllers: { id: string; name: string; keyDigest: string };
   /** What each controller last said, saved together with when it said it. */
   controllerReports: Document;
+  /** What each hub that keeps a copy last confirmed. */
+  hubCopies: Document;
+  copyChanges: CopyChangeRow;
   barriers: Document;
   standings: Document;
   groups: Document;

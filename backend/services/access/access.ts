@@ -12,6 +12,8 @@ import type { MovementLog, NewMovement } from '../movements/movementLog';
 import type { CredentialFinder, Recognised } from './credentialFinder';
 import { type Decisions, holderOf } from './decisions';
 import type { Entries } from './entries';
+import type { HubDecisions } from './hubDecisions';
+import type { Copies } from '../copies/copies';
 import type { Backlog } from '../backlog';
 
 interface Deps {
@@ -22,6 +24,8 @@ interface Deps {
   states: BarrierStates;
   alerts: Alerts;
   backlog: Backlog;
+  copies: Copies;
+  hubDecisions: HubDecisions;
 }
 
 type Envelope = 'type' | 'kind' | 'channel';
@@ -34,6 +38,7 @@ export type MovementEvent = Omit<
 export interface Answer {
   granted: boolean;
   reasonCode: string;
+  pinRecord?: string;
 }
 
 const REPEATED: Answer = { granted: false, reasonCode: 'repeated_read' };
@@ -43,7 +48,10 @@ function recordable({
   plate,
   reading,
   vehicleClass,
-}: Recognised): Partial<NewMovement> {
+}: Recognised): Pick<
+  NewMovement,
+  'credentialKey' | 'plate' | 'reading' | 'vehicleClass'
+> {
   return { credentialKey, plate, reading, vehicleClass };
 }
 
@@ -120,9 +128,15 @@ export class Access {
           // If this fails the read stays unanswered: the hub denies it, and keeps its record for later.
           await this.context.db.commit(changes);
         }
-        return granted
-          ? this.withholdUnderLock(id, barrier)
-          : { granted, reasonCode };
+        const pin = method === 'pin' && (match || isBlocked) && seen.credential;
+        return {
+          ...(granted
+            ? await this.withholdUnderLock(id, barrier)
+            : { granted, reasonCode }),
+          pinRecord: pin
+            ? this.deps.copies.recordId(barrier.controllerId, pin.key)
+            : undefined,
+        };
       });
     });
   }
@@ -141,7 +155,7 @@ export class Access {
     return { granted: false, reasonCode };
   }
 
-  /** What the hub decided by itself. Under a read's id, it says that the answer was not carried out. */
+  /** What the hub decided by itself. Under a read's id, it says what happened in place of the answer. */
   recordEvent(
     barrier: Barrier,
     event: MovementEvent,
@@ -155,6 +169,25 @@ export class Access {
         this.stored.load(id),
         finder.recognise(event),
       ]);
+      const movement = {
+        id,
+        barrier,
+        receivedAt,
+        direction,
+        method,
+        result,
+        reasonCode,
+        ...filedAt(event.at, receivedAt),
+        ...recordable(seen),
+      };
+      if (event.decision)
+        return db.commit(
+          await this.deps.hubDecisions.changesFor(
+            movement,
+            event.decision,
+            seen,
+          ),
+        );
       if (earlier.length > 0) {
         if (result === 'denied')
           await db.commit(
@@ -162,21 +195,12 @@ export class Access {
           );
         return;
       }
-      const filed = filedAt(event.at, receivedAt);
-      const holder = await decisions.holderAt(barrier, seen, filed.at);
+      const holder = await decisions.holderAt(barrier, seen, movement.at);
       await db.commit(
         movementLog.record({
-          id,
-          barrier,
-          receivedAt,
-          direction,
-          method,
-          result,
-          reasonCode,
+          ...movement,
           checks: [{ check: 'hub', passed: result === 'granted' }],
           holder,
-          ...filed,
-          ...recordable(seen),
         }),
       );
     });

@@ -11,6 +11,7 @@ import {
   candidatesOf,
   isSameCredential,
   type Keyed,
+  type Lookup,
   lookupOf,
   type Presented,
 } from '../../../domain/access/matching';
@@ -32,6 +33,7 @@ export type Match = StoredPermission & { credential: StoredCredential | null };
 
 /** What may be recorded of a read, and the permissions that hold it. */
 export interface Recognised {
+  lookup: Lookup;
   /** Never to be recorded: its value may be a PIN. */
   credential: Keyed | null;
   credentialKey: string | null;
@@ -69,6 +71,7 @@ export class CredentialFinder {
     ]);
     const matches = candidatesOf(lookup, withKey, withClass);
     return {
+      lookup,
       credential,
       credentialKey:
         credential && !isSecret(credential.method) ? credential.key : null,
@@ -80,6 +83,19 @@ export class CredentialFinder {
       vehicleClass,
       matches,
     };
+  }
+
+  /** For a PIN or a QR code of which only the stored key is known. */
+  async recogniseStored(
+    read: Recognised,
+    credential: Keyed,
+  ): Promise<Recognised> {
+    const matches = (await this.holding(credential.key)).flatMap(permission =>
+      permission.credentials
+        .filter(held => isSameCredential(held, credential))
+        .map(held => ({ ...permission, credential: held })),
+    );
+    return { ...read, credential, matches };
   }
 
   /** Who had the credential at that time, whoever has it now. */

@@ -14,9 +14,11 @@ import {
 import { fromIso, toIso } from '../../../domain/time';
 import type { MovementMethod } from '../../../domain/vocabulary';
 import type { Context } from '../../context';
+import { holderById } from '../../database/queries/permissions';
 import { invalid } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
 import type { BarrierStates } from '../barriers/barrierStates';
+import type { Copies } from '../copies/copies';
 import type { Holidays } from '../permissions/holidays';
 import type { Profiles } from '../permissions/profiles';
 import type { Layout } from '../setup/layout';
@@ -39,6 +41,7 @@ interface Deps {
   entries: Entries;
   keypads: KeypadLimit;
   finder: CredentialFinder;
+  copies: Copies;
 }
 
 type Situation = Pick<Attempt, 'at' | 'direction' | 'entriesOf'>;
@@ -58,10 +61,21 @@ function asOf<Revocable extends { revoked: boolean; revokedAt: number | null }>(
   };
 }
 
+function matchAsOf(match: Match, at: number): Match {
+  return {
+    ...asOf(match, at),
+    credential: match.credential && asOf(match.credential, at),
+  };
+}
+
 /** What would keep the barrier shut now, even after a grant. */
-function obstacleAt({ link, fault }: Barrier): CheckOf<'controller'> | null {
-  if (link === 'connected' && !fault) return null;
-  const state = link === 'connected' ? 'fault' : 'offline';
+function obstacleAt(
+  { link, fault }: Barrier,
+  hubDecides: boolean,
+): CheckOf<'controller'> | null {
+  const isDecided = link === 'connected' || hubDecides;
+  if (isDecided && !fault) return null;
+  const state = isDecided ? 'fault' : 'offline';
   return { check: 'controller', passed: false, state };
 }
 
@@ -101,10 +115,7 @@ export class Decisions {
       holders.find(({ permissionId }) => permissionId === id);
     const matches = seen.matches
       .filter(each => !each.credential || holderOn(each))
-      .map(each => ({
-        ...asOf(each, at),
-        credential: each.credential && asOf(each.credential, at),
-      }));
+      .map(each => matchAsOf(each, at));
     const { match } = this.decide(
       barrier,
       { ...seen, matches },
@@ -114,19 +125,42 @@ export class Decisions {
     return holders[0] ?? (match && holderOf(match));
   }
 
-  /** "Would this get in?" records nothing. The locks are today's, whatever the time asked about. */
+  /** Whether the backend would have denied it at that time as blocked or revoked. */
+  wasRevokedAt(barrier: Barrier, seen: Recognised, at: number): boolean {
+    const block = seen.credential && this.deps.blocks.on(seen.credential, at);
+    const matches = seen.matches.map(each => matchAsOf(each, at));
+    const { checks } = this.decide(
+      barrier,
+      { ...seen, matches },
+      { at, direction: 'none', entriesOf: () => 0 },
+    );
+    return (
+      (block !== null && block.since <= at) ||
+      checks.some(({ check, passed }) => check === 'revocation' && !passed)
+    );
+  }
+
+  /**
+   * "Would this get in?" records nothing. The locks are today's, whatever the time asked about. Asked about
+   * now, a barrier whose hub is away answers from that hub's copy.
+   */
   async tryOut(question: AccessQuestion): Promise<AccessAnswer> {
-    const { finder, states, entries } = this.deps;
+    const { finder, states, entries, copies } = this.deps;
     const seen = await finder.recognise(question);
     const barrier = states.get(question.barrierId);
     if (!barrier) throw invalid('barrierId', 'Choose a barrier');
     const at = fromIso(question.at) ?? this.context.clock.now();
-    const { granted, checks, match, ...decision } = await entries.whileCounted(
-      seen.matches,
-      async entriesOf =>
+    const byHub =
+      question.at || barrier.link === 'connected'
+        ? null
+        : await copies.tryOut(barrier, seen.lookup);
+    const { granted, checks, match, ...decision } =
+      byHub ??
+      (await entries.whileCounted(seen.matches, async entriesOf =>
         this.decide(barrier, seen, { at, direction: 'in', entriesOf }),
-    );
-    const obstacle = question.at ? null : obstacleAt(barrier);
+      ));
+    const holder = match && (await holderById(this.context.db, match.holder));
+    const obstacle = question.at ? null : obstacleAt(barrier, byHub !== null);
     let { reasonCode } = decision;
     if (obstacle && granted)
       reasonCode =
@@ -140,7 +174,8 @@ export class Decisions {
       reason: reasonOf(reasonCode),
       reasonCode,
       permissionId: match?.id ?? null,
-      holderName: match?.holderName ?? null,
+      holderName: holder?.name ?? null,
+      fromCopy: byHub && { asOf: byHub.asOf },
       plate: seen.plate,
       reading: seen.reading,
       vehicleClass: seen.vehicleClass,

@@ -1,4 +1,4 @@
-import { credentialMethodOf } from '../../../domain/access/credentials';
+import { isEntryUnused } from '../../../domain/access/entries';
 import type { Movement } from '../../../domain/movement';
 import type { Direction } from '../../../domain/vocabulary';
 import type { Context } from '../../context';
@@ -8,11 +8,14 @@ import {
   entriesOf,
   entryOf,
 } from '../../database/queries/entries';
+import { permissionsById } from '../../database/queries/permissions';
+import type { ChangeLog } from '../copies/changeLog';
 import type { MovementLog } from '../movements/movementLog';
 import { TurnsByKey } from '../oneAtATime';
 import type { AccessChanges } from '../permissions/accessChanges';
 import {
   countsEntries,
+  fromRow,
   type StoredPermission,
 } from '../permissions/storedPermission';
 import type { Layout } from '../setup/layout';
@@ -21,6 +24,7 @@ interface Deps {
   layout: Layout;
   movementLog: MovementLog;
   accessChanges: AccessChanges;
+  changeLog: ChangeLog;
 }
 
 /** Counts the inward grants of visitor passes, and of permissions with `maxEntries`. */
@@ -65,33 +69,51 @@ export class Entries {
     { id, direction, at }: { id: string; direction: Direction; at: number },
   ): Change[] {
     if (direction === 'out' || !countsEntries(permission)) return [];
+    const limited = permission.maxEntries === null ? [] : [permission.id];
     return [
+      ...this.deps.changeLog.ofStored(limited),
       insert('entries', { movementId: id, permissionId: permission.id, at }),
       this.deps.accessChanges.announce('permissions', [permission.id]),
     ];
   }
 
-  /** A loop sees only vehicles, so at a gate `nobody_passed` proves nothing about someone with a tag or a code. */
+  /** For a read that a hub decided: drops the entry that the backend's own grant counted, and counts the hub's. */
+  async recount(
+    read: { id: string; direction: Direction; at: number },
+    grantedTo?: string | null,
+  ): Promise<Change[]> {
+    const rows = grantedTo
+      ? await permissionsById(this.context.db.read, [grantedTo])
+      : [];
+    return [
+      ...(await this.withoutEntry(read.id)),
+      ...rows.flatMap(row => this.count(fromRow(row), read)),
+    ];
+  }
+
   private wasUnused({
     undelivered,
     outcome,
     method,
     barrierId,
   }: Movement): boolean {
-    if (outcome !== 'nobody_passed') return undelivered;
-    return (
-      this.deps.layout.barrier(barrierId)?.type === 'door' ||
-      (method !== null && credentialMethodOf(method) === 'plate')
-    );
+    const type = this.deps.layout.barrier(barrierId)?.type;
+    return undelivered || isEntryUnused(outcome, method, type);
   }
 
   private async giveBack(movementId: string): Promise<void> {
-    const { db } = this.context;
-    const entry = await entryOf(db, movementId);
-    if (!entry) return;
-    await db.commit([
+    const changes = await this.withoutEntry(movementId);
+    if (changes.length > 0) await this.context.db.commit(changes);
+  }
+
+  private async withoutEntry(movementId: string): Promise<Change[]> {
+    const entry = await entryOf(this.context.db, movementId);
+    if (!entry) return [];
+    const ids = [entry.permissionId];
+    return [
+      ...this.deps.changeLog.ofStored(ids),
       deleteEntry(movementId),
-      this.deps.accessChanges.announce('permissions', [entry.permissionId]),
-    ]);
+      this.deps.accessChanges.announce('permissions', ids),
+    ];
   }
 }

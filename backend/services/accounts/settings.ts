@@ -1,5 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import { DEFAULT_ON_SITE_HOURS } from '../../../domain/onSite';
+import { DEFAULT_OFFLINE_DAYS } from '../../../domain/copy/status';
 import {
   NOT_A_COUNTRY,
   type Settings,
@@ -12,12 +13,13 @@ import { invalid } from '../../refusal';
 import type { AccountsContext } from './context';
 
 /** In force until an admin has saved the settings once. */
-const DEFAULTS: SettingsInput = {
+const DEFAULTS: Required<SettingsInput> = {
   siteName: 'Site',
   timezone: 'Europe/Berlin',
   country: 'DE',
   retentionDays: 90,
   requireOneTimeCodes: false,
+  offlineDays: DEFAULT_OFFLINE_DAYS,
   listsWhoIsOnSite: true,
   onSiteHours: DEFAULT_ON_SITE_HOURS,
 };
@@ -43,13 +45,14 @@ export async function createSettings({
   const listeners: ((settings: Settings) => void)[] = [];
   const mapsKey = config.mapsKey ?? null;
   const row = await readSettings(db.read);
-  let saved: SettingsInput = row
+  let saved: Required<SettingsInput> = row
     ? {
         siteName: row.siteName,
         timezone: row.timezone,
         country: row.country,
         retentionDays: row.retentionDays,
         requireOneTimeCodes: row.requireOneTimeCodes === 1,
+        offlineDays: row.offlineDays,
         listsWhoIsOnSite: row.listsWhoIsOnSite === 1,
         onSiteHours: row.onSiteHours,
       }

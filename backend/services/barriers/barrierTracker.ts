@@ -81,6 +81,9 @@ export class BarrierTracker {
       holdSeconds: setup.holdSeconds,
       leftOpenSeconds: setup.leftOpenSeconds,
       whenForced: setup.whenForced,
+      whenOffline: setup.whenOffline,
+      opensWindowsOffline: setup.opensWindowsOffline,
+      loopExitOffline: setup.loopExitOffline,
       escapeRoute: setup.escapeRoute,
       leavesSite: Boolean(setup.leavesSite),
       panicTarget: setup.panicTarget,
@@ -96,6 +99,7 @@ export class BarrierTracker {
       lockOnSite: status?.lock ?? null,
       link,
       lastSeen: link === 'connected' ? null : toIso(connection.lastSeen),
+      offline: connection.offlineAt(setup),
       loopOccupied: status?.loopOccupied ?? null,
       exitWaitingSince:
         link === 'offline' ? null : toIso(report?.exitWaitingSince ?? null),

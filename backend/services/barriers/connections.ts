@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { isDeepStrictEqual } from 'node:util';
 import type { Link } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
 import type { Controller } from '../../../domain/controller';
@@ -8,6 +9,7 @@ import type { SiteTables } from '../../database/tables/site';
 import type { Context } from '../../context';
 import {
   ControllerConnection,
+  type HeldCopy,
   type SavedConnection,
 } from './controllerConnection';
 
@@ -68,6 +70,14 @@ export class Connections extends EventEmitter<{
     const { link } = known.connection;
     if (link === known.shownLink) return;
     known.shownLink = link;
+    this.emit('link', known.row.id);
+    this.context.feed.publish({ type: 'changed', subject: 'controllers' });
+  }
+
+  /** Announces what a controller's hub now knows. */
+  setCopy(known: KnownController, copy: HeldCopy | null): void {
+    if (isDeepStrictEqual(copy, known.connection.copy)) return;
+    known.connection.copy = copy;
     this.emit('link', known.row.id);
     this.context.feed.publish({ type: 'changed', subject: 'controllers' });
   }
@@ -136,5 +146,6 @@ export function describeController({
     ...connection.identity,
     lastSeen: toIso(connection.lastSeen),
     online: connection.link !== 'offline',
+    copy: connection.copyStatus(),
   };
 }

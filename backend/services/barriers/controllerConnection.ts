@@ -1,11 +1,14 @@
-import type { Link } from '../../../domain/barrier';
+import type { Barrier, BarrierSetup, Link } from '../../../domain/barrier';
 import type { Clock } from '../../../domain/clock';
 import type { Controller } from '../../../domain/controller';
+import type { CopyStatus } from '../../../domain/copy/status';
 import type { FromHubOf, HubStatus } from '../../../domain/hubMessages';
 import {
+  DAY,
   OFFLINE_AFTER_MS,
   SECOND,
   SILENT_AFTER_MS,
+  toIso,
 } from '../../../domain/time';
 
 export interface ChannelReport {
@@ -13,9 +16,18 @@ export interface ChannelReport {
   exitWaitingSince: number | null;
 }
 
+/** What is known of a hub's copy. Before the first is whole, it has no days and no barriers. */
+export interface HeldCopy {
+  upToDate: boolean;
+  offlineDays: number | null;
+  /** By channel, the barriers at which it decides. */
+  decidesAt: Readonly<Record<string, string>>;
+}
+
 export interface SavedConnection {
   identity: Pick<Controller, 'model' | 'serial' | 'firmware' | 'channels'>;
   lastSeen: number | null;
+  copyAsOf?: number | null;
   reports: ChannelReport[];
 }
 
@@ -32,6 +44,11 @@ const OLD_DATE_LASTS_MS = 30 * SECOND;
 export class ControllerConnection {
   identity: SavedConnection['identity'];
   lastSeen: number | null;
+  /** Null for a hub that has not asked for one. */
+  copy: HeldCopy | null = null;
+  /** When the hub was last heard on a connection that had brought its copy up to date. */
+  copyAsOf: number | null;
+  private copyInStep = false;
   private heardAt: number;
   private greeted = false;
   /** The latest steps of the server's date, each with the monotonic time at which it was noticed. */
@@ -46,6 +63,7 @@ export class ControllerConnection {
   ) {
     this.identity = saved.identity;
     this.lastSeen = saved.lastSeen;
+    this.copyAsOf = saved.copyAsOf ?? null;
     this.reports = new Map(
       saved.reports.map(report => [report.status.channel, report]),
     );
@@ -71,6 +89,34 @@ export class ControllerConnection {
       this.dateSteps = [{ by, at }, ...this.dateSteps.slice(0, 3)];
     this.heardAt = at;
     this.lastSeen = now;
+    if (this.copyInStep) this.copyAsOf = now;
+  }
+
+  copyStored(ok: boolean): void {
+    this.copyInStep = ok;
+    if (ok) this.copyAsOf = this.lastSeen;
+  }
+
+  copyStatus(): CopyStatus | null {
+    return (
+      this.copy && {
+        upToDate: this.copy.upToDate,
+        asOf: toIso(this.copyAsOf),
+        lapsesAt: toIso(this.copyLapsesAt),
+      }
+    );
+  }
+
+  offlineAt({ id, channel }: BarrierSetup): Barrier['offline'] {
+    if (this.copy?.decidesAt[channel] !== id)
+      return { does: 'exit_only', until: null };
+    const until = this.link === 'connected' ? null : this.copyLapsesAt;
+    return { does: 'permissions', until: toIso(until) };
+  }
+
+  get copyLapsesAt(): number | null {
+    const days = this.copy?.offlineDays;
+    return days && this.copyAsOf !== null ? this.copyAsOf + days * DAY : null;
   }
 
   /** What a time from this hub may mean: it takes the date from the backend, and lags behind a step of it. */
@@ -97,6 +143,7 @@ export class ControllerConnection {
 
   disconnect(): void {
     this.greeted = false;
+    this.copyInStep = false;
     this.fresh.clear();
   }
 
@@ -129,6 +176,7 @@ export class ControllerConnection {
     return {
       identity: this.identity,
       lastSeen: this.lastSeen,
+      copyAsOf: this.copyAsOf,
       reports: [...this.reports.values()],
     };
   }

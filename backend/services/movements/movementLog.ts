@@ -18,6 +18,7 @@ import type {
 } from '../../../domain/vocabulary';
 import { afterwards, type Change, insert } from '../../database/change';
 import {
+  deleteMovement,
   movementById,
   type MovementWithHolder,
   updateMovement,
@@ -25,7 +26,11 @@ import {
 } from '../../database/queries/movements';
 import type { CategoryRow } from '../../database/tables/history';
 import type { Context } from '../../context';
-import { countMovement, countUndelivered } from '../stats/counting';
+import {
+  countMovement,
+  countUndelivered,
+  uncountMovement,
+} from '../stats/counting';
 import type { MovementCategories } from './categories';
 import type { BarrierStates } from '../barriers/barrierStates';
 
@@ -83,8 +88,8 @@ export interface CommandMovement {
 }
 
 export interface MovementChange {
-  /** `undelivered`: a grant has turned into a denial, also by the outcome `did_not_open`. */
-  change: 'recorded' | 'outcome' | 'undelivered';
+  /** `undelivered`: a grant has turned into a denial, also by the outcome `did_not_open`. `overruled`: its hub had stopped waiting, and what the hub decided replaces what was recorded. */
+  change: 'recorded' | 'overruled' | 'outcome' | 'undelivered';
   movement: Movement;
 }
 
@@ -135,7 +140,10 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     );
   }
 
-  record(entry: NewMovement): Change[] {
+  record(
+    entry: NewMovement,
+    change: 'recorded' | 'overruled' = 'recorded',
+  ): Change[] {
     const { barrier, at, method, result, reasonCode, holder } = entry;
     const { category, changes } = this.categories.findOrAdd({
       barrierId: barrier.id,
@@ -157,7 +165,9 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
       direction: entry.direction,
       delay: entry.receivedAt - at,
       flagged: entry.flagged ? 1 : 0,
-      undelivered: 0,
+      undelivered: entry.checks.some(({ check }) => check === 'delivery')
+        ? 1
+        : 0,
       userId: entry.user?.id ?? null,
       userName: entry.user?.name ?? null,
       note: entry.note || null,
@@ -175,7 +185,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
         ? countMovement({ barrierId: barrier.id, at, method, result })
         : []),
       this.announce(
-        'recorded',
+        change,
         {
           permissionId: holder?.permissionId ?? null,
           holderName: holder?.name ?? null,
@@ -185,6 +195,33 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
         category,
       ),
     ];
+  }
+
+  /** Records a hub's decision, in place of the backend's on the same read. Null if the id is taken by anything else. */
+  async overrule(
+    entry: NewMovement,
+  ): Promise<{ changes: Change[]; replacedChecks: Check[] } | null> {
+    const row = await movementById(this.context.db, entry.id);
+    if (!row) return { changes: this.record(entry), replacedChecks: [] };
+    const { barrierId, method, result } = this.categories.get(row.category);
+    const isSameRead =
+      barrierId === entry.barrier.id && method === entry.method;
+    if (
+      !isSameRead ||
+      !method ||
+      !result ||
+      row.userName ||
+      row.decidedBy === 'hub'
+    )
+      return null;
+    return {
+      changes: [
+        deleteMovement(row.seq),
+        ...uncountMovement({ barrierId, at: row.at, method, result }),
+        ...this.record(entry, 'overruled'),
+      ],
+      replacedChecks: JSON.parse(row.checks) as Check[],
+    };
   }
 
   ofCommand(

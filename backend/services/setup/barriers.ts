@@ -49,6 +49,9 @@ function withDefaults(input: BarrierInput & { id: string }): BarrierSetup {
         ? DEFAULT_LEFT_OPEN_SECONDS
         : input.leftOpenSeconds,
     whenForced: input.whenForced ?? null,
+    whenOffline: input.whenOffline ?? 'permissions',
+    opensWindowsOffline: input.opensWindowsOffline ?? false,
+    loopExitOffline: input.loopExitOffline ?? false,
     escapeRoute: input.escapeRoute ?? isEscapeRouteByDefault(input.type),
     leavesSite: input.leavesSite ?? false,
     panicTarget: input.panicTarget ?? null,

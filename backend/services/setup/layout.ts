@@ -15,6 +15,9 @@ import type { SiteSettings } from '../accounts/settings';
 const ADDED_SINCE_FIRST_RELEASE = {
   leftOpenSeconds: DEFAULT_LEFT_OPEN_SECONDS,
   whenForced: null,
+  whenOffline: 'exit_only',
+  opensWindowsOffline: false,
+  loopExitOffline: false,
 } satisfies Partial<BarrierSetup>;
 
 /** `limitedTo` narrows a lock to some of its target's barriers: their ids, with commas between. */

@@ -40,6 +40,12 @@ export function countMovement(
   return count(movement, { [movement.method]: 1, [movement.result]: 1 });
 }
 
+export function uncountMovement(
+  movement: Parameters<typeof countMovement>[0],
+): Change[] {
+  return count(movement, { [movement.method]: -1, [movement.result]: -1 });
+}
+
 /** A grant that the hub did not carry out counts as denied. */
 export function countUndelivered(movement: Place): Change[] {
   return count(movement, { granted: -1, denied: 1 });

@@ -1,0 +1,22 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { reach } from '../../domain/copy/status';
+import { idParams } from '../../domain/fields';
+import type { Services } from '../services';
+
+export const reachRoutes: FastifyPluginAsyncZod<{
+  services: Services;
+}> = async (app, { services: { copies } }) => {
+  for (const subject of ['permission', 'block'])
+    app.get(
+      `/${subject}s/:id/reach`,
+      {
+        config: { access: 'readPermissions' },
+        schema: {
+          summary: `Tell which hubs have the latest change to a ${subject}, or its deletion`,
+          params: idParams,
+          response: { 200: reach },
+        },
+      },
+      ({ params }) => copies.reachOf(params.id),
+    );
+};
