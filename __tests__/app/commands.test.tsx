@@ -116,14 +116,14 @@ test('Cancel sends nothing, and neither does a confirmation left open while the 
 });
 
 test('when the live link says nothing, polling ends the command and the position is not claimed', async () => {
-  await openDetail('Lobby door');
+  await openDetail('Yard bollard');
   await site.setSite({ liveLink: 'silent' });
   fireEvent.press(button('Open'));
-  await confirm('Open', 'Lobby door');
+  await confirm('Open', 'Yard bollard');
   await screen.findByText('The controller accepted the command');
-  expect(screen.getByText('Waiting for Lobby door to report')).toBeTruthy();
+  expect(screen.getByText('Waiting for Yard bollard to report')).toBeTruthy();
   await site.setSite({ liveLink: 'up' });
-  await screen.findByText('Lobby door opened');
+  await screen.findByText('Yard bollard opened');
 });
 
 test('a failure is still reported after the operator has moved on to another barrier', async () => {

@@ -221,3 +221,24 @@ describe('an edit of one list', () => {
     ]);
   });
 });
+
+test('of two schedules, the one that keeps the barrier shut is named, and the name changes with them', () => {
+  const site = circumstancesOf({
+    schedules: [
+      {
+        ...scheduleOf({ windows: everyDay('08:00', '12:00') }),
+        id: 'mornings',
+      },
+      {
+        ...scheduleOf({ windows: everyDay('14:00', '18:00') }),
+        id: 'afternoons',
+      },
+    ],
+  });
+  const morning = at(site, '2027-01-06T09:00+01:00');
+  expect(morning.intent.scheduleIds).toEqual(['afternoons']);
+  expect(morning.validUntil).toBe(Date.parse('2027-01-06T12:00+01:00'));
+  expect(at(site, '2027-01-06T15:00+01:00').intent.scheduleIds).toEqual([
+    'mornings',
+  ]);
+});

@@ -2,7 +2,7 @@ import type { Movement } from '../../domain/movement';
 import type { Settings } from '../../domain/settings';
 import { siteDateOf } from '../../domain/siteTime';
 import type { Language } from '../../domain/vocabulary';
-import { MOVEMENT_WORDS } from '../../domain/words/movements';
+import { methodWord, MOVEMENT_WORDS } from '../../domain/words/movements';
 import type { CsvRow } from './csv';
 import type { PdfReport } from './pdf';
 import { wallTime } from './wallTime';
@@ -146,7 +146,7 @@ export function movementReport(
           wallTime(Date.parse(each.at), timezone),
           each.barrierName,
           each.direction === 'none' ? '' : words.direction[each.direction],
-          each.method ? words.method[each.method] : '',
+          methodWord(words, each) ?? '',
           joined([
             joined([each.holderName, each.plate, each.userName]) ||
               each.reading,

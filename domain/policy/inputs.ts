@@ -12,8 +12,8 @@ export interface RuleInputs {
   manual: ManualState;
   /** The start of the newest emergency lock over the barrier. */
   emergencySince: number | null;
-  /** The barrier's own schedule, or else those of its groups. */
-  schedules: readonly ScheduleTimes[];
+  /** The barrier's own schedule, or else those of its groups. A hub gets them without their ids. */
+  schedules: readonly (ScheduleTimes & { id?: string })[];
   timezone: string;
 }
 

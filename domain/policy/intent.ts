@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant } from '../fields';
+import { id, instant } from '../fields';
 import { scheduleMode } from '../schedule';
 
 /** `by` and `note` are null for roles that may not read history. */
@@ -48,6 +48,8 @@ export const intent = z.object({
   convoy: timed.nullable(),
   windowSuspended: timed.nullable(),
   scheduleMode,
+  /** The schedules that give that mode. Where its groups' schedules differ, these are the strictest. */
+  scheduleIds: z.array(id),
   scheduleChangesAt: instant.nullable(),
   night: switchIntent,
   manualExit: switchIntent,

@@ -86,6 +86,10 @@ export function resolvePolicy(inputs: RuleInputs, now: number): Resolved {
   const night = switchIntent(switches.night, now);
   const manualExit = switchIntent(switches.manualExit, now);
   const schedule = scheduleTimeline(inputs.schedules)(now);
+  const singly = inputs.schedules.map(each => ({
+    id: each.id,
+    ...scheduleTimeline([each])(now),
+  }));
 
   const inOpenWindow = schedule.value === 'permanently_open';
   const closed = manual.windowSuspended;
@@ -156,6 +160,9 @@ export function resolvePolicy(inputs: RuleInputs, now: number): Resolved {
       convoy: convoy && timedIntent(convoy),
       windowSuspended: suspended && timedIntent(suspended),
       scheduleMode: schedule.value,
+      scheduleIds: singly
+        .filter(({ value }) => value === schedule.value)
+        .flatMap(({ id }) => id ?? []),
       scheduleChangesAt: iso(schedule.until),
       night,
       manualExit,
@@ -164,6 +171,7 @@ export function resolvePolicy(inputs: RuleInputs, now: number): Resolved {
     modes,
     validUntil: earliest(
       schedule.until,
+      ...singly.map(({ until }) => until),
       suspended?.until ?? null,
       windowLease?.renewAt ?? null,
       hold?.until ?? null,

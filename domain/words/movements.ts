@@ -1,4 +1,4 @@
-import type { MovementOutcome } from '../movement';
+import type { Movement, MovementOutcome } from '../movement';
 import type {
   Direction,
   Language,
@@ -15,6 +15,7 @@ interface MovementWords {
   reason: Record<ReasonCode, string>;
   /** What the sensors saw after a grant. */
   outcome: Record<MovementOutcome, string>;
+  fireInput: string;
   undelivered: string;
   flagged: string;
 }
@@ -69,6 +70,7 @@ export const MOVEMENT_WORDS: Record<Language, MovementWords> = {
       opened: 'opened',
       did_not_open: 'did not open',
     },
+    fireInput: 'Fire input',
     undelivered: 'granted, but not carried out',
     flagged: 'time of arrival',
   },
@@ -121,7 +123,17 @@ export const MOVEMENT_WORDS: Record<Language, MovementWords> = {
       opened: 'geöffnet',
       did_not_open: 'nicht geöffnet',
     },
+    fireInput: 'Brandmeldeeingang',
     undelivered: 'gewährt, aber nicht ausgeführt',
     flagged: 'Zeit des Eingangs',
   },
 };
+
+/** A fire opening is stored under `loop`, as no method stands for the fire input. */
+export function methodWord(
+  words: MovementWords,
+  { method, reasonCode }: Pick<Movement, 'method' | 'reasonCode'>,
+): string | null {
+  if (reasonCode === 'fire_input') return words.fireInput;
+  return method && words.method[method];
+}

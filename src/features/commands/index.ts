@@ -11,4 +11,9 @@ export { useCommandGate } from './hooks/useCommandGate';
 export { useOpenUnderLock } from './hooks/useOpenUnderLock';
 export type { CommandFlowState, CommandRequest } from './types';
 export { commandReasonText } from './utils/commandWords';
-export { stateTone, stateWord, typeWord } from './utils/stateLook';
+export {
+  isPassedOnFoot,
+  stateTone,
+  stateWord,
+  typeWord,
+} from './utils/stateLook';

@@ -31,3 +31,4 @@ export const modesScreens: ScreenEntry[] = [
   },
   { name: 'Handover', component: HandoverScreen, path: 'handover' },
 ];
+export { useScheduleSource } from './hooks/useScheduleSource';

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Barrier } from '../../../../domain/barrier';
+import { phrases } from '../../../../domain/words/phrases';
 import { IconRow, SectionLabel } from '../../../shared/components';
 import { useCan, useControllers, useSiteTime } from '../../../shared/hooks';
+import { useScheduleSource } from '../../modes';
 
 export function SetupLinks({ barrier }: { barrier: Barrier }): ReactElement {
   const { t } = useTranslation('barrier');
@@ -14,6 +16,7 @@ export function SetupLinks({ barrier }: { barrier: Barrier }): ReactElement {
     ({ id }) => id === barrier.controllerId,
   );
   const { scheduleMode, scheduleChangesAt } = barrier.intent;
+  const source = useScheduleSource(barrier);
   const until = scheduleChangesAt && { time: moment(scheduleChangesAt) };
   return (
     <>
@@ -21,7 +24,7 @@ export function SetupLinks({ barrier }: { barrier: Barrier }): ReactElement {
       <IconRow
         icon="calendar-clock"
         title={t(`schedule.${scheduleMode}`)}
-        detail={until ? t('schedule.until', until) : t('schedule.always')}
+        detail={phrases(source, until && t('modes:until', until))}
       />
       {barrier.escapeRoute && (
         <IconRow

@@ -73,3 +73,7 @@ export function stateWord(t: TFunction, barrier: Barrier): string {
 export function typeWord(t: TFunction, type: BarrierType): string {
   return t(`common:barrierType.${type}`);
 }
+
+export function isPassedOnFoot(type: BarrierType): boolean {
+  return type === 'door' || type === 'turnstile';
+}

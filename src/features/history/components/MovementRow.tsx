@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Movement } from '../../../../domain/movement';
+import { methodWord } from '../../../../domain/words/movements';
 import { Text, Touchable } from '../../../shared/components';
 import { palette, space, TOUCH } from '../../../shared/constants/theme';
 import { useSiteTime } from '../../../shared/hooks';
@@ -41,7 +42,7 @@ function MovementRowView({ movement, onPress }: Props): ReactElement {
   const when = useSiteTime().seconds(movement.at);
   const direction =
     movement.direction === 'none' ? '' : words.direction[movement.direction];
-  const method = movement.method && words.method[movement.method];
+  const method = methodWord(words, movement);
   const who = words.whoOf(movement);
   const outcome = words.outcomeOf(movement);
   const sequel = words.sequelOf(movement);

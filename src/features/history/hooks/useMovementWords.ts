@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Movement } from '../../../../domain/movement';
 import { capitalised } from '../../../../domain/text';
-import { MOVEMENT_WORDS } from '../../../../domain/words/movements';
+import { methodWord, MOVEMENT_WORDS } from '../../../../domain/words/movements';
 import { phrases } from '../../../../domain/words/phrases';
 import { useLanguage } from '../../../shared/hooks';
 
@@ -15,7 +15,7 @@ type Who = Pick<
   | 'vehicleClass'
   | 'permissionId'
 > &
-  Partial<Pick<Movement, 'userName'>>;
+  Partial<Pick<Movement, 'userName' | 'reasonCode'>>;
 type Outcome = Pick<Movement, 'result' | 'reasonCode'> &
   Partial<Pick<Movement, 'note' | 'undelivered' | 'outcome'>>;
 
@@ -47,14 +47,15 @@ export function useMovementWords(): MovementWords {
       nameOf,
       whoOf: who =>
         phrases(nameOf(who), who.plate && who.holderName) ||
+        (who.reasonCode === 'fire_input' && words.fireInput) ||
         (who.vehicleClass
           ? classOf(who.vehicleClass)
           : t(`nameless.${who.method ?? 'forced'}`)),
-      whereOf: ({ barrierName, direction, method }, hideBarrier) =>
+      whereOf: ({ barrierName, direction, method, reasonCode }, hideBarrier) =>
         phrases(
           !hideBarrier && barrierName,
           direction !== 'none' && words.direction[direction],
-          method && words.method[method],
+          methodWord(words, { method, reasonCode }),
         ),
       sequelOf: movement => {
         const { outcome, userName } = movement;

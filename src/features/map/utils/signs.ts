@@ -2,15 +2,17 @@ import type { TFunction } from 'i18next';
 import type { Barrier, BarrierMode } from '../../../../domain/barrier';
 import { isOpenUnderLock } from '../../../../domain/security';
 import type { IconName } from '../../../shared/components';
-import { stateWord } from '../../commands';
+import { isPassedOnFoot, stateWord } from '../../commands';
 
 /** What a pin shows beside its state. */
-export type Sign = BarrierMode | 'waiting' | 'silent' | 'still_open';
+export type Sign =
+  BarrierMode | 'waiting' | 'waiting_on_foot' | 'silent' | 'still_open';
 
 export const SIGN_ICONS: Record<Sign, IconName> = {
   still_open: 'boom-gate-up',
   silent: 'lan-disconnect',
   waiting: 'car',
+  waiting_on_foot: 'walk',
   night: 'weather-night',
   convoy: 'truck-fast',
   manual_exit: 'hand-back-right',
@@ -21,6 +23,7 @@ export const WARNING_SIGNS: readonly Sign[] = [
   'still_open',
   'silent',
   'waiting',
+  'waiting_on_foot',
 ];
 
 export function signsOf(barrier: Barrier): Sign[] {
@@ -28,7 +31,8 @@ export function signsOf(barrier: Barrier): Sign[] {
   if (isOpenUnderLock(barrier)) signs.push('still_open');
   // For the minute until it counts as offline, its state is only the last one heard.
   if (barrier.link === 'silent') signs.push('silent');
-  if (barrier.exitWaitingSince) signs.push('waiting');
+  if (barrier.exitWaitingSince)
+    signs.push(isPassedOnFoot(barrier.type) ? 'waiting_on_foot' : 'waiting');
   return [...signs, ...barrier.modes];
 }
 

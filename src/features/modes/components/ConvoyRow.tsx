@@ -20,6 +20,7 @@ export function ConvoyRow({ barrier }: { barrier: Barrier }): ReactElement {
   const detail = convoy
     ? phrases(
         `${stateWord(words, true)} ${whoAndWhen(words, convoy)}`,
+        barrier.position === 'closed' && t('convoy.betweenVehicles'),
         nextChange(words, { on: true, until: convoy.until }, now),
       )
     : phrases(

@@ -11,6 +11,7 @@ import {
   useExitChimePreference,
   useWaitingBarrierIds,
 } from '../hooks/waiting';
+import { whoPasses } from '../utils/words';
 
 const REMIND_EVERY_MS = 30 * SECOND;
 
@@ -27,9 +28,14 @@ export function ExitChime(): null {
     const arrival = ids.find(id => !known.current.includes(id));
     known.current = ids;
     if (!arrival || !atDesk) return;
-    const name = useSite.getState().barriers.get(arrival)?.name;
+    const barrier = useSite.getState().barriers.get(arrival);
     const tell = isWaitingVehicleInView(arrival) ? announce : toast;
-    tell(t('waiting.arrived', { name }));
+    tell(
+      t('waiting.arrived', {
+        name: barrier?.name,
+        context: whoPasses(barrier),
+      }),
+    );
     if (chimes) playChime();
   }, [ids, atDesk, chimes, t]);
 

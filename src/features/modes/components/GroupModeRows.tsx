@@ -84,6 +84,13 @@ export function GroupModeRows({
             icon={OUTPUT_ICONS[output.icon]}
             title={labelOf(output)}
             states={namesakes.map(each => each.on)}
+            disagreeing={barriers
+              .filter(({ outputs }) =>
+                outputs.some(
+                  each => each.name === output.name && each.mismatch,
+                ),
+              )
+              .map(each => each.name)}
             pulse={namesakes.every(each => each.kind === 'pulse')}
             request={on => outputRequest(words, scope, namesakes, on)}
             resume={

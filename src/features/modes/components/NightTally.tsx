@@ -15,6 +15,9 @@ export function NightTally({ scope }: { scope: Scope }): ReactElement {
       states={scope.barriers.map(({ link, nightRelay, intent }) =>
         link === 'offline' ? null : (nightRelay.on ?? intent.night.on),
       )}
+      disagreeing={scope.barriers
+        .filter(each => each.nightRelay.mismatch)
+        .map(each => each.name)}
       request={on => nightRequest(words, scope, on)}
       resume={
         scope.barriers.some(each => each.intent.night.overriding) &&

@@ -3,6 +3,7 @@ import type { Barrier } from '../../../../domain/barrier';
 import { phrases } from '../../../../domain/words/phrases';
 import { Button, Column, IconRow } from '../../../shared/components';
 import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
+import { useScheduleSource } from '../hooks/useScheduleSource';
 import { useWords } from '../hooks/useWords';
 import { whoAndWhen, type Words } from '../utils/words';
 
@@ -20,6 +21,7 @@ function obstacle(words: Words, { intent, lock }: Barrier): string | null {
 export function ScheduleRow({ barrier }: { barrier: Barrier }): ReactElement {
   const words = useWords();
   const { t, time } = words;
+  const source = useScheduleSource(barrier);
   const flow = useCommandFlow();
   const gate = useCommandGate(barrier.id);
   const { scheduleMode, scheduleChangesAt, windowSuspended } = barrier.intent;
@@ -29,9 +31,10 @@ export function ScheduleRow({ barrier }: { barrier: Barrier }): ReactElement {
         icon="calendar-clock"
         title={t(`schedules:mode.${scheduleMode}`)}
         detail={phrases(
+          source,
           scheduleChangesAt
-            ? t('schedule.until', { time: time.moment(scheduleChangesAt) })
-            : t('schedule.always'),
+            ? t('until', { time: time.moment(scheduleChangesAt) })
+            : barrier.intent.scheduleIds.length > 0 && t('schedule.always'),
           obstacle(words, barrier),
         )}
       />
@@ -44,7 +47,6 @@ export function ScheduleRow({ barrier }: { barrier: Barrier }): ReactElement {
           onPress={() =>
             flow.ask({
               input: { action: 'resume', barrierId: barrier.id },
-              text: t('schedule.resumeEffect'),
             })
           }
         />

@@ -72,7 +72,7 @@ export function SwitchRow({
         detail={
           caveat?.text ??
           phrases(
-            switchText(words, intent, now),
+            switchText(words, barrier, outputName, intent, now),
             hint,
             unheard && t('unconfirmed'),
           )

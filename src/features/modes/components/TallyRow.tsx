@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { phrases } from '../../../../domain/words/phrases';
-import { Button, Column, IconRow, Row } from '../../../shared/components';
+import {
+  Button,
+  Column,
+  IconRow,
+  IconText,
+  Row,
+} from '../../../shared/components';
 import type { IconName } from '../../../shared/platform/Icon';
 import {
   CommandFlow,
@@ -9,6 +15,7 @@ import {
   type CommandRequest,
 } from '../../commands';
 import { useWords } from '../hooks/useWords';
+import { fewNames } from '../utils/words';
 import { RowRemark } from './RowRemark';
 
 interface Props {
@@ -16,6 +23,8 @@ interface Props {
   title: string;
   /** For each member that has this switch; null where its hub has not said. */
   states: (boolean | null)[];
+  /** The names of the members whose relay disagrees with what is wanted of it. */
+  disagreeing?: string[];
   pulse?: boolean;
   request: (on: boolean) => CommandRequest;
   /** Given while a user's choice overrides a rule at some member. */
@@ -27,11 +36,13 @@ export function TallyRow({
   icon,
   title,
   states,
+  disagreeing = [],
   pulse,
   request,
   resume,
 }: Props): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const flow = useCommandFlow();
   const gate = useCommandGate();
   const count = (state: boolean | null): number =>
@@ -69,6 +80,14 @@ export function TallyRow({
           )
         }
       />
+      {disagreeing.length > 0 && (
+        <IconText icon="alert" tone="warn">
+          {t('tally.disagrees', {
+            names: fewNames(words, disagreeing),
+            output: title,
+          })}
+        </IconText>
+      )}
       {resume && (
         <RowRemark tone="glow" text={t('tally.byHand')}>
           {gate.visible && button(t('resume.action'), resume)}

@@ -6,7 +6,7 @@ import { useNow } from '../../../shared/hooks';
 import { useBarrier } from '../../../store/site';
 import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
 import { useWords } from '../hooks/useWords';
-import { runningTime } from '../utils/words';
+import { runningTime, whoPasses } from '../utils/words';
 
 interface Props {
   barrierId: string;
@@ -15,12 +15,18 @@ interface Props {
   aside?: ReactNode;
 }
 
-function Wait({ since }: { since: string }): ReactElement {
+function Wait({
+  since,
+  context,
+}: {
+  since: string;
+  context?: string;
+}): ReactElement {
   const words = useWords();
   const duration = runningTime(words, useNow() - Date.parse(since));
   return (
     <Text variant="small" tone="warn" figures>
-      {words.t('waiting.for', { duration })}
+      {words.t('waiting.for', { duration, context })}
     </Text>
   );
 }
@@ -36,11 +42,12 @@ export function WaitingVehicle({
   const gate = useCommandGate(barrierId, 'open');
   if (!barrier?.exitWaitingSince) return null;
   const { name, exitWaitingSince } = barrier;
+  const context = whoPasses(barrier);
 
   const letOut = (): void =>
     flow.ask({
       input: { action: 'open', barrierId, direction: 'out' },
-      title: t('waiting.ask', { name }),
+      title: t('waiting.ask', { name, context }),
       text: t('waiting.effect'),
       confirmLabel: t('waiting.letOut'),
       lastsWhile: site =>
@@ -57,10 +64,14 @@ export function WaitingVehicle({
     <View style={styles.card}>
       <Row wrap style={styles.row}>
         <Row style={styles.main}>
-          <Icon name="car" size={22} color={palette.warn} />
+          <Icon
+            name={context ? 'walk' : 'car'}
+            size={22}
+            color={palette.warn}
+          />
           <View style={styles.words}>
             {named && <Text variant="strong">{name}</Text>}
-            <Wait since={barrier.exitWaitingSince} />
+            <Wait since={exitWaitingSince} context={context} />
           </View>
         </Row>
         {aside}

@@ -10,7 +10,7 @@ import type { Tone } from '../../../shared/constants/theme';
 import type { IconName } from '../../../shared/platform/Icon';
 import { labelOf, MODE_ICONS, OUTPUT_ICONS } from './outputs';
 import { relayCaveat } from './relayReport';
-import { whoAndWhen, type Words } from './words';
+import { whoPasses, whoAndWhen, type Words } from './words';
 
 export interface HandoverItem {
   icon: IconName;
@@ -144,9 +144,9 @@ function modeItems(words: Words, barrier: Barrier): Found[] {
   };
   return [
     barrier.exitWaitingSince !== null && {
-      icon: 'car',
+      icon: whoPasses(barrier) ? 'walk' : 'car',
       tone: 'warn',
-      title: t('handover.waiting'),
+      title: t('handover.waiting', { context: whoPasses(barrier) }),
       detail: t('since', { time: words.time.moment(barrier.exitWaitingSince) }),
     },
     intent.convoy && {

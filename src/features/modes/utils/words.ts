@@ -1,12 +1,18 @@
 import type { TFunction } from 'i18next';
+import type { Barrier } from '../../../../domain/barrier';
+import type { NightSetup } from '../../../../domain/night';
+import { MANUAL_EXIT, NIGHT } from '../../../../domain/outputs';
 import type {
   SwitchIntent,
   TimedIntent,
 } from '../../../../domain/policy/intent';
+import { isSunEdge } from '../../../../domain/policy/nightTimeline';
+import { minutesOf } from '../../../../domain/siteTime';
 import { HOUR, MINUTE, SECOND } from '../../../../domain/time';
 import type { Language } from '../../../../domain/vocabulary';
 import { phrases } from '../../../../domain/words/phrases';
 import type { SiteTime } from '../../../shared/utils/siteTimeFormat';
+import { isPassedOnFoot } from '../../commands';
 
 export interface Words {
   t: TFunction<'modes'>;
@@ -46,21 +52,71 @@ export function whoAndWhen(
   return note ? `${mark}: ${note}` : mark;
 }
 
-function causeText(words: Words, intent: SwitchIntent): string {
+/** "30 min before sunset", or a time of day. */
+function edgeText(
+  { t, time }: Words,
+  night: NightSetup,
+  end: 'from' | 'to',
+): string {
+  const edge = night[end];
+  const offset = night[`${end}OffsetMinutes`];
+  if (!isSunEdge(edge))
+    return new Date((minutesOf(edge ?? '') + offset) * MINUTE)
+      .toISOString()
+      .slice(11, 16);
+  const sun = t(`edge.${edge}`);
+  if (offset === 0) return sun;
+  const duration = time.duration(Math.abs(offset) * MINUTE);
+  return t(offset < 0 ? 'edge.before' : 'edge.after', { duration, sun });
+}
+
+/** The rule that has taken a switch back from a user. */
+function ruleText(
+  words: Words,
+  { night, outputs }: Barrier,
+  name: string,
+): string | false {
+  const { t } = words;
+  if (name === NIGHT)
+    return (
+      night.from !== null &&
+      t('cause.nightRule', {
+        from: edgeText(words, night, 'from'),
+        to: edgeText(words, night, 'to'),
+      })
+    );
+  const follows =
+    name === MANUAL_EXIT
+      ? night.manualExit
+      : outputs.some(each => each.name === name && each.followsNight);
+  return follows && t('cause.night');
+}
+
+function causeText(
+  words: Words,
+  barrier: Barrier,
+  name: string,
+  intent: SwitchIntent,
+): string {
   const { t, time } = words;
   const state = stateWord(words, intent.on);
   const { cause, since } = intent;
+  const when = since && { time: time.moment(since) };
   switch (cause) {
     case 'user':
     case 'clock':
-    case 'resume':
       return `${state} ${whoAndWhen(words, intent)}`.trim();
-    case 'sunset':
-    case 'sunrise':
+    case 'resume':
     case 'timer':
-      return since
-        ? `${state} ${t(`cause.${cause}`, { time: time.moment(since) })}`
-        : state;
+      return phrases(
+        when ? `${state} ${t(`cause.${cause}`, when)}` : state,
+        ruleText(words, barrier, name),
+      );
+    case 'sunset':
+    case 'sunrise': {
+      const edge = edgeText(words, barrier.night, intent.on ? 'from' : 'to');
+      return when ? `${state} ${t('cause.sun', { ...when, edge })}` : state;
+    }
     case 'night':
     case 'emergency':
     case 'lock':
@@ -91,8 +147,20 @@ export function nextChange(
 /** "On since sunset, 16:21 · off at 08:14" */
 export function switchText(
   words: Words,
+  barrier: Barrier,
+  outputName: string,
   intent: SwitchIntent,
   now: number,
 ): string {
-  return phrases(causeText(words, intent), nextChange(words, intent, now));
+  return phrases(
+    causeText(words, barrier, outputName, intent),
+    nextChange(words, intent, now),
+  );
+}
+
+/** The phrase variant for a barrier that people pass on foot. */
+export function whoPasses(
+  barrier: Pick<Barrier, 'type'> | undefined,
+): 'onFoot' | undefined {
+  return barrier && isPassedOnFoot(barrier.type) ? 'onFoot' : undefined;
 }
