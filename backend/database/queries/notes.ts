@@ -9,7 +9,7 @@ export type RowKey = string | number;
 export interface NoteColumn {
   table: keyof Tables;
   key: 'id' | 'seq';
-  column: 'note' | 'detail' | 'checks' | 'text' | 'body';
+  column: 'note' | 'detail' | 'checks' | 'text' | 'body' | 'host' | 'reason';
   where: RawBuilder<unknown>;
 }
 
@@ -21,6 +21,13 @@ export const NOTE_COLUMNS: readonly NoteColumn[] = [
   { table: 'emergencyEntries', key: 'id', column: 'note', where: HAS_NOTE },
   { table: 'emergencies', key: 'id', column: 'note', where: HAS_NOTE },
   { table: 'alerts', key: 'id', column: 'note', where: HAS_NOTE },
+  {
+    table: 'permissions',
+    key: 'id',
+    column: 'host',
+    where: sql`host is not null`,
+  },
+  { table: 'blocks', key: 'id', column: 'reason', where: sql`true` },
   { table: 'outbox', key: 'id', column: 'text', where: sql`true` },
   { table: 'standings', key: 'id', column: 'body', where: sql`true` },
   {

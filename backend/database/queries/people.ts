@@ -1,20 +1,27 @@
 import type { Kysely } from 'kysely';
+import type { FieldChange } from '../../../domain/activity';
 import type { MovementMethod } from '../../../domain/vocabulary';
 import { query, type Change } from '../change';
 import type { Tables } from '../tables';
 import type { ActivityRow, HolderRow, MovementRow } from '../tables/history';
+import type { CredentialPeriodRow } from '../tables/permissions';
 
 type Db = Kysely<Tables>;
 
-export type MovementTrace = Pick<
-  MovementRow,
-  'seq' | 'at' | 'holder' | 'plate'
->;
+export type MovementTrace = Pick<MovementRow, 'id' | (typeof TRACE)[number]>;
 export type Read = MovementTrace & {
   method: MovementMethod | null;
   permissionId: string | null;
 };
-const TRACE = ['seq', 'at', 'holder', 'plate'] as const;
+const TRACE = [
+  'seq',
+  'at',
+  'holder',
+  'credentialKey',
+  'plate',
+  'reading',
+] as const;
+type Named = Pick<HolderRow, 'permissionId' | 'name'>;
 
 const ANONYMOUS = {
   holder: null,
@@ -24,11 +31,14 @@ const ANONYMOUS = {
   note: null,
 };
 
-export function holdersWithWords(db: Db, words: string): Promise<HolderRow[]> {
-  return db
-    .selectFrom('holders')
-    .selectAll()
-    .where('words', '=', words)
+/** The empty word finds the names that have no letters. */
+export function holdersWithWord(db: Db, word: string): Promise<Named[]> {
+  const holders = db.selectFrom('holders').select(['permissionId', 'name']);
+  if (word === '') return holders.where('words', '=', ' ').execute();
+  return holders
+    .innerJoin('holderPhrases', 'holderPhrases.holder', 'holders.id')
+    .where('phrase', '>=', word)
+    .where('phrase', '<', `${word}!`)
     .execute();
 }
 
@@ -41,66 +51,68 @@ export function holdersOf(db: Db, permissionId: string): Promise<HolderRow[]> {
     .execute();
 }
 
-/** The log still names a deleted permission when nothing else does. */
-export function deletedPermissions(
-  db: Db,
-): Promise<{ subjectId: string | null; name: string | null }[]> {
+/** The log can still have a permission's former name when nothing else does. */
+export function namesInLog(db: Db): Promise<Named[]> {
   return db
     .selectFrom('activity')
-    .select(['subjectId', 'name'])
+    .select(['subjectId as permissionId', 'name'])
     .distinct()
     .where('kind', '=', 'edit')
     .where('subject', '=', 'permission')
-    .where('subjectId', 'not in', db.selectFrom('permissions').select('id'))
+    .where('name', 'is not', null)
+    .except(db.selectFrom('holders').select(['permissionId', 'name']))
+    .$castTo<Named>()
     .execute();
 }
 
-export async function permissionsWithKey(
+async function periodsWhere(
   db: Db,
-  key: string,
-): Promise<string[]> {
-  const rows = await db
-    .selectFrom('credentialKeys')
-    .select('permissionId')
-    .where('key', '=', key)
-    .execute();
-  return rows.map(row => row.permissionId);
-}
-
-export async function permissionExists(db: Db, id: string): Promise<boolean> {
-  return Boolean(
-    await db
-      .selectFrom('permissions')
-      .select('id')
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
-}
-
-export function movementsOfHolder(
-  db: Db,
-  holder: number,
-): Promise<MovementTrace[]> {
+  column: 'key' | 'holder',
+  values: readonly string[] | readonly number[],
+): Promise<CredentialPeriodRow[]> {
+  if (values.length === 0) return [];
   return db
-    .selectFrom('movements')
-    .select(TRACE)
-    .where('holder', '=', holder)
+    .selectFrom('credentialPeriods')
+    .selectAll()
+    .where(column, 'in', values)
+    .orderBy('since')
     .execute();
 }
 
-/** Only plates have an index, which applies to rows that hold one. */
-export function movementsWithKey(
+export function periodsWithKeys(
   db: Db,
-  key: string,
-  isPlate: boolean,
+  keys: readonly string[],
+): Promise<CredentialPeriodRow[]> {
+  return periodsWhere(db, 'key', keys);
+}
+
+export function periodsOfHolders(
+  db: Db,
+  holders: readonly number[],
+): Promise<CredentialPeriodRow[]> {
+  return periodsWhere(db, 'holder', holders);
+}
+
+function readsWhere(
+  db: Db,
+  column: 'credentialKey' | 'holder',
+  value: string | number,
 ): Promise<Read[]> {
-  const select = db
+  return db
     .selectFrom('movements')
     .leftJoin('movementCategories', 'movementCategories.id', 'category')
     .leftJoin('holders', 'holders.id', 'holder')
-    .select([...TRACE, 'method', 'permissionId'])
-    .where('credentialKey', '=', key);
-  return (isPlate ? select.where('plate', 'is not', null) : select).execute();
+    .select([...TRACE, 'movements.id', 'method', 'permissionId'])
+    .where(column, '=', value)
+    .execute();
+}
+
+export function movementsOfHolder(db: Db, holder: number): Promise<Read[]> {
+  return readsWhere(db, 'holder', holder);
+}
+
+export function movementsWithKey(db: Db, key: string): Promise<Read[]> {
+  return readsWhere(db, 'credentialKey', key);
 }
 
 export function editsOf(db: Db, permissionId: string): Promise<ActivityRow[]> {
@@ -132,20 +144,35 @@ export function deleteActivity(seqs: readonly number[]): Change {
   );
 }
 
-/** Forgets who formerly held a credential, but for the spared holders. */
-export function deleteEndedPeriods(
-  key: string | null,
-  spared: readonly number[],
-): Change[] {
-  if (key === null) return [];
-  return [
-    query(db =>
-      db
-        .deleteFrom('credentialPeriods')
-        .where('key', '=', key)
-        .where('until', 'is not', null)
-        .$if(spared.length > 0, rows => rows.where('holder', 'not in', spared))
-        .execute(),
-    ),
-  ];
+export function deleteEditsOf(subjectId: string): Change {
+  return query(db =>
+    db
+      .deleteFrom('activity')
+      .where('kind', '=', 'edit')
+      .where('subjectId', '=', subjectId)
+      .execute(),
+  );
+}
+
+export function replaceChanges(
+  seq: number,
+  changes: readonly FieldChange[],
+): Change {
+  const detail = JSON.stringify({ changes });
+  return query(db =>
+    db.updateTable('activity').set({ detail }).where('seq', '=', seq).execute(),
+  );
+}
+
+export function deletePeriod({
+  holder,
+  credentialId,
+}: CredentialPeriodRow): Change {
+  return query(db =>
+    db
+      .deleteFrom('credentialPeriods')
+      .where('holder', '=', holder)
+      .where('credentialId', '=', credentialId)
+      .execute(),
+  );
 }

@@ -118,6 +118,11 @@ export class Blocks {
     ]);
   }
 
+  /** In memory only: erasure rewrites the stored ones. */
+  rewriteReasons(rewrite: (text: string) => string): void {
+    for (const row of this.byId.values()) row.reason = rewrite(row.reason);
+  }
+
   /** Deletes with no activity entry, for retention and erasure. */
   forget(ids: readonly string[]): Change[] {
     if (ids.length === 0) return [];

@@ -149,12 +149,21 @@ export class PermissionWriter {
     ]);
   }
 
-  /** Leaves no period and no activity entry, which would keep the name of someone erased. */
+  /** For retention: it leaves no period and no activity entry, which would keep the name. */
   forget(ids: readonly string[]): Change[] {
     return [
       ...deletePermissions(ids),
       ...forgetCredentialPeriods(ids),
       this.announce(ids),
+    ];
+  }
+
+  /** For erasure, which logs nothing and sees to the periods itself. `amended` are others' permissions, less what was the person's. */
+  erase(ids: readonly string[], amended: readonly Edit[]): Change[] {
+    return [
+      ...deletePermissions(ids),
+      ...rowsOf(amended, this.context.clock.now()),
+      this.announce([...ids, ...amended.map(({ after }) => after.id)]),
     ];
   }
 

@@ -1,246 +1,245 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { callerNumber } from '../../../domain/access/callerNumber';
+import { isSecret } from '../../../domain/access/credentials';
 import {
-  isSecret,
-  matchKey,
-  platesMatch,
-  type CredentialMethod,
-} from '../../../domain/access/credentials';
+  isSameCredential,
+  type Keyed,
+  keyOf,
+} from '../../../domain/access/matching';
 import { foldWords } from '../../../domain/access/search';
-import type { Permission } from '../../../domain/permission';
-import type { PersonQuery } from '../../../domain/privacy';
+import type { PersonalRecordKind, PersonQuery } from '../../../domain/privacy';
+import type { Context } from '../../context';
 import {
-  deletedPermissions,
-  editsOf,
-  holdersOf,
-  holdersWithWords,
   movementsOfHolder,
   movementsWithKey,
-  permissionExists,
-  permissionsWithKey,
-  type MovementTrace,
+  periodsWithKeys,
   type Read,
 } from '../../database/queries/people';
-import type { ActivityRow } from '../../database/tables/history';
-import type { Context } from '../../context';
-import { callerNumber } from '../../../domain/access/callerNumber';
-import { keyOf } from '../../../domain/access/matching';
-import { spellingOf, wordsOfName } from './mentions';
+import type { CredentialPeriodRow } from '../../database/tables/permissions';
+import {
+  byCredential,
+  byExternalId,
+  byName,
+  type Candidates,
+} from './candidates';
 import type { PrivacyDeps } from './deps';
+import type { Holding } from './holdings';
+import { type Signs, spellingOf, wordsOfName } from './mentions';
 import { findMentions, type Mentions } from './notes';
+import { Ownership } from './ownership';
+import type {
+  DataSubject,
+  FoundRecords,
+  PersonalRecords,
+} from './personalRecords';
 
 /** A shorter credential, such as key switch 1, cannot be told from the other words of a note. */
 const SHORTEST_MENTIONED = 4;
 
-/** A permission, or what is left of a deleted one. */
-export interface Holding {
-  id: string;
-  holderName: string;
-  permission: Permission | null;
-  /** One for each name that it has had. */
-  holders: number[];
-  names: string[];
-  edits: ActivityRow[];
-}
-
 /** Everything held about a name or a credential. */
-export interface Dossier {
+export interface Dossier extends Candidates {
   included: Holding[];
-  spared: Holding[];
-  /** Oldest first. */
-  /** The key of the credential that was asked about, if one was. */
-  credentialKey: string | null;
-  movements: MovementTrace[];
+  /** The credential that was asked about, if one was. */
+  credential: Keyed | null;
+  /** Their credentials on a successor's permission. */
+  leftBehind: CredentialPeriodRow[];
+  movements: DataSubject['movements'];
   mentions: Mentions;
+  records: (FoundRecords & { kind: PersonalRecordKind })[];
 }
 
-interface Credential {
-  method: CredentialMethod;
-  value: string;
+export const holderIdsOf = (holdings: readonly Holding[]): number[] =>
+  holdings.flatMap(({ holders }) => holders.map(({ id }) => id));
+
+export function lastOfTheirs(holdings: readonly Holding[]): string[] {
+  return holdings
+    .filter(({ successor }) => !successor)
+    .map(({ permissionId }) => permissionId);
 }
 
 export class DossierFinder {
   constructor(
     private readonly context: Context,
     private readonly deps: PrivacyDeps,
+    private readonly otherRecords: readonly PersonalRecords[],
   ) {}
 
-  async find({
-    by,
-    value,
-    except = [],
-    confirmedNotes = [],
-  }: PersonQuery): Promise<Dossier> {
-    const credential = by === 'name' ? null : this.asSaved(by, value);
-    const reads = credential ? await this.readsOf(credential) : [];
-    const holdings = credential
-      ? await this.holding(credential, reads)
-      : await this.named(value);
-    const included = holdings.filter(each => !except.includes(each.id));
-    const spared = holdings.filter(each => except.includes(each.id));
-    const sparedHolders = new Set<number | null>(
-      spared.flatMap(each => each.holders),
-    );
-
-    const traces = await Promise.all([
-      ...included
-        .flatMap(each => each.holders)
-        .map(holder => movementsOfHolder(this.context.db.longRead, holder)),
-      // Reads of their credentials from before the permission was made.
-      ...included
-        .flatMap(credentialsOf)
-        .map(async each =>
-          (await this.readsOf(each)).filter(read => read.holder === null),
-        ),
-    ]);
-    traces.push(reads.filter(read => !sparedHolders.has(read.holder)));
-    const movements = [
-      ...new Map(traces.flat().map(trace => [trace.seq, trace])).values(),
+  async find(query: PersonQuery): Promise<Dossier> {
+    const { db } = this.context;
+    const { except = [], also = [], confirmedNotes = [] } = query;
+    const credential = this.credentialIn(query);
+    const { exact, similar } = await this.candidates(query, credential);
+    const spared = exact.filter(({ id }) => except.includes(id));
+    const included = [
+      ...exact.filter(each => !spared.includes(each)),
+      ...similar.filter(({ id }) => also.includes(id)),
     ];
-    // What a namesake or the tag's next holder also goes by may be about them.
-    const shared = spared.flatMap(spellingsOfHolding);
-    const sure = [
-      ...(credential ? spellingsOf(credential) : spellingsOfName(value)),
-      ...included.flatMap(spellingsOfHolding),
-    ].filter(spelling => !shared.includes(spelling));
-    const unsure = [
-      ...(credential ? [] : [value]),
-      ...included.flatMap(each => each.names),
-    ].flatMap(wordsOfName);
-    return {
-      included,
-      spared,
-      credentialKey:
-        credential &&
-        keyOf(this.context.secrets.digest, credential.method, credential.value),
-      movements: movements.sort((a, b) => a.at - b.at),
-      mentions: await findMentions(
-        this.context.db,
-        { sure, unsure, confirmedNotes },
-        new Set(included.flatMap(each => each.edits).map(edit => edit.detail)),
+    const holders = new Set(holderIdsOf(included));
+    // What a predecessor left behind is read under these holders' names, and is not theirs.
+    const inherited = included.flatMap(each => each.leftBehind);
+    const own = (
+      await Promise.all(
+        [...holders].map(id => movementsOfHolder(db.longRead, id)),
+      )
+    )
+      .flat()
+      .filter(read => !inherited.some(({ key }) => key === read.credentialKey));
+    const theirReads = own.filter(read => read.method !== 'vehicle_ai');
+    const credentials = distinct([
+      ...(credential ? [credential] : []),
+      ...included.flatMap(({ periods }) => periods),
+      // Release 0.1.0 kept the credentials of a deleted permission nowhere else.
+      ...theirReads.flatMap(({ credentialKey: key, plate, reading }) =>
+        key ? { key, value: plate ?? reading } : [],
       ),
-    };
-  }
-
-  private asSaved(method: CredentialMethod, value: string): Credential {
-    return {
-      method,
-      value:
-        method === 'phone'
-          ? callerNumber(value, this.deps.settings.current().country)
-          : value,
-    };
-  }
-
-  /** The whole name must match: erasing "Ann" must not reach "Anna". */
-  private async named(name: string): Promise<Holding[]> {
-    const { longRead } = this.context.db;
-    const words = foldWords(name);
-    // Folding leaves nothing of a name that has no letters.
-    const matches = (other: string | null): boolean =>
-      other !== null && (words ? foldWords(other) === words : other === name);
-    const holders = (await holdersWithWords(longRead, ` ${words}`)).filter(
-      holder => matches(holder.name),
-    );
-    const deleted = (await deletedPermissions(longRead)).filter(entry =>
-      matches(entry.name),
-    );
-    const ids = new Set([
-      ...holders.map(holder => holder.permissionId),
-      ...deleted.flatMap(entry => entry.subjectId ?? []),
     ]);
-    return Promise.all([...ids].map(id => this.load(id)));
-  }
-
-  /** Those that hold the credential, and those that held it when it was read. */
-  private async holding(
-    { method, value }: Credential,
-    reads: readonly Read[],
-  ): Promise<Holding[]> {
-    const { db, secrets } = this.context;
-    // A permission for a whole class of vehicles is not about any one of them.
-    const readers = new Set(
-      reads.flatMap(read =>
-        read.method === 'vehicle_ai' ? [] : (read.permissionId ?? []),
-      ),
-    );
-    const ids = new Set([
-      ...(await permissionsWithKey(
-        db.longRead,
-        keyOf(secrets.digest, method, value),
-      )),
-      ...readers,
-    ]);
-    const holdings = await Promise.all([...ids].map(id => this.load(id)));
-    const hasPlate = (holding: Holding): boolean =>
-      credentialsOf(holding).some(
-        held => held.method === 'plate' && platesMatch(held.value, value),
+    const leftBehind = [...exact, ...similar]
+      .filter(each => !included.includes(each))
+      .flatMap(each => each.leftBehind)
+      .filter(period =>
+        credentials.some(each => isSameCredential(each, period)),
       );
-    return holdings.filter(
-      each => method !== 'plate' || readers.has(each.id) || hasPlate(each),
+    const periods = (
+      await periodsWithKeys(
+        db.longRead,
+        credentials.map(({ key }) => key),
+      )
+    ).filter(
+      ({ holder, key }) =>
+        !leftBehind.some(each => each.holder === holder && each.key === key),
     );
-  }
+    // A request about a credential is about all of its reads, but for those of whom the admin spares.
+    const sparedHolders = new Set(holderIdsOf(spared));
+    const ownership = new Ownership(
+      credentials,
+      periods,
+      holder => !holders.has(holder),
+    );
+    const asked = new Ownership(
+      credential ? [credential] : [],
+      periods,
+      holder => sparedHolders.has(holder),
+    );
 
-  private async readsOf({ method, value }: Credential): Promise<Read[]> {
-    if (isSecret(method)) return [];
-    const reads = await movementsWithKey(
-      this.context.db.longRead,
-      matchKey(method, value),
-      method === 'plate',
+    const reads = (
+      await Promise.all(credentials.map(each => this.readsOf(each)))
+    )
+      .flat()
+      .filter(
+        read =>
+          ownership.ownsRead(read, leftBehind) ||
+          asked.ownsRead(read, leftBehind),
+      );
+    const movements = [
+      ...new Map([...own, ...reads].map(read => [read.seq, read])).values(),
+    ].sort((one, other) => one.at - other.at);
+    const unshared = credentials.filter(
+      each => !(each === credential ? asked : ownership).isShared(each),
     );
-    // Two vehicles' plates can share a key.
-    return reads.filter(
-      ({ plate }) => method !== 'plate' || platesMatch(plate ?? '', value),
+    const mentions = await findMentions(
+      db,
+      { ...signsOf(query, included, spared, unshared), confirmedNotes },
+      new Set(
+        included.flatMap(({ edits }) => edits).map(({ detail }) => detail),
+      ),
     );
-  }
-
-  private async load(id: string): Promise<Holding> {
-    const { read, longRead } = this.context.db;
-    const permission = (await permissionExists(read, id))
-      ? await this.deps.permissions.get('admin', id)
-      : null;
-    const holders = await holdersOf(longRead, id);
-    const edits = await editsOf(longRead, id);
-    const holderName =
-      permission?.holderName ??
-      holders.at(-1)?.name ??
-      edits.at(-1)?.name ??
-      '';
-    return {
-      id,
-      holderName,
-      permission,
-      holders: holders.map(holder => holder.id),
-      names: [holderName, ...holders.map(holder => holder.name)],
-      edits,
+    const subject: DataSubject = {
+      query,
+      holders,
+      permissionIds: new Set(lastOfTheirs(included)),
+      movements,
+      owned: (each, at) => ownership.owned(each, at) || asked.owned(each, at),
+      blank: mentions.blank,
     };
+    const records = await Promise.all(
+      this.otherRecords.map(async each => ({
+        kind: each.kind,
+        ...(await each.find(subject)),
+      })),
+    );
+    return {
+      exact,
+      similar,
+      included,
+      credential,
+      leftBehind,
+      movements,
+      mentions,
+      records,
+    };
+  }
+
+  private credentialIn({ by, value: typed }: PersonQuery): Keyed | null {
+    if (by === 'name' || by === 'externalId') return null;
+    const value =
+      by === 'phone'
+        ? callerNumber(typed, this.deps.settings.current().country)
+        : typed;
+    return {
+      key: keyOf(this.context.secrets.digest, by, value),
+      value: isSecret(by) ? null : value,
+    };
+  }
+
+  private async candidates(
+    { by, value }: PersonQuery,
+    credential: Keyed | null,
+  ): Promise<Candidates> {
+    const { db } = this.context;
+    if (credential)
+      return byCredential(db, credential, await this.readsOf(credential));
+    return by === 'name' ? byName(db, value) : byExternalId(db, value);
+  }
+
+  private async readsOf(credential: Keyed): Promise<Read[]> {
+    const { key } = credential;
+    const reads = await movementsWithKey(this.context.db.longRead, key);
+    return reads.filter(({ plate }) =>
+      isSameCredential({ key, value: plate }, credential),
+    );
   }
 }
 
-function spellingsOf({ method, value }: Credential): string[] {
-  if (isSecret(method)) return [];
+/** The first spelling of each. */
+function distinct(credentials: readonly Keyed[]): Keyed[] {
+  const kept: Keyed[] = [];
+  for (const credential of credentials)
+    if (!kept.some(each => isSameCredential(each, credential)))
+      kept.push(credential);
+  return kept;
+}
+
+/** What a namesake also goes by may be about them, so it is no sure sign. */
+function signsOf(
+  { by, value }: PersonQuery,
+  included: readonly Holding[],
+  spared: readonly Holding[],
+  credentials: readonly Keyed[],
+): Omit<Signs, 'confirmedNotes'> {
+  const names = [
+    ...(by === 'name' ? [value] : []),
+    ...included.flatMap(each => each.names),
+  ];
+  const shared = spared.flatMap(each => each.names).map(spellingOf);
+  return {
+    sure: [
+      // A name of one word is never sure: "Lee" is also in "Ann Lee".
+      ...names
+        .filter(name => foldWords(name).includes(' '))
+        .map(spellingOf)
+        .filter(each => !shared.includes(each)),
+      ...credentials.flatMap(spellingsOf),
+    ],
+    unsure: names.flatMap(wordsOfName),
+  };
+}
+
+function spellingsOf({ key, value }: Keyed): string[] {
+  if (value === null) return [];
   const national =
-    method === 'phone' && parsePhoneNumberFromString(value)?.formatNational();
+    key.startsWith('phone:') &&
+    parsePhoneNumberFromString(value)?.formatNational();
   return [value, national || '']
     .map(spellingOf)
     .filter(spelling => spelling.length >= SHORTEST_MENTIONED);
-}
-
-/** A name of one word is never sure: "Lee" is also in "Ann Lee". */
-function spellingsOfName(name: string): string[] {
-  return foldWords(name).includes(' ') ? [spellingOf(name)] : [];
-}
-
-function spellingsOfHolding(holding: Holding): string[] {
-  return [
-    ...holding.names.flatMap(spellingsOfName),
-    ...credentialsOf(holding).flatMap(spellingsOf),
-  ];
-}
-
-export function credentialsOf({ permission }: Holding): Credential[] {
-  return (
-    permission?.credentials.flatMap(({ method, value }) =>
-      value === null ? [] : [{ method, value }],
-    ) ?? []
-  );
 }

@@ -15,12 +15,17 @@ import { withoutMentions, type Rewrite, type Signs } from './mentions';
 import { portionsOf } from './portions';
 import { rewriteManualState } from './notesInMemory';
 
+const TYPED_FIELDS = ['host', 'reason'];
+const SIDES = ['from', 'to'] as const;
+
 /** Rewrites the typed texts in a stored value. */
 const REWRITERS: Record<
   NoteColumn['column'],
   (stored: string, note: Rewrite) => string
 > = {
   note: (stored, note) => note(stored),
+  host: (stored, note) => note(stored),
+  reason: (stored, note) => note(stored),
   text: rewriteNoteIn,
   body: (stored, note) =>
     JSON.stringify(rewriteManualState(JSON.parse(stored) as ManualState, note)),
@@ -35,8 +40,9 @@ const REWRITERS: Record<
   detail(stored, note) {
     const detail = JSON.parse(stored) as Partial<ActivityEntry>;
     detail.note &&= note(detail.note);
-    // The only trace of a credential that was taken off a permission before it was ever read.
     for (const change of detail.changes ?? []) {
+      for (const side of TYPED_FIELDS.includes(change.field) ? SIDES : [])
+        if (typeof change[side] === 'string') change[side] = note(change[side]);
       if (change.field !== 'credentials') continue;
       const credentials = [change.from, change.to].flat();
       for (const each of credentials as { value: string | null }[])

@@ -30,12 +30,13 @@ export function rewriteManualState(
   return changed ? after : manual;
 }
 
-/** Locks, alerts and unsent messages are held in memory too, and would write their old notes back. Only notes change: every lock stays. */
+/** Locks, blocks, alerts and unsent messages are held in memory too, and would write their old notes back. Only notes change: every lock stays. */
 export function rewriteNotesInMemory(
-  { activeLocks, manualStates, alerts, recipients }: PrivacyDeps,
+  { activeLocks, blocks, manualStates, alerts, recipients }: PrivacyDeps,
   note: Rewrite,
 ): Promise<void> {
   activeLocks.rewriteNotes(note);
+  blocks.rewriteReasons(note);
   alerts.rewriteHeldNotes(note);
   recipients.rewriteHeldMessages(text => rewriteNoteIn(text, note));
   return manualStates.editAll(manual => rewriteManualState(manual, note));

@@ -27,7 +27,13 @@ export function PersonActions({
 
   const permissions = held.permissions.filter(each => each.included);
   const disabled =
-    outdated || permissions.length + held.movements + held.notes === 0;
+    outdated ||
+    ![
+      permissions.length,
+      held.movements,
+      held.notes,
+      ...Object.values(held.records),
+    ].some(Boolean);
   return (
     <>
       {save.error && <Notice tone="danger">{errorWords(save.error)}</Notice>}
@@ -68,6 +74,9 @@ export function PersonActions({
         {permissions.some(
           ({ status }) => status === 'active' || status === 'upcoming',
         ) && <Notice tone="warn">{t('losesAccess')}</Notice>}
+        {Boolean(held.records.blocks) && !query.keepBlocks && (
+          <Notice tone="warn">{t('liftsBlocks')}</Notice>
+        )}
       </Confirmation>
     </>
   );

@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PersonPreview, PersonQuery } from '../../../../domain/privacy';
+import {
+  personalRecordKind,
+  type PersonPreview,
+  type PersonQuery,
+} from '../../../../domain/privacy';
 import {
   IconRow,
   Loaded,
@@ -11,8 +15,12 @@ import {
 } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
 import { usePersonPreview } from '../api/privacy';
+import { HoldingRow } from './HoldingRow';
 import { PersonActions } from './PersonActions';
 import { UnsureNotes } from './UnsureNotes';
+
+const switched = (ids: string[], id: string): string[] =>
+  ids.includes(id) ? ids.filter(each => each !== id) : [...ids, id];
 
 export function PersonRecords({
   search,
@@ -25,50 +33,57 @@ export function PersonRecords({
   const time = useSiteTime();
   const [except, setExcept] = useState<string[]>([]);
   const [confirmedNotes, setConfirmedNotes] = useState<string[]>([]);
-  const query = { ...search, except, confirmedNotes };
+  const [also, setAlso] = useState<string[]>([]);
+  const [keepBlocks, setKeepBlocks] = useState(false);
+  const query = { ...search, except, also, keepBlocks, confirmedNotes };
   const preview = usePersonPreview(query);
   const date = (instant: string | null): string | null =>
     instant && time.calendarDate(time.day(instant));
 
   function show(held: PersonPreview): ReactElement {
     const { permissions, movements, notes, unsureNotes } = held;
-    if (permissions.length + movements + notes + unsureNotes.length === 0)
+    const exact = permissions.filter(each => !each.similar);
+    const similar = permissions.filter(each => each.similar);
+    const kinds = personalRecordKind.options.filter(kind => held.records[kind]);
+    if (
+      permissions.length +
+        movements +
+        notes +
+        unsureNotes.length +
+        kinds.length ===
+      0
+    )
       return <Notice>{t('nothingHeld', { value: search.value })}</Notice>;
     const heading = t('heldAbout', { value: search.value });
     return (
       <StatusCard tone="glow" accessibilityLabel={heading}>
         <Text variant="heading">{heading}</Text>
-        {held.permissions.length > 1 && (
+        {exact.length > 1 && (
           <Text variant="small" tone="soft">
             {t('several')}
           </Text>
         )}
-        {held.permissions.map(
-          ({ id, holderName, credentials, status, validFrom }) => (
-            <IconRow
-              key={id}
-              icon="card-account-details-outline"
-              title={holderName}
-              detail={[
-                t(`permission.${status ?? 'deleted'}`, {
-                  date: date(validFrom),
-                }),
-                ...credentials,
-              ].join(' · ')}
-              right={
-                <Toggle
-                  label={t('include', { name: holderName })}
-                  value={!except.includes(id)}
-                  onRequest={on =>
-                    setExcept(
-                      on ? except.filter(each => each !== id) : [...except, id],
-                    )
-                  }
-                />
-              }
-            />
-          ),
+        {exact.map(holding => (
+          <HoldingRow
+            key={holding.id}
+            holding={holding}
+            included={!except.includes(holding.id)}
+            onSwitch={() => setExcept(switched(except, holding.id))}
+          />
+        ))}
+        {similar.length > 0 && (
+          <Text variant="small" tone="soft">
+            {t('similar')}
+          </Text>
         )}
+        {similar.map(holding => (
+          <HoldingRow
+            key={holding.id}
+            holding={holding}
+            included={also.includes(holding.id)}
+            onSwitch={() => setAlso(switched(also, holding.id))}
+          />
+        ))}
         <IconRow
           icon="history"
           title={t('records.movements', { count: held.movements })}
@@ -93,6 +108,27 @@ export function PersonRecords({
             icon="note-text-outline"
             title={t('notes', { count: held.notes })}
             detail={t('notesHint')}
+          />
+        )}
+        {kinds.map(kind => (
+          <IconRow
+            key={kind}
+            icon="folder-outline"
+            title={t(`records.${kind}`, { count: held.records[kind] })}
+          />
+        ))}
+        {kinds.includes('blocks') && (
+          <IconRow
+            icon="cancel"
+            title={t('keepBlocks')}
+            detail={t('keepBlocksHint')}
+            right={
+              <Toggle
+                label={t('keepBlocks')}
+                value={keepBlocks}
+                onRequest={setKeepBlocks}
+              />
+            }
           />
         )}
         <UnsureNotes
