@@ -1,4 +1,5 @@
 import type { ScreenEntry } from '../../shared/types/navigation';
+import { ImportScreen } from './screens/ImportScreen';
 import { PermissionFormScreen } from './screens/PermissionFormScreen';
 import { PermissionsScreen } from './screens/PermissionsScreen';
 import { ProfileFormScreen } from './screens/ProfileFormScreen';
@@ -13,6 +14,12 @@ export const permissionsScreens: ScreenEntry[] = [
     component: PermissionsScreen,
     path: 'permissions',
     ability: 'readPermissions',
+  },
+  {
+    name: 'PermissionImport',
+    component: ImportScreen,
+    path: 'import',
+    ability: 'managePermissions',
   },
   {
     name: 'PermissionForm',

@@ -1,6 +1,6 @@
 export { FieldFrame } from '../components/FieldFrame';
 export { ChoiceField, MultiChoiceField, SwitchField } from './ChoiceFields';
-export { MenuInput } from './ChoiceInputs';
+export { MenuInput, SearchChoiceInput } from './ChoiceInputs';
 export { FormScreen } from './FormScreen';
 export { LoadedForm } from './LoadedForm';
 export { MissingChoices } from './MissingChoices';

@@ -47,6 +47,7 @@ export type Routes = {
     | undefined;
   VisitorForm: undefined;
   ProfileForm: Edit;
+  PermissionImport: undefined;
   PermissionForm: { id?: string; movementId?: string } | undefined;
   Controllers: ListParams;
   Controller: { id: string };

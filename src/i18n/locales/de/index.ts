@@ -9,6 +9,7 @@ import emergency from './emergency.json';
 import groups from './groups.json';
 import history from './history.json';
 import holidays from './holidays.json';
+import imports from './imports.json';
 import instances from './instances.json';
 import map from './map.json';
 import menu from './menu.json';
@@ -33,6 +34,7 @@ export const de = {
   groups,
   history,
   holidays,
+  imports,
   instances,
   map,
   menu,
