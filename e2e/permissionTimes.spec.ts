@@ -21,7 +21,8 @@ test.describe('on a device in New York whose clock is three days slow', () => {
     await screenshot(page, 'permission-form');
     await expectAccessible(page);
     await button(page, 'Save').click();
-    await expect(button(page, /^Delivery van 4/)).toContainText('all day');
+    await button(page, /^Delivery van 4/).click();
+    await expect(page.getByRole('dialog')).toContainText('all day');
 
     const [{ validFrom, validTo }] = await savedPermissions(site);
     expect([Date.parse(validFrom), Date.parse(validTo)]).toEqual([

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Block } from '../../../../domain/block';
+import { MINUTE } from '../../../../domain/time';
 import {
   ConfirmedButton,
   EmptyState,
@@ -10,13 +11,19 @@ import {
   Text,
   TitleRow,
 } from '../../../shared/components';
-import { useCan, useSiteTime } from '../../../shared/hooks';
+import { useCan, useNow, useSiteTime } from '../../../shared/hooks';
 import { useBlocks, useLiftBlock } from '../api/blocks';
 
 export function BlocksTab(): ReactElement {
   const { t } = useTranslation('blocks');
   const { dateTime } = useSiteTime();
   const lift = useLiftBlock();
+  const query = useBlocks();
+  const now = useNow(MINUTE);
+  // Nothing announces that a block has run out.
+  const items = query.items.filter(
+    ({ until }) => !until || Date.parse(until) > now,
+  );
   const mayLift = useCan('block');
 
   const kindOf = ({ method }: Block): string =>
@@ -45,7 +52,7 @@ export function BlocksTab(): ReactElement {
 
   return (
     <RecordTable
-      query={useBlocks()}
+      query={{ ...query, items }}
       columns={[
         { key: 'name', title: t('credential'), render: nameOf },
         {

@@ -99,13 +99,14 @@ export function HoldersTab({ holders, open }: Props): ReactElement {
             key: 'credentials',
             title: t('credentials'),
             flex: 3,
+            from: 700,
             render: words.credentials,
           },
           {
             key: 'access',
             title: t('access'),
             flex: 3,
-            from: 760,
+            from: 900,
             render: permission => (
               <Text variant="small" tone="soft" numberOfLines={2}>
                 {access.summary(permission)}
@@ -117,13 +118,13 @@ export function HoldersTab({ holders, open }: Props): ReactElement {
             title: t('until'),
             flex: 2,
             sort: sortedBy('validTo'),
-            render: permission =>
-              permission.status === 'active' &&
-              permission.blockedCredentialIds.length === 0 ? (
-                words.end(permission)
-              ) : (
-                <StatusBadge permission={permission} />
-              ),
+            render: words.end,
+          },
+          {
+            key: 'status',
+            title: t('statusLabel'),
+            width: 112,
+            render: permission => <StatusBadge permission={permission} />,
           },
         ]}
         renderCard={permission => (

@@ -26,6 +26,8 @@ import { useHolderFilter } from '../hooks/useHolderFilter';
 const TABS = ['holders', 'expected', 'profiles', 'blocks'] as const;
 /** With less room, the header's actions are icons. */
 const LABELLED_FROM = 760;
+/** With less, as beside a panel on a tablet, they would break up the title. */
+const ACTIONS_FROM = 320;
 
 export function PermissionsScreen(
   props: ScreenProps<'Permissions'>,
@@ -87,7 +89,8 @@ export function PermissionsScreen(
       }
       add={mayAdd ? add : undefined}
       actions={
-        tab === 'holders' && <ListActions labelled={room >= LABELLED_FROM} />
+        tab === 'holders' &&
+        room >= ACTIONS_FROM && <ListActions labelled={room >= LABELLED_FROM} />
       }
       open={open}
       renderDetail={detail}
