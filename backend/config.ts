@@ -7,16 +7,18 @@ import { StartupError } from './startupError';
 
 export type Environment = Readonly<Record<string, string | undefined>>;
 
-const PORT_RANGE = 'Use a number from 0 to 65535';
+function wholeNumber(min: number, max: number): z.ZodType<number, string> {
+  const range = `Use a number from ${min} to ${max}`;
+  return z
+    .string()
+    .regex(/^\d+$/, range)
+    .transform(Number)
+    .pipe(z.number().min(min, range).max(max, range));
+}
 
 const variables = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z
-    .string()
-    .regex(/^\d+$/, PORT_RANGE)
-    .transform(Number)
-    .pipe(z.number().max(65535, PORT_RANGE))
-    .default(8443),
+  PORT: wholeNumber(0, 65535).default(8443),
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z
     .string()
@@ -66,6 +68,11 @@ const variables = z.object({
     )
     .optional(),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
+  PICTURES_FOR: z
+    .enum(['exceptions', 'all'], 'Use exceptions or all')
+    .default('exceptions'),
+  PICTURE_HOURS: wholeNumber(0, 8760).default(72),
+  PICTURE_MEGABYTES: wholeNumber(1, 100_000).default(500),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(',').map(address => address.trim()))
@@ -103,6 +110,8 @@ export interface Config {
   mailFrom?: string;
   smsUrl?: string;
   mapsKey?: string;
+  /** The exceptions are denials, openings by an operator and forced openings. */
+  pictures: { keptFor: 'exceptions' | 'all'; hours: number; megabytes: number };
   trustProxy?: string[];
   logLevel: string;
 }
@@ -137,6 +146,11 @@ export function parseConfig(environment: Environment): Config {
     mailFrom: data.MAIL_FROM,
     smsUrl: data.SMS_URL,
     mapsKey: data.GOOGLE_MAPS_API_KEY,
+    pictures: {
+      keptFor: data.PICTURES_FOR,
+      hours: data.PICTURE_HOURS,
+      megabytes: data.PICTURE_MEGABYTES,
+    },
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
   };

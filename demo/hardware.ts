@@ -3,9 +3,11 @@ import type { Clock } from '../domain/clock';
 import {
   dialBackend,
   SimulatedHub,
+  uploadToBackend,
   type Presented,
   type SimulatedBarrier,
 } from '../hub';
+import { DrawnCamera } from './camera';
 import type { HubKeys } from './layOut';
 import { named, type SitePlan } from './plan';
 
@@ -31,29 +33,46 @@ export class Hardware {
     backend: { url: string; ca?: string },
   ): void {
     for (const { name: hubName, barriers } of plan.hubs) {
+      const address = {
+        url: backend.url,
+        ca: backend.ca,
+        key: keys[hubName] ?? '',
+      };
+      const cameras = new Map(
+        barriers
+          .filter(({ camera }) => camera)
+          .map(({ channel }) => [channel, new DrawnCamera()]),
+      );
       const hub = new SimulatedHub({
         clock: this.clock,
-        dial: dialBackend({
-          url: backend.url,
-          ca: backend.ca,
-          key: keys[hubName] ?? '',
-        }),
+        dial: dialBackend(address),
+        upload: uploadToBackend(address),
         identity: { serial: `SIM-${1001 + this.hubs.length}` },
         channels: Object.fromEntries(
           barriers.map(({ channel, type, outputs, hardware }) => [
             channel,
-            { type, outputs: outputs?.map(output => output.name), ...hardware },
+            {
+              type,
+              outputs: outputs?.map(output => output.name),
+              camera: cameras.get(channel)?.still,
+              ...hardware,
+            },
           ]),
         ),
       });
       this.hubs.push({ name: hubName, hub });
       for (const { name, type, channel } of barriers) {
+        const camera = cameras.get(channel);
+        camera?.watch(hub.barrier(channel));
         this.machines.push({
           name,
           type,
           hubName,
           barrier: hub.barrier(channel),
-          present: read => hub.present(channel, read),
+          present: read => {
+            camera?.see(read);
+            return hub.present(channel, read);
+          },
         });
       }
     }

@@ -10,6 +10,8 @@ export interface BarrierPlan extends Omit<
   'controllerId' | 'scheduleId'
 > {
   schedule?: string;
+  /** Its hub gets a camera whose pictures are drawn. */
+  camera?: boolean;
   hardware?: Omit<SimulatedSetup, 'type' | 'outputs'>;
 }
 

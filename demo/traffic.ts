@@ -56,12 +56,11 @@ export class Traffic {
     }
     if (visit.kind === 'exit') {
       machine.barrier.setExit(true);
-    } else if (
-      !(await machine.present(visit.read)) ||
-      isPassive(machine.type)
-    ) {
-      return;
+    } else {
+      await machine.present(visit.read);
+      if (isPassive(machine.type)) return;
     }
+    // A vehicle that was denied waits too, in case the desk lets it in.
     await driveThroughOnceOpen(machine);
   }
 

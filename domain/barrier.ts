@@ -74,6 +74,7 @@ export const barrierInput = z.object({
   holdSeconds: holdSeconds.nullish(),
   leftOpenSeconds: leftOpenSeconds.optional(),
   whenForced: whenForced.nullish(),
+  denialsCallDesk: z.boolean().nullish(),
   whenOffline: whenOffline.optional(),
   opensWindowsOffline: z.boolean().nullish(),
   loopExitOffline: z.boolean().nullish(),
@@ -93,6 +94,8 @@ const barrierSetup = z.object({
   leftOpenSeconds,
   /** Null: record only at a door with no exit input, and alert elsewhere. */
   whenForced: whenForced.nullable(),
+  /** Whoever is denied here is listed for the desk. */
+  denialsCallDesk: z.boolean(),
   whenOffline,
   /** With no link, a schedule's open window still starts. */
   opensWindowsOffline: z.boolean(),
@@ -137,6 +140,8 @@ export const barrier = barrierSetup.extend({
   exitWaitingSince: instant.nullable(),
   /** Whether an exit loop or button is wired. Null where the hub does not say. */
   exitInput: z.boolean().nullable(),
+  /** Whether a still can be taken. Null for a hub that sends no pictures at all. */
+  hasCamera: z.boolean().nullable(),
   /** The hub is keeping it open, for a passage, a hold or a fire. Null where the hub does not say. */
   keptOpen: z.boolean().nullable(),
   fire: z.boolean(),

@@ -24,6 +24,7 @@ export const DECISION_WINDOW_MS = 5000;
 /** A hub with a copy waits this long for the backend, and then decides by itself. */
 export const BACKEND_DECIDES_WITHIN_MS = 1000;
 export const MOST_HUB_OUTPUTS = 64;
+export const LARGEST_PICTURE = 8 * 1024 * 1024;
 
 const channel = hubName;
 const about = { id, channel };
@@ -58,6 +59,8 @@ export const hubStatus = z.object({
   keptOpen: z.boolean().nullish(),
   /** An exit loop or button is wired. */
   exitInput: z.boolean().nullish(),
+  /** A still can be taken. A hub that leaves it out is asked for no pictures. */
+  camera: z.boolean().nullish(),
   fault: deviceText,
   outputs: z.record(hubName, z.boolean()).nullish(),
   // A mistake in these two must not cost the backend the position.
@@ -265,6 +268,8 @@ export const toHub = z.discriminatedUnion('type', [
     records: z.array(copyRecord),
   }),
   z.object({ type: z.literal('stored'), ...about }),
+  /** Asks for the picture that came with the read `id`. With `still`, a fresh one will do. */
+  z.object({ type: z.literal('picture'), ...about, still: z.boolean() }),
 ]);
 export type ToHub = z.infer<typeof toHub>;
 export type ToHubOf<Type extends ToHub['type']> = Extract<

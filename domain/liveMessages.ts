@@ -17,6 +17,7 @@ export const liveAuth = z.object({
 
 export const CHANGED_BY_ERASURE = [
   'movements',
+  'denials',
   'activity',
   'emergencies',
   'alerts',

@@ -55,6 +55,7 @@ export const movement = z.object({
   /** What the reader sent. Never a PIN or a QR secret; other than plates, for admins only. */
   reading: z.string().nullable(),
   vehicleClass: z.string().nullable(),
+  /** Who sent the command. At a denied read, who turned them away. */
   userId: id.nullable(),
   userName: z.string().nullable(),
   note: z.string().nullable(),
@@ -62,6 +63,7 @@ export const movement = z.object({
   flagged: z.boolean(),
   /** It was granted, but the hub did not carry the grant out. It counts as denied. */
   undelivered: z.boolean(),
+  hasPicture: z.boolean(),
 });
 export type Movement = z.infer<typeof movement>;
 

@@ -10,6 +10,8 @@ export const ROLE_TABLE = {
   command: ['admin', 'operator'],
   /** Movements, barrier activity, emergency records, statistics, and who did what. */
   readHistory: ['admin', 'operator', 'viewer'],
+  /** What cameras saw at barriers. */
+  seePictures: ['admin', 'operator'],
   handleAlerts: ['admin', 'operator', 'service'],
   readPermissions: ['admin', 'operator'],
   /** Who is on site, and roll calls. */

@@ -18,6 +18,8 @@ import { Link } from './link/link';
 import { Outbox } from './link/outbox';
 import type { Log } from './log';
 import { PersistentState } from './persistentState';
+import { Pictures } from './pictures/pictures';
+import type { Upload } from './pictures/upload';
 import type { Store } from './store';
 import type { Machine } from './time/machine';
 import { TrustedTime } from './time/trustedTime';
@@ -42,6 +44,7 @@ export interface HubOptions {
   clock: Clock;
   store: Store;
   dial: Dial;
+  upload?: Upload;
   log: Log;
 }
 
@@ -55,6 +58,7 @@ export interface OnSiteRelease {
 
 /** One run of the hub: it controls its channels from the moment it is made, and dials the backend. */
 export class Hub {
+  readonly pictures: Pictures;
   private readonly channels = new Map<string, Channel>();
   private readonly persistent: PersistentState;
   private readonly time: TrustedTime;
@@ -74,8 +78,10 @@ export class Hub {
     clock,
     store,
     dial,
+    upload,
     log,
   }: HubOptions) {
+    this.pictures = new Pictures(upload, clock, log);
     this.persistent = new PersistentState(store, clock, log, () =>
       this.flushSoon(),
     );
@@ -129,6 +135,7 @@ export class Hub {
       persistent: this.persistent,
       link: this.link,
       outbox: this.outbox,
+      pictures: this.pictures,
       time: this.time,
       copy: this.copy,
       offline,
@@ -177,6 +184,7 @@ export class Hub {
   async stop(): Promise<void> {
     this.flush();
     this.link.stop();
+    this.pictures.stop();
     this.time.stop();
     await Promise.all([
       ...[...this.channels.values()].map(channel => channel.stop()),
@@ -210,6 +218,9 @@ export class Hub {
         break;
       case 'decision':
         void channel?.reads.decided(message);
+        break;
+      case 'picture':
+        this.pictures.answer(message, channel?.camera);
         break;
       case 'stored':
         if (this.outbox.hasClose(message.channel))

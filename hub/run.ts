@@ -4,6 +4,7 @@ import type { HubFile } from './config/schema';
 import { Hub, type Identity } from './hub';
 import { dialBackend } from './link/dial';
 import type { Log } from './log';
+import { uploadToBackend } from './pictures/upload';
 import type { Presenter } from './readers/intake';
 import { Site } from './site';
 import type { Store } from './store';
@@ -28,17 +29,19 @@ export async function runHub(
   file: HubFile,
   { identity, store, clock, log }: RunOptions,
 ): Promise<RunningHub> {
-  const dial = dialBackend({
+  const backend = {
     url: file.backend,
     key: file.key,
     ca: file.caFile && readFileSync(file.caFile),
-  });
+  };
   let hub: Hub | undefined;
   const presenter: Presenter = {
     now: () => hub?.now() ?? null,
     timezone: () => hub?.timezone() ?? null,
     present: async (channel, read) =>
       (await hub?.present(channel, read)) ?? false,
+    attach: (channel, value, picture) =>
+      hub?.pictures.attach(channel, value, picture),
   };
   const site = new Site(file, presenter, clock, log);
   const stop = async (): Promise<void> => {
@@ -55,7 +58,8 @@ export async function runHub(
       machine: thisMachine(file.batteryClock),
       clock,
       store,
-      dial,
+      dial: dialBackend(backend),
+      upload: uploadToBackend(backend),
       log,
     });
     site.renewHolds();

@@ -7,6 +7,7 @@ import { createDevice } from './drivers';
 import type { Device } from './drivers/device';
 import { canTimeHold, TimedHold } from './drivers/timedHold';
 import type { Log } from './log';
+import { httpCamera } from './pictures/camera';
 import { Readers } from './readers';
 import type { Presenter } from './readers/intake';
 import { conditioned, type Signal } from './signal';
@@ -66,6 +67,7 @@ export class Site {
         .map(({ trouble }) => trouble);
       this.wirings.set(name, {
         ...wiring,
+        camera: channel.camera && httpCamera(channel.camera),
         troubles: [...wiring.troubles, ...readers],
         readerProblems: this.readers.problems
           .filter(each => each.channel === name)

@@ -36,6 +36,8 @@ export async function watchSite(
       );
       return false;
     },
+    attach: (channel, _, { length }) =>
+      log.info(`${channel} picture: ${Math.ceil(length / 1000)} kB`),
   };
   const site = new Site(file, presenter, clock, log);
   await site.readers.hook?.start().catch(error => log.warn(causeOf(error)));

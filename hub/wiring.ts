@@ -43,6 +43,9 @@ export interface Relay {
   endTimer?: (on: boolean) => Promise<void>;
 }
 
+/** Takes a still. */
+export type Camera = () => Promise<Uint8Array>;
+
 /** One barrier as the control logic sees it, whichever drivers stand behind the points. */
 export interface Wiring {
   type: BarrierType;
@@ -59,6 +62,7 @@ export interface Wiring {
   position?: Signal<Position>;
   sensors: Partial<Record<SensorName, Signal<number>>>;
   sensorEveryMs: number;
+  camera?: Camera;
   /** Anything that makes the barrier faulty, such as a device that stopped answering. */
   troubles: readonly Signal<string>[];
   /** One for each of its readers. The barrier itself still works, so they are no fault. */

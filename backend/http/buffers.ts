@@ -32,7 +32,7 @@ export function limitBuffers(app: FastifyInstance): void {
   }
 
   app.addHook('onRoute', route => {
-    if (route.config?.access === 'public') route.bodyLimit = SMALL_BYTES;
+    if (route.config?.access === 'public') route.bodyLimit ??= SMALL_BYTES;
   });
 
   app.addHook('preParsing', (request, reply, payload, done) => {

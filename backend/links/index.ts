@@ -1,9 +1,8 @@
 import type {} from '@fastify/websocket';
-import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
+import type { FastifyPluginAsync } from 'fastify';
 import type { Context } from '../context';
-import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import type { KnownController } from '../services/barriers/connections';
+import { controllerOf } from './controllerOf';
 import { HubSession } from './hubSession';
 import { LiveClients } from './liveClients';
 
@@ -26,22 +25,18 @@ export const links: FastifyPluginAsync<{
   const hubSessions = new Set<Promise<unknown>>();
   app.addHook('onClose', () => Promise.all(hubSessions));
 
-  function controllerOf(request: FastifyRequest): KnownController {
-    const key = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const controller = key && services.connections.withKey(key);
-    if (!controller)
-      throw new Refusal(401, 'unknown_key', 'No controller has this key');
-    return controller;
-  }
-
+  const { connections } = services;
   app.get(
     '/hub',
-    { ...options, onRequest: async request => void controllerOf(request) },
+    {
+      ...options,
+      onRequest: async request => void controllerOf(request, connections),
+    },
     (socket, request) => {
       const session = new HubSession(
         context,
         services,
-        controllerOf(request),
+        controllerOf(request, connections),
         socket,
       );
       socket.on('message', (data: Buffer) => session.receive(data.toString()));

@@ -5,6 +5,7 @@ import { barrierRoutes } from './barriers';
 import { blockRoutes } from './blocks';
 import { commandRoutes } from './commands';
 import { controllerRoutes } from './controllers';
+import { denialRoutes } from './denials';
 import { emergencyRoutes } from './emergencies';
 import { groupRoutes } from './groups';
 import { healthRoutes } from './health';
@@ -13,6 +14,7 @@ import { movementRoutes } from './movements';
 import { nightRoutes } from './night';
 import { permissionFileRoutes } from './permissionFiles';
 import { permissionRoutes } from './permissions';
+import { pictureRoutes } from './pictures';
 import { privacyRoutes } from './privacy';
 import { profileRoutes } from './profiles';
 import { reachRoutes } from './reach';
@@ -30,6 +32,7 @@ export const ROUTES = [
   blockRoutes,
   commandRoutes,
   controllerRoutes,
+  denialRoutes,
   emergencyRoutes,
   groupRoutes,
   healthRoutes,
@@ -38,6 +41,7 @@ export const ROUTES = [
   nightRoutes,
   permissionFileRoutes,
   permissionRoutes,
+  pictureRoutes,
   privacyRoutes,
   profileRoutes,
   reachRoutes,

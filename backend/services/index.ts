@@ -28,6 +28,7 @@ import { Dispatch } from './commands/dispatch';
 import { FailedCommands } from './commands/failedCommands';
 import { ChangeLog } from './copies/changeLog';
 import { Copies } from './copies/copies';
+import { WaitingDenials } from './desk/waitingDenials';
 import { ActiveLocks } from './emergency/activeLocks';
 import { Emergencies } from './emergency/emergencies';
 import { EmergencyRecords } from './emergency/emergencyRecords';
@@ -47,7 +48,10 @@ import { Imports } from './permissions/import/imports';
 import { Permissions } from './permissions/permissions';
 import { PermissionWriter } from './permissions/permissionWriter';
 import { Profiles } from './permissions/profiles';
+import { PictureFolder } from './pictures/pictureFolder';
+import { Pictures } from './pictures/pictures';
 import { createPrivacy } from './privacy';
+import { pictureRecords } from './privacy/pictureRecords';
 import { BarrierSetups } from './setup/barriers';
 import { ControllerSetup } from './setup/controllers';
 import { GroupSetup } from './setup/groups';
@@ -109,7 +113,9 @@ export async function createServices(context: Context) {
 
   // Reads and their history.
   const finder = new CredentialFinder(context, settings);
+  const pictureFolder = await PictureFolder.load(context);
   const { movements, movementLog } = await createMovements(context, {
+    pictureFolder,
     layout,
     states,
     finder,
@@ -292,7 +298,27 @@ export async function createServices(context: Context) {
     hubLines,
     activity,
   });
+  const pictures = run(
+    new Pictures(context, {
+      folder: pictureFolder,
+      states,
+      movements,
+      movementLog,
+      hubLines,
+    }),
+  );
+  const denials = run(
+    await WaitingDenials.load(context, {
+      states,
+      movements,
+      movementLog,
+      pictures,
+      blocks,
+      accessChanges,
+    }),
+  );
   const commands = new Commands(context, {
+    denials,
     failedCommands,
     layout,
     states,
@@ -340,6 +366,7 @@ export async function createServices(context: Context) {
   const { stats } = await createStats(context, { states, settings, activity });
   const { retention, people } = run(
     await createPrivacy(context, {
+      pictures,
       permissionWriter,
       permissions,
       blocks,
@@ -352,6 +379,7 @@ export async function createServices(context: Context) {
       activity,
     }),
   );
+  people.cover(pictureRecords(pictures));
 
   return {
     ...accounts,
@@ -369,6 +397,7 @@ export async function createServices(context: Context) {
     controllers,
     copies,
     decisions,
+    denials,
     dispatch,
     emergencyRecords,
     groups,
@@ -384,6 +413,7 @@ export async function createServices(context: Context) {
     permissionImports,
     permissions,
     permissionWriter,
+    pictures,
     profiles,
     readings,
     recipients,

@@ -44,6 +44,7 @@ export const logisticsPark: SampleSite = {
       barriers: [
         {
           name: 'North gate',
+          camera: true,
           channel: 'north',
           type: 'barrier',
           lat: 53.52215,
@@ -54,6 +55,7 @@ export const logisticsPark: SampleSite = {
         },
         {
           name: 'Main entrance',
+          camera: true,
           channel: 'main',
           type: 'barrier',
           lat: 53.52125,
@@ -64,6 +66,7 @@ export const logisticsPark: SampleSite = {
         },
         {
           name: 'Lorry gate',
+          camera: true,
           channel: 'lorries',
           type: 'gate',
           lat: 53.52195,
@@ -97,6 +100,7 @@ export const logisticsPark: SampleSite = {
       barriers: [
         {
           name: 'Visitor car park',
+          camera: true,
           channel: 'visitors',
           type: 'barrier',
           lat: 53.52025,
@@ -133,6 +137,7 @@ export const logisticsPark: SampleSite = {
       barriers: [
         {
           name: 'Loading yard',
+          camera: true,
           channel: 'yard',
           type: 'barrier',
           lat: 53.52135,

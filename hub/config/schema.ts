@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { barrierType } from '../../domain/barrier';
 import { hubName } from '../../domain/fields';
 import { deviceSettings } from '../drivers';
+import { cameraSettings } from '../pictures/settings';
 import { hookSettings, readerSettings } from '../readers/settings';
 import { INPUT_NAMES, RELAY_NAMES, SENSOR_NAMES } from '../wiring';
 import { anyCase, decimal, flag, section, text, whole } from './values';
@@ -47,6 +48,7 @@ const channel = z.strictObject({
   inputs: named(INPUT_NAMES, inputPoint),
   position: point.optional(),
   sensors: named(SENSOR_NAMES, point),
+  camera: cameraSettings.optional(),
 });
 export type ChannelSettings = z.infer<typeof channel>;
 

@@ -8,6 +8,7 @@ import type { Lock } from '../../domain/vocabulary';
 import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
 import type { PersistentState } from '../persistentState';
+import type { Pictures } from '../pictures/pictures';
 import type { TrustedTime } from '../time/trustedTime';
 import type { InputName, Wiring } from '../wiring';
 import { BreakInDetector } from './breakIn';
@@ -34,6 +35,7 @@ export interface ChannelDeps {
   clock: Clock;
   persistent: PersistentState;
   link: Link;
+  pictures: Pictures;
   outbox: Outbox;
   panics: PanicLocks;
   /** What the hub locks by itself for this channel's panic input. */
@@ -46,6 +48,7 @@ export interface ChannelDeps {
 /** The control of one barrier of any type: joins its points, its policy and the link. */
 export class Channel {
   readonly reads: Reads;
+  readonly camera: Wiring['camera'];
   readonly policy: ActivePolicy;
   readonly modes: OfflineModes;
   private readonly parts: Parts;
@@ -107,6 +110,7 @@ export class Channel {
     );
     this.requests = new Requests(this.parts, this.motion, this.reporter);
     this.reads = new Reads(this.parts, this.motion, this.reporter, deps);
+    this.camera = wiring.camera;
     this.outputs = new Outputs(this.parts);
     this.sensors = new Sensors(this.parts);
     this.wear = new WearMeter(name, wiring, persistent);
@@ -292,6 +296,7 @@ export class Channel {
       exitWaiting: this.requests.exitWaiting,
       fire: this.motion.fire,
       keptOpen: this.motion.wantsOpen,
+      camera: Boolean(wiring.camera),
       exitInput: Boolean(wiring.inputs.exit ?? wiring.inputs.exitButton),
       fault: this.fault(),
       outputs: this.outputs.states,

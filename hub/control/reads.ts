@@ -8,6 +8,7 @@ import type { OfflineAccess, Verdict } from '../copy/offlineAccess';
 import type { Link } from '../link/link';
 import type { Outbox } from '../link/outbox';
 import type { PersistentState } from '../persistentState';
+import type { Pictures } from '../pictures/pictures';
 import type { Presented } from '../wiring';
 import type { Motion } from './motion';
 import type { Parts } from './parts';
@@ -15,6 +16,7 @@ import type { Attempt, Reporter } from './reporter';
 
 interface Deps {
   link: Link;
+  pictures: Pictures;
   outbox: Outbox;
   persistent: PersistentState;
   offline: OfflineAccess;
@@ -47,6 +49,7 @@ export class Reads {
     const attempt = this.reporter.attempt(read);
     const { id, channel } = attempt;
     const { method, direction, value, vehicleClass, ageMs = 0 } = read;
+    this.deps.pictures.noteRead(id, channel, read);
     return new Promise(settle => {
       const pending = {
         read,

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import { Transform, type Readable } from 'node:stream';
-import { text } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import Busboy from '@fastify/busboy';
 import { isDocument, type Message } from './message';
@@ -46,7 +46,6 @@ export async function readMessage(
   return { fields: { ...fields, ...form }, texts: Object.values(form) };
 }
 
-/** Pictures are discarded as they stream past. */
 async function readParts(
   request: IncomingMessage,
   type: string,
@@ -54,6 +53,7 @@ async function readParts(
   largest: number,
 ): Promise<Message> {
   const texts: Promise<string>[] = [];
+  const images: Promise<Buffer | undefined>[] = [];
   const parts = new Busboy({
     headers: { 'content-type': type },
     limits: { parts: 16, fieldSize: largest, fileSize: largest },
@@ -64,9 +64,17 @@ async function readParts(
   });
   parts.on('file', (_name, file, fileName, _encoding, mimeType) => {
     if (mimeType.startsWith('image/') || /\.jpe?g$/i.test(fileName ?? ''))
-      file.on('error', () => undefined).resume();
+      images.push(
+        buffer(file).then(
+          image => (file.truncated ? undefined : image),
+          () => undefined,
+        ),
+      );
     else texts.push(text(file).catch(() => ''));
   });
   await pipeline(limited(request, LARGEST_UPLOAD), parts);
-  return { fields, texts: await Promise.all(texts) };
+  const [picture] = (await Promise.all(images))
+    .filter(image => image !== undefined)
+    .sort((a, b) => b.length - a.length);
+  return { fields, texts: await Promise.all(texts), picture };
 }

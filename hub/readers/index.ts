@@ -10,9 +10,10 @@ import { ReaderHealth } from './health';
 import { Hook, type Receiver } from './hook';
 import { Intake, type Presenter } from './intake';
 import { LineReader } from './lineReader';
-import { sightingsIn, valueOf } from './message';
+import { sightingsIn, valueOf, type Message } from './message';
 import { callsIn } from './phone';
-import type { HookSettings, ReaderSettings } from './settings';
+import { pictureIn } from './picture';
+import type { HookSettings, ReaderOf, ReaderSettings } from './settings';
 import { isByCamera, Unreadable, type Sighting } from './sighting';
 
 export interface ReadersOptions {
@@ -68,7 +69,7 @@ export class Readers {
       case 'http':
       case 'dahua':
         this.hook?.on(reader.path, {
-          take: through(message => sightingsIn(message, reader)),
+          take: through(message => this.withPicture(message, reader)),
           skipped,
           pictures: isByCamera(reader.method),
           ...(reader.source === 'dahua' && DAHUA),
@@ -84,7 +85,9 @@ export class Readers {
       case 'mqtt':
         this.broker(reader).onLive(
           reader.topic,
-          through(text => sightingsIn({ fields: {}, texts: [text] }, reader)),
+          through(text =>
+            this.withPicture({ fields: {}, texts: [text] }, reader),
+          ),
           garbled,
         );
         break;
@@ -117,6 +120,23 @@ export class Readers {
         this.troubles.push({ channel: reader.channel, trouble: line.trouble });
       }
     }
+  }
+
+  /** The picture is decoded only once the reads have gone out. */
+  private withPicture(
+    message: Message,
+    reader: ReaderOf<'http' | 'dahua' | 'mqtt'>,
+  ): Sighting[] {
+    const sightings = sightingsIn(message, reader);
+    if (sightings.length > 0 && isByCamera(reader.method)) {
+      setImmediate(() => {
+        const picture = pictureIn(message, reader.fields.picture);
+        if (!picture) return;
+        for (const { value } of sightings)
+          this.options.presenter.attach(reader.channel, value, picture);
+      });
+    }
+    return sightings;
   }
 
   /** A camera that cannot sign in may send nothing else. Where there are several, the path does not say which. */

@@ -35,6 +35,8 @@ export interface Presenter {
   timezone(): string | null;
   /** Resolves to whether the barrier was opened. */
   present(channel: string, read: Presented): Promise<boolean>;
+  /** Hands over the picture that came with a read that was just presented. */
+  attach(channel: string, value: string | null, picture: Uint8Array): void;
 }
 
 /** Turns what readers saw into reads: one for each vehicle or person, and none from the past. */

@@ -24,6 +24,8 @@ const xml = new XMLParser({
 export interface Message {
   fields: Record<string, string>;
   texts: string[];
+  /** The largest picture among its parts: the others are cut-outs of the plate. */
+  picture?: Buffer;
 }
 
 type MessageReader = ReaderOf<'http' | 'dahua' | 'mqtt'>;

@@ -70,6 +70,7 @@ const message = {
       vehicleClass: texts.optional(),
       time: texts.optional(),
       id: texts.optional(),
+      picture: texts.optional(),
     }),
   ),
   /** What the camera sends for full confidence. */

@@ -87,6 +87,7 @@ export class SimulatedBarrier {
       },
       sensors: this.sensors,
       sensorEveryMs: 1000,
+      camera: setup.camera,
       troubles: [this.unreachable, this.faultText],
     };
     this.sensors.noise_db.set(setup.sensors?.noise_db ?? null);

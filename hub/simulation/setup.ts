@@ -1,6 +1,6 @@
 import type { BarrierType } from '../../domain/barrier';
 import type { Position } from '../../domain/vocabulary';
-import type { RelayName, SensorName } from '../wiring';
+import type { Camera, RelayName, SensorName } from '../wiring';
 
 /** The ways in which a simulated operator can be wired. */
 export const DRIVES = {
@@ -26,6 +26,7 @@ export interface SimulatedSetup {
   selfProtecting?: boolean;
   drive?: keyof typeof DRIVES;
   sensors?: Partial<Record<SensorName, number>>;
+  camera?: Camera;
 }
 
 export interface SimulatedState {

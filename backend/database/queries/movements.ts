@@ -78,7 +78,16 @@ export function pinEntriesBetween(
 export function updateMovement(
   seq: number,
   fields: Partial<
-    Pick<MovementRow, 'category' | 'checks' | 'undelivered' | 'outcome'>
+    Pick<
+      MovementRow,
+      | 'category'
+      | 'checks'
+      | 'undelivered'
+      | 'outcome'
+      | 'userId'
+      | 'userName'
+      | 'note'
+    >
   >,
 ): Change {
   return query(db =>

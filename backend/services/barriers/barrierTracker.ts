@@ -81,6 +81,7 @@ export class BarrierTracker {
       holdSeconds: setup.holdSeconds,
       leftOpenSeconds: setup.leftOpenSeconds,
       whenForced: setup.whenForced,
+      denialsCallDesk: setup.denialsCallDesk,
       whenOffline: setup.whenOffline,
       opensWindowsOffline: setup.opensWindowsOffline,
       loopExitOffline: setup.loopExitOffline,
@@ -104,6 +105,7 @@ export class BarrierTracker {
       exitWaitingSince:
         link === 'offline' ? null : toIso(report?.exitWaitingSince ?? null),
       exitInput: status?.exitInput ?? null,
+      hasCamera: status?.camera ?? null,
       keptOpen: status?.keptOpen ?? null,
       fire: status?.fire ?? false,
       fault,

@@ -23,6 +23,7 @@ import type { CommandEffects } from './commandEffects';
 import type { Dispatch } from './dispatch';
 import type { FailedCommands } from './failedCommands';
 import { requireName, type Emergencies } from '../emergency/emergencies';
+import type { WaitingDenials } from '../desk/waitingDenials';
 import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from '../emergency/activeLocks';
@@ -34,6 +35,7 @@ interface Deps {
   dispatch: Dispatch;
   effects: CommandEffects;
   emergencies: Emergencies;
+  denials: WaitingDenials;
   failedCommands: FailedCommands;
 }
 
@@ -111,6 +113,7 @@ export class Commands {
     let edit: Promise<unknown> | undefined;
     while ((edit = activeLocks.editUnderWay(target))) await edit;
     sender.confirm?.();
+    if (input.movementId) this.deps.denials.refuseIfLetIn(input.movementId);
     const name = found(
       this.deps.layout.nameOf(target),
       target.barrierId ? 'barrier' : 'group',

@@ -6,6 +6,7 @@ import type { CredentialFinder } from '../access/credentialFinder';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../activity/activity';
 import type { BarrierStates } from '../barriers/barrierStates';
+import type { PictureFolder } from '../pictures/pictureFolder';
 import type { Layout } from '../setup/layout';
 import { MovementCategories } from './categories';
 import { MovementExport } from './movementExport';
@@ -17,6 +18,7 @@ interface Deps {
   states: BarrierStates;
   finder: CredentialFinder;
   settings: SiteSettings;
+  pictureFolder: PictureFolder;
   activity: Activity;
 }
 
@@ -39,6 +41,7 @@ export async function createMovements(
     context,
     deps.states,
     categories,
+    deps.pictureFolder,
     await highest(db, 'movements', 'seq'),
   );
   const reader = new MovementReader(context, deps, categories, deps.finder);

@@ -31,6 +31,7 @@ import {
   countUndelivered,
   uncountMovement,
 } from '../stats/counting';
+import type { PictureFolder } from '../pictures/pictureFolder';
 import type { MovementCategories } from './categories';
 import type { BarrierStates } from '../barriers/barrierStates';
 
@@ -89,13 +90,14 @@ export interface CommandMovement {
 
 export interface MovementChange {
   /** `undelivered`: a grant has turned into a denial, also by the outcome `did_not_open`. `overruled`: its hub had stopped waiting, and what the hub decided replaces what was recorded. */
-  change: 'recorded' | 'overruled' | 'outcome' | 'undelivered';
+  change: 'recorded' | 'overruled' | 'turned_away' | 'outcome' | 'undelivered';
   movement: Movement;
 }
 
 export function describeMovement(
   row: MovementWithHolder,
   category: CategoryRow,
+  pictures: PictureFolder,
 ): Movement {
   const at = toIso(row.at);
   return {
@@ -123,6 +125,7 @@ export function describeMovement(
     note: row.note,
     flagged: row.flagged === 1,
     undelivered: row.undelivered === 1,
+    hasPicture: pictures.has(row.id),
   };
 }
 
@@ -132,6 +135,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     private readonly context: Context,
     private readonly states: BarrierStates,
     private readonly categories: MovementCategories,
+    private readonly pictures: PictureFolder,
     private lastSeq: number,
   ) {
     super();
@@ -282,6 +286,26 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     };
   }
 
+  /** Notes on a denial at that barrier who sent its holder away, and why. */
+  async turnAway(
+    id: string,
+    barrierId: string,
+    user: { id: string; name: string },
+    note?: string,
+  ): Promise<Change[]> {
+    const row = await this.find(id, barrierId, 'denied');
+    if (!row) return [];
+    const fields = { userId: user.id, userName: user.name, note: note || null };
+    return [
+      updateMovement(row.seq, fields),
+      this.announce(
+        'turned_away',
+        { ...row, ...fields },
+        this.categories.get(row.category),
+      ),
+    ];
+  }
+
   /** Turns a grant that this barrier's hub did not carry out into a denial. Any other row stays as it is. */
   async undeliver(
     id: string,
@@ -361,7 +385,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     return afterwards(() =>
       this.emit('movement', {
         change,
-        movement: describeMovement(row, category),
+        movement: describeMovement(row, category, this.pictures),
       }),
     );
   }

@@ -24,7 +24,11 @@ import {
   prepareSearch,
   type MovementSearch,
 } from '../../database/queries/movementSearch';
-import { movementById, movementsBySeq } from '../../database/queries/movements';
+import {
+  movementById,
+  movementsBySeq,
+  type MovementWithHolder,
+} from '../../database/queries/movements';
 import type { LogPosition } from '../../database/queries/streams';
 import type { Context } from '../../context';
 import { found, invalid } from '../../refusal';
@@ -33,12 +37,14 @@ import { companyKeyOf } from '../permissions/storedPermission';
 import type { MovementCategories } from './categories';
 import { describeMovement } from './movementLog';
 import { cutPage, positionOf, rangeOf, pageBounds } from '../paging';
+import type { PictureFolder } from '../pictures/pictureFolder';
 import type { Layout } from '../setup/layout';
 import type { SiteSettings } from '../accounts/settings';
 
 interface Deps {
   layout: Layout;
   settings: SiteSettings;
+  pictureFolder: PictureFolder;
 }
 
 export class MovementReader {
@@ -83,7 +89,7 @@ export class MovementReader {
       ? await this.finder.withNearMatch(stored, row.plate)
       : stored;
     return movementFor(caller, {
-      ...describeMovement(row, this.categories.get(row.category)),
+      ...this.describe(row),
       checks,
     });
   }
@@ -148,8 +154,14 @@ export class MovementReader {
   async bySeq(seqs: readonly number[]): Promise<Movement[]> {
     const rows =
       seqs.length > 0 ? await movementsBySeq(this.context.db, seqs) : [];
-    return rows.map(row =>
-      describeMovement(row, this.categories.get(row.category)),
+    return rows.map(row => this.describe(row));
+  }
+
+  private describe(row: MovementWithHolder): Movement {
+    return describeMovement(
+      row,
+      this.categories.get(row.category),
+      this.deps.pictureFolder,
     );
   }
 

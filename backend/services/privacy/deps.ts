@@ -7,6 +7,7 @@ import type { ActiveLocks } from '../emergency/activeLocks';
 import type { Movements } from '../movements';
 import type { Permissions } from '../permissions/permissions';
 import type { PermissionWriter } from '../permissions/permissionWriter';
+import type { Pictures } from '../pictures/pictures';
 
 export interface PrivacyDeps {
   settings: SiteSettings;
@@ -15,6 +16,7 @@ export interface PrivacyDeps {
   permissionWriter: PermissionWriter;
   blocks: Blocks;
   movements: Movements;
+  pictures: Pictures;
   recipients: Recipients;
   alerts: Alerts;
   activeLocks: ActiveLocks;

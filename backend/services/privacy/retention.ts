@@ -96,6 +96,7 @@ export class Retention {
     const { recipients, movements } = this.deps;
     return this.inTurn(async () => {
       await this.checkDate();
+      await this.deletePictures();
       await this.inPortions(() => this.deletePermissions());
       await this.inPortions(() => this.deleteBlocks());
       for (const ageing of DELETED_HERE)
@@ -161,6 +162,14 @@ export class Retention {
       ),
     ]);
     return deleted;
+  }
+
+  /** A picture is kept for a shorter time than its movement, and never for longer. */
+  private deletePictures(): Promise<void> {
+    const days = (this.context.config.pictures.hours * HOUR) / DAY;
+    return this.deps.pictures.forgetBefore(
+      Math.max(this.cutoff(days), this.cutoff()),
+    );
   }
 
   private async deleteBlocks(): Promise<number> {

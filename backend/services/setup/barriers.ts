@@ -49,6 +49,7 @@ function withDefaults(input: BarrierInput & { id: string }): BarrierSetup {
         ? DEFAULT_LEFT_OPEN_SECONDS
         : input.leftOpenSeconds,
     whenForced: input.whenForced ?? null,
+    denialsCallDesk: input.denialsCallDesk ?? true,
     whenOffline: input.whenOffline ?? 'permissions',
     opensWindowsOffline: input.opensWindowsOffline ?? false,
     loopExitOffline: input.loopExitOffline ?? false,

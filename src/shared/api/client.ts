@@ -22,6 +22,8 @@ export interface ApiClient {
   ): Promise<Answer>;
   put<Answer>(path: string, body: unknown): Promise<Answer>;
   delete(path: string): Promise<void>;
+  /** Resolves to a data URL for an `Image`. Unlike an address, no device caches that on its disk. */
+  picture(path: string, params?: Params): Promise<string>;
   /** Sends a file as the request's body. `onProgress` gets the share that has been sent, from 0 to 1. */
   upload<Answer>(
     path: string,
@@ -50,6 +52,7 @@ interface ClientOptions {
 }
 
 const UPLOAD_TIMEOUT_MS = 5 * MINUTE;
+const PICTURE_TIMEOUT_MS = MINUTE;
 const refusalBody = errorBody.loose();
 
 /** The address and the token are fixed together, so a token can never reach another instance. */
@@ -123,6 +126,21 @@ export function createClient({
     post,
     put: (url, data) => send({ method: 'PUT', url, data }),
     delete: url => send({ method: 'DELETE', url }),
+    async picture(url, params) {
+      const { status, data } = await http
+        .get<Blob>(url, {
+          params,
+          responseType: 'blob',
+          timeout: PICTURE_TIMEOUT_MS,
+          validateStatus: null,
+        })
+        .catch((error: unknown) => {
+          throw noAnswer(error);
+        });
+      if (status === 200 && data.type.startsWith('image/'))
+        return readBlob(data, 'readAsDataURL');
+      throw refusal(status, jsonOrNull(await readBlob(data, 'readAsText')));
+    },
     upload: (url, data, { method = 'POST', params, onProgress } = {}) =>
       send({
         method,
@@ -153,6 +171,18 @@ function noAnswer(error: unknown): ApiError {
   return new ApiError(0, {
     code: timedOut ? 'no_answer' : 'unreachable',
     message: String(error),
+  });
+}
+
+function readBlob(
+  blob: Blob,
+  how: 'readAsDataURL' | 'readAsText',
+): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(noAnswer(reader.error));
+    reader[how](blob);
   });
 }
 

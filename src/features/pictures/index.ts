@@ -1,0 +1,2 @@
+export { BarrierPicture } from './components/BarrierPicture';
+export { MovementPicture } from './components/MovementPicture';
