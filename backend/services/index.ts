@@ -131,6 +131,7 @@ export async function createServices(context: Context) {
   });
   const changeLog = await ChangeLog.load(context);
   const blocks = await Blocks.load(context, {
+    changeLog,
     settings,
     activity,
     accessChanges,
@@ -138,7 +139,7 @@ export async function createServices(context: Context) {
   const permissionWriter = run(
     new PermissionWriter(
       context,
-      { layout, profiles, edits, activity, accessChanges },
+      { changeLog, layout, profiles, edits, activity, accessChanges },
       await highest(db, 'holders', 'id'),
     ),
   );

@@ -30,6 +30,7 @@ import type { Principal } from '../../principal';
 import { found, invalid } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../activity/activity';
+import type { ChangeLog } from '../copies/changeLog';
 import type { AccessChanges } from '../permissions/accessChanges';
 import { fromRow, storableTime } from '../permissions/storedPermission';
 
@@ -37,6 +38,7 @@ interface Deps {
   settings: SiteSettings;
   activity: Activity;
   accessChanges: AccessChanges;
+  changeLog: ChangeLog;
 }
 
 type Blocked = Pick<BlockRow, 'method' | 'key' | 'value'>;
@@ -68,8 +70,12 @@ export class Blocks {
       .map(({ id }) => id);
   }
 
+  withKey(key: string): readonly BlockRow[] {
+    return this.byKey.get(key) ?? [];
+  }
+
   on(credential: Keyed, at: number): BlockRow | null {
-    return blockOn(credential, this.byKey.get(credential.key) ?? [], at);
+    return blockOn(credential, this.withKey(credential.key), at);
   }
 
   /** Those in force, newest first. */
@@ -105,6 +111,7 @@ export class Blocks {
       insert('blocks', row),
       ...this.logged(principal, row, 'created'),
       afterwards(() => this.hold(row)),
+      ...this.deps.changeLog.ofBlocks([row], 'added'),
       this.deps.accessChanges.announce('blocks', [row.id]),
     ]);
     return this.get(principal, row.id);
@@ -128,6 +135,10 @@ export class Blocks {
     if (ids.length === 0) return [];
     return [
       deleteBlocks(ids),
+      ...this.deps.changeLog.ofBlocks(
+        ids.flatMap(id => this.byId.get(id) ?? []),
+        'removed',
+      ),
       afterwards(() => ids.forEach(id => this.drop(id))),
       this.deps.accessChanges.announce('blocks', ids),
     ];

@@ -197,10 +197,7 @@ export class CopySource {
         key,
         {
           permissions: [],
-          blocks: this.deps.blocks
-            .all()
-            .filter(each => each.key === key)
-            .map(copiedBlock),
+          blocks: this.deps.blocks.withKey(key).map(copiedBlock),
         },
       ]),
     );

@@ -15,6 +15,7 @@ import type { Activity } from '../activity/activity';
 import { inSlices, SLICE } from '../inSlices';
 import { type Edits, oneAtATime } from '../oneAtATime';
 import type { Layout } from '../setup/layout';
+import type { ChangeLog } from '../copies/changeLog';
 import type { AccessChanges } from './accessChanges';
 import { Claims } from './claims';
 import { type Draft, inputOf, permissionFrom } from './drafts';
@@ -30,6 +31,7 @@ interface Deps {
   edits: Edits;
   activity: Activity;
   accessChanges: AccessChanges;
+  changeLog: ChangeLog;
 }
 
 export interface Plan {
@@ -142,6 +144,7 @@ export class PermissionWriter {
   remove(principal: Principal | null, old: StoredPermission): Promise<void> {
     const { db, clock } = this.context;
     return db.commit([
+      ...this.deps.changeLog.ofStored([old.id]),
       ...deletePermissions([old.id]),
       ...endHolders([old.holder], clock.now()),
       ...this.logged(principal, old, old, undefined),
@@ -152,6 +155,7 @@ export class PermissionWriter {
   /** For retention: it leaves no period and no activity entry, which would keep the name. */
   forget(ids: readonly string[]): Change[] {
     return [
+      ...this.deps.changeLog.ofStored(ids),
       ...deletePermissions(ids),
       ...forgetCredentialPeriods(ids),
       this.announce(ids),
@@ -181,6 +185,7 @@ export class PermissionWriter {
       ...edits.flatMap(({ before, after }) =>
         this.logged(principal, after, before, after),
       ),
+      ...this.deps.changeLog.ofEdits(edits),
       this.announce(edits.map(({ after }) => after.id)),
     ];
   }
