@@ -25,7 +25,7 @@ import { useHolderFilter } from '../hooks/useHolderFilter';
 
 const TABS = ['holders', 'expected', 'profiles', 'blocks'] as const;
 /** With less room, the header's actions are icons. */
-const LABELLED_FROM = 760;
+const LABELLED_FROM = 860;
 /** With less, as beside a panel on a tablet, they would break up the title. */
 const ACTIONS_FROM = 320;
 
@@ -90,7 +90,12 @@ export function PermissionsScreen(
       add={mayAdd ? add : undefined}
       actions={
         tab === 'holders' &&
-        room >= ACTIONS_FROM && <ListActions labelled={room >= LABELLED_FROM} />
+        room >= ACTIONS_FROM && (
+          <ListActions
+            filter={holders.filter}
+            labelled={room >= LABELLED_FROM}
+          />
+        )
       }
       open={open}
       renderDetail={detail}
