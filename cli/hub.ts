@@ -1,6 +1,8 @@
 import { hostname } from 'node:os';
 import { setFlagsFromString } from 'node:v8';
+import type { HubFile } from '../hub/config/schema';
 import type { Log } from '../hub/log';
+import type { RunningHub } from '../hub/run';
 import { version } from '../package.json';
 import { systemClock } from './systemClock';
 
@@ -8,6 +10,10 @@ const log: Log = {
   info: line => console.log(`${new Date().toISOString()} ${line}`),
   warn: line => console.error(`${new Date().toISOString()} ${line}`),
 };
+
+export function dataFolderOf(file: HubFile, path: string): string {
+  return file.dataDir ?? process.env.STATE_DIRECTORY ?? `${path}.data`;
+}
 
 export async function hub(
   path: string,
@@ -18,28 +24,30 @@ export async function hub(
   const { loadHubFile } = await import('../hub/config/load');
   const { runHub } = await import('../hub/run');
   const { diskStore } = await import('../hub/store');
+  const { listenForRelease } = await import('../hub/localCommands');
   const { watchSite } = await import('../hub/watch');
 
   const file = loadHubFile(path);
+  const run = async (): Promise<RunningHub> => {
+    const folder = dataFolderOf(file, path);
+    const started = await runHub(file, {
+      identity: {
+        model: 'Barrier Access hub',
+        serial: hostname().slice(0, 100),
+        firmware: version,
+      },
+      store: diskStore(folder, log),
+      clock: systemClock,
+      log,
+    });
+    listenForRelease(folder, input => started.hub.releaseOnSite(input), log);
+    return started;
+  };
   if (check)
     console.log(
       `${path} is valid. Its inputs and reads follow until Ctrl+C; nothing is switched.`,
     );
-  const running = check
-    ? await watchSite(file, systemClock, log)
-    : await runHub(file, {
-        identity: {
-          model: 'Barrier Access hub',
-          serial: hostname().slice(0, 100),
-          firmware: version,
-        },
-        store: diskStore(
-          file.dataDir ?? process.env.STATE_DIRECTORY ?? `${path}.data`,
-          log,
-        ),
-        clock: systemClock,
-        log,
-      });
+  const running = await (check ? watchSite(file, systemClock, log) : run());
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(
       signal,

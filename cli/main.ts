@@ -45,6 +45,20 @@ program
   );
 
 program
+  .command('hub-release')
+  .description("with no link, release the running hub's own panic lock")
+  .argument('<file>', "the hub's YAML file")
+  .requiredOption('--by <name>', 'who releases it, for the record')
+  .option('--note <text>', 'why, for the record')
+  .option('--data-dir <folder>', "the hub's data, if its service sets that")
+  .action(
+    async (
+      file: string,
+      options: { by: string; note?: string; dataDir?: string },
+    ) => (await import('./hubRelease')).hubRelease(file, options),
+  );
+
+program
   .command('backup')
   .description('write an encrypted back-up of the instance, also while it runs')
   .argument('<file>', 'the file to write')

@@ -19,6 +19,7 @@ export const hubControls = z
     ackDelayMs: z.number().int().min(0).max(60_000),
     ignoreCommands: z.boolean(),
     silent: z.boolean(),
+    cut: z.boolean(),
   })
   .partial();
 export type HubControls = z.infer<typeof hubControls>;

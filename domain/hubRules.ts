@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { whenOffline } from './copy/status';
 import { id, siteDate } from './fields';
 import { lockTarget } from './hubLocks';
 import { nightSetup } from './night';
@@ -38,9 +39,9 @@ export const channelRules = z.object({
   ),
   windowSuspended: span.nullable(),
   overrides: z.record(z.string(), override),
-  whenOffline: z.string().default('exit_only'),
-  opensWindowsOffline: z.boolean().default(false),
-  loopExitOffline: z.boolean().default(false),
+  whenOffline,
+  opensWindowsOffline: z.boolean(),
+  loopExitOffline: z.boolean(),
   barrierId: id,
   groupIds: z.array(id),
   /** What the channel's panic input locks. */

@@ -20,6 +20,11 @@ export function HubSection({ hub }: { hub: HubView }): ReactElement {
           onChange={ignoreCommands => setHub(hub.name, { ignoreCommands })}
         />
         <Switch
+          label="Cut the link"
+          on={hub.cut}
+          onChange={cut => setHub(hub.name, { cut })}
+        />
+        <Switch
           label="Silent"
           on={hub.silent}
           onChange={silent => setHub(hub.name, { silent })}

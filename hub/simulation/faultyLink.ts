@@ -8,6 +8,8 @@ export interface LinkFaults {
   ignoreCommands: boolean;
   /** Nothing passes in either direction, and new connections fail. */
   silent: boolean;
+  /** As `silent`, but the connection closes, so that both ends know. */
+  cut: boolean;
 }
 
 function messagesOf(frame: string): { type?: string }[] {
@@ -17,7 +19,7 @@ function messagesOf(frame: string): { type?: string }[] {
 /** Puts faults between an unchanged hub and its backend. `faults` may be changed at any time. */
 export function withFaults(dial: Dial, faults: LinkFaults, clock: Clock): Dial {
   return listener => {
-    if (faults.silent) {
+    if (faults.silent || faults.cut) {
       queueMicrotask(() => listener.closed('silenced'));
       return { send: () => undefined, close: () => undefined };
     }
@@ -25,8 +27,8 @@ export function withFaults(dial: Dial, faults: LinkFaults, clock: Clock): Dial {
     // TCP loses nothing in the middle of a stream, so a connection that dropped a frame is finished.
     let broken = false;
     const passes = (): boolean => {
-      broken ||= faults.silent;
-      if (open && broken && !faults.silent) {
+      broken ||= faults.silent || faults.cut;
+      if (open && broken && (faults.cut || !faults.silent)) {
         close();
         listener.closed('silenced');
       }

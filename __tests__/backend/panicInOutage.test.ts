@@ -1,0 +1,237 @@
+import path from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { parseConfig } from '../../backend/config';
+import { writeBackup } from '../../backend/upkeep/backup';
+import { restoreBackup } from '../../backend/upkeep/restore';
+import { MINUTE, toIso } from '../../domain/time';
+import { startTestBackend } from '../support/backend';
+import { emptyStorage } from '../support/storage';
+import { twoHubSite } from '../support/twoHubSite';
+
+const TAG = '04A1B2C3';
+const SIREN = {
+  name: 'siren',
+  kind: 'latch',
+  inEmergency: 'on',
+  maxOnSeconds: 60,
+};
+
+/** The north barrier's panic input locks the perimeter: north and south on its own hub, and the dock on another. */
+async function perimeterSite() {
+  const site = await twoHubSite({ outputs: [SIREN] });
+  const { admin, ids, north } = site;
+  const { id: groupId } = await admin.ok.post('/groups', {
+    name: 'Perimeter',
+    barrierIds: [ids.north, ids.south, ids.dock],
+  });
+  await admin.ok.put(`/barriers/${ids.north}`, { panicTarget: { groupId } });
+  await site.permit(TAG);
+  await site.inStep();
+  return Object.assign(site, {
+    groupId,
+    release: { action: 'emergency_release', groupId, confirmName: 'Perimeter' },
+    records: async () => (await admin.ok.get('/emergencies')).items,
+    async press() {
+      north.set({ panic: true });
+      await site.wait(0);
+      north.set({ panic: false });
+    },
+    async admits() {
+      const channels = ['north', 'south', 'staff'];
+      const opened = [];
+      for (const channel of channels)
+        if (await site.presents(channel, TAG)) opened.push(channel);
+      return opened;
+    },
+  });
+}
+const names = (members: { name: string }[]) => members.map(({ name }) => name);
+
+test('with no link a press locks the hub’s part of the target, sounds the siren for its time, and outlasts a power cut', async () => {
+  const site = await perimeterSite();
+  await site.cut();
+  await site.press();
+  expect(await site.admits()).toEqual(['staff']);
+  expect(site.north.relays().siren?.on).toBe(true);
+  await site.wait(61_000);
+  expect(site.north.relays().siren?.on).toBe(false);
+
+  await site.hub.powerCut();
+  site.hub.start();
+  await site.wait(5000);
+  expect(await site.admits()).toEqual(['staff']);
+  expect(site.north.relays().siren?.on).toBe(false);
+});
+
+test('on a stalled link a press shuts an open gate before the hub knows that the link is gone', async () => {
+  const site = await perimeterSite();
+  await site.command({
+    action: 'open',
+    barrierId: site.ids.south,
+    durationSeconds: 3600,
+  });
+  await site.wait(10_000);
+  const south = site.hub.barrier('south');
+  expect(south.state().position).toBe('open');
+  site.link.stalled = true;
+  await site.press();
+  await site.wait(500);
+  expect([site.hub.connected, south.state().position]).toEqual([
+    true,
+    'closing',
+  ]);
+});
+
+test('after the outage it is one lock from the time of the press, the desk adds the rest, and one release ends it', async () => {
+  const site = await perimeterSite();
+  const { admin, ids, groupId } = site;
+  await site.cut();
+  const pressedAt = toIso(site.clock.now());
+  await site.press();
+  await site.wait(2 * MINUTE);
+  await site.mend();
+
+  const [lock, ...others] = await site.records();
+  expect(others).toEqual([]);
+  expect(lock).toMatchObject({
+    groupId,
+    startedAt: pressedAt,
+    startedBy: 'north',
+  });
+  expect(names(lock.members)).toEqual(['north', 'south']);
+  expect(names(lock.notLocked)).toEqual(['dock']);
+  expect((await admin.ok.get(`/barriers/${ids.dock}`)).lock).toBe('none');
+  expect(await site.admits()).toEqual(['staff']);
+
+  await site.command({ action: 'emergency_lock', groupId });
+  const whole = await admin.ok.get(`/emergencies/${lock.id}`);
+  expect([names(whole.members), whole.notLocked]).toEqual([
+    ['north', 'south', 'dock'],
+    [],
+  ]);
+  expect(whole.timeline).toContainEqual(
+    expect.objectContaining({ kind: 'widened' }),
+  );
+
+  await site.command(site.release);
+  expect(await site.admits()).toEqual(['north', 'south', 'staff']);
+});
+
+test('with a link a press locks the whole target, and the desk’s release ends the hub’s own lock too', async () => {
+  const site = await perimeterSite();
+  await site.press();
+  await site.inStep();
+  const [lock, ...others] = await site.records();
+  expect([names(lock.members), others]).toEqual([
+    ['north', 'south', 'dock'],
+    [],
+  ]);
+  await site.command(site.release);
+  expect(await site.admits()).toEqual(['north', 'south', 'staff']);
+});
+
+test('a release on the hub’s machine resumes no hold, goes on the record, and locks nothing when the link is back', async () => {
+  const site = await perimeterSite();
+  await site.command({
+    action: 'open',
+    barrierId: site.ids.south,
+    durationSeconds: 3600,
+  });
+  await site.cut();
+  const pressedAt = toIso(site.clock.now());
+  await site.press();
+  await site.wait(MINUTE);
+  await site.press();
+  const releasedAt = toIso(site.clock.now());
+  expect(
+    site.hub.releaseOnSite({ by: 'Night guard', note: 'False alarm' }),
+  ).toEqual({
+    linked: false,
+    released: ['north', 'south'],
+    stillLocked: [],
+  });
+  await site.wait(MINUTE);
+  expect(site.hub.barrier('south').state().position).toBe('closed');
+  await site.hub.restart();
+  expect(await site.admits()).toEqual(['north', 'south', 'staff']);
+
+  const locksSent: string[] = [];
+  site.link.onSent = ({ policy }) => policy && locksSent.push(policy.lock);
+  await site.mend();
+  expect(new Set(locksSent)).toEqual(new Set(['none']));
+  const [lock, ...others] = await site.records();
+  expect(others).toEqual([]);
+  expect(lock).toMatchObject({
+    startedAt: pressedAt,
+    releasedAt,
+    releasedBy: 'Night guard',
+  });
+  expect(
+    (await site.admin.ok.get(`/emergencies/${lock.id}`)).timeline,
+  ).toContainEqual(
+    expect.objectContaining({ kind: 'released_on_site', note: 'False alarm' }),
+  );
+});
+
+test('the hub’s machine cannot release a lock of the desk’s', async () => {
+  const site = await perimeterSite();
+  await site.command({ action: 'emergency_lock', barrierId: site.ids.south });
+  await site.cut();
+  await site.press();
+  expect(site.hub.releaseOnSite({ by: 'Night guard' })).toMatchObject({
+    released: ['north'],
+    stillLocked: ['south'],
+  });
+  expect(await site.admits()).toEqual(['north', 'staff']);
+});
+
+test('whom a hub admitted before it heard of a lock enters that lock’s record', async () => {
+  const site = await perimeterSite();
+  await site.cut();
+  await site.wait(2 * MINUTE);
+  await site.command({ action: 'emergency_lock', groupId: site.groupId });
+  await site.wait(1000);
+  expect(await site.admits()).toEqual(['north', 'south', 'staff']);
+  await site.mend();
+  const [{ id }] = await site.records();
+  const { passages } = await site.admin.ok.get(`/emergencies/${id}`);
+  expect(passages).toMatchObject([
+    { barrierName: 'north', holderName: 'Night shift', decidedBy: 'hub' },
+    { barrierName: 'south', holderName: 'Night shift', decidedBy: 'hub' },
+  ]);
+});
+
+test(
+  'after a restore, a site lock that two hubs still enforce is one record and one release',
+  { timeout: 120_000 },
+  async () => {
+    const site = await perimeterSite();
+    const file = path.join(site.backend.dataDir, 'backup');
+    const passphrase = async () => 'a test passphrase';
+    await writeBackup(site.backend.config, file, passphrase);
+    const startedAt = toIso(site.clock.now());
+    await site.command({ action: 'emergency_lock', site: true });
+
+    const { env, remove } = await emptyStorage();
+    onTestFinished(remove);
+    await restoreBackup(parseConfig(env), file, passphrase);
+    const restored = await startTestBackend({
+      existing: env,
+      clock: site.clock,
+    });
+    await site.moveHubsTo(restored);
+    const { items } = await restored.admin.ok.get('/emergencies');
+    expect(items).toMatchObject([
+      { site: true, adopted: true, startedAt, notLocked: [] },
+    ]);
+    expect(items[0].members).toHaveLength(4);
+
+    await restored.operator.ok.post('/commands', {
+      action: 'emergency_release',
+      site: true,
+      confirmName: items[0].name,
+    });
+    await site.inStep();
+    expect(await site.admits()).toEqual(['north', 'south', 'staff']);
+  },
+);
