@@ -8,7 +8,10 @@ export const unsecuredCause = z.enum([
   'fire_input',
   'fault',
   'forced_open',
+  /** It is open, with no vehicle or passage to wait for, and is not closing. */
+  'standing_open',
   'passage',
+  'escape',
   'vehicle_on_loop',
   'still_closing',
   /** The hub confirmed the lock but has no position sensor. It raises no alert. */
@@ -39,8 +42,10 @@ export const emergency = z.object({
   adopted: z.boolean(),
   /** Null when a panic input started it, or it was adopted. */
   userId: id.nullable(),
-  /** The user's name, or that of the barrier whose panic input or hub it was. */
+  /** The user's name, or that of the barrier whose panic input or hub it was. Of a drill made real, who made it so. */
   startedBy: z.string(),
+  /** Who started the drill, once somebody else has made it real. */
+  drillStartedBy: z.string().nullable(),
   releasedAt: instant.nullable(),
   releasedBy: z.string().nullable(),
   /** The rest of the target, while a lock that came from a hub covers only a part. Locking the target adds them. */
@@ -51,6 +56,7 @@ export const emergency = z.object({
       name: z.string(),
       /** Null while the lock stands. Afterwards no member counts as `secured`. */
       securedAtRelease: z.boolean().nullable(),
+      whyAtRelease: unsecuredCause.nullable(),
     }),
   ),
 });
@@ -66,6 +72,8 @@ export const timelineEntry = z.object({
     'made_real',
     'secured',
     'unsecured',
+    /** A member that was not secured has a first or a new cause. */
+    'not_secured',
     'forced_open',
     'passage',
     'note',
@@ -89,6 +97,9 @@ export const emergencyRecord = emergency.extend({
   /** Denied at its members while it stood, oldest first. History has any beyond these. */
   attempts: z.array(movement),
   moreAttempts: z.boolean(),
+  /** Granted at its members all the same: escapes, fire openings, and grants by a hub that had not heard of it. */
+  openings: z.array(movement),
+  moreOpenings: z.boolean(),
 });
 export type EmergencyRecord = z.infer<typeof emergencyRecord>;
 

@@ -2,12 +2,19 @@ import type { Barrier, Link } from './barrier';
 import type { Security, UnsecuredCause } from './emergency';
 import type { HubStatus } from './hubMessages';
 
+export type OpeningCause = Extract<
+  UnsecuredCause,
+  'passage' | 'escape' | 'forced_open'
+>;
+
 export interface Evidence {
   link: Link;
   /** Only a status from the controller's present connection. */
   status: HubStatus | null;
   /** Why the barrier last opened under the lock, where that is known. */
-  openedAs: 'passage' | 'forced_open' | null;
+  openedAs: OpeningCause | null;
+  /** It opened under the lock, or has had time to start closing. */
+  overdue: boolean;
 }
 
 /** Whether a barrier under an emergency lock is proven shut, and if not, why not. */
@@ -20,15 +27,18 @@ function doubtAbout({
   link,
   status,
   openedAs,
+  overdue,
 }: Evidence): UnsecuredCause | null {
   if (link === 'offline') return 'offline';
   if (link === 'silent' || status?.lock !== 'emergency') return 'no_answer';
   if (status.fire) return 'fire_input';
   if (status.fault || status.position === 'unknown') return 'fault';
   if (status.position !== 'closed') {
-    return (
-      openedAs ?? (status.loopOccupied ? 'vehicle_on_loop' : 'still_closing')
-    );
+    if (openedAs) return openedAs;
+    if (status.loopOccupied) return 'vehicle_on_loop';
+    return overdue && status.position !== 'closing'
+      ? 'standing_open'
+      : 'still_closing';
   }
   return status.sensed === false ? 'position_not_sensed' : null;
 }

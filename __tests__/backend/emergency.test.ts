@@ -267,7 +267,7 @@ describe('a drill that turns real', () => {
     expect(real!.text).toMatch(/Site admin[^]*Intruder/);
     expect(real!.text).not.toMatch(/Desk 2|Practice/);
     expect((await site.operator.ok.get('/emergencies')).items).toMatchObject([
-      { startedBy: 'Desk 2', note: 'Intruder' },
+      { startedBy: 'Site admin', drillStartedBy: 'Desk 2', note: 'Intruder' },
     ]);
   });
 

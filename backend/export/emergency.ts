@@ -87,6 +87,7 @@ export function emergencyReport(
         ? [words.omitted(record.omittedEntries)]
         : []),
       ...(record.moreAttempts ? [page.moreAttempts] : []),
+      ...(record.moreOpenings ? [words.moreOpenings] : []),
     ],
     tables: [
       {
@@ -103,6 +104,7 @@ export function emergencyReport(
             (member.securedAtRelease ?? member.secured)
               ? words.secured
               : words.notSecured,
+            member.whyAtRelease && words.why[member.whyAtRelease],
             member.why && words.why[member.why],
           ]
             .filter(Boolean)

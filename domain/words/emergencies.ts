@@ -4,6 +4,7 @@ import type {
   TimelineEntry,
   UnsecuredCause,
 } from '../emergency';
+import { capitalised } from '../text';
 import type { Language } from '../vocabulary';
 import { MOVEMENT_WORDS } from './movements';
 
@@ -13,6 +14,9 @@ interface EmergencyWords {
   partOf: (target: string) => string;
   panic: (barrier: string) => string;
   controller: (barrier: string) => string;
+  afterDrill: (lockedBy: string, drillBy: string) => string;
+  opened: string;
+  moreOpenings: string;
   times: (count: number) => string;
   omitted: (count: number) => string;
   unrecorded: string;
@@ -29,6 +33,10 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     partOf: target => `part of ${target}`,
     panic: barrier => `panic input at ${barrier}`,
     controller: barrier => `the controller of ${barrier}`,
+    afterDrill: (by, drillBy) => `${by} (begun as a drill by ${drillBy})`,
+    opened: 'Opened during the lock',
+    moreOpenings:
+      'Only the last openings are listed. The history has them all.',
     times: count => `last of ${count} times`,
     omitted: count => `Entries left out of this long timeline: ${count}.`,
     unrecorded:
@@ -41,7 +49,9 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
       fire_input: 'Held open by the fire input',
       fault: 'Fault',
       forced_open: 'Forced open',
+      standing_open: 'Open, and not closing',
       passage: 'Open for one passage',
+      escape: 'Opened as an escape route',
       vehicle_on_loop: 'Vehicle on the loop, closes when clear',
       still_closing: 'Still closing',
       position_not_sensed: 'Locked, position not sensed',
@@ -55,6 +65,7 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
       made_real: 'No longer a drill',
       secured: 'Secured',
       unsecured: 'No longer secured',
+      not_secured: 'Not secured',
       forced_open: 'Forced open',
       passage: 'One let through',
       note: 'Note',
@@ -68,6 +79,10 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     partOf: target => `Teil von ${target}`,
     panic: barrier => `Paniktaster an ${barrier}`,
     controller: barrier => `Steuerung von ${barrier}`,
+    afterDrill: (by, drillBy) => `${by} (als Übung begonnen von ${drillBy})`,
+    opened: 'Während der Sperre geöffnet',
+    moreOpenings:
+      'Nur die letzten Öffnungen sind aufgeführt. Der Verlauf enthält alle.',
     times: count => `letztes von ${count} Malen`,
     omitted: count =>
       `In diesem langen Ablauf ausgelassene Einträge: ${count}.`,
@@ -81,7 +96,9 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
       fire_input: 'Vom Brandmeldeeingang offen gehalten',
       fault: 'Störung',
       forced_open: 'Unbefugt geöffnet',
+      standing_open: 'Offen und schließt nicht',
       passage: 'Für eine Durchfahrt geöffnet',
+      escape: 'Als Fluchtweg geöffnet',
       vehicle_on_loop: 'Fahrzeug auf der Schleife, schließt danach',
       still_closing: 'Schließt noch',
       position_not_sensed: 'Gesperrt, Stellung nicht erfasst',
@@ -95,6 +112,7 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
       made_real: 'Keine Übung mehr',
       secured: 'Gesichert',
       unsecured: 'Nicht mehr gesichert',
+      not_secured: 'Nicht gesichert',
       forced_open: 'Unbefugt geöffnet',
       passage: 'Einmal durchgelassen',
       note: 'Notiz',
@@ -114,16 +132,19 @@ export function emergencyTitle(
 }
 
 export function lockedBy(
-  { userId, startedBy, adopted }: Emergency,
+  { userId, startedBy, drillStartedBy, adopted }: Emergency,
   language: Language,
 ): string {
-  if (userId) return startedBy;
-  return EMERGENCY_WORDS[language][adopted ? 'controller' : 'panic'](startedBy);
+  const words = EMERGENCY_WORDS[language];
+  const by = userId
+    ? startedBy
+    : words[adopted ? 'controller' : 'panic'](startedBy);
+  return drillStartedBy ? words.afterDrill(by, drillStartedBy) : by;
 }
 
 export interface TimelineRow {
   at: string;
-  kind: TimelineEntry['kind'] | 'attempt';
+  kind: TimelineEntry['kind'] | 'attempt' | 'opening';
   what: string;
   detail: string;
 }
@@ -136,13 +157,13 @@ const LOCKING: readonly TimelineEntry['kind'][] = [
   'made_real',
 ];
 
-/** The record's entries and its denied attempts, as one list in time order. */
+/** The record's entries, denied attempts and openings, as one list in time order. */
 export function timelineRows(
-  { timeline, attempts }: EmergencyRecord,
+  { timeline, attempts, openings }: EmergencyRecord,
   language: Language,
 ): TimelineRow[] {
   const words = EMERGENCY_WORDS[language];
-  const { method, result } = MOVEMENT_WORDS[language];
+  const { method, result, reason, outcome } = MOVEMENT_WORDS[language];
   const entries = timeline.map(
     ({ at, kind, barrierName, by, why, note, times }) =>
       barrierName && LOCKING.includes(kind)
@@ -175,7 +196,19 @@ export function timelineRows(
       attempt.method && method[attempt.method],
     ],
   }));
-  return [...entries, ...denials]
+  const granted = openings.map(opening => ({
+    at: opening.at,
+    kind: 'opening' as const,
+    what: [words.opened, opening.barrierName],
+    detail: [
+      capitalised(reason[opening.reasonCode]),
+      opening.holderName,
+      opening.plate,
+      opening.userName,
+      opening.outcome && outcome[opening.outcome],
+    ],
+  }));
+  return [...granted, ...entries, ...denials]
     .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
     .map(row => ({
       ...row,

@@ -50,7 +50,12 @@ export async function findEmergencies(
 }
 
 const ENTRIES_AT_EACH_END = 250;
-const REPORTED_BY_HUBS = ['secured', 'unsecured', 'forced_open'] as const;
+const REPORTED_BY_HUBS = [
+  'secured',
+  'unsecured',
+  'not_secured',
+  'forced_open',
+] as const;
 
 /**
  * Each barrier's first "secured", and both ends of the rest. What people did and what hubs reported
@@ -94,6 +99,19 @@ export async function timelineOf(
 export function deleteEntry(id: string): Change {
   return query(db =>
     db.deleteFrom('emergencyEntries').where('id', '=', id).execute(),
+  );
+}
+
+export function correctCause(
+  id: string,
+  why: EmergencyEntryRow['why'],
+): Change {
+  return query(db =>
+    db
+      .updateTable('emergencyEntries')
+      .set({ why })
+      .where('id', '=', id)
+      .execute(),
   );
 }
 

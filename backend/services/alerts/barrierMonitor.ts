@@ -14,6 +14,8 @@ interface Track {
   condition: Condition;
   /** The monotonic time at which each barrier's alert is due. */
   due: Map<string, number>;
+  /** The patience that is left while the condition cannot be told. */
+  paused: Map<string, number>;
   /** The facts, as JSON, of each barrier's standing alert. */
   raised: Map<string, string>;
 }
@@ -26,6 +28,7 @@ export class BarrierMonitor {
   private readonly tracks = CONDITIONS.map((condition): Track => ({
     condition,
     due: new Map(),
+    paused: new Map(),
     raised: new Map(),
   }));
   private readonly found = new Map<string, NewAlert>();
@@ -72,19 +75,26 @@ export class BarrierMonitor {
     for (const track of this.tracks) {
       const holds = track.condition.holds(barrier);
       if (holds === false) this.end(track, barrier.id);
-      else if (holds === undefined) track.due.delete(barrier.id);
+      else if (holds === undefined) this.pause(track, barrier.id);
       else if (track.raised.has(barrier.id)) this.refresh(track, barrier);
       else {
         const { patienceMs, waitsAfterStart } = track.condition;
         const now = this.context.clock.monotonic();
         const due = Math.max(
-          now + (patienceMs?.(barrier) ?? 0),
+          now + (track.paused.get(barrier.id) ?? patienceMs?.(barrier) ?? 0),
           atStart || waitsAfterStart ? this.graceEndsAt : now,
         );
         if (due === now) this.raise(track, barrier);
         else if (!track.due.has(barrier.id)) track.due.set(barrier.id, due);
       }
     }
+  }
+
+  private pause({ condition, due, paused }: Track, barrierId: string): void {
+    const dueAt = due.get(barrierId);
+    if (dueAt !== undefined && condition.pauses)
+      paused.set(barrierId, dueAt - this.context.clock.monotonic());
+    due.delete(barrierId);
   }
 
   private tick(): void {
@@ -125,7 +135,11 @@ export class BarrierMonitor {
     this.writeSoon();
   }
 
-  private end({ condition, due, raised }: Track, barrierId: string): void {
+  private end(
+    { condition, due, paused, raised }: Track,
+    barrierId: string,
+  ): void {
+    paused.delete(barrierId);
     due.delete(barrierId);
     if (!raised.delete(barrierId)) return;
     this.ended.add(

@@ -11,6 +11,8 @@ export interface Condition {
   holds(barrier: Barrier): boolean | undefined;
   /** How long it must hold before it is raised. */
   patienceMs?: (barrier: Barrier) => number;
+  /** While it cannot be told, its patience pauses, and does not begin anew. */
+  pauses?: boolean;
   /** It is not raised while controllers may still be returning after a restart. */
   waitsAfterStart?: boolean;
   facts?(barrier: Barrier): AlertFacts;
@@ -32,7 +34,9 @@ function notSecured(drill: boolean): Condition {
         emergency.why === 'position_not_sensed'
       )
         return false;
-      return emergency.why === 'passage' || emergency.why === 'fire_input'
+      return emergency.why === 'passage' ||
+        emergency.why === 'escape' ||
+        emergency.why === 'fire_input'
         ? undefined
         : true;
     },
@@ -43,6 +47,8 @@ function notSecured(drill: boolean): Condition {
 
 const LEFT_OPEN: Condition = {
   code: 'left_open',
+  // Else a door that is propped open would be excused by each badge shown at it.
+  pauses: true,
   holds(barrier) {
     const { link, position, sensed, leftOpenSeconds } = barrier;
     if (leftOpenSeconds === null) return false;
@@ -51,6 +57,8 @@ const LEFT_OPEN: Condition = {
     const keptOpen =
       barrier.keptOpen ??
       (barrier.intent.hold !== null || barrier.fire || barrier.loopOccupied);
+    // One that turns back for the next vehicle has not been left open.
+    if (keptOpen && position === 'opening') return false;
     return keptOpen ? undefined : true;
   },
   // A hub that does not report `keptOpen` may be waiting for a vehicle for the whole hold time.

@@ -1,12 +1,15 @@
 import { stateOf, type Barrier } from '../../../domain/barrier';
+import type { HubStatus } from '../../../domain/hubMessages';
 import { NIGHT } from '../../../domain/outputs';
 import type { PolicyInputs, Resolved } from '../../../domain/policy';
-import { securityOf } from '../../../domain/security';
+import { securityOf, type OpeningCause } from '../../../domain/security';
 import { SECOND, toIso } from '../../../domain/time';
 import type { EmergencyRow } from '../../database/tables/site';
 import type { ControllerConnection } from './controllerConnection';
 
 const MISMATCH_AFTER_MS = 10 * SECOND;
+/** A hub lets the loop settle before it closes. */
+const STARTS_CLOSING_WITHIN_MS = 5 * SECOND;
 
 export interface Sources {
   policyInputs: PolicyInputs;
@@ -21,8 +24,9 @@ export class BarrierTracker {
   dueAt = Infinity;
   /** Set while the hub's "emergency" may still be that of a lock released a moment ago. */
   private lockReportInDoubt = false;
-  private opening: { cause: 'passage' | 'forced_open'; until: number } | null =
-    null;
+  private opening: { cause: OpeningCause; until: number } | null = null;
+  /** When a barrier that is open under an emergency lock should have started to close. */
+  private closeBy: number | null = null;
   private disagreeingSince = new Map<string, number>();
   private previous: Barrier | undefined;
 
@@ -30,8 +34,8 @@ export class BarrierTracker {
     this.lockReportInDoubt = false;
   }
 
-  /** A passage excuses an open barrier only for its hold time; forcing is named until it closes. */
-  noteOpening(cause: 'passage' | 'forced_open', until: number): void {
+  /** A passage or an escape excuses an open barrier only for its hold time; forcing is named until it closes. */
+  noteOpening(cause: OpeningCause, until: number): void {
     this.opening = { cause, until };
   }
 
@@ -66,6 +70,7 @@ export class BarrierTracker {
       };
     };
     const openedAs = this.openedAs(position === 'closed', now);
+    const overdue = this.isOverdue(fresh, openedAs, now);
     const [oldestLock] = locks;
 
     // Spelled out: V8 gives each `{ ...setup, more }` a shape of its own, which slows every reader.
@@ -119,6 +124,7 @@ export class BarrierTracker {
               link,
               status: this.lockReportInDoubt ? null : fresh,
               openedAs,
+              overdue,
             }),
           }
         : null,
@@ -135,16 +141,33 @@ export class BarrierTracker {
     return this.previous;
   }
 
-  private openedAs(
-    isClosed: boolean,
-    now: number,
-  ): 'passage' | 'forced_open' | null {
+  private openedAs(isClosed: boolean, now: number): OpeningCause | null {
     if (!this.opening) return null;
     const hasShut = isClosed && this.previous?.position !== 'closed';
-    const mayExpire = isClosed || this.opening.cause === 'passage';
+    const mayExpire = isClosed || this.opening.cause !== 'forced_open';
     if (hasShut || (mayExpire && this.hasCome(this.opening.until, now)))
       this.opening = null;
     return this.opening?.cause ?? null;
+  }
+
+  private isOverdue(
+    status: HubStatus | null,
+    openedAs: OpeningCause | null,
+    now: number,
+  ): boolean {
+    if (
+      status?.lock !== 'emergency' ||
+      (status.position !== 'open' && status.position !== 'opening') ||
+      status.loopOccupied ||
+      status.fire ||
+      openedAs
+    ) {
+      this.closeBy = null;
+      return false;
+    }
+    const wasSecured = this.previous?.emergency?.secured;
+    this.closeBy ??= wasSecured ? now : now + STARTS_CLOSING_WITHIN_MS;
+    return this.hasCome(this.closeBy, now);
   }
 
   private hasCome(time: number, now: number): boolean {

@@ -262,10 +262,8 @@ export class Dispatch {
       });
     }
     const { clock, feed } = this.context;
-    // A console tells its user's own lock from another's by this message.
-    if (pendingCommand.acks.size === 0 || action === 'emergency_lock')
-      feed.publish({ type: 'command', command });
-    if (pendingCommand.acks.size === 0) return;
+    if (pendingCommand.acks.size === 0)
+      return feed.publish({ type: 'command', command });
     pendingCommand.cancelTimeout = clock.after(
       ANNOUNCE_PENDING_AFTER_MS,
       () => {

@@ -18,7 +18,9 @@ type Member = Emergency['members'][number];
 export type ReleasedMember = Pick<
   Member,
   'barrierId' | 'name' | 'securedAtRelease'
->;
+> &
+  // Records of 0.1.0 have none.
+  Partial<Pick<Member, 'whyAtRelease'>>;
 
 export function describeEmergency(
   row: EmergencyRow,
@@ -38,6 +40,7 @@ export function describeEmergency(
     // A lock in force goes by its target's present name, since that is what a release must type.
     name: (releasedAt === null && layout.nameOf(row)) || row.name,
     site: isSite(row),
+    drillStartedBy: row.drillStartedBy ?? null,
     drill: drill === 1,
     adopted: adopted === 1,
     recorded: activeLocks.isRecorded(row.id),
@@ -66,6 +69,7 @@ function lockedMember({ id, name, emergency }: Barrier): Member {
     secured: emergency?.secured ?? false,
     why: emergency ? emergency.why : 'no_answer',
     securedAtRelease: null,
+    whyAtRelease: null,
   };
 }
 
@@ -77,6 +81,7 @@ function releasedMember(
   return {
     secured: false,
     why: unreached ? 'still_locked_on_site' : null,
+    whyAtRelease: null,
     ...member,
   };
 }

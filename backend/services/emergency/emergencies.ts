@@ -21,6 +21,7 @@ import {
   type ManualStates,
 } from '../barriers/manualStates';
 import type { Dispatch } from '../commands/dispatch';
+import { madeRealBy } from './madeRealBy';
 import { presentTarget, rowOfFoundLock, type FoundLock } from './foundLock';
 import { timelineEntry, type Timeline } from './timeline';
 import type { Layout } from '../setup/layout';
@@ -80,7 +81,11 @@ export class Emergencies {
     // A real emergency during a drill must not pass for a drill; a drill never downgrades a real one.
     const madeReal = existing?.drill === 1 && !input.drill;
     const lock: EmergencyRow = existing
-      ? { ...existing, limitedTo: null, ...(madeReal && { drill: 0, note }) }
+      ? {
+          ...existing,
+          limitedTo: null,
+          ...(madeReal && { ...madeRealBy(existing, sender), note }),
+        }
       : { ...this.newLock(target, sender), drill: input.drill ? 1 : 0, note };
     const again = existing?.limitedTo ? 'widened' : 'asked_again';
     const kind = existing ? (madeReal ? 'made_real' : again) : 'locked';
@@ -186,6 +191,7 @@ export class Emergencies {
       barrierId: member.barrierId,
       name: member.name,
       securedAtRelease: member.secured,
+      whyAtRelease: member.why,
     }));
     const released = {
       ...lock,
@@ -290,11 +296,10 @@ export class Emergencies {
     const added = states
       .membersOf(lock)
       .filter(({ id }) => !before || !layout.covers(before, id));
-    const securedByAnother = added.filter(member => member.emergency?.secured);
+    const lockedByAnother = added.filter(member => member.emergency);
     activeLocks.update(lock);
     for (const member of states.membersOf(lock)) states.resendPolicy(member);
-    for (const member of securedByAnother)
-      timeline.noteSecurity(lock.id, member);
+    for (const member of lockedByAnother) timeline.follow(lock.id, member);
     return added;
   }
 }

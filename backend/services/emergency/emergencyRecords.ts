@@ -6,7 +6,6 @@ import type {
   ReleaseEffect,
 } from '../../../domain/emergency';
 import type { Page, pageQuery } from '../../../domain/fields';
-import type { Movement } from '../../../domain/movement';
 import { resolvePolicy, manualStateAfter } from '../../../domain/policy';
 import type { Caller } from '../../../domain/roles';
 import { toIso } from '../../../domain/time';
@@ -25,6 +24,7 @@ import { renderPdf } from '../../export/pdf';
 import type { Context } from '../../context';
 import { found, Refusal } from '../../refusal';
 import { describeEmergency } from './describeEmergency';
+import { movementsDuring } from './movementsDuring';
 import { orderOf } from '../commands/commandRecord';
 import { timelineEntry, type Timeline } from './timeline';
 import type { Layout } from '../setup/layout';
@@ -46,7 +46,6 @@ interface Deps {
   activity: Activity;
 }
 
-const MAX_ATTEMPTS = 500;
 /** A record lists all its members, so a page is cut by size too: writing a large one would hold up a lock. */
 const MAX_PAGE_RECORDS = 100;
 const MAX_PAGE_CHARACTERS = 200_000;
@@ -116,7 +115,7 @@ export class EmergencyRecords {
       ...emergency,
       timeline,
       omittedEntries: total - entries.length,
-      ...(await this.attemptsDuring(emergency, caller)),
+      ...(await movementsDuring(emergency, caller, this.deps)),
     };
   }
 
@@ -135,7 +134,7 @@ export class EmergencyRecords {
         by: principal.name,
         note,
       }),
-      afterwards(() => this.deps.announcer.announce(id)),
+      afterwards(() => this.deps.announcer.announceNote(id)),
     ]);
     return this.get(id, principal);
   }
@@ -180,32 +179,6 @@ export class EmergencyRecords {
       name: member.name,
       ...this.effectOn(member, lock, principal),
     }));
-  }
-
-  /** Denials are picked by the lock's own members, since its group may have been edited or deleted since. */
-  private async attemptsDuring(
-    emergency: Emergency,
-    caller: Caller,
-  ): Promise<Pick<EmergencyRecord, 'attempts' | 'moreAttempts'>> {
-    const members = new Set(emergency.members.map(member => member.barrierId));
-    const attempts: Movement[] = [];
-    let cursor: string | undefined;
-    do {
-      const { items, next } = await this.deps.movements.list(caller, {
-        barrierId: emergency.barrierId ?? undefined,
-        from: emergency.startedAt,
-        to: emergency.releasedAt ?? undefined,
-        reasonCode: 'emergency_lock',
-        limit: MAX_ATTEMPTS,
-        cursor,
-      });
-      attempts.push(...items.filter(each => members.has(each.barrierId)));
-      cursor = next ?? undefined;
-    } while (cursor && attempts.length <= MAX_ATTEMPTS);
-    return {
-      attempts: attempts.slice(0, MAX_ATTEMPTS).reverse(),
-      moreAttempts: attempts.length > MAX_ATTEMPTS,
-    };
   }
 
   private effectOn(

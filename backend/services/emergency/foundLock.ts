@@ -3,6 +3,7 @@ import { targetOf, type Target } from '../../../domain/command';
 import type { EmergencyRow } from '../../database/tables/site';
 import { newId } from '../../newId';
 import type { Layout } from '../setup/layout';
+import { madeRealBy } from './madeRealBy';
 
 /** An emergency lock as a hub tells of it. */
 export interface FoundLock {
@@ -38,8 +39,15 @@ export function rowOfFoundLock(
   ]);
   const limitedTo =
     covered.size < layout.membersOf(target).length ? [...covered].join() : null;
-  if (existing)
-    return { ...existing, limitedTo, drill: drill ? existing.drill : 0 };
+  const { name } = panicAt ?? barriers[0];
+  if (existing?.drill && !drill)
+    return {
+      ...existing,
+      ...madeRealBy(existing, { id: null, name }),
+      limitedTo,
+      adopted: panicAt ? 0 : 1,
+    };
+  if (existing) return { ...existing, limitedTo };
   return {
     id: newId(),
     name: layout.nameOf(target) ?? barriers[0].name,
@@ -50,7 +58,7 @@ export function rowOfFoundLock(
     note: null,
     startedAt: since,
     userId: null,
-    startedBy: (panicAt ?? barriers[0]).name,
+    startedBy: name,
     releasedAt: null,
     releasedBy: null,
     members: null,

@@ -65,7 +65,7 @@ export class Incidents {
       isFresh
     ) {
       states.refreshStatus(barrier.id, tracker =>
-        tracker.noteOpening('passage', now + barrier.holdSeconds * SECOND),
+        tracker.noteOpening('escape', now + barrier.holdSeconds * SECOND),
       );
     }
   }

@@ -39,7 +39,13 @@ export class LockAnnouncer {
     states.on('barrier', (next, previous) => this.follow(next, previous));
   }
 
-  announce(id: string): void {
+  /** A released lock has no live message, so its readers are told to fetch it again. */
+  announceNote(id: string): void {
+    if (this.deps.activeLocks.get(id)) this.announce(id);
+    else this.context.feed.publish({ type: 'changed', subject: 'emergencies' });
+  }
+
+  private announce(id: string): void {
     const lock = this.deps.activeLocks.get(id);
     if (lock) this.publish(lock);
   }

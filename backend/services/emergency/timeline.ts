@@ -1,9 +1,10 @@
 import type { Barrier } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
-import { MINUTE } from '../../../domain/time';
+import type { UnsecuredCause } from '../../../domain/emergency';
+import { MINUTE, SECOND } from '../../../domain/time';
 import type { Context } from '../../context';
 import { insert, type Change } from '../../database/change';
-import { deleteEntry } from '../../database/queries/emergencies';
+import { correctCause, deleteEntry } from '../../database/queries/emergencies';
 import type { EmergencyEntryRow } from '../../database/tables/site';
 import { newId } from '../../newId';
 import type { Backlog } from '../backlog';
@@ -32,12 +33,29 @@ interface Series {
   heardAt: number;
   id: string;
   times: number;
+  why?: UnsecuredCause | null;
 }
 
 /** Entries are saved late and together, so that writing them does not slow a lock that is still going out. */
 const SAVE_AFTER_MS = 250;
 const CHATTER_FROM = 4;
 const CHATTER_WITHIN_MS = 10 * MINUTE;
+/** A hub's status can overtake the event or acknowledgement that says why the barrier opened. */
+const CAUSE_FOLLOWS_WITHIN_MS = 10 * SECOND;
+/** These have an entry or a movement of their own. */
+const OPENINGS: readonly (UnsecuredCause | null)[] = [
+  'passage',
+  'escape',
+  'forced_open',
+];
+
+/** Every member passes through these on its way to being secured. */
+function isOnItsWay({ emergency, link }: Barrier): boolean {
+  return (
+    emergency?.why === 'still_closing' ||
+    (emergency?.why === 'no_answer' && link === 'connected')
+  );
+}
 
 export function timelineEntry(
   emergencyId: string,
@@ -58,7 +76,7 @@ export function timelineEntry(
 
 /** Records what hubs report under a lock. A report that keeps repeating replaces its last entry, and is counted there. */
 export class Timeline {
-  /** By the id of the entry that the change inserts or deletes. */
+  /** By the id of the entry that the change inserts, corrects or deletes. */
   private readonly unsaved = new Map<string, Change>();
   private readonly seriesByLock = new Map<string, Map<string, Series>>();
   private cancelSave: Cancel | undefined;
@@ -72,8 +90,7 @@ export class Timeline {
       if (!next.emergency) return;
       for (const { id, groupId } of activeLocks.over(next.id)) {
         const wasMember = !groupId || previous?.groupIds.includes(groupId);
-        const wasSecured = Boolean(wasMember && previous?.emergency?.secured);
-        if (next.emergency.secured !== wasSecured) this.noteSecurity(id, next);
+        this.follow(id, next, wasMember ? previous : undefined);
       }
     });
     activeLocks.on('change', ({ id, releasedAt }) => {
@@ -81,20 +98,51 @@ export class Timeline {
     });
   }
 
-  noteSecurity(emergencyId: string, barrier: Barrier): void {
-    const { emergency } = barrier;
-    this.note(emergencyId, {
-      at: this.context.clock.now(),
-      kind: emergency?.secured ? 'secured' : 'unsecured',
-      barrier,
-      why: emergency?.why ?? null,
-    });
+  /** `before` is left out for a barrier that is new to this lock. */
+  follow(emergencyId: string, barrier: Barrier, before?: Barrier): void {
+    const was = before?.emergency;
+    const why = barrier.emergency?.why ?? null;
+    if (was?.why === why && before?.link === barrier.link) return;
+    const note = (kind: Entry['kind']): void =>
+      this.note(emergencyId, {
+        at: this.context.clock.now(),
+        kind,
+        barrier,
+        why,
+      });
+    if (why === null) {
+      if (!was?.secured) note('secured');
+    } else if (was?.secured) note('unsecured');
+    else if (was && OPENINGS.includes(why))
+      this.explain(emergencyId, barrier.id, why);
+    else if (!isOnItsWay(barrier)) note('not_secured');
+  }
+
+  private explain(
+    emergencyId: string,
+    barrierId: string,
+    why: UnsecuredCause,
+  ): void {
+    const last = this.seriesByLock
+      .get(emergencyId)
+      ?.get(`unsecured ${barrierId}`);
+    if (
+      !last ||
+      (last.why !== 'standing_open' && last.why !== 'vehicle_on_loop')
+    )
+      return;
+    if (this.context.clock.monotonic() - last.heardAt > CAUSE_FOLLOWS_WITHIN_MS)
+      return;
+    last.why = why;
+    this.unsaved.set(`cause ${last.id}`, correctCause(last.id, why));
+    this.saveSoon();
   }
 
   note(emergencyId: string, entry: Entry & { barrier: Barrier }): void {
     const { clock } = this.context;
     const all = this.seriesByLock.get(emergencyId) ?? new Map<string, Series>();
-    const key = `${entry.kind} ${entry.barrier.id}`;
+    const subject = entry.kind === 'not_secured' ? entry.why : entry.kind;
+    const key = `${subject} ${entry.barrier.id}`;
     const last = all.get(key);
     const [id, heardAt, count] = [
       newId(),
@@ -111,9 +159,16 @@ export class Timeline {
     this.unsaved.set(id, timelineEntry(emergencyId, { ...entry, id, times }));
     this.seriesByLock.set(
       emergencyId,
-      all.set(key, { count, heardAt, id, times }),
+      all.set(key, { count, heardAt, id, times, why: entry.why }),
     );
-    this.cancelSave ??= clock.after(SAVE_AFTER_MS, () => void this.save());
+    this.saveSoon();
+  }
+
+  private saveSoon(): void {
+    this.cancelSave ??= this.context.clock.after(
+      SAVE_AFTER_MS,
+      () => void this.save(),
+    );
   }
 
   stop(): Promise<void> {

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useInvalidate } from '../../../shared/api';
 import { useLiveMessage } from '../../../shared/hooks';
+import { useSite } from '../../../store/site';
 
 const GATHER_MS = 300;
 
@@ -17,7 +18,10 @@ export function useRecordUpdates(): void {
   useLiveMessage('snapshot', refresh);
   useLiveMessage('emergency', refresh);
   useLiveMessage('movement', ({ movement }) => {
-    if (movement.reasonCode.startsWith('emergency')) refresh();
+    const locked = useSite
+      .getState()
+      .barriers.get(movement.barrierId)?.emergency;
+    if (locked || movement.reasonCode.startsWith('emergency')) refresh();
   });
   useEffect(() => () => clearTimeout(timer.current), []);
 }

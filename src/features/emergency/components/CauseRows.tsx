@@ -9,11 +9,13 @@ import { useLanguage, useSiteTime } from '../../../shared/hooks';
 /** Most urgent first. */
 const CAUSE_ICONS: Record<UnsecuredCause, IconName> = {
   forced_open: 'alert-octagon',
+  standing_open: 'lock-alert',
   fire_input: 'fire',
   offline: 'lan-disconnect',
   fault: 'alert',
   no_answer: 'timer-sand',
   vehicle_on_loop: 'truck-alert',
+  escape: 'exit-run',
   passage: 'ambulance',
   still_closing: 'progress-clock',
   position_not_sensed: 'help-circle',

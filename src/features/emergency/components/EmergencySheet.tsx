@@ -1,8 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useLocks } from '../hooks/useLocks';
-import { hideLock, useEmergencySheet } from '../utils/sheetStore';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useLocks, type StandingLock } from '../hooks/useLocks';
+import { hideLock, showLock, useEmergencySheet } from '../utils/sheetStore';
 import { LockSheet } from './LockSheet';
+
+function overlap(one: StandingLock, other: StandingLock): boolean {
+  const members = new Set(one.record?.members.map(each => each.barrierId));
+  return Boolean(
+    other.record?.members.some(each => members.has(each.barrierId)),
+  );
+}
 
 /** Shows the lock that any screen asks for. It stays open through a release, to say which members are still locked on site. */
 export function EmergencySheet(): ReactElement | null {
@@ -12,6 +19,18 @@ export function EmergencySheet(): ReactElement | null {
   const standing = locks.find(lock => lock.key === lockKey);
   const [last, setLast] = useState(standing);
   if (standing && standing !== last) setLast(standing);
+
+  // "Released" must not stand over barriers that have been locked anew.
+  const known = useRef(locks);
+  useEffect(() => {
+    const arrived = locks.filter(
+      lock => !known.current.some(({ key }) => key === lock.key),
+    );
+    known.current = locks;
+    if (standing || last?.key !== lockKey) return;
+    const successor = arrived.find(lock => overlap(last, lock));
+    if (successor) showLock(successor.key);
+  }, [locks, standing, last, lockKey]);
 
   useEffect(() => {
     const stopListening = navigation.addListener('state', hideLock);

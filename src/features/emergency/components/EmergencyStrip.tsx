@@ -6,7 +6,7 @@ import { Button, Strip } from '../../../shared/components';
 import { palette, space } from '../../../shared/constants/theme';
 import { useSoundBlocked } from '../../../shared/platform/tones';
 import { useIsLive, useSite } from '../../../store/site';
-import { useLockAlarm } from '../hooks/useLockAlarm';
+import { silenceAlarm, useLockAlarm } from '../hooks/useLockAlarm';
 import {
   coveredBarriers,
   useLocks,
@@ -53,7 +53,7 @@ function LockStrip({
 export function EmergencyStrip(): ReactElement {
   const { t } = useTranslation('emergency');
   const locks = useLocks();
-  const { sounding, silence } = useLockAlarm(locks);
+  const sounding = useLockAlarm(locks);
   const blocked = useSoundBlocked();
   // A real lock must not hide behind a newer drill.
   const newest = locks.find(lock => !lock.drill) ?? locks[0];
@@ -67,7 +67,7 @@ export function EmergencyStrip(): ReactElement {
               newest={newest}
               count={locks.length}
               onPress={() => {
-                silence();
+                silenceAlarm();
                 showLock(newest.key);
               }}
             />
@@ -78,7 +78,7 @@ export function EmergencyStrip(): ReactElement {
               kind="danger"
               icon="volume-off"
               label={t('silence')}
-              onPress={silence}
+              onPress={silenceAlarm}
             />
           )}
         </View>

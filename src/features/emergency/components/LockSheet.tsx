@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { lockedBy } from '../../../../domain/words/emergencies';
 import {
   Badge,
+  Button,
   Chip,
   ChipRow,
   DockingSheet,
@@ -23,6 +24,7 @@ import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import { useLayer } from '../../../store/layers';
 import { useIsLive } from '../../../store/site';
 import { CommandFlow, useCommandFlow } from '../../commands';
+import { silenceAlarm, useIsSounding } from '../hooks/useLockAlarm';
 import type { StandingLock } from '../hooks/useLocks';
 import { hideLock, showLock } from '../utils/sheetStore';
 import { DeniedAttempts } from './DeniedAttempts';
@@ -56,6 +58,7 @@ export function LockSheet({
   // "End the drill?" must not release a lock that has turned real meanwhile.
   useEffect(() => cancel, [lock.drill, cancel]);
   const standing = locks.some(each => each.key === lock.key);
+  const sounding = useIsSounding(locks);
   const { record } = lock;
   const commandable = useCan('command') && standing ? record : null;
   const when = {
@@ -79,6 +82,15 @@ export function LockSheet({
         commandable && <ReleaseButton emergency={commandable} flow={flow} />
       }
     >
+      {/* On a phone the sheet keeps the strip's own button out of reach. */}
+      {modal && sounding && (
+        <Button
+          kind="danger"
+          icon="volume-off"
+          label={t('silence')}
+          onPress={silenceAlarm}
+        />
+      )}
       {locks.some(other => other.key !== lock.key) && (
         <ChipRow>
           {locks.map(each => (

@@ -1,13 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type {
-  EmergencyRecord,
-  TimelineEntry,
-} from '../../../../domain/emergency';
+import type { EmergencyRecord } from '../../../../domain/emergency';
 import {
   EMERGENCY_WORDS,
   timelineRows,
+  type TimelineRow,
 } from '../../../../domain/words/emergencies';
 import {
   Column,
@@ -19,7 +17,7 @@ import {
 import type { Tone } from '../../../shared/constants/theme';
 import { useLanguage, useSiteTime } from '../../../shared/hooks';
 
-const TONES: Record<TimelineEntry['kind'] | 'attempt', Tone> = {
+const TONES: Record<TimelineRow['kind'], Tone> = {
   locked: 'danger',
   adopted: 'danger',
   asked_again: 'soft',
@@ -27,6 +25,8 @@ const TONES: Record<TimelineEntry['kind'] | 'attempt', Tone> = {
   made_real: 'danger',
   secured: 'ok',
   unsecured: 'warn',
+  not_secured: 'warn',
+  opening: 'warn',
   forced_open: 'danger',
   passage: 'warn',
   note: 'glow',
@@ -75,6 +75,11 @@ export function Timeline({
       {record.omittedEntries > 0 && (
         <Text variant="small" tone="soft">
           {EMERGENCY_WORDS[language].omitted(record.omittedEntries)}
+        </Text>
+      )}
+      {record.moreOpenings && (
+        <Text variant="small" tone="soft">
+          {EMERGENCY_WORDS[language].moreOpenings}
         </Text>
       )}
       {record.moreAttempts && (

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
+import { create } from 'zustand';
 import { SECOND } from '../../../../domain/time';
 import { usePreference } from '../../../store/preferences';
-import { useLiveMessage, useSession } from '../../../shared/hooks';
+import { useSession } from '../../../shared/hooks';
 import { announce } from '../../../shared/platform/device';
 import { haptic } from '../../../shared/platform/haptics';
 import { useKeepAwake } from '../../../shared/platform/keepAwake';
@@ -21,43 +22,38 @@ function newsKey({ key, since, drill }: StandingLock): string {
   return `${key} ${since} ${drill}`;
 }
 
-/** Others hear and feel a lock until they silence it; whoever set it is shown its sheet instead. */
-export function useLockAlarm(locks: readonly StandingLock[]): {
-  sounding: boolean;
-  silence(): void;
-} {
+const useUnsilenced = create<{ keys: readonly string[] }>(() => ({ keys: [] }));
+
+export function silenceAlarm(): void {
+  useUnsilenced.setState({ keys: [] });
+}
+
+export function useIsSounding(locks: readonly StandingLock[]): boolean {
+  return useUnsilenced(({ keys }) =>
+    locks.some(lock => keys.includes(newsKey(lock))),
+  );
+}
+
+/** Others hear and feel a lock until they silence it; whoever set it is shown its sheet instead. Returns whether it sounds. */
+export function useLockAlarm(locks: readonly StandingLock[]): boolean {
   const userId = useSession().user.id;
   const [staysOn] = useScreenStaysOn();
-  const [unsilenced, setUnsilenced] = useState<readonly string[]>([]);
   const noticed = useRef(new Set<string>());
-  /** A record names only who started it, which may not be who made its drill real. */
-  const lockedForReal = useRef(new Set<string | null>());
-  const sounding = locks.some(lock => unsilenced.includes(newsKey(lock)));
+  const sounding = useIsSounding(locks);
   useAlarm(sounding);
   useKeepAwake(staysOn || locks.length > 0);
-
-  useLiveMessage('command', ({ command }) => {
-    if (
-      command.action === 'emergency_lock' &&
-      command.userId === userId &&
-      !command.drill
-    )
-      lockedForReal.current.add(command.emergencyId);
-  });
 
   useEffect(() => {
     for (const lock of locks) {
       const news = newsKey(lock);
       if (noticed.current.has(news)) continue;
       const wasDrill = noticed.current.has(newsKey({ ...lock, drill: true }));
-      const own = wasDrill
-        ? lockedForReal.current.has(lock.key)
-        : lock.record?.userId === userId;
+      const own = lock.record?.userId === userId;
       noticed.current.add(news);
       announce(lock.title);
       if (!own) {
         haptic('warning');
-        setUnsilenced(others => [...others, news]);
+        useUnsilenced.setState(({ keys }) => ({ keys: [...keys, news] }));
       } else if (
         wasDrill ||
         serverNow() - Date.parse(lock.since) < JUST_NOW_MS
@@ -68,5 +64,13 @@ export function useLockAlarm(locks: readonly StandingLock[]): {
     }
   }, [locks, userId]);
 
-  return { sounding, silence: () => setUnsilenced([]) };
+  useEffect(() => {
+    const seen = noticed.current;
+    return () => {
+      seen.clear();
+      silenceAlarm();
+    };
+  }, []);
+
+  return sounding;
 }

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSameTarget, targetOf } from '../../../../domain/command';
+import type { Emergency } from '../../../../domain/emergency';
+import { toast } from '../../../shared/components';
 import { useIsLive, useSite } from '../../../store/site';
 import { useCommandFlow, type CommandFlowState } from '../../commands';
 import type { LockTarget } from '../utils/lockTarget';
@@ -26,9 +28,16 @@ export function useLockFlow(): LockFlow {
     flow,
     refused: run !== null && !pending && run.command === null,
     askToLock(target, drill) {
-      const existing = useSite
-        .getState()
-        .emergencies.find(lock => isSameTarget(lock, targetOf(target)));
+      const ownLock = (): Emergency | undefined =>
+        useSite
+          .getState()
+          .emergencies.find(lock => isSameTarget(lock, targetOf(target)));
+      const existing = ownLock();
+      const noDrill = (real: Emergency | undefined): void => {
+        toast(t('noDrill', drill));
+        if (real) showLock(real.id);
+      };
+      if (drill && existing && !existing.drill) return noDrill(existing);
       flow.ask({
         input: { action: 'emergency_lock', ...target, drill: Boolean(drill) },
         ...(drill
@@ -38,8 +47,11 @@ export function useLockFlow(): LockFlow {
               confirmLabel: t('startDrill'),
             }
           : {}),
-        // A new lock opens its own sheet as it arrives.
-        onEnd: () => existing && showLock(existing.id),
+        onEnd({ command }) {
+          // A real lock can have come while the question was open. A new lock opens its own sheet.
+          if (drill && command?.drill === false) noDrill(ownLock());
+          else if (existing) showLock(existing.id);
+        },
       });
     },
   };

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EmergencyRecord } from '../../../../domain/emergency';
-import { emergencyTitle } from '../../../../domain/words/emergencies';
+import {
+  EMERGENCY_WORDS,
+  emergencyTitle,
+} from '../../../../domain/words/emergencies';
+import { phrases } from '../../../../domain/words/phrases';
 import { useErrorWords } from '../../../shared/api';
 import {
   Button,
@@ -27,20 +31,31 @@ function Record({ record }: { record: EmergencyRecord }): ReactElement {
   const errorWords = useErrorWords();
   const summarise = useNameSummary();
   const report = useSaveReport(record.id);
+  const causes = EMERGENCY_WORDS[useLanguage()].why;
   const unsecured = record.members.filter(
     member => member.securedAtRelease === false,
   );
+  const causesAtRelease = [
+    ...new Set(unsecured.map(member => member.whyAtRelease)),
+  ];
 
   return (
     <>
       <StatusCard tone={recordTone(record)}>
         <RecordSummary record={record} />
       </StatusCard>
-      {unsecured.length > 0 && (
-        <Notice tone="warn">
-          {t('unsecuredAtRelease', { names: summarise(unsecured) })}
+      {causesAtRelease.map(why => (
+        <Notice key={why} tone="warn">
+          {phrases(
+            t('unsecuredAtRelease', {
+              names: summarise(
+                unsecured.filter(member => member.whyAtRelease === why),
+              ),
+            }),
+            why && causes[why],
+          )}
         </Notice>
-      )}
+      ))}
       <Row wrap>
         {!record.releasedAt && (
           <Button

@@ -1,0 +1,15 @@
+import type { EmergencyRow } from '../../database/tables/site';
+import type { Sender } from '../commands/commandRecord';
+
+/** A drill made real is the lock of whoever made it so. */
+export function madeRealBy(
+  drill: EmergencyRow,
+  { id, name }: Sender,
+): Partial<EmergencyRow> {
+  return {
+    drill: 0,
+    userId: id,
+    startedBy: name,
+    drillStartedBy: id === drill.userId ? null : drill.startedBy,
+  };
+}
