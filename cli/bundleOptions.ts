@@ -9,8 +9,9 @@ export const COMPILED_IN = [
   'zod',
 ];
 
-/** Programs that the command starts as threads, and finds beside itself. */
+/** Programs that the command starts as threads or processes, and finds beside itself. */
 export const THREADS = {
+  planEncoder: 'backend/services/plans/planEncoder.mjs',
   sqliteWorker: 'backend/database/drivers/sqliteWorker.mjs',
   workbookWorker: 'backend/services/permissions/import/workbookWorker.mjs',
 };

@@ -5,6 +5,7 @@ import { security } from './emergency';
 import { hubName, id, instant, name } from './fields';
 import { nightSetup } from './night';
 import { outputList, outputSetup } from './outputs';
+import { place } from './plan';
 import { intent } from './policy/intent';
 import { can, type Caller, type Role } from './roles';
 import { lock, position, readingKind } from './vocabulary';
@@ -70,6 +71,7 @@ const leftOpenSeconds = z.number().int().min(1).max(86_400).nullable();
 
 export const barrierInput = z.object({
   ...required,
+  place: place.nullish(),
   scheduleId: id.nullish(),
   holdSeconds: holdSeconds.nullish(),
   leftOpenSeconds: leftOpenSeconds.optional(),
@@ -89,6 +91,7 @@ export type BarrierInput = z.infer<typeof barrierInput>;
 const barrierSetup = z.object({
   id,
   ...required,
+  place: place.nullable(),
   scheduleId: id.nullable(),
   holdSeconds,
   leftOpenSeconds,

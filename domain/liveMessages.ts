@@ -30,6 +30,7 @@ const changedSubject = z.enum([
   'commands',
   'groups',
   'schedules',
+  'plans',
   'controllers',
   'settings',
   'permissions',

@@ -22,6 +22,7 @@ import * as editJournal from './migrations/0013-edit-journal';
 import * as rollCalls from './migrations/0014-roll-calls';
 import * as partialLocks from './migrations/0015-partial-locks';
 import * as copies from './migrations/0016-copies';
+import * as plans from './migrations/0017-plans';
 
 type Report = (progress: string) => void;
 
@@ -47,6 +48,7 @@ export const MIGRATIONS: Migrations = {
   '0014-roll-calls': rollCalls,
   '0015-partial-locks': partialLocks,
   '0016-copies': copies,
+  '0017-plans': plans,
 };
 
 export async function appliedMigrations(

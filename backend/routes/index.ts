@@ -15,6 +15,7 @@ import { nightRoutes } from './night';
 import { permissionFileRoutes } from './permissionFiles';
 import { permissionRoutes } from './permissions';
 import { pictureRoutes } from './pictures';
+import { planRoutes } from './plans';
 import { privacyRoutes } from './privacy';
 import { profileRoutes } from './profiles';
 import { reachRoutes } from './reach';
@@ -42,6 +43,7 @@ export const ROUTES = [
   permissionFileRoutes,
   permissionRoutes,
   pictureRoutes,
+  planRoutes,
   privacyRoutes,
   profileRoutes,
   reachRoutes,

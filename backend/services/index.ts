@@ -50,6 +50,7 @@ import { PermissionWriter } from './permissions/permissionWriter';
 import { Profiles } from './permissions/profiles';
 import { PictureFolder } from './pictures/pictureFolder';
 import { Pictures } from './pictures/pictures';
+import { Plans } from './plans/plans';
 import { createPrivacy } from './privacy';
 import { pictureRecords } from './privacy/pictureRecords';
 import { BarrierSetups } from './setup/barriers';
@@ -357,6 +358,7 @@ export async function createServices(context: Context) {
     edits,
     activity,
   });
+  const plans = run(await Plans.load(context, { layout, edits, activity }));
   const schedules = new ScheduleSetup(context, {
     layout,
     holidays,

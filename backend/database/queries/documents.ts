@@ -8,6 +8,7 @@ export type DocumentTable =
   | 'standings'
   | 'groups'
   | 'schedules'
+  | 'plans'
   | 'profiles'
   | 'holidayCalendar';
 

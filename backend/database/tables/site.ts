@@ -1,5 +1,6 @@
 import type { CommandAction, CommandStatus } from '../../../domain/command';
 import type { TimelineEntry, UnsecuredCause } from '../../../domain/emergency';
+import type { PlanLook } from '../../../domain/plan';
 import type { Direction, Lock, ReadingKind } from '../../../domain/vocabulary';
 
 interface Document {
@@ -98,6 +99,14 @@ export interface SiteTables {
   standings: Document;
   groups: Document;
   schedules: Document;
+  plans: Document;
+  /** `data` is the image from byte `start` on, in base64, since a back-up holds only text and numbers. */
+  planImageParts: {
+    imageId: string;
+    look: PlanLook;
+    start: number;
+    data: string;
+  };
   commands: CommandRow;
   commandResults: CommandResultRow;
   emergencies: EmergencyRow;

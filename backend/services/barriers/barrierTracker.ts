@@ -82,6 +82,7 @@ export class BarrierTracker {
       type: setup.type,
       lat: setup.lat,
       lng: setup.lng,
+      place: setup.place,
       scheduleId: setup.scheduleId,
       holdSeconds: setup.holdSeconds,
       leftOpenSeconds: setup.leftOpenSeconds,

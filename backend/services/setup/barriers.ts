@@ -42,6 +42,7 @@ interface Deps {
 function withDefaults(input: BarrierInput & { id: string }): BarrierSetup {
   return {
     ...input,
+    place: input.place ?? null,
     scheduleId: input.scheduleId ?? null,
     holdSeconds: input.holdSeconds ?? DEFAULT_HOLD_SECONDS,
     leftOpenSeconds:
@@ -214,12 +215,15 @@ export class BarrierSetups {
     id,
     controllerId,
     channel,
+    place,
     scheduleId,
     panicTarget,
   }: BarrierSetup): void {
     const { layout, states, connections } = this.deps;
     if (!connections.describe(controllerId))
       throw invalid('controllerId', 'This controller does not exist');
+    if (place && !layout.plan(place.planId))
+      throw invalid('place', 'This plan does not exist');
     requireSchedule(layout, scheduleId);
     if (panicTarget && layout.nameOf(targetOf(panicTarget)) === undefined)
       throw invalid('panicTarget', 'This barrier or group does not exist');

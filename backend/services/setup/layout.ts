@@ -6,6 +6,7 @@ import {
 import { isSite, targetOf, type Target } from '../../../domain/command';
 import type { Group } from '../../../domain/group';
 import { withHolidays } from '../../../domain/holiday';
+import type { Plan } from '../../../domain/plan';
 import type { Schedule } from '../../../domain/schedule';
 import type { Context } from '../../context';
 import { loadDocuments } from '../../database/queries/documents';
@@ -15,6 +16,7 @@ import type { SiteSettings } from '../accounts/settings';
 const ADDED_SINCE_FIRST_RELEASE = {
   leftOpenSeconds: DEFAULT_LEFT_OPEN_SECONDS,
   whenForced: null,
+  place: null,
   denialsCallDesk: true,
   whenOffline: 'exit_only',
   opensWindowsOffline: false,
@@ -30,10 +32,11 @@ interface LayoutEvents {
   groups: [];
 }
 
-/** What admins have set up: barriers, groups and schedules, with the look-ups between them. */
+/** What admins have set up: barriers, groups, schedules and plans, with the look-ups between them. */
 export class Layout extends EventEmitter<LayoutEvents> {
   private readonly barriersById = new Map<string, BarrierSetup>();
   private readonly groupsById = new Map<string, Group>();
+  private readonly plansById = new Map<string, Plan>();
   private readonly schedulesById = new Map<string, Schedule>();
   /** The schedules as the policy reads them, with holidays among their exceptions. */
   private readonly effectiveSchedules = new Map<string, Schedule>();
@@ -53,6 +56,8 @@ export class Layout extends EventEmitter<LayoutEvents> {
     const barriers = await loadDocuments<BarrierSetup>(db, 'barriers');
     const groups = await loadDocuments<Group>(db, 'groups');
     const schedules = await loadDocuments<Schedule>(db, 'schedules');
+    const plans = await loadDocuments<Plan>(db, 'plans');
+    plans.forEach(plan => layout.setPlan(plan));
     barriers.forEach(setup =>
       layout.setBarrier({ ...ADDED_SINCE_FIRST_RELEASE, ...setup }),
     );
@@ -83,6 +88,14 @@ export class Layout extends EventEmitter<LayoutEvents> {
 
   schedules(): Schedule[] {
     return [...this.schedulesById.values()];
+  }
+
+  plan(id: string): Plan | undefined {
+    return this.plansById.get(id);
+  }
+
+  plans(): Plan[] {
+    return [...this.plansById.values()];
   }
 
   nameOf(target: Target): string | undefined {
@@ -188,6 +201,14 @@ export class Layout extends EventEmitter<LayoutEvents> {
   removeSchedule(id: string): void {
     this.schedulesById.delete(id);
     this.effectiveSchedules.delete(id);
+  }
+
+  setPlan(plan: Plan): void {
+    this.plansById.set(plan.id, plan);
+  }
+
+  removePlan(id: string): void {
+    this.plansById.delete(id);
   }
 
   setHolidays(dates: ReadonlySet<string>): void {
