@@ -417,6 +417,7 @@ export async function createServices(context: Context) {
     permissions,
     permissionWriter,
     pictures,
+    plans,
     profiles,
     readings,
     recipients,
