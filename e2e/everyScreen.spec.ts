@@ -55,6 +55,7 @@ const AREAS: Record<string, (ids: Ids) => string[]> = {
     `permission-form/${ids.permission}`,
     `profile-form/${ids.profile}`,
     'visitor-pass',
+    'import',
     'holidays',
     `holiday-form/${ids.holiday}`,
   ],

@@ -151,7 +151,7 @@ export const HEADINGS: Record<
 /** What "Ausweis-Nr. 2", "Ausweise (RFID)" and "Ausweisnummer" have in common. */
 function stemOf(heading: string): string {
   return foldWords(heading.slice(0, 100).replace(/\(.*\)/, ''))
-    .replace(/[\s\d]/g, '')
+    .replace(/\s|\d$/g, '')
     .replace(/([aou])e(?=.)/g, '$1')
     .replace(/(?<=.)(number|nummer|nr|no)s?$/, '#')
     .replace(/[es]+$/, '');

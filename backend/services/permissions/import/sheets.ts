@@ -49,7 +49,7 @@ const tooManyRows = (): Refusal =>
 function likenessToHeader({ cells }: Row): number {
   const known = new Set(cells.flatMap(cell => fieldOf(cell) ?? [])).size;
   const width = new Set(cells.filter(Boolean)).size;
-  return known > 1 ? known * 1000 : width + known / 2;
+  return known > 1 ? known * 1000 : width;
 }
 
 function best<Item>(

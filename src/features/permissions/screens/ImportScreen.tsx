@@ -107,11 +107,14 @@ export function ImportScreen({
       subtitle={useSiteName()}
       width="narrow"
       footer={
-        request && (
-          <NextStep
-            steps={steps}
-            onDone={() => navigation.popTo('Permissions')}
-          />
+        (request ?? error) && (
+          <Column>
+            {error && <Notice tone="danger">{error}</Notice>}
+            <NextStep
+              steps={steps}
+              onDone={() => navigation.popTo('Permissions')}
+            />
+          </Column>
         )
       }
     >
@@ -132,7 +135,6 @@ export function ImportScreen({
       ) : (
         <Start onChoose={choose} />
       )}
-      {error && <Notice tone="danger">{error}</Notice>}
       {request && result && (
         <>
           {!saved && result.sheets.length > 1 && (
