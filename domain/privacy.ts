@@ -13,6 +13,7 @@ export const recordKind = z.enum([
   'alerts',
   'messages',
   'emergencies',
+  'rollCalls',
   'permissions',
 ]);
 export type RecordKind = z.infer<typeof recordKind>;
@@ -30,7 +31,7 @@ export const retentionImpact = z.object({
 export type RetentionImpact = z.infer<typeof retentionImpact>;
 
 /** What can be held about a person besides permissions, movements, activity and notes. */
-export const personalRecordKind = z.enum(['pictures', 'blocks']);
+export const personalRecordKind = z.enum(['rollCalls', 'pictures', 'blocks']);
 export type PersonalRecordKind = z.infer<typeof personalRecordKind>;
 
 /** A permission's id. For an earlier holder of a permission that was handed on, it has a suffix. */

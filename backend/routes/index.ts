@@ -12,6 +12,7 @@ import { healthRoutes } from './health';
 import { holidayRoutes } from './holidays';
 import { movementRoutes } from './movements';
 import { nightRoutes } from './night';
+import { onSiteRoutes } from './onSite';
 import { permissionFileRoutes } from './permissionFiles';
 import { permissionRoutes } from './permissions';
 import { pictureRoutes } from './pictures';
@@ -20,6 +21,7 @@ import { privacyRoutes } from './privacy';
 import { profileRoutes } from './profiles';
 import { reachRoutes } from './reach';
 import { recipientRoutes } from './recipients';
+import { rollCallRoutes } from './rollCalls';
 import { scheduleRoutes } from './schedules';
 import { settingsRoutes } from './settings';
 import { statsRoutes } from './stats';
@@ -40,6 +42,7 @@ export const ROUTES = [
   holidayRoutes,
   movementRoutes,
   nightRoutes,
+  onSiteRoutes,
   permissionFileRoutes,
   permissionRoutes,
   pictureRoutes,
@@ -48,6 +51,7 @@ export const ROUTES = [
   profileRoutes,
   reachRoutes,
   recipientRoutes,
+  rollCallRoutes,
   scheduleRoutes,
   settingsRoutes,
   statsRoutes,

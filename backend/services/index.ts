@@ -41,6 +41,7 @@ import { Timeline } from './emergency/timeline';
 import { createMovements } from './movements';
 import { Openings } from './movements/openings';
 import { Edits } from './oneAtATime';
+import { createOnSite } from './onSite';
 import { AccessChanges } from './permissions/accessChanges';
 import { Holidays } from './permissions/holidays';
 import { Exports } from './permissions/import/exports';
@@ -214,6 +215,18 @@ export async function createServices(context: Context) {
   });
   const openings = new Openings(context, { movementLog, activeLocks, alerts });
 
+  const { onSite, rollCalls, rollCallRecords, rollCallEntries } = run(
+    await createOnSite(context, {
+      layout,
+      connections,
+      activeLocks,
+      movementLog,
+      backlog,
+      settings,
+      activity,
+    }),
+  );
+
   // Commands and emergency locks.
   const pendingUnlocks = await PendingUnlocks.load(context);
   const timeline = run(new Timeline(context, { states, activeLocks, backlog }));
@@ -383,6 +396,7 @@ export async function createServices(context: Context) {
     }),
   );
   people.cover(pictureRecords(pictures));
+  people.cover(rollCallEntries);
 
   return {
     ...accounts,
@@ -410,6 +424,7 @@ export async function createServices(context: Context) {
     layout,
     movementLog,
     movements,
+    onSite,
     openings,
     people,
     permissionExports,
@@ -423,6 +438,8 @@ export async function createServices(context: Context) {
     recipients,
     retention,
     ruleSender,
+    rollCallRecords,
+    rollCalls,
     schedules,
     states,
     stats,

@@ -40,7 +40,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('rollCallId', bytewise, required)
     .addColumn('id', bytewise, required)
     .addColumn('person', 'text')
-    .addColumn('permissionId', 'text')
     .addColumn('holderName', 'text')
     .addColumn('company', 'text')
     .addColumn('plate', 'text')

@@ -47,6 +47,7 @@ export const RECORDS: Record<RecordKind, Ageing> = {
   alerts: ageing('alerts', 'clearedAt', 'id'),
   messages: ageing('outbox', 'createdAt', 'id'),
   emergencies: ageing('emergencies', 'releasedAt', 'id'),
+  rollCalls: ageing('rollCalls', 'endedAt', 'id'),
   permissions: ageing('permissions', 'endsAt', 'id'),
 };
 
@@ -56,6 +57,12 @@ export const PARTS: readonly Ageing[] = [
   ageing('hubEvents', 'at', 'id'),
   ageing('credentialPeriods', 'until', 'holder', 'credentialId'),
   ageing('sentMessages', 'at', 'id'),
+  ageing('departures', 'at', 'movementId'),
+  {
+    table: 'rollCallEntries',
+    key: ['rollCallId', 'id'],
+    endedBefore: () => sql`"rollCallId" not in (select id from "rollCalls")`,
+  },
   {
     table: 'emergencyEntries',
     key: ['id'],

@@ -59,3 +59,45 @@ export function entriesOf(
     .orderBy('id')
     .execute();
 }
+
+export function unendedRollCall(
+  db: Database,
+): Promise<RollCallRow | undefined> {
+  return db.read
+    .selectFrom('rollCalls')
+    .selectAll()
+    .where('endedAt', 'is', null)
+    .executeTakeFirst();
+}
+
+export async function personsOf(
+  db: Database,
+  holders: readonly number[],
+): Promise<number[]> {
+  if (holders.length === 0) return [];
+  const rows = await db.read
+    .selectFrom('holders')
+    .select('person')
+    .where('id', 'in', holders)
+    .execute();
+  return rows.map(row => row.person);
+}
+
+/** The entries with one of these keys, and all that belong to no holder: vehicles, tags and typed names. */
+export function entriesOfOrNoHolder(
+  db: Database,
+  keys: readonly string[],
+): Promise<RollCallEntryRow[]> {
+  return db.longRead
+    .selectFrom('rollCallEntries')
+    .selectAll()
+    .where(({ or, eb }) =>
+      or([
+        eb('origin', '=', 'added'),
+        eb('person', 'not like', 'holder:%'),
+        ...keys.map(key => eb('person', '=', key)),
+      ]),
+    )
+    .orderBy('rollCallId')
+    .execute();
+}

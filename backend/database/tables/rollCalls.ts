@@ -24,7 +24,6 @@ export interface RollCallEntryRow extends Identity {
   id: string;
   /** The key under which their passages are followed. Null once erased, and for somebody added by hand. */
   person: string | null;
-  permissionId: string | null;
   origin: EntryOrigin;
   /** What the readers say. */
   seenAs: Exclude<EntryStatus, 'safe'>;

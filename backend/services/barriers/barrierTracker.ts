@@ -92,7 +92,7 @@ export class BarrierTracker {
       opensWindowsOffline: setup.opensWindowsOffline,
       loopExitOffline: setup.loopExitOffline,
       escapeRoute: setup.escapeRoute,
-      leavesSite: Boolean(setup.leavesSite),
+      leavesSite: setup.leavesSite,
       panicTarget: setup.panicTarget,
       night: setup.night,
       groupIds,

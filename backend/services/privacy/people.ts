@@ -133,6 +133,7 @@ export class People {
       await this.eraseAll(principal, found);
       return found;
     });
+    for (const records of this.otherRecords) records.afterErasure?.();
     for (const subject of CHANGED_BY_ERASURE)
       feed.publish({ type: 'changed', subject });
     await db.scrub();

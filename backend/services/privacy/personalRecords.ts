@@ -30,4 +30,6 @@ export interface FoundRecords {
 export interface PersonalRecords {
   kind: PersonalRecordKind;
   find(subject: DataSubject): Promise<FoundRecords>;
+  /** For what is worked out from movements, which are anonymous by then. */
+  afterErasure?(): void;
 }

@@ -30,6 +30,7 @@ const DELETED_HERE = [
   RECORDS.readings,
   RECORDS.alerts,
   RECORDS.emergencies,
+  RECORDS.rollCalls,
   ...PARTS,
   RECORDS.movements,
 ];

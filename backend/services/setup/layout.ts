@@ -16,6 +16,7 @@ import type { SiteSettings } from '../accounts/settings';
 const ADDED_SINCE_FIRST_RELEASE = {
   leftOpenSeconds: DEFAULT_LEFT_OPEN_SECONDS,
   whenForced: null,
+  leavesSite: false,
   place: null,
   denialsCallDesk: true,
   whenOffline: 'exit_only',
