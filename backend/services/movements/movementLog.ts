@@ -214,15 +214,20 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
       !isSameRead ||
       !method ||
       !result ||
-      row.userName ||
+      method === 'cloud' ||
       row.decidedBy === 'hub'
     )
       return null;
+    // The desk may have turned the driver away meanwhile, which stands as long as the denial does.
+    const turnedAway =
+      entry.result === 'denied' && row.userId && row.userName
+        ? { user: { id: row.userId, name: row.userName }, note: row.note }
+        : {};
     return {
       changes: [
         deleteMovement(row.seq),
         ...uncountMovement({ barrierId, at: row.at, method, result }),
-        ...this.record(entry, 'overruled'),
+        ...this.record({ ...entry, ...turnedAway }, 'overruled'),
       ],
       replacedChecks: JSON.parse(row.checks) as Check[],
     };

@@ -165,6 +165,8 @@ export class PermissionWriter {
   /** For erasure, which logs nothing and sees to the periods itself. `amended` are others' permissions, less what was the person's. */
   erase(ids: readonly string[], amended: readonly Edit[]): Change[] {
     return [
+      ...this.deps.changeLog.ofStored(ids),
+      ...this.deps.changeLog.ofEdits(amended),
       ...deletePermissions(ids),
       ...rowsOf(amended, this.context.clock.now()),
       this.announce([...ids, ...amended.map(({ after }) => after.id)]),
