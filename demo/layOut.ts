@@ -6,13 +6,13 @@ import { named, type SitePlan } from './plan';
 /** Each hub's controller key, by the hub's name. */
 export type HubKeys = Record<string, string>;
 
-/** Creates a plan's schedules, controllers, barriers and groups, as an admin would. */
+/** Creates a plan's schedules, controllers, barriers, groups and drawings, as an admin would. */
 export async function layOut(
   services: Services,
   admin: Principal,
   plan: SitePlan,
 ): Promise<HubKeys> {
-  const { schedules, controllers, barriers, groups } = services;
+  const { schedules, controllers, barriers, groups, plans } = services;
   const scheduleId = (name?: string): string | null =>
     name ? named(schedules.list(), name).id : null;
 
@@ -44,5 +44,17 @@ export async function layOut(
       admin,
     );
   }
+  const uploads: [planId: string, svg: string][] = [];
+  for (const { name, svg, places } of plan.drawings ?? []) {
+    const { id: planId } = await plans.create({ name }, admin);
+    uploads.push([planId, svg]);
+    for (const [barrier, [x, y]] of Object.entries(places)) {
+      const { id } = named(barriers.list(), barrier);
+      await barriers.update(id, { place: { planId, x, y } }, admin);
+    }
+  }
+  await Promise.all(
+    uploads.map(([id, svg]) => plans.setImage(id, Buffer.from(svg), admin)),
+  );
   return keys;
 }

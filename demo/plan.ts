@@ -7,7 +7,7 @@ import type { SimulatedSetup } from '../hub';
 
 export interface BarrierPlan extends Omit<
   z.input<typeof barrierInput>,
-  'controllerId' | 'scheduleId'
+  'controllerId' | 'scheduleId' | 'place'
 > {
   schedule?: string;
   /** Its hub gets a camera whose pictures are drawn. */
@@ -26,7 +26,15 @@ export interface GroupPlan {
   schedule?: string;
 }
 
+export interface Drawing {
+  name: string;
+  svg: string;
+  /** By barrier, from 0 to 1 across and down. */
+  places: Record<string, [x: number, y: number]>;
+}
+
 export interface SitePlan {
+  drawings?: Drawing[];
   hubs: HubPlan[];
   groups?: GroupPlan[];
   schedules?: ScheduleInput[];

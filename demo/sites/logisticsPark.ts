@@ -1,3 +1,4 @@
+import { grounds, officeFloor } from '../drawings/logisticsPark';
 import {
   bell,
   floodlight,
@@ -160,6 +161,32 @@ export const logisticsPark: SampleSite = {
           lng: 9.98325,
         },
       ],
+    },
+  ],
+  drawings: [
+    {
+      name: 'Grounds',
+      svg: grounds,
+      places: {
+        'North gate': [0.492, 0.15],
+        'Main entrance': [0.1, 0.5],
+        'Lorry gate': [0.8, 0.15],
+        'South gate': [0.492, 0.88],
+        'Fire lane bollard': [0.908, 0.69],
+        'Visitor car park': [0.275, 0.59],
+        'Forecourt bollard': [0.292, 0.44],
+        'Loading yard': [0.567, 0.345],
+        'Warehouse door': [0.55, 0.545],
+        'Dock turnstile': [0.7, 0.635],
+      },
+    },
+    {
+      name: 'Offices',
+      svg: officeFloor,
+      places: {
+        'Reception door': [0.458, 0.866],
+        'Staff turnstile': [0.458, 0.524],
+      },
     },
   ],
   groups: [

@@ -1,3 +1,4 @@
+import { works } from '../drawings/waterworks';
 import {
   bell,
   floodlight,
@@ -50,6 +51,18 @@ export const waterworks: SampleSite = {
           lng: 12.3704,
         },
       ],
+    },
+  ],
+  drawings: [
+    {
+      name: 'Works',
+      svg: works,
+      places: {
+        'Works entrance': [0.1, 0.5],
+        'Reservoir gate': [0.667, 0.367],
+        'Pump house door': [0.583, 0.622],
+        'Laboratory door': [0.275, 0.667],
+      },
     },
   ],
   groups: [

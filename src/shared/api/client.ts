@@ -24,6 +24,8 @@ export interface ApiClient {
   delete(path: string): Promise<void>;
   /** Resolves to a data URL for an `Image`. Unlike an address, no device caches that on its disk. */
   picture(path: string, params?: Params): Promise<string>;
+  /** For a picture so large that its data URL would stall a browser. */
+  pictureBytes(path: string, params?: Params): Promise<Blob>;
   /** Sends a file as the request's body. `onProgress` gets the share that has been sent, from 0 to 1. */
   upload<Answer>(
     path: string,
@@ -120,27 +122,30 @@ export function createClient({
     }
   }
 
+  async function pictureBytes(url: string, params?: Params): Promise<Blob> {
+    const { status, data } = await http
+      .get<Blob>(url, {
+        params,
+        responseType: 'blob',
+        timeout: PICTURE_TIMEOUT_MS,
+        validateStatus: null,
+      })
+      .catch((error: unknown) => {
+        throw noAnswer(error);
+      });
+    if (status === 200 && data.type.startsWith('image/')) return data;
+    throw refusal(status, jsonOrNull(await readBlob(data, 'readAsText')));
+  }
+
   return {
     baseUrl,
     get: (url, params) => send({ url, params }),
     post,
     put: (url, data) => send({ method: 'PUT', url, data }),
     delete: url => send({ method: 'DELETE', url }),
-    async picture(url, params) {
-      const { status, data } = await http
-        .get<Blob>(url, {
-          params,
-          responseType: 'blob',
-          timeout: PICTURE_TIMEOUT_MS,
-          validateStatus: null,
-        })
-        .catch((error: unknown) => {
-          throw noAnswer(error);
-        });
-      if (status === 200 && data.type.startsWith('image/'))
-        return readBlob(data, 'readAsDataURL');
-      throw refusal(status, jsonOrNull(await readBlob(data, 'readAsText')));
-    },
+    pictureBytes,
+    picture: async (url, params) =>
+      readBlob(await pictureBytes(url, params), 'readAsDataURL'),
     upload: (url, data, { method = 'POST', params, onProgress } = {}) =>
       send({
         method,

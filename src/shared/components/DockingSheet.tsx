@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -9,11 +9,13 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsModalOpen } from '../../store/layers';
+import { useCoverEdge } from '../../store/sheetCover';
 import {
   glowShadow,
   palette,
   PANEL_WIDTH,
   radii,
+  RAIL_WIDTH,
   space,
 } from '../constants/theme';
 import { useDismissKey } from '../hooks/dismissKey';
@@ -82,6 +84,13 @@ function Panel({
   const { offset, raised, handlers } = useSheetDrag(onClose);
   const overlaid = useIsModalOpen();
   useDismissKey(!modal && !covered && !overlaid, onClose);
+  const [height, setHeight] = useState(0);
+  // A modal sheet on the left begins over the rail.
+  const overRail = modal && side === 'left' ? RAIL_WIDTH : 0;
+  useCoverEdge(
+    wide ? side : 'bottom',
+    wide ? PANEL_WIDTH + space.md - overRail : height,
+  );
 
   const usual = low ? 'heading' : 'title';
   const share = raised || low ? FULL_SHARE : heightShare;
@@ -114,6 +123,7 @@ function Panel({
         role={modal ? undefined : 'dialog'}
         aria-label={modal ? undefined : title}
         style={[styles.panel, placement]}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
         <View
           style={[styles.head, wide && styles.headWide]}

@@ -12,6 +12,7 @@ import { Screen } from '../components/Screen';
 import { IconText } from '../components/Text';
 import { FormContext } from './formContext';
 import type { FormHost, ShownField } from './formContext';
+import { LeaveQuestion } from './LeaveQuestion';
 import { problemsIn, showServerProblems } from './problems';
 import { TheirChangesNotice } from './TheirChangesNotice';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -145,16 +146,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
           onCancel={() => setAsked(null)}
         />
       )}
-      <Confirmation
-        danger
-        visible={guard.asking}
-        title={t('unsaved.title')}
-        message={t('unsaved.message')}
-        confirmLabel={t('unsaved.discard')}
-        cancelLabel={t('unsaved.keep')}
-        onConfirm={guard.leave}
-        onCancel={guard.stay}
-      />
+      <LeaveQuestion guard={guard} />
     </FormContext>
   );
 }

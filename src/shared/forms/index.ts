@@ -2,6 +2,7 @@ export { FieldFrame } from '../components/FieldFrame';
 export { ChoiceField, MultiChoiceField, SwitchField } from './ChoiceFields';
 export { MenuInput, SearchChoiceInput } from './ChoiceInputs';
 export { FormScreen } from './FormScreen';
+export { LeaveQuestion } from './LeaveQuestion';
 export { LoadedForm } from './LoadedForm';
 export { MissingChoices } from './MissingChoices';
 export { showServerProblems } from './problems';

@@ -8,6 +8,7 @@ export {
   useControllers,
   useGroups,
   useLiveMessage,
+  usePlans,
   useSchedules,
   useSettings,
   useSiteName,

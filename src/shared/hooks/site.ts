@@ -4,6 +4,7 @@ import type { Controller } from '../../../domain/controller';
 import type { Page } from '../../../domain/fields';
 import type { Group } from '../../../domain/group';
 import type { LiveMessage, LiveMessageOf } from '../../../domain/liveMessages';
+import type { Plan } from '../../../domain/plan';
 import { can } from '../../../domain/roles';
 import type { Ability } from '../../../domain/roles';
 import type { Schedule } from '../../../domain/schedule';
@@ -31,7 +32,8 @@ export function useSiteName(): string {
   return useSettings()?.siteName ?? instance.name;
 }
 
-export type WholeList = '/groups' | '/schedules' | '/controllers' | '/profiles';
+export type WholeList =
+  '/plans' | '/groups' | '/schedules' | '/controllers' | '/profiles';
 
 export function useWholeListQuery<Item>(
   path: WholeList,
@@ -53,6 +55,10 @@ export function useSchedules(): Schedule[] {
 
 export function useControllers(): Controller[] {
   return useWholeList('/controllers');
+}
+
+export function usePlans(): Plan[] {
+  return useWholeList('/plans');
 }
 
 export function useBarrierOptions(): Option[] {

@@ -35,6 +35,9 @@ export type Routes = {
   Groups: ListParams;
   Group: { id: string };
   GroupForm: Edit;
+  Plans: undefined;
+  Plan: { id: string };
+  PlanForm: Edit;
   Schedules: ListParams;
   ScheduleForm: Edit;
   Holidays: undefined;

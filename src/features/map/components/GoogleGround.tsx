@@ -34,6 +34,7 @@ function cameraOf(region: Region, width: number): Camera {
 export function GoogleGround({
   camera,
   size,
+  padding,
   marks,
   renderMark,
   onMove,
@@ -58,6 +59,7 @@ export function GoogleGround({
       ref={map}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
+      mapPadding={padding}
       customMapStyle={DARK_MAP_STYLE}
       initialCamera={initial}
       minZoomLevel={MIN_ZOOM}
@@ -70,7 +72,9 @@ export function GoogleGround({
       onMapLoaded={onTiles}
       onRegionChangeComplete={(region, { isGesture }) => {
         if (!isGesture) return;
-        reported.current = cameraOf(region, size.width);
+        // The region is that of the padded area.
+        const width = size.width - padding.left - padding.right;
+        reported.current = cameraOf(region, width);
         onMove(reported.current);
       }}
       onPress={({ nativeEvent: { action, coordinate } }) => {

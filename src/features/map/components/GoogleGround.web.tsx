@@ -14,7 +14,6 @@ import { loadGoogleMaps, useKeyRefused } from '../utils/googleScript.web';
 import { project, unproject, worldPixels } from '../utils/projection';
 import { GoogleMark } from './GoogleMark.web';
 
-const FILL = { position: 'absolute', inset: 0 } as const;
 const OPTIONS: google.maps.MapOptions = {
   styles: DARK_MAP_STYLE,
   backgroundColor: palette.plan,
@@ -40,6 +39,7 @@ function alike(a: Camera, b: Camera): boolean {
 export function GoogleGround({
   apiKey,
   camera,
+  padding,
   marks,
   renderMark,
   onMove,
@@ -97,7 +97,8 @@ export function GoogleGround({
 
   return (
     <>
-      <div ref={container} style={FILL} />
+      {/* The browser's map has no padding, so it ends where the padding begins. */}
+      <div ref={container} style={{ position: 'absolute', ...padding }} />
       {map &&
         marks.map(mark => (
           <GoogleMark key={mark.key} map={map} at={mark}>

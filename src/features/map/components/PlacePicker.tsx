@@ -8,7 +8,13 @@ import { useListedBarriers } from '../hooks/useListedBarriers';
 import { useMapsKey } from '../hooks/useMapsKey';
 import { useSize } from '../hooks/useSize';
 import type { MapFailure } from '../types';
-import { fitting, isInClear, toScreen, zoomedAt } from '../utils/camera';
+import {
+  fitting,
+  isInClear,
+  NO_INSETS,
+  toScreen,
+  zoomedAt,
+} from '../utils/camera';
 import { marksOf } from '../utils/framing';
 import type { Mark } from '../utils/marks';
 import { project, type Coordinates } from '../utils/projection';
@@ -18,7 +24,6 @@ import { Ground } from './Ground';
 import { MARK_BOX } from './MarkFace';
 
 const MARGIN = { top: 40, right: 40, bottom: 40, left: 40 };
-const NO_MARGIN = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface Props {
   value: Coordinates | null;
@@ -59,7 +64,7 @@ export function PlacePicker({
     const showing =
       present &&
       picked.every(at =>
-        isInClear(toScreen(at, present, size), size, NO_MARGIN),
+        isInClear(toScreen(at, present, size), size, NO_INSETS),
       );
     const points = picked.length > 0 ? picked : others.map(project);
     if (!showing) jumpTo(fitting(points, size, MARGIN, 18));

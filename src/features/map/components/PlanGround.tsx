@@ -5,10 +5,11 @@ import Svg, { Path } from 'react-native-svg';
 import { palette } from '../../../shared/constants/theme';
 import { usePanAndPinch } from '../hooks/usePanAndPinch';
 import { useWheelAndKeys } from '../hooks/useWheelAndKeys';
-import type { GroundProps } from '../types';
+import type { PlanGroundProps } from '../types';
 import { toScreen, type Camera } from '../utils/camera';
 import type { Size } from '../utils/projection';
 import { MARK_BOX } from './MarkFace';
+import { PlanPicture } from './PlanPicture';
 
 const SMALLEST_SQUARE = 32;
 
@@ -25,11 +26,12 @@ function gridPath(camera: Camera, size: Size): string {
   return path;
 }
 
-/** The map for a site with no Google key: the same pins by their coordinates, on a grid. */
-export function PlanGround(props: GroundProps): ReactElement {
-  const { camera, size, marks, renderMark } = props;
+/** The ground that the app draws itself: one of the site's plans, or a grid where there is no Google key. */
+export function PlanGround(props: PlanGroundProps): ReactElement {
+  const { frame, camera, size, marks, renderMark } = props;
   const { t } = useTranslation('map');
-  const surface = useRef<View>(null);
+  const ownSurface = useRef<View>(null);
+  const surface = props.surface ?? ownSurface;
   const handlers = usePanAndPinch(surface, props);
   useWheelAndKeys(surface, props);
 
@@ -37,16 +39,20 @@ export function PlanGround(props: GroundProps): ReactElement {
     <View
       ref={surface}
       role="group"
-      aria-label={t('plan')}
+      aria-label={t(props.onArrowKey ? 'plans:placing.surface' : 'plan')}
       tabIndex={0}
       style={styles.plan}
       {...handlers}
     >
-      <View aria-hidden style={styles.grid}>
-        <Svg width={size.width} height={size.height}>
-          <Path d={gridPath(camera, size)} stroke={palette.planGrid} />
-        </Svg>
-      </View>
+      {frame ? (
+        <PlanPicture frame={frame} camera={camera} size={size} />
+      ) : (
+        <View aria-hidden style={styles.grid}>
+          <Svg width={size.width} height={size.height}>
+            <Path d={gridPath(camera, size)} stroke={palette.planGrid} />
+          </Svg>
+        </View>
+      )}
       {marks.map(mark => {
         const { x, y } = toScreen(mark, camera, size);
         const transform = [

@@ -5,7 +5,7 @@ import { palette, space } from '../../../shared/constants/theme';
 import type { Camera } from '../utils/camera';
 import { scaleOf } from '../utils/scaleBar';
 
-/** The plan has no streets to judge distances by. */
+/** The grid has no streets to judge distances by. */
 export function ScaleBar({ camera }: { camera: Camera }): ReactElement {
   const { metres, pixels } = scaleOf(camera);
   return (

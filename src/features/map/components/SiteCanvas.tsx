@@ -22,6 +22,7 @@ import { Ground } from './Ground';
 interface Props extends Omit<Framing, 'marksInView' | 'size'> {
   ref: Ref<SiteCameraControl>;
   apiKey: string | null;
+  panelWidth: number;
   onSelect: (id: string) => void;
   onPressGround: () => void;
   onFailure: (failure: MapFailure) => void;
@@ -30,6 +31,9 @@ interface Props extends Omit<Framing, 'marksInView' | 'size'> {
 export const SiteCanvas = memo(function Canvas({
   ref,
   apiKey,
+  panelWidth,
+  frame,
+  filtering,
   places,
   filters,
   selectedId,
@@ -44,6 +48,8 @@ export const SiteCanvas = memo(function Canvas({
   const [camera, control] = useSiteCamera(
     useMemo(
       () => ({
+        frame,
+        filtering,
         places,
         filters,
         marksInView,
@@ -52,7 +58,17 @@ export const SiteCanvas = memo(function Canvas({
         insets,
         cramped,
       }),
-      [places, filters, marksInView, selectedId, size, insets, cramped],
+      [
+        frame,
+        filtering,
+        places,
+        filters,
+        marksInView,
+        selectedId,
+        size,
+        insets,
+        cramped,
+      ],
     ),
   );
   useImperativeHandle(ref, () => control, [control]);
@@ -83,6 +99,8 @@ export const SiteCanvas = memo(function Canvas({
       {camera && size && (
         <Ground
           apiKey={apiKey}
+          panelWidth={panelWidth}
+          frame={frame}
           camera={camera}
           size={size}
           marks={marksInView(camera, size)}

@@ -12,10 +12,15 @@ import {
 import type { Filters } from '../utils/filters';
 import { revealing, type MarksInView } from '../utils/framing';
 import { SPREAD_ZOOM, type Mark, type Place } from '../utils/marks';
+import { confined, fittingPlan, type PlanFrame } from '../utils/planFrame';
 import { project, type Size } from '../utils/projection';
 import { useCamera } from './useCamera';
 
 export interface Framing {
+  /** The plan in view, if any. */
+  frame: PlanFrame | undefined;
+  /** A search or filter leaves some barriers out, so the view closes in on the rest. */
+  filtering?: boolean;
   places: readonly Place[];
   filters: Filters;
   marksInView: MarksInView;
@@ -31,6 +36,20 @@ export interface SiteCameraControl {
   zoomBy: (steps: number) => void;
   moveByHand: (camera: Camera) => void;
   openCluster: (mark: Mark) => void;
+}
+
+/** A plan turns to blur sooner than a map. */
+const CLOSEST_ON_PLAN = 18;
+
+function fittingAll(
+  { frame, filtering, places, insets }: Framing,
+  size: Size,
+): Camera {
+  const points = places.map(project);
+  if (!frame) return fitting(points, size, insets);
+  return filtering && points.length > 0
+    ? fitting(points, size, insets, CLOSEST_ON_PLAN)
+    : fittingPlan(frame, points, size, insets);
 }
 
 /** Keeps the whole site in view until the user moves it, and the selected pin clear of its sheet. */
@@ -61,7 +80,7 @@ export function useSiteCamera(
           points.every(point =>
             isInClear(toScreen(point, present, size), size, insets),
           )));
-    const base = stays ? present : fitting(points, size, insets);
+    const base = stays ? present : fittingAll(framing, size);
     const selected = places.find(({ id }) => id === selectedId);
     flyTo(
       selected ? revealing(selected, marksInView, base, size, insets) : base,
@@ -69,6 +88,13 @@ export function useSiteCamera(
   }, [framing, destination, flyTo]);
 
   const control = useMemo((): SiteCameraControl => {
+    const allowed = (wanted: Camera): Camera => {
+      const { frame, size } = latest.current;
+      const present = destination();
+      return frame && size && present
+        ? confined(frame, wanted, present, size)
+        : wanted;
+    };
     const fly = (
       manual: boolean,
       choose: (from: Camera, size: Size, insets: Insets) => Camera,
@@ -76,20 +102,17 @@ export function useSiteCamera(
       const { size, insets } = latest.current;
       const from = destination();
       byHand.current = manual;
-      if (from && size) flyTo(choose(from, size, insets));
+      if (from && size) flyTo(allowed(choose(from, size, insets)));
     };
     return {
-      fit: () =>
-        fly(false, (_, size, insets) =>
-          fitting(latest.current.places.map(project), size, insets),
-        ),
+      fit: () => fly(false, (_, size) => fittingAll(latest.current, size)),
       zoomBy: steps =>
         fly(true, (from, size, insets) =>
           zoomedAt(clearCentre(size, insets), steps, from, size),
         ),
       moveByHand: next => {
         byHand.current = true;
-        jumpTo(next);
+        jumpTo(allowed(next));
       },
       openCluster: mark =>
         fly(true, (from, size, insets) => {

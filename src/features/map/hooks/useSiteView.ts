@@ -8,19 +8,20 @@ type Side = 'map' | 'list';
 export interface SiteView {
   side: Side;
   toggle: () => void;
-  /** While Google's map has failed there is only the list. */
+  /** While Google's map has failed the list stands in for it. Plans still show. */
   failure: MapFailure | null;
   fail: (failure: MapFailure) => void;
   retry: () => void;
 }
 
-export function useSiteView(): SiteView {
+export function useSiteView(onPlan: boolean): SiteView {
   const { kind } = useSession().instance;
   const [chosen, choose] = usePreference<Side>(
     `siteView.${kind}`,
     kind === 'cloud' ? 'map' : 'list',
   );
-  const [failure, fail] = useState<MapFailure | null>(null);
+  const [failed, fail] = useState<MapFailure | null>(null);
+  const failure = onPlan ? null : failed;
   return {
     side: failure ? 'list' : chosen,
     toggle: () => choose(chosen === 'map' ? 'list' : 'map'),

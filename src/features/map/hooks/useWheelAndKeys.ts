@@ -1,9 +1,9 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import type { GroundProps } from '../types';
+import type { PlanGroundProps } from '../types';
 
 /** A phone has neither. */
 export const useWheelAndKeys: (
   surface: RefObject<View | null>,
-  props: GroundProps,
+  props: PlanGroundProps,
 ) => void = () => undefined;

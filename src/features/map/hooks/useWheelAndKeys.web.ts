@@ -1,18 +1,19 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
-import type { GroundProps } from '../types';
+import type { PlanGroundProps } from '../types';
 import { placing, zoomedAt, type Camera } from '../utils/camera';
 import { TAP_SLOP } from './usePanAndPinch';
 
 const WHEEL_PIXELS_PER_ZOOM = 240;
 /** A trackpad's pinch arrives as a wheel with the control key, in far smaller steps. */
 const PINCH_PIXELS_PER_ZOOM = 60;
-const STEP = 80;
+/** In pixels, for one press of an arrow key. */
+const STEP = { view: 80, pin: 4, pinWithShift: 40 };
 const KEYS: Record<string, { x?: number; y?: number; zoom?: number }> = {
-  ArrowLeft: { x: STEP },
-  ArrowRight: { x: -STEP },
-  ArrowUp: { y: STEP },
-  ArrowDown: { y: -STEP },
+  ArrowLeft: { x: -1 },
+  ArrowRight: { x: 1 },
+  ArrowUp: { y: -1 },
+  ArrowDown: { y: 1 },
   '+': { zoom: 1 },
   '=': { zoom: 1 },
   '-': { zoom: -1 },
@@ -21,7 +22,7 @@ const KEYS: Record<string, { x?: number; y?: number; zoom?: number }> = {
 /** The wheel zooms at the pointer; arrow keys pan, and plus and minus zoom. */
 export function useWheelAndKeys(
   surface: RefObject<View | null>,
-  props: GroundProps,
+  props: PlanGroundProps,
 ): void {
   const latest = useRef(props);
   useEffect(() => {
@@ -57,9 +58,16 @@ export function useWheelAndKeys(
       const key = KEYS[event.key];
       if (!key || event.ctrlKey || event.metaKey || event.altKey) return;
       event.preventDefault();
-      const { camera, size } = latest.current;
+      const { camera, size, onArrowKey } = latest.current;
       const { x = 0, y = 0, zoom = 0 } = key;
-      const pixel = { x: size.width / 2 + x, y: size.height / 2 + y };
+      if (onArrowKey && zoom === 0) {
+        const step = event.shiftKey ? STEP.pinWithShift : STEP.pin;
+        return onArrowKey({ x: x * step, y: y * step });
+      }
+      const pixel = {
+        x: size.width / 2 - x * STEP.view,
+        y: size.height / 2 - y * STEP.view,
+      };
       move(placing(camera, pixel, camera.zoom + zoom, size));
     };
     // A pin travels with the pointer that drags it, so the browser calls the drag a click.

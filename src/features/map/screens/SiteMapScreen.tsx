@@ -13,12 +13,15 @@ import { LiveMovementsPanel } from '../../history';
 import { ExitWaitingNotices } from '../../modes';
 import { BarrierTable } from '../components/BarrierTable';
 import { FilterBar } from '../components/FilterBar';
+import { GroundChooser } from '../components/GroundChooser';
 import { NothingToShow } from '../components/NothingToShow';
+import { PlanFailure } from '../components/PlanFailure';
 import { SiteCanvas } from '../components/SiteCanvas';
 import { SiteSummary } from '../components/SiteSummary';
 import { UnknownBarrier } from '../components/UnknownBarrier';
 import { ViewTools } from '../components/ViewTools';
 import { useFilters } from '../hooks/useFilters';
+import { useGroundChoice } from '../hooks/useGroundChoice';
 import { useListedBarriers } from '../hooks/useListedBarriers';
 import {
   MOVEMENTS_WIDTH,
@@ -37,7 +40,6 @@ export function SiteMapScreen({
 }: ScreenProps<'SiteMap'>): ReactElement {
   const { t } = useTranslation('map');
   const wide = useIsWide();
-  const view = useSiteView();
   const apiKey = useMapsKey();
   const camera = useRef<SiteCameraControl>(null);
   const [size, onLayout] = useSize();
@@ -55,6 +57,8 @@ export function SiteMapScreen({
     [navigation],
   );
   const deselect = useCallback(() => select(), [select]);
+  const ground = useGroundChoice(listed, shown, selectedId, deselect);
+  const view = useSiteView(ground.frame !== undefined);
   const [noticesHeight, setNoticesHeight] = useState(0);
   const lockSheetOpen = useIsLockSheetOpen();
   const layout = useMapLayout({
@@ -89,7 +93,9 @@ export function SiteMapScreen({
           onSubmit={() => {
             if (filters.query.trim()) select(bestMatch(listed, filters)?.id);
           }}
-        />
+        >
+          {(onMap || view.failure) && <GroundChooser ground={ground} />}
+        </FilterBar>
         {layout.roomy && <View style={styles.toolsBeside}>{tools}</View>}
         <View style={styles.body}>
           <View style={showsCanvas ? styles.overCanvas : styles.overTable}>
@@ -102,6 +108,9 @@ export function SiteMapScreen({
               barrierId={askedId}
               onGone={deselect}
             />
+          )}
+          {showsCanvas && ground.frame && (
+            <PlanFailure plan={ground.frame.plan} />
           )}
           {view.failure && (
             <Notice
@@ -155,11 +164,15 @@ export function SiteMapScreen({
           </View>
         )}
       </View>
-      {showsCanvas && (
+      {showsCanvas && ground.ready && (
         <SiteCanvas
+          key={ground.id}
           ref={camera}
           apiKey={apiKey}
-          places={shown}
+          panelWidth={layout.panelWidth}
+          frame={ground.frame}
+          filtering={ground.filtering}
+          places={ground.places}
           filters={applied}
           selectedId={selectedId}
           insets={layout.insets}

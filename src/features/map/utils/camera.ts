@@ -14,6 +14,8 @@ export interface Insets {
   left: number;
 }
 
+export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
+
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 21;
 /** A lone barrier is shown with its surroundings. */

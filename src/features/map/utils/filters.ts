@@ -4,7 +4,7 @@ import { isSameName, nameSearch } from '../../../shared/utils/nameSearch';
 /** What search, filters and layout read of a barrier. None of it changes when the barrier moves. */
 export type Listed = Pick<
   Barrier,
-  'id' | 'name' | 'lat' | 'lng' | 'type' | 'groupIds'
+  'id' | 'name' | 'lat' | 'lng' | 'place' | 'type' | 'groupIds'
 >;
 
 export interface Filters {
@@ -15,6 +15,10 @@ export interface Filters {
 
 export const NO_FILTERS: Filters = { query: '' };
 
+export function isSamePlace(a: Listed['place'], b: Listed['place']): boolean {
+  return a?.planId === b?.planId && a?.x === b?.x && a?.y === b?.y;
+}
+
 export function listedAlike(a: Listed, b: Listed | undefined): boolean {
   return (
     a === b ||
@@ -22,6 +26,7 @@ export function listedAlike(a: Listed, b: Listed | undefined): boolean {
       a.name === b.name &&
       a.lat === b.lat &&
       a.lng === b.lng &&
+      isSamePlace(a.place, b.place) &&
       a.type === b.type &&
       a.groupIds.length === b.groupIds.length &&
       a.groupIds.every((id, index) => id === b.groupIds[index]))

@@ -26,7 +26,7 @@ export interface Mark extends Point {
 export const SPREAD_ZOOM = 20;
 const CLUSTER_RADIUS = 52;
 /** A large site seen from afar gets fewer, larger clusters: hundreds can be neither read nor drawn in a frame. */
-const CROWD = { places: 150, belowZoom: 18, radius: 104 };
+export const CROWD = { places: 150, belowZoom: 18, radius: 104 };
 /** Lanes of one entrance are shown side by side as soon as a site fills the view. */
 const LANES = { zoom: 14, most: 4 };
 const CELL = { width: 108, height: 68 };
@@ -43,7 +43,7 @@ export function layoutZoom(places: readonly Place[], zoom: number): number {
   return Math.floor(zoom * steps) / steps;
 }
 
-function markOf(members: readonly Place[], point: Point): Mark {
+export function markOf(members: readonly Place[], point: Point): Mark {
   // A cluster that gains or loses members is a new mark.
   const key = `${members[0]?.id} ${members.length}`;
   return { key, members, ...point, label: null };

@@ -10,6 +10,7 @@ export type MenuRoute =
   | 'Permissions'
   | 'Groups'
   | 'Schedules'
+  | 'Plans'
   | 'Holidays'
   | 'Controllers'
   | 'Settings';
@@ -52,6 +53,7 @@ export const MENU: Record<'watch' | 'manage' | 'app', MenuEntry[]> = {
     { route: 'Groups', icon: 'select-group' },
     { route: 'Schedules', icon: 'calendar-clock' },
     { route: 'Holidays', icon: 'calendar-star' },
+    { route: 'Plans', icon: 'floor-plan' },
     { route: 'Controllers', icon: 'router-wireless' },
   ],
   app: [{ route: 'Settings', icon: 'cog-outline' }],

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import { useSite } from '../../../store/site';
+import { clusterState, type ClusterState } from '../utils/clusterState';
+
+export interface WorstState extends ClusterState {
+  /** Such as "Fault: 2". */
+  words: string;
+  /** They only open and close. */
+  usual: boolean;
+}
+
+export function useWorstState(barriers: readonly { id: string }[]): WorstState {
+  const { t } = useTranslation('plans');
+  const state = useSite(
+    useShallow(site =>
+      clusterState(barriers.map(({ id }) => site.barriers.get(id))),
+    ),
+  );
+  const { worst, count, stillOpen, waiting } = state;
+  const words = [
+    `${t(`common:barrierState.${worst}`)}: ${count}`,
+    stillOpen > 0 && t('stillOpen', { stillOpen }),
+    waiting && t('map:sign.waiting'),
+  ];
+  return {
+    ...state,
+    words: words.filter(Boolean).join(' · '),
+    usual: (worst === 'closed' || worst === 'open') && !waiting,
+  };
+}
