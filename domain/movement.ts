@@ -199,3 +199,17 @@ export function filedAt(
     ? { at: receivedAt, flagged: true }
     : { at: claimed, flagged: false };
 }
+
+/** A credential that the hub judged because the backend did not answer. Its wired inputs it always judges itself. */
+export function wasDecidedOffline({
+  decidedBy,
+  method,
+  reasonCode,
+}: Pick<Movement, 'decidedBy' | 'method' | 'reasonCode'>): boolean {
+  return (
+    decidedBy === 'hub' &&
+    method !== null &&
+    method !== 'loop' &&
+    !['key_switch', 'controller_offline'].includes(reasonCode)
+  );
+}

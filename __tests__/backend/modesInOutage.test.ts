@@ -39,13 +39,13 @@ async function depot(setup: object, start: string) {
     },
     until: (time: string) =>
       site.clock.advance(Date.parse(time) - site.clock.now()),
-    isOpen: () => site.north.state().position === 'open',
+    isOpen: () => site.north.position === 'open',
     isLit: () => site.north.relays().light?.on,
     async loopLetsOut() {
-      site.north.set({ exit: true });
+      site.north.setExit(true);
       await site.wait(10_000);
-      const opened = site.north.state().position === 'open';
-      site.north.set({ exit: false });
+      const opened = site.north.position === 'open';
+      site.north.setExit(false);
       await site.wait(MINUTE);
       return opened;
     },
@@ -106,7 +106,7 @@ test.for(['a Close', 'a restart', 'a panic lock'])(
     await site.loseBackend();
     if (cause === 'a restart') await site.hub.restart();
     if (cause === 'a panic lock') {
-      site.north.set({ panic: true });
+      site.north.setPanic(true);
       await site.wait(MINUTE);
       site.hub.releaseOnSite({ by: 'Night guard' });
     }

@@ -1,4 +1,4 @@
-import type { Movement } from '../../domain/movement';
+import { wasDecidedOffline, type Movement } from '../../domain/movement';
 import type { Settings } from '../../domain/settings';
 import { siteDateOf } from '../../domain/siteTime';
 import type { Language } from '../../domain/vocabulary';
@@ -27,6 +27,7 @@ export const CSV_HEAD: CsvRow = [
   'outcome',
   'vehicle_class',
   'company',
+  'decided_by',
 ];
 
 const PDF_WORDS = {
@@ -104,6 +105,7 @@ export function movementCsvRow(
     movement.outcome,
     movement.vehicleClass,
     movement.company,
+    movement.decidedBy,
   ];
 }
 
@@ -158,6 +160,7 @@ export function movementReport(
             words.reason[each.reasonCode],
             each.outcome && words.outcome[each.outcome],
             each.note,
+            wasDecidedOffline(each) && words.decidedOffline,
             remarkOn(each, lang),
           ]),
         ]),

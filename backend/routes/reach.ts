@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { missedChanges } from '../../domain/copy/missed';
 import { reach } from '../../domain/copy/status';
 import { idParams } from '../../domain/fields';
 import type { Services } from '../services';
@@ -19,4 +20,18 @@ export const reachRoutes: FastifyPluginAsyncZod<{
       },
       ({ params }) => copies.reachOf(params.id),
     );
+
+  app.get(
+    '/controllers/:id/missed',
+    {
+      config: { access: 'readPermissions' },
+      schema: {
+        summary:
+          'List the changes to permissions and blocks that have not reached a hub',
+        params: idParams,
+        response: { 200: missedChanges },
+      },
+    },
+    ({ principal, params }) => copies.missedBy(principal, params.id),
+  );
 };

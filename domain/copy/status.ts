@@ -26,3 +26,13 @@ export const reach = z.object({
   ),
 });
 export type Reach = z.infer<typeof reach>;
+
+/** With no link, its hub decides from a copy that has not lapsed. */
+export function admitsOffline(
+  {
+    offline: { does, until },
+  }: { offline: { does: z.infer<typeof whenOffline>; until: string | null } },
+  now: number,
+): boolean {
+  return does === 'permissions' && (!until || now < Date.parse(until));
+}

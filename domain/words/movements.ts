@@ -18,6 +18,7 @@ interface MovementWords {
   fireInput: string;
   undelivered: string;
   flagged: string;
+  decidedOffline: string;
 }
 
 export const MOVEMENT_WORDS: Record<Language, MovementWords> = {
@@ -72,7 +73,8 @@ export const MOVEMENT_WORDS: Record<Language, MovementWords> = {
     },
     fireInput: 'Fire input',
     undelivered: 'granted, but not carried out',
-    flagged: 'time of arrival',
+    flagged: 'time uncertain',
+    decidedOffline: 'decided by the hub',
   },
   de: {
     method: {
@@ -125,7 +127,8 @@ export const MOVEMENT_WORDS: Record<Language, MovementWords> = {
     },
     fireInput: 'Brandmeldeeingang',
     undelivered: 'gewährt, aber nicht ausgeführt',
-    flagged: 'Zeit des Eingangs',
+    flagged: 'Zeit unsicher',
+    decidedOffline: 'vom Hub entschieden',
   },
 };
 

@@ -3,6 +3,9 @@ import type { Barrier } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
 import { type CopiedMatch, decideFromCopy } from '../../../domain/copy/decide';
 import type { Decision } from '../../../domain/access/decide';
+import type { MissedChanges } from '../../../domain/copy/missed';
+import type { Caller } from '../../../domain/roles';
+import { found } from '../../refusal';
 import { type CopyRecord, readerOf } from '../../../domain/copy/records';
 import { MOST_OFFLINE_DAYS, type Reach } from '../../../domain/copy/status';
 import type { FromHubOf, ToHubOf } from '../../../domain/hubMessages';
@@ -21,6 +24,7 @@ import type { KeyChange } from './changeLog';
 import { type Held, needsOf } from './copied';
 import { CopySource, type SourceDeps } from './copySource';
 import { type Confirmed, HubCopy } from './hubCopy';
+import { describeMissed } from './missedChanges';
 
 interface Deps extends SourceDeps {
   connections: Connections;
@@ -32,6 +36,7 @@ interface Deps extends SourceDeps {
 const UPDATE_AFTER_MS = 100;
 /** What a crash loses of this only costs a hub a whole copy. */
 const SAVE_AFTER_MS = SECOND;
+const MISSED_PAGE = 200;
 
 /** Takes back these changes, which are oldest first. Entries stay as they are counted now. */
 function undo(now: Held, changes: readonly KeyChange[]): Held {
@@ -118,6 +123,27 @@ export class Copies {
     return this.hubs.has(controllerId)
       ? this.source.idsFor(controllerId)(key)
       : undefined;
+  }
+
+  /** The permissions and blocks whose changes a hub needs and has not confirmed. */
+  async missedBy(caller: Caller, controllerId: string): Promise<MissedChanges> {
+    const { changeLog, connections, blocks } = this.deps;
+    found(connections.get(controllerId), 'controller');
+    const confirmed = this.hubs.get(controllerId)?.confirmed;
+    if (!confirmed?.stamp) return { total: 0, items: [] };
+    const isNeeded = needsOf(confirmed.scope);
+    const ids = new Set<string>();
+    for await (const changes of changeLog.between(
+      confirmed.revision,
+      changeLog.head,
+      MISSED_PAGE,
+    )) {
+      const now = await this.source.find(changes.map(({ key }) => key));
+      for (const { key, before, subjectId } of changes)
+        if (isNeeded(key, before) || isNeeded(key, now.get(key) ?? before))
+          ids.add(subjectId);
+    }
+    return describeMissed(this.context, blocks, caller, [...ids]);
   }
 
   /** Which hubs have the latest change to a permission or a block, also to one that is deleted. */

@@ -9,6 +9,7 @@ import { CommandButtons, StateBadge, typeWord } from '../../commands';
 import { EmergencyLockAction } from '../../emergency';
 import { RecentMovements } from '../../history';
 import { BarrierModeRows } from '../../modes';
+import { OfflineCard } from '../../outage';
 import { factsOf } from '../utils/conditions';
 import { Causes } from './Causes';
 import { ReadingStrip } from './ReadingStrip';
@@ -63,6 +64,7 @@ export const BarrierDetail = memo(function Detail({
       {/* One barrier's confirmation or result must never stand under another's name. */}
       <Fragment key={barrierId}>
         <ReadingStrip readings={factsOf(t, barrier, live)} />
+        <OfflineCard barrier={barrier} />
         <CommandButtons target={{ barrierId }} />
         <Causes barrier={barrier} />
         <EmergencyLockAction barrierId={barrierId} />

@@ -31,6 +31,7 @@ import {
   PanicField,
   PlaceField,
 } from '../components/BarrierFields';
+import { OfflineFields } from '../components/OfflineFields';
 import { useAnnouncedType } from '../hooks/useAnnouncedType';
 import { barrierForm, valuesOf } from '../utils/barrierForm';
 
@@ -146,6 +147,7 @@ function BarrierForm({
       />
       <MissingChoices list="/groups" />
       <PanicField form={form} barrierId={barrier?.id} />
+      <OfflineFields control={control} />
       {barrier && (
         <DeleteButton
           label={t('barrier.delete')}

@@ -17,6 +17,7 @@ import {
 } from '../../../shared/components';
 import { useCan, useSiteTime } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { CopyFacts } from '../../outage';
 import { useController, useDeleteController } from '../api/controllers';
 import { ControllerBarriers } from '../components/ControllerBarriers';
 import { ReplaceKey } from '../components/ReplaceKey';
@@ -80,6 +81,7 @@ export function ControllerDetail({ id }: { id: string }): ReactElement {
         {controller => (
           <>
             <Status controller={controller} />
+            <CopyFacts controller={controller} />
             <ControllerBarriers controller={controller} />
             {administers && (
               <Column>

@@ -16,6 +16,7 @@ import {
   useSiteTime,
 } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { OfflineOffer } from '../../outage';
 import { useControllerList } from '../api/controllers';
 import { useControllerBarriers } from '../hooks/useControllerBarriers';
 import { presenceOf } from '../utils/controllerWords';
@@ -81,6 +82,7 @@ export function ControllersScreen({
       open={open}
       renderDetail={id => <ControllerDetail id={id} />}
     >
+      <OfflineOffer />
       <RecordTable
         query={{ ...query, items: query.data?.items ?? [] }}
         selectedId={open.id}

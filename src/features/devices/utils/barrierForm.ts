@@ -46,6 +46,9 @@ export function valuesOf(
       ? barrier.leftOpenSeconds
       : DEFAULT_LEFT_OPEN_SECONDS,
     whenForced: barrier?.whenForced ?? null,
+    whenOffline: barrier?.whenOffline ?? 'permissions',
+    opensWindowsOffline: barrier?.opensWindowsOffline ?? false,
+    loopExitOffline: barrier?.loopExitOffline ?? false,
     escapeRoute: barrier?.escapeRoute ?? false,
     place: barrier ? formatCoordinates(barrier) : '',
     panic: barrier?.panicTarget ? panicChoice(barrier.panicTarget) : null,

@@ -26,13 +26,14 @@ export function EmergencyLockAction(
 
   const isOver = ({ record }: StandingLock): boolean =>
     record
-      ? isSite(record) ||
+      ? (isSite(record) && record.notLocked.length === 0) ||
         isSameTarget(record, target) ||
         record.members.some(member => member.barrierId === target.barrierId)
       : Boolean(barrier?.emergency);
   const over = useLocks().filter(isOver);
   const hasOwn = over.some(
-    ({ record, drill }) => record && !drill && isSameTarget(record, target),
+    ({ record, drill }) =>
+      record?.notLocked.length === 0 && !drill && isSameTarget(record, target),
   );
   if (over.length === 0 && !gate.visible) return null;
 

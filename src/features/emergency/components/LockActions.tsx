@@ -43,7 +43,8 @@ export function LockActions({ emergency, flow }: Props): ReactElement {
           kind="outline"
           icon="refresh"
           label={t('askAgain')}
-          disabled={!canAsk}
+          // Asking again would lock the whole target.
+          disabled={!canAsk || emergency.notLocked.length > 0}
           onPress={() =>
             flow.ask({
               input: {

@@ -29,6 +29,7 @@ import type { StandingLock } from '../hooks/useLocks';
 import { hideLock, showLock } from '../utils/sheetStore';
 import { DeniedAttempts } from './DeniedAttempts';
 import { LockActions } from './LockActions';
+import { RestOfTarget, UnawareMembers } from './LockGaps';
 import { MemberList } from './MemberList';
 import { NoteForm } from './NoteForm';
 import { ReleaseButton } from './ReleaseButton';
@@ -110,6 +111,8 @@ export function LockSheet({
       {standing ? (
         <>
           <CommandFlow flow={flow} />
+          {record && <RestOfTarget record={record} flow={flow} />}
+          <UnawareMembers record={record} />
           <MemberList record={record} />
           {commandable && <LockActions emergency={commandable} flow={flow} />}
           {record && <DeniedAttempts emergency={record} />}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessAnswer } from '../../../../domain/movement';
 import { phrases } from '../../../../domain/words/phrases';
-import { DockingSheet, Text } from '../../../shared/components';
+import { DockingSheet, Notice, Text } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
 import { useMovementWords } from '../hooks/useMovementWords';
 import { CheckList } from './CheckList';
@@ -32,6 +32,13 @@ export function AnswerSheet({
         words.whoOf(answer),
       )}
     >
+      {answer.fromCopy?.asOf && (
+        <Notice tone="warn" icon="lan-disconnect">
+          {t('outage:why.fromCopy', {
+            time: time.moment(answer.fromCopy.asOf),
+          })}
+        </Notice>
+      )}
       <CheckList movement={answer} />
       <Text variant="caption" tone="faint">
         {t('ask.locksNow')}

@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MovementDetail } from '../../../../domain/movement';
+import {
+  wasDecidedOffline,
+  type MovementDetail,
+} from '../../../../domain/movement';
 import { SECOND } from '../../../../domain/time';
 import { phrases } from '../../../../domain/words/phrases';
 import {
@@ -123,6 +126,9 @@ function Remarks({ movement }: { movement: MovementDetail }): ReactElement {
           {t('why.note', { note })}
         </IconText>
       ) : null}
+      {wasDecidedOffline(movement) && checks.length > 0 && (
+        <IconText icon="lan-disconnect">{t('outage:why.hub')}</IconText>
+      )}
       {flagged && (
         <IconText icon="clock-alert-outline" tone="warn">
           {t('why.flagged')}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Movement } from '../../../../domain/movement';
+import { wasDecidedOffline, type Movement } from '../../../../domain/movement';
 import { capitalised } from '../../../../domain/text';
 import { methodWord, MOVEMENT_WORDS } from '../../../../domain/words/movements';
 import { phrases } from '../../../../domain/words/phrases';
@@ -66,6 +66,8 @@ export function useMovementWords(): MovementWords {
           userName &&
             nameOf(movement) !== userName &&
             t('activity.by', { name: userName }),
+          wasDecidedOffline(movement) && capitalised(words.decidedOffline),
+          movement.flagged && capitalised(words.flagged),
         );
       },
       outcomeOf({ result, reasonCode, note, undelivered, outcome }) {

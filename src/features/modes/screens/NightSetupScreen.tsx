@@ -8,7 +8,12 @@ import {
   nightPartsThatDiffer,
   nightSetup,
 } from '../../../../domain/night';
-import { Column, SectionLabel, Segments } from '../../../shared/components';
+import {
+  Column,
+  Notice,
+  SectionLabel,
+  Segments,
+} from '../../../shared/components';
 import {
   ChoiceField,
   FormScreen,
@@ -27,6 +32,11 @@ import { nightForm } from '../utils/forms';
 interface Props {
   barrier: Barrier;
   groupId: string | null;
+}
+
+function offlineExitOf({ loopExitOffline, whenOffline }: Barrier): string {
+  if (loopExitOffline) return 'loop';
+  return whenOffline === 'permissions' ? 'credential' : 'keyOnly';
 }
 
 function NightSetupForm({ barrier, groupId }: Props): ReactElement {
@@ -90,6 +100,11 @@ function NightSetupForm({ barrier, groupId }: Props): ReactElement {
           label={t('exit.title')}
           hint={t('nightSetup.manualExitHint')}
         />
+        {night.manualExit && (
+          <Notice icon="lan-disconnect">
+            {t(`outage:night.${offlineExitOf(barrier)}`)}
+          </Notice>
+        )}
       </Column>
       {groups.length > 0 && (
         <ChoiceField

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { credentialMethod } from '../../../../domain/access/credentials';
 import { blockInput, type BlockInput } from '../../../../domain/block';
+import { phrases } from '../../../../domain/words/phrases';
 import { Confirmation, toast } from '../../../shared/components';
 import {
   ChoiceField,
@@ -11,6 +12,7 @@ import {
   useZodForm,
 } from '../../../shared/forms';
 import { useCan } from '../../../shared/hooks';
+import { useUnreachedWords } from '../../outage';
 import { useSetBlock } from '../api/blocks';
 
 export interface BlockSubject {
@@ -29,6 +31,7 @@ interface Props {
 export function BlockDialog({ subject, onClose }: Props): ReactElement {
   const { t } = useTranslation('blocks');
   const setting = useSetBlock();
+  const unreached = useUnreachedWords();
   const { control, handleSubmit } = useZodForm(blockInput, {
     ...(subject?.source ?? { method: 'plate', value: '' }),
     reason: '',
@@ -41,7 +44,8 @@ export function BlockDialog({ subject, onClose }: Props): ReactElement {
   const submit = handleSubmit(input =>
     setting.mutate(input, {
       onSuccess: () => {
-        toast(t('done', { name: subject?.name ?? input.value }));
+        const done = t('done', { name: subject?.name ?? input.value });
+        toast(phrases(done, unreached()));
         onClose();
       },
     }),

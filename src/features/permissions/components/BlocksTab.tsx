@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Block } from '../../../../domain/block';
 import { MINUTE } from '../../../../domain/time';
 import {
+  Column,
   ConfirmedButton,
   EmptyState,
   IconText,
@@ -12,6 +13,7 @@ import {
   TitleRow,
 } from '../../../shared/components';
 import { useCan, useNow, useSiteTime } from '../../../shared/hooks';
+import { ReachNotice } from '../../outage';
 import { useBlocks, useLiftBlock } from '../api/blocks';
 
 export function BlocksTab(): ReactElement {
@@ -61,7 +63,17 @@ export function BlocksTab(): ReactElement {
           from: 860,
           render: ({ holderName }) => holderName,
         },
-        { key: 'reason', title: t('reason'), render: ({ reason }) => reason },
+        {
+          key: 'reason',
+          title: t('reason'),
+          flex: 2,
+          render: ({ id, reason }) => (
+            <Column gap="xs">
+              <Text variant="small">{reason}</Text>
+              <ReachNotice inline subject="block" id={id} />
+            </Column>
+          ),
+        },
         { key: 'set', title: t('set'), from: 760, render: setBy },
         { key: 'until', title: t('ends'), render: ends },
         { key: 'lift', title: '', width: 120, right: true, render: liftButton },
@@ -70,6 +82,7 @@ export function BlocksTab(): ReactElement {
         <StatusCard tone="danger">
           <TitleRow title={nameOf(block)}>{liftButton(block)}</TitleRow>
           <Text>{block.reason}</Text>
+          <ReachNotice inline subject="block" id={block.id} />
           {block.value && block.holderName ? (
             <IconText icon="account-outline">{block.holderName}</IconText>
           ) : null}

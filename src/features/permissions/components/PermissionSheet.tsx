@@ -13,6 +13,7 @@ import {
   SectionLabel,
 } from '../../../shared/components';
 import { useCan, useSiteTime } from '../../../shared/hooks';
+import { ReachNotice } from '../../outage';
 import { usePermission, useSetRevoked } from '../api/permissions';
 import { useAccessWords } from '../hooks/useAccessWords';
 import { usePermissionWords } from '../hooks/usePermissionWords';
@@ -77,6 +78,7 @@ function LoadedSheet({
         )
       }
     >
+      <ReachNotice subject="permission" id={id} />
       {permission.credentials.length > 0 && (
         <SectionLabel>{t('credentials')}</SectionLabel>
       )}

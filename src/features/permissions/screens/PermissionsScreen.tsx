@@ -10,6 +10,7 @@ import {
   useSiteName,
 } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { HubsBehind } from '../../outage';
 import { useFollowBlocks } from '../api/blocks';
 import { usePermissionCount } from '../api/permissions';
 import { useProfileList } from '../api/profiles';
@@ -110,6 +111,7 @@ export function PermissionsScreen(
           })
         }
       />
+      <HubsBehind />
       {tab === 'holders' && <HoldersTab holders={holders} open={open} />}
       {tab === 'expected' && <ExpectedTab open={open} />}
       {tab === 'profiles' && <ProfilesTab open={open} />}

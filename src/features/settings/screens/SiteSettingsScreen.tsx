@@ -83,6 +83,12 @@ function SiteForm({ settings }: { settings: Settings }): ReactElement {
         label={t('site.retention')}
         hint={t('site.retentionHint')}
       />
+      <NumberField
+        control={control}
+        name="offlineDays"
+        label={t('outage:form.days')}
+        hint={t('outage:form.daysHint')}
+      />
       <SwitchField
         control={control}
         name="requireOneTimeCodes"

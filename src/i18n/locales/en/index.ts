@@ -14,6 +14,7 @@ import instances from './instances.json';
 import map from './map.json';
 import menu from './menu.json';
 import modes from './modes.json';
+import outage from './outage.json';
 import permissions from './permissions.json';
 import privacy from './privacy.json';
 import profiles from './profiles.json';
@@ -39,6 +40,7 @@ export const en = {
   map,
   menu,
   modes,
+  outage,
   permissions,
   privacy,
   profiles,
