@@ -115,6 +115,11 @@ test('a visitor pass takes six actions, opens once, shows the arrival, and is no
 }, info) => {
   await site.admin.ok.post('/profiles', {
     name: 'Reception',
+    weeklyWindows: [0, 1, 2, 3, 4, 5, 6].map(day => ({
+      day,
+      start: '00:00',
+      end: '00:00',
+    })),
     targets: [site.barrier('North gate').id, site.barrier('South gate').id],
   });
   await signIn(page, site, 'admin', { path: 'permissions' });
@@ -131,7 +136,9 @@ test('a visitor pass takes six actions, opens once, shows the arrival, and is no
   await (await download).saveAs(image);
   const { siteName } = await site.admin.ok.get('/settings');
   await expect(page.getByRole('img', { name: /^QR code/ })).toContainText(
-    new RegExp(`${siteName}.*\\d\\d:\\d\\d.*North gate, South gate`),
+    new RegExp(
+      `${siteName}.*\\d\\d:\\d\\d.*Mon–Sun 00:00–24:00.*North gate, South gate`,
+    ),
   );
   await screenshot(page, 'pass');
   const value = execFileSync(

@@ -24,7 +24,8 @@ export function QrDialog({ permission, value, onClose }: Props): ReactElement {
   const code = useRef<View>(null);
   const [failed, setFailed] = useState(false);
   const title = t('qr.title', { name: permission.holderName });
-  const gates = useAccessWords().gates(permission);
+  const access = useAccessWords();
+  const gates = access.gates(permission);
   const more = gates.length - MOST_GATES;
   const names = gates.slice(0, MOST_GATES).join(', ');
 
@@ -58,6 +59,7 @@ export function QrDialog({ permission, value, onClose }: Props): ReactElement {
         site={useSiteName()}
         details={[
           words.validity(permission),
+          ...access.limits(permission),
           t('visitors:gates', {
             names:
               more > 0

@@ -21,6 +21,8 @@ interface AccessWords {
   summary: (access: Access) => string;
   /** Every barrier that it reaches, by name. */
   gates: (access: Access) => string[];
+  /** The weekly hours and holidays that narrow its validity, where every one of its rules has them. */
+  limits: (access: Access & Pick<Permission, 'weeklyWindows'>) => string[];
 }
 
 /** Where and when a permission or a profile admits. */
@@ -36,14 +38,27 @@ export function useAccessWords(): AccessWords {
     options.filter(({ value }) => ids.includes(value)).map(each => each.label);
   const profilesOf = ({ profileIds }: Access): Profile[] =>
     profiles.filter(({ id }) => profileIds.includes(id));
+  const patterns = (windows: readonly WeeklyWindow[]): string[] =>
+    patternsOf(windows).map(pattern => patternInWords(pattern, weekday));
 
   return {
     profilesOf,
     targets: ids => targetNames(ids).join(', ') || t('none'),
-    windows: windows =>
-      patternsOf(windows)
-        .map(pattern => patternInWords(pattern, weekday))
-        .join('\n') || t('anyTime'),
+    windows: windows => patterns(windows).join('\n') || t('anyTime'),
+    limits: access => {
+      const rules = [
+        { ...access, onHolidays: true },
+        ...profilesOf(access),
+      ].filter(({ targets }) => targets.length > 0);
+      if (rules.length === 0) return [];
+      const hours = rules.map(({ weeklyWindows }) => patterns(weeklyWindows));
+      return [
+        ...(hours.every(each => each.length > 0) ? new Set(hours.flat()) : []),
+        ...(rules.some(({ onHolidays }) => onHolidays)
+          ? []
+          : [t('profiles:notOnHolidays')]),
+      ];
+    },
     summary: access =>
       [
         ...profilesOf(access).map(({ name }) => name),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Permission } from '../../../../domain/permission';
@@ -21,6 +22,7 @@ import { serverNow } from '../../../store/site';
 import { useCreatePermission, usePassDefaults } from '../api/permissions';
 import { useProfileList } from '../api/profiles';
 import { QrDialog } from '../components/QrDialog';
+import { useAccessWords } from '../hooks/useAccessWords';
 import { useProfileOptions } from '../hooks/useProfileOptions';
 import { useTargetOptions } from '../hooks/useTargetOptions';
 import { newPass, passForm, permissionOf } from '../utils/visitorPass';
@@ -36,6 +38,11 @@ function VisitorForm({ zone }: { zone: string }): ReactElement {
   const form = useZodForm(passForm(zone, serverNow), blank);
   const [made, setMade] = useState<{ permission: Permission; value: string }>();
   const { control } = form;
+  const limits = useAccessWords().limits({
+    profileIds: [useWatch({ control, name: 'profileId' })],
+    targets: [],
+    weeklyWindows: [],
+  });
 
   function finish(permission: Permission): void {
     const value = permission.credentials.find(
@@ -93,6 +100,7 @@ function VisitorForm({ zone }: { zone: string }): ReactElement {
           name="profileId"
           look="menu"
           label={t('profiles:profile')}
+          hint={limits.join(', ')}
           options={profiles}
         />
       )}
