@@ -149,6 +149,7 @@ test('an admin adds a user, is told of a taken address, and cannot give up the l
   await button(page, /^Site admin/).click();
   await page.getByRole('radio', { name: 'Viewer' }).click();
   await button(page, 'Save').click();
+  await button(page, 'Change my role').click();
   await expect(page.getByRole('alert')).toContainText('This is the last admin');
 });
 

@@ -509,5 +509,8 @@ test("the values of an edit are in the reader's language, and typed text stays a
     'Zugangsmittel: Kennzeichen B-XY-124 hinzugefügt',
     'Wochenfenster: Mo.–Mi. 07:00–24:00 hinzugefügt',
     'Fahrzeugklasse: (leer) → Lkw',
+    'Zugangsmittel: Kennzeichen B-XY-123 hinzugefügt',
+    'Anlagen und Gruppen: Perimeter hinzugefügt',
   ]);
+  await expect(page.getByText('Art: Fahrzeug')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import type { ActivityWording } from './describeActivity';
 import { describeItems, describeValue } from './describeValue';
 
 function describeChange(
-  subject: string | null,
+  { subject, action }: ActivityEntry,
   { field, item, from, to }: FieldChange,
   wording: ActivityWording,
 ): string[] {
@@ -27,13 +27,16 @@ function describeChange(
   if (from === null && to === null)
     return [t('activity.secretChanged', { field: label })];
   const shown = (value: unknown): string => describeValue(path, value, wording);
+  if (action === 'created') return [`${label}: ${shown(to)}`];
   return [`${label}: ${shown(from)} → ${shown(to)}`];
 }
 
 /** What an edit changed, a line for each value. */
 export function describeChanges(
-  { subject, changes }: ActivityEntry,
+  entry: ActivityEntry,
   wording: ActivityWording,
 ): string[] {
-  return changes.flatMap(change => describeChange(subject, change, wording));
+  return entry.changes.flatMap(change =>
+    describeChange(entry, change, wording),
+  );
 }
