@@ -6,6 +6,7 @@ import {
   EmptyState,
   IconButton,
   Loaded,
+  Notice,
   Screen,
   SectionLabel,
 } from '../../../shared/components';
@@ -13,7 +14,7 @@ import { Rows } from '../../../shared/components/Rows';
 import { useCan } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useBarrierIds } from '../../../store/site';
-import { CommandButtons } from '../../commands';
+import { CommandButtons, useOpenUnderLock } from '../../commands';
 import { EmergencyLockAction } from '../../emergency';
 import { GroupModeRows } from '../../modes';
 import { useGroupList } from '../api/groups';
@@ -29,6 +30,7 @@ export function GroupDetail({ id }: { id: string }): ReactElement {
   const navigation = useNavigation();
   const query = useGroupList();
   const group = query.data?.items.find(each => each.id === id);
+  const stillOpen = useOpenUnderLock(group?.barrierIds ?? []);
   const summarise = useGroupSummary();
   const idsByName = useBarrierIds();
   const edit = useCan('administer')
@@ -62,6 +64,7 @@ export function GroupDetail({ id }: { id: string }): ReactElement {
       );
     return (
       <>
+        {stillOpen && <Notice tone="warn">{stillOpen}</Notice>}
         <CommandButtons target={{ groupId: id }} />
         <EmergencyLockAction groupId={id} />
         <GroupModeRows groupId={id} />

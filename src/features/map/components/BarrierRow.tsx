@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isOpenUnderLock } from '../../../../domain/security';
 import { Name, Text, Touchable } from '../../../shared/components';
 import { palette, space } from '../../../shared/constants/theme';
 import { useBarrier } from '../../../store/site';
@@ -61,7 +62,9 @@ export const BarrierRow = memo(function TableRow({
         numberOfLines={1}
         style={styles.word}
       >
-        {stateWord(t, barrier)}
+        {isOpenUnderLock(barrier)
+          ? t('commands:stillOpen')
+          : stateWord(t, barrier)}
       </Text>
       <SignDots signs={signsOf(barrier)} />
     </>
