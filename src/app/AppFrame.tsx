@@ -3,15 +3,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertNotifier } from '../features/alerts';
+import { DeskHost, NeedsBadge } from '../features/desk';
 import { EmergencySheet, EmergencyStrip } from '../features/emergency';
 import { Rail, RailEmergencyButton } from '../features/menu';
-import { ExitChime } from '../features/modes';
+import { HeaderBadgeContext } from '../shared/components/headerBadge';
 import { ScreenTopContext } from '../shared/components/KeyboardSpace';
 import { ToastHost } from '../shared/components/Toast';
 import { palette } from '../shared/constants/theme';
 import { useIsWide } from '../shared/hooks';
 import { ModalHost } from '../shared/platform/Modal';
 import { LinkDownNotice } from './LinkDownNotice';
+
+const NEEDS_BADGE = <NeedsBadge />;
 
 interface Props {
   signedIn: boolean;
@@ -31,7 +34,6 @@ export function AppFrame({ signedIn, children }: Props): ReactElement {
               <EmergencyStrip />
               <LinkDownNotice />
               <AlertNotifier />
-              <ExitChime />
             </>
           )}
           <View
@@ -40,7 +42,10 @@ export function AppFrame({ signedIn, children }: Props): ReactElement {
           >
             {signedIn && wide && <RailEmergencyButton />}
             <View role="main" style={styles.screens}>
-              {children}
+              <HeaderBadgeContext value={signedIn && NEEDS_BADGE}>
+                {children}
+              </HeaderBadgeContext>
+              {signedIn && <DeskHost />}
               {signedIn && <EmergencySheet />}
             </View>
             {signedIn && wide && <Rail />}

@@ -6,6 +6,8 @@ import { RecipientsScreen } from './screens/RecipientsScreen';
 export { AlertBell } from './components/AlertBell';
 export { AlertNotifier } from './components/AlertNotifier';
 export { NotificationPreferences } from './components/NotificationPreferences';
+export { PressingAlertCard } from './components/PressingAlertCard';
+export { usePressingAlerts } from './api/usePressingAlerts';
 export { useActiveAlertCount } from './api/useActiveAlertCount';
 
 export const alertsScreens: ScreenEntry[] = [

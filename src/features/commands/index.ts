@@ -3,7 +3,7 @@ export { CommandDialog } from './components/CommandDialog';
 export { CommandFlow } from './components/CommandFlow';
 export { CommandProgress } from './components/CommandProgress';
 export { OutstandingCommandCard } from './components/OutstandingCommandCard';
-export { useOutstandingCommands } from './api/commands';
+export { useDismissCommand, useOutstandingCommands } from './api/commands';
 export { StateBadge } from './components/StateBadge';
 export { StateDisc } from './components/StateDisc';
 export { useCommandFlow } from './api/useCommandFlow';

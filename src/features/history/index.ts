@@ -6,6 +6,7 @@ export { LiveMovementsPanel } from './components/LiveMovementsPanel';
 export { MovementCard } from './components/MovementCard';
 export { RecentMovements } from './components/RecentMovements';
 export { WhySheet } from './components/WhySheet';
+export { useMovementWords } from './hooks/useMovementWords';
 export { useMovements } from './api/useMovements';
 
 export const historyScreens: ScreenEntry[] = [

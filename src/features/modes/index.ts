@@ -5,9 +5,9 @@ import { NightSetupScreen } from './screens/NightSetupScreen';
 import { OutputSetupScreen } from './screens/OutputSetupScreen';
 
 export { BarrierModeRows } from './components/BarrierModeRows';
-export { ExitChime } from './components/ExitChime';
-export { ExitWaitingNotices } from './components/ExitWaitingNotices';
 export { GroupModeRows } from './components/GroupModeRows';
+export { WaitingVehicle } from './components/WaitingVehicle';
+export { useWaitingBarrierIds } from './hooks/waiting';
 
 export const modesScreens: ScreenEntry[] = [
   {

@@ -8,6 +8,7 @@ import { palette, space } from '../constants/theme';
 import { useIsWide } from '../hooks/layout';
 import { DockContext } from './dock';
 import { DockingSheet } from './DockingSheet';
+import { HeaderBadgeContext } from './headerBadge';
 import { KeyboardSpace } from './KeyboardSpace';
 import { Column, Row } from './Layout';
 import { IconButton } from './RoundButton';
@@ -58,6 +59,7 @@ function WholeScreen({
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const wide = useIsWide();
+  const badge = useContext(HeaderBadgeContext);
   const [canGoBack] = useState(() => (navigation.getState()?.index ?? 0) > 0);
   // With a mouse, Save belongs under the last field and not at the window's edge.
   const footerFollows = wide && scroll && Boolean(footer);
@@ -92,6 +94,7 @@ function WholeScreen({
               </Text>
             ) : null}
           </View>
+          {badge}
           {actions}
         </Row>
       </View>

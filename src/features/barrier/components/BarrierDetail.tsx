@@ -10,6 +10,7 @@ import { EmergencyLockAction } from '../../emergency';
 import { RecentMovements } from '../../history';
 import { BarrierModeRows } from '../../modes';
 import { OfflineCard } from '../../outage';
+import { BarrierPicture } from '../../pictures';
 import { factsOf } from '../utils/conditions';
 import { Causes } from './Causes';
 import { ReadingStrip } from './ReadingStrip';
@@ -67,6 +68,7 @@ export const BarrierDetail = memo(function Detail({
         <OfflineCard barrier={barrier} />
         <CommandButtons target={{ barrierId }} />
         <Causes barrier={barrier} />
+        <BarrierPicture barrierId={barrierId} />
         <EmergencyLockAction barrierId={barrierId} />
         <BarrierModeRows barrierId={barrierId} />
         <Sensors barrier={barrier} />

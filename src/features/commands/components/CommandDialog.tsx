@@ -6,6 +6,7 @@ import { useProblemWords } from '../../../shared/api';
 import { Confirmation, Input, Notice } from '../../../shared/components';
 import { type SiteState, useSite } from '../../../store/site';
 import { useCommandEffect } from '../hooks/useCommandEffect';
+import { BarrierPicture } from '../../pictures';
 import { useCommandGate } from '../hooks/useCommandGate';
 import { useCommandSubject } from '../hooks/useCommandSubject';
 import type { CommandFlowState, CommandRequest } from '../types';
@@ -44,6 +45,8 @@ function Question({
 
   const note =
     request.note ?? (action === 'emergency_passage' ? 'required' : 'optional');
+  const moves =
+    action === 'open' || action === 'close' || action === 'emergency_passage';
   const naming = typedName !== undefined && typed !== null;
   const ready = gate.allowed && (!naming || namesMatch(typed, typedName));
   const change = (part: Partial<CommandInput>): void => {
@@ -100,6 +103,9 @@ function Question({
         />
       ) : (
         <>
+          {moves && input.barrierId && (
+            <BarrierPicture barrierId={input.barrierId} />
+          )}
           {request.extra}
           <CommandChoices request={request} input={input} onChange={change} />
           {note !== 'none' && (

@@ -141,6 +141,12 @@ function BarrierForm({
       />
       <SwitchField
         control={control}
+        name="denialsCallDesk"
+        label={t('barrier.callsDesk')}
+        hint={t('barrier.callsDeskHint')}
+      />
+      <SwitchField
+        control={control}
         name="escapeRoute"
         label={t('barrier.escapeRoute')}
         hint={t('barrier.escapeRouteHint')}

@@ -49,6 +49,7 @@ export function valuesOf(
     whenOffline: barrier?.whenOffline ?? 'permissions',
     opensWindowsOffline: barrier?.opensWindowsOffline ?? false,
     loopExitOffline: barrier?.loopExitOffline ?? false,
+    denialsCallDesk: barrier?.denialsCallDesk ?? true,
     escapeRoute: barrier?.escapeRoute ?? false,
     place: barrier ? formatCoordinates(barrier) : '',
     panic: barrier?.panicTarget ? panicChoice(barrier.panicTarget) : null,

@@ -13,6 +13,7 @@ import {
   Loaded,
 } from '../../../shared/components';
 import { useSiteTime } from '../../../shared/hooks';
+import { MovementPicture } from '../../pictures';
 import { useMovement } from '../api/history';
 import { useMovementWords } from '../hooks/useMovementWords';
 import { CheckList } from './CheckList';
@@ -85,6 +86,12 @@ function Why({
       <Loaded query={query}>
         {shown => (
           <>
+            {shown.hasPicture && (
+              <MovementPicture
+                movementId={shown.id}
+                barrierName={shown.barrierName}
+              />
+            )}
             {shown.checks.length > 0 && <CheckList movement={shown} />}
             <WhatFollowed movement={shown} />
             <Remarks movement={shown} />

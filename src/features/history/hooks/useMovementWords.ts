@@ -40,7 +40,11 @@ export function useMovementWords(): MovementWords {
         nsSeparator: false,
       }) || vehicleClass;
     const nameOf = (who: Who): string | null =>
-      who.plate ?? who.holderName ?? who.reading ?? who.userName ?? null;
+      who.plate ??
+      who.holderName ??
+      who.reading ??
+      (who.method === 'cloud' ? who.userName : null) ??
+      null;
     return {
       ...words,
       classOf,
@@ -58,7 +62,9 @@ export function useMovementWords(): MovementWords {
           methodWord(words, { method, reasonCode }),
         ),
       sequelOf: movement => {
-        const { outcome, userName } = movement;
+        const { outcome, userName, method } = movement;
+        if (userName && method !== 'cloud')
+          return t('desk:turnAway.by', { name: userName });
         return phrases(
           outcome &&
             outcome !== 'did_not_open' &&

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOpenUnderLock } from '../../../../domain/security';
+import { useIsDeniedAt } from '../../../store/desk';
 import { useBarrier } from '../../../store/site';
 import { StateDisc } from '../../commands';
 import type { LabelSpot } from '../utils/labels';
@@ -22,15 +23,16 @@ export const BarrierPin = memo(function Pin({
 }: Props): ReactElement | null {
   const { t } = useTranslation('map');
   const barrier = useBarrier(id);
+  const denied = useIsDeniedAt(id);
   if (!barrier) return null;
   return (
     <MarkFace
-      spoken={spokenName(t, barrier)}
+      spoken={spokenName(t, barrier, denied)}
       label={barrier.name}
       warning={isOpenUnderLock(barrier) ? t('commands:stillOpen') : undefined}
       spot={spot}
       selected={selected}
-      signs={signsOf(barrier)}
+      signs={signsOf(barrier, denied)}
       onPress={onSelect && (() => onSelect(id))}
     >
       <StateDisc barrier={barrier} />

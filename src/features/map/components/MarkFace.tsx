@@ -40,7 +40,11 @@ export function MarkFace({
   const live = useIsLive();
   useMarkerRedraw();
   const beside = spot?.side === 'left' || spot?.side === 'right';
-  const target = [styles.target, selected && styles.selected];
+  const target = [
+    styles.target,
+    signs.includes('denied') && styles.calling,
+    selected && styles.selected,
+  ];
   return (
     <View
       style={[
@@ -112,6 +116,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
+  },
+  calling: {
+    backgroundColor: palette.warn,
+    boxShadow: `0 0 16px 2px ${palette.warn}`,
   },
   selected: {
     backgroundColor: palette.glow,

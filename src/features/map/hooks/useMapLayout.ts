@@ -2,11 +2,12 @@ import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PANEL_WIDTH, space } from '../../../shared/constants/theme';
 import { useCan, useIsWide, useScreenWidth } from '../../../shared/hooks';
+import { useDesk } from '../../../store/desk';
+import { DESK_WIDTH } from '../../desk';
 import type { Insets } from '../utils/camera';
 
 /** The share of a phone's height that the detail sheet takes. */
 export const SHEET_SHARE = 0.66;
-export const MOVEMENTS_WIDTH = 340;
 /** From a pin's centre to beyond its label, plus the controls along that edge. */
 const CLEARANCE = { top: 156, right: 104, bottom: 136, left: 56 };
 /** A phone on its side has room only between the corner buttons. */
@@ -15,7 +16,8 @@ const SHORT_CLEARANCE = { top: 132, right: 104, bottom: 48, left: 104 };
 const UPRIGHT_CLEARANCE = { ...CLEARANCE, top: 300, right: CLEARANCE.left };
 const SHORT_BELOW = 400;
 const ROOMY_FROM = 640;
-const MOVEMENTS_FROM = 900;
+/** From here the desk stays beside the map while it is empty, and then also beside a detail. */
+const DESK_FROM = { always: 900, besideDetail: 1300 };
 
 export interface MapLayout {
   /** What a docked panel takes from the right. */
@@ -29,7 +31,10 @@ export interface MapLayout {
   /** The lock's panel has docked in the detail's place. */
   detailHidden: boolean;
   showsMapTools: boolean;
-  showsMovements: boolean;
+  /** How what needs a person is shown. A badge stands in while a detail has its place. */
+  desk: 'panel' | 'sheet' | 'badge';
+  /** What the desk's panel takes of `panelWidth`. */
+  deskWidth: number;
   bottom: number;
   insets: Insets;
 }
@@ -38,31 +43,39 @@ interface Contents {
   detailOpen: boolean;
   lockSheetOpen: boolean;
   height: number;
-  noticesHeight: number;
+  onMap: boolean;
+  deskSheetHeight: number;
 }
 
 export function useMapLayout({
   detailOpen,
   lockSheetOpen,
   height,
-  noticesHeight,
+  onMap,
+  deskSheetHeight,
 }: Contents): MapLayout {
   const screenWidth = useScreenWidth();
   const wide = useIsWide();
   const safe = useSafeAreaInsets();
   const readsHistory = useCan('readHistory');
+  const needed = useDesk(desk => desk.slots.length > 0);
   return useMemo(() => {
     const docked = wide && (detailOpen || lockSheetOpen);
-    const panelWidth = docked ? PANEL_WIDTH + space.md : 0;
+    const hasPanel =
+      wide &&
+      !lockSheetOpen &&
+      (!detailOpen || screenWidth >= DESK_FROM.besideDetail) &&
+      (needed || (onMap && readsHistory && screenWidth >= DESK_FROM.always));
+    const hasSheet = !wide && !detailOpen && needed;
+    const deskWidth = hasPanel ? DESK_WIDTH + space.md : 0;
+    const panelWidth = deskWidth + (docked ? PANEL_WIDTH + space.md : 0);
     const width = screenWidth - panelWidth;
     const covered = detailOpen && !wide;
-    const showsMovements = readsHistory && width >= MOVEMENTS_FROM;
-    const notices = showsMovements ? 0 : Math.min(noticesHeight, height / 4);
+    const sheetHeight = hasSheet ? deskSheetHeight : 0;
     const short = wide && height < SHORT_BELOW;
-    const upright = !wide && !covered && height - notices >= 1.9 * width;
+    const upright = !wide && !covered && height - sheetHeight >= 1.9 * width;
     const usual = upright ? UPRIGHT_CLEARANCE : CLEARANCE;
     const clear = short ? SHORT_CLEARANCE : usual;
-    const left = showsMovements ? MOVEMENTS_WIDTH + space.xl : 0;
     return {
       panelWidth,
       width,
@@ -70,15 +83,16 @@ export function useMapLayout({
       covered,
       detailHidden: wide && lockSheetOpen,
       showsMapTools: !covered && !(short && width < ROOMY_FROM),
-      showsMovements,
-      bottom: safe.bottom,
+      desk: hasPanel ? 'panel' : hasSheet ? 'sheet' : 'badge',
+      deskWidth,
+      bottom: hasSheet ? 0 : safe.bottom,
       insets: {
         top: clear.top,
-        left: clear.left + left,
+        left: clear.left,
         right: covered ? clear.left : clear.right + panelWidth,
         bottom: covered
           ? height * SHEET_SHARE + clear.left
-          : clear.bottom + safe.bottom + notices,
+          : Math.max(clear.bottom + safe.bottom, sheetHeight + clear.left),
       },
     };
   }, [
@@ -87,7 +101,9 @@ export function useMapLayout({
     wide,
     screenWidth,
     height,
-    noticesHeight,
+    onMap,
+    needed,
+    deskSheetHeight,
     readsHistory,
     safe.bottom,
   ]);

@@ -8,9 +8,8 @@ import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { AlertBell } from '../../alerts';
 import { BarrierDetail } from '../../barrier';
+import { DeskPanel, DeskSheet, NeedsBadge } from '../../desk';
 import { EmergencyButton, useIsLockSheetOpen } from '../../emergency';
-import { LiveMovementsPanel } from '../../history';
-import { ExitWaitingNotices } from '../../modes';
 import { BarrierTable } from '../components/BarrierTable';
 import { FilterBar } from '../components/FilterBar';
 import { GroundChooser } from '../components/GroundChooser';
@@ -23,11 +22,7 @@ import { ViewTools } from '../components/ViewTools';
 import { useFilters } from '../hooks/useFilters';
 import { useGroundChoice } from '../hooks/useGroundChoice';
 import { useListedBarriers } from '../hooks/useListedBarriers';
-import {
-  MOVEMENTS_WIDTH,
-  SHEET_SHARE,
-  useMapLayout,
-} from '../hooks/useMapLayout';
+import { SHEET_SHARE, useMapLayout } from '../hooks/useMapLayout';
 import { useMapsKey } from '../hooks/useMapsKey';
 import type { SiteCameraControl } from '../hooks/useSiteCamera';
 import { useSiteView } from '../hooks/useSiteView';
@@ -59,13 +54,14 @@ export function SiteMapScreen({
   const deselect = useCallback(() => select(), [select]);
   const ground = useGroundChoice(listed, shown, selectedId, deselect);
   const view = useSiteView(ground.frame !== undefined);
-  const [noticesHeight, setNoticesHeight] = useState(0);
+  const [deskSheetHeight, setDeskSheetHeight] = useState(0);
   const lockSheetOpen = useIsLockSheetOpen();
   const layout = useMapLayout({
     detailOpen: selectedId !== undefined,
     lockSheetOpen,
     height: size?.height ?? 0,
-    noticesHeight,
+    onMap: view.side === 'map',
+    deskSheetHeight,
   });
   const sheet = useRef<View>(null);
   usePanelFocus(sheet, selectedId);
@@ -121,9 +117,9 @@ export function SiteMapScreen({
               {t(`failure.${view.failure}`)}
             </Notice>
           )}
-          {showsCanvas && layout.showsMovements && (
-            <View style={styles.movements}>
-              <LiveMovementsPanel />
+          {layout.desk === 'badge' && (
+            <View style={styles.badge}>
+              <NeedsBadge floating />
             </View>
           )}
           {empty && (
@@ -143,18 +139,6 @@ export function SiteMapScreen({
             />
           )}
         </View>
-        <View
-          onLayout={({ nativeEvent }) =>
-            setNoticesHeight(nativeEvent.layout.height)
-          }
-          style={[
-            styles.notices,
-            layout.roomy && styles.noticesAside,
-            layout.covered && styles.hidden,
-          ]}
-        >
-          <ExitWaitingNotices />
-        </View>
         {!wide && (
           <View style={[styles.corners, layout.covered && styles.hidden]}>
             <View>
@@ -164,6 +148,8 @@ export function SiteMapScreen({
           </View>
         )}
       </View>
+      {layout.desk === 'panel' && <DeskPanel />}
+      {layout.desk === 'sheet' && <DeskSheet onHeight={setDeskSheetHeight} />}
       {showsCanvas && ground.ready && (
         <SiteCanvas
           key={ground.id}
@@ -185,7 +171,11 @@ export function SiteMapScreen({
       {selectedId && (
         <View
           ref={sheet}
-          style={[styles.sheet, layout.detailHidden && styles.hidden]}
+          style={[
+            styles.sheet,
+            { right: layout.deskWidth },
+            layout.detailHidden && styles.hidden,
+          ]}
         >
           <BarrierDetail
             barrierId={selectedId}
@@ -220,18 +210,12 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   nothing: { flexGrow: 1 },
-  movements: {
-    ...through,
-    flexShrink: 1,
-    width: MOVEMENTS_WIDTH,
-    overflow: 'hidden',
-  },
-  notices: { ...through, marginVertical: space.xs + 2 },
-  noticesAside: { width: MOVEMENTS_WIDTH },
+  badge: { alignSelf: 'flex-start' },
   corners: {
     ...through,
     flexDirection: 'row',
     justifyContent: 'space-between',
+    marginTop: 12,
   },
   hidden: { display: 'none' },
   sheet: { ...through, position: 'absolute', inset: 0, zIndex: 2 },

@@ -6,10 +6,16 @@ import { isPassedOnFoot, stateWord } from '../../commands';
 
 /** What a pin shows beside its state. */
 export type Sign =
-  BarrierMode | 'waiting' | 'waiting_on_foot' | 'silent' | 'still_open';
+  | BarrierMode
+  | 'denied'
+  | 'waiting'
+  | 'waiting_on_foot'
+  | 'silent'
+  | 'still_open';
 
 export const SIGN_ICONS: Record<Sign, IconName> = {
   still_open: 'boom-gate-up',
+  denied: 'account-alert',
   silent: 'lan-disconnect',
   waiting: 'car',
   waiting_on_foot: 'walk',
@@ -21,14 +27,16 @@ export const SIGN_ICONS: Record<Sign, IconName> = {
 /** These ask for attention, where a mode only informs. */
 export const WARNING_SIGNS: readonly Sign[] = [
   'still_open',
+  'denied',
   'silent',
   'waiting',
   'waiting_on_foot',
 ];
 
-export function signsOf(barrier: Barrier): Sign[] {
+export function signsOf(barrier: Barrier, denied: boolean): Sign[] {
   const signs: Sign[] = [];
   if (isOpenUnderLock(barrier)) signs.push('still_open');
+  if (denied) signs.push('denied');
   // For the minute until it counts as offline, its state is only the last one heard.
   if (barrier.link === 'silent') signs.push('silent');
   if (barrier.exitWaitingSince)
@@ -37,14 +45,18 @@ export function signsOf(barrier: Barrier): Sign[] {
 }
 
 /** Everything that a pin or row shows by colour and icon, in words. */
-export function spokenName(t: TFunction, barrier: Barrier): string {
+export function spokenName(
+  t: TFunction,
+  barrier: Barrier,
+  denied: boolean,
+): string {
   const lockUnsaid =
     barrier.lock !== 'none' && !barrier.state.endsWith('locked');
   return [
     barrier.name,
     stateWord(t, barrier),
     ...(lockUnsaid ? [t(`map:lock.${barrier.lock}`)] : []),
-    ...signsOf(barrier)
+    ...signsOf(barrier, denied)
       .filter(sign => sign !== 'still_open')
       .map(sign => t(`map:sign.${sign}`)),
   ].join(', ');

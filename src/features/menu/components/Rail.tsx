@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, RAIL_WIDTH, space } from '../../../shared/constants/theme';
 import { useCan } from '../../../shared/hooks';
+import { useNeedCount } from '../../../store/desk';
 import { useActiveAlertCount } from '../../alerts';
 import { EmergencyButton } from '../../emergency';
 import { useRootStack } from '../hooks/useRootStack';
@@ -30,6 +31,7 @@ export function Rail(): ReactElement {
   const navigation = useNavigation();
   const stack = useRootStack();
   const alerts = useActiveAlertCount();
+  const needs = useNeedCount();
   const { bottom } = useSafeAreaInsets();
   const foot = useCan('command') ? FOOT_HEIGHT : 0;
   const [menuOpen, setMenuOpen] = useState(false);
@@ -52,7 +54,7 @@ export function Rail(): ReactElement {
                 icon={icon}
                 label={t(`${route}.title`)}
                 spoken={count > 0 ? t('alerts:bell', { count }) : undefined}
-                count={count}
+                count={route === 'SiteMap' ? needs : count}
                 current={route === current}
                 onPress={() => navigation.dispatch(goTo(route))}
               />

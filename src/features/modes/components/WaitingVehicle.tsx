@@ -1,7 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, Row, Text, toast } from '../../../shared/components';
-import { palette, radii, space } from '../../../shared/constants/theme';
+import {
+  Button,
+  Icon,
+  Row,
+  StatusCard,
+  Text,
+  toast,
+} from '../../../shared/components';
+import { palette } from '../../../shared/constants/theme';
 import { useNow } from '../../../shared/hooks';
 import { useBarrier } from '../../../store/site';
 import { CommandFlow, useCommandFlow, useCommandGate } from '../../commands';
@@ -12,7 +19,6 @@ interface Props {
   barrierId: string;
   /** Away from the barrier's own screens, the card names it. */
   named?: boolean;
-  aside?: ReactNode;
 }
 
 function Wait({
@@ -34,7 +40,6 @@ function Wait({
 export function WaitingVehicle({
   barrierId,
   named,
-  aside,
 }: Props): ReactElement | null {
   const { t } = useWords();
   const barrier = useBarrier(barrierId);
@@ -61,7 +66,7 @@ export function WaitingVehicle({
     });
 
   return (
-    <View style={styles.card}>
+    <StatusCard tone="warn">
       <Row wrap style={styles.row}>
         <Row style={styles.main}>
           <Icon
@@ -74,7 +79,6 @@ export function WaitingVehicle({
             <Wait since={exitWaitingSince} context={context} />
           </View>
         </Row>
-        {aside}
         {gate.visible && (
           <Button
             compact
@@ -93,20 +97,11 @@ export function WaitingVehicle({
         </Text>
       )}
       <CommandFlow flow={flow} />
-    </View>
+    </StatusCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: space.sm,
-    padding: space.sm,
-    paddingLeft: space.md,
-    borderWidth: 1,
-    borderColor: palette.warn,
-    borderRadius: radii.md,
-    backgroundColor: palette.sheet,
-  },
   row: { justifyContent: 'flex-end' },
   main: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   words: { flex: 1 },

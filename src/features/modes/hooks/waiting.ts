@@ -1,7 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { usePreference } from '../../../store/preferences';
 import { useSite } from '../../../store/site';
 
 /** The barriers with a vehicle at the exit, the longest wait first. */
@@ -15,25 +12,4 @@ export function useWaitingBarrierIds(): string[] {
       return waiting.sort().map(([, id]) => id);
     }),
   );
-}
-
-export function useExitChimePreference(): [boolean, (on: boolean) => void] {
-  return usePreference('exitChime', true);
-}
-
-/** A barrier's id, or undefined for all of them. */
-const inView: (string | undefined)[] = [];
-
-/** For as long as its screen is in front, the caller shows the vehicles waiting at one barrier, or at all. */
-export function useShowsWaitingVehicles(barrierId?: string): void {
-  useFocusEffect(
-    useCallback(() => {
-      inView.push(barrierId);
-      return () => void inView.splice(inView.indexOf(barrierId), 1);
-    }, [barrierId]),
-  );
-}
-
-export function isWaitingVehicleInView(barrierId: string): boolean {
-  return inView.includes(undefined) || inView.includes(barrierId);
 }

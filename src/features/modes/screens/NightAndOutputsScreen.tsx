@@ -19,7 +19,6 @@ import { ScheduleRow } from '../components/ScheduleRow';
 import { WaitingVehicle } from '../components/WaitingVehicle';
 import { WithBarrier } from '../components/WithBarrier';
 import { useWords } from '../hooks/useWords';
-import { useShowsWaitingVehicles } from '../hooks/waiting';
 import { nightSummary } from '../utils/nightEffects';
 
 export function NightAndOutputsScreen({
@@ -31,7 +30,6 @@ export function NightAndOutputsScreen({
   const { barrierId } = route.params;
   const isAdmin = useCan('administer');
   const gate = useCommandGate(barrierId);
-  useShowsWaitingVehicles(barrierId);
   const setUp = (
     screen: 'NightSetup' | 'OutputSetup',
     label: string,

@@ -4,6 +4,7 @@ import barrier from './barrier.json';
 import blocks from './blocks.json';
 import commands from './commands.json';
 import common from './common.json';
+import desk from './desk.json';
 import devices from './devices.json';
 import emergency from './emergency.json';
 import groups from './groups.json';
@@ -30,6 +31,7 @@ export const de = {
   blocks,
   commands,
   common,
+  desk,
   devices,
   emergency,
   groups,

@@ -1,0 +1,46 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DockingSheet } from '../../../shared/components';
+import { useDesk } from '../../../store/desk';
+import { useChime } from '../hooks/useChime';
+import { useNeeds } from '../hooks/useNeeds';
+import { useSteadySlots } from '../hooks/useSteadySlots';
+import { MuteButton } from './Chime';
+import { NeedList } from './NeedList';
+
+const close = (): void => useDesk.setState({ sheetOpen: false });
+
+/** Follows what needs a person, whichever screen is in front, and shows it there on request. */
+export function DeskHost(): ReactElement {
+  const { t } = useTranslation('desk');
+  const { needs, outdated } = useNeeds();
+  const slots = useSteadySlots(needs);
+  const open = useDesk(desk => desk.sheetOpen);
+  useChime(needs);
+
+  useEffect(() => {
+    const deniedAt = needs.flatMap(need =>
+      need.kind === 'denial' ? need.denial.movement.barrierId : [],
+    );
+    useDesk.setState({
+      slots,
+      outdated,
+      count: needs.length,
+      deniedAt: new Set(deniedAt),
+    });
+    if (slots.length === 0) close();
+  }, [needs, slots, outdated]);
+  useEffect(() => () => useDesk.setState(useDesk.getInitialState(), true), []);
+
+  return (
+    <DockingSheet
+      modal
+      visible={open}
+      title={t('title')}
+      badge={<MuteButton />}
+      onClose={close}
+    >
+      <NeedList />
+    </DockingSheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SECOND } from '../../../../domain/time';
+import { toast } from '../../../shared/components';
+import { useCan } from '../../../shared/hooks';
+import { announce } from '../../../shared/platform/device';
+import { playChime } from '../../../shared/platform/tones';
+import { useDesk, type Need } from '../../../store/desk';
+import { usePreference } from '../../../store/preferences';
+import { useIsLive, useSite } from '../../../store/site';
+import { isPassedOnFoot } from '../../commands';
+import { isSomeoneWaiting } from '../utils/needs';
+
+const REMIND_EVERY_MS = 30 * SECOND;
+
+export function useChimePreference(): [boolean, (on: boolean) => void] {
+  // Devices have it stored under this name.
+  return usePreference('exitChime', true);
+}
+
+/** Calls the desk, on whatever screen, when someone starts to wait at a barrier and for as long as they do. */
+export function useChime(needs: readonly Need[]): void {
+  const { t } = useTranslation('desk');
+  const [chimes] = useChimePreference();
+  const atDesk = useCan('command');
+  const live = useIsLive();
+  const known = useRef<string[]>([]);
+
+  useEffect(() => {
+    const waiting = needs.filter(isSomeoneWaiting);
+    const arrival = waiting.find(({ key }) => !known.current.includes(key));
+    known.current = waiting.map(({ key }) => key);
+    if (!arrival || !atDesk) return;
+    const { onMap, sheetOpen } = useDesk.getState();
+    const tell = onMap || sheetOpen ? announce : toast;
+    if (arrival.kind === 'denial')
+      tell(t('arrived.denial', { name: arrival.denial.movement.barrierName }));
+    else if (arrival.kind === 'exit') {
+      const barrier = useSite.getState().barriers.get(arrival.barrierId);
+      const onFoot = barrier && isPassedOnFoot(barrier.type);
+      tell(
+        t(onFoot ? 'arrived.onFoot' : 'arrived.exit', { name: barrier?.name }),
+      );
+    }
+    if (chimes) playChime();
+  }, [needs, atDesk, chimes, t]);
+
+  const reminds = needs.some(isSomeoneWaiting) && atDesk && chimes && live;
+  useEffect(() => {
+    if (!reminds) return undefined;
+    const timer = setInterval(playChime, REMIND_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [reminds]);
+}

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import type { Need } from '../../../store/desk';
+import { useSite } from '../../../store/site';
+import { usePressingAlerts } from '../../alerts';
+import { useOutstandingCommands } from '../../commands';
+import { useWaitingBarrierIds } from '../../modes';
+import { useWaitingDenials } from '../api/denials';
+import { failedCommandNeeds } from '../utils/needs';
+
+/** Whatever waits for a person and this role may see, the longest wait first. */
+export function useNeeds(): { needs: Need[]; outdated: boolean } {
+  const { data: denials, isError } = useWaitingDenials();
+  const exits = useWaitingBarrierIds();
+  const alerts = usePressingAlerts();
+  const commands = useOutstandingCommands();
+  const needs = useMemo(() => {
+    const { barriers } = useSite.getState();
+    return [
+      ...(denials?.items ?? []).map((denial): Need => ({
+        kind: 'denial',
+        key: denial.id,
+        since: denial.since,
+        denial,
+      })),
+      ...exits.map((barrierId): Need => {
+        const since = barriers.get(barrierId)?.exitWaitingSince ?? '';
+        return { kind: 'exit', key: `${barrierId}/${since}`, since, barrierId };
+      }),
+      ...alerts.map((alert): Need => ({
+        kind: 'alert',
+        key: alert.id,
+        since: alert.at,
+        alert,
+      })),
+      ...failedCommandNeeds(commands),
+    ].sort((a, b) => Date.parse(a.since) - Date.parse(b.since));
+  }, [denials, exits, alerts, commands]);
+  return { needs, outdated: isError };
+}

@@ -1,0 +1,52 @@
+import { create } from 'zustand';
+import type { Alert } from '../../domain/alert';
+import type { OutstandingCommand } from '../../domain/command';
+import type { WaitingDenial } from '../../domain/denial';
+
+/** Something that waits for a person. */
+export type Need = { key: string; since: string } & (
+  | { kind: 'denial'; denial: WaitingDenial }
+  | { kind: 'exit'; barrierId: string }
+  | { kind: 'alert'; alert: Alert }
+  | { kind: 'command'; command: OutstandingCommand }
+  | { kind: 'commands'; command: OutstandingCommand; barrierIds: string[] }
+);
+
+/** A card's place in the list. It stays empty for a moment after its need has gone. */
+export interface Slot {
+  key: string;
+  need: Need | undefined;
+}
+
+interface DeskState {
+  slots: readonly Slot[];
+  count: number;
+  /** The barriers at which someone was denied and still waits. */
+  deniedAt: ReadonlySet<string>;
+  /** The list of denials could not be fetched, so it may lack someone. */
+  outdated: boolean;
+  /** A pointer or a finger is on the list. */
+  touched: boolean;
+  /** The list is in view on the map. */
+  onMap: boolean;
+  /** The list lies over another screen. */
+  sheetOpen: boolean;
+}
+
+export const useDesk = create<DeskState>(() => ({
+  slots: [],
+  count: 0,
+  deniedAt: new Set(),
+  outdated: false,
+  touched: false,
+  onMap: false,
+  sheetOpen: false,
+}));
+
+export function useNeedCount(): number {
+  return useDesk(desk => desk.count);
+}
+
+export function useIsDeniedAt(barrierId: string): boolean {
+  return useDesk(desk => desk.deniedAt.has(barrierId));
+}
