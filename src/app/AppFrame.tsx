@@ -7,6 +7,7 @@ import { DeskHost, NeedsBadge } from '../features/desk';
 import { EmergencySheet, EmergencyStrip } from '../features/emergency';
 import { Rail, RailEmergencyButton } from '../features/menu';
 import { HeaderBadgeContext } from '../shared/components/headerBadge';
+import { RollCallStrip } from '../features/rollCall';
 import { ScreenTopContext } from '../shared/components/KeyboardSpace';
 import { ToastHost } from '../shared/components/Toast';
 import { palette } from '../shared/constants/theme';
@@ -32,6 +33,7 @@ export function AppFrame({ signedIn, children }: Props): ReactElement {
           {signedIn && (
             <>
               <EmergencyStrip />
+              <RollCallStrip />
               <LinkDownNotice />
               <AlertNotifier />
             </>

@@ -11,6 +11,7 @@ import { mapScreens } from '../features/map';
 import { modesScreens } from '../features/modes';
 import { permissionsScreens } from '../features/permissions';
 import { privacyScreens } from '../features/privacy';
+import { rollCallScreens } from '../features/rollCall';
 import { schedulesScreens } from '../features/schedules';
 import { settingsScreens } from '../features/settings';
 import { statsScreens } from '../features/stats';
@@ -21,6 +22,7 @@ export const SIGNED_IN = [
   ...mapScreens,
   ...historyScreens,
   ...emergencyScreens,
+  ...rollCallScreens,
   ...modesScreens,
   ...groupsScreens,
   ...schedulesScreens,

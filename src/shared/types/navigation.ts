@@ -32,6 +32,9 @@ export type Routes = {
   Handover: undefined;
   Emergencies: ListParams;
   Emergency: { id: string };
+  OnSite: undefined;
+  RollCalls: undefined;
+  RollCall: { id: string };
   Groups: ListParams;
   Group: { id: string };
   GroupForm: Edit;

@@ -21,6 +21,7 @@ import {
 } from '../../../shared/components';
 import { useCan, useLanguage, useSiteTime } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
+import { StartRollCall } from '../../rollCall';
 import { useAcknowledge } from '../api/alerts';
 import { useAcknowledgeLabel } from '../hooks/useAcknowledgeLabel';
 import { SEVERITY_LOOK } from '../utils/severityLook';
@@ -72,6 +73,9 @@ export const AlertCard = memo(function AlertCardContent({
       )}
       {alert.facts.unlocked && alert.barrierId && alert.state !== 'cleared' && (
         <RecordOnlyOffer barrierId={alert.barrierId} />
+      )}
+      {alert.code === 'fire_input' && alert.state !== 'cleared' && (
+        <StartRollCall compact />
       )}
       {acknowledge.error && (
         <Notice tone="danger">{errorWords(acknowledge.error)}</Notice>

@@ -151,6 +151,12 @@ function BarrierForm({
         label={t('barrier.escapeRoute')}
         hint={t('barrier.escapeRouteHint')}
       />
+      <SwitchField
+        control={control}
+        name="leavesSite"
+        label={t('rollCall:onSite.leavesSite')}
+        hint={t('rollCall:onSite.leavesSiteHint')}
+      />
       <MissingChoices list="/groups" />
       <PanicField form={form} barrierId={barrier?.id} />
       <OfflineFields control={control} />

@@ -51,6 +51,7 @@ export function valuesOf(
     loopExitOffline: barrier?.loopExitOffline ?? false,
     denialsCallDesk: barrier?.denialsCallDesk ?? true,
     escapeRoute: barrier?.escapeRoute ?? false,
+    leavesSite: barrier?.leavesSite ?? false,
     place: barrier ? formatCoordinates(barrier) : '',
     panic: barrier?.panicTarget ? panicChoice(barrier.panicTarget) : null,
   };

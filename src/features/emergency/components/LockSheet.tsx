@@ -24,6 +24,7 @@ import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import { useLayer } from '../../../store/layers';
 import { useIsLive } from '../../../store/site';
 import { CommandFlow, useCommandFlow } from '../../commands';
+import { StartRollCall } from '../../rollCall';
 import { silenceAlarm, useIsSounding } from '../hooks/useLockAlarm';
 import type { StandingLock } from '../hooks/useLocks';
 import { hideLock, showLock } from '../utils/sheetStore';
@@ -113,6 +114,14 @@ export function LockSheet({
           <CommandFlow flow={flow} />
           {record && <RestOfTarget record={record} flow={flow} />}
           <UnawareMembers record={record} />
+          {record && (
+            <StartRollCall
+              compact
+              emergencyId={record.id}
+              drill={record.drill}
+              onOpen={hideLock}
+            />
+          )}
           <MemberList record={record} />
           {commandable && <LockActions emergency={commandable} flow={flow} />}
           {record && <DeniedAttempts emergency={record} />}

@@ -95,6 +95,12 @@ export function describeActivity(
         what: t(`activity.action.${action}`, { subject }),
       };
     case 'export':
+      if (action === 'viewed')
+        return {
+          icon: 'eye-outline',
+          tone: 'soft',
+          what: t('activity.action.viewed', { subject }),
+        };
       return {
         icon: 'export-variant',
         tone: 'glow',

@@ -14,6 +14,7 @@ import { useGroups, useIsWide, useSiteName } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
 import { typeWord } from '../../commands';
 import { MenuButton } from '../../menu';
+import { OnSiteChip } from '../../rollCall';
 import type { Filters } from '../utils/filters';
 
 const LINK_COLORS = {
@@ -85,6 +86,7 @@ export function FilterBar({
             value={filters.type}
             onChange={type => onChange({ ...filters, type })}
           />
+          <OnSiteChip />
           <LinkChip />
         </ChipRow>
       </View>

@@ -5,6 +5,8 @@ export type MenuRoute =
   | 'History'
   | 'Alerts'
   | 'Emergencies'
+  | 'OnSite'
+  | 'RollCalls'
   | 'Handover'
   | 'Statistics'
   | 'Permissions'
@@ -44,6 +46,8 @@ export const MENU: Record<'watch' | 'manage' | 'app', MenuEntry[]> = {
     { route: 'Alerts', icon: 'bell-outline' },
     { route: 'Permissions', tab: 'expected', icon: 'account-clock-outline' },
     { route: 'Emergencies', icon: 'shield-lock-outline' },
+    { route: 'RollCalls', icon: 'account-check-outline' },
+    { route: 'OnSite', icon: 'account-multiple-outline' },
     { route: 'Handover', icon: 'weather-night' },
     { route: 'Statistics', icon: 'chart-bar' },
   ],

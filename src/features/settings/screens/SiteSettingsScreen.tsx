@@ -91,6 +91,18 @@ function SiteForm({ settings }: { settings: Settings }): ReactElement {
       />
       <SwitchField
         control={control}
+        name="listsWhoIsOnSite"
+        label={t('rollCall:onSite.setting')}
+        hint={t('rollCall:onSite.settingHint')}
+      />
+      <NumberField
+        control={control}
+        name="onSiteHours"
+        label={t('rollCall:onSite.hours')}
+        hint={t('rollCall:onSite.hoursHint')}
+      />
+      <SwitchField
+        control={control}
         name="requireOneTimeCodes"
         label={t('site.requireCodes')}
         hint={t('site.requireCodesHint')}

@@ -19,6 +19,7 @@ import outage from './outage.json';
 import permissions from './permissions.json';
 import privacy from './privacy.json';
 import profiles from './profiles.json';
+import rollCall from './rollCall.json';
 import schedules from './schedules.json';
 import settings from './settings.json';
 import stats from './stats.json';
@@ -46,6 +47,7 @@ export const de = {
   permissions,
   privacy,
   profiles,
+  rollCall,
   schedules,
   settings,
   stats,
