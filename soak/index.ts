@@ -4,6 +4,7 @@ import { bundle } from '../__tests__/support/command';
 import { deafClient, noisyHub, reconnectStorm } from './crowd';
 import { fullDisk } from './fullDisk';
 import { killUnderTraffic } from './kills';
+import { outages } from './outages';
 import { withRig, type Findings } from './rig';
 import { stalledLink } from './stalledLink';
 
@@ -28,6 +29,7 @@ async function main(): Promise<void> {
   const killing = { hubFile: hub.file, kills, seed };
   const faults: Record<string, () => Promise<Findings>> = {
     kills: () => withRig(command.file, rig => killUnderTraffic(rig, killing)),
+    outages: () => withRig(command.file, rig => outages(rig, killing)),
     // Always on SQLite, where it is the backend that writes the disk.
     'full-disk': () => withRig(command.file, fullDisk, ''),
     'stalled-link': () => withRig(command.file, stalledLink),

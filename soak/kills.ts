@@ -1,8 +1,7 @@
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { run } from '../__tests__/support/command';
 import { audit } from './audit';
+import { KillableHub } from './killableHub';
 import { until, type Findings, type Rig } from './rig';
 import { Traffic } from './traffic';
 
@@ -27,22 +26,12 @@ export async function killUnderTraffic(
   const channels = [...DESKS, ...READERS, ...STILL];
   const { key, ids } = await rig.addHub(channels);
   const idOf = (channel: string): string => ids.get(channel) ?? '';
-  const SETUP = JSON.stringify({
-    address: { url: rig.url, ca: rig.ca, key },
-    folder: path.join(rig.dataDir, 'hub'),
+  const hub = new KillableHub(rig, {
+    file: hubFile,
+    url: rig.url,
+    key,
     channels,
   });
-
-  function startHub(): ReturnType<typeof run> {
-    const started = run(hubFile, [], { SETUP });
-    started.child.stdin.on('error', () => {});
-    return started;
-  }
-  let hub = startHub();
-  let earlierOutput = '';
-  rig.atEnd(() => hub.kill());
-  const tellHub = (line: string): void =>
-    void hub.child.stdin.write(`${line}\n`);
   const linked = (): Promise<void> =>
     until(
       'the hub is back',
@@ -56,7 +45,7 @@ export async function killUnderTraffic(
   await linked();
   for (const channel of DESKS) traffic.opens(channel, idOf(channel));
   for (const channel of READERS)
-    traffic.presents(channel, idOf(channel), tellHub);
+    traffic.presents(channel, idOf(channel), line => hub.tell(line));
   traffic.locks(idOf('locked'), 'locked');
 
   const plan = fc.sample(
@@ -66,26 +55,16 @@ export async function killUnderTraffic(
   for (const { afterMs, backend } of plan) {
     await linked();
     await sleep(afterMs);
-    if (backend) {
-      await rig.killAndRestart();
-    } else {
-      await hub.kill();
-      earlierOutput += hub.output();
-      hub = startHub();
-      await hub.says(/^started$/m);
-    }
+    await (backend ? rig : hub).killAndRestart();
   }
 
   await linked();
   await traffic.stop();
-  await until('the hub has reported everything', () => {
-    tellHub('drained?');
-    return hub.output().includes('drained');
-  });
+  await hub.drained();
   const backendKills = plan.filter(kill => kill.backend).length;
   return {
     'backend kills': backendKills,
     'hub kills': kills - backendKills,
-    ...(await audit(rig, traffic.ledger, earlierOutput + hub.output())),
+    ...(await audit(rig, traffic.ledger, hub.output())),
   };
 }

@@ -1,35 +1,18 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { systemClock } from '../cli/systemClock';
 import { dialBackend, SimulatedHub } from '../hub';
+import { relayTo } from './relay';
 import { until, type Findings, type Rig } from './rig';
 
 /** The network holds everything up until an Open has timed out, then delivers it. */
 export async function stalledLink(rig: Rig): Promise<Findings> {
-  const { admin, url, ca } = rig;
-  const sockets: Socket[] = [];
-  const relay = createServer(near => {
-    const far = connect(Number(new URL(url).port), '127.0.0.1');
-    for (const [from, to] of [
-      [near, far],
-      [far, near],
-    ] as const) {
-      from
-        .on('data', bytes => to.write(bytes))
-        .on('error', () => {})
-        .on('close', () => to.destroy());
-      sockets.push(from);
-    }
-  }).listen(0, '127.0.0.1');
-  await once(relay, 'listening');
-  rig.atEnd(() => relay.close());
-
+  const { admin, ca } = rig;
+  const relay = await relayTo(rig);
   const { key, ids } = await rig.addHub(['north']);
   const barrierId = ids.get('north');
   const dial = dialBackend({
-    url: `https://127.0.0.1:${(relay.address() as AddressInfo).port}`,
+    url: relay.url,
     key,
     ca,
   });
@@ -63,9 +46,9 @@ export async function stalledLink(rig: Rig): Promise<Findings> {
   }
 
   await ready();
-  for (const socket of sockets) socket.pause();
+  relay.stall();
   assert.equal(await open(), 'timeout');
-  for (const socket of sockets) socket.resume();
+  relay.mend();
   await sleep(1000);
   assert.equal(pulses(), 0, 'A late Open moved the barrier');
 

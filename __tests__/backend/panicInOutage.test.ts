@@ -191,8 +191,8 @@ test('whom a hub admitted before it heard of a lock enters that lock’s record'
   expect(await site.admits()).toEqual(['north', 'south', 'staff']);
   await site.mend();
   const [{ id }] = await site.records();
-  const { passages } = await site.admin.ok.get(`/emergencies/${id}`);
-  expect(passages).toMatchObject([
+  const { openings } = await site.admin.ok.get(`/emergencies/${id}`);
+  expect(openings).toMatchObject([
     { barrierName: 'north', holderName: 'Night shift', decidedBy: 'hub' },
     { barrierName: 'south', holderName: 'Night shift', decidedBy: 'hub' },
   ]);

@@ -127,6 +127,7 @@ export async function twoHubSite(setup: object = {}, start?: string) {
         })
         .then(answer => (opened = answer));
       await soon(() => opened).toBeDefined();
+      await wait(2000);
       return opened;
     },
     permit: (value: string) =>
