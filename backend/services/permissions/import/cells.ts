@@ -1,6 +1,6 @@
 import type { ImportField } from '../../../../domain/permissionImport';
-import { withoutInvisibles } from '../../../../domain/text';
 import type { Profile } from '../../../../domain/profile';
+import { asTyped } from '../../../../domain/text';
 import type { StoredPermission } from '../storedPermission';
 import { writeDate } from './dates';
 import { isCredentialField } from './headings';
@@ -14,17 +14,31 @@ export interface Site {
 const NOTHING =
   /^([-–—/.]+|n\/a|n\.a\.|k\. ?a\.|null|none|keine?|unlimited|never|unbefristet|unbegrenzt)$/i;
 
+const THOUSANDS = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d\d)?$/;
+const DECIMALS = /^\d+[.,]\d\d?$/;
+
 /** Takes off what keeps a spreadsheet from reading a text as a number or a formula. */
-export function plainCell(cell: string): string {
-  return withoutInvisibles(cell)
+function plainCell(cell: string): string {
+  // Within a name, Persian and other scripts need their invisible joiners.
+  return cell
+    .replace(/^\p{Cf}+|\p{Cf}$/gu, '')
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d=+\-@＝＋－＠])/, '');
 }
 
-/** What people type into a cell that they have nothing for. */
-export function saysNothing(cell: string): boolean {
-  return NOTHING.test(cell);
+/** A program that takes ids for numbers writes 1001 as `1001.0` or `1 001`. */
+function plainId(cell: string): string {
+  return asTyped(cell)
+    .replace(/^(\d+)[.,]0+$/, '$1')
+    .replace(/^[1-9]\d{0,2}( \d{3})+$/, digits => digits.replaceAll(' ', ''));
+}
+
+/** Empty also where a cell says that it has nothing, such as with a dash. */
+export function readCell(cell: string, field: ImportField): string {
+  const text = plainCell(cell);
+  if (NOTHING.test(text) && !/name$/i.test(field)) return '';
+  return field === 'externalId' ? plainId(text) : text;
 }
 
 /** What a spreadsheet or another program did to a cell, so that its value is lost. */
@@ -36,11 +50,11 @@ export function damageOf(cell: string, field: ImportField): string | null {
   if (!isCredentialField(field) && field !== 'externalId') return null;
   if (/(^|[\s;|])\d([.,]\d+)?e\+\d+/i.test(cell))
     return 'The spreadsheet has rounded this number. Format the column as text, and enter it again';
-  if (
-    isCredentialField(field) &&
-    field !== 'phone' &&
-    /^(\d+[.,]\d\d?|[1-9]\d{0,2}([.,]\d{3})+([.,]\d\d)?)$/.test(cell)
-  )
+  const isFormatted =
+    field === 'externalId'
+      ? THOUSANDS.test(cell)
+      : THOUSANDS.test(cell) || DECIMALS.test(cell);
+  if (isFormatted && field !== 'phone')
     return 'This looks like a number with decimals or thousands. Format the column as text, and put a semicolon between several ids';
   return null;
 }

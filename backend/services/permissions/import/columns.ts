@@ -5,7 +5,7 @@ import {
   type ImportQuery,
   type ImportResult,
 } from '../../../../domain/permissionImport';
-import { plainCell, saysNothing } from './cells';
+import { readCell } from './cells';
 import { fieldOf, isCredentialField } from './headings';
 import type { Row, Table } from './sheets';
 
@@ -42,14 +42,13 @@ export class Columns {
     return this.fields.includes(field);
   }
 
-  /** A field's columns, such as two for plates, give one text. A field that the row does not reach is left out. */
+  /** A field's columns, such as two for plates, give one text. A field that a short line of CSV does not reach is left out. */
   cellsOf({ cells }: Row): Map<ImportField, string> {
     const found = new Map<ImportField, string>();
     this.fields.forEach((field, index) => {
-      const cell = cells[index];
+      const cell = cells[index] ?? (this.isCsv() ? undefined : '');
       if (!field || cell === undefined) return;
-      const text = plainCell(cell);
-      const said = saysNothing(text) && !/name$/i.test(field) ? '' : text;
+      const said = readCell(cell, field);
       found.set(field, [found.get(field), said].filter(Boolean).join('\n'));
     });
     return found;
@@ -58,7 +57,7 @@ export class Columns {
   /** A delimiter inside a cell without quotes moves every later cell to the right. */
   isShifted({ cells }: Row): boolean {
     const extra = cells.slice(this.headings.length);
-    return this.table.name === null && extra.some(cell => cell.trim());
+    return this.isCsv() && extra.some(cell => cell.trim());
   }
 
   /** What keeps every row from being read. */
@@ -116,6 +115,10 @@ export class Columns {
         example: cell && isPin ? '••••' : cell.slice(0, SHOWN_LENGTH),
       };
     });
+  }
+
+  private isCsv(): boolean {
+    return this.table.name === null;
   }
 
   private headingOf(field: ImportField | null): string | null {

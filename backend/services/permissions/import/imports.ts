@@ -30,6 +30,8 @@ interface Deps {
   settings: SiteSettings;
 }
 
+const FAULTS_PER_ROW = 5;
+
 type Report = (step: ImportProgress['step'], share: number) => void;
 
 /** Reads a list of holders from a spreadsheet, and saves all of it or nothing. */
@@ -103,7 +105,7 @@ export class Imports {
                 otherRow,
               } as const,
             ]
-          : draft.faults;
+          : draft.faults.slice(0, FAULTS_PER_ROW);
         if (faults.length === 0) drafts.push(draft);
         problems.push(
           ...faults.map(fault => columns.problem(draft.row, fault)),
@@ -168,7 +170,8 @@ export class Imports {
         ...slice.map(row => listedHolder(row, columns, country, digest)),
       );
     });
-    return holders;
+    // A row with nothing but a remark is as good as empty.
+    return holders.filter(({ cells }) => [...cells.values()].some(Boolean));
   }
 
   private readingOf(

@@ -9,7 +9,7 @@ import type {
 import type { ImportField } from '../../../../domain/permissionImport';
 import { DAY, toIso } from '../../../../domain/time';
 import { storableTime, type StoredPermission } from '../storedPermission';
-import { cellOf, damageOf, plainCell, saysNothing, type Site } from './cells';
+import { cellOf, damageOf, readCell, type Site } from './cells';
 import type { Columns, Fault } from './columns';
 import { type DateField, type DateOrder, readDate, writeDate } from './dates';
 import { CREDENTIAL_FIELDS } from './headings';
@@ -82,10 +82,8 @@ export class RowDraft {
   private changed(field: ImportField): string | undefined {
     const cell = this.listed.cells.get(field);
     if (!this.old || cell === undefined) return cell;
-    const exported = plainCell(cellOf(this.old, field, this.reading));
-    return cell === exported || (!cell && saysNothing(exported))
-      ? undefined
-      : cell;
+    const exported = cellOf(this.old, field, this.reading);
+    return cell === readCell(exported, field) ? undefined : cell;
   }
 
   private refuse(
@@ -100,7 +98,7 @@ export class RowDraft {
     const { fields, old, listed } = this;
     const { name, cells } = listed;
     if (!name && (!old || name === '')) this.refuse('name', 'Enter a name');
-    else if (name && name !== oneLine(plainCell(old?.holderName ?? '')))
+    else if (name && name !== oneLine(readCell(old?.holderName ?? '', 'name')))
       fields.holderName = name;
 
     const externalId = this.changed('externalId');

@@ -68,6 +68,9 @@ export function ImportReport({
   const { t } = useTranslation('imports');
   const { created, updated, unchanged, problems, changes, stillRevoked } =
     result;
+  const ignored = result.columns.filter(
+    ({ field, heading, example }) => !field && heading && example,
+  );
   const skipped = new Set(problems.map(({ row }) => row)).size;
   const rows =
     stillRevoked.slice(0, ROWS_NAMED).join(', ') +
@@ -90,6 +93,13 @@ export function ImportReport({
           )}
         </Row>
       </StatusCard>
+      {!saved && ignored.length > 0 && (
+        <Notice>
+          {t('ignored', {
+            headings: ignored.map(({ heading }) => heading).join(', '),
+          })}
+        </Notice>
+      )}
       {stillRevoked.length > 0 && (
         <Notice>
           {t('stillRevoked', { count: stillRevoked.length, rows })}

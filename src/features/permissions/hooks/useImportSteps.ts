@@ -13,7 +13,7 @@ export interface ImportSteps {
   /** The last answer. It stays on screen while the next dry run is under way. */
   result: ImportResult | null;
   /** `previewed`: the result is the dry run of exactly this request. */
-  stage: 'open' | 'previewed' | 'saved';
+  stage: 'open' | 'previewed' | 'saving' | 'saved';
   progress: Progress | null;
   error: string | null;
   choose(profileId: string | undefined): void;
@@ -56,11 +56,13 @@ export function useImportSteps(): ImportSteps {
     );
   }
 
-  const finished = run.variables?.dryRun ? 'previewed' : 'saved';
+  const isDryRun = run.variables?.dryRun;
+  const finished = isDryRun ? 'previewed' : 'saved';
+  const unfinished = run.isPending && !isDryRun ? 'saving' : 'open';
   return {
     request,
     result,
-    stage: run.isSuccess ? finished : 'open',
+    stage: run.isSuccess ? finished : unfinished,
     progress,
     error: pickProblem ?? (run.error && errorWords(run.error)),
     choose: profileId =>

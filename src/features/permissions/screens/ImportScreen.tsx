@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorWords } from '../../../shared/api';
 import {
@@ -15,13 +15,19 @@ import { useSiteName } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useExportPermissions } from '../api/files';
 import { ImportColumns } from '../components/ImportColumns';
+import { ImportProfile } from '../components/ImportProfile';
 import { ImportProgressBar } from '../components/ImportProgressBar';
 import { ImportReport } from '../components/ImportReport';
 import { MissingHolders } from '../components/MissingHolders';
 import { type ImportSteps, useImportSteps } from '../hooks/useImportSteps';
-import { useProfileOptions } from '../hooks/useProfileOptions';
 
-function Start({ onChoose }: { onChoose: () => void }): ReactElement {
+function Start({
+  onChoose,
+  children,
+}: {
+  onChoose: () => void;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('imports');
   const errorWords = useErrorWords();
   const save = useExportPermissions({});
@@ -30,6 +36,7 @@ function Start({ onChoose }: { onChoose: () => void }): ReactElement {
       <Column>
         <SectionLabel>{t('import')}</SectionLabel>
         <Text tone="soft">{t('importHint')}</Text>
+        {children}
         <Button
           icon="file-upload-outline"
           label={t('choose')}
@@ -92,14 +99,23 @@ export function ImportScreen({
 }: ScreenProps<'PermissionImport'>): ReactElement {
   const { t } = useTranslation('imports');
   const steps = useImportSteps();
-  const profiles = useProfileOptions();
+  const [profileId, setProfileId] = useState<string>();
   const { request, result, stage, progress, error } = steps;
   const saved = stage === 'saved';
-  const choose = (): void => steps.choose(request?.profileId);
-  // The choices rest while a request runs, so that what is saved is what was shown.
+  const mayChange = !saved && stage !== 'saving';
+  const choose = (): void => steps.choose(profileId);
   const change = (choices: Partial<typeof request>): void => {
-    if (request && !progress) steps.preview({ ...request, ...choices });
+    if (request) steps.preview({ ...request, ...choices });
   };
+  const profile = (
+    <ImportProfile
+      value={profileId}
+      onChange={id => {
+        setProfileId(id);
+        change({ profileId: id });
+      }}
+    />
+  );
 
   return (
     <Screen
@@ -133,11 +149,11 @@ export function ImportScreen({
           }
         />
       ) : (
-        <Start onChoose={choose} />
+        <Start onChoose={choose}>{profile}</Start>
       )}
       {request && result && (
         <>
-          {!saved && result.sheets.length > 1 && (
+          {mayChange && result.sheets.length > 1 && (
             <SearchChoiceInput
               label={t('sheet')}
               options={result.sheets.map(name => ({
@@ -148,26 +164,7 @@ export function ImportScreen({
               onChange={sheet => change({ sheet, columns: undefined })}
             />
           )}
-          {!saved && profiles.length > 0 && (
-            <SearchChoiceInput
-              label={t('profile')}
-              hint={t('profileHint')}
-              options={[{ value: '', label: t('noProfile') }, ...profiles]}
-              value={request.profileId ?? ''}
-              onChange={id => change({ profileId: id || undefined })}
-            />
-          )}
-          {!saved && profiles.length === 0 && (
-            <Notice
-              tone="warn"
-              action={{
-                label: t('addProfile'),
-                onPress: () => navigation.navigate('ProfileForm'),
-              }}
-            >
-              {t('noProfiles')}
-            </Notice>
-          )}
+          {mayChange && profile}
           <ImportReport result={result} saved={saved} />
           {(saved ||
             (stage === 'previewed' &&
@@ -175,7 +172,7 @@ export function ImportScreen({
               result.unchanged > 0)) && (
             <MissingHolders missing={result.missing ?? []} />
           )}
-          {!saved && (
+          {mayChange && (
             <ImportColumns
               columns={result.columns}
               chosen={request.columns}
