@@ -17,6 +17,7 @@ import menu from './menu.json';
 import modes from './modes.json';
 import outage from './outage.json';
 import permissions from './permissions.json';
+import plans from './plans.json';
 import privacy from './privacy.json';
 import profiles from './profiles.json';
 import rollCall from './rollCall.json';
@@ -45,6 +46,7 @@ export const de = {
   modes,
   outage,
   permissions,
+  plans,
   privacy,
   profiles,
   rollCall,
