@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, instant, note } from './fields';
 import { movement } from './movement';
+import { rollCallSummary } from './rollCall';
 
 export const unsecuredCause = z.enum([
   'offline',
@@ -100,6 +101,8 @@ export const emergencyRecord = emergency.extend({
   /** Granted at its members all the same: escapes, fire openings, and grants by a hub that had not heard of it. */
   openings: z.array(movement),
   moreOpenings: z.boolean(),
+  /** Those that ran while it stood. */
+  rollCalls: z.array(rollCallSummary),
 });
 export type EmergencyRecord = z.infer<typeof emergencyRecord>;
 

@@ -275,6 +275,7 @@ export async function createServices(context: Context) {
     alerts,
   });
   const emergencyRecords = new EmergencyRecords(context, {
+    rollCallRecords,
     layout,
     states,
     activeLocks,

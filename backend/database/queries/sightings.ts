@@ -57,13 +57,14 @@ export function passagesAfter(
   );
 }
 
+/** Oldest first. */
 export function passagesById(
   db: Database,
   ids: readonly string[],
 ): Promise<PassageRow[]> {
   return rowsOf(
     db,
-    passages(sql`movements as entry`, sql`entry.id in (${listOf(db, ids)})`),
+    sql`${passages(sql`movements as entry`, sql`entry.id in (${listOf(db, ids)})`)} order by entry.at, entry.seq`,
   );
 }
 

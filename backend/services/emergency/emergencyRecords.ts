@@ -27,6 +27,7 @@ import { describeEmergency } from './describeEmergency';
 import { movementsDuring } from './movementsDuring';
 import { orderOf } from '../commands/commandRecord';
 import { timelineEntry, type Timeline } from './timeline';
+import type { RollCallRecords } from '../onSite/rollCallRecords';
 import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from './activeLocks';
@@ -42,6 +43,7 @@ interface Deps {
   timeline: Timeline;
   announcer: LockAnnouncer;
   movements: Movements;
+  rollCallRecords: RollCallRecords;
   settings: SiteSettings;
   activity: Activity;
 }
@@ -115,6 +117,7 @@ export class EmergencyRecords {
       ...emergency,
       timeline,
       omittedEntries: total - entries.length,
+      rollCalls: await this.deps.rollCallRecords.ofLock(emergency),
       ...(await movementsDuring(emergency, caller, this.deps)),
     };
   }
@@ -145,15 +148,16 @@ export class EmergencyRecords {
     principal: Principal,
   ): Promise<Buffer> {
     const { db, clock } = this.context;
-    const { settings, activity } = this.deps;
+    const { rollCallRecords, settings, activity } = this.deps;
     const record = await this.get(id, principal);
+    const report = emergencyReport(record, {
+      language,
+      settings: settings.current(),
+      by: principal.name,
+      at: clock.now(),
+    });
     const pdf = await renderPdf(
-      emergencyReport(record, {
-        language,
-        settings: settings.current(),
-        by: principal.name,
-        at: clock.now(),
-      }),
+      await rollCallRecords.addToReport(report, record.rollCalls, principal),
     );
     await db.commit(
       activity.record({

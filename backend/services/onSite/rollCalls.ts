@@ -292,7 +292,9 @@ export class RollCalls {
       }),
       afterwards(() => {
         this.running = runningAfter;
-        this.context.feed.publish({ type: 'changed', subject: 'roll-calls' });
+        // A lock's record names its roll calls.
+        for (const subject of ['roll-calls', 'emergencies'] as const)
+          this.context.feed.publish({ type: 'changed', subject });
       }),
     ];
   }

@@ -18,6 +18,7 @@ import {
 } from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
+import { RollCallCard } from '../../rollCall';
 import { useEmergencyRecord, useSaveReport } from '../api/emergencies';
 import { NoteForm } from '../components/NoteForm';
 import { RecordSummary, recordTone } from '../components/RecordSummary';
@@ -79,6 +80,9 @@ function Record({ record }: { record: EmergencyRecord }): ReactElement {
         <Notice tone="danger">{errorWords(report.error)}</Notice>
       )}
       {record.releasedAt && <StillLocked record={record} />}
+      {record.rollCalls.map(rollCall => (
+        <RollCallCard key={rollCall.id} rollCall={rollCall} />
+      ))}
       <SectionLabel>{t('timeline')}</SectionLabel>
       <Timeline record={record} />
       <NoteForm emergencyId={record.id} />
