@@ -101,7 +101,7 @@ test('a reader that chatters through a long outage fills only its own share, cro
     dropped.sort((a, b) => a.counts.denials - b.counts.denials),
   ).toMatchObject([
     { counts: { passages: 0, denials: 3, alarms: 0 }, at: first, lastAt: last },
-    { counts: { passages: 0, denials: 50, alarms: 0 }, at: null },
+    { counts: { passages: 0, denials: 50, alarms: 0 }, at: last },
   ]);
 
   await cutLink();

@@ -54,7 +54,7 @@ test("an Open is acknowledged late and a loop exit follows: the operator's name 
   ]);
 });
 
-test('while the backend is down the key switch opens and a tag does not; both reach the history', async () => {
+test('while the backend is down, at an exit-only barrier the key switch opens and a tag does not; both reach the history', async () => {
   const { backend, hub, gate, permit, rows } = await simulatedSite();
   await permit({ rfid: '040BA906' });
   await backend.halt();

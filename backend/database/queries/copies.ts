@@ -98,6 +98,21 @@ export function changesTo(
     .execute();
 }
 
+/** The revision of the change that has this many before it. */
+export async function revisionAt(
+  db: Database,
+  offset: number,
+): Promise<number | undefined> {
+  const row = await db.read
+    .selectFrom('copyChanges')
+    .select('revision')
+    .orderBy('revision')
+    .limit(1)
+    .offset(offset)
+    .executeTakeFirst();
+  return row?.revision;
+}
+
 export function deleteChanges(through: number): Change {
   return query(db =>
     db.deleteFrom('copyChanges').where('revision', '<=', through).execute(),

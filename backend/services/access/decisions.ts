@@ -175,7 +175,7 @@ export class Decisions {
       reasonCode,
       permissionId: match?.id ?? null,
       holderName: holder?.name ?? null,
-      fromCopy: byHub && { asOf: byHub.asOf },
+      fromCopy: byHub ? { asOf: byHub.asOf } : undefined,
       plate: seen.plate,
       reading: seen.reading,
       vehicleClass: seen.vehicleClass,

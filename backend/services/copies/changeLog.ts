@@ -1,3 +1,4 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import type { Kysely } from 'kysely';
 import type { Context } from '../../context';
 import { afterwards, type Change, query } from '../../database/change';
@@ -5,7 +6,9 @@ import {
   changesAfter,
   changesTo,
   classKeys,
+  deleteChanges,
   latestRevision,
+  revisionAt,
 } from '../../database/queries/copies';
 import { loadDocuments } from '../../database/queries/documents';
 import { permissionsById } from '../../database/queries/permissions';
@@ -37,6 +40,7 @@ const ROWS_A_STATEMENT = 200;
  */
 export class ChangeLog {
   private lastTaken: number;
+  private prunedThrough = 0;
 
   private constructor(
     private readonly context: Context,
@@ -117,6 +121,18 @@ export class ChangeLog {
   async ofSubject(id: string): Promise<KeyChange[]> {
     const rows = await changesTo(this.context.db, 'subjectId', id);
     return rows.map(row => this.read(row));
+  }
+
+  /** In portions, as reads and commands wait for each commit. */
+  async prune(through: number): Promise<void> {
+    const { db } = this.context;
+    while (this.prunedThrough < through) {
+      const portionEnd = await revisionAt(db, ROWS_A_STATEMENT);
+      const end = Math.min(through, portionEnd ?? through);
+      await db.commit([deleteChanges(end)]);
+      this.prunedThrough = end;
+      await nextLoopTurn();
+    }
   }
 
   private read(row: CopyChangeRow): KeyChange {

@@ -11,7 +11,6 @@ import { MOST_OFFLINE_DAYS, type Reach } from '../../../domain/copy/status';
 import type { FromHubOf, ToHubOf } from '../../../domain/hubMessages';
 import { DAY, HOUR, SECOND, toIso } from '../../../domain/time';
 import type { Context } from '../../context';
-import { deleteChanges } from '../../database/queries/copies';
 import {
   deleteById,
   loadDocuments,
@@ -19,6 +18,7 @@ import {
 } from '../../database/queries/documents';
 import type { Connections, KnownController } from '../barriers/connections';
 import type { ActiveLocks } from '../emergency/activeLocks';
+import { oneAtATime } from '../oneAtATime';
 import type { AccessChanges } from '../permissions/accessChanges';
 import type { KeyChange } from './changeLog';
 import { type Held, needsOf } from './copied';
@@ -61,7 +61,7 @@ export class Copies {
   private readonly cancelSweep: Cancel;
   private cancelUpdate: Cancel | undefined;
   private cancelSave: Cancel | undefined;
-  private prunedThrough = 0;
+  private readonly inTurn = oneAtATime();
   private stopped = false;
 
   private constructor(
@@ -94,7 +94,7 @@ export class Copies {
     this.cancelUpdate?.();
     this.cancelSave?.();
     await Promise.all(Array.from(this.hubs.values(), hub => hub.stop()));
-    await this.save();
+    await this.inTurn(() => this.save());
   }
 
   greeted(
@@ -160,8 +160,11 @@ export class Copies {
           (isNeeded(key, before) || isNeeded(key, now.get(key) ?? before)),
       );
     };
+    // A hub whose barriers were all moved to another may not have heard of that.
     const inUse = [...connections.all()].filter(
-      ({ row }) => layout.channelsOf(row.id).size > 0,
+      ({ row }) =>
+        layout.channelsOf(row.id).size > 0 ||
+        this.hubs.get(row.id)?.confirmed?.scope.ids.length,
     );
     const missing = inUse.flatMap(({ row, connection }) => {
       const confirmed = this.hubs.get(row.id)?.confirmed;
@@ -254,11 +257,11 @@ export class Copies {
     if (this.stopped) return;
     this.cancelSave ??= this.context.clock.after(SAVE_AFTER_MS, () => {
       this.cancelSave = undefined;
-      void this.save();
+      void this.inTurn(() => this.save());
     });
   }
 
-  /** Changes are deleted only together with the records of the hubs that have them. */
+  /** Changes are deleted only once it is on record that the hubs have them. */
   private async save(): Promise<void> {
     const { db, clock, log } = this.context;
     const longAgo = clock.now() - (MOST_OFFLINE_DAYS + 1) * DAY;
@@ -275,19 +278,18 @@ export class Copies {
       ...Array.from(this.hubs.values(), hub => hub.needsChangesAfter),
     );
     const ids = [...this.unsaved];
-    if (ids.length === 0 && through <= this.prunedThrough) return;
     this.unsaved.clear();
     try {
-      await db.commit([
-        ...ids.map(id => {
-          const confirmed = this.hubs.get(id)?.confirmed;
-          return confirmed
-            ? saveDocument('hubCopies', id, confirmed)
-            : deleteById('hubCopies', id);
-        }),
-        deleteChanges(through),
-      ]);
-      this.prunedThrough = through;
+      if (ids.length > 0)
+        await db.commit(
+          ids.map(id => {
+            const confirmed = this.hubs.get(id)?.confirmed;
+            return confirmed
+              ? saveDocument('hubCopies', id, confirmed)
+              : deleteById('hubCopies', id);
+          }),
+        );
+      await this.deps.changeLog.prune(through);
     } catch (err) {
       for (const id of ids) this.unsaved.add(id);
       log.error({ err }, "The state of the hubs' copies was not saved");
