@@ -66,6 +66,32 @@ test("an admin previews, exports and erases a holder's data, and spares a namesa
   expect(page.url()).not.toContain('van');
 });
 
+test('a similar name is offered switched off, and a ban outlasts the erasure if the admin keeps it', async ({
+  page,
+  site,
+}) => {
+  await permit(site, 'Night baker (van)', [
+    { method: 'plate', value: 'B-XY-123' },
+  ]);
+  await site.admin.ok.post('/blocks', {
+    method: 'plate',
+    value: 'B-XY-123',
+    reason: 'Rammed the arm',
+  });
+  await signIn(page, site, 'admin', { path: 'data-protection' });
+  await field(page, 'Name or credential').fill('Night baker');
+  await button(page, 'Find').click();
+  await expect(button(page, 'Erase')).toBeDisabled();
+  await page.getByRole('switch', { name: 'Include Night baker (van)' }).click();
+  await page.getByRole('switch', { name: 'Keep blocks in force' }).click();
+  await screenshot(page, 'data-protection-similar');
+  await button(page, 'Erase').click();
+  await confirm(page, 'Erase');
+  await expect(page.getByText('Erased.')).toBeVisible();
+  expect((await site.admin.ok.get('/permissions')).items).toEqual([]);
+  expect((await site.admin.ok.get('/blocks')).items).toHaveLength(1);
+});
+
 test("an erased name leaves another desk's open history", async ({
   page,
   site,

@@ -345,7 +345,7 @@ describe('a long import is all or nothing', () => {
   test('interrupted before all rows are noted, it leaves nothing', async () => {
     const site = await importSite();
     const disk = fillDiskAt(site, 'editJournal');
-    expect(await site.import(staffList(250))).toMatchObject({
+    expect(await site.import(staffList(450))).toMatchObject({
       code: 'database_unavailable',
     });
     disk.mockRestore();

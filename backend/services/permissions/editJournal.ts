@@ -8,6 +8,7 @@ import type { Edit } from './permissionRows';
 
 /** The row that names the author is written last and deleted last. Without it the parts count for nothing. */
 const SEAL = 0;
+const PARTS_PER_COMMIT = 4;
 
 type Author = Pick<Principal, 'id' | 'name'> | null;
 export type OnProgress = (share: number) => void;
@@ -34,16 +35,18 @@ export class EditJournal {
     onProgress?: OnProgress,
   ): Promise<void> {
     const { db } = this.context;
-    const note = (
-      part: number,
-      body: readonly Edit[] | Author,
-    ): Promise<void> =>
-      db.commit([insert('editJournal', { part, body: JSON.stringify(body) })]);
+    const noted = (part: number, body: readonly Edit[] | Author): Change =>
+      insert('editJournal', { part, body: JSON.stringify(body) });
     this.mayHoldParts = true;
+    const waiting: Change[] = [];
     let part = SEAL;
-    await inSlices(edits, slice => note(++part, slice));
+    await inSlices(edits, async slice => {
+      if (waiting.push(noted(++part, slice)) === PARTS_PER_COMMIT)
+        await db.commit(waiting.splice(0));
+    });
     principal?.confirm();
-    await note(SEAL, principal && { id: principal.id, name: principal.name });
+    const author = principal && { id: principal.id, name: principal.name };
+    await db.commit([...waiting, noted(SEAL, author)]);
     await this.finish(onProgress).catch((error: unknown) => {
       if (!isOutage(error)) throw error;
       const message =

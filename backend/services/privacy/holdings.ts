@@ -49,7 +49,7 @@ export function withoutPredecessor(
   changes: readonly FieldChange[],
 ): FieldChange[] {
   return changes.map(change => {
-    const { field, from, to } = change;
+    const { field, to } = change;
     if (!OF_THE_HOLDER.includes(field)) return change;
     if (field !== 'credentials') return { field, from: null, to };
     return {
@@ -73,7 +73,7 @@ function authorOf(
   return named.findLast(each => startOf(each) <= edit.at) ?? named[0];
 }
 
-function setLeftBehindApart(holding: Holding): void {
+function setLeftBehindApart(holding: Holding, predecessor: Holding): void {
   const since = startOf(holding);
   const revoked = new Set(
     holding.permission?.credentials
@@ -81,7 +81,8 @@ function setLeftBehindApart(holding: Holding): void {
         ({ revoked: isRevoked, revokedAt }) =>
           isRevoked && (revokedAt ?? 0) <= since,
       )
-      .map(({ id }) => id),
+      .map(({ id }) => id)
+      .filter(id => predecessor.periods.some(each => each.credentialId === id)),
   );
   holding.leftBehind = holding.periods.filter(each =>
     revoked.has(each.credentialId),
@@ -145,14 +146,15 @@ export async function holdingsOf(
   holdings.forEach((holding, index) => {
     holding.successor = holdings[index + 1];
     if (!holding.successor) holding.id = permissionId;
-    if (index === 0) return;
+    const predecessor = holdings[index - 1];
+    if (!predecessor) return;
     holding.takenOverBy = holding.edits.find(edit =>
       changesIn(edit).some(
         ({ field, from }) =>
           field === 'holderName' && !holding.names.includes(String(from)),
       ),
     );
-    setLeftBehindApart(holding);
+    setLeftBehindApart(holding, predecessor);
   });
   return holdings;
 }
