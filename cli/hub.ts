@@ -1,6 +1,5 @@
 import { hostname } from 'node:os';
 import { setFlagsFromString } from 'node:v8';
-import type { HubFile } from '../hub/config/schema';
 import type { Log } from '../hub/log';
 import type { RunningHub } from '../hub/run';
 import { version } from '../package.json';
@@ -10,10 +9,6 @@ const log: Log = {
   info: line => console.log(`${new Date().toISOString()} ${line}`),
   warn: line => console.error(`${new Date().toISOString()} ${line}`),
 };
-
-export function dataFolderOf(file: HubFile, path: string): string {
-  return file.dataDir ?? process.env.STATE_DIRECTORY ?? `${path}.data`;
-}
 
 export async function hub(
   path: string,
@@ -29,7 +24,8 @@ export async function hub(
 
   const file = loadHubFile(path);
   const run = async (): Promise<RunningHub> => {
-    const folder = dataFolderOf(file, path);
+    const folder =
+      file.dataDir ?? process.env.STATE_DIRECTORY ?? `${path}.data`;
     const started = await runHub(file, {
       identity: {
         model: 'Barrier Access hub',

@@ -1,11 +1,9 @@
 import { onSiteReleaseInput } from '../domain/hubLocks';
-import { loadHubFile } from '../hub/config/load';
 import { askToRelease } from '../hub/localCommands';
-import { dataFolderOf } from './hub';
 
 export async function hubRelease(
-  path: string,
-  options: { by: string; note?: string; dataDir?: string },
+  folder: string,
+  options: { by: string; note?: string },
 ): Promise<void> {
   const input = onSiteReleaseInput.safeParse(options);
   if (!input.success)
@@ -13,7 +11,7 @@ export async function hubRelease(
       '--by takes a name of up to 100 characters, and --note one line of up to 500.',
     );
   const { linked, released, stillLocked } = await askToRelease(
-    options.dataDir ?? dataFolderOf(loadHubFile(path), path),
+    folder,
     input.data,
   );
   if (linked)

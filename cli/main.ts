@@ -47,15 +47,11 @@ program
 program
   .command('hub-release')
   .description("with no link, release the running hub's own panic lock")
-  .argument('<file>', "the hub's YAML file")
+  .argument('<folder>', "the hub's dataDir")
   .requiredOption('--by <name>', 'who releases it, for the record')
   .option('--note <text>', 'why, for the record')
-  .option('--data-dir <folder>', "the hub's data, if its service sets that")
-  .action(
-    async (
-      file: string,
-      options: { by: string; note?: string; dataDir?: string },
-    ) => (await import('./hubRelease')).hubRelease(file, options),
+  .action(async (folder: string, options: { by: string; note?: string }) =>
+    (await import('./hubRelease')).hubRelease(folder, options),
   );
 
 program

@@ -160,3 +160,27 @@ test.for([
     expect(await site.presents('north', '04A1B2C3', 'out')).toBe(byTag);
   },
 );
+
+test('a hub’s rules follow each edit, and name no person, note or schedule', async () => {
+  const site = await depot({}, '2027-03-24T12:00:00Z');
+  const sent: object[] = [];
+  site.link.onSent = message => message.type === 'rules' && sent.push(message);
+  await site.command({
+    action: 'output_on',
+    outputName: 'light',
+    barrierId: site.ids.north,
+    note: 'For the fitter',
+  });
+  await site.inStep();
+  expect(sent).toMatchObject([
+    { channel: 'north', rules: { overrides: { light: { on: true } } } },
+  ]);
+  expect(JSON.stringify(sent)).not.toMatch(
+    new RegExp(`fitter|Working hours|${site.operator.name}`),
+  );
+  await site.admin.ok.delete(`/barriers/${site.ids.south}`);
+  await site.inStep();
+  expect(sent.slice(1)).toEqual([
+    { type: 'rules', channel: 'south', rules: null },
+  ]);
+});

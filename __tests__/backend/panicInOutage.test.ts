@@ -4,6 +4,8 @@ import { parseConfig } from '../../backend/config';
 import { writeBackup } from '../../backend/upkeep/backup';
 import { restoreBackup } from '../../backend/upkeep/restore';
 import { MINUTE, toIso } from '../../domain/time';
+import { askToRelease, listenForRelease } from '../../hub/localCommands';
+import { noLog } from '../../hub/log';
 import { startTestBackend } from '../support/backend';
 import { emptyStorage } from '../support/storage';
 import { twoHubSite } from '../support/twoHubSite';
@@ -100,7 +102,14 @@ test('after the outage it is one lock from the time of the press, the desk adds 
   expect((await admin.ok.get(`/barriers/${ids.dock}`)).lock).toBe('none');
   expect(await site.admits()).toEqual(['staff']);
 
+  const lockAlerts = async () =>
+    (await admin.ok.get('/alerts?archived=false')).items
+      .filter(({ code }: any) => code === 'emergency_lock')
+      .map(({ message }: any) => message);
+  expect(await lockAlerts()).toEqual([expect.stringContaining('north, south')]);
+
   await site.command({ action: 'emergency_lock', groupId });
+  expect(await lockAlerts()).toEqual([expect.stringContaining('Perimeter')]);
   const whole = await admin.ok.get(`/emergencies/${lock.id}`);
   expect([names(whole.members), whole.notLocked]).toEqual([
     ['north', 'south', 'dock'],
@@ -123,6 +132,7 @@ test('with a link a press locks the whole target, and the desk’s release ends 
     ['north', 'south', 'dock'],
     [],
   ]);
+  expect(lock.members).toMatchObject(Array(3).fill({ secured: true }));
   await site.command(site.release);
   expect(await site.admits()).toEqual(['north', 'south', 'staff']);
 });
@@ -140,8 +150,15 @@ test('a release on the hub’s machine resumes no hold, goes on the record, and 
   await site.wait(MINUTE);
   await site.press();
   const releasedAt = toIso(site.clock.now());
+  const folder = site.backend.dataDir;
+  const server = listenForRelease(
+    folder,
+    input => site.hub.releaseOnSite(input)!,
+    noLog,
+  );
+  onTestFinished(() => void server.close());
   expect(
-    site.hub.releaseOnSite({ by: 'Night guard', note: 'False alarm' }),
+    await askToRelease(folder, { by: 'Night guard', note: 'False alarm' }),
   ).toEqual({
     linked: false,
     released: ['north', 'south'],

@@ -1,9 +1,12 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { isBuiltin } from 'node:module';
+import { join } from 'node:path';
 import { buildSync } from 'esbuild';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { commandBundle } from '../../cli/bundleOptions';
+import { scratchFolder } from '../hub/support/folder';
 import { bundle, run } from '../support/command';
+import { freePort } from '../support/freePort';
 
 const manifest = JSON.parse(readFileSync('package.json', 'utf8'));
 const command = bundle();
@@ -30,6 +33,7 @@ test('--version and --help answer, and the help names every command and setting'
     'serve',
     'demo',
     'hub',
+    'hub-release',
     'backup',
     'restore',
     'reset-password',
@@ -43,6 +47,32 @@ test('a mistyped command gets a suggestion', async () => {
   expect(await outcome(['sevre'])).toEqual({
     code: 1,
     output: expect.stringContaining('Did you mean serve?'),
+  });
+});
+
+test('hub-release reaches a hub that runs with no link, and says so if none runs', async () => {
+  const file = join(scratchFolder(), 'site.yaml');
+  const release = () =>
+    outcome(['hub-release', `${file}.data`, '--by', 'Night guard']);
+  expect(await release()).toEqual({
+    code: 1,
+    output: expect.stringContaining('No running hub answers'),
+  });
+
+  writeFileSync(
+    file,
+    JSON.stringify({
+      backend: `https://127.0.0.1:${await freePort()}`,
+      key: 'k'.repeat(43),
+      channels: { gate: { simulated: true } },
+    }),
+  );
+  const hub = run(command.file, ['hub', file], {});
+  onTestFinished(() => hub.kill());
+  await hub.says(/No link to the backend/);
+  expect(await release()).toEqual({
+    code: 0,
+    output: 'The hub has no lock of its own.\n',
   });
 });
 

@@ -30,17 +30,20 @@ export class HubRuleSender {
 
   constructor(private readonly deps: Deps) {
     const { layout, manualStates, settings } = deps;
-    // An edit can also vacate a channel, or empty the target of another barrier's panic input.
-    const oweAll = (): void => {
-      for (const id of this.listeners.keys()) this.oweAll(id);
-    };
+    const oweAll = (): void => this.owe(() => true);
     settings.onChange(oweAll);
-    layout.on('barriers', oweAll);
+    // A group that is emptied changes what the panic inputs of other barriers lock.
+    layout.on('groups', oweAll);
+    layout.on('barriers', changed => {
+      const ids = new Set(changed);
+      // A channel with no barrier may just have lost it.
+      this.owe(id => id === undefined || ids.has(id));
+    });
     manualStates.on('change', ids => {
       for (const id of ids) {
         const setup = layout.barrier(id);
-        if (setup)
-          this.listeners.get(setup.controllerId)?.owed.add(setup.channel);
+        const listener = setup && this.listeners.get(setup.controllerId);
+        if (setup) listener?.owed.add(setup.channel);
       }
       this.sendSoon();
     });
@@ -50,10 +53,10 @@ export class HubRuleSender {
   start(controllerId: string, line: HubLine, channels: string[]): void {
     this.listeners.set(controllerId, {
       line,
-      owed: new Set(),
+      owed: new Set(channels),
       sent: new Map(channels.map(channel => [channel, ''])),
     });
-    this.oweAll(controllerId);
+    this.sendSoon();
   }
 
   end(controllerId: string, line: HubLine): void {
@@ -61,9 +64,16 @@ export class HubRuleSender {
       this.listeners.delete(controllerId);
   }
 
-  private oweAll(controllerId: string): void {
-    const listener = this.listeners.get(controllerId);
-    if (listener) listener.owed = new Set(listener.sent.keys());
+  /** To be called when a hub is heard: what its full socket held back can go now. */
+  resume(controllerId: string): void {
+    if (this.listeners.get(controllerId)?.owed.size) this.sendSoon();
+  }
+
+  private owe(concerns: (barrierId: string | undefined) => boolean): void {
+    for (const [controllerId, { sent, owed }] of this.listeners)
+      for (const channel of sent.keys())
+        if (concerns(this.deps.layout.barrierIdAt(controllerId, channel)))
+          owed.add(channel);
     this.sendSoon();
   }
 
@@ -91,11 +101,6 @@ export class HubRuleSender {
         line.send({ type: 'rules', channel, rules });
       }
     }
-  }
-
-  /** To be called when a hub is heard: what its full socket held back can go now. */
-  resume(controllerId: string): void {
-    if (this.listeners.get(controllerId)?.owed.size) this.sendSoon();
   }
 
   private rulesAt(controllerId: string, channel: string): ChannelRules | null {

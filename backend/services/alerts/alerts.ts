@@ -123,13 +123,22 @@ export class Alerts {
   /** Called again when a drill is made real: that is a new alert, with new messages. */
   emergencyLocked(emergency: Emergency): Change[] {
     const earlier = this.lockAlertOf(emergency);
-    if (earlier && Boolean(earlier.drill) === emergency.drill) return [];
-    return this.replaceLockAlert(emergency, {
-      code: 'emergency_lock',
-      // A lock that a panic input started names a barrier there, not a person.
-      by: emergency.userId && emergency.startedBy,
-      note: emergency.note,
-    });
+    const { drill, adopted, members, notLocked } = emergency;
+    // A message must not claim the whole target for what one hub has locked.
+    const name =
+      notLocked.length > 0 && !adopted
+        ? members.map(member => member.name).join(', ')
+        : emergency.name;
+    if (earlier?.name === name && Boolean(earlier.drill) === drill) return [];
+    return this.replaceLockAlert(
+      { ...emergency, name },
+      {
+        code: 'emergency_lock',
+        // A lock that a panic input started names a barrier there, not a person.
+        by: emergency.userId && emergency.startedBy,
+        note: emergency.note,
+      },
+    );
   }
 
   emergencyReleased(emergency: Emergency): Change[] {

@@ -30,7 +30,7 @@ export function editManualState(
 
 /** Each barrier's ordinary lock, hold and overrides, written through to the database. */
 export class ManualStates extends EventEmitter<{
-  change: [barrierIds: Iterable<string>];
+  change: [barrierIds: readonly string[]];
 }> {
   /** An edit builds on those still being committed, or two in one tick would undo each other. */
   private readonly queued = new Map<string, ManualState>();
@@ -94,7 +94,7 @@ export class ManualStates extends EventEmitter<{
           edited.forEach((state, id) => this.committed.set(id, state)),
         ),
         ...changes,
-        afterwards(() => this.emit('change', edited.keys())),
+        afterwards(() => this.emit('change', [...edited.keys()])),
       ]);
     } finally {
       for (const [id, state] of edited)
