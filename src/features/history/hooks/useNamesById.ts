@@ -3,6 +3,7 @@ import {
   useBarrierOptions,
   useControllers,
   useGroups,
+  usePlans,
   useSchedules,
 } from '../../../shared/hooks';
 
@@ -12,14 +13,15 @@ export function useNamesById(): ReadonlyMap<string, string> {
   const groups = useGroups();
   const schedules = useSchedules();
   const controllers = useControllers();
+  const plans = usePlans();
   return useMemo(
     () =>
       new Map([
         ...barriers.map(({ value, label }) => [value, label] as const),
-        ...[...groups, ...schedules, ...controllers].map(
+        ...[...groups, ...schedules, ...controllers, ...plans].map(
           ({ id, name }) => [id, name] as const,
         ),
       ]),
-    [barriers, groups, schedules, controllers],
+    [barriers, groups, schedules, controllers, plans],
   );
 }

@@ -1,6 +1,7 @@
 import type { PanicTarget } from '../../../../domain/barrier';
 import { id } from '../../../../domain/fields';
 import type { OutputSetup } from '../../../../domain/outputs';
+import type { Place } from '../../../../domain/plan';
 import { isSunEdge } from '../../../../domain/policy/nightTimeline';
 import type { Schedule } from '../../../../domain/schedule';
 import type { Severity } from '../../../../domain/vocabulary';
@@ -37,6 +38,11 @@ const panicTarget: Describe<PanicTarget> = (target, wording) =>
     ? wording.t('common:wholeSite')
     : nameOf('groupId' in target ? target.groupId : target.barrierId, wording);
 
+const percent: Describe<number> = share => `${Math.round(share * 100)}%`;
+
+const place: Describe<Place> = ({ planId, x, y }, wording) =>
+  `${nameOf(planId, wording)} (${percent(x, wording)}, ${percent(y, wording)})`;
+
 const credential: Describe<{
   method: string;
   value: string | null;
@@ -61,6 +67,10 @@ const VALUES: Record<string, Describe | undefined> = {
   'barrier.outputs.inEmergency': wordUnder('modes:outputSetup.emergency'),
   'barrier.outputs.kind': wordUnder('modes:outputSetup.kinds'),
   'barrier.panicTarget': panicTarget,
+  'barrier.place': place,
+  'barrier.place.planId': nameOf,
+  'barrier.place.x': percent,
+  'barrier.place.y': percent,
   'barrier.scheduleId': nameOf,
   'barrier.type': wordUnder('common:barrierType'),
   'block.credentials': credential,

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../shared/components';
+import { Icon, Row, Text, Touchable } from '../../../shared/components';
 import { palette, radii, space } from '../../../shared/constants/theme';
 import { StateDisc } from '../../commands';
 import type { GroundOption } from '../hooks/useGroundChoice';
 import { useWorstState, type WorstState } from '../hooks/useWorstState';
+import type { Sign } from '../utils/signs';
+import { SignDots } from './SignDots';
 
 export function WorstDisc({
   state,
@@ -14,11 +16,17 @@ export function WorstDisc({
   state: WorstState;
   size: number;
 }): ReactElement {
+  const signs: Sign[] = [];
+  if (state.denied) signs.push('denied');
+  if (state.waiting) signs.push('waiting');
   return (
-    <StateDisc
-      barrier={{ state: state.worst, type: 'barrier', lock: 'none' }}
-      size={size}
-    />
+    <Row gap={0}>
+      <SignDots signs={signs} />
+      <StateDisc
+        barrier={{ state: state.worst, type: 'barrier', lock: 'none' }}
+        size={size}
+      />
+    </Row>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { Place } from '../../../../domain/plan';
 import { useSavePlace } from '../api/plans';
 import { isSamePlace, type Listed } from '../utils/filters';
@@ -19,6 +19,19 @@ export function usePlaceDraft(): PlaceDraft {
   const listed = useListedBarriers();
   const savePlace = useSavePlace();
   const [moves, setMoves] = useState<Record<string, Place | null>>({});
+  // A move that has reached the site is forgotten, so that it cannot undo another admin's later one.
+  useEffect(() => {
+    setMoves(known =>
+      Object.fromEntries(
+        listed.flatMap(({ id, place }) => {
+          const move = known[id];
+          return move === undefined || isSamePlace(move, place)
+            ? []
+            : [[id, move]];
+        }),
+      ),
+    );
+  }, [listed]);
   const barriers = useMemo(
     () =>
       listed.map(barrier => {

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { useDesk } from '../../../store/desk';
 import { useSite } from '../../../store/site';
 import { clusterState, type ClusterState } from '../utils/clusterState';
 
 export interface WorstState extends ClusterState {
   /** Such as "Fault: 2". */
   words: string;
-  /** They only open and close. */
+  /** Someone was denied at one of them, and still waits. */
+  denied: boolean;
+  /** They only open and close, and nobody waits. */
   usual: boolean;
 }
 
@@ -17,15 +20,20 @@ export function useWorstState(barriers: readonly { id: string }[]): WorstState {
       clusterState(barriers.map(({ id }) => site.barriers.get(id))),
     ),
   );
+  const denied = useDesk(({ deniedAt }) =>
+    barriers.some(({ id }) => deniedAt.has(id)),
+  );
   const { worst, count, stillOpen, waiting } = state;
   const words = [
     `${t(`common:barrierState.${worst}`)}: ${count}`,
     stillOpen > 0 && t('stillOpen', { stillOpen }),
+    denied && t('map:sign.denied'),
     waiting && t('map:sign.waiting'),
   ];
   return {
     ...state,
+    denied,
     words: words.filter(Boolean).join(' · '),
-    usual: (worst === 'closed' || worst === 'open') && !waiting,
+    usual: (worst === 'closed' || worst === 'open') && !waiting && !denied,
   };
 }
