@@ -28,6 +28,8 @@ function withOneEdit(key: string): string[] {
     const [head, tail] = [key.slice(0, at), key.slice(at + 1)];
     return [
       head + tail,
+      // Two neighbours swapped, as when the permission was typed.
+      head + tail.slice(0, 1) + key.slice(at, at + 1) + tail.slice(1),
       ...ALPHABET.flatMap(other => [
         head + other + tail,
         head + other + key.slice(at),

@@ -11,6 +11,8 @@ const EXPECTED: [route: RegExp, callers: string][] = [
     /^(GET \/health|GET \/openapi\.json|POST \/auth\/login)$/,
     `anonymous ${EVERYONE}`,
   ],
+  [/\/picture$|^POST \/denials\b/, 'admin operator'],
+  [/^GET \/denials$/, 'admin operator viewer'],
   [/ \/auth\/|^GET \/forgotten$/, EVERYONE],
   [
     /^GET \/(barriers|groups|schedules|holidays|controllers|settings)\b/,

@@ -1,9 +1,10 @@
+import type { NearMatch } from '../../../domain/access/checks';
 import { plateKey } from '../../../domain/access/credentials';
 import type { Barrier } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
 import { DENIAL_WAITS_MS, type WaitingDenial } from '../../../domain/denial';
 import type { Movement } from '../../../domain/movement';
-import { abilitiesOf, type Caller } from '../../../domain/roles';
+import { abilitiesOf, can, type Caller } from '../../../domain/roles';
 import { fromIso, SECOND, toIso } from '../../../domain/time';
 import type { Direction } from '../../../domain/vocabulary';
 import type { Context } from '../../context';
@@ -50,6 +51,8 @@ interface Entry {
   movementIds: string[];
   /** A vehicle has stood on the loop before the shut barrier, so the loop can tell when it leaves. */
   onLoop: boolean;
+  /** The search is costly, so its result is kept until a permission changes. */
+  nearMatch?: NearMatch | null;
 }
 
 function whoOf({ plate, permissionId, reading }: Movement): string | null {
@@ -79,6 +82,7 @@ export class WaitingDenials {
     states.on('removed', id => this.drop(entry => entry.barrierId === id));
     pictures.on('kept', id => this.entryWith(id) && this.announce());
     accessChanges.on('changed', ({ subject }) => {
+      for (const entry of this.entries) entry.nearMatch = undefined;
       if (subject !== 'blocks') return;
       this.dropBlocked().catch((err: unknown) =>
         context.log.error({ err }, 'A blocked denial stays on the list'),
@@ -113,17 +117,27 @@ export class WaitingDenials {
   /** The longest wait first. */
   list(caller: Caller): Promise<WaitingDenial[]> {
     const { movements, pictures } = this.deps;
+    const mayHint = can(caller, 'readPermissions');
+    const noHints = {
+      abilities: caller.abilities.filter(each => each !== 'readPermissions'),
+    };
     return Promise.all(
-      this.entries.map(async ({ id, since, reads, movementIds }) => {
-        const latest = movementIds.at(-1) ?? id;
-        const { checks, ...movement } = await movements.get(caller, latest);
-        const credential = checks.find(each => each.check === 'credential');
+      this.entries.map(async entry => {
+        const { id, since, reads, movementIds } = entry;
+        const searches = mayHint && entry.nearMatch === undefined;
+        const { checks, ...movement } = await movements.get(
+          searches ? caller : noHints,
+          movementIds.at(-1) ?? id,
+        );
+        if (searches)
+          entry.nearMatch =
+            checks.find(each => each.check === 'credential')?.nearMatch ?? null;
         return {
           id,
           since: toIso(since),
           reads,
           movement,
-          nearMatch: credential?.nearMatch ?? null,
+          nearMatch: (mayHint && entry.nearMatch) || null,
           pictureOf: movementIds.findLast(each => pictures.has(each)) ?? null,
         };
       }),
