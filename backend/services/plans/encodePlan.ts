@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { deserialize } from 'node:v8';
 import { PLAN_LIMITS } from '../../../domain/plan';
@@ -48,11 +47,15 @@ export async function encodePlan(
   file: Buffer,
   signal: AbortSignal,
 ): Promise<EncodedPlan> {
-  const { resolve } = createRequire(import.meta.url);
-  const fonts = FONTS.map(font => resolve(`dejavu-fonts-ttf/ttf/${font}.ttf`));
+  const fonts = FONTS.map(font =>
+    require.resolve(`dejavu-fonts-ttf/ttf/${font}.ttf`),
+  );
   const encoder = spawn(
     process.execPath,
-    [resolve('./planEncoder.mjs'), JSON.stringify({ ...PLAN_LIMITS, fonts })],
+    [
+      require.resolve('./planEncoder.mjs'),
+      JSON.stringify({ ...PLAN_LIMITS, fonts }),
+    ],
     { env: {}, timeout: LONGEST_MS, killSignal: 'SIGKILL', signal },
   );
   // If it ends before it has read everything, its exit says why.
