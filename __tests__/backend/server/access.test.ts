@@ -15,7 +15,7 @@ const EXPECTED: [route: RegExp, callers: string][] = [
   [/^GET \/denials$/, 'admin operator viewer'],
   [/ \/auth\/|^GET \/forgotten$/, EVERYONE],
   [
-    /^GET \/(barriers|groups|schedules|holidays|controllers|settings)\b/,
+    /^GET \/(barriers|groups|plans|schedules|holidays|controllers|settings)\b/,
     EVERYONE,
   ],
   [
@@ -33,7 +33,7 @@ const EXPECTED: [route: RegExp, callers: string][] = [
     'admin operator',
   ],
   [
-    /^(POST|PUT|DELETE) \/(barriers|groups|schedules|holidays|controllers|settings|permissions|profiles)\b/,
+    /^(POST|PUT|DELETE) \/(barriers|groups|plans|schedules|holidays|controllers|settings|permissions|profiles)\b/,
     'admin',
   ],
   [/ \/(users|recipients|privacy|night)\b/, 'admin'],
