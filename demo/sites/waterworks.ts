@@ -19,6 +19,7 @@ export const waterworks: SampleSite = {
       barriers: [
         {
           name: 'Works entrance',
+          leavesSite: true,
           channel: 'entrance',
           type: 'barrier',
           lat: 51.3405,
@@ -29,6 +30,7 @@ export const waterworks: SampleSite = {
         },
         {
           name: 'Reservoir gate',
+          leavesSite: true,
           channel: 'reservoir',
           type: 'gate',
           lat: 51.3411,
