@@ -3,7 +3,7 @@ import { isBuiltin } from 'node:module';
 import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { commandBundle } from '../../cli/bundleOptions';
+import { commandBundle, THREADS } from '../../cli/bundleOptions';
 import { scratchFolder } from '../hub/support/folder';
 import { bundle, run } from '../support/command';
 import { freePort } from '../support/freePort';
@@ -79,7 +79,7 @@ test('hub-release reaches a hub that runs with no link, and says so if none runs
 test('an installation brings exactly the packages that the command imports', () => {
   const { metafile } = buildSync({
     ...commandBundle,
-    entryPoints: ['cli/main.ts'],
+    entryPoints: ['cli/main.ts', ...Object.values(THREADS)],
     outdir: 'unwritten',
     write: false,
     metafile: true,

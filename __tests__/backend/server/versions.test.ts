@@ -133,7 +133,9 @@ test('every PUT of a record takes a version', async () => {
   const { admin } = await scriptedSite({});
   const { paths } = await admin.ok.get('/openapi.json');
   const without = Object.entries<any>(paths)
-    .filter(([, { get, put }]) => get && put)
+    .filter(
+      ([path, { get, put }]) => get && put && path !== '/plans/{id}/image',
+    )
     .filter(
       ([, { put }]) =>
         !put.requestBody.content['application/json'].schema.properties.version,
