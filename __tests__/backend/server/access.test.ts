@@ -14,6 +14,7 @@ const EXPECTED: [route: RegExp, callers: string][] = [
   [/\/picture$|^POST \/denials\b/, 'admin operator'],
   [/^GET \/denials$/, 'admin operator viewer'],
   [/ \/auth\/|^GET \/forgotten$/, EVERYONE],
+  [/^GET \/controllers\/.*\/missed$/, 'admin operator'],
   [
     /^GET \/(barriers|groups|plans|schedules|holidays|controllers|settings)\b/,
     EVERYONE,
