@@ -4,6 +4,7 @@ import type { Emergency } from '../../../../domain/emergency';
 import { admitsOffline } from '../../../../domain/copy/status';
 import {
   Button,
+  Column,
   IconText,
   Notice,
   StatusCard,
@@ -54,26 +55,32 @@ export function RestOfTarget({
   const names = summarise(notLocked);
   return (
     <StatusCard outlined tone="warn">
-      <IconText icon="shield-alert-outline" tone="warn">
-        {t(record.adopted ? 'lock.restFound' : 'lock.rest', { names })}
-      </IconText>
-      {commands && (
-        <Button
-          kind="danger"
-          icon="shield-lock"
-          label={t('lock.lockRest')}
-          disabled={!gate.allowed}
-          onPress={() =>
-            flow.ask({
-              input: { action: 'emergency_lock', ...lockTarget(record), drill },
-              title: t('lock.restQuestion', { name }),
-              text: t('lock.restText', { names }),
-              confirmLabel: t('lock.lockRest'),
-              lastsWhile: whileStanding(record),
-            })
-          }
-        />
-      )}
+      <Column>
+        <IconText icon="shield-alert-outline" tone="warn">
+          {t(record.adopted ? 'lock.restFound' : 'lock.rest', { names })}
+        </IconText>
+        {commands && (
+          <Button
+            kind="danger"
+            icon="shield-lock"
+            label={t('lock.lockRest')}
+            disabled={!gate.allowed}
+            onPress={() =>
+              flow.ask({
+                input: {
+                  action: 'emergency_lock',
+                  ...lockTarget(record),
+                  drill,
+                },
+                title: t('lock.restQuestion', { name }),
+                text: t('lock.restText', { names }),
+                confirmLabel: t('lock.lockRest'),
+                lastsWhile: whileStanding(record),
+              })
+            }
+          />
+        )}
+      </Column>
     </StatusCard>
   );
 }

@@ -111,9 +111,9 @@ export function LockSheet({
       {!live && <Notice tone="warn">{t('notLive')}</Notice>}
       {standing ? (
         <>
-          <CommandFlow flow={flow} />
           {record && <RestOfTarget record={record} flow={flow} />}
           <UnawareMembers record={record} />
+          <CommandFlow flow={flow} />
           {record && (
             <StartRollCall
               compact

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Barrier } from '../../../../domain/barrier';
 import { admitsOffline } from '../../../../domain/copy/status';
-import { StatusCard, Text } from '../../../shared/components';
+import { IconText, StatusCard, Text } from '../../../shared/components';
 import { useControllers, useNow, useSiteTime } from '../../../shared/hooks';
 import { MissedChanges } from './MissedChanges';
 
@@ -56,6 +56,11 @@ function Card({
       <Text variant="small" tone="soft">
         {sentences.filter(Boolean).join(' ')}
       </Text>
+      {does === 'alone' && barrier.lock !== 'none' && (
+        <IconText icon="lock-alert" tone="danger">
+          {t('card.unaware')}
+        </IconText>
+      )}
       {does === 'alone' && copy?.upToDate === false && (
         <MissedChanges controllerId={controllerId} />
       )}

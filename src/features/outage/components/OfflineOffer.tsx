@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ConfirmedButton,
+  Row,
   StatusCard,
   Text,
   toast,
@@ -22,24 +23,26 @@ export function OfflineOffer(): ReactElement | null {
   if (!administers || count === 0) return null;
   return (
     <StatusCard tone="glow">
-      <Text variant="small">{t('offer.text', { count })}</Text>
-      <ConfirmedButton
-        compact
-        icon="lan-disconnect"
-        label={t('offer.label')}
-        question={t('offer.question', { count })}
-        message={t('offer.effect')}
-        detail={
-          <Text variant="small" tone="soft">
-            {barriers.map(({ name }) => name).join(', ')}
-          </Text>
-        }
-        confirmLabel={t('offer.confirm')}
-        write={async () => {
-          await switchAll(barriers.map(({ id }) => id));
-          toast(t('offer.done', { count }));
-        }}
-      />
+      <Row spread wrap>
+        <Text variant="small">{t('offer.text', { count })}</Text>
+        <ConfirmedButton
+          compact
+          icon="lan-disconnect"
+          label={t('offer.label')}
+          question={t('offer.question', { count })}
+          message={t('offer.effect')}
+          detail={
+            <Text variant="small" tone="soft">
+              {barriers.map(({ name }) => name).join(', ')}
+            </Text>
+          }
+          confirmLabel={t('offer.confirm')}
+          write={async () => {
+            await switchAll(barriers.map(({ id }) => id));
+            toast(t('offer.done', { count }));
+          }}
+        />
+      </Row>
     </StatusCard>
   );
 }
