@@ -38,6 +38,9 @@ const AREAS: Record<string, (ids: Ids) => string[]> = {
   ],
   'set-up': ids => [
     `group-form/${ids.group}`,
+    'plans',
+    `plans/${ids.plan}`,
+    `plan-form/${ids.plan}`,
     'schedules',
     `schedule-form/${ids.schedule}`,
     'controllers',

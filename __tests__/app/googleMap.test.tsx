@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { buildConfig } from '../../src/shared/platform/buildConfig';
 import { signIn, startSite, type Site } from './support';
 
@@ -41,6 +42,24 @@ test("a phone built with a key puts markers at the barriers' coordinates, and a 
   });
   fireEvent.press(marker);
   await screen.findByText('Barrier · Main hub · Perimeter');
+});
+
+test("the native map is padded by the navigation bar and by an open sheet, so that Google's logo shows", async () => {
+  jest.replaceProperty(buildConfig, 'googleMapsKey', 'phone-key');
+  jest
+    .mocked(useSafeAreaInsets)
+    .mockReturnValue({ top: 24, left: 0, right: 0, bottom: 48 });
+  await openMap();
+  const padding = () => screen.getByTestId('google-map').props.mapPadding;
+  expect(padding()).toEqual({ top: 0, left: 0, right: 0, bottom: 48 });
+
+  fireEvent.press(markerOf('North gate, Closed'));
+  fireEvent(await screen.findByLabelText('North gate'), 'layout', {
+    nativeEvent: { layout: { width: 750, height: 700 } },
+  });
+  expect(padding().bottom).toBe(700);
+  fireEvent.press(screen.getAllByLabelText('Dismiss')[0]!);
+  await waitFor(() => expect(padding().bottom).toBe(48));
 });
 
 test("Android's picture of a pin is drawn again when its barrier changes", async () => {

@@ -1,5 +1,12 @@
 import { button, pin } from '../steps/app';
-import { expect, NETWORK_ERRORS, signIn, test } from '../support';
+import {
+  DESKTOP,
+  expect,
+  NETWORK_ERRORS,
+  PHONE,
+  signIn,
+  test,
+} from '../support';
 import { standInForGoogle } from './googleStandIn';
 import { openDetail } from './steps';
 
@@ -47,6 +54,50 @@ test("with a key, live pins stand on Google's map, and a failed load can be trie
   await expect(await openDetail(page, 'South gate')).toContainText(
     'Motor overheated',
   );
+});
+
+test("no sheet, panel or button covers Google's logo and terms, and the open barrier's pin stays in view", async ({
+  page,
+  startSite,
+}) => {
+  await standInForGoogle(page, 'works');
+  const site = await startSite(withKey);
+  await signIn(page, site);
+  const onTop = (element: Element) => {
+    const { left, right, top, bottom } = element.getBoundingClientRect();
+    return [left + 2, right - 2].every(x =>
+      [top + 2, bottom - 2].every(
+        y => document.elementFromPoint(x, y) === element,
+      ),
+    );
+  };
+  async function expectAttribution() {
+    for (const part of ['google-logo', 'google-terms'])
+      await expect
+        .poll(() => page.getByTestId(part).evaluate(onTop))
+        .toBe(true);
+  }
+
+  await site.present('South gate', {
+    method: 'anpr',
+    direction: 'in',
+    value: 'XX-YY-1',
+  });
+  for (const size of [PHONE, DESKTOP]) {
+    await page.setViewportSize(size);
+    await expect(page.getByRole('region', { name: 'Needs you' })).toContainText(
+      'XX-YY-1',
+    );
+    await expectAttribution();
+    await page.getByLabel('Find a barrier').fill('North gate');
+    await page.keyboard.press('Enter');
+    const detail = page.getByRole('dialog', { name: 'North gate' });
+    await expect(detail).toBeVisible();
+    await expectAttribution();
+    await pin(page, 'North gate').click({ trial: true });
+    await button(detail, 'Dismiss').click();
+    await button(page, 'Clear search').click();
+  }
 });
 
 test('a refused key leaves the list, and says why', async ({

@@ -16,6 +16,9 @@ const script = (mood: GoogleMood, callback: string) => `
       Object.assign(this, { options, center: options.center, zoom: options.zoom, pane: document.createElement('div') });
       this.pane.style.cssText = 'position: absolute; left: 50%; top: 50%';
       container.append(this.pane);
+      container.insertAdjacentHTML('beforeend', \`
+        <a data-testid="google-logo" style="position: absolute; left: 5px; bottom: 0; width: 66px; height: 26px"></a>
+        <a data-testid="google-terms" style="position: absolute; right: 0; bottom: 0; width: 200px; height: 14px"></a>\`);
       container.dataset.testid = 'google-map';
       container.style.overflow = 'hidden';
       window.standInMap = this;

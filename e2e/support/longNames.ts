@@ -102,7 +102,15 @@ export async function fillWithLongNames(site: Site) {
     address,
     severities: ['critical'],
   });
+  const plan = await ok.post('/plans', { name: unbroken('Plan') });
+  await ok.put(
+    `/plans/${plan.id}/image`,
+    Buffer.from(
+      '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 80 10"/>',
+    ),
+  );
   return {
+    plan: plan.id,
     barrier: barrier.id,
     controller: barrier.controllerId,
     group: group.id,
