@@ -123,6 +123,26 @@ test('after the outage it is one lock from the time of the press, the desk adds 
   expect(await site.admits()).toEqual(['north', 'south', 'staff']);
 });
 
+test('the press is reported ahead of the passages that waited before it', async () => {
+  const site = await perimeterSite();
+  await site.cut();
+  for (let read = 0; read < 300; read++)
+    await site.hub.present('staff', {
+      method: 'rfid',
+      direction: 'in',
+      value: 'FFFFFFFF',
+    });
+  await site.press();
+  const heard: string[] = [];
+  site.link.onSent = ({ type, policy }) => heard.push(policy?.lock ?? type);
+  await site.mend();
+  const storedBefore = heard
+    .slice(0, heard.indexOf('emergency'))
+    .filter(type => type === 'stored');
+  expect(heard).toContain('emergency');
+  expect(storedBefore.length).toBeLessThan(100);
+});
+
 test('with a link a press locks the whole target, and the desk’s release ends the hub’s own lock too', async () => {
   const site = await perimeterSite();
   await site.press();
@@ -233,6 +253,7 @@ test(
       existing: env,
       clock: site.clock,
     });
+    onTestFinished(() => restored.stop());
     await site.moveHubsTo(restored);
     const { emergencyRecords, commands } = restored.services;
     const items = emergencyRecords.active();

@@ -138,6 +138,10 @@ export class Outbox {
         this.waiting.set(key, entry);
       }
     }
+    // The desk must hear of a panic lock before the days of passages that preceded it.
+    if (this.link.isUp)
+      for (const [key, entry] of this.waiting)
+        if (entry.locks) this.send(key, entry);
     this.sendBacklog();
   }
 
