@@ -54,9 +54,15 @@ test("an Open is acknowledged late and a loop exit follows: the operator's name 
   ]);
 });
 
-test('while the backend is down, at an exit-only barrier the key switch opens and a tag does not; both reach the history', async () => {
+test('while the backend is down, a tag and the key switch open; both reach the history', async () => {
   const { backend, hub, gate, permit, rows } = await simulatedSite();
-  await permit({ rfid: '040BA906' });
+  await soon(() => backend.services.controllers.list()[0].copy?.upToDate).toBe(
+    true,
+  );
+  const { id } = await permit({ rfid: '040BA906' });
+  await soon(() =>
+    backend.admin.ok.get(`/permissions/${id}/reach`),
+  ).toMatchObject({ reached: 1 });
   await backend.halt();
   await soon(() => hub.connected).toBe(false);
   expect(
@@ -65,14 +71,15 @@ test('while the backend is down, at an exit-only barrier the key switch opens an
       direction: 'in',
       value: '040BA906',
     }),
-  ).toBe(false);
+  ).toBe(true);
   gate.setKeySwitch(true);
   await soon(() => gate.position).toBe('open');
+  await soon(() => hub.unreported).toBeGreaterThanOrEqual(2);
   await hub.restart();
   await backend.start();
   await soon(async () => (await rows()).sort()).toEqual([
     'keyswitch key_switch',
-    'rfid controller_offline',
+    'rfid valid_permission',
   ]);
 });
 

@@ -8,8 +8,8 @@ export async function offlineSite(...options: Parameters<typeof wiredSite>) {
   /** Resolves once the backend has dealt with every edit, by sending it or by noting that it cannot. */
   async function copied() {
     await wait(200);
-    const copies = () => [...site.backend.services.copies['hubs'].values()];
-    await soon(() => copies().some(copy => copy['working'])).toBe(false);
+    const copies = () => [...site.backend.services.copies.hubs.values()];
+    await soon(() => copies().some(copy => copy.working)).toBe(false);
   }
   return {
     ...site,

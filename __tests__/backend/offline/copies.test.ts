@@ -43,7 +43,7 @@ async function moveToDisk(site: Site) {
     await site.hub.stop();
     store?.close();
     meanwhile();
-    site.hub['store'] = store = diskStore(folder);
+    site.hub.store = store = diskStore(folder);
     site.hub.start();
   }
   onTestFinished(async () => {
@@ -263,7 +263,7 @@ test('a hub that asks for no copy gets none, shows as exit-only and counts as re
   const site = await offlineSite();
   const { id } = await site.permit('rfid', 'A1');
   await site.cut();
-  const { options } = site.hub['run'].hub.link;
+  const { options } = site.hub.run.hub.link;
   const hello = options.hello();
   options.hello = () => ({ ...hello, copy: undefined });
   const parts = watchParts(site);

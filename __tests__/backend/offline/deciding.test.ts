@@ -31,8 +31,8 @@ async function presentOnStallingLink(site: Site, value: string) {
 async function sleepThrough(site: Site, ms: number) {
   await site.hub.stop();
   const { clock } = site.backend;
-  clock['elapsed'] += ms;
-  for (const timer of clock['timers']) timer.due += ms;
+  clock.elapsed += ms;
+  for (const timer of clock.timers) timer.due += ms;
   site.hub.start();
 }
 
@@ -273,6 +273,24 @@ test('after a reboot with no good clock, only what no date could deny gets in, a
   expect(
     (await site.movements()).filter(({ flagged }) => flagged),
   ).toHaveLength(5);
+});
+
+test('a blocked tag and a blocked keypad raise their alerts once the link is back', async () => {
+  const site = await offlineSite();
+  await site.admin.ok.post('/blocks', {
+    method: 'rfid',
+    value: 'A1',
+    reason: 'Lost',
+  });
+  await site.cut();
+  expect(await site.present('rfid', 'A1')).toBe(false);
+  for (let guess = 1000; guess < 1005; guess += 1)
+    await site.present('pin', String(guess));
+  await site.reconnect();
+  expect((await codesOf(site)).sort()).toEqual([
+    'blocked_credential',
+    'keypad_blocked',
+  ]);
 });
 
 test('a lock that the hub knows of holds', async () => {

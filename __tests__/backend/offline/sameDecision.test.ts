@@ -160,7 +160,7 @@ test('a hub decides as the backend does, while permissions, profiles, groups and
         keep() {},
       };
       const clock: any = { now: () => at.at, earliest: () => at.at };
-      const copy = new Copy(site.hub['store'].copy, persistent, clock, noLog);
+      const copy = new Copy(site.hub.store.copy, persistent, clock, noLog);
       const hub = new OfflineAccess(copy, persistent, backend.clock, noLog);
       const key = keyOf(backend.context.secrets.digest, 'pin', '482177');
       const pinRecord = copies.recordId(controllerId, key);

@@ -84,7 +84,12 @@ describe.each([...new Set([...stored, version])])('release %s', release => {
     ]);
     await expect
       .poll(() => admin.ok.get(`/barriers/${depot.id}`))
-      .toMatchObject({ lock: 'emergency', lockConfirmed: true });
+      .toMatchObject({
+        lock: 'emergency',
+        lockConfirmed: true,
+        whenOffline: 'exit_only',
+        offline: { does: 'exit_only' },
+      });
   });
 
   test('its back-up restores with everything in it', async () => {

@@ -36,7 +36,7 @@ export async function credentialKeysAfter(
   return (await narrowed.execute()).map(({ key }) => key);
 }
 
-export async function classKeys(db: Database): Promise<string[]> {
+export async function storedClassKeys(db: Database): Promise<string[]> {
   const rows = await db.read
     .selectFrom('credentialKeys')
     .select('key')

@@ -5,7 +5,7 @@ import { afterwards, type Change, query } from '../../database/change';
 import {
   changesAfter,
   changesTo,
-  classKeys,
+  storedClassKeys,
   deleteChanges,
   latestRevision,
   revisionAt,
@@ -59,7 +59,7 @@ export class ChangeLog {
       await latestRevision(db),
       ...Array.from(copies.values(), ({ revision }) => revision ?? 0),
     );
-    return new ChangeLog(context, head, new Set(await classKeys(db)));
+    return new ChangeLog(context, head, new Set(await storedClassKeys(db)));
   }
 
   /** To be committed with these edits. */
