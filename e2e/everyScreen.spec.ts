@@ -183,6 +183,43 @@ test('a question over a sheet, and the signed-out screens, are accessible and fi
   await expectTextToFit(page);
 });
 
+test('what needs a person is accessible and fits the longest names, beside the map, below it and over a screen', async ({
+  page,
+  startSite,
+}) => {
+  test.slow();
+  const site = await startSite(LONG_NAMES);
+  await fillWithLongNames(site);
+  await site.present(unbroken('Gate'), {
+    method: 'anpr',
+    direction: 'in',
+    value: 'PL-WX-4472',
+  });
+  await signIn(page, site, 'admin', { language: 'de' });
+  const needs = page.getByRole('region', { name: 'Zu erledigen' });
+  const letIn = button(page, 'Einlassen: PL-WX-4472');
+  for (const size of [DESKTOP, TABLET, NARROWEST]) {
+    await page.setViewportSize(size);
+    await expect(letIn).toBeVisible();
+    await screenshot(page, 'needs-long', [size]);
+    await expectAccessible(page);
+    expect(await needs.innerText()).not.toMatch(UNTRANSLATED);
+    await expectTextToFit(page);
+  }
+
+  await page.setViewportSize(PHONE);
+  await page.goto(`${site.url}/app/history`);
+  await button(page, /zu erledigen$/).click();
+  await expect(letIn).toBeVisible();
+  await expectAccessible(page);
+  await doubleText(page);
+  await expectTextToFit(page);
+  await button(page, 'Heute zulassen: PL-WX-4472').click();
+  await expect(question(page)).toContainText('aufgenommen');
+  await expectAccessible(page);
+  await expectTextToFit(page);
+});
+
 test("the browser's Back and Forward and a reload keep the place", async ({
   page,
   site,

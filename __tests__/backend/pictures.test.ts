@@ -129,11 +129,9 @@ test.each([
     .toEqual(reasons);
 });
 
-test('a picture loses its metadata, outlasts a restart, and goes after 72 hours', async () => {
+test('a picture loses its metadata, and goes after 72 hours', async () => {
   const site = await cameraSite();
   const id = await site.deny('PL-WX-4472');
-  await site.hub.stop();
-  await site.backend.restart();
   const { bytes } = await site.operator.get(`/movements/${id}/picture`);
   expect(await sharp(bytes).metadata()).toMatchObject({ width: 64 });
   expect(bytes.includes('Camera 7')).toBe(false);
@@ -147,12 +145,14 @@ test('a picture loses its metadata, outlasts a restart, and goes after 72 hours'
   expect(site.sizes()).toEqual([]);
 });
 
-test('the oldest pictures give way at the size cap', async () => {
+test('the oldest pictures give way at the size cap, and the others outlast a restart', async () => {
   const site = await cameraSite({ PICTURE_MEGABYTES: '1' });
   const ids = [];
   for (const plate of ['A-AA-1', 'B-BB-2', 'C-CC-3', 'D-DD-4'])
     ids.push(await site.deny(plate, 800));
   expect(site.sizes().reduce((sum, size) => sum + size)).toBeLessThan(1e6);
+  await site.hub.stop();
+  await site.backend.restart();
   expect(await site.status(ids[0]!)).toBe(404);
   expect(await site.status(ids[3]!)).toBe(200);
 });

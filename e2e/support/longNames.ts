@@ -18,6 +18,7 @@ export const LONG_NAMES: SiteOptions = {
         barriers: [
           barrierPlan(unbroken('Gate'), 0, {
             channel: unbroken('channel', 64),
+            camera: true,
             leavesSite: true,
             outputs: [
               {

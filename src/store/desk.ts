@@ -43,6 +43,10 @@ export const useDesk = create<DeskState>(() => ({
   sheetOpen: false,
 }));
 
+export function closeDeskSheet(): void {
+  useDesk.setState({ sheetOpen: false });
+}
+
 export function useNeedCount(): number {
   return useDesk(desk => desk.count);
 }

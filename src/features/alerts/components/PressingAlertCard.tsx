@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Alert } from '../../../../domain/alert';
@@ -20,7 +20,13 @@ import { useAcknowledgeLabel } from '../hooks/useAcknowledgeLabel';
 import { SEVERITY_LOOK } from '../utils/severityLook';
 
 /** An alert in short, for the desk's list. */
-export function PressingAlertCard({ alert }: { alert: Alert }): ReactElement {
+export function PressingAlertCard({
+  alert,
+  children,
+}: {
+  alert: Alert;
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('desk');
   const language = useLanguage();
   const { moment } = useSiteTime();
@@ -59,6 +65,7 @@ export function PressingAlertCard({ alert }: { alert: Alert }): ReactElement {
           />
         )}
       </Row>
+      {children}
       {acknowledge.error && (
         <Notice tone="danger">{errorWords(acknowledge.error)}</Notice>
       )}

@@ -1,14 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DockingSheet } from '../../../shared/components';
-import { useDesk } from '../../../store/desk';
+import { closeDeskSheet, useDesk } from '../../../store/desk';
 import { useChime } from '../hooks/useChime';
 import { useNeeds } from '../hooks/useNeeds';
 import { useSteadySlots } from '../hooks/useSteadySlots';
 import { MuteButton } from './Chime';
 import { NeedList } from './NeedList';
-
-const close = (): void => useDesk.setState({ sheetOpen: false });
 
 /** Follows what needs a person, whichever screen is in front, and shows it there on request. */
 export function DeskHost(): ReactElement {
@@ -17,6 +16,12 @@ export function DeskHost(): ReactElement {
   const slots = useSteadySlots(needs);
   const open = useDesk(desk => desk.sheetOpen);
   useChime(needs);
+  const navigation = useNavigation();
+  // A card may lead to another screen, which the sheet must not cover.
+  useEffect(
+    () => navigation.addListener('state', closeDeskSheet),
+    [navigation],
+  );
 
   useEffect(() => {
     const deniedAt = needs.flatMap(need =>
@@ -28,7 +33,7 @@ export function DeskHost(): ReactElement {
       count: needs.length,
       deniedAt: new Set(deniedAt),
     });
-    if (slots.length === 0) close();
+    if (slots.length === 0) closeDeskSheet();
   }, [needs, slots, outdated]);
   useEffect(() => () => useDesk.setState(useDesk.getInitialState(), true), []);
 
@@ -38,7 +43,7 @@ export function DeskHost(): ReactElement {
       visible={open}
       title={t('title')}
       badge={<MuteButton />}
-      onClose={close}
+      onClose={closeDeskSheet}
     >
       <NeedList />
     </DockingSheet>

@@ -10,7 +10,6 @@ import {
 } from '../../../shared/constants/theme';
 import { useNeedCount } from '../../../store/desk';
 import { LiveMovementsPanel } from '../../history';
-import { useShownOnMap } from '../hooks/listPresence';
 import { MuteButton } from './Chime';
 import { DeskHeading } from './DeskHeading';
 import { NeedList } from './NeedList';
@@ -22,7 +21,6 @@ export const DeskPanel = memo(function Panel(): ReactElement {
   const { t } = useTranslation('desk');
   const count = useNeedCount();
   const { bottom } = useSafeAreaInsets();
-  useShownOnMap(true);
   return (
     <View style={[styles.panel, { bottom: bottom + space.md }]}>
       <ScrollView keyboardShouldPersistTaps="handled">

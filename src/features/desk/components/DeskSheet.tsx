@@ -11,7 +11,8 @@ import {
 } from '../../../shared/constants/theme';
 import { useDesk, type Slot } from '../../../store/desk';
 import { useCoverEdge } from '../../../store/sheetCover';
-import { useShownOnMap, useTouchProps } from '../hooks/listPresence';
+import { useTouchProps } from '../hooks/listPresence';
+import { isSomeoneWaiting } from '../utils/needs';
 import { ChimeHeldBack, MuteButton } from './Chime';
 import { DeskHeading } from './DeskHeading';
 import { NeedSlot } from './NeedSlot';
@@ -48,7 +49,14 @@ function Pages({
   const index = Math.max(0, keys.indexOf(shownKey ?? ''));
   const slot = slots[index];
   const total = slots.length;
-  useShownOnMap(total === 1);
+  // Someone at a barrier comes before an alert or a command. All of a denial's buttons ask first, so a stray tap does no harm.
+  const [lastCaller, setLastCaller] = useState<string>();
+  const caller = slots.find(({ need }) => need && isSomeoneWaiting(need))?.key;
+  const touched = useDesk(desk => desk.touched);
+  if (caller !== lastCaller && !touched && slot?.need) {
+    setLastCaller(caller);
+    if (caller && !isSomeoneWaiting(slot.need)) show(caller);
+  }
   const [height, setHeight] = useState(0);
   useCoverEdge('bottom', height);
 
@@ -103,7 +111,8 @@ function Pages({
 const styles = StyleSheet.create({
   sheet: {
     zIndex: 1,
-    maxHeight: '58%',
+    flexShrink: 1,
+    maxHeight: '66%',
     marginHorizontal: -1,
     paddingTop: space.xs,
     borderWidth: 1,

@@ -4,10 +4,11 @@ import { Column, IconText, Text } from '../../../shared/components';
 import { useDesk } from '../../../store/desk';
 import { useIsLive } from '../../../store/site';
 import { useTouchProps } from '../hooks/listPresence';
+import { isSomeoneWaiting } from '../utils/needs';
 import { ChimeHeldBack } from './Chime';
 import { NeedSlot } from './NeedSlot';
 
-/** The rest move up as these are dealt with. */
+/** The rest move up as these are dealt with. Someone who waits at a barrier always shows. */
 const SHOWN = 25;
 
 export function NeedList(): ReactElement {
@@ -15,14 +16,17 @@ export function NeedList(): ReactElement {
   const slots = useDesk(desk => desk.slots);
   const outdated = useDesk(desk => desk.outdated);
   const unsure = !useIsLive() || outdated;
+  const shown = slots.filter(
+    ({ need }, index) => index < SHOWN || (need && isSomeoneWaiting(need)),
+  );
   return (
     <Column {...useTouchProps()}>
-      {slots.slice(0, SHOWN).map(({ key, need }) => (
+      {shown.map(({ key, need }) => (
         <NeedSlot key={key} need={need} />
       ))}
-      {slots.length > SHOWN && (
+      {slots.length > shown.length && (
         <Text variant="small" tone="soft">
-          {t('more', { count: slots.length - SHOWN })}
+          {t('more', { count: slots.length - shown.length })}
         </Text>
       )}
       {unsure && (

@@ -20,7 +20,7 @@ export function useTouchProps(): ViewProps {
 }
 
 /** While the map shows the list, an arrival needs no toast. */
-export function useShownOnMap(shown: boolean): void {
+export function useDeskInView(shown: boolean): void {
   useFocusEffect(
     useCallback(() => {
       useDesk.setState({ onMap: shown });

@@ -12,6 +12,7 @@ import { isPassedOnFoot } from '../../commands';
 import { isSomeoneWaiting } from '../utils/needs';
 
 const REMIND_EVERY_MS = 30 * SECOND;
+const CARDS_IN_VIEW = 3;
 
 export function useChimePreference(): [boolean, (on: boolean) => void] {
   // Devices have it stored under this name.
@@ -32,7 +33,8 @@ export function useChime(needs: readonly Need[]): void {
     known.current = waiting.map(({ key }) => key);
     if (!arrival || !atDesk) return;
     const { onMap, sheetOpen } = useDesk.getState();
-    const tell = onMap || sheetOpen ? announce : toast;
+    const inView = (onMap || sheetOpen) && needs.length <= CARDS_IN_VIEW;
+    const tell = inView ? announce : toast;
     if (arrival.kind === 'denial')
       tell(t('arrived.denial', { name: arrival.denial.movement.barrierName }));
     else if (arrival.kind === 'exit') {

@@ -6,7 +6,7 @@ const GAP_STAYS_MS = 1500;
 
 /** No card moves under a finger: a new one goes last, and a gap closes only while nobody touches the list. */
 export function useSteadySlots(needs: readonly Need[]): Slot[] {
-  const touched = useDesk(desk => desk.touched);
+  const touched = useDesk(desk => desk.touched) && needs.length > 0;
   const [keys, setKeys] = useState<string[]>([]);
   const byKey = useMemo(
     () => new Map(needs.map(need => [need.key, need])),

@@ -8,7 +8,7 @@ import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { AlertBell } from '../../alerts';
 import { BarrierDetail } from '../../barrier';
-import { DeskPanel, DeskSheet, NeedsBadge } from '../../desk';
+import { DeskPanel, DeskSheet, NeedsBadge, useDeskInView } from '../../desk';
 import { EmergencyButton, useIsLockSheetOpen } from '../../emergency';
 import { BarrierTable } from '../components/BarrierTable';
 import { FilterBar } from '../components/FilterBar';
@@ -63,6 +63,7 @@ export function SiteMapScreen({
     onMap: view.side === 'map',
     deskSheetHeight,
   });
+  useDeskInView(layout.desk !== 'badge' || (!selectedId && !lockSheetOpen));
   const sheet = useRef<View>(null);
   usePanelFocus(sheet, selectedId);
   const onMap = view.side === 'map';
@@ -191,7 +192,14 @@ export function SiteMapScreen({
 const through = { pointerEvents: 'box-none' } as const;
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.plan },
-  controls: { ...through, flex: 1, zIndex: 1, padding: space.md },
+  // The desk's sheet gives way before the emergency button does.
+  controls: {
+    ...through,
+    flex: 1,
+    minHeight: 216,
+    zIndex: 1,
+    padding: space.md,
+  },
   toolsBeside: {
     ...through,
     position: 'absolute',

@@ -38,6 +38,7 @@ function Still({
   const failure = hasCode(error, 'controller_offline') ? 'offline' : 'silent';
   return (
     <PictureFrame
+      heightShare={0.28}
       uri={still?.uri}
       label={t('picture.ofBarrier', { name })}
       absence={t(`picture.${isFetching ? 'taking' : failure}`)}

@@ -20,6 +20,7 @@ function Kept({ movementId, barrierName }: Props): ReactElement {
   const { data, isError, isFetching } = useMovementPicture(movementId);
   return (
     <PictureFrame
+      heightShare={0.225}
       uri={isError ? undefined : data}
       label={t('picture.ofMovement', { name: barrierName })}
       absence={t(isFetching ? 'picture.loading' : 'picture.none')}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from '../../../shared/components';
 import { palette, radii, space } from '../../../shared/constants/theme';
 
@@ -9,6 +9,8 @@ interface Props {
   label: string;
   /** Stands in the picture's place while there is none. */
   absence: string;
+  /** The most that it takes of the window's height. */
+  heightShare: number;
   children?: ReactNode;
 }
 
@@ -17,10 +19,12 @@ export function PictureFrame({
   uri,
   label,
   absence,
+  heightShare,
   children,
 }: Props): ReactElement {
+  const maxHeight = useWindowDimensions().height * heightShare;
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { maxHeight }]}>
       {uri ? (
         <Image
           source={{ uri }}
@@ -45,7 +49,6 @@ const styles = StyleSheet.create({
   frame: {
     width: '100%',
     aspectRatio: 16 / 9,
-    maxHeight: 220,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
