@@ -26,6 +26,7 @@ export const alertCode = z.enum([
   'credential_held_twice',
   'restored',
   'date_jumped',
+  'webhook_failing',
   'emergency_released',
   'test',
 ]);
@@ -53,6 +54,7 @@ export const ALERT_RULES: Record<
   credential_held_twice: { severity: 'warning', clearsWhen: 'acknowledged' },
   restored: { severity: 'critical', clearsWhen: 'acknowledged' },
   date_jumped: { severity: 'warning', clearsWhen: 'acknowledged' },
+  webhook_failing: { severity: 'warning', clearsWhen: 'cause_ends' },
   emergency_released: { severity: 'info', clearsWhen: 'acknowledged' },
   test: { severity: 'info', clearsWhen: 'acknowledged' },
 };
@@ -75,6 +77,8 @@ export const alertFacts = z.object({
   why: unsecuredCause.optional(),
   lastPosition: position.optional(),
   outputs: z.array(z.string()).optional(),
+  /** The names of those that fail. */
+  webhooks: z.array(z.string()).optional(),
   /** For each credential, the permissions that hold it. */
   heldTwice: z.array(z.array(id)).optional(),
   readers: z.array(readerProblem.omit({ detail: true })).optional(),

@@ -39,6 +39,8 @@ const changedSubject = z.enum([
   'blocks',
   'users',
   'recipients',
+  'api-keys',
+  'webhooks',
   ...CHANGED_BY_ERASURE,
 ]);
 

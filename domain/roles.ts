@@ -21,7 +21,9 @@ export const ROLE_TABLE = {
   /** Credential values, raw readings other than plates, sign-ins and edits. */
   readSensitive: ['admin'],
   managePermissions: ['admin'],
-  /** Users, and whatever else decides who may use the backend. */
+  /** Signing out, and one's own password and codes. An API key never has it. */
+  ownAccount: ['admin', 'operator', 'service', 'viewer'],
+  /** Users, API keys, webhooks and the rules for signing in. An API key never has it. */
   manageAccounts: ['admin'],
   /** Every other edit, and data protection. */
   administer: ['admin'],

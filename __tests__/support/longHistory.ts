@@ -8,6 +8,8 @@ import {
   MovementLog,
   type NewMovement,
 } from '../../backend/services/movements/movementLog';
+import { PictureFolder } from '../../backend/services/pictures/pictureFolder';
+import { WebhookQueue } from '../../backend/services/webhooks/webhookQueue';
 import type { TestBackend } from './backend';
 
 const FLEETS = ['Delivery van', 'Tanker', 'Pool car', 'Shuttle'];
@@ -214,6 +216,8 @@ export async function fillHistory(
     context,
     services.states,
     await MovementCategories.load(db),
+    await PictureFolder.load(context),
+    await WebhookQueue.load(context),
     await highest(db, 'movements', 'seq'),
   );
   for (let first = 0; first < sizes.movements; first += BATCH) {

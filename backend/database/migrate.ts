@@ -23,6 +23,7 @@ import * as rollCalls from './migrations/0014-roll-calls';
 import * as partialLocks from './migrations/0015-partial-locks';
 import * as copies from './migrations/0016-copies';
 import * as plans from './migrations/0017-plans';
+import * as integrations from './migrations/0018-integrations';
 
 type Report = (progress: string) => void;
 
@@ -49,6 +50,7 @@ export const MIGRATIONS: Migrations = {
   '0015-partial-locks': partialLocks,
   '0016-copies': copies,
   '0017-plans': plans,
+  '0018-integrations': integrations,
 };
 
 export async function appliedMigrations(

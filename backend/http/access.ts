@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { can, type Ability } from '../../domain/roles';
 import { notSignedIn, type Principal } from '../principal';
 import { Refusal } from '../refusal';
-import type { Sessions } from '../services/accounts';
+import type { Tokens } from '../services/accounts';
 
 export type Access = Ability | 'signedIn' | 'public';
 
@@ -24,7 +24,7 @@ export function bearerToken(request: FastifyRequest): string {
 }
 
 /** Checks the token and the role table before a body is read, and the token again when the request acts. */
-export function guardRoutes(app: FastifyInstance, sessions: Sessions): void {
+export function guardRoutes(app: FastifyInstance, tokens: Tokens): void {
   app.decorateRequest('principal');
 
   app.addHook('onRoute', route => {
@@ -42,7 +42,7 @@ export function guardRoutes(app: FastifyInstance, sessions: Sessions): void {
     const { access = 'signedIn' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return done();
 
-    const principal = sessions.authenticate(bearerToken(request));
+    const principal = tokens.authenticate(bearerToken(request));
     if (!principal) return done(notSignedIn());
     if (access !== 'signedIn' && !can(principal, access)) {
       return done(new Refusal(403, 'forbidden', 'Your role may not do this'));

@@ -124,7 +124,7 @@ export async function buildApp({
     done();
   });
   holdRequests(app, ready);
-  guardRoutes(app, services.sessions);
+  guardRoutes(app, services.tokens);
   limitBuffers(app);
   readInSlices(app);
   await limitRates(app);

@@ -27,7 +27,7 @@ export class LiveClients {
     private readonly context: Context,
     private readonly services: Services,
   ) {
-    services.sessions.onEnded(() => this.dropUnauthorized());
+    services.tokens.onEnded(() => this.dropUnauthorized());
     this.stop = context.clock.every(PING_EVERY_MS, () => {
       this.dropUnauthorized();
       context.feed.publish({
@@ -63,8 +63,8 @@ export class LiveClients {
   }
 
   private admit(socket: WebSocket, token: string): void {
-    const { sessions, states, emergencyRecords } = this.services;
-    const principal = sessions.authenticate(token);
+    const { tokens, states, emergencyRecords } = this.services;
+    const principal = tokens.authenticate(token);
     if (!principal || !can(principal, 'readSite'))
       return socket.close(LIVE_UNAUTHORIZED);
     const client: Client = {
@@ -90,8 +90,9 @@ export class LiveClients {
 
   /** Checking a token also counts as using it, so a connected console is never signed out. */
   private dropUnauthorized(): void {
-    for (const [socket, { token }] of this.clients) {
-      if (this.services.sessions.authenticate(token)) continue;
+    for (const [socket, { token, caller }] of this.clients) {
+      const present = this.services.tokens.authenticate(token);
+      if (present?.abilities.join() === caller.abilities.join()) continue;
       this.forget(socket);
       socket.close(LIVE_UNAUTHORIZED);
     }

@@ -25,7 +25,7 @@ export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
     request => (request.body as SignInInput).email,
   );
   const guessOwn = limitGuesses(app, request => request.principal.id);
-  const config = { access: 'signedIn' } as const;
+  const config = { access: 'ownAccount' } as const;
 
   app.post(
     '/auth/login',

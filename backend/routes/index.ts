@@ -10,6 +10,7 @@ import { emergencyRoutes } from './emergencies';
 import { groupRoutes } from './groups';
 import { healthRoutes } from './health';
 import { holidayRoutes } from './holidays';
+import { integrationRoutes } from './integrations';
 import { movementRoutes } from './movements';
 import { nightRoutes } from './night';
 import { onSiteRoutes } from './onSite';
@@ -40,6 +41,7 @@ export const ROUTES = [
   groupRoutes,
   healthRoutes,
   holidayRoutes,
+  integrationRoutes,
   movementRoutes,
   nightRoutes,
   onSiteRoutes,

@@ -38,6 +38,7 @@ import { LockAnnouncer } from './emergency/lockAnnouncer';
 import { Panics } from './emergency/panics';
 import { PendingUnlocks } from './emergency/pendingUnlocks';
 import { Timeline } from './emergency/timeline';
+import { createMetrics } from './metrics';
 import { createMovements } from './movements';
 import { Openings } from './movements/openings';
 import { Edits } from './oneAtATime';
@@ -60,6 +61,8 @@ import { GroupSetup } from './setup/groups';
 import { Layout } from './setup/layout';
 import { ScheduleSetup } from './setup/schedules';
 import { createStats } from './stats';
+import { WebhookQueue } from './webhooks/webhookQueue';
+import { Webhooks } from './webhooks/webhooks';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
@@ -103,8 +106,11 @@ export async function createServices(context: Context) {
     }),
   );
   const readings = run(new Readings(context));
+  const webhookQueue = await WebhookQueue.load(context);
+  webhookQueue.followBarriers(states);
   const { alerts, recipients } = run(
     await createAlerts(context, {
+      webhookQueue,
       states,
       connections,
       activeLocks,
@@ -117,6 +123,7 @@ export async function createServices(context: Context) {
   const finder = new CredentialFinder(context, settings);
   const pictureFolder = await PictureFolder.load(context);
   const { movements, movementLog } = await createMovements(context, {
+    webhookQueue,
     pictureFolder,
     layout,
     states,
@@ -263,6 +270,7 @@ export async function createServices(context: Context) {
     settings,
   });
   const emergencies = new Emergencies(context, {
+    webhookQueue,
     manualStates,
     pendingUnlocks,
     backlog,
@@ -286,6 +294,7 @@ export async function createServices(context: Context) {
     activity,
   });
   const panics = new Panics(context, {
+    webhookQueue,
     layout,
     states,
     backlog,
@@ -399,6 +408,19 @@ export async function createServices(context: Context) {
   people.cover(pictureRecords(pictures));
   people.cover(rollCallEntries);
 
+  // What other systems hear of.
+  const webhooks = run(
+    await Webhooks.load(context, { webhookQueue, alerts, settings, activity }),
+  );
+  const metrics = createMetrics(context, {
+    states,
+    connections,
+    activeLocks,
+    movementLog,
+    dispatch,
+    webhooks,
+  });
+
   return {
     ...accounts,
     access,
@@ -423,6 +445,7 @@ export async function createServices(context: Context) {
     hubLines,
     incidents,
     layout,
+    metrics,
     movementLog,
     movements,
     onSite,
@@ -444,6 +467,7 @@ export async function createServices(context: Context) {
     schedules,
     states,
     stats,
+    webhooks,
     async stop(): Promise<void> {
       for (const service of running) await service.stop();
     },

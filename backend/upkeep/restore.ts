@@ -61,6 +61,9 @@ async function markRestored(
   const restoredFrom = takenAt ?? (await lastUse(db)) ?? 0;
   await db.updateTable('instance').set({ restoredFrom }).execute();
   await db.deleteFrom('sessions').execute();
+  // So would a deleted key or webhook, so an admin has to confirm each.
+  await db.updateTable('apiKeys').set({ active: 0 }).execute();
+  await db.updateTable('webhooks').set({ active: 0 }).execute();
   // A release from before the back-up must not explain away a lock from after it.
   await db.deleteFrom('pendingUnlocks').execute();
 }

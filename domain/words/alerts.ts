@@ -49,6 +49,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       credential_held_twice: 'Credential held twice',
       restored: 'Restored from a back-up',
       date_jumped: 'The date has jumped',
+      webhook_failing: 'Webhook failing',
       emergency_released: 'All clear',
       test: 'Test alert',
     },
@@ -73,9 +74,10 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       credential_held_twice:
         'two permissions now have the same plate or tag; revoke one',
       restored:
-        'later changes are lost, so repeat every revocation, lock and removal of a user since then',
+        'later changes are lost, so repeat every revocation, lock and removal of a user since then. API keys and webhooks are off until an admin switches them on',
       date_jumped:
         "the server's date has jumped, or it was off for long. Old records are kept until an admin confirms the date, or for a day",
+      webhook_failing: 'events are not reaching another system',
       emergency_released: 'this emergency lock was released',
       test: 'this is only a test',
     },
@@ -136,6 +138,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       credential_held_twice: 'Zugangsmittel doppelt vergeben',
       restored: 'Aus einer Sicherung wiederhergestellt',
       date_jumped: 'Datumssprung',
+      webhook_failing: 'Webhook gestört',
       emergency_released: 'Entwarnung',
       test: 'Testalarm',
     },
@@ -161,9 +164,10 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       credential_held_twice:
         'zwei Berechtigungen haben jetzt dasselbe Kennzeichen oder denselben Transponder; widerrufen Sie eine',
       restored:
-        'spätere Änderungen fehlen. Wiederholen Sie jeden Widerruf, jede Sperre und jedes Entfernen von Benutzern seit diesem Stand',
+        'spätere Änderungen fehlen. Wiederholen Sie jeden Widerruf, jede Sperre und jedes Entfernen von Benutzern seit diesem Stand. API-Schlüssel und Webhooks sind aus, bis ein Admin sie einschaltet',
       date_jumped:
         'das Datum des Servers ist gesprungen, oder er war lange aus. Alte Einträge bleiben erhalten, bis ein Admin das Datum bestätigt, längstens einen Tag',
+      webhook_failing: 'Ereignisse erreichen ein anderes System nicht',
       emergency_released: 'diese Notfallsperre wurde aufgehoben',
       test: 'dies ist nur ein Test',
     },
@@ -250,6 +254,7 @@ export function alertDetail(
     facts.readers
       ?.map(({ reader, cause }) => `${reader}: ${words.readerCause[cause]}`)
       .join(', ') ??
+    facts.webhooks?.join(', ') ??
     facts.outputs?.join(', ');
   const detail =
     facts.fault || (facts.unlocked ? words.forcedUnlocked : words.detail[code]);

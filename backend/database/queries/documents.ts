@@ -33,7 +33,7 @@ export function saveDocument(
 }
 
 export function deleteById(
-  table: DocumentTable | 'controllers',
+  table: DocumentTable | 'controllers' | 'apiKeys' | 'webhooks',
   id: string,
 ): Change {
   return query(db => db.deleteFrom(table).where('id', '=', id).execute());

@@ -57,6 +57,7 @@ export const PARTS: readonly Ageing[] = [
   ageing('hubEvents', 'at', 'id'),
   ageing('credentialPeriods', 'until', 'holder', 'credentialId'),
   ageing('sentMessages', 'at', 'id'),
+  ageing('webhookEvents', 'at', 'seq'),
   ageing('departures', 'at', 'movementId'),
   {
     table: 'rollCallEntries',

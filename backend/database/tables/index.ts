@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { HistoryTables } from './history';
+import type { IntegrationTables } from './integrations';
 import type { PermissionTables } from './permissions';
 import type { RollCallTables } from './rollCalls';
 import type { SiteTables } from './site';
@@ -9,6 +10,7 @@ import type { SiteTables } from './site';
 export type Tables = AccountTables &
   SiteTables &
   HistoryTables &
+  IntegrationTables &
   PermissionTables &
   RollCallTables &
   AlertTables;

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { found } from '../../refusal';
 import type { Activity } from '../activity/activity';
 import { oneAtATime } from '../oneAtATime';
+import { ApiKeys } from './apiKeys';
 import { createHealth, type Health } from './health';
 import { createOwnAccount, type OwnAccount } from './ownAccount';
 import { createSessions, type Sessions } from './sessions';
@@ -11,10 +12,13 @@ import { createSettings, type SiteSettings } from './settings';
 import { createSignIn, type SignIn } from './signIn';
 import { createUsers, type Users } from './users';
 
-export type { Sessions };
+/** Whatever is sent as a bearer token: a user's session or an API key. */
+export type Tokens = Pick<Sessions, 'authenticate' | 'onEnded'>;
 
 export interface Accounts {
   sessions: Sessions;
+  apiKeys: ApiKeys;
+  tokens: Tokens;
   users: Users;
   settings: SiteSettings;
   signIn: SignIn;
@@ -37,8 +41,18 @@ export async function createAccounts(
     inTurn: oneAtATime(),
   };
   const settings = await createSettings(shared);
+  const apiKeys = await ApiKeys.load(context, activity);
   return {
     sessions,
+    apiKeys,
+    tokens: {
+      authenticate: token =>
+        sessions.authenticate(token) ?? apiKeys.authenticate(token),
+      onEnded(listener) {
+        sessions.onEnded(listener);
+        apiKeys.on('changed', listener);
+      },
+    },
     settings,
     users: createUsers(shared),
     signIn: createSignIn(shared, settings),

@@ -1,4 +1,5 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
+import { can } from '../../../domain/roles';
 import { DEFAULT_ON_SITE_HOURS } from '../../../domain/onSite';
 import { DEFAULT_OFFLINE_DAYS } from '../../../domain/copy/status';
 import {
@@ -9,7 +10,7 @@ import {
 import type { Principal } from '../../principal';
 import { afterwards, put, type Change } from '../../database/change';
 import { readSettings, readUsers } from '../../database/queries/accounts';
-import { invalid } from '../../refusal';
+import { invalid, Refusal } from '../../refusal';
 import type { AccountsContext } from './context';
 
 /** In force until an admin has saved the settings once. */
@@ -77,6 +78,12 @@ export async function createSettings({
         // Caller ids are read in this country, so "UK" for GB would deny every national call.
         if (!isSupportedCountry(after.country))
           throw invalid('country', NOT_A_COUNTRY);
+        if (
+          after.requireOneTimeCodes !== saved.requireOneTimeCodes &&
+          principal &&
+          !can(principal, 'manageAccounts')
+        )
+          throw new Refusal(403, 'forbidden', 'Only a user can change this');
         const signOuts =
           after.requireOneTimeCodes && !saved.requireOneTimeCodes
             ? await signOutUsersWithoutCodes(principal?.id)

@@ -12,6 +12,7 @@ import {
 import type { AlertRow } from '../../database/tables/alerts';
 import { newId } from '../../newId';
 import { countFault } from '../stats/counting';
+import type { WebhookQueue } from '../webhooks/webhookQueue';
 import { alertOf, rowOf, withRepeat, type NewAlert } from './alertRow';
 import type { Notifier, Notified } from './notifier';
 import { Suppression } from './suppression';
@@ -26,6 +27,7 @@ export class AlertStore {
   constructor(
     private readonly context: Context,
     private readonly notifier: Notifier,
+    private readonly webhookQueue: WebhookQueue,
   ) {
     this.suppression = new Suppression(context.clock);
   }
@@ -85,6 +87,7 @@ export class AlertStore {
         code === 'fault' && barrierId ? countFault({ barrierId, at }) : [],
       ),
       ...changes,
+      ...rows.flatMap(row => this.eventOf(row)),
       afterwards(() => {
         for (const row of announced) this.suppression.noteAnnounced(row);
         for (const row of rows) this.publish(row);
@@ -134,6 +137,10 @@ export class AlertStore {
   update(ids: readonly string[], values: Partial<AlertRow>): Change[] {
     return [
       updateStandingAlerts(ids, values),
+      ...(values.state ? ids : []).flatMap(id => {
+        const row = this.byId.get(id);
+        return row ? this.eventOf({ ...row, ...values }) : [];
+      }),
       afterwards(() => {
         for (const id of ids) {
           const row = this.byId.get(id);
@@ -154,15 +161,30 @@ export class AlertStore {
     const wanted = new Set<string | null>(values);
     const matching = (): AlertRow[] =>
       this.standing().filter(row => wanted.has(row[column]));
-    for (const { id } of matching())
+    const cleared = (row: AlertRow): AlertRow => ({
+      ...row,
+      state: 'cleared',
+      clearedAt,
+    });
+    const known = new Map(matching().map(row => [row.id, row]));
+    for (const id of known.keys())
       this.clearingSince.set(id, clock.monotonic());
     return [
       clearAlerts(column, values, clearedAt),
+      ...[...known.values()].flatMap(row => this.eventOf(cleared(row))),
       afterwards(() => {
-        for (const row of matching())
-          this.publish({ ...row, state: 'cleared', clearedAt });
+        for (const row of matching().map(cleared)) {
+          this.publish(row);
+          if (!known.has(row.id))
+            this.webhookQueue.addAlone('alert', row.state, () => alertOf(row));
+        }
       }),
     ];
+  }
+
+  private eventOf(row: AlertRow): Change[] {
+    const change = row.state === 'active' ? 'raised' : row.state;
+    return this.webhookQueue.add('alert', change, () => alertOf(row));
   }
 
   private remember(row: AlertRow): void {

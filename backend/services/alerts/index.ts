@@ -6,6 +6,7 @@ import type { Activity } from '../activity/activity';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { Connections } from '../barriers/connections';
 import type { ActiveLocks } from '../emergency/activeLocks';
+import type { WebhookQueue } from '../webhooks/webhookQueue';
 import { AddressBook } from './addressBook';
 import { AlertList } from './alertList';
 import { Alerts } from './alerts';
@@ -23,13 +24,14 @@ interface Deps {
   activeLocks: ActiveLocks;
   settings: SiteSettings;
   activity: Activity;
+  webhookQueue: WebhookQueue;
 }
 
 export type { Alerts, Recipients };
 
 export async function createAlerts(
   context: Context,
-  { states, connections, activeLocks, settings, activity }: Deps,
+  { states, connections, activeLocks, settings, activity, webhookQueue }: Deps,
 ): Promise<{ alerts: Alerts; recipients: Recipients; stop(): Promise<void> }> {
   const book = new AddressBook(context, await carriersFor(context.config));
   const outbox = new Outbox(context, book);
@@ -41,7 +43,7 @@ export async function createAlerts(
     book,
     outbox,
   });
-  const store = new AlertStore(context, notifier);
+  const store = new AlertStore(context, notifier, webhookQueue);
   const list = new AlertList(context, { store, book, outbox });
   const alerts = new Alerts(context, states, store, notifier, list);
   const monitor = new BarrierMonitor(context, states, connections, store);

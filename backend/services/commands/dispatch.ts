@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import type { Barrier } from '../../../domain/barrier';
 import {
   UNVERIFIED,
@@ -66,7 +67,9 @@ export interface Launch {
 }
 
 /** A command's life: stored, sent once and never again, then ended by an acknowledgement or the timeout. */
-export class Dispatch {
+export class Dispatch extends EventEmitter<{
+  result: [status: Outcome['status'], afterMs: number];
+}> {
   private readonly pending = new PendingCommands();
   private readonly lateAcks: LateAcks;
   /** Emergency locks' commands that were sent, and that the database does not have yet. */
@@ -76,6 +79,7 @@ export class Dispatch {
     private readonly context: Context,
     private readonly deps: Deps,
   ) {
+    super();
     this.lateAcks = new LateAcks(context, {
       ...deps,
       announce: (stored, result) => {
@@ -306,7 +310,12 @@ export class Dispatch {
     const { row, command } = awaited.pendingCommand;
     const show = (shown: Outcome): void => {
       this.pending.end(awaited, shown);
-      const { feed } = this.context;
+      const { feed, clock } = this.context;
+      this.emit(
+        'result',
+        shown.status,
+        Math.max(0, clock.now() - row.createdAt),
+      );
       feed.publish({ type: 'command', command });
       if (awaited.pendingCommand.slow)
         feed.publish({ type: 'changed', subject: 'commands' });

@@ -30,6 +30,7 @@ import type { ActiveLocks } from './activeLocks';
 import type { Alerts } from '../alerts';
 import type { Backlog } from '../backlog';
 import type { PendingUnlocks } from './pendingUnlocks';
+import type { WebhookQueue } from '../webhooks/webhookQueue';
 
 interface Deps {
   layout: Layout;
@@ -42,6 +43,7 @@ interface Deps {
   pendingUnlocks: PendingUnlocks;
   backlog: Backlog;
   alerts: Alerts;
+  webhookQueue: WebhookQueue;
 }
 
 export function requireName({ confirmName }: CommandInput, name: string): void {
@@ -215,6 +217,11 @@ export class Emergencies {
           ),
           ...members.flatMap(member => pendingUnlocks.add(member, 'emergency')),
           put('emergencies', ['id'], released),
+          ...this.deps.webhookQueue.add(
+            'emergency',
+            'released',
+            () => released,
+          ),
           timelineEntry(lock.id, {
             at,
             kind: 'released',
@@ -250,9 +257,10 @@ export class Emergencies {
     lock: EmergencyRow,
     alongside: readonly Change[],
   ): Promise<boolean> {
-    const { activeLocks, backlog } = this.deps;
+    const { activeLocks, backlog, webhookQueue } = this.deps;
     const stored = await backlog.store([
       put('emergencies', ['id'], lock),
+      ...webhookQueue.add('emergency', 'locked', () => lock),
       ...alongside,
       afterwards(() => activeLocks.setRecorded(lock.id, true)),
     ]);

@@ -16,6 +16,7 @@ import type { ReleasedMember } from './describeEmergency';
 import type { Emergencies } from './emergencies';
 import { presentTarget, rowOfFoundLock, type FoundLock } from './foundLock';
 import { timelineEntry } from './timeline';
+import type { WebhookQueue } from '../webhooks/webhookQueue';
 
 interface Deps {
   layout: Layout;
@@ -24,6 +25,7 @@ interface Deps {
   activeLocks: ActiveLocks;
   emergencies: Emergencies;
   alerts: Alerts;
+  webhookQueue: WebhookQueue;
 }
 
 /**
@@ -153,6 +155,7 @@ export class Panics {
     return [
       seen,
       put('emergencies', ['id'], lock),
+      ...this.deps.webhookQueue.add('emergency', 'released', () => lock),
       timelineEntry(lock.id, {
         at: lock.startedAt,
         kind: 'locked',

@@ -8,6 +8,7 @@ import type { Activity } from '../activity/activity';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { PictureFolder } from '../pictures/pictureFolder';
 import type { Layout } from '../setup/layout';
+import type { WebhookQueue } from '../webhooks/webhookQueue';
 import { MovementCategories } from './categories';
 import { MovementExport } from './movementExport';
 import { MovementLog } from './movementLog';
@@ -20,6 +21,7 @@ interface Deps {
   settings: SiteSettings;
   pictureFolder: PictureFolder;
   activity: Activity;
+  webhookQueue: WebhookQueue;
 }
 
 export interface Movements
@@ -42,6 +44,7 @@ export async function createMovements(
     deps.states,
     categories,
     deps.pictureFolder,
+    deps.webhookQueue,
     await highest(db, 'movements', 'seq'),
   );
   const reader = new MovementReader(context, deps, categories, deps.finder);

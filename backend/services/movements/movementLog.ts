@@ -34,6 +34,7 @@ import {
 import type { PictureFolder } from '../pictures/pictureFolder';
 import type { MovementCategories } from './categories';
 import type { BarrierStates } from '../barriers/barrierStates';
+import type { WebhookQueue } from '../webhooks/webhookQueue';
 
 export interface NewMovement {
   id: string;
@@ -136,6 +137,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     private readonly states: BarrierStates,
     private readonly categories: MovementCategories,
     private readonly pictures: PictureFolder,
+    private readonly webhookQueue: WebhookQueue,
     private lastSeq: number,
   ) {
     super();
@@ -188,7 +190,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
       ...(method && result
         ? countMovement({ barrierId: barrier.id, at, method, result })
         : []),
-      this.announce(
+      ...this.announce(
         change,
         {
           permissionId: holder?.permissionId ?? null,
@@ -303,7 +305,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     const fields = { userId: user.id, userName: user.name, note: note || null };
     return [
       updateMovement(row.seq, fields),
-      this.announce(
+      ...this.announce(
         'turned_away',
         { ...row, ...fields },
         this.categories.get(row.category),
@@ -338,7 +340,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
       return this.takeBack({ ...row, outcome }, 'device_fault');
     return [
       updateMovement(row.seq, { outcome }),
-      this.announce(
+      ...this.announce(
         'outcome',
         { ...row, outcome },
         this.categories.get(row.category),
@@ -378,7 +380,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
       ...changes,
       updateMovement(row.seq, { ...fields, checks: JSON.stringify(checks) }),
       ...countUndelivered({ barrierId: was.barrierId, at: row.at }),
-      this.announce('undelivered', { ...row, ...fields }, category),
+      ...this.announce('undelivered', { ...row, ...fields }, category),
     ];
   }
 
@@ -386,12 +388,12 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     change: MovementChange['change'],
     row: MovementWithHolder,
     category: CategoryRow,
-  ): Change {
-    return afterwards(() =>
-      this.emit('movement', {
-        change,
-        movement: describeMovement(row, category, this.pictures),
-      }),
-    );
+  ): Change[] {
+    const describe = (): Movement =>
+      describeMovement(row, category, this.pictures);
+    return [
+      ...this.webhookQueue.add('movement', change, describe),
+      afterwards(() => this.emit('movement', { change, movement: describe() })),
+    ];
   }
 }
