@@ -36,6 +36,7 @@ const AREAS: Record<string, (ids: Ids) => string[]> = {
     `groups/${ids.group}`,
     `night-and-outputs/${ids.barrier}`,
   ],
+  'roll call': ids => ['on-site', 'roll-calls', `roll-calls/${ids.rollCall}`],
   'set-up': ids => [
     `group-form/${ids.group}`,
     'plans',

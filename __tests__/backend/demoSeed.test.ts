@@ -22,6 +22,7 @@ test('the sample site has tenants, visitors, a block and a past with outcomes', 
   for (const { outcome } of await items('/movements?result=granted'))
     expect(outcome).not.toBeNull();
   expect(await items('/movements?result=denied&outcome=passed')).toEqual([]);
+  expect(await items('/on-site')).not.toEqual([]);
 
   const offered = await sampleCredentials(
     backend.services.permissions,

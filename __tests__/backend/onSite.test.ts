@@ -106,6 +106,24 @@ describe('who is on site', () => {
     expect(await site.names()).toEqual(['Fitter']);
   });
 
+  test("a hub's own decision replaces the backend's, whose answer it never got", async () => {
+    const site = await musterSite();
+    const { id } = await site.arrive('Fitter');
+    expect(await site.names()).toEqual(['Fitter']);
+    await site.hub.event('gate', {
+      id,
+      kind: 'movement',
+      method: 'rfid',
+      value: 'Fitter',
+      direction: 'in',
+      result: 'denied',
+      reasonCode: 'unknown_credential',
+      decision: { checks: [] },
+      at: toIso(site.clock.now()),
+    });
+    expect(await site.names()).toEqual([]);
+  });
+
   test('somebody unseen for the set time drops off', async () => {
     const site = await musterSite();
     await site.arrive('Night shift');

@@ -56,6 +56,7 @@ describe('retention', () => {
     const { records } = await site.admin.ok.get('/privacy/retention?days=10');
     expect(records).toEqual({
       movements: 453,
+      rollCalls: 0,
       activity: before.activity!.length,
       commands: 4,
       readings: 1,

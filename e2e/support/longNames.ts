@@ -111,6 +111,11 @@ export async function fillWithLongNames(site: Site) {
       '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 80 10"/>',
     ),
   );
+  const rollCall = await ok.post('/roll-calls', {});
+  await ok.post(`/roll-calls/${rollCall.id}/entries`, {
+    holderName: unbroken('Added'),
+    company: unbroken('Company'),
+  });
   return {
     plan: plan.id,
     barrier: barrier.id,
@@ -122,6 +127,7 @@ export async function fillWithLongNames(site: Site) {
     profile: profile.id,
     holiday: holiday.id,
     emergency: emergency.id,
+    rollCall: rollCall.id,
     recipient: recipient.id,
   };
 }

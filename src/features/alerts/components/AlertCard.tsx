@@ -21,7 +21,6 @@ import {
 } from '../../../shared/components';
 import { useCan, useLanguage, useSiteTime } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
-import { StartRollCall } from '../../rollCall';
 import { useAcknowledge } from '../api/alerts';
 import { useAcknowledgeLabel } from '../hooks/useAcknowledgeLabel';
 import { SEVERITY_LOOK } from '../utils/severityLook';
@@ -29,6 +28,7 @@ import { AlertTrail } from './AlertTrail';
 import { HeldTwiceLinks } from './HeldTwiceLinks';
 import { OfflineBarriers } from './OfflineBarriers';
 import { RecordOnlyOffer } from './RecordOnlyOffer';
+import { RollCallOffer } from './RollCallOffer';
 
 export const AlertCard = memo(function AlertCardContent({
   alert,
@@ -74,9 +74,7 @@ export const AlertCard = memo(function AlertCardContent({
       {alert.facts.unlocked && alert.barrierId && alert.state !== 'cleared' && (
         <RecordOnlyOffer barrierId={alert.barrierId} />
       )}
-      {alert.code === 'fire_input' && alert.state !== 'cleared' && (
-        <StartRollCall compact />
-      )}
+      <RollCallOffer alert={alert} />
       {acknowledge.error && (
         <Notice tone="danger">{errorWords(acknowledge.error)}</Notice>
       )}

@@ -18,6 +18,7 @@ import { useBarrier } from '../../../store/site';
 import { useAcknowledge } from '../api/alerts';
 import { useAcknowledgeLabel } from '../hooks/useAcknowledgeLabel';
 import { SEVERITY_LOOK } from '../utils/severityLook';
+import { RollCallOffer } from './RollCallOffer';
 
 /** An alert in short, for the desk's list. */
 export function PressingAlertCard({
@@ -66,6 +67,7 @@ export function PressingAlertCard({
         )}
       </Row>
       {children}
+      <RollCallOffer alert={alert} />
       {acknowledge.error && (
         <Notice tone="danger">{errorWords(acknowledge.error)}</Notice>
       )}

@@ -116,6 +116,7 @@ export function LockSheet({
           <CommandFlow flow={flow} />
           {record && (
             <StartRollCall
+              kind="outline"
               compact
               emergencyId={record.id}
               drill={record.drill}

@@ -5,6 +5,7 @@ import { useErrorWords } from '../../../shared/api';
 import { Button, Notice } from '../../../shared/components';
 import type { ButtonProps } from '../../../shared/components/Button';
 import { useCan } from '../../../shared/hooks';
+import { useIsLive } from '../../../store/site';
 import { useRunningRollCall, useStartRollCall } from '../api/rollCalls';
 
 interface Props extends Pick<ButtonProps, 'kind' | 'compact' | 'grow'> {
@@ -27,6 +28,7 @@ export function StartRollCall({
   const navigation = useNavigation();
   const errorWords = useErrorWords();
   const running = useRunningRollCall();
+  const live = useIsLive();
   const open = ({ id }: { id: string }): void => {
     onOpen?.();
     navigation.navigate('RollCall', { id });
@@ -34,7 +36,8 @@ export function StartRollCall({
   const starting = useStartRollCall(open);
   if (!useCan('accountForPeople')) return null;
 
-  const joined = drill || !running?.drill ? running : undefined;
+  // With the link down, the one that is known to run may have ended.
+  const joined = live && (drill || !running?.drill) ? running : undefined;
   return (
     <>
       <Button
