@@ -201,15 +201,13 @@ export function filedAt(
 }
 
 /** A credential that the hub judged because the backend did not answer. Its wired inputs it always judges itself. */
-export function wasDecidedOffline({
-  decidedBy,
-  method,
-  reasonCode,
-}: Pick<Movement, 'decidedBy' | 'method' | 'reasonCode'>): boolean {
+export function wasDecidedOffline(
+  read: Pick<Movement, 'decidedBy' | 'method' | 'reasonCode'>,
+): boolean {
   return (
-    decidedBy === 'hub' &&
-    method !== null &&
-    method !== 'loop' &&
-    !['key_switch', 'controller_offline'].includes(reasonCode)
+    read.decidedBy === 'hub' &&
+    read.method !== null &&
+    read.method !== 'loop' &&
+    !['key_switch', 'controller_offline'].includes(read.reasonCode)
   );
 }

@@ -39,7 +39,7 @@ async function depot(setup: object, start: string) {
     /** Without a backend to keep time for, days pass quickly. */
     async loseBackend() {
       await site.cut();
-      await site.backend.stop();
+      await site.stopBackend();
     },
     until: (time: string) =>
       site.clock.advance(Date.parse(time) - site.clock.now()),

@@ -37,9 +37,11 @@ export async function twoHubSite(setup: object = {}, start?: string) {
     });
     ends.push(Object.assign(end, { hub }));
   }
+  let stopped: Promise<void> | undefined;
+  const stopBackend = () => (stopped ??= backend.stop());
   onTestFinished(async () => {
     for (const { hub } of ends) await hub.stop();
-    await backend.stop();
+    await stopBackend();
   });
 
   async function settle() {
@@ -83,6 +85,7 @@ export async function twoHubSite(setup: object = {}, start?: string) {
     soon,
     wait,
     inStep,
+    stopBackend,
     get backend() {
       return backend;
     },
