@@ -7,6 +7,7 @@ const EVERYONE = ROLES.join(' ');
 
 /** Written apart from the routes and from domain/roles.ts, so that a slip in either shows. The first match counts. */
 const EXPECTED: [route: RegExp, callers: string][] = [
+  [/^GET \/permissions\/(export|import)\b/, 'admin'],
   [
     /^(GET \/health|GET \/openapi\.json|POST \/auth\/login)$/,
     `anonymous ${EVERYONE}`,
