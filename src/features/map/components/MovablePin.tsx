@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { PanResponder, View } from 'react-native';
+import { PanResponder, StyleSheet, View } from 'react-native';
 import { TAP_SLOP } from '../hooks/usePanAndPinch';
 import type { LabelSpot } from '../utils/labels';
 import type { Point } from '../utils/projection';
@@ -13,8 +13,6 @@ interface Props {
   /** The pin is taken hold of. Returns what to tell of the pixels that it has been dragged since. */
   onGrab: () => (pixels: Point, dropped: boolean) => void;
 }
-
-const THROUGH = { pointerEvents: 'box-none' } as const;
 
 export function MovablePin({ onGrab, ...pin }: Props): ReactElement {
   const latest = useRef({ onGrab, ...pin });
@@ -45,8 +43,10 @@ export function MovablePin({ onGrab, ...pin }: Props): ReactElement {
     });
   });
   return (
-    <View style={THROUGH} {...responder.panHandlers}>
+    <View style={styles.through} {...responder.panHandlers}>
       <BarrierPin {...pin} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ through: { pointerEvents: 'box-none' } });

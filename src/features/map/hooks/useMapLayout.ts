@@ -73,7 +73,8 @@ export function useMapLayout({
     const covered = detailOpen && !wide;
     const sheetHeight = hasSheet ? deskSheetHeight : 0;
     const short = wide && height < SHORT_BELOW;
-    const upright = !wide && !covered && height - sheetHeight >= 1.9 * width;
+    const tallFrom = (hasSheet ? 1.7 : 1.9) * width;
+    const upright = !wide && !covered && height - sheetHeight >= tallFrom;
     const usual = upright ? UPRIGHT_CLEARANCE : CLEARANCE;
     const clear = short ? SHORT_CLEARANCE : usual;
     return {
@@ -92,7 +93,10 @@ export function useMapLayout({
         right: covered ? clear.left : clear.right + panelWidth,
         bottom: covered
           ? height * SHEET_SHARE + clear.left
-          : Math.max(clear.bottom + safe.bottom, sheetHeight + clear.left),
+          : Math.max(
+              clear.bottom + safe.bottom,
+              sheetHeight + (upright ? clear.bottom : clear.left),
+            ),
       },
     };
   }, [

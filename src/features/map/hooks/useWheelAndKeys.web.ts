@@ -77,6 +77,12 @@ export function useWheelAndKeys(
       if (event.detail > 0 && distance > 2 * TAP_SLOP) event.stopPropagation();
     };
 
+    // If a pressed pin took the focus from the plan, react-native-web would cancel the drag.
+    const onMouseDown = (event: MouseEvent): void => {
+      if (document.activeElement === element) event.preventDefault();
+    };
+
+    element.addEventListener('mousedown', onMouseDown, options);
     element.addEventListener('wheel', onWheel, options);
     element.addEventListener('keydown', onKey, options);
     element.addEventListener('pointerdown', event => (down = event), options);
