@@ -95,7 +95,7 @@ test('an admin uploads a floor, places one barrier by dragging and one by keyboa
   await button(page, 'Keep editing').click();
   expect(site.barrier('Lobby door').place).toBeNull();
   await button(page, 'Save places').click();
-  await expect(page.getByText('The places are saved')).toBeVisible();
+  await expect(page.getByText('The places are saved').first()).toBeVisible();
   expect(site.barrier('Staff turnstile').place).toMatchObject(about(nudged));
 
   await page.goto(`${site.url}/app/`);
@@ -107,6 +107,7 @@ test('an admin uploads a floor, places one barrier by dragging and one by keyboa
   await expect(pin(page, 'North gate')).toBeVisible();
 
   await page.goto(`${site.url}/app/plans`);
+  await screenshot(page, 'plans');
   await button(page, 'Ground floor, 2 barriers').click();
   await button(page, 'Edit plan').click();
   await button(page, 'Delete plan').click();

@@ -20,7 +20,7 @@ interface Props {
   onTakeOff: (id: string) => void;
 }
 
-/** Says where the selected barrier stands, and moves it for those who cannot drag. It keeps its height, so that the plan stays put. */
+/** Says where the selected barrier stands, and moves it for those who cannot drag. */
 export function NudgeBar({
   selected,
   onNudge,
@@ -34,7 +34,7 @@ export function NudgeBar({
         <Text variant="strong" numberOfLines={1}>
           {selected?.name ?? t('placing.choose')}
         </Text>
-        <Text variant="small" tone="soft" numberOfLines={1} figures>
+        <Text variant="small" tone="soft" figures>
           {selected?.place
             ? t('placing.position', {
                 x: percent(selected.place.x),
