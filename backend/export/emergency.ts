@@ -1,6 +1,4 @@
 import type { EmergencyRecord } from '../../domain/emergency';
-import type { Settings } from '../../domain/settings';
-import type { Language } from '../../domain/vocabulary';
 import {
   EMERGENCY_WORDS,
   emergencyTitle,
@@ -8,17 +6,16 @@ import {
   timelineRows,
 } from '../../domain/words/emergencies';
 import type { PdfReport } from './pdf';
+import { REPORT_WORDS, type ReportContext } from './reportWords';
 import { wallTime } from './wallTime';
 
 const PAGE_WORDS = {
   en: {
-    site: (site: string, zone: string): string =>
-      `${site}. Times are site time (${zone}).`,
+    ...REPORT_WORDS.en,
     locked: (at: string, by: string): string => `Locked ${at} by ${by}.`,
     released: (at: string, by: string | null): string =>
       `Released ${at} by ${by}.`,
     inForce: 'The lock still stands.',
-    made: (at: string, by: string): string => `Report made ${at} by ${by}.`,
     moreAttempts:
       'Only the last denied attempts are listed. The history has them all.',
     barriers: 'Barriers',
@@ -31,14 +28,11 @@ const PAGE_WORDS = {
     columns: ['Time', 'What', 'Details'],
   },
   de: {
-    site: (site: string, zone: string): string =>
-      `${site}. Alle Zeiten in Standortzeit (${zone}).`,
+    ...REPORT_WORDS.de,
     locked: (at: string, by: string): string => `Gesperrt ${at} durch ${by}.`,
     released: (at: string, by: string | null): string =>
       `Aufgehoben ${at} durch ${by}.`,
     inForce: 'Die Sperre besteht noch.',
-    made: (at: string, by: string): string =>
-      `Bericht erstellt ${at} von ${by}.`,
     moreAttempts:
       'Nur die letzten abgewiesenen Versuche sind aufgeführt. Der Verlauf enthält alle.',
     barriers: 'Anlagen',
@@ -51,13 +45,6 @@ const PAGE_WORDS = {
     columns: ['Zeit', 'Was', 'Einzelheiten'],
   },
 };
-
-interface ReportContext {
-  language: Language;
-  settings: Settings;
-  by: string;
-  at: number;
-}
 
 export function emergencyReport(
   record: EmergencyRecord,

@@ -5,7 +5,6 @@ import {
   type RollCall,
 } from '../../domain/rollCall';
 import type { Settings } from '../../domain/settings';
-import type { Language } from '../../domain/vocabulary';
 import {
   entryRemarks,
   gapLines,
@@ -15,13 +14,12 @@ import {
   rollCallTitle,
 } from '../../domain/words/rollCalls';
 import type { PdfReport } from './pdf';
+import { REPORT_WORDS, type ReportContext } from './reportWords';
 import { wallTime } from './wallTime';
 
 const PAGE_WORDS = {
   en: {
-    site: (site: string, zone: string): string =>
-      `${site}. Times are site time (${zone}).`,
-    made: (at: string, by: string): string => `Report made ${at} by ${by}.`,
+    ...REPORT_WORDS.en,
     started: (title: string, at: string, by: string): string =>
       `${title} started ${at} by ${by}.`,
     ended: (at: string, by: string | null): string =>
@@ -30,10 +28,7 @@ const PAGE_WORDS = {
     columns: ['Name', 'Company', 'Details'],
   },
   de: {
-    site: (site: string, zone: string): string =>
-      `${site}. Alle Zeiten in Standortzeit (${zone}).`,
-    made: (at: string, by: string): string =>
-      `Bericht erstellt ${at} von ${by}.`,
+    ...REPORT_WORDS.de,
     started: (title: string, at: string, by: string): string =>
       `${title} begonnen ${at} durch ${by}.`,
     ended: (at: string, by: string | null): string =>
@@ -51,13 +46,6 @@ const TABLE_ORDER: readonly EntryStatus[] = [
   'safe',
   'left',
 ];
-
-interface ReportContext {
-  language: Language;
-  settings: Settings;
-  by: string;
-  at: number;
-}
 
 export function rollCallReport(
   rollCall: RollCall,

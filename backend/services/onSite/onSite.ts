@@ -142,9 +142,11 @@ export class OnSite extends EventEmitter<{
       : -1;
     if (cursor && before < 0) throw badCursor();
     const isFound = listingSearch(q);
-    const rest = all.filter(
-      (trail, index) => index > before && isHere(trail) && isFound(trail.keys),
-    );
+    const rest: Trail[] = [];
+    for (const trail of all.slice(before + 1)) {
+      if (isFound(trail.keys) && isHere(trail)) rest.push(trail);
+      if (rest.length > limit) break;
+    }
     const last = rest.length > limit ? rest[limit - 1] : undefined;
     return {
       ...count,
@@ -200,7 +202,7 @@ export class OnSite extends EventEmitter<{
     const isOn = this.state() === 'on';
     const sightings = isOn ? await this.sightings() : new Sightings();
     const now = this.context.clock.now();
-    const isHere = ({ person, sightings: [last] }: Trail): boolean =>
+    const isHere = ({ person, sightings: { 0: last } }: Trail): boolean =>
       last.person === person && this.seenAs(last, now) === 'missing';
     const all = sightings.all();
     const count = isOn ? all.filter(isHere).length : null;

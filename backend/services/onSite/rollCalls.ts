@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Cancel } from '../../../domain/clock';
 import {
   ROLL_CALL_LASTS_MS,
@@ -26,6 +27,7 @@ import { found, invalid, Refusal } from '../../refusal';
 import type { Activity } from '../activity/activity';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import { oneAtATime } from '../oneAtATime';
+import { portionsOf } from '../privacy/portions';
 import { describeEntry, newEntry, NO_TICK, NOBODY, tickOf } from './entries';
 import type { OnSite } from './onSite';
 import { RunningRollCall } from './runningRollCall';
@@ -120,10 +122,16 @@ export class RollCalls {
       };
       const next = new RunningRollCall(this.context, onSite, row);
       const everybody = sightings.all().map(trail => trail.person);
+      const entries: Change[] = [];
+      // In portions, since locks and reads must be served while thousands are listed.
+      for (const people of portionsOf(everybody)) {
+        entries.push(...next.save(next.changedBy(sightings, people), true));
+        await setImmediate();
+      }
       principal.confirm();
       await db.commit([
         ...ending,
-        ...next.save(next.changedBy(sightings, everybody), true),
+        ...entries,
         ...this.storing(row, 'started', principal, next),
       ]);
       return { id: row.id, isNew: true };
