@@ -7,6 +7,7 @@ import { emergencyScreens } from '../features/emergency';
 import { groupsScreens } from '../features/groups';
 import { historyScreens } from '../features/history';
 import { instancesScreens } from '../features/instances';
+import { integrationsScreens } from '../features/integrations';
 import { mapScreens } from '../features/map';
 import { modesScreens } from '../features/modes';
 import { permissionsScreens } from '../features/permissions';
@@ -32,6 +33,7 @@ export const SIGNED_IN = [
   ...statsScreens,
   ...privacyScreens,
   ...settingsScreens,
+  ...integrationsScreens,
   ...authScreens,
 ];
 

@@ -26,6 +26,7 @@ export { CountBadge, IconButton, RoundButton } from './RoundButton';
 export { Rows } from './Rows';
 export { Screen } from './Screen';
 export { SearchInput } from './SearchInput';
+export { codeStyles, SecretCard } from './SecretCard';
 export { SectionLabel } from './SectionLabel';
 export { Segments } from './Segments';
 export { EmptyState, Loaded, LoadingState } from './States';

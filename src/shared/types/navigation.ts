@@ -68,6 +68,10 @@ export type Routes = {
   SiteSettings: undefined;
   Users: undefined;
   UserForm: Edit;
+  ApiKeys: undefined;
+  ApiKeyForm: Edit;
+  Webhooks: undefined;
+  WebhookForm: Edit;
   ChangePassword: undefined;
   OneTimeCodes: undefined;
   Licences: undefined;

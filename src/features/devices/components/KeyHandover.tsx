@@ -1,13 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { hubFileFor } from '../../../../domain/hubFileTemplate';
 import {
   Button,
+  codeStyles,
   Column,
   Confirmation,
   Notice,
+  SecretCard,
   SectionLabel,
   StatusCard,
   Text,
@@ -40,19 +42,14 @@ export function KeyHandover({ hubKey, onKept }: Props): ReactElement {
       <Notice tone="warn" icon="key-variant">
         {t('key.once')}
       </Notice>
-      <SectionLabel>{t('key.title')}</SectionLabel>
-      <StatusCard accessibilityLabel={t('key.title')}>
-        <Text selectable variant="small" tone="glow" style={styles.code}>
-          {hubKey}
-        </Text>
-      </StatusCard>
+      <SecretCard label={t('key.title')}>{hubKey}</SecretCard>
       <SectionLabel>{t('key.file')}</SectionLabel>
       <Text variant="small" tone="soft">
         {t('key.howTo', { file: FILE_NAME })}
       </Text>
       <StatusCard accessibilityLabel={t('key.file')}>
         <ScrollView horizontal tabIndex={0}>
-          <Text selectable variant="caption" style={styles.code}>
+          <Text selectable variant="caption" style={codeStyles.code}>
             {text}
           </Text>
         </ScrollView>
@@ -83,7 +80,3 @@ export function KeyHandover({ hubKey, onKept }: Props): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
-});

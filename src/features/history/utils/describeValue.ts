@@ -59,6 +59,8 @@ const exception: Describe<Schedule['exceptions'][number]> = (
 
 /** By subject and field; for a list, of one item. Any other value is shown as it was typed. */
 const VALUES: Record<string, Describe | undefined> = {
+  'apiKey.expiresAt': moment,
+  'apiKey.role': wordUnder('common:role'),
   'barrier.controllerId': nameOf,
   'barrier.night.from': nightEdge,
   'barrier.night.to': nightEdge,
@@ -92,6 +94,7 @@ const VALUES: Record<string, Describe | undefined> = {
   'schedule.exceptions': exception,
   'schedule.holidayMode': wordUnder('schedules:mode'),
   'user.role': wordUnder('common:role'),
+  'webhook.events': wordUnder('integrations:webhooks.topic'),
 };
 
 const WINDOW_LISTS = [

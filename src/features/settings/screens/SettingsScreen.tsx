@@ -107,6 +107,18 @@ export function SettingsScreen({
             onPress={() => navigation.navigate('Recipients')}
           />
           <IconRow
+            icon="key-variant"
+            title={t('integrations:keys.title')}
+            detail={t('integrations:keys.summary')}
+            onPress={() => navigation.navigate('ApiKeys')}
+          />
+          <IconRow
+            icon="webhook"
+            title={t('integrations:webhooks.title')}
+            detail={t('integrations:webhooks.summary')}
+            onPress={() => navigation.navigate('Webhooks')}
+          />
+          <IconRow
             icon="shield-account-outline"
             title={t('privacy')}
             detail={t('privacySummary')}

@@ -12,6 +12,7 @@ import history from './history.json';
 import holidays from './holidays.json';
 import imports from './imports.json';
 import instances from './instances.json';
+import integrations from './integrations.json';
 import map from './map.json';
 import menu from './menu.json';
 import modes from './modes.json';
@@ -41,6 +42,7 @@ export const de = {
   holidays,
   imports,
   instances,
+  integrations,
   map,
   menu,
   modes,
