@@ -122,8 +122,7 @@ export class Pictures extends EventEmitter<{ kept: [movementId: string] }> {
   private follow({ change, movement }: MovementChange): void {
     const { hours, keptFor } = this.context.config.pictures;
     const { id, barrierId, method, flagged } = movement;
-    if (hours === 0 || (change !== 'recorded' && change !== 'undelivered'))
-      return;
+    if (hours === 0 || change === 'outcome' || change === 'turned_away') return;
     if (keptFor === 'exceptions' && !isException(movement)) return;
     const barrier = this.deps.states.get(barrierId);
     if (!barrier || barrier.hasCamera === null) return;

@@ -44,6 +44,7 @@ export function AdmitToday(props: Props): ReactElement | null {
   return (
     <>
       <Button
+        grow
         compact
         kind="outline"
         icon="calendar-check"

@@ -75,14 +75,14 @@ export function DenialActions({ denial, who }: Props): ReactElement | null {
           disabled={flow.pending}
           onPress={() => setTurningAway(true)}
         />
-        <BlockAction compact movement={movement} />
+        <BlockAction grow compact movement={movement} />
+        <AdmitToday
+          movement={movement}
+          who={who}
+          disabled={!mayOpen}
+          onAdmitted={() => void flow.send(letIn)}
+        />
       </Row>
-      <AdmitToday
-        movement={movement}
-        who={who}
-        disabled={!mayOpen}
-        onAdmitted={() => void flow.send(letIn)}
-      />
       {gate.reason !== null && (
         <Text variant="small" tone="soft">
           {gate.reason}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { WaitingDenial } from '../../../../domain/denial';
 import { capitalised } from '../../../../domain/text';
 import { MINUTE, SECOND } from '../../../../domain/time';
@@ -13,11 +13,15 @@ import {
   StatusCard,
   Text,
 } from '../../../shared/components';
+import { space } from '../../../shared/constants/theme';
 import { useNow } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
 import { useMovementWords, WhySheet } from '../../history';
 import { MovementPicture } from '../../pictures';
 import { DenialActions } from './DenialActions';
+
+/** In a lower window, the picture would push the buttons out of view. */
+const LOW_BELOW = 700;
 
 function Wait({ since }: { since: string }): ReactElement {
   const { t } = useTranslation('desk');
@@ -41,6 +45,10 @@ export function DenialCard({
   const { movement, nearMatch, pictureOf, reads, since } = denial;
   const { barrierId, barrierName, direction, method, vehicleClass } = movement;
   const hasCamera = useSite(site => site.barriers.get(barrierId)?.hasCamera);
+  const low = useWindowDimensions().height < LOW_BELOW;
+  const picture = (hasCamera || pictureOf) && (
+    <MovementPicture movementId={pictureOf} barrierName={barrierName} />
+  );
   const who = words.whoOf(movement);
   const reason =
     movement.reasonCode === 'unknown_credential' && movement.plate
@@ -59,9 +67,7 @@ export function DenialCard({
         </Text>
         <Wait since={since} />
       </Row>
-      {(hasCamera || pictureOf) && (
-        <MovementPicture movementId={pictureOf} barrierName={barrierName} />
-      )}
+      {!low && picture}
       <Row wrap>
         <Column gap={2} style={styles.grow}>
           <Text variant="small" tone="soft">
@@ -92,6 +98,7 @@ export function DenialCard({
         />
       </Row>
       <DenialActions denial={denial} who={words.nameOf(movement) ?? who} />
+      {low && picture}
       <WhySheet
         movementId={explaining ? movement.id : null}
         onClose={() => setExplaining(false)}
@@ -101,6 +108,6 @@ export function DenialCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8 },
+  card: { gap: space.sm },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -16,6 +16,8 @@ const SHORT_CLEARANCE = { top: 132, right: 104, bottom: 48, left: 104 };
 const UPRIGHT_CLEARANCE = { ...CLEARANCE, top: 300, right: CLEARANCE.left };
 const SHORT_BELOW = 400;
 const ROOMY_FROM = 640;
+/** With less height above the desk's sheet, the tools would lie under the emergency button. */
+const TOOLS_FROM = 320;
 /** From here the desk stays beside the map while it is empty, and then also beside a detail. */
 const DESK_FROM = { always: 900, besideDetail: 1300 };
 
@@ -83,7 +85,10 @@ export function useMapLayout({
       roomy: width >= ROOMY_FROM,
       covered,
       detailHidden: wide && lockSheetOpen,
-      showsMapTools: !covered && !(short && width < ROOMY_FROM),
+      showsMapTools:
+        !covered &&
+        !(hasSheet && height - sheetHeight < TOOLS_FROM) &&
+        !(short && width < ROOMY_FROM),
       desk: hasPanel ? 'panel' : hasSheet ? 'sheet' : 'badge',
       deskWidth,
       bottom: hasSheet ? 0 : safe.bottom,
