@@ -133,13 +133,19 @@ export async function twoHubSite(setup: object = {}, start?: string) {
       await wait(2000);
       return opened;
     },
-    permit: (value: string) =>
-      admin.ok.post('/permissions', {
+    /** Resolves once both hubs have it. */
+    async permit(value: string) {
+      const { id } = await admin.ok.post('/permissions', {
         holderName: 'Night shift',
         holderKind: 'person',
         credentials: [{ method: 'rfid', value }],
         targets: Object.values(ids),
         validFrom: '2027-01-01T00:00:00Z',
-      }),
+      });
+      await wait(1000);
+      await soon(
+        async () => (await admin.ok.get(`/permissions/${id}/reach`)).missing,
+      ).toEqual([]);
+    },
   };
 }
