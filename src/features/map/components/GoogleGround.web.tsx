@@ -14,6 +14,7 @@ import { loadGoogleMaps, useKeyRefused } from '../utils/googleScript.web';
 import { project, unproject, worldPixels } from '../utils/projection';
 import { GoogleMark } from './GoogleMark.web';
 
+const ABSOLUTE = { position: 'absolute' } as const;
 const OPTIONS: google.maps.MapOptions = {
   styles: DARK_MAP_STYLE,
   backgroundColor: palette.plan,
@@ -98,7 +99,7 @@ export function GoogleGround({
   return (
     <>
       {/* The browser's map has no padding, so it ends where the padding begins. */}
-      <div ref={container} style={{ position: 'absolute', ...padding }} />
+      <div ref={container} style={{ ...ABSOLUTE, ...padding }} />
       {map &&
         marks.map(mark => (
           <GoogleMark key={mark.key} map={map} at={mark}>
