@@ -46,7 +46,12 @@ function stranger(barrier: string): Visit {
   return {
     kind: 'credential',
     barrier,
-    read: { method: 'anpr', value, direction: 'in' },
+    read: {
+      method: 'anpr',
+      value,
+      vehicleClass: anyOf(['car', 'van', 'truck']),
+      direction: 'in',
+    },
   };
 }
 

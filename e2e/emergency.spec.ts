@@ -222,6 +222,8 @@ test('a panic input locks, and the strip claims nothing once the live link is do
   allowConsoleErrors,
 }) => {
   allowConsoleErrors(NETWORK_ERRORS);
+  // A backend that is stopping refuses what the console still fetches for the lock's alert.
+  allowConsoleErrors(/status of 503/);
   await site.admin.ok.put(`/barriers/${site.barrier('Lobby door').id}`, {
     panicTarget: { groupId: site.group('Perimeter').id },
   });

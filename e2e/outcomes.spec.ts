@@ -115,7 +115,9 @@ test('a pulse says whether its relay switched', async ({ page, site }) => {
   await openSwitches(page, site);
   gate.jam('bell');
   await ring(page);
-  await expect(page.getByText('The relay did not switch')).toBeVisible();
+  await expect(
+    page.getByRole('status').getByText('The relay did not switch'),
+  ).toBeVisible();
   await screenshot(page, 'pulse-jammed');
 
   gate.jam('bell', false);

@@ -83,7 +83,7 @@ function WholeScreen({
               role="heading"
               aria-level={1}
               variant="heading"
-              numberOfLines={3}
+              numberOfLines={5}
               style={styles.title}
             >
               {title}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconText } from '../../../shared/components';
 import { palette, radii } from '../../../shared/constants/theme';
+import { useIsCovered } from '../../../shared/hooks/layout';
 import type { Need } from '../../../store/desk';
 import { PressingAlertCard } from '../../alerts';
 import { OutstandingCommandCard } from '../../commands';
@@ -43,6 +44,8 @@ export const NeedSlot = memo(function Slot({
 }): ReactElement {
   const { t } = useTranslation('desk');
   const [minHeight, setMinHeight] = useState(0);
+  // Under another screen, no card ticks or holds a picture.
+  if (useIsCovered()) return <View style={{ minHeight }} />;
   return (
     <View
       style={[{ minHeight }, !need && styles.gap]}
