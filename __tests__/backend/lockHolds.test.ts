@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { saveDocument } from '../../backend/database/queries/documents';
 import { toIso } from '../../domain/time';
+import { alertingSite } from '../support/alertingSite';
 import { scriptedSite } from '../support/scriptedSite';
 
 const TAG = { method: 'rfid', value: '040BA906' };
@@ -175,14 +176,12 @@ describe('a name', () => {
 
 // The soak test does the same with a disk that really refuses.
 describe('with a full disk', () => {
-  const fillDisk = (site: Site) =>
-    vi
-      .spyOn(site.backend.context.db, 'commit')
-      .mockRejectedValue(
-        Object.assign(new Error('database or disk is full'), {
-          code: 'SQLITE_FULL',
-        }),
-      );
+  const fillDisk = (site: Pick<Site, 'backend'>) =>
+    vi.spyOn(site.backend.context.db, 'commit').mockRejectedValue(
+      Object.assign(new Error('database or disk is full'), {
+        code: 'SQLITE_FULL',
+      }),
+    );
 
   test('a lock reaches the hubs, denies reads, says that it is unrecorded, and is stored once there is room', async () => {
     const site = await perimeter();
@@ -228,6 +227,47 @@ describe('with a full disk', () => {
     expect((await site.admin.ok.get('/alerts')).items).toMatchObject([
       { code: 'emergency_lock' },
     ]);
+  });
+
+  test('a panic and its lock ring, are mailed at once and only once, and can be acknowledged', async () => {
+    const site = await alertingSite({ north: {} });
+    await site.addRecipient('guard@example.org');
+    const live = await site.watch();
+    const full = fillDisk(site);
+    site.hub.send({
+      type: 'event',
+      id: randomUUID(),
+      channel: 'north',
+      kind: 'panic',
+      at: toIso(site.clock.now()),
+    });
+    await live.next('alert', ({ alert }) => alert.code === 'panic');
+    const { alert } = await live.next(
+      'alert',
+      each => each.alert.code === 'emergency_lock',
+    );
+    await expect.poll(() => site.inbox.messages).toHaveLength(2);
+    const acknowledged = { state: 'acknowledged', ackByName: 'Desk 2' };
+    expect(
+      await site.operator.ok.post(`/alerts/${alert.id}/ack`),
+    ).toMatchObject(acknowledged);
+
+    full.mockRestore();
+    await site.backend.restart();
+    expect(await site.delivered()).toHaveLength(2);
+    expect(
+      (await site.alerts()).find(({ id }) => id === alert.id),
+    ).toMatchObject({ ...acknowledged, messages: [{ status: 'sent' }] });
+  });
+
+  test('what follows a lock is not stored ahead of it when there is room again', async () => {
+    const site = await perimeter();
+    const full = fillDisk(site);
+    await site.command(site.lock);
+    full.mockRestore();
+    const again = await site.command(site.lock);
+    const record = await site.admin.ok.get(`/emergencies/${again.emergencyId}`);
+    expect(again.recorded).toBe(record.recorded);
   });
 
   test('a panic locks, and counts once however often its hub repeats it', async () => {

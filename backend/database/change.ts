@@ -18,7 +18,7 @@ export type Change =
       row: AnyRow;
     }
   | { kind: 'query'; run: (db: Kysely<Tables>) => Promise<unknown> }
-  | { kind: 'afterwards'; run: () => void };
+  | { kind: 'afterwards'; run: () => void; whileWaiting?: true };
 
 export function insert<Table extends keyof Tables>(
   table: Table,
@@ -53,4 +53,9 @@ export function query(run: (db: Kysely<Tables>) => Promise<unknown>): Change {
 /** Runs once the commit is durable, in order: where memory is updated and the feed is told. */
 export function afterwards(run: () => void): Change {
   return { kind: 'afterwards', run };
+}
+
+/** Like `afterwards`, but if the commit has to wait in the backlog for room on the disk, it runs at once. */
+export function afterwardsOrWhileWaiting(run: () => void): Change {
+  return { kind: 'afterwards', run, whileWaiting: true };
 }

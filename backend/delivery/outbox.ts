@@ -1,9 +1,16 @@
 import type { Cancel } from '../../domain/clock';
 import type { Delivery } from '../../domain/recipient';
 import { SECOND, toIso } from '../../domain/time';
-import { afterwards, insert, query, type Change } from '../database/change';
+import {
+  afterwards,
+  afterwardsOrWhileWaiting,
+  insert,
+  query,
+  type Change,
+} from '../database/change';
 import type { OutboxRow } from '../database/tables/alerts';
 import type { Context } from '../context';
+import type { Backlog } from '../services/backlog';
 import { messageOf } from '../startupError';
 import { Refused, Undeliverable, type Wording } from './carrier';
 
@@ -45,6 +52,7 @@ export class Outbox {
   constructor(
     private readonly context: Context,
     private readonly addressees: Addressees,
+    private readonly backlog: Backlog,
   ) {}
 
   async start(): Promise<void> {
@@ -64,7 +72,10 @@ export class Outbox {
 
   post(message: Omit<OutboxRow, 'createdAt'>): Change[] {
     const row = { ...message, createdAt: this.context.clock.now() };
-    return [insert('outbox', row), afterwards(() => this.enqueue(row))];
+    return [
+      insert('outbox', row),
+      afterwardsOrWhileWaiting(() => this.enqueue(row)),
+    ];
   }
 
   waitingFor(recipientId: string): readonly OutboxRow[] {
@@ -240,13 +251,16 @@ export class Outbox {
         ),
       );
     }
-    await this.context.db
-      .commit(changes)
-      .catch((err: unknown) =>
-        this.context.log.error(
-          { err },
-          'The result of a delivery was not stored',
-        ),
-      );
+    // A message that left while the disk was full is stored later, and must then be struck off.
+    const stored: Promise<unknown> =
+      result.status === 'retrying'
+        ? this.context.db.commit(changes)
+        : this.backlog.storeIfRoom(changes);
+    await stored.catch((err: unknown) =>
+      this.context.log.error(
+        { err },
+        'The result of a delivery was not stored',
+      ),
+    );
   }
 }

@@ -8,9 +8,28 @@ import { oneAtATime } from './oneAtATime';
 const RETRY_EVERY_MS = 2 * SECOND;
 const MAX_WAITING = 5000;
 
+/** `runEarly` runs the steps that do not wait for the disk. The commit of `later` then skips them. */
+function withEarlySteps(changes: readonly Change[]): {
+  later: Change[];
+  runEarly(): void;
+} {
+  const due = new Set<() => void>();
+  const later = changes.map(change => {
+    if (change.kind !== 'afterwards' || !change.whileWaiting) return change;
+    const once = (): void => {
+      if (due.delete(once)) change.run();
+    };
+    due.add(once);
+    return afterwards(once);
+  });
+  return { later, runEarly: () => due.forEach(run => run()) };
+}
+
 /** Records of what has already taken effect. If the disk is full they wait in memory until there is room. */
 export class Backlog {
   private readonly waiting = new Set<readonly Change[]>();
+  /** A commit has failed, and not all that waits has been stored since. */
+  private stalled = false;
   private readonly turns = oneAtATime();
   private readonly cancelRetries: Cancel;
 
@@ -27,21 +46,29 @@ export class Backlog {
   /** For emergency locks, which are stored in order and never dropped. Resolves with whether it is stored yet. */
   async store(changes: readonly Change[]): Promise<boolean> {
     let stored = false;
-    this.waiting.add([...changes, afterwards(() => (stored = true))]);
+    const { later, runEarly } = withEarlySteps(changes);
+    this.waiting.add([...later, afterwards(() => (stored = true))]);
     await this.tryFlush();
+    if (!stored) runEarly();
     return stored;
   }
 
-  /** The same for records that can come without end: a full backlog drops them. */
+  /** The same for records that can come without end. It rejects when the backlog is full. */
   async storeIfRoom(changes: readonly Change[]): Promise<boolean> {
-    try {
-      await this.context.db.commit(changes);
-      return true;
-    } catch (error) {
-      if (!isOutage(error) || this.waiting.size >= MAX_WAITING) throw error;
-      this.waiting.add(changes);
-      return false;
+    // Once there is room again, a record must not overtake the one that it refers to.
+    if (!this.stalled || this.waiting.size >= MAX_WAITING) {
+      try {
+        await this.context.db.commit(changes);
+        return true;
+      } catch (error) {
+        if (!isOutage(error) || this.waiting.size >= MAX_WAITING) throw error;
+        this.stalled = true;
+      }
     }
+    const { later, runEarly } = withEarlySteps(changes);
+    this.waiting.add(later);
+    runEarly();
+    return false;
   }
 
   /** Rejects while the database cannot be written. */
@@ -67,12 +94,16 @@ export class Backlog {
     try {
       await this.context.db.commit(changes);
     } catch (err) {
-      if (isOutage(err)) throw err;
+      if (isOutage(err)) {
+        this.stalled = true;
+        throw err;
+      }
       this.context.log.error(
         { err },
         'a record can never be stored, and is dropped',
       );
     }
     this.waiting.delete(changes);
+    if (this.isEmpty()) this.stalled = false;
   }
 }

@@ -2,7 +2,12 @@ import { groupKey, SUPPRESSION_MS } from '../../../domain/alert';
 import type { Emergency } from '../../../domain/emergency';
 import { MINUTE } from '../../../domain/time';
 import type { Context } from '../../context';
-import { afterwards, put, type Change } from '../../database/change';
+import {
+  afterwards,
+  afterwardsOrWhileWaiting,
+  put,
+  type Change,
+} from '../../database/change';
 import {
   alertsAnnouncedSince,
   clearAlerts,
@@ -17,7 +22,7 @@ import { alertOf, rowOf, withRepeat, type NewAlert } from './alertRow';
 import type { Notifier, Notified } from './notifier';
 import { Suppression } from './suppression';
 
-/** Writes alerts with their messages, and holds those that stand. Memory changes only after the commit. */
+/** Writes alerts with their messages, and holds those that stand. Memory follows the commit, unless that waits for room on the disk. */
 export class AlertStore {
   private readonly byId = new Map<string, AlertRow>();
   private readonly suppression: Suppression;
@@ -38,6 +43,10 @@ export class AlertStore {
     for (const row of await alertsAnnouncedSince(db.read, since))
       this.suppression.noteAnnounced(row);
     for (const row of await standingAlerts(db.read)) this.remember(row);
+  }
+
+  get(id: string): AlertRow | undefined {
+    return this.byId.get(id);
   }
 
   standing(): AlertRow[] {
@@ -88,7 +97,7 @@ export class AlertStore {
       ),
       ...changes,
       ...rows.flatMap(row => this.eventOf(row)),
-      afterwards(() => {
+      afterwardsOrWhileWaiting(() => {
         for (const row of announced) this.suppression.noteAnnounced(row);
         for (const row of rows) this.publish(row);
       }),
@@ -141,7 +150,7 @@ export class AlertStore {
         const row = this.byId.get(id);
         return row ? this.eventOf({ ...row, ...values }) : [];
       }),
-      afterwards(() => {
+      afterwardsOrWhileWaiting(() => {
         for (const id of ids) {
           const row = this.byId.get(id);
           if (row) this.publish({ ...row, ...values });
@@ -172,7 +181,7 @@ export class AlertStore {
     return [
       clearAlerts(column, values, clearedAt),
       ...[...known.values()].flatMap(row => this.eventOf(cleared(row))),
-      afterwards(() => {
+      afterwardsOrWhileWaiting(() => {
         for (const row of matching().map(cleared)) {
           this.publish(row);
           if (!known.has(row.id))

@@ -15,6 +15,7 @@ import { alertById } from '../../database/queries/alerts';
 import type { AlertRow } from '../../database/tables/alerts';
 import type { Principal } from '../../principal';
 import { found, Refusal } from '../../refusal';
+import type { Backlog } from '../backlog';
 import type { BarrierStates } from '../barriers/barrierStates';
 import { alertOf, causeKey, idsIn, type NewAlert } from './alertRow';
 import type { AlertList } from './alertList';
@@ -47,13 +48,16 @@ export class Alerts {
     private readonly states: BarrierStates,
     private readonly store: AlertStore,
     private readonly notifier: Notifier,
+    private readonly backlog: Backlog,
     readonly list: AlertList,
   ) {}
 
   /** An alert that is already acknowledged or cleared is returned as it is. */
   async acknowledge(principal: Principal, id: string): Promise<Alert> {
     const { db, clock } = this.context;
-    const row = found(await alertById(db.read, id), 'alert');
+    // With a full disk, memory is ahead of the database.
+    const row =
+      this.store.get(id) ?? found(await alertById(db.read, id), 'alert');
     if (!can(principal, abilityToAcknowledge(row.code)))
       throw new Refusal(403, 'forbidden', 'Only an admin can confirm this');
     if (row.state !== 'active') return alertOf(row);
@@ -68,16 +72,20 @@ export class Alerts {
       .standing()
       .filter(each => each.state === 'active')
       .filter(each => groupKey(each) === groupKey(row));
-    await db.commit([
-      ...this.store.update([...new Set([id, ...group.map(each => each.id)])], {
-        ...outcome,
-        ackAt,
-        ackBy: principal.id,
-        ackByName: principal.name,
-      }),
+    const values = {
+      ...outcome,
+      ackAt,
+      ackBy: principal.id,
+      ackByName: principal.name,
+    };
+    await this.backlog.storeIfRoom([
+      ...this.store.update(
+        [...new Set([id, ...group.map(each => each.id)])],
+        values,
+      ),
       ...(this.onAcknowledged.get(row.code)?.() ?? []),
     ]);
-    return alertOf(found(await alertById(db.read, id), 'alert'));
+    return alertOf({ ...row, ...values });
   }
 
   /** The changes are committed together with each acknowledgement of that code. */

@@ -3,6 +3,7 @@ import { carriersFor } from '../../delivery';
 import { Outbox } from '../../delivery/outbox';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../activity/activity';
+import type { Backlog } from '../backlog';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { Connections } from '../barriers/connections';
 import type { ActiveLocks } from '../emergency/activeLocks';
@@ -24,6 +25,7 @@ interface Deps {
   activeLocks: ActiveLocks;
   settings: SiteSettings;
   activity: Activity;
+  backlog: Backlog;
   webhookQueue: WebhookQueue;
 }
 
@@ -31,10 +33,18 @@ export type { Alerts, Recipients };
 
 export async function createAlerts(
   context: Context,
-  { states, connections, activeLocks, settings, activity, webhookQueue }: Deps,
+  {
+    backlog,
+    states,
+    connections,
+    activeLocks,
+    settings,
+    activity,
+    webhookQueue,
+  }: Deps,
 ): Promise<{ alerts: Alerts; recipients: Recipients; stop(): Promise<void> }> {
   const book = new AddressBook(context, await carriersFor(context.config));
-  const outbox = new Outbox(context, book);
+  const outbox = new Outbox(context, book, backlog);
   const notifier = new Notifier({
     states,
     connections,
@@ -45,7 +55,7 @@ export async function createAlerts(
   });
   const store = new AlertStore(context, notifier, webhookQueue);
   const list = new AlertList(context, { store, book, outbox });
-  const alerts = new Alerts(context, states, store, notifier, list);
+  const alerts = new Alerts(context, states, store, notifier, backlog, list);
   const monitor = new BarrierMonitor(context, states, connections, store);
   const delayed = new DelayedMessages(context, store, notifier);
 
