@@ -1,4 +1,5 @@
 import { abilitiesOf, type Caller, type Role } from '../domain/roles';
+import type { Change } from './database/change';
 import { Refusal } from './refusal';
 
 /**
@@ -10,6 +11,8 @@ export interface Principal extends Caller {
   name: string;
   /** Throws a 401 if the token has ended since the request came. Call it after any wait, just before acting. */
   confirm(): void;
+  /** What to commit together with a record that this request creates: its `Idempotency-Key`, if it has one. */
+  withCreationOf?(id: string): Change[];
 }
 
 /** With no `confirm` it acts for the backend itself, where no token can end. */

@@ -49,8 +49,7 @@ export async function loadSecrets(
   const key =
     (await fittingKey(config, db.read)) ?? (await createInstance(config, db));
   const instance = await readInstance(db.read);
-  // With PostgreSQL the folder may be read-only.
-  if (instance && db.kind === 'sqlite') markAsUsed(config.dataDir, instance.id);
+  if (instance) markAsUsed(config.dataDir, instance.id);
   return createSecrets(key);
 }
 

@@ -1,4 +1,5 @@
 import type { Permissions } from '../backend/services/permissions/permissions';
+import { SEES_EVERYTHING } from '../domain/roles';
 import type { SampleCredential } from './controls';
 import type { SampleSite } from './sites/sampleSite';
 import { READERS } from './visits';
@@ -10,7 +11,9 @@ export async function sampleCredentials(
   permissions: Permissions,
   site: SampleSite,
 ): Promise<SampleCredential[]> {
-  const { items } = await permissions.list('admin', { limit: MOST_HOLDERS });
+  const { items } = await permissions.list(SEES_EVERYTHING, {
+    limit: MOST_HOLDERS,
+  });
   const unlisted = new Set(
     site.holders.filter(each => each.unlisted).map(each => each.holderName),
   );

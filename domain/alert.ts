@@ -3,7 +3,7 @@ import { readerProblem } from './channelHealth';
 import { unsecuredCause } from './emergency';
 import { id, instant, pageQuery } from './fields';
 import { eventCounts } from './hubMessages';
-import { can, type Ability, type Caller, type Role } from './roles';
+import { can, type Ability, type Caller } from './roles';
 import { MINUTE } from './time';
 import { position, severity, type Severity } from './vocabulary';
 
@@ -181,7 +181,7 @@ export const alertSummary = z.object({
 export type AlertSummary = z.infer<typeof alertSummary>;
 
 /** Takes out who did what, for roles that may not read history. */
-export function alertFor(caller: Role | Caller, whole: Alert): Alert {
+export function alertFor(caller: Caller, whole: Alert): Alert {
   return can(caller, 'readHistory')
     ? whole
     : {

@@ -7,7 +7,7 @@ import { nightSetup } from './night';
 import { outputList, outputSetup } from './outputs';
 import { place } from './plan';
 import { intent } from './policy/intent';
-import { can, type Caller, type Role } from './roles';
+import { can, type Caller } from './roles';
 import { lock, position, readingKind } from './vocabulary';
 
 export const barrierType = z.enum([
@@ -189,7 +189,7 @@ export const sensorReading = z.object({
 export type SensorReading = z.infer<typeof sensorReading>;
 
 /** Names and notes can be personal, so they go only to roles that read history. */
-export function barrierFor(caller: Role | Caller, full: Barrier): Barrier {
+export function barrierFor(caller: Caller, full: Barrier): Barrier {
   if (can(caller, 'readHistory')) return full;
   const anonymous = JSON.stringify(full.intent, (key, value: unknown) =>
     (key === 'by' || key === 'note') && typeof value === 'string'

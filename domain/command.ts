@@ -57,6 +57,9 @@ export const UNVERIFIED = 'unverified';
 /** The `reason` of the activity entry that follows a timeout when the hub turns out to have carried the command out. */
 export const ANSWERED_LATE = 'answered_late';
 
+/** The `reason` of the activity entry that says who dismissed a failed command. */
+export const DISMISSED = 'dismissed';
+
 export const commandInput = z
   .object({
     action: commandAction,

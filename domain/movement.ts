@@ -10,7 +10,7 @@ import {
   pageQuery,
   siteDate,
 } from './fields';
-import { can, type Caller, type Role } from './roles';
+import { can, type Caller } from './roles';
 import { DAY, fromIso, MAX_RANGE_DAYS, MINUTE } from './time';
 import {
   direction,
@@ -179,7 +179,7 @@ export function reasonOf(code: ReasonCode): string {
 
 /** Strips what the role may not see. */
 export function movementFor<Row extends Movement>(
-  caller: Role | Caller,
+  caller: Caller,
   row: Row,
 ): Row {
   const hidden =

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clockTime, id } from './fields';
+import { clockTime, id, recordVersion } from './fields';
 
 const edge = z
   .union(
@@ -87,4 +87,6 @@ export const groupNightInput = z.object({
   night: nightSetup,
   /** Each member keeps its own values for the other parts. */
   only: z.array(nightPart).optional(),
+  /** By barrier id. If one of them has been edited since, nothing is saved. */
+  versions: z.record(id, recordVersion).optional(),
 });

@@ -36,6 +36,9 @@ export interface Caller {
   abilities: readonly Ability[];
 }
 
+/** For the backend's own reads, from which no credential's value is hidden. */
+export const SEES_EVERYTHING: Caller = { abilities: ['readSensitive'] };
+
 export function can(who: Role | Caller, ability: Ability): boolean {
   return typeof who === 'string'
     ? (ROLE_TABLE[ability] as readonly Role[]).includes(who)

@@ -44,6 +44,26 @@ test('two tabs share the list of sites, each stays on its own, and a link goes t
   await expect(instanceCard(page, 'Harbour')).toBeVisible();
 });
 
+test('a preference that one tab stores does not undo another tab’s', async ({
+  page,
+  context,
+  site,
+}) => {
+  await signIn(page, site, 'admin');
+  const other = await context.newPage();
+  await other.goto(site.url);
+  await button(other, 'Language').click();
+  await other.getByText('Deutsch').click();
+  await page.getByRole('button', { name: 'Live movements' }).click();
+  await page.reload();
+  await expect(link(page, 'Karte')).toBeVisible();
+  await expect(
+    page
+      .getByRole('region', { name: 'Aktuelle Bewegungen' })
+      .getByRole('button'),
+  ).toHaveAttribute('aria-expanded', 'false');
+});
+
 test('an address at which something else answers says so', async ({
   page,
   site,

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { csvText } from '../../backend/export/csv';
+import { toIso } from '../../domain/time';
 import { siteWithAwkwardNames } from '../support/awkwardNames';
 import { permitSite } from '../support/permitSite';
+import { scriptedSite } from '../support/scriptedSite';
 
 test('a CSV keeps each name in one cell, as text and with every letter', async () => {
   const { admin } = await siteWithAwkwardNames();
@@ -59,4 +61,19 @@ test('an export takes 366 days and refuses more, also when no dates are given', 
   await site.present('rfid', 'AA01');
   expect(await codeOf('')).toBeUndefined();
   expect(await codeOf('to=2028-06-01')).toBe('range_too_long');
+});
+
+test('a CSV does not pass a fire opening off as one by the loop', async () => {
+  const site = await scriptedSite({ north: {} });
+  await site.hub.event('north', {
+    kind: 'movement',
+    at: toIso(site.clock.now()),
+    direction: 'none',
+    method: 'loop',
+    result: 'granted',
+    reasonCode: 'fire_input',
+  });
+  expect(await site.admin.ok.get('/movements/export?format=csv')).toContain(
+    ',north,none,fire_input,granted,',
+  );
 });

@@ -58,6 +58,11 @@ test("a site's command is dismissed barrier by barrier, and a refusal by a lock 
   const id = await unanswered({ action: 'lock', site: true });
   await site.operator.ok.post(`/commands/${id}/dismiss`, north);
   expect(await outstanding()).toMatchObject([{ barrierId: site.ids.south }]);
+  await site.admin.ok.post(`/commands/${id}/dismiss`, north);
+  const { items } = await site.admin.ok.get('/activity?kind=command');
+  expect(
+    items.filter((entry: any) => entry.reason === 'dismissed'),
+  ).toMatchObject([{ ...north, action: 'lock', userName: 'Desk 2' }]);
   await site.command({ action: 'lock', site: true });
   await site.command({ action: 'open', site: true });
   expect(await outstanding()).toEqual([]);

@@ -89,7 +89,8 @@ export function movementCsvRow(
     wallTime(Date.parse(movement.at), zone),
     movement.barrierName,
     movement.direction,
-    movement.method,
+    // Hubs report a fire opening with the method `loop`.
+    movement.reasonCode === 'fire_input' ? 'fire_input' : movement.method,
     movement.result,
     MOVEMENT_WORDS[lang].reason[movement.reasonCode],
     movement.holderName,

@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { DAY, MINUTE } from '../../domain/time';
 import type { Context } from '../context';
-import { insert } from '../database/change';
+import { afterwards, put, type Change } from '../database/change';
 import {
   deleteIdempotencyKeysBefore,
   readIdempotencyKey,
@@ -30,6 +30,8 @@ interface Attempt extends Pick<
   'keyDigest' | 'requestDigest'
 > {
   isRepeat?: true;
+  /** The record that the key has been stored with. */
+  recordId?: string;
   endTurn(): void;
 }
 
@@ -80,6 +82,21 @@ export function createOnlyOnce(
     );
   }
 
+  function keyChanges(attempt: Attempt, recordId: string): Change[] {
+    const { keyDigest, requestDigest } = attempt;
+    const at = clock.now();
+    return [
+      deleteIdempotencyKeysBefore(at - KEYS_KEPT_MS),
+      put('idempotencyKeys', ['keyDigest'], {
+        keyDigest,
+        requestDigest,
+        recordId,
+        at,
+      }),
+      afterwards(() => (attempt.recordId = recordId)),
+    ];
+  }
+
   async function begin(
     request: FastifyRequest,
     reply: FastifyReply,
@@ -100,7 +117,13 @@ export function createOnlyOnce(
     attempts.set(request, attempt);
     const earlier = await readIdempotencyKey(db.read, keyDigest);
     request.principal.confirm();
-    if (!earlier) return undefined;
+    if (!earlier) {
+      request.principal = {
+        ...request.principal,
+        withCreationOf: id => keyChanges(attempt, id),
+      };
+      return undefined;
+    }
 
     attempt.isRepeat = true;
     if (earlier.requestDigest !== attempt.requestDigest)
@@ -114,27 +137,20 @@ export function createOnlyOnce(
   }
 
   async function remember(
-    { keyDigest, requestDigest }: Attempt,
+    attempt: Attempt,
     created: { id: string },
     secretField: string | undefined,
   ): Promise<void> {
     if (secretField) {
       const secret: unknown = Reflect.get(created, secretField);
-      shownOnce.set(keyDigest, {
+      shownOnce.set(attempt.keyDigest, {
         fields: { [secretField]: secret },
         at: clock.monotonic(),
       });
     }
-    const at = clock.now();
-    await db.commit([
-      deleteIdempotencyKeysBefore(at - KEYS_KEPT_MS),
-      insert('idempotencyKeys', {
-        keyDigest,
-        requestDigest,
-        recordId: created.id,
-        at,
-      }),
-    ]);
+    // For a service that did not commit the key together with its record.
+    if (attempt.recordId !== created.id)
+      await db.commit(keyChanges(attempt, created.id));
   }
 
   async function finish(

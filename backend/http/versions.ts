@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { pageOf, recordVersion, type Page } from '../../domain/fields';
 import type { Principal } from '../principal';
@@ -13,7 +13,7 @@ declare module 'fastify' {
   }
 }
 
-interface EditableRecord<Entity> {
+export interface EditableRecord<Entity> {
   entity: z.ZodObject;
   /** What a PUT may change. The version follows these fields alone. */
   fields: z.ZodObject;
@@ -25,46 +25,47 @@ interface EditableRecord<Entity> {
 
 const version = { version: recordVersion };
 
-/**
- * Gives a `version` to the records that this plugin's routes answer with, and makes their PUT refuse a stale one.
- * It is a digest of the editable fields, so nothing is stored and no way of editing can forget to raise it.
- */
+/** The version is a digest of the editable fields, so nothing is stored and no way of editing can forget to raise it. */
+function stamped<Entity extends object>(
+  { fields, withoutLiveFacts }: EditableRecord<Entity>,
+  record: Entity,
+): Entity & { version: string } {
+  const steady = withoutLiveFacts?.(record) ?? record;
+  const values = Object.keys(fields.shape).map((key): unknown =>
+    Reflect.get(steady, key),
+  );
+  const digest = hash('sha256', JSON.stringify(values));
+  return { ...record, version: digest.slice(0, 16) };
+}
+
+/** To be called in the record's turn, together with the edit. */
+export async function refuseIfStale<Entity extends object>(
+  kind: EditableRecord<Entity>,
+  id: string,
+  given: string,
+  principal: Principal,
+): Promise<void> {
+  const record = stamped(kind, await kind.current(id, principal));
+  if (record.version === given) return;
+  throw new Refusal(
+    409,
+    'edited_meanwhile',
+    'Someone else has changed this since you read it',
+    { current: kind.entity.extend(version).encode(record) },
+  );
+}
+
+/** Gives a `version` to the records that this plugin's routes answer with, and makes their PUT refuse a stale one. */
 export function keepVersions<Entity extends object>(
   app: FastifyInstance,
-  { entity, fields, current, withoutLiveFacts }: EditableRecord<Entity>,
+  kind: EditableRecord<Entity>,
 ): void {
-  const editable = Object.keys(fields.shape);
-
-  function stamped(record: Entity): Entity & { version: string } {
-    const steady = withoutLiveFacts?.(record) ?? record;
-    const values = editable.map((key): unknown => Reflect.get(steady, key));
-    const digest = hash('sha256', JSON.stringify(values));
-    return { ...record, version: digest.slice(0, 16) };
-  }
+  const { entity } = kind;
 
   function isRecord(schema: unknown): schema is z.ZodObject {
     return (
       schema instanceof z.ZodObject &&
       Object.keys(entity.shape).every(key => key in schema.shape)
-    );
-  }
-
-  async function refuseIfStale(
-    request: FastifyRequest,
-    id: string,
-  ): Promise<void> {
-    const { version: given, ...changes } = request.body as {
-      version?: string | null;
-    };
-    request.body = changes;
-    if (!given) return;
-    const record = stamped(await current(id, request.principal));
-    if (record.version === given) return;
-    throw new Refusal(
-      409,
-      'edited_meanwhile',
-      'Someone else has changed this since you read it',
-      { current: entity.extend(version).encode(record) },
     );
   }
 
@@ -83,9 +84,9 @@ export function keepVersions<Entity extends object>(
       response: { ...answers, [status]: isPage ? pageOf(one) : one },
     };
     route.preSerialization = async (_request, _reply, payload) => {
-      if (!isPage) return stamped(payload as Entity);
+      if (!isPage) return stamped(kind, payload as Entity);
       const page = payload as Page<Entity>;
-      return { ...page, items: page.items.map(stamped) };
+      return { ...page, items: page.items.map(item => stamped(kind, item)) };
     };
 
     const { body } = route.schema;
@@ -95,7 +96,11 @@ export function keepVersions<Entity extends object>(
     route.handler = (request, reply) => {
       const { id = route.url } = request.params as { id?: string };
       return app.editTurns.take([id], async () => {
-        await refuseIfStale(request, id);
+        const { version: given, ...changes } = request.body as {
+          version?: string | null;
+        };
+        request.body = changes;
+        if (given) await refuseIfStale(kind, id, given, request.principal);
         return handler.call(app, request, reply);
       });
     };

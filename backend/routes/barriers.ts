@@ -4,10 +4,23 @@ import {
   barrierFor,
   barrierInput,
   sensorReading,
+  type Barrier,
 } from '../../domain/barrier';
 import { idParams, pageOf } from '../../domain/fields';
 import type { Services } from '../services';
 import { editableRoutes } from './editable';
+
+/** An output's present state is no part of a barrier's version. */
+export function withoutLiveFacts(full: Barrier): object {
+  return {
+    ...full,
+    outputs: full.outputs.map(output => ({
+      ...output,
+      on: null,
+      mismatch: null,
+    })),
+  };
+}
 
 export const barrierRoutes: FastifyPluginAsyncZod<{
   services: Services;
@@ -20,14 +33,7 @@ export const barrierRoutes: FastifyPluginAsyncZod<{
       entity: barrier,
       service: services.barriers,
       seenBy: barrierFor,
-      withoutLiveFacts: full => ({
-        ...full,
-        outputs: full.outputs.map(output => ({
-          ...output,
-          on: null,
-          mismatch: null,
-        })),
-      }),
+      withoutLiveFacts,
     }),
   );
 

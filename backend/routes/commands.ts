@@ -67,8 +67,8 @@ export const commandRoutes: FastifyPluginAsyncZod<{
         response: { 204: z.undefined() },
       },
     },
-    async ({ params, body }, reply) => {
-      await services.commands.dismiss(params.id, body?.barrierId);
+    async ({ params, body, principal }, reply) => {
+      await services.commands.dismiss(params.id, body?.barrierId, principal);
       reply.code(204);
     },
   );

@@ -1,11 +1,21 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { barrier, barrierInput, type Barrier } from '../../domain/barrier';
 import { groupNightInput, nightPart, partsOfNight } from '../../domain/night';
+import { refuseIfStale, type EditableRecord } from '../http/versions';
 import { found } from '../refusal';
 import type { Services } from '../services';
+import { withoutLiveFacts } from './barriers';
 
 export const nightRoutes: FastifyPluginAsyncZod<{
   services: Services;
 }> = async (app, { services: { layout, barriers } }) => {
+  const members: EditableRecord<Barrier> = {
+    entity: barrier,
+    fields: barrierInput,
+    current: id => barriers.get(id),
+    withoutLiveFacts,
+  };
+
   app.put(
     '/night',
     {
@@ -19,9 +29,11 @@ export const nightRoutes: FastifyPluginAsyncZod<{
     async ({ body, principal }) => {
       const { barrierIds } = found(layout.group(body.groupId), 'group');
       const changes = partsOfNight(body.night, body.only ?? nightPart.options);
-      await app.editTurns.take(barrierIds, () =>
-        barriers.changeNight(barrierIds, changes, principal),
-      );
+      await app.editTurns.take(barrierIds, async () => {
+        for (const [id, version] of Object.entries(body.versions ?? {}))
+          await refuseIfStale(members, id, version, principal);
+        await barriers.changeNight(barrierIds, changes, principal);
+      });
       return body;
     },
   );

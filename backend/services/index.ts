@@ -110,6 +110,7 @@ export async function createServices(context: Context) {
   webhookQueue.followBarriers(states);
   const { alerts, recipients } = run(
     await createAlerts(context, {
+      backlog,
       webhookQueue,
       states,
       connections,
@@ -343,6 +344,7 @@ export async function createServices(context: Context) {
     }),
   );
   const commands = new Commands(context, {
+    activity,
     denials,
     failedCommands,
     layout,

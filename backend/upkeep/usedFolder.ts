@@ -6,10 +6,17 @@ import { StartupError } from '../startupError';
 const MARKER = 'instance.id';
 /** A folder of release 0.1.0 has no marker, and is known by the key that its first start made. */
 const SIGNS_OF_USE = [MARKER, 'secret.key'];
+const READ_ONLY: readonly unknown[] = ['EROFS', 'EACCES', 'EPERM'];
 
 export function markAsUsed(dataDir: string, instanceId: string): void {
   const file = path.join(dataDir, MARKER);
-  if (!existsSync(file)) writePrivateFile(file, `${instanceId}\n`);
+  if (existsSync(file)) return;
+  try {
+    writePrivateFile(file, `${instanceId}\n`);
+  } catch (error) {
+    // With PostgreSQL the folder may be read-only.
+    if (!READ_ONLY.includes((error as NodeJS.ErrnoException).code)) throw error;
+  }
 }
 
 /** For a database with nothing in it. Starting as a new site would hide the loss, and drop every lock. */

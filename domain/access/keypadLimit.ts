@@ -9,7 +9,7 @@ export function keypadAt(barrierId: string, direction: Direction): string {
 }
 
 /**
- * Five wrong PINs in a minute block that keypad for a minute.
+ * Too many wrong PINs in a minute block that keypad for a minute.
  * Pass monotonic times, so that setting the date neither lifts nor stretches a block.
  */
 export class KeypadLimit {

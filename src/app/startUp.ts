@@ -10,7 +10,7 @@ import {
   useCurrentSite,
   useInstances,
 } from '../store/instances';
-import { usePreferences } from '../store/preferences';
+import { loadPreferences } from '../store/preferences';
 import { resumeSession } from '../store/session';
 import { linkingFor, siteNamedIn, stateOfUrl } from './linking';
 import { SIGNED_IN } from './screens';
@@ -43,7 +43,7 @@ export async function startUp(): Promise<void> {
   [startUrl.current] = await Promise.all([
     Linking.getInitialURL().then(url => url ?? null),
     loadInstances(),
-    usePreferences.persist.rehydrate(),
+    loadPreferences(),
   ]);
 
   const instance = siteToOpen(startUrl.current);

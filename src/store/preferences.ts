@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCallback } from 'react';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Language } from '../../domain/vocabulary';
 import { deviceLocale } from '../shared/platform/device';
 
@@ -15,13 +14,46 @@ function deviceLanguage(): Language {
   return deviceLocale().startsWith('de') ? 'de' : 'en';
 }
 
-export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: deviceLanguage(), choices: {} }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+function defaults(): Preferences {
+  return { language: deviceLanguage(), choices: {} };
+}
+
+/** This tab's own, so that two monitors can show two floors. */
+export const usePreferences = create<Preferences>(defaults);
+
+const KEY = 'preferences';
+
+async function readStored(): Promise<Preferences> {
+  try {
+    const text = (await AsyncStorage.getItem(KEY)) ?? '{}';
+    return {
+      ...defaults(),
+      ...(JSON.parse(text) as { state?: Preferences }).state,
+    };
+  } catch {
+    // Unreadable preferences must not keep the app from starting.
+    return defaults();
+  }
+}
+
+export async function loadPreferences(): Promise<void> {
+  usePreferences.setState(await readStored());
+}
+
+let saves = Promise.resolve();
+
+/** Makes the same edit to what is stored, which leaves other tabs' choices there alone. */
+export function editPreferences(
+  edit: (before: Preferences) => Partial<Preferences>,
+): void {
+  usePreferences.setState(edit);
+  const save = async (): Promise<void> => {
+    const stored = await readStored();
+    const state = { ...stored, ...edit(stored) };
+    await AsyncStorage.setItem(KEY, JSON.stringify({ state }));
+  };
+  saves = saves.then(save, save);
+}
 
 export function usePreference<Value>(
   key: string,
@@ -30,7 +62,7 @@ export function usePreference<Value>(
   const stored = usePreferences(state => state.choices[key]);
   const choose = useCallback(
     (value: Value) => {
-      usePreferences.setState(({ choices }) => ({
+      editPreferences(({ choices }) => ({
         choices: { ...choices, [key]: value },
       }));
     },

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../../domain/time';
 import type { ApiClient } from '../../support/apiClient';
 import { PASSWORD } from '../../support/backend';
@@ -42,6 +42,39 @@ test('a pass saved three times at once, and again after a restart, is one pass',
     answers.filter(each => !each.headers['idempotent-replayed']),
   ).toHaveLength(1);
 });
+
+test.each(['/permissions', '/groups', '/users', 'a note'])(
+  'a crash right after the record of %s is committed leads to no second one',
+  async what => {
+    const { backend, admin, ids, command, save } = await siteWithPass();
+    const { emergencyId } = await command({
+      action: 'emergency_lock',
+      barrierId: ids.north,
+    });
+    const send = {
+      '/permissions': save,
+      '/groups': withKey(admin, what, { name: 'Yard', barrierIds: [] }),
+      '/users': withKey(admin, what, {
+        name: 'Desk 3',
+        email: 'desk3@example.org',
+        role: 'operator',
+        password: PASSWORD,
+      }),
+      'a note': withKey(admin, `/emergencies/${emergencyId}/notes`, {
+        note: 'Police on site',
+      }),
+    }[what]!;
+    await backend.restart();
+    const { db } = backend.context;
+    const { commit } = db;
+    vi.spyOn(db, 'commit')
+      .mockRejectedValue(new Error('The process has ended'))
+      .mockImplementationOnce(commit);
+    expect((await send()).status).toBe(201);
+    await backend.restart();
+    expect((await send()).headers['idempotent-replayed']).toBe('true');
+  },
+);
 
 test('nothing of a pass is kept with its key, and a repeat does not bring back an erased visitor', async () => {
   const { backend, admin, save, passes } = await siteWithPass();

@@ -67,7 +67,11 @@ test('an admin who is removed between headers and body releases no lock and make
 
   await site.admin.ok.delete(`/users/${leaver.id}`);
   release.upload.end(
-    JSON.stringify({ action: 'emergency_release', site: true, note: 'Over' }),
+    JSON.stringify({
+      action: 'emergency_release',
+      site: true,
+      confirmName: 'Test site',
+    }),
   );
   newAdmin.upload.end(
     JSON.stringify({

@@ -37,6 +37,20 @@ test.runIf(process.env.TEST_DATABASE_URL)(
   },
 );
 
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'nor is a PostgreSQL database that was made again, with the key in the environment',
+  async () => {
+    const backend = await backendForTest({
+      env: { SECRET_KEY: 'so that no key file gives it away' },
+    });
+    await backend.halt();
+    const { url, drop } = await createDatabase(process.env.TEST_DATABASE_URL!);
+    onTestFinished(async () => void (await drop()));
+    backend.config.databaseUrl = url;
+    await expect(backend.start()).rejects.toThrow(/missing or empty/);
+  },
+);
+
 test.each([
   ['barrier-access.sqlite', 50],
   ['barrier-access.sqlite', 20_000],

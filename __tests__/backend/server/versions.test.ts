@@ -97,6 +97,7 @@ test('a version outlasts a restart, and lists give the same one', async () => {
     );
   for (const [path, theirs] of edits) await admin.ok.put(path, theirs);
   const before = await versions();
+  expect(new Set(before).size).toBe(edits.length);
   await backend.restart();
   expect(await versions()).toEqual(before);
   expect((await admin.ok.get('/groups')).items[0].version).toBe(before[3]);
@@ -127,6 +128,32 @@ test('a barrier keeps its version while it is used, and loses it to its group’
   expect(
     (await admin.put(`/barriers/${ids.north}`, { night, version })).status,
   ).toBe(409);
+});
+
+test('a group’s night set-up from a form left open changes no member', async () => {
+  const site = await scriptedSite({ north: {}, south: {} });
+  const { admin, ids } = site;
+  const { id: groupId } = await admin.ok.post('/groups', {
+    name: 'Perimeter',
+    barrierIds: [ids.north, ids.south],
+  });
+  const { night, version } = await site.barrier('north');
+  const theirs = await admin.ok.put(`/barriers/${ids.north}`, {
+    night: { ...night, from: '21:00', to: '05:00' },
+  });
+  const save = (seen: string) =>
+    admin.put('/night', {
+      groupId,
+      night: { ...night, from: '22:00', to: '06:00' },
+      versions: { [ids.north]: seen },
+    });
+
+  expect((await save(version)).body).toMatchObject({
+    code: 'edited_meanwhile',
+    current: { night: theirs.night, version: theirs.version },
+  });
+  expect((await site.barrier('south')).night).toEqual(night);
+  expect((await save(theirs.version)).status).toBe(200);
 });
 
 test('every PUT of a record takes a version', async () => {

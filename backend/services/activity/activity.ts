@@ -125,11 +125,14 @@ export async function createActivity({
         barrier: subject === 'barrier' ? { id, name } : undefined,
       } as const;
       if (!before || !after)
-        return record({
-          ...entry,
-          action: after ? 'created' : 'deleted',
-          changes: granted && filledFields(granted),
-        });
+        return [
+          ...record({
+            ...entry,
+            action: after ? 'created' : 'deleted',
+            changes: granted && filledFields(granted),
+          }),
+          ...((after && principal?.withCreationOf?.(id)) ?? []),
+        ];
       const changes = changedFields(before, after);
       return changes.length > 0
         ? record({ ...entry, action: 'changed', changes })

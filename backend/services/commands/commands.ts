@@ -1,5 +1,6 @@
 import type { Barrier } from '../../../domain/barrier';
 import {
+  DISMISSED,
   targetOf,
   type Command,
   type CommandInput,
@@ -23,6 +24,7 @@ import type { CommandEffects } from './commandEffects';
 import type { Dispatch } from './dispatch';
 import type { FailedCommands } from './failedCommands';
 import { requireName, type Emergencies } from '../emergency/emergencies';
+import type { Activity } from '../activity/activity';
 import type { WaitingDenials } from '../desk/waitingDenials';
 import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
@@ -37,6 +39,7 @@ interface Deps {
   emergencies: Emergencies;
   denials: WaitingDenials;
   failedCommands: FailedCommands;
+  activity: Activity;
 }
 
 const CONFLICTS = {
@@ -83,9 +86,30 @@ export class Commands {
       }));
   }
 
-  async dismiss(id: string, barrierId?: string | null): Promise<void> {
-    await this.get(id);
-    await this.deps.failedCommands.dismiss(id, barrierId);
+  /** With no barrier, at all of the command's members. */
+  async dismiss(
+    id: string,
+    barrierId: string | null | undefined,
+    sender: Sender,
+  ): Promise<void> {
+    const { failedCommands, states, activity } = this.deps;
+    const { action, outputName } = await this.get(id);
+    sender.confirm?.();
+    const changes = failedCommands
+      .barriersOf(id)
+      .filter(each => !barrierId || each === barrierId)
+      .flatMap(each => [
+        ...failedCommands.settle(id, each),
+        ...activity.record({
+          kind: 'command',
+          action,
+          outputName,
+          reason: DISMISSED,
+          by: sender,
+          barrier: states.get(each),
+        }),
+      ]);
+    if (changes.length > 0) await this.context.db.commit(changes);
   }
 
   /** What would be wanted of the barrier once its hub has accepted the command. */

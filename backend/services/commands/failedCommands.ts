@@ -96,12 +96,9 @@ export class FailedCommands {
     ];
   }
 
-  /** With no barrier, at all of the command's members. */
-  async dismiss(commandId: string, barrierId?: string | null): Promise<void> {
-    const changes = (barrierId ? [barrierId] : [...this.byBarrier.keys()])
-      .filter(each => this.has(commandId, each))
-      .flatMap(each => this.settle(commandId, each));
-    if (changes.length > 0) await this.context.db.commit(changes);
+  /** The barriers at which this command still shows as failed. */
+  barriersOf(commandId: string): string[] {
+    return [...this.byBarrier.keys()].filter(id => this.has(commandId, id));
   }
 
   private at(barrierId: string): Sent[] {

@@ -137,6 +137,7 @@ export class EmergencyRecords {
         by: principal.name,
         note,
       }),
+      ...(principal.withCreationOf?.(id) ?? []),
       afterwards(() => this.deps.announcer.announceNote(id)),
     ]);
     return this.get(id, principal);

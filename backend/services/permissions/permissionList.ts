@@ -5,7 +5,7 @@ import {
   type PermissionFilter,
   type PermissionQuery,
 } from '../../../domain/permission';
-import { type Caller, can, type Role } from '../../../domain/roles';
+import { type Caller, can } from '../../../domain/roles';
 import { dayBounds } from '../../../domain/siteTime';
 import type { Database } from '../../database';
 import type {
@@ -18,7 +18,7 @@ import { badCursor } from '../paging';
 import { companyKeyOf } from './storedPermission';
 
 function searchedFor(
-  caller: Role | Caller,
+  caller: Caller,
   text: string,
 ): PermissionSearch['contains'] {
   const { words, plate } = searchTerms(text);
@@ -33,7 +33,7 @@ function searchedFor(
 }
 
 export function searchOf(
-  caller: Role | Caller,
+  caller: Caller,
   filter: PermissionFilter,
   now: number,
   timezone: string,

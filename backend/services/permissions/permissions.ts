@@ -12,7 +12,7 @@ import {
   type PermissionQuery,
   statusAt,
 } from '../../../domain/permission';
-import { type Caller, can, type Role } from '../../../domain/roles';
+import { type Caller, can, SEES_EVERYTHING } from '../../../domain/roles';
 import { toIso } from '../../../domain/time';
 import type { Context } from '../../context';
 import type { Change } from '../../database/change';
@@ -74,7 +74,7 @@ export class Permissions {
   ) {}
 
   async list(
-    caller: Role | Caller,
+    caller: Caller,
     query: PermissionQuery,
   ): Promise<Page<Permission>> {
     const { db } = this.context;
@@ -118,7 +118,7 @@ export class Permissions {
     return companies(this.context.db);
   }
 
-  async get(caller: Role | Caller, id: string): Promise<Permission> {
+  async get(caller: Caller, id: string): Promise<Permission> {
     return this.describeOne(caller, await this.load(id));
   }
 
@@ -213,13 +213,10 @@ export class Permissions {
     if (problems[0]) throw problems[0].refusal;
     await writer.commit(principal, edits);
     const saved = found(edits[0]?.after ?? draft.old, 'permission');
-    return this.describeOne(principal ?? 'admin', saved);
+    return this.describeOne(principal ?? SEES_EVERYTHING, saved);
   }
 
-  private searchOf(
-    caller: Role | Caller,
-    filter: PermissionFilter,
-  ): PermissionSearch {
+  private searchOf(caller: Caller, filter: PermissionFilter): PermissionSearch {
     const { timezone } = this.deps.settings.current();
     return searchOf(caller, filter, this.context.clock.now(), timezone);
   }
@@ -256,7 +253,7 @@ export class Permissions {
   }
 
   private async describeOne(
-    caller: Role | Caller,
+    caller: Caller,
     permission: StoredPermission,
   ): Promise<Permission> {
     const [described] = await this.describe(caller, [permission]);
@@ -264,7 +261,7 @@ export class Permissions {
   }
 
   private async describe(
-    caller: Role | Caller,
+    caller: Caller,
     permissions: readonly StoredPermission[],
   ): Promise<Permission[]> {
     const { db, secrets, clock } = this.context;

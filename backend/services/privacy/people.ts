@@ -9,6 +9,7 @@ import type {
   PersonQuery,
 } from '../../../domain/privacy';
 import { toIso } from '../../../domain/time';
+import { SEES_EVERYTHING } from '../../../domain/roles';
 import type { Context } from '../../context';
 import type { Change } from '../../database/change';
 import {
@@ -199,7 +200,10 @@ export class People {
     permissionId,
     leftBehind,
   }: Holding): Promise<Permission> {
-    const permission = await this.deps.permissions.get('admin', permissionId);
+    const permission = await this.deps.permissions.get(
+      SEES_EVERYTHING,
+      permissionId,
+    );
     return {
       ...permission,
       credentials: permission.credentials

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Language } from '../../../domain/vocabulary';
-import { usePreferences } from '../../store/preferences';
+import { editPreferences } from '../../store/preferences';
 import { useLanguage } from '../hooks/time';
 import type { Option } from '../types/option';
 import { ChoiceDialog } from './ChoiceDialog';
@@ -16,7 +16,7 @@ const LANGUAGES: Option<Language>[] = [
 ];
 
 function choose(language: Language): void {
-  usePreferences.setState({ language });
+  editPreferences(() => ({ language }));
 }
 
 export function LanguageSegments(): ReactElement {

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ActivityEntry } from '../../../../domain/activity';
-import { ANSWERED_LATE } from '../../../../domain/command';
+import { ANSWERED_LATE, DISMISSED } from '../../../../domain/command';
 import { SECOND } from '../../../../domain/time';
 import type { Language } from '../../../../domain/vocabulary';
 import { describeAutomatic } from '../../../../domain/words/automatic';
@@ -49,6 +49,13 @@ function command(
     durationSeconds && time.duration(durationSeconds * SECOND),
     drill && t('activity.drill'),
   );
+  if (reason === DISMISSED)
+    return {
+      icon: 'check',
+      tone: 'soft',
+      what,
+      outcome: t('activity.dismissed'),
+    };
   if (status === 'done')
     return {
       icon: 'gesture-tap-button',

@@ -30,6 +30,7 @@ export function useSaveNight(
             ...nightPartsThatDiffer(barrier.night, values.night),
             ...forAll,
           ],
+          versions: { [barrier.id]: Reflect.get(barrier, 'version') },
         })
       : api.put(
           `/barriers/${barrier.id}`,
