@@ -63,6 +63,12 @@ const AREAS: Record<string, (ids: Ids) => string[]> = {
     'holidays',
     `holiday-form/${ids.holiday}`,
   ],
+  integrations: ids => [
+    'api-keys',
+    `api-key-form/${ids.apiKey}`,
+    'webhooks',
+    `webhook-form/${ids.webhook}`,
+  ],
   settings: ids => [
     'settings',
     'settings/site',

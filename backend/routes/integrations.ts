@@ -65,7 +65,9 @@ export const integrationRoutes: FastifyPluginAsyncZod<{
         },
       },
     },
-    async (_request, reply) =>
-      reply.type(metrics.contentType).send(await metrics.metrics()),
+    async (_request, reply) => {
+      const { contentType, text } = await metrics();
+      return reply.type(contentType).send(text);
+    },
   );
 };

@@ -1,6 +1,7 @@
 import { statfs } from 'node:fs/promises';
-import { Counter, Gauge, Histogram, Registry } from 'prom-client';
+import type { Counter, Gauge, Registry } from 'prom-client';
 import { barrierState } from '../../domain/barrier';
+import type { Controller } from '../../domain/controller';
 import { SECOND } from '../../domain/time';
 import type { Context } from '../context';
 import { countWaitingMessages } from '../database/queries/integrations';
@@ -22,9 +23,46 @@ interface Deps {
 
 const PREFIX = 'barrier_access_';
 
+/** Bounds the memory of a site that nobody scrapes. */
+const MOST_UNSCRAPED_RESULTS = 20_000;
+
+interface Tally {
+  decisions: { granted: number; denied: number };
+  /** Since the last scrape. */
+  results: { status: string; seconds: number }[];
+}
+
+export type Scrape = () => Promise<{ contentType: string; text: string }>;
+
+/** Counts in plain numbers, so that the library, which is slow to load, waits for the first scrape. */
+export function createMetrics(context: Context, deps: Deps): Scrape {
+  const tally: Tally = { decisions: { granted: 0, denied: 0 }, results: [] };
+  deps.movementLog.on('movement', ({ change, movement: { result } }) => {
+    if (change === 'recorded' && result) tally.decisions[result] += 1;
+  });
+  deps.dispatch.on('result', (status, ms) => {
+    if (tally.results.length < MOST_UNSCRAPED_RESULTS)
+      tally.results.push({ status, seconds: ms / SECOND });
+  });
+
+  let loading: Promise<Registry> | undefined;
+  return async () => {
+    const registry = await (loading ??= registryOf(context, deps, tally));
+    return {
+      contentType: registry.contentType,
+      text: await registry.metrics(),
+    };
+  };
+}
+
 /** Every label comes from a fixed vocabulary, so no name or id can reach a monitoring system. */
-export function createMetrics(context: Context, deps: Deps): Registry {
-  const registry = new Registry();
+async function registryOf(
+  context: Context,
+  deps: Deps,
+  tally: Tally,
+): Promise<Registry> {
+  const { default: prometheus } = await import('prom-client');
+  const registry = new prometheus.Registry();
   const named = (
     name: string,
     help: string,
@@ -38,7 +76,7 @@ export function createMetrics(context: Context, deps: Deps): Registry {
     help: string,
     read: () => number | Promise<number>,
   ): Gauge {
-    return new Gauge({
+    return new prometheus.Gauge({
       ...named(name, help),
       async collect() {
         this.set(await read());
@@ -46,7 +84,7 @@ export function createMetrics(context: Context, deps: Deps): Registry {
     });
   }
 
-  const barriers: Gauge = new Gauge({
+  const barriers: Gauge = new prometheus.Gauge({
     ...named('barriers', 'Barriers by state.'),
     labelNames: ['state'],
     collect() {
@@ -60,7 +98,7 @@ export function createMetrics(context: Context, deps: Deps): Registry {
     () => deps.activeLocks.all().length,
   );
 
-  const hubs = (): ReturnType<typeof describeController>[] =>
+  const hubs = (): Controller[] =>
     Array.from(deps.connections.all(), describeController);
   gauge('hubs', 'Hubs that are set up.', () => hubs().length);
   gauge(
@@ -74,31 +112,29 @@ export function createMetrics(context: Context, deps: Deps): Registry {
     () => hubs().filter(hub => hub.copy?.upToDate).length,
   );
 
-  const decisions = new Counter({
+  const decisions: Counter = new prometheus.Counter({
     ...named('decisions_total', 'Grants and denials, as first recorded.'),
     labelNames: ['result'],
-  });
-  const byResult = {
-    granted: decisions.labels('granted'),
-    denied: decisions.labels('denied'),
-  };
-  for (const counter of Object.values(byResult)) counter.inc(0);
-  deps.movementLog.on('movement', ({ change, movement: { result } }) => {
-    if (change === 'recorded' && result) byResult[result].inc();
+    collect() {
+      decisions.reset();
+      for (const [result, count] of Object.entries(tally.decisions))
+        decisions.inc({ result }, count);
+    },
   });
 
-  const commands = new Histogram({
+  const commands = new prometheus.Histogram({
     ...named(
       'command_duration_seconds',
       'From a command to its result at one barrier.',
     ),
     labelNames: ['status'],
     buckets: [0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 5, 10],
+    collect() {
+      for (const { status, seconds } of tally.results.splice(0))
+        this.observe({ status }, seconds);
+    },
   });
   for (const status of ['done', 'failed', 'timeout']) commands.zero({ status });
-  deps.dispatch.on('result', (status, ms) =>
-    commands.observe({ status }, ms / SECOND),
-  );
 
   gauge('alert_messages_waiting', 'Unsent e-mails and SMS.', () =>
     countWaitingMessages(context.db),

@@ -116,7 +116,21 @@ export async function fillWithLongNames(site: Site) {
     holderName: unbroken('Added'),
     company: unbroken('Company'),
   });
+  const apiKey = await ok.post('/api-keys', {
+    name: unbroken('Key'),
+    role: 'permissions',
+    expiresAt: '2099-01-01T00:00:00Z',
+  });
+  const webhook = await ok.post('/webhooks', {
+    name: unbroken('Webhook'),
+    url: `${site.url}/${'path'.repeat(100)}`,
+    events: ['movement', 'alert', 'emergency', 'barrier'],
+    includePersonalData: true,
+    active: false,
+  });
   return {
+    apiKey: apiKey.id,
+    webhook: webhook.id,
     plan: plan.id,
     barrier: barrier.id,
     controller: barrier.controllerId,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import type { ApiClient } from '../../support/apiClient';
 import { startTestBackend, type TestBackend } from '../../support/backend';
 
 const ROLES = ['admin', 'operator', 'service', 'viewer'] as const;
@@ -14,7 +15,7 @@ const EXPECTED: [route: RegExp, callers: string][] = [
   ],
   [/\/picture$|^POST \/denials\b/, 'admin operator'],
   [/^GET \/denials$/, 'admin operator viewer'],
-  [/ \/auth\/|^GET \/forgotten$/, EVERYONE],
+  [/ \/auth\/|^GET \/(forgotten|metrics)$/, EVERYONE],
   [/^GET \/controllers\/.*\/missed$/, 'admin operator'],
   [
     /^GET \/(barriers|groups|plans|schedules|holidays|controllers|settings)\b/,
@@ -29,7 +30,7 @@ const EXPECTED: [route: RegExp, callers: string][] = [
     'admin operator viewer',
   ],
   [/^GET \/alerts\b|^POST \/alerts\/.*ack$/, 'admin operator service'],
-  [/ \/blocks\b/, 'admin operator'],
+  [/ \/(blocks|on-site|roll-calls)\b/, 'admin operator'],
   [
     /^GET \/(permissions|profiles)\b|^POST \/permissions\/check$/,
     'admin operator',
@@ -38,8 +39,22 @@ const EXPECTED: [route: RegExp, callers: string][] = [
     /^(POST|PUT|DELETE) \/(barriers|groups|plans|schedules|holidays|controllers|settings|permissions|profiles)\b/,
     'admin',
   ],
-  [/ \/(users|recipients|privacy|night)\b/, 'admin'],
+  [/ \/(users|api-keys|webhooks|recipients|privacy|night)\b/, 'admin'],
 ];
+
+/** A key may call what a user of its role may, except these. */
+const FOR_USERS_ONLY = / \/(users|api-keys|webhooks|auth\/(?!login))/;
+/** All that a key which only manages permissions may call. */
+const FOR_PERMISSIONS_KEY =
+  / \/(permissions|profiles)\b|^GET \/(blocks|health|openapi\.json|metrics|forgotten)\b|\/missed$|\/auth\/login$/;
+
+function keysExpectedAt(route: string, users = '') {
+  if (FOR_USERS_ONLY.test(route)) return [];
+  return [
+    ...ROLES.filter(role => users.includes(role)),
+    ...(FOR_PERMISSIONS_KEY.test(route) ? ['permissions'] : []),
+  ].map(role => `${role}-key`);
+}
 
 let backend: TestBackend;
 let document: any;
@@ -52,25 +67,36 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
-test('every route admits exactly the roles of the role table', async () => {
+test('every route admits exactly the users and keys of the role table', async () => {
   const routes = Object.entries<object>(document.paths).flatMap(
     ([path, methods]) =>
       Object.keys(methods).map(method => [method.toUpperCase(), path] as const),
   );
   expect(routes.length).toBeGreaterThan(55);
 
+  const clients: Record<string, ApiClient> = { anonymous: backend.anonymous };
+  for (const role of ROLES) clients[role] = backend[role];
+  for (const role of [...ROLES, 'permissions']) {
+    const { key } = await backend.admin.ok.post('/api-keys', {
+      name: role,
+      role,
+    });
+    clients[`${role}-key`] = backend.client(key);
+  }
+
   const admitted: Record<string, string> = {};
   const expected: Record<string, string | undefined> = {};
   for (const [method, path] of routes) {
     const route = `${method} ${path}`;
     const callers = [];
-    for (const caller of ['anonymous', ...ROLES] as const) {
+    for (const [caller, usual] of Object.entries(clients)) {
+      const user = ROLES.find(role => role === caller);
       // Signing out would end the token that the rest of the walk needs.
       const spare =
-        caller !== 'anonymous' &&
+        user &&
         path === '/auth/logout' &&
-        (await backend.services.sessions.issue(backend[caller].id));
-      const client = spare ? backend.client(spare) : backend[caller];
+        (await backend.services.sessions.issue(backend[user].id));
+      const client = spare ? backend.client(spare) : usual;
       const { status } = await client.send(
         method,
         path.replace(/\{\w+\}/g, randomUUID()),
@@ -80,10 +106,12 @@ test('every route admits exactly the roles of the role table', async () => {
       if (status !== (caller === 'anonymous' ? 401 : 403)) callers.push(caller);
     }
     admitted[route] = callers.join(' ');
-    expected[route] = EXPECTED.find(([pattern]) => pattern.test(route))?.[1];
+    const users = EXPECTED.find(([pattern]) => pattern.test(route))?.[1];
+    expected[route] =
+      users && [users, ...keysExpectedAt(route, users)].join(' ');
   }
   expect(admitted).toEqual(expected);
-});
+}, 120_000);
 
 test('a route that names no access still needs a sign-in', async () => {
   expect((await backend.anonymous.get('/forgotten')).status).toBe(401);
