@@ -243,7 +243,9 @@ test("8. A group emergency lock turns its pins red and denies a valid RFID; its 
   await expect(button(question(page), 'Release')).toBeDisabled();
   await question(page).getByRole('textbox').fill('Perimeter');
   await confirm(page, 'Release');
-  await expect(pin(page, 'North gate', 'Closed$')).toBeVisible();
+  await expect(
+    pin(page, 'North gate', 'Closed, someone was denied$'),
+  ).toBeVisible();
   expect(await presentTag()).toBe(true);
 });
 
