@@ -25,7 +25,7 @@ import * as copies from './migrations/0016-copies';
 import * as plans from './migrations/0017-plans';
 import * as integrations from './migrations/0018-integrations';
 
-type Report = (progress: string) => void;
+export type Report = (progress: string) => void;
 
 export type Migrations = Readonly<
   Record<string, { up(db: Kysely<unknown>, report: Report): Promise<void> }>

@@ -11,6 +11,7 @@ import {
   applyMigrations,
   MIGRATIONS,
   refuseNewer,
+  type Report,
 } from '../database/migrate';
 import { lastUse } from '../database/queries/lastUse';
 import type { Tables } from '../database/tables';
@@ -22,12 +23,14 @@ import { readValues, type AskPassphrase } from './backupFile';
 import { backupHeader, backupMarker, type BackupHeader } from './backupFormat';
 
 const ROWS_AT_ONCE = 2048;
+const REPORT_EVERY_ROWS = 100_000;
 /** Room for the busy pages of every index, which would otherwise be written over and over. */
 const SQLITE_CACHE_KB = 128 * 1024;
 
 async function loadRows(
   connection: Connection,
   values: AsyncIterable<unknown>,
+  report: Report,
 ): Promise<number> {
   let batch: Batch | undefined;
   let rows = 0;
@@ -35,6 +38,8 @@ async function loadRows(
   for await (const value of values) {
     if (batch && Array.isArray(value)) {
       rows += 1;
+      if (rows % REPORT_EVERY_ROWS === 0)
+        report(`Restoring: ${rows} rows so far`);
       if (batch.rows.push(value) === ROWS_AT_ONCE)
         await writeBatch(connection, { ...batch, rows: batch.rows.splice(0) });
       continue;
@@ -73,6 +78,7 @@ async function fill(
   config: Config,
   header: BackupHeader,
   values: AsyncIterable<unknown>,
+  report: Report,
 ): Promise<number> {
   if ((await appliedMigrations(connection)).length > 0) {
     throw new StartupError(
@@ -93,8 +99,8 @@ async function fill(
   await applyMigrations(connection, Object.fromEntries(ofThen));
   if (connection.kind === 'sqlite')
     await connection.execute(`pragma cache_size = -${SQLITE_CACHE_KB}`);
-  const rows = await loadRows(connection, values);
-  await applyMigrations(connection);
+  const rows = await loadRows(connection, values, report);
+  await applyMigrations(connection, MIGRATIONS, report);
   await markRestored(connection, header);
   if (connection.kind === 'postgres') await connection.execute('analyze');
 
@@ -109,6 +115,7 @@ export async function restoreBackup(
   config: Config,
   file: string,
   askPassphrase: AskPassphrase,
+  report: Report = () => {},
 ): Promise<number> {
   const values = readValues(file, askPassphrase);
   try {
@@ -125,7 +132,7 @@ export async function restoreBackup(
     }
     const driver = await takeDatabase(config, { onStandby }, connection =>
       inTransaction(connection, async () => {
-        rows = await fill(connection, config, header, values);
+        rows = await fill(connection, config, header, values, report);
       }),
     );
     await driver.close();

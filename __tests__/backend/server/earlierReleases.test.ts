@@ -1,5 +1,6 @@
-import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { parseConfig } from '../../../backend/config';
@@ -120,4 +121,40 @@ describe.each([...new Set([...stored, version])])('release %s', release => {
     }).toMatchObject(seen);
     expect(await pinOpens(backend, controllerKey)).toBe(true);
   });
+});
+
+test('restoring a long back-up of 0.1.0 tells how far it is', async () => {
+  const { env, dataDir, remove } = await emptyStorage();
+  onTestFinished(remove);
+  const old = readFileSync(path.join(RELEASES, '0.1.0/sqlite/site.backup'));
+  const values = gunzipSync(old)
+    .toString()
+    .trim()
+    .split('\n')
+    .map(line => JSON.parse(line));
+  const firstRowOf = (table: string) =>
+    values.findIndex(value => value.table === table) + 1;
+  // A history is long by the span of its numbers, and stems are the cheapest rows.
+  values[firstRowOf('movements')][0] = 150_000;
+  const stems = Array.from({ length: 100_000 }, (_, n) => [`stem ${n}`, 1]);
+  values.at(-1).rows += stems.length;
+  const at = firstRowOf('laneStems');
+  const lines = [...values.slice(0, at), ...stems, ...values.slice(at)].map(
+    value => `${JSON.stringify(value)}\n`,
+  );
+  const file = path.join(dataDir, 'long.backup');
+  writeFileSync(file, gzipSync(lines.join('')));
+
+  const told: string[] = [];
+  await restoreBackup(
+    parseConfig(env),
+    file,
+    async () => BACKUP_PASSPHRASE,
+    line => told.push(line),
+  );
+  expect(told.slice(0, 3)).toEqual([
+    'Restoring: 100000 rows so far',
+    'Upgrading the history: 0% copied',
+    'Upgrading the history: 66% copied',
+  ]);
 });
