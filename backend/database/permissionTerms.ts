@@ -2,8 +2,6 @@ import type { PermissionRow } from './tables/permissions';
 
 // The list finds a rare name, plate or profile through these terms, without reading every permission.
 
-/** A shorter text is in so many permissions that reading them in order fills a page at once. */
-export const SHORTEST_TERM = 3;
 const LONGEST_TERM = 40;
 
 export function termOf(text: string): string {
@@ -27,7 +25,7 @@ export function termsOf(
   const texts = [
     ...tailsOf(row.words.trim().split(' '), ' '),
     ...values.flatMap(value => tailsOf([...value], '')),
-  ].filter(text => text.length >= SHORTEST_TERM);
+  ].filter(Boolean);
   const profileIds = JSON.parse(row.profileIds) as string[];
   return [...new Set(texts.map(termOf)), ...profileIds.map(profileTerm)];
 }

@@ -2,7 +2,7 @@ import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '..';
 import type { PermissionStatus } from '../../../domain/permission';
 import type { Span } from '../../../domain/siteTime';
-import { profileTerm, SHORTEST_TERM, termOf } from '../permissionTerms';
+import { profileTerm, termOf } from '../permissionTerms';
 import type { Tables } from '../tables';
 import type { PermissionRow } from '../tables/permissions';
 
@@ -48,7 +48,7 @@ function shortcutsOf(db: Database, search: PermissionSearch): Holders[] {
   const rows = db.longRead.selectFrom('permissions').select('holder');
   const texts = contains?.map(([, text]) => termOf(text.trim()));
   const shortcuts = [
-    texts?.every(text => text.length >= SHORTEST_TERM) &&
+    texts &&
       terms.where(({ or, between }) =>
         or(texts.map(text => between('term', text, text + LAST_CHARACTER))),
       ),
