@@ -95,7 +95,12 @@ export function holderNumber(n: number) {
  */
 export async function fillHistory(
   backend: TestBackend,
-  sizes: { barriers: number; permissions: number; movements: number },
+  sizes: {
+    barriers: number;
+    permissions: number;
+    movements: number;
+    companies?: number;
+  },
 ) {
   const { admin, services, context } = backend;
   const { db, clock } = context;
@@ -133,6 +138,9 @@ export async function fillHistory(
           const { name, kind, value } = holderNumber(first + offset);
           const fields = {
             holderName: name,
+            company: sizes.companies
+              ? `Firm ${(first + offset) % sizes.companies}`
+              : null,
             holderKind: kind === 'plate' ? 'vehicle' : 'person',
             credentials: [{ method: kind, value }],
             targets: [groups[0].id],
@@ -142,7 +150,9 @@ export async function fillHistory(
         },
       ),
     );
-    await services.permissionWriter.commit(null, edits);
+    await services.permissionWriter.inTurn(() =>
+      services.permissionWriter.commit(null, edits),
+    );
   }
   const holders = await db.read
     .selectFrom('holders')
