@@ -72,7 +72,10 @@ export const commandInput = z
     /** The denied movement that an Open answers. The grant takes over its plate, class and holder. */
     movementId: id.nullish(),
     note: note.nullish(),
+    /** On a lock it starts a drill. A release with it ends only a drill. */
     drill: z.boolean().nullish(),
+    /** A release with it ends only that lock, and no newer one on the same target. */
+    emergencyId: id.nullish(),
     confirmName: line(200).nullish(),
     /** A request held up on a stalled connection must not move anything after its sender gave up. */
     notAfter: instant.nullish(),

@@ -125,6 +125,26 @@ test('an empty group cannot be locked, and a panic aimed at it locks its own bar
   ]);
 });
 
+test('a release that is on its way ends neither a drill that has turned real, nor a newer lock', async () => {
+  const site = await perimeter();
+  const { emergencyId } = await site.command({ ...site.lock, drill: true });
+  const release = {
+    ...site.lock,
+    action: 'emergency_release',
+    confirmName: 'Perimeter',
+    emergencyId,
+  };
+  const refusalOf = async (input: object) =>
+    (await site.operator.post('/commands', input)).body.code;
+
+  await site.command(site.lock);
+  expect(await refusalOf({ ...release, drill: true })).toBe('lock_changed');
+  await site.command(release);
+  await site.command(site.lock);
+  expect(await refusalOf(release)).toBe('lock_changed');
+  expect(site.hub.policy('north').lock).toBe('emergency');
+});
+
 describe('a name', () => {
   test.each([
     ['/groups', () => ({ barrierIds: [] })],
@@ -258,6 +278,23 @@ describe('with a full disk', () => {
     expect(
       (await site.alerts()).find(({ id }) => id === alert.id),
     ).toMatchObject({ ...acknowledged, messages: [{ status: 'sent' }] });
+  });
+
+  test('a fire is mailed, and escalated when nobody acknowledges it, each once', async () => {
+    const site = await alertingSite({ north: {} });
+    await site.addRecipient('guard@example.org');
+    await site.addRecipient('manager@example.org', { afterMinutes: 1 });
+    const told = () => site.inbox.messages.map(({ to }) => to);
+    const full = fillDisk(site);
+    await site.report('north', { fire: true });
+    await expect.poll(told).toEqual(['guard@example.org']);
+    await site.wait(62_000);
+    await expect.poll(told).toHaveLength(2);
+
+    full.mockRestore();
+    await site.backend.restart();
+    await site.delivered();
+    expect(told()).toEqual(['guard@example.org', 'manager@example.org']);
   });
 
   test('what follows a lock is not stored ahead of it when there is room again', async () => {

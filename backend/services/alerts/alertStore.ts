@@ -3,7 +3,6 @@ import type { Emergency } from '../../../domain/emergency';
 import { MINUTE } from '../../../domain/time';
 import type { Context } from '../../context';
 import {
-  afterwards,
   afterwardsOrWhileWaiting,
   put,
   type Change,
@@ -16,6 +15,7 @@ import {
 } from '../../database/queries/alerts';
 import type { AlertRow } from '../../database/tables/alerts';
 import { newId } from '../../newId';
+import type { Backlog } from '../backlog';
 import { countFault } from '../stats/counting';
 import type { WebhookQueue } from '../webhooks/webhookQueue';
 import { alertOf, rowOf, withRepeat, type NewAlert } from './alertRow';
@@ -33,6 +33,7 @@ export class AlertStore {
     private readonly context: Context,
     private readonly notifier: Notifier,
     private readonly webhookQueue: WebhookQueue,
+    private readonly backlog: Backlog,
   ) {
     this.suppression = new Suppression(context.clock);
   }
@@ -43,6 +44,11 @@ export class AlertStore {
     for (const row of await alertsAnnouncedSince(db.read, since))
       this.suppression.noteAnnounced(row);
     for (const row of await standingAlerts(db.read)) this.remember(row);
+  }
+
+  /** With a full disk the changes wait, while consoles and recipients are told at once. */
+  async commit(changes: readonly Change[]): Promise<void> {
+    await this.backlog.storeIfRoom(changes);
   }
 
   get(id: string): AlertRow | undefined {
@@ -115,7 +121,7 @@ export class AlertStore {
       ...sent.rows.flatMap(({ id, told, messageIds }) =>
         this.update([id], { told, messageIds, suppressed: 0, announcedAt }),
       ),
-      afterwards(() => {
+      afterwardsOrWhileWaiting(() => {
         for (const row of rows)
           this.suppression.noteAnnounced({ ...row, announcedAt });
       }),
@@ -131,7 +137,7 @@ export class AlertStore {
     };
     rows.forEach(setTold);
     try {
-      await this.context.db.commit([
+      await this.commit([
         ...changes,
         ...rows.map(({ id, told, messageIds }) =>
           updateStandingAlerts([id], { told, messageIds }),

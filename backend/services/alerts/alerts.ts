@@ -15,7 +15,6 @@ import { alertById } from '../../database/queries/alerts';
 import type { AlertRow } from '../../database/tables/alerts';
 import type { Principal } from '../../principal';
 import { found, Refusal } from '../../refusal';
-import type { Backlog } from '../backlog';
 import type { BarrierStates } from '../barriers/barrierStates';
 import { alertOf, causeKey, idsIn, type NewAlert } from './alertRow';
 import type { AlertList } from './alertList';
@@ -48,7 +47,6 @@ export class Alerts {
     private readonly states: BarrierStates,
     private readonly store: AlertStore,
     private readonly notifier: Notifier,
-    private readonly backlog: Backlog,
     readonly list: AlertList,
   ) {}
 
@@ -78,7 +76,7 @@ export class Alerts {
       ackBy: principal.id,
       ackByName: principal.name,
     };
-    await this.backlog.storeIfRoom([
+    await this.store.commit([
       ...this.store.update(
         [...new Set([id, ...group.map(each => each.id)])],
         values,

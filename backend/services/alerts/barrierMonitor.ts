@@ -158,7 +158,7 @@ export class BarrierMonitor {
 
   /** What a failed commit leaves noted is written at the next tick. */
   private async write(): Promise<void> {
-    const { db, log } = this.context;
+    const { log } = this.context;
     // All the barriers of one controller change in one go, and are to share a message.
     await Promise.resolve();
     try {
@@ -166,7 +166,9 @@ export class BarrierMonitor {
         const alerts = [...this.found];
         // A cause that came and went at once is opened in this round and cleared in the next.
         const endings = [...this.ended].filter(key => !this.found.has(key));
-        await db.commit(this.changesFor(new Map(alerts), new Set(endings)));
+        await this.store.commit(
+          this.changesFor(new Map(alerts), new Set(endings)),
+        );
         for (const [key, alert] of alerts)
           if (this.found.get(key) === alert) this.found.delete(key);
         for (const key of endings)

@@ -43,8 +43,7 @@ export class DelayedMessages {
 
   private async send(): Promise<void> {
     const late = this.standing().filter(row => this.suppressionIsOver(row));
-    if (late.length > 0)
-      await this.context.db.commit(this.store.announceLate(late));
+    if (late.length > 0) await this.store.commit(this.store.announceLate(late));
 
     const overdue = this.standing().filter(
       row => this.escalatesTo(row).length > 0,

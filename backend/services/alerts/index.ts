@@ -53,9 +53,9 @@ export async function createAlerts(
     book,
     outbox,
   });
-  const store = new AlertStore(context, notifier, webhookQueue);
+  const store = new AlertStore(context, notifier, webhookQueue, backlog);
   const list = new AlertList(context, { store, book, outbox });
-  const alerts = new Alerts(context, states, store, notifier, backlog, list);
+  const alerts = new Alerts(context, states, store, notifier, list);
   const monitor = new BarrierMonitor(context, states, connections, store);
   const delayed = new DelayedMessages(context, store, notifier);
 

@@ -184,6 +184,16 @@ export class Emergencies {
         'no_such_lock',
         'This target has no emergency lock of its own',
       );
+    // A panic can come while the request is on its way.
+    if (
+      (input.emergencyId ?? lock.id) !== lock.id ||
+      (input.drill && !lock.drill)
+    )
+      throw new Refusal(
+        409,
+        'lock_changed',
+        'Nothing was released: this is a newer lock, or the drill has turned real',
+      );
     const { name, members: last } = describeEmergency(lock, this.deps);
     requireName(input, name);
 

@@ -24,7 +24,12 @@ export function ReleaseButton({ emergency, flow }: Props): ReactElement {
       disabled={!gate.allowed}
       onPress={() =>
         flow.ask({
-          input: { action: 'emergency_release', ...lockTarget(emergency) },
+          input: {
+            action: 'emergency_release',
+            ...lockTarget(emergency),
+            emergencyId: id,
+            drill,
+          },
           title: drill ? t('endDrillQuestion', { name }) : undefined,
           extra: <ReleaseEffects emergencyId={id} />,
           typedName: name,
