@@ -176,6 +176,9 @@ test('an operator blocks a lost tag at its holder and a stranger from the histor
   await expect(question(page).getByRole('alert')).toHaveText('Enter a reason');
   await field(page, 'Reason').fill('Lost at the bus stop');
   await screenshot(page, 'block-dialog');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Reason')).toHaveValue('Lost at the bus stop');
   await confirm(page, 'Block');
   await expect(button(page, /^Night shift/)).toContainText('Blocked');
   await read('040BA906');

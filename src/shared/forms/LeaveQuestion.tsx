@@ -6,7 +6,7 @@ import type { useLeaveGuard } from './useLeaveGuard';
 export function LeaveQuestion({
   guard,
 }: {
-  guard: ReturnType<typeof useLeaveGuard>;
+  guard: Omit<ReturnType<typeof useLeaveGuard>, 'allow'>;
 }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -1,6 +1,7 @@
 export { FieldFrame } from '../components/FieldFrame';
 export { ChoiceField, MultiChoiceField, SwitchField } from './ChoiceFields';
 export { MenuInput, SearchChoiceInput } from './ChoiceInputs';
+export { FormDialog } from './FormDialog';
 export { FormScreen } from './FormScreen';
 export { LeaveQuestion } from './LeaveQuestion';
 export { LoadedForm } from './LoadedForm';

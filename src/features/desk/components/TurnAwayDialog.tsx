@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Confirmation, Input, toast } from '../../../shared/components';
+import { Input, toast } from '../../../shared/components';
+import { FormDialog } from '../../../shared/forms';
 import { useTurnAway } from '../api/denials';
 
 interface Props {
@@ -20,8 +21,8 @@ export function TurnAwayDialog({ id, who, onClose }: Props): ReactElement {
     if (!turning.isPending) turning.mutate(note);
   };
   return (
-    <Confirmation
-      visible
+    <FormDialog
+      unsaved={note !== ''}
       title={t('turnAway.question', { who })}
       message={t('turnAway.effect')}
       confirmLabel={t('turnAway.word')}
@@ -37,6 +38,6 @@ export function TurnAwayDialog({ id, who, onClose }: Props): ReactElement {
         onSubmitEditing={confirm}
         maxLength={500}
       />
-    </Confirmation>
+    </FormDialog>
   );
 }

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { credentialMethod } from '../../../../domain/access/credentials';
 import { blockInput, type BlockInput } from '../../../../domain/block';
 import { phrases } from '../../../../domain/words/phrases';
-import { Confirmation, toast } from '../../../shared/components';
+import { toast } from '../../../shared/components';
 import {
   ChoiceField,
   DateTimeField,
+  FormDialog,
   TextField,
   useZodForm,
 } from '../../../shared/forms';
@@ -32,7 +33,7 @@ export function BlockDialog({ subject, onClose }: Props): ReactElement {
   const { t } = useTranslation('blocks');
   const setting = useSetBlock();
   const unreached = useUnreachedWords();
-  const { control, handleSubmit } = useZodForm(blockInput, {
+  const { control, handleSubmit, formState } = useZodForm(blockInput, {
     ...(subject?.source ?? { method: 'plate', value: '' }),
     reason: '',
     until: null,
@@ -52,9 +53,9 @@ export function BlockDialog({ subject, onClose }: Props): ReactElement {
   );
 
   return (
-    <Confirmation
+    <FormDialog
       danger
-      visible
+      unsaved={formState.isDirty}
       icon="hand-back-left-outline"
       title={subject ? t('question', { name: subject.name }) : t('add')}
       message={t('effect')}
@@ -99,6 +100,6 @@ export function BlockDialog({ subject, onClose }: Props): ReactElement {
         clearable
         end
       />
-    </Confirmation>
+    </FormDialog>
   );
 }

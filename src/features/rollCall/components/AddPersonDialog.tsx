@@ -2,8 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addedPerson } from '../../../../domain/rollCall';
 import { ROLL_CALL_WORDS } from '../../../../domain/words/rollCalls';
-import { Confirmation, toast } from '../../../shared/components';
-import { ChoiceField, TextField, useZodForm } from '../../../shared/forms';
+import { toast } from '../../../shared/components';
+import {
+  ChoiceField,
+  FormDialog,
+  TextField,
+  useZodForm,
+} from '../../../shared/forms';
 import { useLanguage } from '../../../shared/hooks';
 import { useAddPerson } from '../api/rollCalls';
 import type { TakeEntries } from '../hooks/useLiveRollCall';
@@ -30,7 +35,7 @@ export function AddPersonDialog({
     toast(t('added', { name: holderName }));
     onClose();
   });
-  const { control, handleSubmit } = useZodForm(addedPerson, {
+  const { control, handleSubmit, formState } = useZodForm(addedPerson, {
     holderName: filter.text,
     company: filter.company ?? '',
     status: 'safe',
@@ -38,8 +43,8 @@ export function AddPersonDialog({
   const submit = handleSubmit(person => adding.mutate(person));
 
   return (
-    <Confirmation
-      visible
+    <FormDialog
+      unsaved={formState.isDirty}
       icon="account-plus-outline"
       title={t('addPerson')}
       confirmLabel={t('common:add')}
@@ -59,6 +64,6 @@ export function AddPersonDialog({
           { value: 'missing', label: words.missing },
         ]}
       />
-    </Confirmation>
+    </FormDialog>
   );
 }
