@@ -6,6 +6,7 @@ import { lockFolder } from '../backend/database/drivers/sqlite';
 import { writePrivateFile } from '../backend/files';
 import type { Clock } from '../domain/clock';
 import { Hardware } from './hardware';
+import { addVisitors } from './holders';
 import { startInbox } from './inbox';
 import type { HubKeys } from './layOut';
 import { LiveLink } from './liveLink';
@@ -68,9 +69,8 @@ export async function runSite(
     },
   });
 
-  if (!seeded) {
-    writePrivateFile(keysFile, JSON.stringify(await seed(backend, site)));
-  }
+  if (seeded) await addVisitors(backend, site);
+  else writePrivateFile(keysFile, JSON.stringify(await seed(backend, site)));
   hardware.connect(
     site,
     JSON.parse(readFileSync(keysFile, 'utf8')) as HubKeys,

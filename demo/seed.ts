@@ -63,7 +63,7 @@ export async function seed(
   }
   await fillPast(backend, site, desk);
   await fillShift(backend, site, desk);
-  await addVisitors(backend, admin, site);
+  await addVisitors(backend, site);
   for (const block of site.blocks ?? [])
     await services.blocks.create(desk, block);
   return keys;

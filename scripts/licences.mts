@@ -8,8 +8,8 @@ import {
 } from './bundledPackages.mjs';
 
 const FILE = 'src/shared/platform/licences.json';
-/** The build copies their data, so no bundle names them. */
-const COPIED = ['node_modules/@mdi/js'];
+/** The app shows their data, which the build copies or the backend serves, so no bundle names them. */
+const COPIED = ['node_modules/@mdi/js', 'node_modules/date-holidays'];
 
 interface Licence {
   name: string;

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addVisitors } from '../../demo/holders';
 import { sampleCredentials } from '../../demo/samples';
 import { seed } from '../../demo/seed';
 import { logisticsPark } from '../../demo/sites/logisticsPark';
@@ -31,4 +32,14 @@ test('the sample site has tenants, visitors, a block and a past with outcomes', 
   const holders = offered.map(({ holder }) => holder);
   expect(holders).toContain('Workshop badge 001');
   expect(holders).not.toContain('Workshop badge 002');
+
+  await addVisitors(backend, logisticsPark);
+  const [pass, another] = await items('/permissions?q=Lift');
+  expect(another).toBeUndefined();
+  await backend.admin.ok.put(`/permissions/${pass.id}`, {
+    validFrom: '2020-01-01T08:00:00Z',
+    validTo: '2020-01-01T16:00:00Z',
+  });
+  await addVisitors(backend, logisticsPark);
+  expect(await items('/permissions?q=Lift&status=active')).toHaveLength(1);
 }, 60_000);
