@@ -1,5 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { privacySite } from '../support/privacySite';
+import { DAY } from '../../domain/time';
+import { driftDays } from '../support/drift';
+import { musterSite } from '../support/musterSite';
+import { privacySite, tablesOf } from '../support/privacySite';
 
 async function erasureSite() {
   const site = await privacySite();
@@ -224,6 +227,51 @@ describe('blocks', () => {
     ]);
   });
 
+  test("one on a tag that has gone to somebody else is that person's", async () => {
+    const site = await erasureSite();
+    const leaver = await site.permit('Zyxwv Leaver', { rfid: 'AA0001' });
+    await site.change(leaver.id, { revoked: true });
+    await site.permit('Next Holder', { rfid: 'AA0001' });
+    await site.backend.clock.advance(1000);
+    await site.admin.ok.post('/blocks', {
+      method: 'rfid',
+      value: 'AA0001',
+      reason: 'Stolen',
+    });
+    const blocksOf = async (name: string) =>
+      (await site.privacy('export', named(name))).records.blocks;
+    expect(await blocksOf('Zyxwv Leaver')).toEqual([]);
+    expect(await blocksOf('Next Holder')).toHaveLength(1);
+    await site.privacy('erase', named('Zyxwv Leaver'));
+    expect(await site.read('rfid', 'AA0001')).toMatchObject({
+      reasonCode: 'blocked',
+    });
+  });
+
+  test('one that has ended is kept for the retention period, and one in force for good', async () => {
+    const site = await erasureSite();
+    const { clock, services } = site.backend;
+    await site.admin.ok.put('/settings', { retentionDays: 30 });
+    const block = (value: string, until?: string) =>
+      site.admin.ok.post('/blocks', {
+        method: 'plate',
+        value,
+        reason: 'Banned',
+        until,
+      });
+    await block('B-AN-555', new Date(clock.now() + 2 * DAY).toISOString());
+    await block('B-XX-666');
+    async function storedAfter(days: number) {
+      await driftDays(site.backend, days);
+      await services.retention.purge();
+      return site.stored();
+    }
+    expect(await storedAfter(31)).toMatch(/AN.?555/);
+    const stored = await storedAfter(2);
+    expect(stored).not.toMatch(/AN.?555/);
+    expect(stored).toMatch(/XX.?666/);
+  });
+
   test('a ban can be kept', async () => {
     const site = await banned();
     await site.privacy('erase', named('Zyxwv Driver', { keepBlocks: true }));
@@ -231,4 +279,59 @@ describe('blocks', () => {
       reasonCode: 'blocked',
     });
   });
+});
+
+test('nothing is left in any table of somebody who was imported, blocked, let through and called in a roll call', async () => {
+  const site = await musterSite();
+  const { admin, operator, ids } = site;
+  await admin.ok.post('/profiles', { name: 'Staff', targets: [ids.gate] });
+  const others = Array.from({ length: 120 }, (_, n) => `P${n},,,T${n},,,Staff`);
+  await admin.ok.post(
+    '/permissions/import',
+    Buffer.from(
+      [
+        'name,company,external_id,rfid,plate,phone,profiles',
+        'Zyxwv Qwertz,Asdfg Bau,STAFF-771,ZyxwvQwertz,B-OL-111,+491713920077,Staff',
+        ...others,
+      ].join('\n'),
+    ),
+  );
+  await site.badge('Zyxwv Qwertz', 'gate');
+  await site.hub.read('gate', { method: 'phone', value: '+491713920077' });
+  const lifted = await operator.ok.post('/blocks', {
+    method: 'plate',
+    value: 'B-OL-111',
+    reason: 'Hjkl insulted the porter',
+  });
+  await site.letThrough('B OL 111', 'in');
+  await operator.ok.delete(`/blocks/${lifted.id}`);
+  const denial = await site.badge('Zyxwv Qwertz', 'door');
+  await operator.ok.post(`/denials/${denial.id}/turn-away`, { note: 'Yxcvb' });
+  await site.permit('Guest', {
+    host: 'Zyxwv Qwertz',
+    validTo: '2027-02-01T00:00:00Z',
+  });
+  await site.badge('Guest', 'gate');
+  await site.command({
+    action: 'emergency_lock',
+    barrierId: ids.door,
+    note: 'Zyxwv Qwertz in B-OL-111 is missing',
+  });
+  await operator.ok.post('/roll-calls', {});
+
+  const traces = /Zyxwv|Qwertz|Asdfg|STAFF.?771|OL.?111|3920077|Yxcvb|Hjkl/i;
+  const tablesWithTraces = async () =>
+    Object.entries(await tablesOf(site.backend))
+      .filter(([, rows]) => traces.test(JSON.stringify(rows)))
+      .map(([name]) => name);
+  expect(await tablesWithTraces()).toContain('rollCallEntries');
+  const exported = await admin.ok.post(
+    '/privacy/export',
+    named('Zyxwv Qwertz'),
+  );
+  await admin.ok.post('/privacy/erase', named('Zyxwv Qwertz'));
+  expect(await tablesWithTraces()).toEqual([]);
+  expect(JSON.stringify(exported)).toContain('Hjkl');
+  for (const path of ['/on-site', '/roll-calls', '/denials', '/barriers'])
+    expect(JSON.stringify(await admin.ok.get(path))).not.toMatch(traces);
 });

@@ -226,6 +226,39 @@ describe('a later list', () => {
     ).toMatchObject([{ row: 2, message: expect.stringContaining('zeros') }]);
   });
 
+  const LIST = 'name,external_id,rfid\n';
+
+  test('lets holders swap their tags, also in a ring, and hands a tag on to an earlier row', async () => {
+    const site = await importSite();
+    await site.import(`${LIST}A,1,A1\nB,2,B1\nC,3,C1\nD,4,D1\nE,5,E1\nF,6,F1`);
+    expect(
+      await site.import(
+        `${LIST}G,7,F1\nA,1,B1\nB,2,A1\nC,3,D1\nD,4,E1\nE,5,C1\nF,6,F2`,
+      ),
+    ).toMatchObject({ created: 1, updated: 6, problems: [] });
+    let names = '';
+    for (const tag of ['A1', 'B1', 'C1', 'D1', 'E1', 'F1']) {
+      const read = await site.detail(await site.present('rfid', tag));
+      expect(read.result).toBe('granted');
+      names += read.holderName;
+    }
+    expect(names).toBe('BAECDG');
+  });
+
+  test('gives nobody a tag from a row that is skipped', async () => {
+    const site = await importSite();
+    await site.import(`${LIST}A,1,A1\nB,2,B1\nC,3,C1`);
+    const result = await site.import(
+      `${LIST}N,9,A1\nA,1,B1\nB,2,C1`,
+      'skipProblems=true',
+    );
+    expect(result).toMatchObject({
+      created: 0,
+      updated: 0,
+      problems: [{ row: 2 }, { row: 3 }, { row: 4 }],
+    });
+  });
+
   test("swaps nobody's rows for repeat deliveries, and names a row that is there twice", async () => {
     const site = await importSite();
     const file =

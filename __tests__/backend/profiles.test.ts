@@ -123,6 +123,24 @@ describe('holidays', () => {
     expect(await site.reasons('rfid', 'A1')).toEqual(['valid_permission']);
   });
 
+  test('are topped up each year, also after a wrong date, and a deleted one stays deleted', async () => {
+    const site = await siteWithProfile({ onHolidays: false });
+    const { holidays } = site.backend.services;
+    const dates = () => [...holidays.dates()];
+    const { items } = await site.admin.ok.get('/holidays');
+    const deleted = items.find(({ date }) => date === '2028-10-03');
+    await site.admin.ok.delete(`/holidays/${deleted.id}`);
+    site.hub.socket.close();
+    async function anHourIn(year: number) {
+      site.clock.setDate(Date.UTC(year, 0, 2));
+      await site.clock.advance(3_600_000);
+      await expect.poll(dates).toContain(`${year + 1}-10-03`);
+    }
+    await anHourIn(2040);
+    await anHourIn(2028);
+    expect(dates()).not.toContain('2028-10-03');
+  });
+
   test('keep a scheduled gate shut, unless the schedule has its own exception', async () => {
     const site = await permitSite();
     const schedule = await site.admin.ok.post('/schedules', {

@@ -56,6 +56,22 @@ describe('a visitor pass', () => {
     },
   );
 
+  test('gets its entry back at a door that nobody went through', async () => {
+    const site = await permitSite();
+    await site.admin.ok.put(`/barriers/${site.ids.north}`, { type: 'door' });
+    await site.permit('qr', 'BV1234', pass);
+    const { id } = await site.present('qr', 'BV1234');
+    await site.hub.event('north', {
+      kind: 'outcome',
+      of: id,
+      outcome: 'nobody_passed',
+    });
+    expect(await site.reasons('qr', 'BV1234', 'BV1234')).toEqual([
+      'valid_permission',
+      'used_up',
+    ]);
+  });
+
   test('shares its plate with a pass for another day, but not with one that overlaps', async () => {
     const site = await permitSite();
     const first = await site.permit('plate', 'B-V-1', pass);
@@ -129,6 +145,31 @@ describe('a block', () => {
     expect((await truck('BXY123')).granted).toBe(true);
     expect((await site.operator.ok.get('/blocks')).items).toEqual([]);
   });
+
+  test.each(['pin', 'qr'])(
+    'from a movement stops the %s that was read, unless its holder had several',
+    async method => {
+      const site = await permitSite();
+      await site.permit(method, '482113');
+      await site.permit(method, undefined, {
+        credentials: ['571902', '660347'].map(value => ({ method, value })),
+      });
+      const block = async (value: string) =>
+        site.operator.post('/blocks', {
+          movementId: (await site.present(method, value)).id,
+          reason: 'Passed around',
+        });
+      expect(await block('482113')).toMatchObject({
+        status: 201,
+        body: { method, value: null },
+      });
+      expect((await block('571902')).status).toBe(400);
+      expect(await site.reasons(method, '482113', '660347')).toEqual([
+        'blocked',
+        'valid_permission',
+      ]);
+    },
+  );
 
   test('gives an operator no way to try PINs', async () => {
     const site = await permitSite();

@@ -4,10 +4,8 @@ import { matchKey } from '../../domain/access/credentials';
 import { DAY, toIso } from '../../domain/time';
 import { highest } from '../../backend/database/queries/streams';
 import { MovementCategories } from '../../backend/services/movements/categories';
-import {
-  MovementLog,
-  type NewMovement,
-} from '../../backend/services/movements/movementLog';
+import { MovementLog } from '../../backend/services/movements/movementLog';
+import type { NewMovement } from '../../backend/services/movements/newMovement';
 import { PictureFolder } from '../../backend/services/pictures/pictureFolder';
 import { WebhookQueue } from '../../backend/services/webhooks/webhookQueue';
 import type { TestBackend } from './backend';

@@ -1,3 +1,4 @@
+import type { Backend } from '../../backend';
 import { alertingSite } from './alertingSite';
 
 /** A site with holders who pass, and a view into everything that its database keeps. */
@@ -24,21 +25,24 @@ export async function privacySite(env: Record<string, string> = {}) {
       site.hub.read('north', { method, value }),
     privacy: (action: string, query: object) =>
       site.admin.ok.post(`/privacy/${action}`, query),
-    /** Every row of every table, so that a table added later is searched too. */
-    async tables(): Promise<Record<string, any[]>> {
-      const { db } = site.backend.context;
-      const tables = await db.read.introspection.getTables();
-      return Object.fromEntries(
-        await Promise.all(
-          tables.map(async ({ name }) => [
-            name,
-            await db.read
-              .selectFrom(name as 'alerts')
-              .selectAll()
-              .execute(),
-          ]),
-        ),
-      );
-    },
+    tables: () => tablesOf(site.backend),
   });
+}
+
+/** Every row of every table, so that a table added later is searched too. */
+export async function tablesOf({
+  context: { db },
+}: Pick<Backend, 'context'>): Promise<Record<string, any[]>> {
+  const tables = await db.read.introspection.getTables();
+  return Object.fromEntries(
+    await Promise.all(
+      tables.map(async ({ name }) => [
+        name,
+        await db.read
+          .selectFrom(name as 'alerts')
+          .selectAll()
+          .execute(),
+      ]),
+    ),
+  );
 }

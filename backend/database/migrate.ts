@@ -24,6 +24,7 @@ import * as partialLocks from './migrations/0015-partial-locks';
 import * as copies from './migrations/0016-copies';
 import * as plans from './migrations/0017-plans';
 import * as integrations from './migrations/0018-integrations';
+import * as erasedHolders from './migrations/0019-erased-holders';
 
 export type Report = (progress: string) => void;
 
@@ -51,6 +52,7 @@ export const MIGRATIONS: Migrations = {
   '0016-copies': copies,
   '0017-plans': plans,
   '0018-integrations': integrations,
+  '0019-erased-holders': erasedHolders,
 };
 
 export async function appliedMigrations(

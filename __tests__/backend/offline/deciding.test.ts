@@ -174,6 +174,67 @@ test.each([
   },
 );
 
+test("a passage from before its holder's erasure arrives anonymous and raises nothing, unlike one from after", async () => {
+  const site = await offlineSite();
+  await site.permit('plate', 'B-OL-111', { holderName: 'Early Leaver' });
+  await site.permit('plate', 'B-NU-222', { holderName: 'Late Leaver' });
+  const erase = (value: string) =>
+    site.admin.ok.post('/privacy/erase', { by: 'name', value });
+  await site.cut();
+  await erase('Late Leaver');
+  await site.wait(1000);
+  expect(await site.pass('anpr', 'B-OL-111')).toBe(true);
+  expect(await site.pass('anpr', 'B-NU-222')).toBe(true);
+  await erase('Early Leaver');
+  await site.reconnect();
+
+  expect(await site.movements()).toMatchObject([
+    { result: 'granted', holderName: null, plate: 'B-NU-222' },
+    { result: 'granted', holderName: null, plate: null, reading: null },
+  ]);
+  expect(
+    (await site.alerts()).filter(({ code }) => code === 'revoked_passage'),
+  ).toMatchObject([{ count: 1 }]);
+});
+
+test.each([
+  [
+    'by a rename',
+    (site, id) =>
+      site.admin.ok.put(`/permissions/${id}`, {
+        holderName: 'Successor',
+        nameChange: 'another_person',
+      }),
+    false,
+  ],
+  [
+    'to a new permission',
+    async (site, id) => {
+      await site.admin.ok.put(`/permissions/${id}`, { revoked: true });
+      await site.permit('rfid', 'A1', { holderName: 'Successor' });
+    },
+    true,
+  ],
+])(
+  'a tag handed on %s during the outage names who had it at each read',
+  async (_, handOn, alerts) => {
+    const site = await offlineSite();
+    const { id } = await site.permit('rfid', 'A1', { holderName: 'Leaver' });
+    await site.cut();
+    await site.pass('rfid', 'A1');
+    await handOn(site, id);
+    await site.wait(1000);
+    await site.pass('rfid', 'A1');
+    await site.reconnect();
+
+    expect(await site.movements()).toMatchObject([
+      { result: 'granted', holderName: 'Successor' },
+      { result: 'granted', holderName: 'Leaver' },
+    ]);
+    expect((await codesOf(site)).includes('revoked_passage')).toBe(alerts);
+  },
+);
+
 test('the hub counts entries by itself, across a power cut, and never for leaving', async () => {
   const site = await offlineSite();
   site.hub.hasGoodClock = true;

@@ -1,9 +1,11 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
+import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { parseConfig } from '../../../backend/config';
+import { sqliteFile } from '../../../backend/database/drivers/sqlite';
 import { restoreBackup } from '../../../backend/upkeep/restore';
 import { startInbox } from '../../../demo/inbox';
 import { version } from '../../../package.json';
@@ -22,7 +24,7 @@ const expectedIn = (folder: string) =>
   JSON.parse(readFileSync(path.join(folder, 'expected.json'), 'utf8'));
 
 /** The release's own data folder, or its PostgreSQL database where the tests run on that. */
-async function upgraded(release: string, more = {}) {
+async function upgraded(release: string, more = {}, addedSql = '') {
   const { env, dataDir, remove } = await emptyStorage();
   onTestFinished(remove);
   cpSync(path.join(RELEASES, release, KIND), dataDir, { recursive: true });
@@ -30,8 +32,13 @@ async function upgraded(release: string, more = {}) {
     const client = new pg.Client(env.DATABASE_URL);
     await client.connect();
     await client
-      .query(readFileSync(path.join(dataDir, 'dump.sql'), 'utf8'))
+      .query(
+        readFileSync(path.join(dataDir, 'dump.sql'), 'utf8') +
+          `;set search_path = public;${addedSql}`,
+      )
       .finally(() => client.end());
+  } else {
+    new Sqlite(sqliteFile(dataDir)).exec(addedSql).close();
   }
   const expected = expectedIn(dataDir);
   const backend = await backendForTest({
@@ -157,4 +164,31 @@ test('restoring a long back-up of 0.1.0 tells how far it is', async () => {
     'Upgrading the history: 0% copied',
     'Upgrading the history: 66% copied',
   ]);
+});
+
+test('a former tag that release 0.1.0 kept only in its log is exported and erased with its holder', async () => {
+  const changes = [
+    {
+      field: 'credentials',
+      from: [{ method: 'rfid', value: 'FFFFFFFF', revoked: false }],
+      to: [],
+    },
+  ];
+  const { admin } = await upgraded(
+    '0.1.0',
+    {},
+    `insert into activity (seq, at, kind, action, subject, "subjectId", name, detail)
+     select 9000, (select max(at) + 1 from activity), 'edit', 'changed', 'permission', id, "holderName", '${JSON.stringify({ changes })}'
+     from permissions where "holderName" = 'Truck 7'`,
+  );
+  const truck = { by: 'name', value: 'Truck 7' };
+  const reads = async () => (await admin.ok.get('/movements?q=FFFFFFFF')).items;
+  expect(await reads()).not.toEqual([]);
+  expect(
+    (await admin.ok.post('/privacy/export', truck)).credentials,
+  ).toContainEqual(
+    expect.objectContaining({ value: 'FFFFFFFF', until: expect.any(String) }),
+  );
+  await admin.ok.post('/privacy/erase', truck);
+  expect(await reads()).toEqual([]);
 });

@@ -23,7 +23,7 @@ const TRACE = [
 ] as const;
 type Named = Pick<HolderRow, 'permissionId' | 'name'>;
 
-const ANONYMOUS = {
+export const ANONYMOUS = {
   holder: null,
   credentialKey: null,
   plate: null,
@@ -123,6 +123,31 @@ export function editsOf(db: Db, permissionId: string): Promise<ActivityRow[]> {
     .where('subjectId', '=', permissionId)
     .orderBy('seq')
     .execute();
+}
+
+export function blocksInLog(db: Db): Promise<ActivityRow[]> {
+  return db
+    .selectFrom('activity')
+    .selectAll()
+    .where('kind', '=', 'edit')
+    .where('subject', '=', 'block')
+    .where('action', '=', 'created')
+    .execute();
+}
+
+/** Until when a holder who has been erased had this permission. */
+export async function erasedHolderUntil(
+  db: Db,
+  permissionId: string,
+  holder: number,
+): Promise<number | undefined> {
+  const row = await db
+    .selectFrom('erasedHolders')
+    .select('until')
+    .where('permissionId', '=', permissionId)
+    .where('holder', '=', holder)
+    .executeTakeFirst();
+  return row?.until;
 }
 
 export function anonymiseMovements(

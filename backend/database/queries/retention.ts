@@ -56,6 +56,7 @@ export const PARTS: readonly Ageing[] = [
   ageingWithCommand('commandResults', 'commandId', 'barrierId'),
   ageing('hubEvents', 'at', 'id'),
   ageing('credentialPeriods', 'until', 'holder', 'credentialId'),
+  ageing('erasedHolders', 'until', 'permissionId', 'holder'),
   ageing('sentMessages', 'at', 'id'),
   ageing('webhookEvents', 'at', 'seq'),
   ageing('departures', 'at', 'movementId'),

@@ -65,6 +65,8 @@ export interface PermissionTables {
   permissionTerms: { term: string; holder: number };
   /** The inward grants of a visitor pass, or of a permission with `maxEntries`. */
   entries: { movementId: string; permissionId: string; at: number };
+  /** Tells a passage that a hub reports late as one from before the erasure. It holds no name or credential. */
+  erasedHolders: { permissionId: string; holder: number; until: number };
   blocks: BlockRow;
   /** An import or bulk edit while it is being saved. Empty at any other time. */
   editJournal: { part: number; body: string };

@@ -1,29 +1,16 @@
-import { callerNumber } from '../../../domain/access/callerNumber';
-import {
-  credentialMethod,
-  isSecret,
-  normaliseValue,
-} from '../../../domain/access/credentials';
+import { isSecret } from '../../../domain/access/credentials';
 import {
   blockOn,
   isSameCredential,
   type Keyed,
-  keyOf,
 } from '../../../domain/access/matching';
 import type { Block, BlockInput } from '../../../domain/block';
 import { type Caller, can } from '../../../domain/roles';
 import { toIso } from '../../../domain/time';
 import type { Context } from '../../context';
 import { afterwards, type Change, insert } from '../../database/change';
-import {
-  allBlocks,
-  credentialOfMovement,
-  deleteBlocks,
-} from '../../database/queries/blocks';
-import {
-  permissionsById,
-  permissionsByKey,
-} from '../../database/queries/permissions';
+import { allBlocks, deleteBlocks } from '../../database/queries/blocks';
+import { permissionsByKey } from '../../database/queries/permissions';
 import type { BlockRow } from '../../database/tables/permissions';
 import { newId } from '../../newId';
 import type { Principal } from '../../principal';
@@ -33,6 +20,7 @@ import type { Activity } from '../activity/activity';
 import type { ChangeLog } from '../copies/changeLog';
 import type { AccessChanges } from '../permissions/accessChanges';
 import { fromRow, storableTime } from '../permissions/storedPermission';
+import { credentialToBlock } from './credentialToBlock';
 
 interface Deps {
   settings: SiteSettings;
@@ -40,8 +28,6 @@ interface Deps {
   accessChanges: AccessChanges;
   changeLog: ChangeLog;
 }
-
-type Blocked = Pick<BlockRow, 'method' | 'key' | 'value'>;
 
 /** Credentials that are denied everywhere, whatever the permissions say. Held in memory for the reads. */
 export class Blocks {
@@ -93,7 +79,13 @@ export class Blocks {
 
   async create(principal: Principal, input: BlockInput): Promise<Block> {
     const { db, clock } = this.context;
-    const blocked = await this.credentialOf(principal, input);
+    const { country } = this.deps.settings.current();
+    const blocked = await credentialToBlock(
+      this.context,
+      principal,
+      input,
+      country,
+    );
     const since = clock.now();
     const until = input.until ? storableTime(input.until) : null;
     if (until !== null && until <= since)
@@ -167,39 +159,6 @@ export class Blocks {
         by: row.userName,
       };
     });
-  }
-
-  private async credentialOf(
-    caller: Caller,
-    input: BlockInput,
-  ): Promise<Blocked> {
-    const { db, secrets } = this.context;
-    if (input.movementId) {
-      const read = await credentialOfMovement(db, input.movementId);
-      const key = read?.credentialKey;
-      if (!key)
-        throw invalid(
-          'movementId',
-          'This movement names no credential to block',
-        );
-      const method = credentialMethod.parse(key.split(':')[0]);
-      return { method, key, value: read.plate ?? read.reading };
-    }
-    if (input.permissionId) {
-      const [held] = (await permissionsById(db.read, [input.permissionId]))
-        .flatMap(row => fromRow(row).credentials)
-        .filter(({ id }) => id === input.credentialId);
-      if (!held) throw invalid('credentialId', 'Choose a credential');
-      return { method: held.method, key: held.key, value: held.value };
-    }
-    const method = credentialMethod.parse(input.method);
-    // The answer names the holder, so typing PINs here would find them past the keypad's limit.
-    if (method === 'pin' && !can(caller, 'readSensitive'))
-      throw invalid('value', "Block a PIN from its holder's permission");
-    const written = normaliseValue(method, input.value ?? '');
-    const { country } = this.deps.settings.current();
-    const value = method === 'phone' ? callerNumber(written, country) : written;
-    return { method, key: keyOf(secrets.digest, method, value), value };
   }
 
   private logged(

@@ -1,13 +1,14 @@
-import type { Keyed } from '../../../domain/access/matching';
 import type { Barrier } from '../../../domain/barrier';
 import type { HubDecision } from '../../../domain/hubMessages';
 import { fromIso } from '../../../domain/time';
 import type { Context } from '../../context';
 import type { Change } from '../../database/change';
 import { credentialOfHolder } from '../../database/queries/copies';
+import { ANONYMOUS, erasedHolderUntil } from '../../database/queries/people';
 import { holderById } from '../../database/queries/permissions';
 import type { Alerts } from '../alerts';
-import type { MovementLog, NewMovement } from '../movements/movementLog';
+import type { MovementLog } from '../movements/movementLog';
+import type { NewMovement } from '../movements/newMovement';
 import type { CredentialFinder, Holder, Recognised } from './credentialFinder';
 import type { Decisions } from './decisions';
 import type { Entries } from './entries';
@@ -33,18 +34,21 @@ export class HubDecisions {
   async changesFor(
     movement: Reported,
     decision: HubDecision,
-    seen: Recognised,
+    read: Recognised,
   ): Promise<Change[]> {
     const { movementLog, entries, alerts } = this.deps;
     const { id, barrier, at, direction, result } = movement;
     const { checks } = decision;
     const barrierId = barrier.id;
-    const holder = await this.holderOf(decision);
+    const isErased = await this.isOfErased(decision, at);
+    const seen = await this.withSecret(read, decision);
     const recorded = await movementLog.overrule({
       ...movement,
       checks,
-      holder,
       decidedBy: 'hub',
+      ...(isErased
+        ? ANONYMOUS
+        : { holder: await this.holderOf(movement, decision, seen) }),
     });
     if (!recorded) return [];
 
@@ -67,35 +71,67 @@ export class HubDecisions {
       changes.push(
         ...alerts.raise({ code: 'keypad_blocked', barrierId, at, until }),
       );
-    if (granted && (await this.wasWithdrawn(movement, decision, seen)))
+    if (
+      granted &&
+      !isErased &&
+      (await this.wasWithdrawn(movement, decision, seen))
+    )
       changes.push(...alerts.raise({ code: 'revoked_passage', barrierId, at }));
     return changes;
   }
 
-  /** After a restore, the number may be another person's. */
-  private async holderOf({
-    holder,
-    permissionId,
-  }: HubDecision): Promise<Holder | null> {
+  /** Whether its holder had the permission at that time, and has been erased since. */
+  private async isOfErased(
+    { permissionId, holder }: HubDecision,
+    at: number,
+  ): Promise<boolean> {
+    if (!permissionId || !holder) return false;
+    const { read } = this.context.db;
+    const until = await erasedHolderUntil(read, permissionId, holder);
+    return until !== undefined && at < until;
+  }
+
+  /** The hub does not report a PIN or a QR code, only which credential it was. */
+  private async withSecret(
+    read: Recognised,
+    { holder, credentialId }: HubDecision,
+  ): Promise<Recognised> {
+    const secret =
+      !read.credential && holder && credentialId
+        ? await credentialOfHolder(this.context.db, holder, credentialId)
+        : undefined;
+    return secret ? this.deps.finder.recogniseStored(read, secret) : read;
+  }
+
+  /** Who had the credential then, which a hub that was cut off may not have known. */
+  private async holderOf(
+    { barrier, at }: Reported,
+    { holder, permissionId, credentialId }: HubDecision,
+    seen: Recognised,
+  ): Promise<Holder | null> {
+    const { decisions } = this.deps;
     const row = holder ? await holderById(this.context.db, holder) : undefined;
-    return row && row.permissionId === permissionId ? row : null;
+    // After a restore, the number may be another person's.
+    const believed = row && row.permissionId === permissionId ? row : null;
+    // Neither a vehicle class nor a credential that is revoked has gone to somebody else.
+    if (
+      believed &&
+      (!credentialId || decisions.wasRevokedAt(barrier, seen, at))
+    )
+      return believed;
+    return (await decisions.holderAt(barrier, seen, at)) ?? believed;
   }
 
   /** Whether by then the credential had been blocked, revoked, deleted or taken from that permission. */
   private async wasWithdrawn(
     { barrier, at }: Reported,
-    { holder, credentialId, permissionId }: HubDecision,
-    read: Recognised,
+    { credentialId, permissionId }: HubDecision,
+    seen: Recognised,
   ): Promise<boolean> {
     const { finder, decisions } = this.deps;
-    // The hub does not report a PIN or a QR code, only which credential it was.
-    const secret: Keyed | undefined =
-      !read.credential && holder && credentialId
-        ? await credentialOfHolder(this.context.db, holder, credentialId)
-        : undefined;
-    const seen = secret ? await finder.recogniseStored(read, secret) : read;
-    if (decisions.wasRevokedAt(barrier, seen, at)) return true;
-    if (!credentialId) return false;
+    if (!credentialId) return decisions.wasRevokedAt(barrier, seen, at);
+    const matches = seen.matches.filter(({ id }) => id === permissionId);
+    if (decisions.wasRevokedAt(barrier, { ...seen, matches }, at)) return true;
     const holders = await finder.holdersAt(seen, at);
     return !holders.some(each => each.permissionId === permissionId);
   }

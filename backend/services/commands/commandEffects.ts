@@ -20,7 +20,8 @@ import { needsAttention, type FailedCommands } from './failedCommands';
 import { timelineEntry } from '../emergency/timeline';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from '../emergency/activeLocks';
-import type { Denial, MovementLog } from '../movements/movementLog';
+import type { MovementLog } from '../movements/movementLog';
+import type { Denial } from '../movements/newMovement';
 import type { Activity } from '../activity/activity';
 import type { PendingUnlocks } from '../emergency/pendingUnlocks';
 

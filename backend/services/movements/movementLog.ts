@@ -1,21 +1,8 @@
 import { EventEmitter } from 'node:events';
 import type { Check } from '../../../domain/access/checks';
-import { emergencyCheck, lockCheck } from '../../../domain/access/decide';
-import type { Barrier } from '../../../domain/barrier';
 import { commandMovementId } from '../../../domain/command';
-import type { LockRefusal } from '../../../domain/lockRefusal';
-import {
-  type Movement,
-  type MovementOutcome,
-  reasonOf,
-} from '../../../domain/movement';
-import { toIso } from '../../../domain/time';
-import type {
-  Direction,
-  MovementMethod,
-  MovementResult,
-  ReasonCode,
-} from '../../../domain/vocabulary';
+import { type Movement, type MovementOutcome } from '../../../domain/movement';
+import type { MovementResult, ReasonCode } from '../../../domain/vocabulary';
 import { afterwards, type Change, insert } from '../../database/change';
 import {
   deleteMovement,
@@ -33,101 +20,20 @@ import {
 } from '../stats/counting';
 import type { PictureFolder } from '../pictures/pictureFolder';
 import type { MovementCategories } from './categories';
+import { describeMovement } from './describeMovement';
+import {
+  type CommandMovement,
+  type Denial,
+  movementOfCommand,
+  type NewMovement,
+} from './newMovement';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { WebhookQueue } from '../webhooks/webhookQueue';
-
-export interface NewMovement {
-  id: string;
-  barrier: Pick<Barrier, 'id' | 'name'>;
-  at: number;
-  receivedAt: number;
-  flagged?: boolean;
-  direction: Direction;
-  method: MovementMethod | null;
-  result: MovementResult | null;
-  outcome?: MovementOutcome | null;
-  denialId?: string | null;
-  /** By default the hub if the checks say so, otherwise the backend. */
-  decidedBy?: Movement['decidedBy'];
-  reasonCode: ReasonCode;
-  checks: Check[];
-  holder?: {
-    id: number;
-    permissionId: string;
-    name: string;
-    company?: string | null;
-  } | null;
-  credentialKey?: string | null;
-  plate?: string | null;
-  reading?: string | null;
-  vehicleClass?: string | null;
-  user?: { id: string; name: string } | null;
-  note?: string | null;
-}
-
-/** Who was denied, for the grant of an operator who then lets them through. */
-export type Denial = Pick<
-  NewMovement,
-  | 'denialId'
-  | 'direction'
-  | 'holder'
-  | 'credentialKey'
-  | 'plate'
-  | 'reading'
-  | 'vehicleClass'
->;
-
-export interface CommandMovement {
-  commandId: string;
-  barrier: Barrier;
-  action: 'open' | 'emergency_passage' | 'convoy_on';
-  direction?: Direction | null;
-  principal: { id: string; name: string } | null;
-  note?: string | null;
-  at: number;
-  refusedAs?: LockRefusal;
-  denial?: Denial;
-}
 
 export interface MovementChange {
   /** `undelivered`: a grant has turned into a denial, also by the outcome `did_not_open`. `overruled`: its hub had stopped waiting, and what the hub decided replaces what was recorded. */
   change: 'recorded' | 'overruled' | 'turned_away' | 'outcome' | 'undelivered';
   movement: Movement;
-}
-
-export function describeMovement(
-  row: MovementWithHolder,
-  category: CategoryRow,
-  pictures: PictureFolder,
-): Movement {
-  const at = toIso(row.at);
-  return {
-    id: row.id,
-    barrierId: category.barrierId,
-    barrierName: category.barrierName,
-    at,
-    receivedAt: row.delay === 0 ? at : toIso(row.at + row.delay),
-    direction: row.direction,
-    method: category.method,
-    result: category.result,
-    outcome: row.outcome,
-    decidedBy: row.decidedBy,
-    denialId: row.denialId,
-    reason: reasonOf(category.reasonCode),
-    reasonCode: category.reasonCode,
-    permissionId: row.permissionId,
-    holderName: row.holderName,
-    company: row.company,
-    plate: row.plate,
-    reading: row.reading,
-    vehicleClass: row.vehicleClass,
-    userId: row.userId,
-    userName: row.userName,
-    note: row.note,
-    flagged: row.flagged === 1,
-    undelivered: row.undelivered === 1,
-    hasPicture: pictures.has(row.id),
-  };
 }
 
 /** The only writer of movements, but for retention and erasure. It emits `movement` once a change is committed. */
@@ -239,39 +145,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     command: CommandMovement,
     receivedAt = this.context.clock.now(),
   ): Change[] {
-    const { commandId, barrier, action, at, note, refusedAs, denial } = command;
-    const checks: Check[] = [{ check: 'operator', passed: true, action }];
-    if (action !== 'emergency_passage') {
-      // The hub's answer says how the locks stood, since one may have come or gone before it arrived.
-      const { emergency, ordinary } = refusedAs
-        ? this.states.locksAt(barrier.id)
-        : { emergency: null, ordinary: null };
-      const locks = {
-        emergency:
-          refusedAs === 'emergency_lock' ? (emergency ?? { name: null }) : null,
-        ordinary:
-          refusedAs === 'barrier_locked'
-            ? (ordinary ?? { by: null, note: null })
-            : ordinary,
-      };
-      checks.push(emergencyCheck(locks), lockCheck(locks));
-    }
-    return this.record({
-      ...denial,
-      id: commandMovementId(commandId, barrier.id),
-      barrier,
-      at,
-      receivedAt,
-      direction: command.direction ?? denial?.direction ?? 'none',
-      method: 'cloud',
-      result: refusedAs ? 'denied' : 'granted',
-      reasonCode:
-        refusedAs ??
-        (action === 'emergency_passage' ? action : 'opened_by_operator'),
-      checks,
-      user: command.principal,
-      note,
-    });
+    return this.record(movementOfCommand(command, this.states, receivedAt));
   }
 
   /** Undefined unless this is a denial at that barrier. */

@@ -35,7 +35,7 @@ import { found, invalid } from '../../refusal';
 import type { CredentialFinder } from '../access/credentialFinder';
 import { companyKeyOf } from '../permissions/storedPermission';
 import type { MovementCategories } from './categories';
-import { describeMovement } from './movementLog';
+import { describeMovement } from './describeMovement';
 import { cutPage, positionOf, rangeOf, pageBounds } from '../paging';
 import type { PictureFolder } from '../pictures/pictureFolder';
 import type { Layout } from '../setup/layout';

@@ -1,5 +1,6 @@
 import { hasEnded, overlaps } from '../../../domain/permission';
 import { Refusal } from '../../refusal';
+import type { Edit } from './permissionRows';
 import type { StoredPermission } from './storedPermission';
 
 function taken(
@@ -22,34 +23,86 @@ function listedTwice(field: string): Refusal {
   });
 }
 
+function holds({ credentials }: StoredPermission, key: string): boolean {
+  return credentials.some(each => each.key === key && !each.revoked);
+}
+
+/** What a permission claims both before and after an edit. An external id is free only once its edit is settled. */
+function keptThrough(
+  before: StoredPermission,
+  after: StoredPermission,
+): StoredPermission {
+  const ends = [before.validTo, after.validTo].filter(end => end !== null);
+  return {
+    ...before,
+    revoked: before.revoked || after.revoked,
+    validFrom: Math.max(before.validFrom, after.validFrom),
+    validTo: ends.length > 0 ? Math.min(...ends) : null,
+    credentials: before.credentials.filter(({ key }) => holds(after, key)),
+  };
+}
+
+function claimsOf({ credentials, externalId }: StoredPermission): string[] {
+  const keys = credentials.map(({ key }) => key);
+  return externalId ? [...keys, `externalId:${externalId}`] : keys;
+}
+
 /**
- * Who has which credential and external id, among the permissions that a save touches.
+ * Settles who gets which credential and external id, among the permissions that a save touches.
  * An external id has one permission, and a credential has one at a time.
  */
-export class Claims {
+export class Claims<Each extends Edit> {
+  readonly refused = new Map<Each, Refusal>();
+  private readonly settled = new Map<string, Each>();
   private readonly latest = new Map<string, StoredPermission>();
-  private readonly byKey = new Map<string, Set<string>>();
-  private readonly byExternalId = new Map<string, string>();
+  private readonly claimants = new Map<string, Set<string>>();
 
   constructor(private readonly now: number) {}
 
   /** Replaces what the same permission claimed before. */
   add(permission: StoredPermission): void {
-    const { id, externalId, credentials } = permission;
-    const formerId = this.latest.get(id)?.externalId;
-    if (formerId) this.byExternalId.delete(formerId);
-    if (externalId) this.byExternalId.set(externalId, id);
+    const { id } = permission;
     this.latest.set(id, permission);
-    for (const { key } of credentials)
-      this.byKey.set(key, (this.byKey.get(key) ?? new Set<string>()).add(id));
+    for (const claim of claimsOf(permission))
+      this.claimants.set(
+        claim,
+        (this.claimants.get(claim) ?? new Set<string>()).add(id),
+      );
   }
 
-  conflictOf(permission: StoredPermission): Refusal | null {
-    const { id, externalId, credentials } = permission;
-    const namesake = this.latest.get(
-      this.byExternalId.get(externalId ?? '') ?? '',
-    );
-    if (namesake && namesake.id !== id)
+  /** Frees what the edit gives up, so that any other may take it, as in a swap. */
+  release({ before, after }: Each): void {
+    if (before) this.add(keptThrough(before, after));
+  }
+
+  /** A refused edit keeps what it had released, so an edit that took that is refused in turn. */
+  settle(edit: Each): void {
+    this.settled.set(edit.after.id, edit);
+    const unchecked = [edit];
+    for (const each of unchecked) {
+      const { before, after } = each;
+      if (this.refused.has(each)) continue;
+      const refusal = this.conflictOf(after);
+      if (!refusal) {
+        this.add(after);
+        continue;
+      }
+      this.refused.set(each, refusal);
+      this.latest.delete(after.id);
+      if (!before) continue;
+      this.add(before);
+      unchecked.push(
+        ...this.others(before).flatMap(({ id }) => this.settled.get(id) ?? []),
+      );
+    }
+  }
+
+  private conflictOf(permission: StoredPermission): Refusal | null {
+    const { externalId, credentials } = permission;
+    const others = this.others(permission);
+    const namesake =
+      externalId && others.find(other => other.externalId === externalId);
+    if (namesake)
       return taken('external_id_in_use', 'externalId', 'external id', namesake);
     if (hasEnded(permission, this.now)) return null;
 
@@ -59,24 +112,22 @@ export class Claims {
       const field = `credentials.${index}.value`;
       if (seen.has(key)) return listedTwice(field);
       seen.add(key);
-      const rival = this.rivalOf(permission, key);
+      const rival = others.find(
+        other =>
+          !hasEnded(other, this.now) &&
+          overlaps(other, permission) &&
+          holds(other, key),
+      );
       if (rival) return taken('credential_in_use', field, 'credential', rival);
     }
     return null;
   }
 
-  private rivalOf(
-    permission: StoredPermission,
-    key: string,
-  ): StoredPermission | undefined {
-    return [...(this.byKey.get(key) ?? [])]
-      .flatMap(id => this.latest.get(id) ?? [])
-      .find(
-        other =>
-          other.id !== permission.id &&
-          !hasEnded(other, this.now) &&
-          overlaps(other, permission) &&
-          other.credentials.some(each => each.key === key && !each.revoked),
-      );
+  /** The other permissions that have or had one of its claims. */
+  private others(permission: StoredPermission): StoredPermission[] {
+    return claimsOf(permission)
+      .flatMap(claim => [...(this.claimants.get(claim) ?? [])])
+      .filter(id => id !== permission.id)
+      .flatMap(id => this.latest.get(id) ?? []);
   }
 }

@@ -29,7 +29,7 @@ interface Deps {
 interface Calendar {
   holidays: Holiday[];
   /** Each year is filled once, so a public holiday that an admin deleted stays deleted. */
-  filled: { country: string; region: string | null; through: number } | null;
+  filled: { country: string; region: string | null; years: number[] } | null;
 }
 
 const DOCUMENT = 'site';
@@ -129,7 +129,7 @@ export class Holidays {
     return {
       country,
       region: filled?.region ?? null,
-      filledThrough: filled?.through ?? null,
+      filledThrough: filled && Math.max(...filled.years),
       regions: await regionsOf(country),
     };
   }
@@ -168,14 +168,19 @@ export class Holidays {
   /** Follows a new year, and a change of the site's country. */
   private keepFilled(): void {
     this.inTurn(async () => {
-      const { filled, holidays } = this.calendar;
+      const { filled } = this.calendar;
       if (!filled) return;
       const year = this.thisYear();
       if (filled.country !== this.deps.settings.current().country)
         return this.store(await this.refilled(null));
-      if (filled.through > year) return;
-      const years = [year, year + 1].filter(each => each > filled.through);
-      return this.store(await this.extended(holidays, filled.region, years));
+      // Not simply those after the last one, which a wrong date may have put far ahead.
+      const years = [year, year + 1].filter(
+        each => !filled.years.includes(each),
+      );
+      if (years.length > 0)
+        await this.store(
+          await this.extended(this.calendar, filled.region, years),
+        );
     }).catch((err: unknown) =>
       this.context.log.error({ err }, 'The holiday calendar was not filled'),
     );
@@ -184,11 +189,14 @@ export class Holidays {
   private refilled(region: string | null): Promise<Calendar> {
     const year = this.thisYear();
     const own = this.list().filter(each => !each.public);
-    return this.extended(own, region, [year, year + 1]);
+    return this.extended({ holidays: own, filled: null }, region, [
+      year,
+      year + 1,
+    ]);
   }
 
   private async extended(
-    kept: readonly Holiday[],
+    { holidays: kept, filled }: Calendar,
     region: string | null,
     years: readonly number[],
   ): Promise<Calendar> {
@@ -199,7 +207,7 @@ export class Holidays {
       .map(each => ({ ...each, id: newId(), public: true }));
     return {
       holidays: [...kept, ...added],
-      filled: { country, region, through: Math.max(...years) },
+      filled: { country, region, years: [...(filled?.years ?? []), ...years] },
     };
   }
 

@@ -35,15 +35,16 @@ interface Deps {
 }
 
 export interface Plan {
-  /** Committing any number of them from the start leaves the rules intact, so a long list can go in parts. */
+  /** In the order in which to store them: those that may give up a credential come before the new ones. */
   edits: (Edit & { index: number })[];
   unchanged: number;
   /** `index` is the draft's. */
   problems: { index: number; refusal: Refusal }[];
 }
 
-/** A draft may want a tag that a later one gives up, so the refused ones are tried again. */
-const ROUNDS = 3;
+function givesUpExternalId({ before, after }: Edit): boolean {
+  return Boolean(before?.externalId) && before?.externalId !== after.externalId;
+}
 
 /** Saves one permission or thousands by the same rules: within `inTurn`, read the old ones, `plan`, then `commit`. */
 export class PermissionWriter {
@@ -88,8 +89,8 @@ export class PermissionWriter {
   async plan(drafts: readonly Draft[], onProgress?: OnProgress): Promise<Plan> {
     const now = this.context.clock.now();
     const plan: Plan = { edits: [], unchanged: 0, problems: [] };
-    const claims = new Claims(now);
-    let waiting: Plan['edits'] = [];
+    const claims = new Claims<Plan['edits'][number]>(now);
+    const waiting: Plan['edits'] = [];
 
     await inSlices([...drafts.entries()], async (slice, share) => {
       onProgress?.(share);
@@ -110,20 +111,22 @@ export class PermissionWriter {
       waiting.push(...made);
     });
 
-    for (let round = 1; round <= ROUNDS; round += 1) {
-      const refused: Plan['edits'] = [];
-      await inSlices(waiting, slice => {
-        for (const edit of slice) {
-          const refusal = claims.conflictOf(edit.after);
-          if (!refusal) {
-            claims.add(edit.after);
-            plan.edits.push(edit);
-          } else if (round < ROUNDS) refused.push(edit);
-          else plan.problems.push({ index: edit.index, refusal });
-        }
-      });
-      waiting = refused;
-    }
+    // The database holds an external id to be unique after every row.
+    waiting.sort(
+      (one, other) =>
+        Number(givesUpExternalId(other)) - Number(givesUpExternalId(one)),
+    );
+    await inSlices(waiting, slice =>
+      slice.forEach(edit => claims.release(edit)),
+    );
+    await inSlices(waiting, slice =>
+      slice.forEach(edit => claims.settle(edit)),
+    );
+    plan.edits = waiting
+      .filter(edit => !claims.refused.has(edit))
+      .sort((one, other) => Number(!one.before) - Number(!other.before));
+    for (const [{ index }, refusal] of claims.refused)
+      plan.problems.push({ index, refusal });
     plan.problems.sort((one, other) => one.index - other.index);
     return plan;
   }

@@ -15,7 +15,6 @@ import {
 import { type Caller, can, SEES_EVERYTHING } from '../../../domain/roles';
 import { toIso } from '../../../domain/time';
 import type { Context } from '../../context';
-import type { Change } from '../../database/change';
 import { entriesOf } from '../../database/queries/entries';
 import {
   companies,
@@ -26,9 +25,10 @@ import {
 } from '../../database/queries/permissionList';
 import { permissionsById } from '../../database/queries/permissions';
 import type { Principal } from '../../principal';
-import { found, invalid, Refusal } from '../../refusal';
+import { found, invalid } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
 import type { Blocks } from '../access/blocks';
+import { editInBulk } from './bulkEdit';
 import type { Draft } from './drafts';
 import { cursorAfter, orderOf, searchOf } from './permissionList';
 import type { PermissionWriter } from './permissionWriter';
@@ -53,18 +53,6 @@ interface Named {
 }
 
 const ROWS_PER_READ = 500;
-
-function bulkFields(edit: BulkEdit, old: StoredPermission): PermissionPatch {
-  const { addProfileId, removeProfileId, validTo, revoked } = edit;
-  const profileIds = (edit.profileIds ?? old.profileIds)
-    .filter(id => id !== removeProfileId)
-    .concat(addProfileId ?? []);
-  return {
-    profileIds,
-    ...(validTo !== undefined && { validTo }),
-    ...(revoked && { revoked }),
-  };
-}
 
 /** Permissions stay in the database, so that their number costs neither start-up time nor memory. */
 export class Permissions {
@@ -139,37 +127,13 @@ export class Permissions {
     );
   }
 
-  /** If any permission cannot take the change, none does, and the refusal names the first. */
   editAll(principal: Principal, edit: BulkEdit): Promise<BulkResult> {
     const { writer } = this.deps;
     return writer.inTurn(async () => {
       const chosen = await (edit.ids
         ? this.loadAll([...new Set(edit.ids)])
         : this.loadMatching(principal, edit.filter ?? {}));
-      if ((edit.expectedCount ?? chosen.length) !== chosen.length) {
-        const message = `The filter now matches ${chosen.length} permissions`;
-        throw new Refusal(409, 'count_changed', message);
-      }
-      const { edits, unchanged, problems } = await writer.plan(
-        chosen.map(old => ({ fields: bulkFields(edit, old), old })),
-      );
-      const [problem] = problems;
-      if (problem) {
-        const { status, code, message, details } = problem.refusal;
-        const { id, holderName: name } = found(
-          chosen[problem.index],
-          'permission',
-        );
-        throw new Refusal(status, code, `"${name}": ${message}`, {
-          ...details,
-          related: [
-            { kind: 'permission', id, name },
-            ...(details.related ?? []),
-          ],
-        });
-      }
-      await writer.commit(principal, edits);
-      return { updated: edits.length, unchanged };
+      return editInBulk(writer, principal, edit, chosen);
     });
   }
 
@@ -178,10 +142,6 @@ export class Permissions {
     return writer.inTurn(async () =>
       writer.remove(principal, await this.load(id)),
     );
-  }
-
-  forget(ids: readonly string[]): Change[] {
-    return this.deps.writer.forget(ids);
   }
 
   /** The profiles, and the permissions that have not ended, which name this barrier or group. Only the first few permissions are listed. */

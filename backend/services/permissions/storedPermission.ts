@@ -100,12 +100,10 @@ export function fromRow(row: PermissionRow): StoredPermission {
   };
 }
 
-export function toRow({
-  revoked,
-  ...permission
-}: StoredPermission): PermissionRow {
+/** Field by field: an import calls it for every row, and spreading this many is slow. */
+export function toRow(permission: StoredPermission): PermissionRow {
   const { validTo, credentials, externalId } = permission;
-  const revokedAt = revoked ? permission.revokedAt : null;
+  const revokedAt = permission.revoked ? permission.revokedAt : null;
   const valuesOf = (wanted: (method: CredentialMethod) => boolean): string[] =>
     credentials.flatMap(({ method, value }) =>
       value && wanted(method) ? matchValue(method, value) : [],
@@ -114,7 +112,19 @@ export function toRow({
   if (externalId) otherValues.push(matchValue('rfid', externalId));
   const ends = [validTo, revokedAt].filter(time => time !== null);
   return {
-    ...permission,
+    id: permission.id,
+    holder: permission.holder,
+    person: permission.person,
+    holderName: permission.holderName,
+    holderKind: permission.holderKind,
+    company: permission.company,
+    host: permission.host,
+    maxEntries: permission.maxEntries,
+    vehicleClass: permission.vehicleClass,
+    validFrom: permission.validFrom,
+    externalId,
+    validTo,
+    revokedAt,
     endsAt: ends.length > 0 ? Math.min(...ends) : null,
     anyOfClass: permission.anyOfClass ? 1 : 0,
     credentials: JSON.stringify(credentials),

@@ -14,11 +14,28 @@ export class Ownership {
   owned(credential: Keyed, at: number): boolean {
     if (!this.credentials.some(each => isSameCredential(each, credential)))
       return false;
-    const then = this.periodsOf(credential).filter(
+    const periods = this.periodsOf(credential);
+    const then = periods.filter(
       ({ since, until }) => since <= at && at < (until ?? Infinity),
     );
+    // It stays on a revoked permission when it is handed on, so of several it is theirs who got it last.
+    const gotAt = ({
+      credentialId,
+      permissionId,
+    }: CredentialPeriodRow): number =>
+      Math.min(
+        ...periods
+          .filter(
+            each =>
+              each.credentialId === credentialId &&
+              each.permissionId === permissionId,
+          )
+          .map(({ since }) => since),
+      );
+    const last = Math.max(...then.map(gotAt));
     return (
-      then.length === 0 || then.some(({ holder }) => !this.isOther(holder))
+      then.length === 0 ||
+      then.some(each => gotAt(each) === last && !this.isOther(each.holder))
     );
   }
 

@@ -11,7 +11,7 @@ import type {
 import { toIso } from '../../../domain/time';
 import { SEES_EVERYTHING } from '../../../domain/roles';
 import type { Context } from '../../context';
-import type { Change } from '../../database/change';
+import { type Change, put } from '../../database/change';
 import {
   anonymiseMovements,
   deleteActivity,
@@ -44,7 +44,7 @@ export class People {
     private readonly deps: PrivacyDeps,
   ) {
     this.finder = new DossierFinder(context, deps, this.otherRecords);
-    this.cover(blockRecords(deps.blocks));
+    this.cover(blockRecords(context.db, deps.blocks));
   }
 
   /** Brings a further kind of record into preview, export and erasure. */
@@ -146,7 +146,7 @@ export class People {
     principal: Principal,
     dossier: Dossier,
   ): Promise<void> {
-    const { db } = this.context;
+    const { db, clock } = this.context;
     const { permissionWriter, movements, activity } = this.deps;
     const { included, mentions } = dossier;
     const holders = holderIdsOf(included);
@@ -183,6 +183,7 @@ export class People {
         successorsAmended(dossier),
       ),
       ...periodsDeleted(dossier),
+      ...included.flatMap(each => notedAsErased(each, clock.now())),
       ...holders.flatMap(holder =>
         movements.forgetUnusedHolders(holder, holder),
       ),
@@ -218,6 +219,20 @@ function periodOf({ since, until }: { since: number; until: number | null }): {
   until: string | null;
 } {
   return { since: toIso(since || null), until: toIso(until) };
+}
+
+function notedAsErased(
+  { permissionId, permission, holders }: Holding,
+  now: number,
+): Change[] {
+  const until = permission?.revokedAt ?? holders.at(-1)?.until ?? now;
+  return holders.map(({ id: holder }) =>
+    put('erasedHolders', ['permissionId', 'holder'], {
+      permissionId,
+      holder,
+      until,
+    }),
+  );
 }
 
 function successorsAmended({ exact, similar, leftBehind }: Dossier): Edit[] {

@@ -180,10 +180,14 @@ export class Retention {
     return ids.length;
   }
 
-  private async deletePermissions(): Promise<number> {
+  /** In the writer's turn, or one that an import is just renewing could go. */
+  private deletePermissions(): Promise<number> {
     const { db } = this.context;
-    const ids = await endedPermissions(db.read, this.cutoff(), PORTION);
-    if (ids.length > 0) await db.commit(this.deps.permissions.forget(ids));
-    return ids.length;
+    const { permissionWriter } = this.deps;
+    return permissionWriter.inTurn(async () => {
+      const ids = await endedPermissions(db.read, this.cutoff(), PORTION);
+      if (ids.length > 0) await db.commit(permissionWriter.forget(ids));
+      return ids.length;
+    });
   }
 }
