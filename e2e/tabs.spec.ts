@@ -52,16 +52,16 @@ test('a preference that one tab stores does not undo another tab’s', async ({
   await signIn(page, site, 'admin');
   const other = await context.newPage();
   await other.goto(site.url);
+  await button(other, 'Back').click();
   await button(other, 'Language').click();
   await other.getByText('Deutsch').click();
-  await page.getByRole('button', { name: 'Live movements' }).click();
+  await button(page, 'Live movements').click();
   await page.reload();
   await expect(link(page, 'Karte')).toBeVisible();
-  await expect(
-    page
-      .getByRole('region', { name: 'Aktuelle Bewegungen' })
-      .getByRole('button'),
-  ).toHaveAttribute('aria-expanded', 'false');
+  await expect(button(page, 'Aktuelle Bewegungen')).toHaveAttribute(
+    'aria-expanded',
+    'false',
+  );
 });
 
 test('an address at which something else answers says so', async ({

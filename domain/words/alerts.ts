@@ -74,7 +74,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       credential_held_twice:
         'two permissions now have the same plate or tag; revoke one',
       restored:
-        'later changes are lost, so repeat every revocation, lock and removal of a user since then. API keys and webhooks are off until an admin switches them on',
+        'later changes are lost, so repeat every revocation, lock and removal of a user since the back-up. API keys and webhooks are off until an admin switches them on',
       date_jumped:
         "the server's date has jumped, or it was off for long. Old records are kept until an admin confirms the date, or for a day",
       webhook_failing: 'events are not reaching another system',
@@ -164,7 +164,7 @@ export const ALERT_WORDS: Record<Language, AlertWords> = {
       credential_held_twice:
         'zwei Berechtigungen haben jetzt dasselbe Kennzeichen oder denselben Transponder; widerrufen Sie eine',
       restored:
-        'spätere Änderungen fehlen. Wiederholen Sie jeden Widerruf, jede Sperre und jedes Entfernen von Benutzern seit diesem Stand. API-Schlüssel und Webhooks sind aus, bis ein Admin sie einschaltet',
+        'spätere Änderungen fehlen. Wiederholen Sie jeden Widerruf, jede Sperre und jedes Entfernen von Benutzern seit der Sicherung. API-Schlüssel und Webhooks sind aus, bis ein Admin sie einschaltet',
       date_jumped:
         'das Datum des Servers ist gesprungen, oder er war lange aus. Alte Einträge bleiben erhalten, bis ein Admin das Datum bestätigt, längstens einen Tag',
       webhook_failing: 'Ereignisse erreichen ein anderes System nicht',

@@ -40,7 +40,7 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     times: count => `last of ${count} times`,
     omitted: count => `Entries left out of this long timeline: ${count}.`,
     unrecorded:
-      "The lock is in force, but not yet recorded, and no message has gone out. Free the server's disk: it is then stored, and can be released.",
+      "The lock is in force, but not yet recorded. Free the server's disk: it is then stored, and can be released.",
     secured: 'Secured',
     notSecured: 'Not secured',
     why: {
@@ -87,7 +87,7 @@ export const EMERGENCY_WORDS: Record<Language, EmergencyWords> = {
     omitted: count =>
       `In diesem langen Ablauf ausgelassene Einträge: ${count}.`,
     unrecorded:
-      'Die Sperre gilt, ist aber noch nicht gespeichert, und es ging keine Nachricht hinaus. Schaffen Sie Platz auf dem Server: Dann wird sie gespeichert und lässt sich aufheben.',
+      'Die Sperre gilt, ist aber noch nicht gespeichert. Schaffen Sie Platz auf dem Server: Dann wird sie gespeichert und lässt sich aufheben.',
     secured: 'Gesichert',
     notSecured: 'Nicht gesichert',
     why: {

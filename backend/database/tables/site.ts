@@ -96,6 +96,7 @@ export interface SiteTables {
   hubCopies: Document;
   copyChanges: CopyChangeRow;
   barriers: Document;
+  /** Each barrier's manual state: its ordinary lock, hold and overrides. */
   standings: Document;
   groups: Document;
   schedules: Document;

@@ -55,6 +55,7 @@ export class AlertStore {
     return this.byId.get(id);
   }
 
+  /** Those not yet cleared, whether active or acknowledged. */
   standing(): AlertRow[] {
     return [...this.byId.values()];
   }

@@ -27,6 +27,7 @@ export function DeniedAttempts({
     label: t('allAttempts'),
     onPress: () => navigation.navigate('History', filter),
   };
+  const none = emergency.recorded ? 'noAttempts' : 'attemptsUnrecorded';
 
   return (
     <>
@@ -42,7 +43,7 @@ export function DeniedAttempts({
       ))}
       {movements.length === 0 && !query.isPending && (
         <Text variant="small" tone="soft">
-          {t(query.isError ? 'attemptsUnknown' : 'noAttempts')}
+          {t(query.isError ? 'attemptsUnknown' : none)}
         </Text>
       )}
       <WhySheet movementId={explained} onClose={() => explain(null)} />
