@@ -23,7 +23,8 @@ export type OnSiteReleaseInput = z.infer<typeof onSiteReleaseInput>;
 
 /** The lock that a hub set by itself at a panic press. */
 export const panicLock = z.object({
-  target: lockTarget,
+  /** Null from a hub that was never told the target, and locked only the input's own channel. */
+  target: lockTarget.nullable(),
   /** Those of the hub's channels that lie within the target. */
   channels: z.array(hubName).max(2000),
   /** Someone ended it on the hub's machine. All presses of one input share the `id`. */

@@ -235,10 +235,14 @@ export class Hub {
     for (const channel of this.channels.values()) channel.reconsider();
   }
 
-  /** Null where no backend has said what the input locks: one that sends no rules would not adopt the lock. */
+  /** Null on a channel that is no barrier. One that has no rules yet locks itself. */
   private panicLockOf(pressed: string): PanicLock | null {
-    const target = this.channels.get(pressed)?.modes.rules?.panicTarget;
-    if (!target) return null;
+    const channel = this.channels.get(pressed);
+    const target = channel?.modes.rules?.panicTarget;
+    if (!target)
+      return channel?.policy.current
+        ? { target: null, channels: [pressed] }
+        : null;
     const channels = [...this.channels.values()]
       .filter(({ modes: { rules } }) => rules && isWithin(target, rules))
       .map(({ name }) => name);

@@ -1,7 +1,8 @@
-import { rulesOf, type ChannelRules } from '../../domain/hubRules';
+import type { ToHub } from '../../domain/hubMessages';
 import type { SiteSettings } from '../services/accounts/settings';
 import type { BarrierStates } from '../services/barriers/barrierStates';
 import type { ManualStates } from '../services/barriers/manualStates';
+import { onRulesEdited, rulesAt } from '../services/copies/channelRules';
 import type { Layout } from '../services/setup/layout';
 import type { HubLine } from './hubLines';
 
@@ -17,6 +18,8 @@ interface Listener {
   owed: Set<string>;
   /** By channel, as text. */
   sent: Map<string, string>;
+  /** Goes out once nothing is owed. */
+  following?: ToHub;
 }
 
 /** Rules go out in small portions between other work, so that they hold up no lock. */
@@ -29,16 +32,11 @@ export class HubRuleSender {
   private isScheduled = false;
 
   constructor(private readonly deps: Deps) {
-    const { layout, manualStates, settings } = deps;
-    const oweAll = (): void => this.owe(() => true);
-    settings.onChange(oweAll);
-    // A group that is emptied changes what the panic inputs of other barriers lock.
-    layout.on('groups', oweAll);
-    layout.on('barriers', changed => {
-      const ids = new Set(changed);
-      // A channel with no barrier may just have lost it.
-      this.owe(id => id === undefined || ids.has(id));
-    });
+    const { layout, manualStates } = deps;
+    // A channel with no barrier may just have lost it.
+    onRulesEdited(deps, ids =>
+      this.owe(id => !ids || id === undefined || ids.has(id)),
+    );
     manualStates.on('change', ids => {
       for (const id of ids) {
         const setup = layout.barrier(id);
@@ -57,6 +55,14 @@ export class HubRuleSender {
       sent: new Map(channels.map(channel => [channel, ''])),
     });
     this.sendSoon();
+  }
+
+  /** Sends one message behind all rules that are due, so that its answer confirms them too. */
+  sendBehind(controllerId: string, line: HubLine, message: ToHub): void {
+    const listener = this.listeners.get(controllerId);
+    if (listener?.line === line && listener.owed.size > 0)
+      listener.following = message;
+    else line.send(message);
   }
 
   end(controllerId: string, line: HubLine): void {
@@ -94,23 +100,14 @@ export class HubRuleSender {
       for (const channel of owed) {
         if (room-- === 0) return this.sendSoon();
         owed.delete(channel);
-        const rules = this.rulesAt(controllerId, channel);
+        const rules = rulesAt(this.deps, controllerId, channel);
         const text = JSON.stringify(rules);
         if (sent.get(channel) === text) continue;
         sent.set(channel, text);
         line.send({ type: 'rules', channel, rules });
       }
+      if (listener.following) line.send(listener.following);
+      listener.following = undefined;
     }
-  }
-
-  private rulesAt(controllerId: string, channel: string): ChannelRules | null {
-    const { layout, states } = this.deps;
-    const id = layout.barrierIdAt(controllerId, channel);
-    if (!id) return null;
-    const inputs = states.policyInputs(id);
-    return rulesOf(inputs, {
-      groupIds: layout.groupIdsOf(id),
-      panicTarget: layout.panicTargetOf(inputs.setup),
-    });
   }
 }

@@ -127,7 +127,7 @@ export class HubSession {
     for (const channel of layout.channelsOf(this.controllerId).keys())
       this.line.sendPolicy(channel);
     this.services.copies.greeted(this.controller, hello, part =>
-      this.line.send(part),
+      this.services.ruleSender.sendBehind(this.controllerId, this.line, part),
     );
     this.context.feed.publish({ type: 'changed', subject: 'controllers' });
   }
@@ -138,7 +138,7 @@ export class HubSession {
     const { states, dispatch, access } = this.services;
     const { id, channel } = message;
     const barrier =
-      states.at(this.controllerId, channel) ?? this.lockedBarrierIn(message);
+      states.at(this.controllerId, channel) ?? this.formerBarrierIn(message);
     if (message.type === 'read') {
       return this.line.send({
         type: 'decision',
@@ -157,9 +157,13 @@ export class HubSession {
     this.line.send({ type: 'stored', id, channel });
   }
 
-  /** A panic lock is adopted even if the barrier with the input was deleted during the outage. */
-  private lockedBarrierIn(message: FromHub): Barrier | undefined {
-    if (message.type !== 'event' || message.kind !== 'panic') return undefined;
+  /** A channel may have lost its barrier during an outage. Its passages and its panic lock still count. */
+  private formerBarrierIn(message: FromHub): Barrier | undefined {
+    if (message.type !== 'event') return undefined;
+    const { kind, channel: at } = message;
+    if (kind === 'outcome' || (kind === 'movement' && message.decision))
+      return this.services.copies.barrierDecidedAt(this.controllerId, at);
+    if (kind !== 'panic') return undefined;
     return message.locked?.channels
       .map(channel => this.services.states.at(this.controllerId, channel))
       .find(Boolean);

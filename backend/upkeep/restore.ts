@@ -71,6 +71,16 @@ async function markRestored(
   await db.updateTable('webhooks').set({ active: 0 }).execute();
   // A release from before the back-up must not explain away a lock from after it.
   await db.deleteFrom('pendingUnlocks').execute();
+  // The hubs may have got later copies than the back-up knows.
+  const copies = await db.selectFrom('hubCopies').selectAll().execute();
+  for (const { id, body } of copies) {
+    const unknown = { ...(JSON.parse(body) as object), stamp: null };
+    await db
+      .updateTable('hubCopies')
+      .set({ body: JSON.stringify(unknown) })
+      .where('id', '=', id)
+      .execute();
+  }
 }
 
 async function fill(

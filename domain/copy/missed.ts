@@ -8,7 +8,13 @@ export const missedChanges = z.object({
   items: z.array(
     z.object({
       id,
-      what: z.enum(['revoked', 'blocked', 'changed', 'removed']),
+      what: z.enum([
+        'revoked',
+        'credential_revoked',
+        'blocked',
+        'changed',
+        'removed',
+      ]),
       name: z.string().nullable(),
     }),
   ),

@@ -69,7 +69,9 @@ export class Copy implements CopyReader {
 
   backendAnswered(): void {
     const now = this.trustedTime.now();
-    if (!this.inStep || now === null) return;
+    if (now === null) return;
+    // A date that was set back must not lengthen the copy's life.
+    if (!this.inStep && now >= (this.contactAt ?? now)) return;
     this.contactAt = now;
     if (Math.abs(now - this.savedContactAt) < SAVE_CONTACT_EVERY_MS) return;
     this.savedContactAt = now;

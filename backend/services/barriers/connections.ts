@@ -76,9 +76,13 @@ export class Connections extends EventEmitter<{
 
   /** Announces what a controller's hub now knows. */
   setCopy(known: KnownController, copy: HeldCopy | null): void {
-    if (isDeepStrictEqual(copy, known.connection.copy)) return;
+    const before = known.connection.copy;
+    if (isDeepStrictEqual(copy, before)) return;
     known.connection.copy = copy;
-    this.emit('link', known.row.id);
+    // `upToDate` changes with each edit, and no barrier shows it.
+    const upToDate = copy?.upToDate;
+    if (!isDeepStrictEqual(copy, before && { ...before, upToDate }))
+      this.emit('link', known.row.id);
     this.context.feed.publish({ type: 'changed', subject: 'controllers' });
   }
 

@@ -21,10 +21,11 @@ import type { ActiveLocks } from '../emergency/activeLocks';
 import { oneAtATime } from '../oneAtATime';
 import type { AccessChanges } from '../permissions/accessChanges';
 import type { KeyChange } from './changeLog';
+import { onRulesEdited } from './channelRules';
 import { type Held, needsOf } from './copied';
 import { CopySource, type SourceDeps } from './copySource';
 import { type Confirmed, HubCopy } from './hubCopy';
-import { describeMissed } from './missedChanges';
+import { describeMissed, losesCredential } from './missedChanges';
 
 interface Deps extends SourceDeps {
   connections: Connections;
@@ -71,9 +72,8 @@ export class Copies {
     this.source = new CopySource(context, deps);
     const changed = (): void => this.updateSoon();
     deps.accessChanges.on('changed', changed);
-    deps.layout.on('barriers', changed);
+    onRulesEdited(deps, changed);
     deps.activeLocks.on('change', changed);
-    deps.settings.onChange(changed);
     this.cancelSweep = context.clock.every(HOUR, () => this.saveSoon());
   }
 
@@ -118,6 +118,12 @@ export class Copies {
     this.hubs.get(controllerId)?.disconnected();
   }
 
+  /** The barrier at which the hub last decided on this channel. It may have moved since. */
+  barrierDecidedAt(controllerId: string, channel: string): Barrier | undefined {
+    const id = this.hubs.get(controllerId)?.decidedAt.get(channel);
+    return id ? this.deps.states.get(id) : undefined;
+  }
+
   /** Undefined for a hub that keeps no copy. */
   recordId(controllerId: string, key: string): string | undefined {
     return this.hubs.has(controllerId)
@@ -132,18 +138,24 @@ export class Copies {
     const confirmed = this.hubs.get(controllerId)?.confirmed;
     if (!confirmed?.stamp) return { total: 0, items: [] };
     const isNeeded = needsOf(confirmed.scope);
-    const ids = new Set<string>();
+    const missed = new Map<string, { lostCredential: boolean }>();
     for await (const changes of changeLog.between(
       confirmed.revision,
       changeLog.head,
       MISSED_PAGE,
     )) {
       const now = await this.source.find(changes.map(({ key }) => key));
-      for (const { key, before, subjectId } of changes)
-        if (isNeeded(key, before) || isNeeded(key, now.get(key) ?? before))
-          ids.add(subjectId);
+      for (const { key, before, subjectId } of changes) {
+        const held = now.get(key) ?? before;
+        if (!isNeeded(key, before) && !isNeeded(key, held)) continue;
+        missed.set(subjectId, {
+          lostCredential:
+            missed.get(subjectId)?.lostCredential ||
+            losesCredential(before, held),
+        });
+      }
     }
-    return describeMissed(this.context, blocks, caller, [...ids]);
+    return describeMissed(this.context, blocks, caller, missed);
   }
 
   /** Which hubs have the latest change to a permission or a block, also to one that is deleted. */

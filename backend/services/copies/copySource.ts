@@ -19,11 +19,13 @@ import type { Profiles } from '../permissions/profiles';
 import { fromRow } from '../permissions/storedPermission';
 import type { Layout } from '../setup/layout';
 import type { ChangeLog } from './changeLog';
+import { RuleDigests } from './channelRules';
 import {
   appliesTo,
   copiedBlock,
   copiedPermission,
   type Held,
+  type IsNeeded,
   needsOf,
   type Scope,
 } from './copied';
@@ -42,6 +44,8 @@ export interface SourceDeps {
 export interface CopyState {
   revision: number;
   scope: Scope;
+  /** Stands for the channels' rules. They travel ahead of the copy, so its last part confirms them too. */
+  rules: string;
   /** All records but the credentials. They lack the digest key, as this state is stored. */
   records: CopyRecord[];
 }
@@ -75,11 +79,14 @@ function keyOfRecord({ kind, id }: CopyRecord): string {
 /** Makes the records of hubs' copies. However many hubs ask, one short slice runs at a time, and barriers are served in between. */
 export class CopySource {
   private readonly turns = oneAtATime();
+  private readonly ruleDigests: RuleDigests;
 
   constructor(
     private readonly context: Context,
     private readonly deps: SourceDeps,
-  ) {}
+  ) {
+    this.ruleDigests = new RuleDigests(deps);
+  }
 
   /** How a hub's copy names the record of a stored key. The key of these digests opens nothing else. */
   idsFor(controllerId: string): (key: string) => string {
@@ -94,6 +101,7 @@ export class CopySource {
   stateOf(controllerId: string): Promise<CopyState> {
     return this.slice(async () => {
       const { layout, states, settings, holidays, changeLog } = this.deps;
+      const rules = await this.ruleDigests.of(controllerId, nextLoopTurn);
       const revision = changeLog.head;
       const { timezone, country, offlineDays } = settings.current();
       const records: CopyRecord[] = [
@@ -115,7 +123,12 @@ export class CopySource {
         for (const group of groups) ids.add(group.id);
       }
       if (ids.size === 0)
-        return { revision, records, scope: { ids: [], admitsClass: false } };
+        return {
+          revision,
+          rules,
+          records,
+          scope: { ids: [], admitsClass: false },
+        };
 
       records.push({ kind: 'holidays', id: '', body: [...holidays.dates()] });
       for (const [id, profile] of this.deps.profiles.byId) {
@@ -128,7 +141,12 @@ export class CopySource {
       const admitsClass = [...classes.values()].some(({ permissions }) =>
         permissions.some(each => appliesTo(each, ids)),
       );
-      return { revision, records, scope: { ids: [...ids], admitsClass } };
+      return {
+        revision,
+        rules,
+        records,
+        scope: { ids: [...ids], admitsClass },
+      };
     });
   }
 
@@ -156,18 +174,8 @@ export class CopySource {
     to: CopyState,
   ): AsyncGenerator<CopyRecord[]> {
     const [wasNeeded, isNeeded] = [needsOf(from.scope), needsOf(to.scope)];
-    const { changeLog } = this.deps;
-    const pages = changeLog.between(from.revision, to.revision, KEYS_A_SLICE);
-    for await (const page of pages) {
-      const keys = page.map(({ key }) => key);
-      yield await this.credentialRecords(controllerId, keys, (key, held) => {
-        if (isNeeded(key, held)) return 'send';
-        const wasHeld =
-          wasNeeded(key, held) ||
-          page.some(each => each.key === key && wasNeeded(key, each.before));
-        return wasHeld ? 'remove' : null;
-      });
-    }
+    const needs = { wasNeeded, isNeeded };
+    yield* this.edited(controllerId, from.revision, to.revision, needs);
 
     const old = new Map(from.records.map(each => [keyOfRecord(each), each]));
     const changed = to.records.filter(record => {
@@ -187,6 +195,28 @@ export class CopySource {
         if (isNeeded(key, held) === wasNeeded(key, held)) return null;
         return isNeeded(key, held) ? 'send' : 'remove';
       });
+    // That search misses what was edited or deleted while it ran, and no later change knows the old scope.
+    const { head } = this.deps.changeLog;
+    yield* this.edited(controllerId, to.revision, head, needs);
+  }
+
+  private async *edited(
+    controllerId: string,
+    after: number,
+    through: number,
+    { wasNeeded, isNeeded }: Record<'wasNeeded' | 'isNeeded', IsNeeded>,
+  ): AsyncGenerator<CopyRecord[]> {
+    const pages = this.deps.changeLog.between(after, through, KEYS_A_SLICE);
+    for await (const page of pages) {
+      const keys = page.map(({ key }) => key);
+      yield await this.credentialRecords(controllerId, keys, (key, held) => {
+        if (isNeeded(key, held)) return 'send';
+        const wasHeld =
+          wasNeeded(key, held) ||
+          page.some(each => each.key === key && wasNeeded(key, each.before));
+        return wasHeld ? 'remove' : null;
+      });
+    }
   }
 
   /** What each key finds now. */

@@ -14,7 +14,7 @@ interface Deps {
   onConfirmed(): void;
 }
 
-/** A null stamp: the changes since then are no longer kept. */
+/** A null stamp: the hub may hold another copy, or the changes since then are no longer kept. */
 export type Confirmed = CopyState & { stamp: string | null };
 
 interface Line {
@@ -40,6 +40,8 @@ export class HubCopy {
   private due = false;
   private cancelRetry: Cancel | undefined;
   private stopped = false;
+  /** By channel, the last barrier at which a copy let the hub decide. */
+  readonly decidedAt = new Map<string, string>();
 
   constructor(
     private readonly context: Context,
@@ -60,7 +62,10 @@ export class HubCopy {
     this.disconnected();
     if (this.confirmed?.stamp && stamp === this.unconfirmed?.stamp)
       this.adopt(this.unconfirmed);
-    if (stamp !== this.confirmed?.stamp) this.publish(false);
+    if (this.confirmed?.stamp && stamp !== this.confirmed.stamp) {
+      this.adopt({ ...this.confirmed, stamp: null });
+      this.publish(false);
+    }
     this.line = { send, stamp, inStep: false };
     this.update();
   }
@@ -146,9 +151,14 @@ export class HubCopy {
         if (!(await send(null))) return false;
     }
 
-    if (!whole && waiting.length === 0 && (line?.inStep ?? true)) {
+    const isUnchanged =
+      !whole && waiting.length === 0 && to.rules === from.rules;
+    if (isUnchanged && (line ? line.inStep : !this.unconfirmed)) {
       if (to.revision !== from.revision) this.adopt({ ...from, ...to });
-    } else if (line) {
+    } else if (!line) {
+      this.publish(false);
+      return false;
+    } else {
       const next = { ...to, stamp: newId() };
       this.unconfirmed = next;
       if (!(await send(next.stamp))) return false;
@@ -161,7 +171,7 @@ export class HubCopy {
   }
 
   private deliver(line: Line | null, part: ToHubOf<'copy'>): Promise<boolean> {
-    if (!part.stamp) this.publish(false);
+    this.publish(false);
     return new Promise(resolve => {
       if (!line || line !== this.line) return resolve(false);
       line.confirm = resolve;
@@ -179,9 +189,11 @@ export class HubCopy {
     if (this.stopped) return;
     const records = this.confirmed?.records ?? [];
     const decidesAt: Record<string, string> = {};
-    for (const record of records)
-      if (record.kind === 'barrier' && record.body)
-        decidesAt[record.id] = record.body.id;
+    for (const { kind, id: channel, body } of records) {
+      if (kind !== 'barrier' || !body) continue;
+      decidesAt[channel] = body.id;
+      this.decidedAt.set(channel, body.id);
+    }
     this.deps.connections.setCopy(this.controller, {
       upToDate,
       offlineDays: readerOf(records).get('site', '')?.offlineDays ?? null,

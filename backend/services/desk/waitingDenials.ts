@@ -238,6 +238,8 @@ export class WaitingDenials {
     const laneCleared =
       outcome === 'passed' && type !== 'door' && type !== 'turnstile';
     this.drop(entry => {
+      // A hub overrules a denial with the time of the read, which is before the backend heard of it.
+      if (entry.movementIds.at(-1) === movement.id) return true;
       if (entry.lastAt > at) return false;
       const sameLane =
         entry.barrierId === barrierId && entry.direction === direction;

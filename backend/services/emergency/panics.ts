@@ -116,7 +116,7 @@ export class Panics {
     );
     if (!locked || !first) return null;
     return {
-      target: locked.target,
+      target: locked.target ?? this.deps.layout.panicTargetOf(panicAt),
       barriers: [first, ...others],
       since: filedAt(at, this.context.clock.now()).at,
       drill: false,
