@@ -88,7 +88,10 @@ Settings come from the environment or from .env in the current folder:
   TLS_CERT_FILE, TLS_KEY_FILE  your own certificate, in place of the private CA
   SMTP_URL, MAIL_FROM          alerts by email
   SMS_URL                      alerts by SMS: a gateway URL with {to} and {text}
-  GOOGLE_MAPS_API_KEY          the Google map, in place of the plan
+  GOOGLE_MAPS_API_KEY          the Google map, in place of the grid
+  PICTURES_FOR                 which movements keep a picture: exceptions or all
+  PICTURE_HOURS                how long pictures are kept; 0 keeps none (72)
+  PICTURE_MEGABYTES            the most that they take of the disk (500)
   TRUST_PROXY                  the addresses of your reverse proxies
   LOG_LEVEL                    debug, info, warn, error or silent (info)`,
 );

@@ -6,7 +6,7 @@ import type { CaughtMessage } from './inbox';
 
 // What the simulator page and its routes say to each other.
 
-export const liveLinkState = z.enum(['up', 'dropped', 'silent']);
+const liveLinkState = z.enum(['up', 'dropped', 'silent']);
 export type LiveLinkState = z.infer<typeof liveLinkState>;
 
 export const siteControls = z

@@ -20,7 +20,7 @@ export function activityKindsFor(caller: Role | Caller): ActivityKind[] {
 }
 
 /** Of a list, `from` holds only the items removed and `to` those added. Of a secret, both are null. */
-export const fieldChange = z.object({
+const fieldChange = z.object({
   field: z.string(),
   /** Which item of a list changed within, such as an output. */
   item: z.string().optional(),
@@ -56,7 +56,7 @@ export const activityEntry = z.object({
 });
 export type ActivityEntry = z.infer<typeof activityEntry>;
 
-export const activityFilter = z.object({
+const activityFilter = z.object({
   kind: activityKind.optional(),
   barrierId: id.optional(),
   from: rangeEnd.optional(),

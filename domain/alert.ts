@@ -7,7 +7,7 @@ import { can, type Ability, type Caller } from './roles';
 import { MINUTE } from './time';
 import { position, severity, type Severity } from './vocabulary';
 
-export const alertCode = z.enum([
+const alertCode = z.enum([
   'emergency_lock',
   'not_secured',
   'fault',
@@ -70,7 +70,7 @@ export const SEVERITIES_WORST_FIRST = ['critical', 'warning', 'info'] as const;
 export const SUPPRESSION_MS = 15 * MINUTE;
 
 /** What was known when the alert was raised. None of it is about a person. */
-export const alertFacts = z.object({
+const alertFacts = z.object({
   fault: z.string().optional(),
   /** For `forced_open`: no lock stood. */
   unlocked: z.boolean().optional(),
@@ -115,7 +115,7 @@ const alertMessage = z.object({
 });
 export type AlertMessage = z.infer<typeof alertMessage>;
 
-export const alertState = z.enum(['active', 'acknowledged', 'cleared']);
+const alertState = z.enum(['active', 'acknowledged', 'cleared']);
 export type AlertState = z.infer<typeof alertState>;
 
 export const alert = z.object({

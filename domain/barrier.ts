@@ -29,7 +29,7 @@ export const barrierState = z.enum([
 ]);
 export type BarrierState = z.infer<typeof barrierState>;
 
-export const barrierMode = z.enum(['convoy', 'night', 'manual_exit']);
+const barrierMode = z.enum(['convoy', 'night', 'manual_exit']);
 export type BarrierMode = z.infer<typeof barrierMode>;
 
 /** `silent`: the socket is gone or unheard, but not yet for long enough to be offline. */

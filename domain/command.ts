@@ -23,7 +23,7 @@ export const commandStatus = z.enum(['pending', 'done', 'failed', 'timeout']);
 export type CommandStatus = z.infer<typeof commandStatus>;
 
 /** The reasons that this backend and this hub give. Another maker's hub may send its own. */
-export const COMMAND_REASONS = [
+const COMMAND_REASONS = [
   'controller_offline',
   'emergency_lock',
   'barrier_locked',

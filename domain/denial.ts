@@ -23,4 +23,3 @@ export const waitingDenial = z.object({
 export type WaitingDenial = z.infer<typeof waitingDenial>;
 
 export const turnAwayInput = z.object({ note: note.nullish() });
-export type TurnAwayInput = z.infer<typeof turnAwayInput>;

@@ -45,7 +45,6 @@ export const timezone = z.string().refine(zone => {
 
 /** Tells one state of an editable record from another. It has no order and no other meaning. */
 export const recordVersion = z.string().min(1).max(64);
-export type Versioned<Entity> = Entity & { version: string };
 
 export const pageQuery = z.object({
   limit: z.coerce.number().int().min(1).max(500).default(50),

@@ -40,7 +40,7 @@ const deviceText = z
   .nullish()
   .catch(null);
 
-export const hubStatus = z.object({
+const hubStatus = z.object({
   type: z.literal('status'),
   channel,
   position,
@@ -206,7 +206,7 @@ export type FromHubOf<Type extends FromHub['type']> = Extract<
   { type: Type }
 >;
 
-export const hubPolicy = z.object({
+const hubPolicy = z.object({
   lock,
   /** With an emergency lock, for a hub that asked for the copy. */
   lockOrigin: lockOrigin.nullish().catch(null),

@@ -16,7 +16,7 @@ export const identity = z.object({
 });
 export type Identity = z.infer<typeof identity>;
 
-export const personOnSite = identity.extend({
+const personOnSite = identity.extend({
   /** The movement in which they were last seen. */
   id,
   permissionId: id.nullable(),
@@ -27,7 +27,7 @@ export const personOnSite = identity.extend({
 export type PersonOnSite = z.infer<typeof personOnSite>;
 
 /** `not_set_up`: no barrier is marked `leavesSite`, so nobody is ever seen to leave. */
-export const onSiteState = z.enum(['on', 'not_set_up', 'off']);
+const onSiteState = z.enum(['on', 'not_set_up', 'off']);
 export type OnSiteState = z.infer<typeof onSiteState>;
 
 /** Why the readers' list may be wrong. */

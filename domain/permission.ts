@@ -16,7 +16,7 @@ export type HolderKind = z.infer<typeof holderKind>;
  * With its `id` and no value a credential stays as it is. With another value it is revoked and a new
  * one takes its place. A new `qr` with no value is generated.
  */
-export const credentialInput = z
+const credentialInput = z
   .object({
     id: id.nullish(),
     method: credentialMethod,

@@ -60,7 +60,7 @@ export const importQuery = z.strictObject({
 });
 export type ImportQuery = z.infer<typeof importQuery>;
 
-export const importProblem = z.object({
+const importProblem = z.object({
   /** As the spreadsheet numbers it. */
   row: z.number(),
   /** Its heading, or null if the file lacks the column. */
@@ -75,7 +75,7 @@ export const importProblem = z.object({
 });
 export type ImportProblem = z.infer<typeof importProblem>;
 
-export const importChange = z.object({
+const importChange = z.object({
   row: z.number(),
   holderName: z.string(),
   created: z.boolean(),

@@ -4,7 +4,7 @@ export const role = z.enum(['admin', 'operator', 'service', 'viewer']);
 export type Role = z.infer<typeof role>;
 
 /** The one role table: routes, the live link and the app all read it. */
-export const ROLE_TABLE = {
+const ROLE_TABLE = {
   /** Barriers, groups, schedules, controllers, sensor readings and settings. */
   readSite: ['admin', 'operator', 'service', 'viewer'],
   command: ['admin', 'operator'],

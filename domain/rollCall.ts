@@ -10,7 +10,7 @@ export const entryStatus = z.enum(['missing', 'safe', 'left', 'probably_left']);
 export type EntryStatus = z.infer<typeof entryStatus>;
 
 /** `listed` at the start, `entered` meanwhile, or `added` by hand. */
-export const entryOrigin = z.enum(['listed', 'entered', 'added']);
+const entryOrigin = z.enum(['listed', 'entered', 'added']);
 export type EntryOrigin = z.infer<typeof entryOrigin>;
 
 /** `missing` takes a tick back. */
@@ -36,7 +36,7 @@ export const rollCallEntry = identity.extend({
 });
 export type RollCallEntry = z.infer<typeof rollCallEntry>;
 
-export const rollCallCounts = z.record(entryStatus, z.number());
+const rollCallCounts = z.record(entryStatus, z.number());
 export type RollCallCounts = z.infer<typeof rollCallCounts>;
 
 /** It names nobody who was called. */

@@ -56,7 +56,7 @@ const outcomes = z.object({
 export type Outcomes = z.infer<typeof outcomes>;
 
 /** `start` carries the site's offset, so it reads as the local date and hour. */
-export const statsBucket = outcomes.extend({
+const statsBucket = outcomes.extend({
   start: instant,
   faults: z.number(),
 });

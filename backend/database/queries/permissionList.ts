@@ -19,7 +19,7 @@ export interface PermissionSearch {
   now: number;
 }
 
-export const SORTED_BY = {
+const SORTED_BY = {
   name: ['words', 'id'],
   company: ['companyKey', 'words', 'id'],
   validTo: ['expiresAt', 'id'],
