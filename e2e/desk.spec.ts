@@ -160,3 +160,81 @@ test('from another screen, an admin mutes the chime, turns one away, blocks one 
     button(page, /^HB-CT-88.*No delivery note.*Turned away by/),
   ).toBeVisible();
 });
+
+test('on a phone a card stays until the user turns it, and the heading names the most urgent of the others', async ({
+  page,
+  startSite,
+}) => {
+  const site = await startSite({ plan });
+  await page.setViewportSize(PHONE);
+  await signIn(page, site);
+  site.machine('Warehouse door').forceOpen();
+  const acknowledge = button(needs(page), /^Acknowledge: Warehouse door/);
+  await expect(acknowledge).toBeVisible();
+  const place = await acknowledge.boundingBox();
+
+  await arrive(site, 'PL-WX-4472');
+  await expect(needs(page)).toContainText('Next: Denied at Lorry gate');
+  site.machine('North gate').setFire(true);
+  await expect(needs(page)).toContainText('Next: Fire');
+  expect(await acknowledge.boundingBox()).toEqual(place);
+
+  await button(page, 'Show the next card').click();
+  await expect(button(needs(page), 'Start roll call')).toHaveCount(1);
+  await button(page, 'Show the next card').click();
+  await expect(card(page, 'PL-WX-4472')).toBeVisible();
+
+  await button(page, 'Menu').click();
+  await button(page.getByRole('dialog'), 'Start roll call').click();
+  await expect(button(page, 'End roll call')).toBeVisible();
+});
+
+test('an upright tablet keeps its width for the site, marks a forced door, and enlarges a picture', async ({
+  page,
+  startSite,
+}) => {
+  const site = await startSite({ plan });
+  await page.setViewportSize(TABLET);
+  await signIn(page, site);
+  await arrive(site, 'PL-WX-4472');
+  await button(page, 'Enlarge the picture').click();
+  const enlarged = page.getByRole('dialog', { name: /camera saw/ });
+  const picture = await enlarged
+    .getByRole('img', { name: /camera saw/ })
+    .boundingBox();
+  expect(picture!.width).toBe(TABLET.width);
+  expect(picture!.height).toBeGreaterThan(TABLET.height / 2);
+  await page.keyboard.press('Escape');
+  await expect(enlarged).toBeHidden();
+  expect((await needs(page).boundingBox())!.y).toBeGreaterThan(
+    TABLET.height / 2,
+  );
+
+  site.machine('Warehouse door').forceOpen();
+  const door = pin(page, 'Warehouse door');
+  await expect(door).toHaveAccessibleName(/forced open/);
+  await button(page, 'Show the next card').click();
+  await button(needs(page), /^Acknowledge: Warehouse door/).click();
+  await expect(door).not.toHaveAccessibleName(/forced open/);
+});
+
+test("a reload brings back a lock's sheet only if it was open", async ({
+  page,
+  startSite,
+}) => {
+  const site = await startSite({ plan });
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, site);
+  await button(page, 'Emergency lock').click();
+  await button(page, /^Whole site/).click();
+  await confirm(page, 'Emergency lock');
+  const timeline = button(page, 'Timeline and report');
+  await expect(timeline).toBeVisible();
+
+  await page.reload();
+  await expect(timeline).toBeVisible();
+  await button(page, 'Dismiss').click();
+  await page.reload();
+  await expect(button(page, /3 of 3 secured/)).toBeVisible();
+  await expect(timeline).toBeHidden();
+});

@@ -13,7 +13,12 @@ test('an admin adds a key, sees that it is used, and deletes it', async ({
   await screenshot(page, 'key-form');
   await button(page, 'Save').click();
 
-  const system = site.client(await page.getByText(/^bac_/).innerText());
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'Copy').click();
+  await expect(page.getByText('Copied').first()).toBeVisible();
+  const key = await page.evaluate(() => navigator.clipboard.readText());
+  await expect(page.getByText(/^bac_/)).toHaveText(key);
+  const system = site.client(key);
   expect((await system.get('/metrics')).status).toBe(200);
   await expectAccessible(page);
   await screenshot(page, 'key-secret');

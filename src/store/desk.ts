@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Alert } from '../../domain/alert';
 import type { OutstandingCommand } from '../../domain/command';
 import type { WaitingDenial } from '../../domain/denial';
@@ -23,6 +24,8 @@ interface DeskState {
   count: number;
   /** The barriers at which someone was denied and still waits. */
   deniedAt: ReadonlySet<string>;
+  /** The barriers that were forced open, until somebody acknowledges it. */
+  forcedAt: ReadonlySet<string>;
   /** The list of denials could not be fetched, so it may lack someone. */
   outdated: boolean;
   /** A pointer or a finger is on the list. */
@@ -37,6 +40,7 @@ export const useDesk = create<DeskState>(() => ({
   slots: [],
   count: 0,
   deniedAt: new Set(),
+  forcedAt: new Set(),
   outdated: false,
   touched: false,
   onMap: false,
@@ -51,6 +55,18 @@ export function useNeedCount(): number {
   return useDesk(desk => desk.count);
 }
 
-export function useIsDeniedAt(barrierId: string): boolean {
-  return useDesk(desk => desk.deniedAt.has(barrierId));
+/** Why a barrier calls for the desk, which its own state does not tell. */
+export interface Calls {
+  denied: boolean;
+  forced: boolean;
+}
+
+/** At any of these barriers. */
+export function useCallsAt(barriers: readonly { id: string }[]): Calls {
+  return useDesk(
+    useShallow(({ deniedAt, forcedAt }) => ({
+      denied: barriers.some(({ id }) => deniedAt.has(id)),
+      forced: barriers.some(({ id }) => forcedAt.has(id)),
+    })),
+  );
 }

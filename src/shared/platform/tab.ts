@@ -5,5 +5,7 @@ export const tab: Tab = {
   origin: null,
   readSite: () => undefined,
   keepSite: () => undefined,
+  readOpenLock: () => null,
+  keepOpenLock: () => undefined,
   onStorageChange: () => undefined,
 };

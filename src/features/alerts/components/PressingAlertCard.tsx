@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Alert } from '../../../../domain/alert';
@@ -21,13 +21,7 @@ import { SEVERITY_LOOK } from '../utils/severityLook';
 import { RollCallOffer } from './RollCallOffer';
 
 /** An alert in short, for the desk's list. */
-export function PressingAlertCard({
-  alert,
-  children,
-}: {
-  alert: Alert;
-  children?: ReactNode;
-}): ReactElement {
+export function PressingAlertCard({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation('desk');
   const language = useLanguage();
   const { moment } = useSiteTime();
@@ -66,7 +60,6 @@ export function PressingAlertCard({
           />
         )}
       </Row>
-      {children}
       <RollCallOffer alert={alert} />
       {acknowledge.error && (
         <Notice tone="danger">{errorWords(acknowledge.error)}</Notice>

@@ -1,27 +1,40 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '../../../shared/components';
 import { space, TOUCH } from '../../../shared/constants/theme';
 
 interface Props {
   label: string;
+  /** A second line, which leaves the height as it is. */
+  detail?: string;
   calling: boolean;
   /** Its buttons. */
   children: ReactNode;
 }
 
-export function DeskHeading({ label, calling, children }: Props): ReactElement {
+export function DeskHeading({
+  label,
+  detail,
+  calling,
+  children,
+}: Props): ReactElement {
   return (
     <Row gap={0} style={styles.heading}>
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="label"
-        tone={calling ? 'warn' : 'faint'}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="label"
+          tone={calling ? 'warn' : 'faint'}
+        >
+          {label}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </View>
       {children}
     </Row>
   );

@@ -27,11 +27,17 @@ export function DeskHost(): ReactElement {
     const deniedAt = needs.flatMap(need =>
       need.kind === 'denial' ? need.denial.movement.barrierId : [],
     );
+    const forcedAt = needs.flatMap(need =>
+      need.kind === 'alert' && need.alert.code === 'forced_open'
+        ? (need.alert.barrierId ?? [])
+        : [],
+    );
     useDesk.setState({
       slots,
       outdated,
       count: needs.length,
       deniedAt: new Set(deniedAt),
+      forcedAt: new Set(forcedAt),
     });
     if (slots.length === 0) closeDeskSheet();
   }, [needs, slots, outdated]);

@@ -12,12 +12,13 @@ import {
 import { useDesk, type Slot } from '../../../store/desk';
 import { useCoverEdge } from '../../../store/sheetCover';
 import { useTouchProps } from '../hooks/listPresence';
-import { isSomeoneWaiting } from '../utils/needs';
+import { useNeedTitle } from '../hooks/useNeedTitle';
+import { mostUrgent } from '../utils/needs';
 import { ChimeHeldBack, MuteButton } from './Chime';
 import { DeskHeading } from './DeskHeading';
 import { NeedSlot } from './NeedSlot';
 
-/** Below the map on a phone: one card at a time, within reach of the thumb. */
+/** Below the map on a phone or an upright tablet: one card at a time, within reach of the thumb. */
 export const DeskSheet = memo(function Sheet({
   onHeight,
 }: {
@@ -36,27 +37,26 @@ function Pages({
 }): ReactElement {
   const { t } = useTranslation('desk');
   const { bottom } = useSafeAreaInsets();
-  const [shownKey, show] = useState<string>();
+  /** The cards shown in this round. Only the user or a closed gap replaces the last. */
+  const [seen, setSeen] = useState<readonly string[]>([]);
   /** What was listed when the sheet was folded. Anything newer unfolds it. */
   const [foldedOver, fold] = useState<readonly string[]>([]);
   const keys = slots.map(({ key }) => key);
   const folded = keys.every(key => foldedOver.includes(key));
-  const unseen = keys.find(key => !foldedOver.includes(key));
-  if (foldedOver.length > 0 && unseen) {
-    fold([]);
-    show(unseen);
-  }
-  const index = Math.max(0, keys.indexOf(shownKey ?? ''));
+  const arrival = keys.find(key => !foldedOver.includes(key));
+  const index = keys.indexOf(seen.at(-1) ?? '');
   const slot = slots[index];
-  const total = slots.length;
-  // Someone at a barrier comes before an alert or a command. All of a denial's buttons ask first, so a stray tap does no harm.
-  const [lastCaller, setLastCaller] = useState<string>();
-  const caller = slots.find(({ need }) => need && isSomeoneWaiting(need))?.key;
-  const touched = useDesk(desk => desk.touched);
-  if (caller !== lastCaller && !touched && slot?.need) {
-    setLastCaller(caller);
-    if (caller && !isSomeoneWaiting(slot.need)) show(caller);
+  if (foldedOver.length > 0 && arrival) {
+    fold([]);
+    setSeen([arrival]);
+  } else if (!slot) {
+    setSeen([mostUrgent(slots)?.key ?? '']);
   }
+  const total = slots.length;
+  const others = slots.filter(each => each.need && each !== slot);
+  const unseen = others.filter(({ key }) => !seen.includes(key));
+  const next = mostUrgent(unseen.length > 0 ? unseen : others);
+  const nextTitle = useNeedTitle(next?.need);
   const [height, setHeight] = useState(0);
   useCoverEdge('bottom', height);
 
@@ -73,17 +73,22 @@ function Pages({
     >
       <DeskHeading
         calling
+        detail={
+          !folded && nextTitle ? t('upNext', { title: nextTitle }) : undefined
+        }
         label={
           folded || total === 1
             ? t('counted', { total })
             : t('paged', { number: index + 1, total })
         }
       >
-        {!folded && total > 1 && (
+        {!folded && next && (
           <IconButton
             icon="arrow-right"
             label={t('next')}
-            onPress={() => show(keys[(index + 1) % total])}
+            onPress={() =>
+              setSeen(unseen.length > 0 ? [...seen, next.key] : [next.key])
+            }
           />
         )}
         <MuteButton />

@@ -8,7 +8,6 @@ import type { Need } from '../../../store/desk';
 import { PressingAlertCard } from '../../alerts';
 import { OutstandingCommandCard } from '../../commands';
 import { WaitingVehicle } from '../../modes';
-import { StartRollCall } from '../../rollCall';
 import { DenialCard } from './DenialCard';
 import { FailedCommandsCard } from './FailedCommandsCard';
 
@@ -19,11 +18,7 @@ function Card({ need }: { need: Need }): ReactElement {
     case 'exit':
       return <WaitingVehicle named barrierId={need.barrierId} />;
     case 'alert':
-      return (
-        <PressingAlertCard alert={need.alert}>
-          {need.alert.code === 'fire_input' && <StartRollCall compact />}
-        </PressingAlertCard>
-      );
+      return <PressingAlertCard alert={need.alert} />;
     case 'command':
       return <OutstandingCommandCard named command={need.command} />;
     case 'commands':

@@ -1,5 +1,5 @@
 import type { OutstandingCommand } from '../../../../domain/command';
-import type { Need } from '../../../store/desk';
+import type { Need, Slot } from '../../../store/desk';
 
 /** A command that failed at more barriers than this is one card. */
 const MOST_CARDS_FOR_A_COMMAND = 3;
@@ -35,4 +35,15 @@ export function failedCommandNeeds(
 /** Somebody stands at a barrier, and cannot go on until the desk answers. */
 export function isSomeoneWaiting(need: Need): boolean {
   return need.kind === 'denial' || need.kind === 'exit';
+}
+
+function urgency(need: Need | undefined): number {
+  if (!need) return 0;
+  if (need.kind === 'alert' && need.alert.code === 'fire_input') return 3;
+  return isSomeoneWaiting(need) ? 2 : 1;
+}
+
+/** A fire, else someone at a barrier, else the first that is still there. */
+export function mostUrgent(slots: readonly Slot[]): Slot | undefined {
+  return [...slots].sort((a, b) => urgency(b.need) - urgency(a.need))[0];
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { tab } from '../../../shared/platform/tab';
 import { useLocks, type StandingLock } from '../hooks/useLocks';
 import { hideLock, showLock, useEmergencySheet } from '../utils/sheetStore';
 import { LockSheet } from './LockSheet';
@@ -19,6 +20,12 @@ export function EmergencySheet(): ReactElement | null {
   const standing = locks.find(lock => lock.key === lockKey);
   const [last, setLast] = useState(standing);
   if (standing && standing !== last) setLast(standing);
+
+  const [openBeforeReload] = useState(tab.readOpenLock);
+  const restored = locks.find(lock => lock.key === openBeforeReload)?.key;
+  useEffect(() => {
+    if (restored && restored === tab.readOpenLock()) showLock(restored);
+  }, [restored]);
 
   // "Released" must not stand over barriers that have been locked anew.
   const known = useRef(locks);

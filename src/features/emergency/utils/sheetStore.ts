@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { tab } from '../../../shared/platform/tab';
 
 interface SheetState {
   /** The lock that the emergency sheet shows. Any screen can open it. */
@@ -6,6 +7,7 @@ interface SheetState {
 }
 
 export const useEmergencySheet = create<SheetState>(() => ({ lockKey: null }));
+useEmergencySheet.subscribe(({ lockKey }) => tab.keepOpenLock(lockKey));
 
 export function showLock(lockKey: string): void {
   useEmergencySheet.setState({ lockKey });

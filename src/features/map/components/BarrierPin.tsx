@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOpenUnderLock } from '../../../../domain/security';
-import { useIsDeniedAt } from '../../../store/desk';
+import { useCallsAt } from '../../../store/desk';
 import { useBarrier } from '../../../store/site';
 import { StateDisc } from '../../commands';
 import type { LabelSpot } from '../utils/labels';
@@ -23,16 +23,17 @@ export const BarrierPin = memo(function Pin({
 }: Props): ReactElement | null {
   const { t } = useTranslation('map');
   const barrier = useBarrier(id);
-  const denied = useIsDeniedAt(id);
+  const calls = useCallsAt([{ id }]);
   if (!barrier) return null;
+  const forced = calls.forced ? t('forced') : undefined;
   return (
     <MarkFace
-      spoken={spokenName(t, barrier, denied)}
+      spoken={spokenName(t, barrier, calls)}
       label={barrier.name}
-      warning={isOpenUnderLock(barrier) ? t('commands:stillOpen') : undefined}
+      warning={isOpenUnderLock(barrier) ? t('commands:stillOpen') : forced}
       spot={spot}
       selected={selected}
-      signs={signsOf(barrier, denied)}
+      signs={signsOf(barrier, calls)}
       onPress={onSelect && (() => onSelect(id))}
     >
       <StateDisc barrier={barrier} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isOpenUnderLock } from '../../../../domain/security';
 import { Name, Text, Touchable } from '../../../shared/components';
 import { palette, space } from '../../../shared/constants/theme';
-import { useIsDeniedAt } from '../../../store/desk';
+import { useCallsAt } from '../../../store/desk';
 import { useBarrier } from '../../../store/site';
 import { StateDisc, stateTone, stateWord, typeWord } from '../../commands';
 import { signsOf, spokenName } from '../utils/signs';
@@ -49,7 +49,7 @@ export const BarrierRow = memo(function TableRow({
 }: Props): ReactElement | null {
   const { t } = useTranslation('map');
   const barrier = useBarrier(id);
-  const denied = useIsDeniedAt(id);
+  const calls = useCallsAt([{ id }]);
   if (!barrier) return null;
   const type = typeWord(t, barrier.type);
   const groups = barrier.groupIds
@@ -68,7 +68,7 @@ export const BarrierRow = memo(function TableRow({
           ? t('commands:stillOpen')
           : stateWord(t, barrier)}
       </Text>
-      <SignDots signs={signsOf(barrier, denied)} />
+      <SignDots signs={signsOf(barrier, calls)} />
     </>
   );
   return (
@@ -80,7 +80,7 @@ export const BarrierRow = memo(function TableRow({
       <View role="rowheader" style={StyleSheet.absoluteFill}>
         <Touchable
           wash
-          aria-label={spokenName(t, barrier, denied)}
+          aria-label={spokenName(t, barrier, calls)}
           aria-expanded={selected}
           onPress={() => onSelect(id)}
           style={styles.button}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Text } from '../../../shared/components';
 import { palette, radii, stateColor } from '../../../shared/constants/theme';
-import { useDesk } from '../../../store/desk';
+import { useCallsAt } from '../../../store/desk';
 import { useSite } from '../../../store/site';
 import { StateDisc } from '../../commands';
 import { clusterState, type ClusterState } from '../utils/clusterState';
@@ -62,13 +62,12 @@ export const ClusterPin = memo(function Cluster({
       clusterState(mark.members.map(({ id }) => barriers.get(id))),
     ),
   );
-  const denied = useDesk(({ deniedAt }) =>
-    mark.members.some(({ id }) => deniedAt.has(id)),
-  );
+  const { denied, forced } = useCallsAt(mark.members);
   const total = mark.members.length;
   const state = t(`common:barrierState.${worst}`);
   const signs: Sign[] = [];
   if (stillOpen > 0) signs.push('still_open');
+  if (forced) signs.push('forced');
   if (denied) signs.push('denied');
   if (waiting) signs.push('waiting');
   const context = stillOpen > 0 ? 'stillOpen' : undefined;

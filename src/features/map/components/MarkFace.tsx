@@ -42,7 +42,7 @@ export function MarkFace({
   const beside = spot?.side === 'left' || spot?.side === 'right';
   const target = [
     styles.target,
-    signs.includes('denied') && styles.calling,
+    (signs.includes('denied') || signs.includes('forced')) && styles.calling,
     selected && styles.selected,
   ];
   return (

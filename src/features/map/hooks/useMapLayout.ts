@@ -63,12 +63,15 @@ export function useMapLayout({
   const needed = useDesk(desk => desk.slots.length > 0);
   return useMemo(() => {
     const docked = wide && (detailOpen || lockSheetOpen);
+    // On an upright tablet a panel would leave the site a narrow strip.
+    const stacked =
+      !wide || (screenWidth < DESK_FROM.always && height > screenWidth);
     const hasPanel =
-      wide &&
+      !stacked &&
       !lockSheetOpen &&
       (!detailOpen || screenWidth >= DESK_FROM.besideDetail) &&
       (needed || (onMap && readsHistory && screenWidth >= DESK_FROM.always));
-    const hasSheet = !wide && !detailOpen && needed;
+    const hasSheet = stacked && !detailOpen && !docked && needed;
     const deskWidth = hasPanel ? DESK_WIDTH + space.md : 0;
     const panelWidth = deskWidth + (docked ? PANEL_WIDTH + space.md : 0);
     const width = screenWidth - panelWidth;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { useDesk } from '../../../store/desk';
+import { useCallsAt } from '../../../store/desk';
 import { useSite } from '../../../store/site';
 import { clusterState, type ClusterState } from '../utils/clusterState';
 
@@ -9,7 +9,7 @@ export interface WorstState extends ClusterState {
   words: string;
   /** Someone was denied at one of them, and still waits. */
   denied: boolean;
-  /** They only open and close, and nobody waits. */
+  /** They only open and close, none was forced, and nobody waits. */
   usual: boolean;
 }
 
@@ -20,13 +20,12 @@ export function useWorstState(barriers: readonly { id: string }[]): WorstState {
       clusterState(barriers.map(({ id }) => site.barriers.get(id))),
     ),
   );
-  const denied = useDesk(({ deniedAt }) =>
-    barriers.some(({ id }) => deniedAt.has(id)),
-  );
+  const { denied, forced } = useCallsAt(barriers);
   const { worst, count, stillOpen, waiting } = state;
   const words = [
     `${t(`common:barrierState.${worst}`)}: ${count}`,
     stillOpen > 0 && t('stillOpen', { stillOpen }),
+    forced && t('map:sign.forced'),
     denied && t('map:sign.denied'),
     waiting && t('map:sign.waiting'),
   ];
@@ -34,6 +33,10 @@ export function useWorstState(barriers: readonly { id: string }[]): WorstState {
     ...state,
     denied,
     words: words.filter(Boolean).join(' · '),
-    usual: (worst === 'closed' || worst === 'open') && !waiting && !denied,
+    usual:
+      (worst === 'closed' || worst === 'open') &&
+      !waiting &&
+      !denied &&
+      !forced,
   };
 }

@@ -11,6 +11,7 @@ import {
 import { displayName } from '../../../../domain/user';
 import { useSession, useSiteName } from '../../../shared/hooks';
 import { useActiveAlertCount } from '../../alerts';
+import { StartRollCall } from '../../rollCall';
 import { useRootStack } from '../hooks/useRootStack';
 import { goTo, MENU } from '../utils/entries';
 
@@ -33,6 +34,7 @@ export function MenuSheet({ onClose }: { onClose: () => void }): ReactElement {
       badge={<Badge tone="glow" label={t(`role.${user.role}`)} />}
       onClose={onClose}
     >
+      <StartRollCall compact kind="outline" onOpen={onClose} />
       {Object.entries(MENU).map(([section, entries]) => (
         <Column key={section} gap={2}>
           <SectionLabel>{t(`section.${section}`)}</SectionLabel>

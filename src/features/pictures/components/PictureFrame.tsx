@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Text } from '../../../shared/components';
+import { Icon, Text, Touchable } from '../../../shared/components';
 import { palette, radii, space } from '../../../shared/constants/theme';
+import { EnlargedPicture } from './EnlargedPicture';
 
 interface Props {
   uri: string | undefined;
@@ -22,16 +24,36 @@ export function PictureFrame({
   heightShare,
   children,
 }: Props): ReactElement {
+  const { t } = useTranslation('desk');
+  const [enlarged, setEnlarged] = useState(false);
   const maxHeight = useWindowDimensions().height * heightShare;
   return (
     <View style={[styles.frame, { maxHeight }]}>
       {uri ? (
-        <Image
-          source={{ uri }}
-          accessibilityLabel={label}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          <Image
+            source={{ uri }}
+            accessibilityLabel={label}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+          <Touchable
+            aria-label={t('picture.enlarge')}
+            onPress={() => setEnlarged(true)}
+            style={styles.enlarge}
+          >
+            <View style={styles.hint}>
+              <Icon name="arrow-expand" size={16} color={palette.glow} />
+            </View>
+          </Touchable>
+          {enlarged && (
+            <EnlargedPicture
+              uri={uri}
+              label={label}
+              onClose={() => setEnlarged(false)}
+            />
+          )}
+        </>
       ) : (
         <>
           <Icon name="cctv" size={28} color={palette.textFaint} />
@@ -55,6 +77,18 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.sm,
     backgroundColor: palette.plan,
+  },
+  enlarge: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    padding: space.sm,
+  },
+  hint: {
+    padding: 6,
+    borderRadius: radii.round,
+    backgroundColor: palette.sheet,
   },
   absence: { paddingHorizontal: space.md },
 });
