@@ -59,6 +59,40 @@ describe('on a phone', () => {
       expect(screen.queryByText('Export movements')).toBeNull(),
     );
   });
+
+  test('a denial names the profile that covers the gate, and the year in which a long block ends', async () => {
+    const { ok } = site.admin;
+    const plate = { method: 'plate', value: 'B-AN-555' };
+    const profile = await ok.post('/profiles', {
+      name: 'Deliveries',
+      targets: [site.barrierId('North gate')],
+    });
+    await ok.post('/permissions', {
+      holderName: 'Tipper lorry',
+      holderKind: 'vehicle',
+      credentials: [plate],
+      profileIds: [profile.id],
+      validFrom: '2020-01-01T00:00:00Z',
+    });
+    await ok.post('/blocks', {
+      ...plate,
+      reason: 'Banned',
+      until: '2099-06-01T10:00:00Z',
+    });
+    await signIn(site, 'viewer', { path: 'history' });
+    await site.present('North gate', {
+      ...plate,
+      method: 'anpr',
+      direction: 'in',
+    });
+    fireEvent.press(
+      await screen.findByRole('button', { name: /Denied: blocked/ }),
+    );
+    expect(
+      await screen.findByText('The profile names North gate'),
+    ).toBeTruthy();
+    expect(screen.getByText(/blocked until .*2099/)).toBeTruthy();
+  });
 });
 
 describe('live rows', () => {

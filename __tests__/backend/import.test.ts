@@ -323,7 +323,6 @@ test('an export holds no secret and no formula, and imports again with no change
 });
 
 test('a file that cannot be read is refused with the way out', async () => {
-  const site = await importSite();
   const refusals: [string | Buffer, number, RegExp][] = [
     [Buffer.from(CLEAN, 'latin1'), 400, /CSV UTF-8/],
     [Buffer.from(CLEAN, 'utf16le'), 400, /CSV UTF-8/],
@@ -343,6 +342,8 @@ test('a file that cannot be read is refused with the way out', async () => {
       /unpacked/,
     ],
   ];
+  // Only now: packing holds up this process, and with it the backend's connections.
+  const site = await importSite();
   for (const [file, status, cause] of refusals)
     expect(await site.send(file), String(cause)).toMatchObject({
       status,

@@ -5,9 +5,9 @@ import {
   isSecret,
 } from '../../../../domain/access/credentials';
 import type { AccessAnswer, Movement } from '../../../../domain/movement';
-import { DAY } from '../../../../domain/time';
 import { phrases } from '../../../../domain/words/phrases';
 import { patternInWords, patternsOf } from '../../../shared/forms';
+import { dateTimeFrom } from '../../../shared/utils/dateTimeFrom';
 import type { SiteTime } from '../../../shared/utils/siteTimeFormat';
 import type { MovementWords } from '../hooks/useMovementWords';
 
@@ -22,22 +22,14 @@ export interface Wording {
   words: MovementWords;
 }
 
-/** Further from the movement than this, a date needs its year. */
-const SAME_SEASON = 180 * DAY;
-
 function validity(
   { validFrom, validTo, passed }: CheckOf<'validity'>,
   { at }: Explained,
   { t, time }: Wording,
 ): string {
-  const gap = (end: string): number =>
-    Math.abs(Date.parse(end) - Date.parse(at));
   const facts = (end: string): Record<string, string> => ({
-    date:
-      gap(end) < SAME_SEASON
-        ? time.dateTime(end)
-        : `${time.calendarDate(time.day(end))}, ${time.time(end)}`,
-    gap: time.duration(gap(end)),
+    date: dateTimeFrom(Date.parse(at), end, time),
+    gap: time.duration(Math.abs(Date.parse(end) - Date.parse(at))),
   });
   if (passed)
     return validTo
@@ -94,7 +86,9 @@ export function factsOf(
       );
     case 'block':
       return check.until
-        ? t('check.block.until', { date: time.dateTime(check.until) })
+        ? t('check.block.until', {
+            date: dateTimeFrom(Date.parse(movement.at), check.until, time),
+          })
         : t('check.block.untilLifted');
     case 'profile':
       return check.name;
@@ -134,8 +128,12 @@ export function factsOf(
     case 'coverage':
       if (check.groupName)
         return t('check.coverage.group', { name: check.groupName });
+      if (!check.passed)
+        return t('check.coverage.missing', { name: movement.barrierName });
       return t(
-        check.passed ? 'check.coverage.direct' : 'check.coverage.missing',
+        movement.checks.some(each => each.check === 'profile')
+          ? 'check.coverage.profile'
+          : 'check.coverage.direct',
         { name: movement.barrierName },
       );
     case 'vehicle_class':

@@ -13,12 +13,13 @@ import {
   TitleRow,
 } from '../../../shared/components';
 import { useCan, useNow, useSiteTime } from '../../../shared/hooks';
+import { dateTimeFrom } from '../../../shared/utils/dateTimeFrom';
 import { ReachNotice } from '../../outage';
 import { useBlocks, useLiftBlock } from '../api/blocks';
 
 export function BlocksTab(): ReactElement {
   const { t } = useTranslation('blocks');
-  const { dateTime } = useSiteTime();
+  const time = useSiteTime();
   const lift = useLiftBlock();
   const query = useBlocks();
   const now = useNow(MINUTE);
@@ -36,9 +37,11 @@ export function BlocksTab(): ReactElement {
       ? t('ofHolder', { kind: kindOf(block), name: block.holderName })
       : kindOf(block));
   const setBy = ({ since, by }: Block): string =>
-    [dateTime(since), by].filter(Boolean).join(' · ');
+    [dateTimeFrom(now, since, time), by].filter(Boolean).join(' · ');
   const ends = ({ until }: Block): string =>
-    until ? t('untilTime', { time: dateTime(until) }) : t('untilLifted');
+    until
+      ? t('untilTime', { time: dateTimeFrom(now, until, time) })
+      : t('untilLifted');
   const liftButton = (block: Block): ReactElement | null =>
     mayLift ? (
       <ConfirmedButton
