@@ -111,21 +111,29 @@ test('after a panic press in an outage the desk locks the rest, and is told who 
   await screenshot(page, 'lock-not-heard');
 });
 
-test('an admin accepts the offer to switch a barrier that only lets out, and lets its open windows start', async ({
+test('an admin declines the map’s offer for one barrier that only lets out, accepts it for another, and lets its open windows start', async ({
   page,
   site,
 }) => {
   const path = `/barriers/${site.barrier('North gate').id}`;
+  await site.admin.ok.put(`/barriers/${site.barrier('Depot barrier').id}`, {
+    whenOffline: 'exit_only',
+  });
+  await signIn(page, site, 'admin');
+  const offer = page.getByText('1 barrier lets nobody in');
+  await expect(offer).toBeVisible();
+  await button(page, 'No thanks').click();
+  await expect(offer).toBeHidden();
   await site.admin.ok.put(path, { whenOffline: 'exit_only' });
-  await signIn(page, site, 'admin', { path: 'controllers' });
-  await expect(page.getByText('1 barrier lets nobody in')).toBeVisible();
+  await page.reload();
+  await expect(offer).toBeVisible();
   await screenshot(page, 'offline-offer');
   await button(page, 'Keep working with no link').click();
   await button(
     page.getByRole('dialog', { name: 'Switch 1 barrier?' }),
     'Switch',
   ).click();
-  await expect(page.getByText('1 barrier lets nobody in')).toBeHidden();
+  await expect(offer).toBeHidden();
 
   await page.goto(
     `${site.url}/app/barrier-form/${site.barrier('North gate').id}`,

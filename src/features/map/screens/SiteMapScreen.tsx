@@ -10,6 +10,7 @@ import { AlertBell } from '../../alerts';
 import { BarrierDetail } from '../../barrier';
 import { DeskPanel, DeskSheet, NeedsBadge, useDeskInView } from '../../desk';
 import { EmergencyButton, useIsLockSheetOpen } from '../../emergency';
+import { OfflineOffer } from '../../outage';
 import { BarrierTable } from '../components/BarrierTable';
 import { FilterBar } from '../components/FilterBar';
 import { GroundChooser } from '../components/GroundChooser';
@@ -123,6 +124,9 @@ export function SiteMapScreen({
               <NeedsBadge floating />
             </View>
           )}
+          {!selectedId && !lockSheetOpen && (
+            <OfflineOffer style={styles.offer} />
+          )}
           {empty && (
             <ScrollView
               contentContainerStyle={styles.nothing}
@@ -218,6 +222,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   nothing: { flexGrow: 1 },
+  // Clear of the map's buttons.
+  offer: { marginRight: 52, maxWidth: 480 },
   badge: { alignSelf: 'flex-start' },
   corners: {
     ...through,
