@@ -217,3 +217,18 @@ test('the browser notifies of the chosen severities, and opens Alerts on a click
   await page.evaluate('shown[0].onclick()');
   await expect(heading(page, 'Alerts')).toBeVisible();
 });
+
+test('a new date is confirmed by a button that says so, and by no tick in the table', async ({
+  page,
+  site,
+}) => {
+  await site.context.db.commit(
+    site.services.alerts.raiseForSite({ code: 'date_jumped', name: 'Depot' }),
+  );
+  await signIn(page, site, 'admin', { path: 'alerts' });
+  await expect(row(page, 'The date has jumped')).toBeVisible();
+  await expect(button(page, /^The date is right/)).toHaveCount(0);
+  await row(page, 'The date has jumped').click();
+  await button(page, /^The date is right/).click();
+  await expect(page.getByText('No alerts')).toBeVisible();
+});

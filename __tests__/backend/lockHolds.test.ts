@@ -297,6 +297,34 @@ describe('with a full disk', () => {
     expect(told()).toEqual(['guard@example.org', 'manager@example.org']);
   });
 
+  test.each(['none', 'locked'])(
+    'a break-in (lock: %s) is mailed at once, and counts once however often its hub repeats it',
+    async lock => {
+      const site = await alertingSite({ north: {} });
+      await site.addRecipient('guard@example.org');
+      const full = fillDisk(site);
+      const forced = {
+        type: 'event',
+        id: randomUUID(),
+        channel: 'north',
+        kind: 'forced_open',
+        lock,
+        at: toIso(site.clock.now()),
+      };
+      site.hub.send(forced);
+      site.hub.send(forced);
+      await expect.poll(() => site.inbox.messages).toHaveLength(1);
+      expect(site.hub.all('stored')).toEqual([]);
+
+      full.mockRestore();
+      await site.hub.event('north', forced);
+      expect(await site.alerts()).toMatchObject([
+        { code: 'forced_open', count: 1 },
+      ]);
+      expect((await site.admin.ok.get('/movements')).items).toHaveLength(1);
+    },
+  );
+
   test('what follows a lock is not stored ahead of it when there is room again', async () => {
     const site = await perimeter();
     const full = fillDisk(site);

@@ -27,7 +27,8 @@ function withEarlySteps(changes: readonly Change[]): {
 
 /** Records of what has already taken effect. If the disk is full they wait in memory until there is room. */
 export class Backlog {
-  private readonly waiting = new Set<readonly Change[]>();
+  /** Each with its key, if it has one. */
+  private readonly waiting = new Map<readonly Change[], string | undefined>();
   /** A commit has failed, and not all that waits has been stored since. */
   private stalled = false;
   private readonly turns = oneAtATime();
@@ -43,18 +44,26 @@ export class Backlog {
     return this.waiting.size === 0;
   }
 
+  /** Tells a hub's repeat of an event that the database does not have yet. Ask before looking there. */
+  holds(key: string): boolean {
+    return [...this.waiting.values()].includes(key);
+  }
+
   /** For emergency locks, which are stored in order and never dropped. Resolves with whether it is stored yet. */
   async store(changes: readonly Change[]): Promise<boolean> {
     let stored = false;
     const { later, runEarly } = withEarlySteps(changes);
-    this.waiting.add([...later, afterwards(() => (stored = true))]);
+    this.waiting.set([...later, afterwards(() => (stored = true))], undefined);
     await this.tryFlush();
     if (!stored) runEarly();
     return stored;
   }
 
   /** The same for records that can come without end. It rejects when the backlog is full. */
-  async storeIfRoom(changes: readonly Change[]): Promise<boolean> {
+  async storeIfRoom(
+    changes: readonly Change[],
+    key?: string,
+  ): Promise<boolean> {
     // Once there is room again, a record must not overtake the one that it refers to.
     if (!this.stalled || this.waiting.size >= MAX_WAITING) {
       try {
@@ -66,7 +75,7 @@ export class Backlog {
       }
     }
     const { later, runEarly } = withEarlySteps(changes);
-    this.waiting.add(later);
+    this.waiting.set(later, key);
     runEarly();
     return false;
   }
@@ -74,7 +83,9 @@ export class Backlog {
   /** Rejects while the database cannot be written. */
   flush(): Promise<void> {
     return this.turns(async () => {
-      const commits = Array.from(this.waiting, changes => this.commit(changes));
+      const commits = Array.from(this.waiting.keys(), changes =>
+        this.commit(changes),
+      );
       // All must have ended before the next turn, or it would store one of them twice.
       await Promise.allSettled(commits);
       await Promise.all(commits);

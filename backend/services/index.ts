@@ -221,7 +221,12 @@ export async function createServices(context: Context) {
     states,
     alerts,
   });
-  const openings = new Openings(context, { movementLog, activeLocks, alerts });
+  const openings = new Openings(context, {
+    backlog,
+    movementLog,
+    activeLocks,
+    alerts,
+  });
 
   const { onSite, rollCalls, rollCallRecords, rollCallEntries } = run(
     await createOnSite(context, {
@@ -304,6 +309,7 @@ export async function createServices(context: Context) {
     alerts,
   });
   const incidents = new Incidents(context, {
+    backlog,
     connections,
     timeline,
     states,

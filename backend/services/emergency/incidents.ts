@@ -13,11 +13,13 @@ import type { Panics } from './panics';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from './activeLocks';
 import type { Alerts } from '../alerts';
+import type { Backlog } from '../backlog';
 import type { SiteSettings } from '../accounts/settings';
 import type { Connections } from '../barriers/connections';
 import type { Timeline } from './timeline';
 
 interface Deps {
+  backlog: Backlog;
   states: BarrierStates;
   connections: Connections;
   timeline: Timeline;
@@ -70,31 +72,36 @@ export class Incidents {
     }
   }
 
-  record(
+  /** Resolves only once it is stored, since the hub then forgets it. */
+  async record(
     barrier: Barrier,
     event: Exclude<HubEvent, { kind: 'movement' | 'outcome' }>,
   ): Promise<void> {
     const { db, clock } = this.context;
-    const { activeLocks, timeline, panics, alerts } = this.deps;
+    const { activeLocks, timeline, panics, alerts, backlog } = this.deps;
     if (event.kind === 'panic')
       return panics.record(barrier, event, this.isFresh(barrier, event));
-    return this.turns(async () => {
-      if (await hasHubEvent(db, event.id)) return;
+    await this.turns(async () => {
+      if (backlog.holds(event.id) || (await hasHubEvent(db, event.id))) return;
       const { at } = filedAt(event.at, clock.now());
-      await db.commit([
-        insert('hubEvents', { id: event.id, at: clock.now() }),
-        ...alerts.raise(
-          event.kind === 'dropped'
-            ? this.gapAt(barrier, event)
-            : { code: event.kind, barrierId: barrier.id },
-        ),
-      ]);
+      await backlog.storeIfRoom(
+        [
+          insert('hubEvents', { id: event.id, at: clock.now() }),
+          ...alerts.raise(
+            event.kind === 'dropped'
+              ? this.gapAt(barrier, event)
+              : { code: event.kind, barrierId: barrier.id },
+          ),
+        ],
+        event.id,
+      );
       if (event.kind !== 'forced_open') return;
       for (const { id, startedAt } of activeLocks.over(barrier.id))
         if (startedAt <= at + FRESH_FOR_MS)
           timeline.note(id, { at, kind: 'forced_open', barrier });
       await timeline.save();
     });
+    await backlog.flush();
   }
 
   private gapAt(

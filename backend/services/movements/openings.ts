@@ -7,11 +7,13 @@ import { filedAt } from '../../../domain/movement';
 import type { Context } from '../../context';
 import { storedMovementIds } from '../../database/queries/movements';
 import type { Alerts } from '../alerts';
+import type { Backlog } from '../backlog';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import { TurnsByKey } from '../oneAtATime';
 import type { MovementLog } from './movementLog';
 
 interface Deps {
+  backlog: Backlog;
   movementLog: MovementLog;
   activeLocks: ActiveLocks;
   alerts: Alerts;
@@ -47,7 +49,7 @@ export class Openings {
     event: ForcedOpenEvent,
   ): Promise<boolean> {
     const { db, clock } = this.context;
-    const { movementLog, activeLocks, alerts } = this.deps;
+    const { movementLog, activeLocks, alerts, backlog } = this.deps;
     const receivedAt = clock.now();
     const filed = filedAt(event.at, receivedAt);
     // A hub that is cut off has not heard of an emergency lock.
@@ -55,31 +57,38 @@ export class Openings {
       event.lock !== 'none' ||
       activeLocks.over(barrier.id).some(lock => lock.startedAt <= filed.at);
     await this.turns.take([event.id], async () => {
+      const key = `movement ${event.id}`;
+      if (backlog.holds(key)) return;
       if ((await storedMovementIds(db, [event.id])).length > 0) return;
-      await db.commit([
-        ...movementLog.record({
-          id: event.id,
-          barrier,
-          ...filed,
-          receivedAt,
-          direction: 'none',
-          method: null,
-          result: null,
-          reasonCode: 'forced_open',
-          decidedBy: 'hub',
-          checks: [],
-        }),
-        ...(underLock || isRecordOnly(barrier)
-          ? []
-          : alerts.raise({
-              code: 'forced_open',
-              barrierId: barrier.id,
-              severity: 'warning',
-              facts: { unlocked: true },
-              at: filed.at,
-            })),
-      ]);
+      await backlog.storeIfRoom(
+        [
+          ...movementLog.record({
+            id: event.id,
+            barrier,
+            ...filed,
+            receivedAt,
+            direction: 'none',
+            method: null,
+            result: null,
+            reasonCode: 'forced_open',
+            decidedBy: 'hub',
+            checks: [],
+          }),
+          ...(underLock || isRecordOnly(barrier)
+            ? []
+            : alerts.raise({
+                code: 'forced_open',
+                barrierId: barrier.id,
+                severity: 'warning',
+                facts: { unlocked: true },
+                at: filed.at,
+              })),
+        ],
+        key,
+      );
     });
+    // The hub must keep the event until it is stored. Under a lock, `Incidents` raises the alert first and then waits.
+    if (!underLock) await backlog.flush();
     return underLock;
   }
 }

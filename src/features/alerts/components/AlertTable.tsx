@@ -51,6 +51,8 @@ function AcknowledgeButton({ alert }: { alert: Alert }): ReactElement | null {
 }
 
 function acknowledgeIfActive(alert: Alert): ReactElement | null {
+  // Confirming a date deletes the records that it makes old, so that takes the card's worded button.
+  if (alert.code === 'date_jumped') return null;
   return alert.state === 'active' ? <AcknowledgeButton alert={alert} /> : null;
 }
 
