@@ -23,27 +23,25 @@ export const commandStatus = z.enum(['pending', 'done', 'failed', 'timeout']);
 export type CommandStatus = z.infer<typeof commandStatus>;
 
 /** The reasons that this backend and this hub give. Another maker's hub may send its own. */
-const COMMAND_REASONS = [
-  'controller_offline',
-  'emergency_lock',
-  'barrier_locked',
-  'busy',
-  'superseded',
-  'no_answer',
-  'no_loop',
-  'unknown_output',
-  'duration_out_of_range',
-  'unknown_channel',
-  'loop_occupied',
-  'position_unknown',
-  'fire_input',
-  'device_fault',
-  'relay_did_not_switch',
-  'not_supported',
-  'expired',
-  'refused',
-] as const;
-export type CommandReason = (typeof COMMAND_REASONS)[number];
+export type CommandReason =
+  | 'controller_offline'
+  | 'emergency_lock'
+  | 'barrier_locked'
+  | 'busy'
+  | 'superseded'
+  | 'no_answer'
+  | 'no_loop'
+  | 'unknown_output'
+  | 'duration_out_of_range'
+  | 'unknown_channel'
+  | 'loop_occupied'
+  | 'position_unknown'
+  | 'fire_input'
+  | 'device_fault'
+  | 'relay_did_not_switch'
+  | 'not_supported'
+  | 'expired'
+  | 'refused';
 
 const TIMED_ACTIONS: readonly CommandAction[] = [
   'open',
