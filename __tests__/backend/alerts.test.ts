@@ -68,6 +68,7 @@ describe('a controller that goes silent', () => {
 
     site.clock.setDate(site.clock.now() + 13 * MINUTE);
     await site.reconnect();
+    await expect.poll(() => site.alerts('archived=false')).toEqual([]);
     await site.clock.advance(61 * SECOND);
     expect(await site.delivered()).toHaveLength(2);
   });

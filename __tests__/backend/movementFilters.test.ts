@@ -143,7 +143,7 @@ test('a deleted barrier is offered as a filter, and its export names the filter 
     /"movements-south-denied-ab-kept-since-[\d-]+\.csv"/,
   );
   expect(body.trim().split('\r\n').slice(1)).toEqual([
-    expect.stringMatching(/,south,.*,truck,$/),
+    expect.stringMatching(/,south,.*,truck,,backend$/),
   ]);
   const { items } = await site.admin.ok.get('/activity?kind=export');
   expect(items).toMatchObject([{ note: 'south · Denied · search' }]);

@@ -43,7 +43,8 @@ export class HubRuleSender {
         const listener = setup && this.listeners.get(setup.controllerId);
         if (setup) listener?.owed.add(setup.channel);
       }
-      this.sendSoon();
+      // In the policy's own frame: a hub cut off between the two would undo the switch by its older rules.
+      this.sendPortion();
     });
   }
 

@@ -239,16 +239,14 @@ test('names and plates go only when included, credentials never, and an erasure 
     value: 'Courier van',
   });
   await site.admin.ok.put(site.path, { active: true });
-  await expect
-    .poll(site.receiver.taken)
-    .toMatchObject([
-      {
-        data: { holderName: 'Bakery van', plate: expect.stringMatching(/123/) },
-      },
-      { data: { holderName: null, plate: null, permissionId: null } },
-      { data: { holderName: 'Night cleaner' } },
-      { data: { holderName: 'Tractor' } },
-    ]);
+  await expect.poll(site.receiver.taken).toMatchObject([
+    {
+      data: { holderName: 'Bakery van', plate: expect.stringMatching(/123/) },
+    },
+    { data: { holderName: null, plate: null, permissionId: null } },
+    { data: { holderName: 'Night cleaner' } },
+    { data: { holderName: 'Tractor' } },
+  ]);
   expect(JSON.stringify(site.receiver.taken())).not.toMatch(
     /48217755|C0FFEE42/i,
   );
