@@ -90,13 +90,14 @@ describe.each([...new Set([...stored, version])])('release %s', release => {
       { method: 'rfid', result: 'denied' },
       { method: 'rfid', result: 'denied' },
     ]);
+    const whenOffline = release === '0.1.0' ? 'exit_only' : 'permissions';
     await expect
       .poll(() => admin.ok.get(`/barriers/${depot.id}`))
       .toMatchObject({
         lock: 'emergency',
         lockConfirmed: true,
-        whenOffline: 'exit_only',
-        offline: { does: 'exit_only' },
+        whenOffline,
+        offline: { does: whenOffline },
       });
   });
 
