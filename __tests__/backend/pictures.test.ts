@@ -47,8 +47,8 @@ async function cameraSite(env = {}) {
     do await new Promise(setImmediate);
     while (link.pump());
   }
-  const soon = (read: () => unknown) =>
-    expect.poll(() => settle().then(read), { interval: 5, timeout: 20_000 });
+  const soon = (probe: () => unknown) =>
+    expect.poll(() => settle().then(probe), { interval: 5, timeout: 20_000 });
   await settle();
   await clock.advance(3000, settle);
 

@@ -135,7 +135,7 @@ test.each(['basic', 'MD5', 'SHA-256'])(
 test('a wrong password is said once in the log, and never shown', async () => {
   const url = await camera(withBasic(await jpeg(640)));
   const site = await lane({ url, username: 'desk', password: 'not-this' });
-  for (const _ of [1, 2])
+  for (let asked = 0; asked < 2; asked += 1)
     expect((await site.still()).body.code).toBe('camera_silent');
   await soon(() => site.logs.filter(line => /camera/.test(line))).toEqual([
     'The camera of channel gate gave no still: its username or password is missing or wrong',
