@@ -230,6 +230,8 @@ test("a reload brings back a lock's sheet only if it was open", async ({
   await confirm(page, 'Emergency lock');
   const timeline = button(page, 'Timeline and report');
   await expect(timeline).toBeVisible();
+  // For its first 10 s, one's own lock opens its sheet by itself.
+  await site.clock.skip(11_000);
 
   await page.reload();
   await expect(timeline).toBeVisible();
