@@ -21,10 +21,13 @@ export function EmergencySheet(): ReactElement | null {
   const [last, setLast] = useState(standing);
   if (standing && standing !== last) setLast(standing);
 
-  const [openBeforeReload] = useState(tab.readOpenLock);
+  // Read at once: the navigator's first state hides the sheet, before the locks have arrived.
+  const [openBeforeReload, setOpenBeforeReload] = useState(tab.readOpenLock);
   const restored = locks.find(lock => lock.key === openBeforeReload)?.key;
   useEffect(() => {
-    if (restored && restored === tab.readOpenLock()) showLock(restored);
+    if (!restored) return;
+    showLock(restored);
+    setOpenBeforeReload(null);
   }, [restored]);
 
   // "Released" must not stand over barriers that have been locked anew.
