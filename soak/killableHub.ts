@@ -28,6 +28,10 @@ export class KillableHub {
     return this.earlierOutput + this.process.output();
   }
 
+  get hasStarted(): boolean {
+    return /^started$/m.test(this.process.output());
+  }
+
   tell(line: string): void {
     this.process.child.stdin.write(`${line}\n`);
   }

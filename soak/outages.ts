@@ -85,7 +85,9 @@ export async function outages(
     const ended = fault.finally(() => (isOver = true));
     for (let turn = 0; !isOver; turn++) {
       const isValid = turn % 3 > 0;
-      const tag = holders.ready[isValid ? 'valid' : 'revoked'].shift();
+      // A hub that is down reads nothing. Tags kept for its start would be more than a turnstile lets through in 5 s.
+      const tag =
+        hub.hasStarted && holders.ready[isValid ? 'valid' : 'revoked'].shift();
       if (tag) {
         presented.set(tag, isValid);
         hub.tell(`${CHANNELS[presented.size % CHANNELS.length]} ${tag}`);
