@@ -85,7 +85,7 @@ export async function outages(
     const ended = fault.finally(() => (isOver = true));
     for (let turn = 0; !isOver; turn++) {
       const isValid = turn % 3 > 0;
-      // A hub that is down reads nothing. Tags kept for its start would be more than a turnstile lets through in 5 s.
+      // A hub that is down reads nothing.
       const tag =
         hub.hasStarted && holders.ready[isValid ? 'valid' : 'revoked'].shift();
       if (tag) {

@@ -76,6 +76,7 @@ export class Motion {
         this.stands(passage) &&
         scheduler.now < deadline,
     );
+    passage.driven = true;
     if (result === 'later') this.openAt = 0;
     if (result === 'done' || result === 'later') return null;
     this.passages = this.passages.filter(other => other !== passage);

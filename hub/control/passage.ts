@@ -23,9 +23,10 @@ export interface Admission {
 export class Passage {
   /** A hold took its place, so the vehicles that follow get movements of their own. */
   replaced = false;
+  /** The relay has been switched for it. Until then it may be waiting for an earlier pulse to end. */
+  driven = false;
   private passed = false;
   private stoodOpen = false;
-  private closedAgain = false;
 
   constructor(
     readonly kind: PassageKind,
@@ -52,8 +53,11 @@ export class Passage {
     scheduler: ReviewScheduler,
   ): boolean {
     this.stoodOpen ||= position === 'open';
-    this.closedAgain ||= this.stoodOpen && position === 'closed';
-    if (this.closedAgain) return true;
+    if (this.stoodOpen && position === 'closed') {
+      if (this.driven) return true;
+      // That closing was behind whoever went before.
+      this.stoodOpen = false;
+    }
     const spent = this.passed || scheduler.passed(this.until);
     return (
       spent &&
