@@ -80,6 +80,7 @@ export class Timeline {
   private readonly unsaved = new Map<string, Change>();
   private readonly seriesByLock = new Map<string, Map<string, Series>>();
   private cancelSave: Cancel | undefined;
+  private saving: Promise<unknown> | undefined;
 
   constructor(
     private readonly context: Context,
@@ -180,11 +181,13 @@ export class Timeline {
     this.cancelSave = undefined;
     const changes = [...this.unsaved.values()];
     this.unsaved.clear();
-    if (changes.length === 0) return;
-    await this.deps.backlog
-      .storeIfRoom(changes)
-      .catch((err: unknown) =>
-        this.context.log.error({ err }, 'emergency timeline not saved'),
-      );
+    if (changes.length > 0)
+      this.saving = this.deps.backlog
+        .storeIfRoom(changes)
+        .catch((err: unknown) =>
+          this.context.log.error({ err }, 'emergency timeline not saved'),
+        );
+    // A reader of the record must also wait for a save that the timer began.
+    await this.saving;
   }
 }
