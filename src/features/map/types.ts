@@ -35,3 +35,8 @@ export interface GoogleGroundProps extends GroundProps {
   onPressMark: (mark: Mark) => void;
   onFailure: (failure: MapFailure) => void;
 }
+
+export interface LargeImageProps {
+  uri: string;
+  testID: string;
+}

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { palette } from '../../../shared/constants/theme';
 import { useImageUri } from '../../../shared/platform/imageUri';
 import { usePlanImage } from '../api/plans';
 import { toScreen, type Camera } from '../utils/camera';
 import type { DrawnPlan, PlanFrame } from '../utils/planFrame';
 import type { Size } from '../utils/projection';
+import { LargeImage } from './LargeImage';
 
 /** Fills its parent. Until the picture has come, a plain sheet holds its place. */
 export const PlanImageView = memo(function ImageView({
@@ -15,15 +16,9 @@ export const PlanImageView = memo(function ImageView({
 }): ReactElement {
   const uri = useImageUri(usePlanImage(plan).data);
   return uri ? (
-    <Image
-      testID="plan-picture"
-      source={{ uri }}
-      resizeMode="contain"
-      fadeDuration={0}
-      style={styles.fill}
-    />
+    <LargeImage testID="plan-picture" uri={uri} />
   ) : (
-    <View style={[styles.fill, styles.blank]} />
+    <View style={styles.blank} />
   );
 });
 
@@ -52,6 +47,5 @@ export function PlanPicture({ frame, camera, size }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
-  fill: { width: '100%', height: '100%' },
-  blank: { backgroundColor: palette.card },
+  blank: { width: '100%', height: '100%', backgroundColor: palette.card },
 });
