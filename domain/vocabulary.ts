@@ -48,6 +48,7 @@ export const reasonCode = z.enum([
   'barrier_locked',
   'exit_needs_credential',
   'controller_offline',
+  'barrier_busy',
   'device_fault',
   'valid_permission',
   'opened_by_operator',

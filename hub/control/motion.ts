@@ -50,12 +50,7 @@ export class Motion {
     deadline = Infinity,
   }: Admission): Promise<CommandReason | null> {
     const { wiring, scheduler, policy, travel, loop } = this.parts;
-    const turns = wiring.type === 'turnstile' && !travel.sensed;
-    const passage = new Passage(
-      kind,
-      direction,
-      scheduler.now + (turns ? TURN_MS : this.holdMs),
-    );
+    const passage = new Passage(kind, direction);
     if (!this.stands(passage)) return policy.lockReason;
     if (wiring.inputs.fault?.value && !passage.outranksLock)
       return 'device_fault';
@@ -76,7 +71,8 @@ export class Motion {
         this.stands(passage) &&
         scheduler.now < deadline,
     );
-    passage.driven = true;
+    const turns = wiring.type === 'turnstile' && !travel.sensed;
+    passage.begin(scheduler.now + (turns ? TURN_MS : this.holdMs));
     if (result === 'later') this.openAt = 0;
     if (result === 'done' || result === 'later') return null;
     this.passages = this.passages.filter(other => other !== passage);

@@ -23,15 +23,14 @@ export interface Admission {
 export class Passage {
   /** A hold took its place, so the vehicles that follow get movements of their own. */
   replaced = false;
-  /** The relay has been switched for it. Until then it may be waiting for an earlier pulse to end. */
-  driven = false;
+  /** Null until the relay is switched for it. So long it waits its turn, and what the barrier does is for whoever went before. */
+  private until: number | null = null;
   private passed = false;
   private stoodOpen = false;
 
   constructor(
     readonly kind: PassageKind,
     readonly direction: Direction,
-    private readonly until: number,
   ) {}
 
   get outranksLock(): boolean {
@@ -40,6 +39,10 @@ export class Passage {
 
   get awaitsVehicle(): boolean {
     return !this.passed;
+  }
+
+  begin(until: number): void {
+    this.until = until;
   }
 
   vehicleCame(): void {
@@ -52,12 +55,9 @@ export class Passage {
     convoy: boolean,
     scheduler: ReviewScheduler,
   ): boolean {
+    if (this.until === null) return false;
     this.stoodOpen ||= position === 'open';
-    if (this.stoodOpen && position === 'closed') {
-      if (this.driven) return true;
-      // That closing was behind whoever went before.
-      this.stoodOpen = false;
-    }
+    if (this.stoodOpen && position === 'closed') return true;
     const spent = this.passed || scheduler.passed(this.until);
     return (
       spent &&

@@ -159,7 +159,7 @@ export class Reads {
     if (!refusal) return null;
     return (
       policy.lockReason ??
-      (refusal === 'expired' ? 'controller_offline' : 'device_fault')
+      (refusal === 'expired' ? 'barrier_busy' : 'device_fault')
     );
   }
 
