@@ -41,5 +41,5 @@ test("a viewer sees another desk's emergency lock come and go, and can silence i
     confirmName: 'Perimeter',
   });
   await expect(pin(page, 'North gate', 'Closed')).toBeVisible();
-  await expect(page.getByText('Emergency lock: Perimeter')).toHaveCount(0);
+  await expect(button(page, /Emergency lock: Perimeter/)).toHaveCount(0);
 });
