@@ -1,12 +1,9 @@
-import type { NearMatch } from '../../../domain/access/checks';
-import { plateKey } from '../../../domain/access/credentials';
 import type { Barrier } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
 import { DENIAL_WAITS_MS, type WaitingDenial } from '../../../domain/denial';
 import type { Movement } from '../../../domain/movement';
 import { abilitiesOf, can, type Caller } from '../../../domain/roles';
 import { fromIso, SECOND, toIso } from '../../../domain/time';
-import type { Direction } from '../../../domain/vocabulary';
 import type { Context } from '../../context';
 import { movementById } from '../../database/queries/movements';
 import { permissionsByKey } from '../../database/queries/permissions';
@@ -19,6 +16,7 @@ import type { MovementLog } from '../movements/movementLog';
 import { oneAtATime } from '../oneAtATime';
 import type { AccessChanges } from '../permissions/accessChanges';
 import type { Pictures } from '../pictures/pictures';
+import { endedBy, entryOf, isSame, standsOnLoop, type Entry } from './entry';
 
 interface Deps {
   states: BarrierStates;
@@ -35,33 +33,6 @@ const READS_KEPT = 20;
 const LET_IN_KEPT = 2000;
 const REPLAYED_AT_START = 500;
 const ANNOUNCE_EVERY_MS = 250;
-
-interface Entry {
-  id: string;
-  barrierId: string;
-  direction: Direction;
-  /** Null where the read named nobody, as with a wrong PIN. */
-  who: string | null;
-  permissionId: string | null;
-  method: Movement['method'];
-  since: number;
-  lastAt: number;
-  reads: number;
-  /** Oldest first. */
-  movementIds: string[];
-  /** A vehicle has stood on the loop before the shut barrier, so the loop can tell when it leaves. */
-  onLoop: boolean;
-  /** The search is costly, so its result is kept until a permission changes. */
-  nearMatch?: NearMatch | null;
-}
-
-function whoOf({ plate, permissionId, reading }: Movement): string | null {
-  return plate ? plateKey(plate) : (permissionId ?? reading);
-}
-
-function standsOnLoop({ loopOccupied, position }: Barrier): boolean {
-  return loopOccupied === true && position === 'closed';
-}
 
 /** Who was denied and still waits. Every desk sees the one list, which follows from the movements. */
 export class WaitingDenials {
@@ -175,19 +146,19 @@ export class WaitingDenials {
     if (result === 'granted') this.granted(movement);
     else if (denialId && undelivered) this.stillWaits(denialId);
     else if (result !== 'denied' || method === 'cloud') return;
-    else if (userId) this.drop(entry => this.isSame(entry, movement));
+    else if (userId) this.drop(entry => isSame(entry, movement));
     else this.denied(movement);
   }
 
   private denied(movement: Movement): void {
-    const { id, barrierId, direction, method, permissionId } = movement;
+    const { id, barrierId, direction, method } = movement;
     const barrier = this.deps.states.get(barrierId);
     const at = fromIso(movement.at);
     // With no believable time, it may be days old.
     if (!barrier?.denialsCallDesk || movement.flagged || this.isOver(at))
       return;
     const here = this.entries.filter(entry => entry.barrierId === barrierId);
-    const repeated = here.find(entry => this.isSame(entry, movement));
+    const repeated = here.find(entry => isSame(entry, movement));
     if (repeated) {
       if (repeated.movementIds.includes(id)) return;
       repeated.reads += 1;
@@ -201,23 +172,11 @@ export class WaitingDenials {
     if (method === 'vehicle_ai' && here.some(askedByPlate)) return;
 
     if (here.length >= MOST.atOneBarrier) this.drop(each => each === here[0]);
-    this.add({
-      id,
-      barrierId,
-      direction,
-      who: whoOf(movement),
-      permissionId,
-      method,
-      since: at,
-      lastAt: at,
-      reads: 1,
-      movementIds: [id],
-      onLoop: standsOnLoop(barrier),
-    });
+    this.add(entryOf(movement, barrier));
   }
 
   private granted(movement: Movement): void {
-    const { barrierId, direction, denialId, permissionId, outcome } = movement;
+    const { barrierId, denialId } = movement;
     if (denialId && !this.letIn.has(denialId)) {
       const entry = this.entryWith(denialId);
       const answer = { by: movement.userName ?? '', entry };
@@ -229,28 +188,8 @@ export class WaitingDenials {
       }
       this.drop(each => each === entry);
     }
-    if (this.entries.length === 0) return;
-
-    const at = fromIso(movement.at);
-    const who = whoOf(movement);
-    const type = this.deps.states.get(barrierId)?.type;
-    // Vehicles queue, so the one that passed was the one in front, whatever opened for it.
-    const laneCleared =
-      outcome === 'passed' && type !== 'door' && type !== 'turnstile';
-    this.drop(entry => {
-      // A hub overrules a denial with the time of the read, which is before the backend heard of it.
-      if (entry.movementIds.at(-1) === movement.id) return true;
-      if (entry.lastAt > at) return false;
-      const sameLane =
-        entry.barrierId === barrierId && entry.direction === direction;
-      return (
-        (who !== null && entry.who === who) ||
-        (permissionId !== null && entry.permissionId === permissionId) ||
-        (sameLane && laneCleared) ||
-        // The right PIN after a wrong one.
-        (sameLane && entry.who === null && entry.method === movement.method)
-      );
-    });
+    if (this.entries.length > 0)
+      this.drop(endedBy(movement, this.deps.states.get(barrierId)?.type));
   }
 
   /** The barrier did not open after all. */
@@ -294,16 +233,6 @@ export class WaitingDenials {
         if (isBlocked) this.drop(each => each === entry);
       }
     });
-  }
-
-  private isSame(entry: Entry, movement: Movement): boolean {
-    return (
-      entry.barrierId === movement.barrierId &&
-      entry.who === whoOf(movement) &&
-      (entry.who !== null ||
-        (entry.method === movement.method &&
-          entry.direction === movement.direction))
-    );
   }
 
   private isOver(lastAt: number): boolean {
