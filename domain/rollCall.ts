@@ -50,6 +50,8 @@ export const rollCallSummary = z.object({
   endedAt: instant.nullable(),
   /** Null also when it ended by itself. */
   endedBy: z.string().nullable(),
+  /** False while its latest changes wait for room on the server's disk. */
+  recorded: z.boolean(),
   counts: rollCallCounts,
   /** As they are now while it runs, and as they were at its end afterwards. */
   gaps: listGaps,

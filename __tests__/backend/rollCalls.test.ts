@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { MINUTE } from '../../domain/time';
 import { driftDays } from '../support/drift';
 import { musterSite } from '../support/musterSite';
@@ -235,3 +235,84 @@ describe('a roll call', () => {
       ).toEqual([]);
   });
 });
+
+describe('with a full disk', () => {
+  const fillDisk = ({ backend }: Awaited<ReturnType<typeof musterSite>>) =>
+    vi.spyOn(backend.context.db, 'commit').mockRejectedValue(
+      Object.assign(new Error('database or disk is full'), {
+        code: 'SQLITE_FULL',
+      }),
+    );
+
+  test('a roll call replaces a drill, is ticked, printed and ended, and is stored once there is room', async () => {
+    const site = await calling({ drill: true });
+    const { ok } = site.operator;
+    const phone = await site.watch();
+    const full = fillDisk(site);
+    const { id, entries, recorded } = await ok.post('/roll-calls', {});
+    const path = `/roll-calls/${id}`;
+    expect(recorded).toBe(false);
+    expect((await ok.get('/roll-calls')).items).toMatchObject([
+      { id, endedAt: null },
+      { drill: true, endedBy: 'Desk 2' },
+    ]);
+
+    await ok.put(`${path}/entries/${entries[0].id}`, { status: 'safe' });
+    expect((await phone.next('roll_call')).entries).toMatchObject([
+      { status: 'safe' },
+    ]);
+    await ok.post(`${path}/entries`, { holderName: 'Van passenger' });
+    expect((await site.operator.get(`${path}/report`)).status).toBe(200);
+    const ended = await ok.post(`${path}/end`, {});
+    expect(ended.counts).toMatchObject({ safe: 2, missing: 1 });
+
+    full.mockRestore();
+    await site.wait(2000);
+    await expect.poll(async () => (await ok.get(path)).recorded).toBe(true);
+    await site.restart();
+    const stored = await ok.get(path);
+    expect(stored).toMatchObject({
+      ...ended,
+      entries: stored.entries,
+      recorded: true,
+    });
+    expect(statusesIn(stored)).toEqual(statusesIn(ended));
+    expect((await site.read()).endedBy).toBe('Desk 2');
+  });
+
+  test('an erasure reaches the entries that were still waiting for room', async () => {
+    const site = await calling();
+    const full = fillDisk(site);
+    await site.operator.ok.post(`${site.path}/entries`, {
+      holderName: 'Van passenger',
+    });
+    full.mockRestore();
+    await site.admin.ok.post('/privacy/erase', {
+      by: 'name',
+      value: 'Van passenger',
+    });
+    await site.wait(2000);
+    await site.restart();
+    expect(JSON.stringify(await site.read())).not.toContain('passenger');
+  });
+});
+
+test.each(['', '/entries'])(
+  'the Idempotency-Key of POST /roll-calls%s is committed with its record',
+  async suffix => {
+    const site = await calling({ drill: true });
+    const commit = vi.spyOn(site.backend.context.db, 'commit');
+    await site.operator.send(
+      'POST',
+      suffix ? site.path + suffix : '/roll-calls',
+      suffix ? { holderName: 'Van passenger' } : {},
+      { 'idempotency-key': 'first try' },
+    );
+    const tablesByCommit = commit.mock.calls.map(([changes]) =>
+      changes.map(change => 'table' in change && change.table),
+    );
+    expect(
+      tablesByCommit.filter(tables => tables.includes('idempotencyKeys')),
+    ).toEqual([expect.arrayContaining(['rollCallEntries'])]);
+  },
+);

@@ -18,15 +18,18 @@ import type { Principal } from '../../principal';
 import { found } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../activity/activity';
+import type { Backlog } from '../backlog';
 import { describeEntry } from './entries';
 import type { Looks } from './looks';
 import type { RollCallResult, RollCalls } from './rollCalls';
+import type { RunningRollCall } from './runningRollCall';
 
 interface Deps {
   rollCalls: RollCalls;
   looks: Looks;
   settings: SiteSettings;
   activity: Activity;
+  backlog: Backlog;
 }
 
 /** Reading about roll calls, running or past. */
@@ -44,7 +47,14 @@ export class RollCallRecords {
     cursor?: string | undefined;
     limit: number;
   }): Promise<Page<RollCallSummary>> {
-    const rows = await rollCallsBefore(this.context.db, cursor, limit + 1);
+    const held = (await this.deps.rollCalls.held())
+      .map(({ row }) => row)
+      .filter(({ id }) => !cursor || id < cursor);
+    const stored = await rollCallsBefore(this.context.db, cursor, limit + 1);
+    const rows = [
+      ...held,
+      ...stored.filter(({ id }) => held.every(row => row.id !== id)),
+    ].sort((a, b) => (a.id < b.id ? 1 : -1));
     const items = await Promise.all(
       rows.slice(0, limit).map(row => this.summary(row)),
     );
@@ -56,14 +66,11 @@ export class RollCallRecords {
 
   async get(id: string, principal: Principal): Promise<RollCall> {
     const { db } = this.context;
-    const running = await this.deps.rollCalls.current();
-    const isRunning = running?.row.id === id;
-    const row = isRunning
-      ? running.row
-      : found(await findRollCall(db, id), 'roll call');
+    const held = await this.held(id);
+    const row = held?.row ?? found(await findRollCall(db, id), 'roll call');
     await this.deps.looks.record(principal, 'roll_call', id);
     const summary = await this.summary(row);
-    const entries = isRunning ? running.entries() : await entriesOf(db, id);
+    const entries = held?.entries() ?? (await entriesOf(db, id));
     return { ...summary, entries: entries.map(describeEntry) };
   }
 
@@ -82,16 +89,15 @@ export class RollCallRecords {
     language: Language,
     principal: Principal,
   ): Promise<Buffer> {
-    const { db, clock } = this.context;
     const pdf = await renderPdf(
       rollCallReport(await this.get(id, principal), {
         language,
         settings: this.deps.settings.current(),
         by: principal.name,
-        at: clock.now(),
+        at: this.context.clock.now(),
       }),
     );
-    await db.commit(
+    await this.deps.backlog.storeIfRoom(
       this.deps.activity.record({
         kind: 'export',
         action: 'pdf',
@@ -119,15 +125,19 @@ export class RollCallRecords {
     return whole;
   }
 
-  private async summary(stored: RollCallRow): Promise<RollCallSummary> {
+  private async held(id: string): Promise<RunningRollCall | undefined> {
+    return (await this.deps.rollCalls.held()).find(({ row }) => row.id === id);
+  }
+
+  private async summary(read: RollCallRow): Promise<RollCallSummary> {
     const { rollCalls } = this.deps;
-    const running = stored.result === null && (await rollCalls.current());
-    const isRunning = running && running.row.id === stored.id;
+    const held = read.result === null ? await this.held(read.id) : undefined;
     // It may have ended since it was read.
     const row =
-      isRunning || stored.result !== null
-        ? stored
-        : found(await findRollCall(this.context.db, stored.id), 'roll call');
+      held?.row ??
+      (read.result === null
+        ? found(await findRollCall(this.context.db, read.id), 'roll call')
+        : read);
     return {
       id: row.id,
       emergencyId: row.emergencyId,
@@ -136,8 +146,9 @@ export class RollCallRecords {
       startedBy: row.startedBy,
       endedAt: toIso(row.endedAt),
       endedBy: row.endedBy,
-      ...(isRunning
-        ? await rollCalls.resultOf(running)
+      recorded: rollCalls.isRecorded(row.id),
+      ...(held && row.result === null
+        ? await rollCalls.resultOf(held)
         : (JSON.parse(found(row.result, 'roll call')) as RollCallResult)),
     };
   }

@@ -10,7 +10,7 @@ import {
 } from '../../../domain/rollCall';
 import { MINUTE } from '../../../domain/time';
 import type { Context } from '../../context';
-import { afterwards, put, type Change } from '../../database/change';
+import { put, type Change } from '../../database/change';
 import { findEmergency } from '../../database/queries/emergencies';
 import {
   entriesOf,
@@ -25,11 +25,13 @@ import { newId } from '../../newId';
 import type { Principal } from '../../principal';
 import { found, invalid, Refusal } from '../../refusal';
 import type { Activity } from '../activity/activity';
+import type { Backlog } from '../backlog';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import { oneAtATime } from '../oneAtATime';
 import { portionsOf } from '../privacy/portions';
 import { describeEntry, newEntry, NO_TICK, NOBODY, tickOf } from './entries';
 import type { OnSite } from './onSite';
+import { RollCallStore } from './rollCallStore';
 import { RunningRollCall } from './runningRollCall';
 
 export type RollCallResult = Pick<RollCallSummary, 'counts' | 'gaps'>;
@@ -38,11 +40,11 @@ interface Deps {
   onSite: OnSite;
   activeLocks: ActiveLocks;
   activity: Activity;
+  backlog: Backlog;
 }
 
 /** Runs the site's roll call. There is one at a time, so that all who start one tick the same list. */
 export class RollCalls {
-  private running: RunningRollCall | null = null;
   /** Those whom the readers have seen since the entries were last brought up to date. */
   private readonly seen = new Set<string>();
   private readonly inTurn = oneAtATime();
@@ -52,6 +54,7 @@ export class RollCalls {
   private constructor(
     private readonly context: Context,
     private readonly deps: Deps,
+    private readonly store: RollCallStore,
   ) {
     deps.onSite.on('seen', people => {
       for (const person of people) this.seen.add(person);
@@ -62,28 +65,31 @@ export class RollCalls {
 
   static async load(context: Context, deps: Deps): Promise<RollCalls> {
     const row = await unendedRollCall(context.db);
-    const entries = row ? await entriesOf(context.db, row.id) : [];
-    const rollCalls = new RollCalls(context, deps);
-    if (row) {
-      rollCalls.running = new RunningRollCall(
-        context,
-        deps.onSite,
-        row,
-        entries,
-      );
-      // Passages just before the backend stopped may not have reached the entries.
-      deps.onSite.readAgain();
-    }
+    const running = row
+      ? new RunningRollCall(
+          context,
+          deps.onSite,
+          row,
+          await entriesOf(context.db, row.id),
+        )
+      : null;
+    const store = new RollCallStore(context, deps, running);
+    const rollCalls = new RollCalls(context, deps, store);
+    // Passages just before the backend stopped may not have reached the entries.
+    if (running) deps.onSite.readAgain();
     return rollCalls;
   }
 
-  /** With every passage so far. */
-  current(): Promise<RunningRollCall | null> {
+  /** Those that memory knows better than the database, with every passage so far. */
+  held(): Promise<RunningRollCall[]> {
     return this.inTurn(async () => {
-      // The list can still be read and printed while the disk is full.
-      await this.follow().catch((err: unknown) => this.complain(err));
-      return this.running;
+      await this.tryToFollow();
+      return this.store.held();
     });
+  }
+
+  isRecorded(id: string): boolean {
+    return this.store.isRecorded(id);
   }
 
   async resultOf(running: RunningRollCall): Promise<RollCallResult> {
@@ -99,22 +105,20 @@ export class RollCalls {
     principal: Principal,
     input: RollCallInput,
   ): Promise<{ id: string; isNew: boolean }> {
-    const { db, clock } = this.context;
     const { onSite } = this.deps;
     return this.inTurn(async () => {
       const drill = await this.isDrill(input);
-      await this.follow();
-      const { running } = this;
+      await this.tryToFollow();
+      const { running } = this.store;
       if (running && (drill || !running.row.drill))
         return { id: running.row.id, isNew: false };
 
-      const ending = running ? await this.ending(running, principal) : [];
       const sightings = await onSite.sightings();
       const row: RollCallRow = {
         id: newId(),
         emergencyId: input.emergencyId ?? null,
         drill: Number(drill),
-        startedAt: clock.now(),
+        startedAt: this.context.clock.now(),
         startedBy: principal.name,
         endedAt: null,
         endedBy: null,
@@ -129,10 +133,10 @@ export class RollCalls {
         await setImmediate();
       }
       principal.confirm();
-      await db.commit([
-        ...ending,
+      if (running) await this.finish(running, principal);
+      await this.store.begin(next, principal, [
         ...entries,
-        ...this.storing(row, 'started', principal, next),
+        ...(principal.withCreationOf?.(row.id) ?? []),
       ]);
       return { id: row.id, isNew: true };
     });
@@ -148,7 +152,8 @@ export class RollCalls {
       const entry = found(running.entry(entryId), 'entry');
       // Of two who tick the same person, the record keeps the first.
       if ((tickOf(entry) ?? 'missing') !== status)
-        await this.context.db.commit(
+        await this.store.commit(
+          running,
           running.save([this.ticked(entry, status, principal)]),
         );
       return describeEntry(running.entry(entryId) ?? entry);
@@ -166,22 +171,24 @@ export class RollCalls {
         holderName,
         company: company || null,
       };
-      return this.context.db.commit(
-        running.save([this.ticked(entry, status, principal)]),
-      );
+      return this.store.commit(running, [
+        ...running.save([this.ticked(entry, status, principal)]),
+        ...(principal.withCreationOf?.(id) ?? []),
+      ]);
     });
   }
 
   end(principal: Principal, id: string): Promise<void> {
-    return this.whileRunning(principal, id, async running =>
-      this.context.db.commit(await this.ending(running, principal)),
+    return this.whileRunning(principal, id, running =>
+      this.finish(running, principal),
     );
   }
 
   /** Takes the names off these entries. They stay in the counts. */
   erase(find: () => Promise<RollCallEntryRow[]>): Promise<void> {
     return this.inTurn(async () => {
-      const { running } = this;
+      await this.deps.backlog.flush();
+      const { running } = this.store;
       const changes = (await find()).flatMap(entry =>
         entry.rollCallId === running?.row.id
           ? running.save([{ ...entry, ...NOBODY }])
@@ -202,29 +209,31 @@ export class RollCalls {
   }
 
   private keepUp(): void {
-    if (!this.stopped) void this.current();
+    if (!this.stopped) void this.held();
   }
 
-  private complain(err: unknown): void {
-    this.context.log.error({ err }, 'The roll call has missed passages');
+  /** The list goes on even if the history cannot be read. */
+  private tryToFollow(): Promise<void> {
+    return this.follow().catch((err: unknown) =>
+      this.context.log.error({ err }, 'The roll call has missed passages'),
+    );
   }
 
   private async follow(): Promise<void> {
-    const { db, clock } = this.context;
-    const { running } = this;
+    const { running } = this.store;
     if (!running) return this.seen.clear();
     const sightings = await this.deps.onSite.sightings();
     const people = this.deps.onSite.state() === 'off' ? [] : [...this.seen];
     this.seen.clear();
     try {
       const changes = running.save(running.changedBy(sightings, people));
-      if (changes.length > 0) await db.commit(changes);
+      await this.store.commit(running, changes);
     } catch (error) {
       for (const person of people) this.seen.add(person);
       throw error;
     }
-    if (clock.now() - running.row.startedAt >= ROLL_CALL_LASTS_MS)
-      await db.commit(await this.ending(running, null));
+    if (this.context.clock.now() - running.row.startedAt >= ROLL_CALL_LASTS_MS)
+      await this.finish(running, null);
   }
 
   private whileRunning<Result>(
@@ -233,10 +242,12 @@ export class RollCalls {
     job: (running: RunningRollCall) => Promise<Result>,
   ): Promise<Result> {
     return this.inTurn(async () => {
-      await this.follow();
+      await this.tryToFollow();
       principal.confirm();
-      if (this.running?.row.id === id) return job(this.running);
-      found(await findRollCall(this.context.db, id), 'roll call');
+      const { running } = this.store;
+      if (running?.row.id === id) return job(running);
+      if (this.isRecorded(id))
+        found(await findRollCall(this.context.db, id), 'roll call');
       throw new Refusal(409, 'roll_call_ended', 'This roll call has ended');
     });
   }
@@ -269,41 +280,11 @@ export class RollCalls {
     };
   }
 
-  private async ending(
+  private async finish(
     running: RunningRollCall,
     by: Principal | null,
-  ): Promise<Change[]> {
-    const row = {
-      ...running.row,
-      endedAt: this.context.clock.now(),
-      endedBy: by?.name ?? null,
-      result: JSON.stringify(await this.resultOf(running)),
-    };
-    return this.storing(row, 'ended', by, null);
-  }
-
-  private storing(
-    row: RollCallRow,
-    action: 'started' | 'ended',
-    by: Principal | null,
-    runningAfter: RunningRollCall | null,
-  ): Change[] {
-    return [
-      put('rollCalls', ['id'], row),
-      ...this.deps.activity.record({
-        kind: 'edit',
-        action,
-        by,
-        subject: 'roll_call',
-        subjectId: row.id,
-        drill: row.drill === 1,
-      }),
-      afterwards(() => {
-        this.running = runningAfter;
-        // A lock's record names its roll calls.
-        for (const subject of ['roll-calls', 'emergencies'] as const)
-          this.context.feed.publish({ type: 'changed', subject });
-      }),
-    ];
+  ): Promise<void> {
+    const result = JSON.stringify(await this.resultOf(running));
+    await this.store.end(running, by, result);
   }
 }

@@ -1,7 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { countsOf, type RollCallCounts } from '../../../domain/rollCall';
 import type { Context } from '../../context';
-import { afterwards, put, type Change } from '../../database/change';
+import {
+  afterwardsOrWhileWaiting,
+  put,
+  type Change,
+} from '../../database/change';
 import type {
   RollCallEntryRow,
   RollCallRow,
@@ -20,7 +24,7 @@ export class RunningRollCall {
   constructor(
     private readonly context: Context,
     private readonly onSite: OnSite,
-    readonly row: RollCallRow,
+    public row: RollCallRow,
     entries: readonly RollCallEntryRow[] = [],
   ) {
     for (const entry of entries) this.remember(entry);
@@ -78,7 +82,7 @@ export class RunningRollCall {
       ...entries.map(entry =>
         put('rollCallEntries', ['rollCallId', 'id'], entry),
       ),
-      afterwards(() => {
+      afterwardsOrWhileWaiting(() => {
         for (const entry of entries) this.remember(entry);
         if (quietly) return;
         this.context.feed.publish({

@@ -55,6 +55,7 @@ export function RollCallHead({ rollCall, listed }: Props): ReactElement {
         </Text>
       )}
       <Gaps gaps={(!endedAt && present) || rollCall.gaps} />
+      {!rollCall.recorded && <Notice tone="warn">{t('unrecorded')}</Notice>}
       {!endedAt && !live && <Notice tone="warn">{t('notLive')}</Notice>}
     </>
   );
