@@ -192,8 +192,53 @@ describe('calls and SMS', () => {
     const json = '{"from":"+4915112345601","text":"open"}';
     expect(callers({}, {}, [json])).toEqual(['sms +4915112345601']);
     expect(callers({ from: '+4930555', text: json }, {}, [json])).toEqual([]);
+    expect(callers({ from: '+4930555' }, {}, [json])).toEqual(['sms +4930555']);
   });
+
+  test.each([
+    ['do not open', []],
+    ['{"text":"do not open"}', []],
+    ['Open', ['sms 1']],
+    ['', ['phone 1']],
+    ['{"event":"ringing"}', ['phone 1']],
+  ])('with its sender in the URL, the body %j gives %j', (body, reads) => {
+    expect(callers({ from: '1' }, {}, [body])).toEqual(reads);
+  });
+
+  test('the fields of a form are no SMS', () => {
+    const form = { from: '1', to: '2' };
+    expect(callers(form, {}, Object.values(form))).toEqual(['phone 1']);
+  });
+
+  test.each([[{ body: 'do not open' }], [['do not open']]])(
+    'an SMS whose text is %j is not taken for a call',
+    text => {
+      const json = JSON.stringify({ from: '1', text });
+      expect(() => callers({}, {}, [json])).toThrow(Unreadable);
+    },
+  );
 });
+
+test.each([
+  ['20%', 1, 0],
+  ['20%', 100, 0],
+  ['95%', 1, 1],
+  ['95%', 1000, 1],
+])(
+  'a confidence of %s, on a scale of %i, gives %i reads',
+  (score, confidenceScale, reads) => {
+    const fields = { value: 'plate', confidence: 'score' };
+    const camera = reader({
+      source: 'http',
+      path: 'p',
+      method: 'anpr',
+      fields,
+      confidenceScale: String(confidenceScale),
+    });
+    const message = { fields: { plate: 'BXY123', score }, texts: [] };
+    expect(sightingsIn(message, camera)).toHaveLength(reads);
+  },
+);
 
 test('Frigate: with a zone, a plate counts only once its vehicle is in it', () => {
   const frigate = new Frigate(

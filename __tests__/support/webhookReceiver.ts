@@ -1,13 +1,15 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+import { createServer as createSecureServer } from 'node:https';
 import { text } from 'node:stream/consumers';
 import { freePort } from './freePort';
 
-/** Notes each request, and answers with `status`. With null it never answers. */
-export async function webhookReceiver() {
+/** Notes each request, and answers with `status`. With null it never answers. Given a certificate, it serves HTTPS. */
+export async function webhookReceiver(tls?: { cert: string; key: string }) {
   const port = await freePort();
   const receiver = {
-    url: `http://127.0.0.1:${port}/hook/long-random-path`,
+    url: `${tls ? 'https' : 'http'}://127.0.0.1:${port}/hook/long-random-path`,
     status: 204 as number | null,
     requests: [] as {
       path?: string;
@@ -25,7 +27,13 @@ export async function webhookReceiver() {
       server.closeAllConnections();
     },
   };
-  const server = createServer(async (request, response) => {
+  const server = tls
+    ? createSecureServer({
+        cert: readFileSync(tls.cert),
+        key: readFileSync(tls.key),
+      })
+    : createServer();
+  server.on('request', async (request, response) => {
     const body = await text(request);
     const { status } = receiver;
     const { url: path, headers } = request;
@@ -33,7 +41,7 @@ export async function webhookReceiver() {
     receiver.requests.push({ path, headers, body, event, status });
     if (status)
       response.writeHead(status, { location: '/moved' }).end('inner page');
-  }).listen(port, '127.0.0.1');
-  await once(server, 'listening');
+  });
+  await once(server.listen(port, '127.0.0.1'), 'listening');
   return receiver;
 }

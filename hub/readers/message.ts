@@ -96,7 +96,8 @@ function isConfident(text: string | undefined, reader: MessageReader): boolean {
   const confidence = Number(text?.replace(/%$/, ''));
   if (Number.isNaN(confidence))
     throw new Unreadable('its confidence is missing or unreadable');
-  return confidence / reader.confidenceScale >= reader.minConfidence;
+  const scale = text?.endsWith('%') ? 100 : reader.confidenceScale;
+  return confidence / scale >= reader.minConfidence;
 }
 
 export function valueOf(

@@ -1,7 +1,7 @@
 import { normaliseValue } from '../../domain/access/credentials';
 import { asTyped } from '../../domain/text';
-import { textAt } from '../fieldPath';
-import { documentOf, timeOf, type Message } from './message';
+import { textAt, valueAt } from '../fieldPath';
+import { documentOf, isDocument, timeOf, type Message } from './message';
 import type { ReaderOf } from './settings';
 import { Unreadable, type Sighting } from './sighting';
 
@@ -39,16 +39,30 @@ function wordingOf(text: string): string {
     .trim();
 }
 
-/** Where the request has a field "from", nothing else is parsed: an SMS that is itself JSON must not name its sender. */
+/** An SMS whose text was overlooked would pass for a call, and open whatever it says. */
+function textIn(document: object): string | undefined {
+  const text = textAt(document, 'text');
+  if (text === undefined && (valueAt(document, 'text') ?? null) !== null)
+    throw new Unreadable('its field "text" holds no text');
+  return text;
+}
+
+/** Where the URL or a form has "from", the body gives only the text: an SMS that is itself JSON must not name its sender. */
 function fieldsOf(message: Message): Partial<Record<string, string>> {
-  if (message.fields.from !== undefined) return message.fields;
+  const { fields, texts } = message;
+  if (fields.from !== undefined) {
+    const body = texts.find(
+      text => text.trim() && !Object.values(fields).includes(text),
+    );
+    if (fields.text !== undefined || !body) return fields;
+    const text = isDocument(body) ? textIn(documentOf(message)) : body;
+    return { ...fields, text };
+  }
   const document = documentOf(message);
-  return Object.fromEntries(
-    ['from', 'to', 'text', 'id', 'time'].map(name => [
-      name,
-      textAt(document, name),
-    ]),
+  const [from, to, id, time] = ['from', 'to', 'id', 'time'].map(name =>
+    textAt(document, name),
   );
+  return { from, to, id, time, text: textIn(document) };
 }
 
 /** A call has no `text`. The backend reads the number, since only it knows the site's country. */

@@ -46,6 +46,7 @@ export async function shellyStandIn(password?: string) {
     },
   };
 
+  let timer: NodeJS.Timeout | undefined;
   server.on('connection', socket =>
     socket.on('message', data => {
       const { id, src, method, params, auth } = JSON.parse(String(data));
@@ -83,8 +84,9 @@ export async function shellyStandIn(password?: string) {
       shelly.sets.push(params);
       reply({ result: { was_on: !params.on } });
       shelly.change('switch:0', { output: params.on });
+      clearTimeout(timer);
       if (params.toggle_after)
-        setTimeout(
+        timer = setTimeout(
           () => shelly.change('switch:0', { output: !params.on }),
           params.toggle_after * 1000,
         ).unref();

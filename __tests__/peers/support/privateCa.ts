@@ -1,10 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
 
-/** A CA made by OpenSSL, as a customer's would be, and a server certificate from it for one address. */
+/** A CA made by OpenSSL, as a customer's would be, and a server certificate from it for one address or name. */
 export function certificateFor(address: string) {
   const folder = mkdtempSync(path.join(tmpdir(), 'barrier-ca-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
@@ -18,7 +19,7 @@ export function certificateFor(address: string) {
     );
   request('-subj /CN=CA -keyout ca.key -out ca.pem');
   request(
-    `-subj /CN=server -keyout server.key -out server.pem -CA ca.pem -CAkey ca.key -addext basicConstraints=CA:FALSE -addext subjectAltName=IP:${address}`,
+    `-subj /CN=server -keyout server.key -out server.pem -CA ca.pem -CAkey ca.key -addext basicConstraints=CA:FALSE -addext subjectAltName=${isIP(address) ? 'IP' : 'DNS'}:${address}`,
   );
   const file = (name: string) => path.join(folder, name);
   return {
