@@ -136,7 +136,7 @@ export const barrier = barrierSetup.extend({
   link,
   /** Null while connected, and for a controller that was never seen. */
   lastSeen: instant.nullable(),
-  /** What its hub does with no link, by the copy that it has. `until` is when that lapses; null while connected. */
+  /** What its hub does with no link, by the copy that it has. `until` is when that lapses; null while connected, or where that is not known. */
   offline: z.object({ does: whenOffline, until: instant.nullable() }),
   /** Null where there is no loop. */
   loopOccupied: z.boolean().nullable(),

@@ -1,13 +1,7 @@
-import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { parseConfig } from '../../backend/config';
-import { writeBackup } from '../../backend/upkeep/backup';
-import { restoreBackup } from '../../backend/upkeep/restore';
 import { MINUTE, toIso } from '../../domain/time';
 import { askToRelease, listenForRelease } from '../../hub/localCommands';
 import { noLog } from '../../hub/log';
-import { startTestBackend } from '../support/backend';
-import { emptyStorage } from '../support/storage';
 import { twoHubSite } from '../support/twoHubSite';
 
 const TAG = '04A1B2C3';
@@ -240,21 +234,12 @@ test(
   { timeout: 120_000 },
   async () => {
     const site = await perimeterSite();
-    const file = path.join(site.backend.dataDir, 'backup');
-    const passphrase = async () => 'a test passphrase';
-    await writeBackup(site.backend.config, file, passphrase);
+    const restore = await site.backUp();
     const startedAt = toIso(site.clock.now());
     await site.command({ action: 'emergency_lock', site: true });
 
-    const { env, remove } = await emptyStorage();
-    onTestFinished(remove);
-    await restoreBackup(parseConfig(env), file, passphrase);
-    const restored = await startTestBackend({
-      existing: env,
-      clock: site.clock,
-    });
-    onTestFinished(() => restored.stop());
-    await site.moveHubsTo(restored);
+    const restored = await restore();
+    await site.reconnect('gatehouse', 'depot');
     const { emergencyRecords, commands } = restored.services;
     const items = emergencyRecords.active();
     expect(items).toMatchObject([
@@ -268,5 +253,34 @@ test(
     );
     await site.inStep();
     expect(await site.admits()).toEqual(['north', 'south', 'staff']);
+  },
+);
+
+test(
+  'after a restore, a lock’s alert names only the barriers found locked, and each further hub raises no new one',
+  { timeout: 120_000 },
+  async () => {
+    const site = await twoHubSite();
+    const spare = await site.admin.ok.post('/controllers', { name: 'Spare' });
+    await site.admin.ok.post('/barriers', {
+      ...{ controllerId: spare.id, channel: 'yard', name: 'yard' },
+      ...{ type: 'gate', lat: 53, lng: 10 },
+    });
+    const restore = await site.backUp();
+    await site.command({ action: 'emergency_lock', site: true });
+    const restored = await restore();
+    const lockAlerts = () =>
+      restored.context.db.read
+        .selectFrom('alerts')
+        .select('name')
+        .where('code', '=', 'emergency_lock')
+        .execute();
+
+    await site.reconnect('depot');
+    await site.soon(lockAlerts).toEqual([{ name: 'dock' }]);
+    await site.reconnect('gatehouse');
+    await site
+      .soon(lockAlerts)
+      .toEqual([{ name: 'dock, north, south, staff' }]);
   },
 );

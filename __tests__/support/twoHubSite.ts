@@ -1,8 +1,13 @@
+import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
+import { parseConfig } from '../../backend/config';
+import { writeBackup } from '../../backend/upkeep/backup';
+import { restoreBackup } from '../../backend/upkeep/restore';
 import { SimulatedHub } from '../../hub';
-import { startTestBackend, type TestBackend } from './backend';
+import { startTestBackend } from './backend';
 import { FakeClock } from './fakeClock';
 import { MemoryLink } from './memoryLink';
+import { emptyStorage } from './storage';
 
 const HUBS = { gatehouse: ['north', 'south', 'staff'], depot: ['dock'] };
 
@@ -12,7 +17,8 @@ export async function twoHubSite(setup: object = {}, start?: string) {
   let backend = await startTestBackend({ clock });
   const { admin, operator } = backend;
   const ids: Record<string, string> = {};
-  const ends: { hub: SimulatedHub; link: MemoryLink; id: string }[] = [];
+  const ends: { hub: SimulatedHub; link: MemoryLink; id: string; name: any }[] =
+    [];
   for (const [name, channels] of Object.entries(HUBS)) {
     const { id } = await admin.ok.post('/controllers', { name });
     for (const channel of channels) {
@@ -27,7 +33,7 @@ export async function twoHubSite(setup: object = {}, start?: string) {
       });
       ids[channel] = barrier.id;
     }
-    const end = { id, link: new MemoryLink(backend, id) };
+    const end = { id, name, link: new MemoryLink(backend, id) };
     const hub = new SimulatedHub({
       clock,
       dial: listener => end.link.dial(listener),
@@ -37,11 +43,13 @@ export async function twoHubSite(setup: object = {}, start?: string) {
     });
     ends.push(Object.assign(end, { hub }));
   }
+  const removals: (() => unknown)[] = [];
   let stopped: Promise<void> | undefined;
   const stopBackend = () => (stopped ??= backend.stop());
   onTestFinished(async () => {
     for (const { hub } of ends) await hub.stop();
     await stopBackend();
+    for (const remove of removals) await remove();
   });
 
   async function settle() {
@@ -103,13 +111,29 @@ export async function twoHubSite(setup: object = {}, start?: string) {
       gatehouse!.link.down = false;
       await inStep();
     },
-    async moveHubsTo(other: TestBackend) {
-      for (const end of ends) {
-        end.link.cut();
-        end.link = new MemoryLink(other, end.id);
-      }
-      await backend.stop();
-      backend = other;
+    /** Returns a function that replaces the backend with a restore of this back-up. No hub reaches it before `reconnect`. */
+    async backUp() {
+      const file = path.join(backend.dataDir, 'backup');
+      const passphrase = async () => 'a test passphrase';
+      await writeBackup(backend.config, file, passphrase);
+      return async () => {
+        const { env, remove } = await emptyStorage();
+        removals.push(remove);
+        await restoreBackup(parseConfig(env), file, passphrase);
+        const restored = await startTestBackend({ existing: env, clock });
+        for (const end of ends) {
+          end.link.cut();
+          end.link = new MemoryLink(restored, end.id);
+          end.link.down = true;
+        }
+        await backend.stop();
+        backend = restored;
+        return restored;
+      };
+    },
+    async reconnect(...names: (keyof typeof HUBS)[]) {
+      for (const end of ends)
+        if (names.includes(end.name)) end.link.down = false;
       await inStep();
     },
     async command(input: object) {

@@ -18,7 +18,7 @@ export const reachRoutes: FastifyPluginAsyncZod<{
           response: { 200: reach },
         },
       },
-      ({ params }) => copies.reachOf(params.id),
+      ({ params }) => copies.knowledge.reachOf(params.id),
     );
 
   app.get(
@@ -32,6 +32,6 @@ export const reachRoutes: FastifyPluginAsyncZod<{
         response: { 200: missedChanges },
       },
     },
-    ({ principal, params }) => copies.missedBy(principal, params.id),
+    ({ principal, params }) => copies.knowledge.missedBy(principal, params.id),
   );
 };

@@ -74,7 +74,11 @@ async function markRestored(
   // The hubs may have got later copies than the back-up knows.
   const copies = await db.selectFrom('hubCopies').selectAll().execute();
   for (const { id, body } of copies) {
-    const unknown = { ...(JSON.parse(body) as object), stamp: null };
+    const unknown = {
+      ...(JSON.parse(body) as object),
+      stamp: null,
+      restored: true,
+    };
     await db
       .updateTable('hubCopies')
       .set({ body: JSON.stringify(unknown) })

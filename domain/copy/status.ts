@@ -12,7 +12,7 @@ export const copyStatus = z.object({
   /** Nothing that concerns this hub has changed since it last confirmed its copy. */
   upToDate: z.boolean(),
   asOf: instant.nullable(),
-  /** Unless the hub is heard again, its copy admits nobody from then on. */
+  /** Unless the hub is heard again, its copy admits nobody from then on. Null after a restore, until the hub has a new copy. */
   lapsesAt: instant.nullable(),
 });
 export type CopyStatus = z.infer<typeof copyStatus>;

@@ -1,12 +1,7 @@
-import path from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { parseConfig } from '../../../backend/config';
-import { writeBackup } from '../../../backend/upkeep/backup';
-import { restoreBackup } from '../../../backend/upkeep/restore';
+import { expect, test } from 'vitest';
+import { DAY } from '../../../domain/time';
 import { memoryStore } from '../../../hub';
-import { startTestBackend } from '../../support/backend';
 import { offlineSite } from '../../support/offlineSite';
-import { emptyStorage } from '../../support/storage';
 import { twoHubSite } from '../../support/twoHubSite';
 
 type Site = Awaited<ReturnType<typeof offlineSite>>;
@@ -77,20 +72,10 @@ test(
     const site = await twoHubSite();
     await site.permit('EARLIER');
     await site.inStep();
-    const file = path.join(site.backend.dataDir, 'backup');
-    const passphrase = async () => 'a test passphrase';
-    await writeBackup(site.backend.config, file, passphrase);
+    const restore = await site.backUp();
     await site.permit('LATER');
 
-    const { env, remove } = await emptyStorage();
-    onTestFinished(remove);
-    await restoreBackup(parseConfig(env), file, passphrase);
-    const restored = await startTestBackend({
-      existing: env,
-      clock: site.clock,
-    });
-    onTestFinished(() => restored.stop());
-    const { copies, controllers } = restored.services;
+    const { copies, controllers } = (await restore()).services;
     await site
       .soon(() => [...copies.hubs.values()].some(copy => copy.working))
       .toBe(false);
@@ -99,10 +84,47 @@ test(
       false,
     ]);
 
-    await site.moveHubsTo(restored);
+    await site.reconnect('gatehouse', 'depot');
     await site.cut();
     expect(await site.presents('north', 'LATER')).toBe(false);
     expect(await site.presents('north', 'EARLIER')).toBe(true);
+  },
+);
+
+test(
+  'a back-up that is older than a copy’s life does not make a hub that still admits pass for lapsed',
+  { timeout: 120_000 },
+  async () => {
+    const site = await twoHubSite();
+    await site.permit('A1');
+    await site.wait(2000);
+    // A backend that stops saves what it knows of its hubs.
+    await site.backend.restart();
+    const restore = await site.backUp();
+    site.clock.setDate(site.clock.now() + 8 * DAY);
+    await site.inStep();
+    const { controllers, states, decisions } = (await restore()).services;
+    const barrierId = site.ids.north!;
+    const copy = () => controllers.list()[0]!.copy!;
+
+    expect(await site.presents('north', 'A1')).toBe(true);
+    expect(copy()).toEqual({
+      upToDate: false,
+      asOf: expect.any(String),
+      lapsesAt: null,
+    });
+    expect(states.get(barrierId)!.offline).toEqual({
+      does: 'permissions',
+      until: null,
+    });
+    expect(
+      await decisions.tryOut({ barrierId, method: 'rfid', value: 'A1' }),
+    ).toMatchObject({ result: 'granted' });
+
+    await site.reconnect('gatehouse');
+    expect(Date.parse(copy().lapsesAt!)).toBeGreaterThan(
+      site.clock.now() + 6 * DAY,
+    );
   },
 );
 
@@ -157,10 +179,10 @@ test('a permission deleted while its group leaves the hub does not come back wit
   });
   const { id } = await site.permit('rfid', 'A1', { targets: [group.id] });
   await site.copied();
-  const { source } = site.backend.services.copies;
-  const changes = source.changes.bind(source);
-  source.changes = async function* (...states) {
-    source.changes = changes;
+  const { pages } = site.backend.services.copies;
+  const changes = pages.changes.bind(pages);
+  pages.changes = async function* (...states) {
+    pages.changes = changes;
     await admin.ok.delete(`/permissions/${id}`);
     yield* changes(...states);
   };

@@ -153,7 +153,7 @@ export class Decisions {
     const byHub =
       question.at || barrier.link === 'connected'
         ? null
-        : await copies.tryOut(barrier, seen.lookup);
+        : await copies.knowledge.tryOut(barrier, seen.lookup);
     const { granted, checks, match, ...decision } =
       byHub ??
       (await entries.whileCounted(seen.matches, async entriesOf =>

@@ -38,6 +38,14 @@ export interface Incident {
 
 type SiteAlert = Pick<NewAlert, 'code' | 'name' | 'facts' | 'controllerId'>;
 
+const MOST_NAMED = 10;
+
+function namesOf(members: Emergency['members']): string {
+  const names = members.slice(0, MOST_NAMED).map(({ name }) => name);
+  const more = members.length - names.length;
+  return names.join(', ') + (more > 0 ? ` +${more}` : '');
+}
+
 /** What other services and users do to alerts. `BarrierMonitor` raises those that follow from a barrier's state. */
 export class Alerts {
   private readonly onAcknowledged = new Map<AlertCode, () => Change[]>();
@@ -130,12 +138,15 @@ export class Alerts {
   emergencyLocked(emergency: Emergency): Change[] {
     const earlier = this.lockAlertOf(emergency);
     const { drill, adopted, members, notLocked } = emergency;
-    // A message must not claim the whole target for what one hub has locked.
-    const name =
-      notLocked.length > 0 && !adopted
-        ? members.map(member => member.name).join(', ')
-        : emergency.name;
-    if (earlier?.name === name && Boolean(earlier.drill) === drill) return [];
+    // A message must not claim the whole target for what some hubs have locked.
+    const isPartial = notLocked.length > 0;
+    const name = isPartial ? namesOf(members) : emergency.name;
+    if (earlier && Boolean(earlier.drill) === drill) {
+      if (earlier.name === name) return [];
+      // After a restore the hubs come back one by one, and each must not send new messages.
+      if (isPartial && adopted)
+        return this.store.update([earlier.id], { name });
+    }
     return this.replaceLockAlert(
       { ...emergency, name },
       {

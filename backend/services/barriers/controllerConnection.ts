@@ -16,9 +16,10 @@ export interface ChannelReport {
   exitWaitingSince: number | null;
 }
 
-/** What is known of a hub's copy. Before the first is whole, it has no days and no barriers. */
+/** What is known of a hub's copy. Before the first is whole, it has no barriers. */
 export interface HeldCopy {
   upToDate: boolean;
+  /** Null where that is not known. */
   offlineDays: number | null;
   /** By channel, the barriers at which it decides. */
   decidesAt: Readonly<Record<string, string>>;

@@ -1,15 +1,8 @@
-import type { Lookup } from '../../../domain/access/matching';
 import type { Barrier } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
-import { type CopiedMatch, decideFromCopy } from '../../../domain/copy/decide';
-import type { Decision } from '../../../domain/access/decide';
-import type { MissedChanges } from '../../../domain/copy/missed';
-import type { Caller } from '../../../domain/roles';
-import { found } from '../../refusal';
-import { type CopyRecord, readerOf } from '../../../domain/copy/records';
-import { MOST_OFFLINE_DAYS, type Reach } from '../../../domain/copy/status';
+import { MOST_OFFLINE_DAYS } from '../../../domain/copy/status';
 import type { FromHubOf, ToHubOf } from '../../../domain/hubMessages';
-import { DAY, HOUR, SECOND, toIso } from '../../../domain/time';
+import { DAY, HOUR, SECOND } from '../../../domain/time';
 import type { Context } from '../../context';
 import {
   deleteById,
@@ -20,12 +13,11 @@ import type { Connections, KnownController } from '../barriers/connections';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import { oneAtATime } from '../oneAtATime';
 import type { AccessChanges } from '../permissions/accessChanges';
-import type { KeyChange } from './changeLog';
 import { onRulesEdited } from './channelRules';
-import { type Held, needsOf } from './copied';
+import { CopyPages } from './copyPages';
 import { CopySource, type SourceDeps } from './copySource';
 import { type Confirmed, HubCopy } from './hubCopy';
-import { describeMissed, losesCredential } from './missedChanges';
+import { HubKnowledge } from './hubKnowledge';
 
 interface Deps extends SourceDeps {
   connections: Connections;
@@ -37,25 +29,11 @@ interface Deps extends SourceDeps {
 const UPDATE_AFTER_MS = 100;
 /** What a crash loses of this only costs a hub a whole copy. */
 const SAVE_AFTER_MS = SECOND;
-const MISSED_PAGE = 200;
 
-/** Takes back these changes, which are oldest first. Entries stay as they are counted now. */
-function undo(now: Held, changes: readonly KeyChange[]): Held {
-  return changes.reduceRight((held, { subjectId, before }) => {
-    const isOther = ({ id }: { id: string }): boolean => id !== subjectId;
-    const entries = held.permissions.find(each => !isOther(each))?.entries ?? 0;
-    return {
-      permissions: [
-        ...held.permissions.filter(isOther),
-        ...before.permissions.map(each => ({ ...each, entries })),
-      ],
-      blocks: [...held.blocks.filter(isOther), ...before.blocks],
-    };
-  }, now);
-}
-
-/** The copies from which hubs decide with no link: keeps them current, and says what each hub does not know. */
+/** The copies from which hubs decide with no link: keeps them current, and saves what each hub has confirmed. */
 export class Copies {
+  readonly knowledge: HubKnowledge;
+  private readonly pages: CopyPages;
   private readonly source: CopySource;
   private readonly hubs = new Map<string, HubCopy>();
   private readonly unsaved = new Set<string>();
@@ -70,6 +48,12 @@ export class Copies {
     private readonly deps: Deps,
   ) {
     this.source = new CopySource(context, deps);
+    this.pages = new CopyPages(context, { ...deps, source: this.source });
+    this.knowledge = new HubKnowledge(context, {
+      ...deps,
+      source: this.source,
+      hubs: this.hubs,
+    });
     const changed = (): void => this.updateSoon();
     deps.accessChanges.on('changed', changed);
     onRulesEdited(deps, changed);
@@ -131,106 +115,6 @@ export class Copies {
       : undefined;
   }
 
-  /** The permissions and blocks whose changes a hub needs and has not confirmed. */
-  async missedBy(caller: Caller, controllerId: string): Promise<MissedChanges> {
-    const { changeLog, connections, blocks } = this.deps;
-    found(connections.get(controllerId), 'controller');
-    const confirmed = this.hubs.get(controllerId)?.confirmed;
-    if (!confirmed?.stamp) return { total: 0, items: [] };
-    const isNeeded = needsOf(confirmed.scope);
-    const missed = new Map<string, { lostCredential: boolean }>();
-    for await (const changes of changeLog.between(
-      confirmed.revision,
-      changeLog.head,
-      MISSED_PAGE,
-    )) {
-      const now = await this.source.find(changes.map(({ key }) => key));
-      for (const { key, before, subjectId } of changes) {
-        const held = now.get(key) ?? before;
-        if (!isNeeded(key, before) && !isNeeded(key, held)) continue;
-        missed.set(subjectId, {
-          lostCredential:
-            missed.get(subjectId)?.lostCredential ||
-            losesCredential(before, held),
-        });
-      }
-    }
-    return describeMissed(this.context, blocks, caller, missed);
-  }
-
-  /** Which hubs have the latest change to a permission or a block, also to one that is deleted. */
-  async reachOf(id: string): Promise<Reach> {
-    const { connections, layout, changeLog } = this.deps;
-    const changes = await changeLog.ofSubject(id);
-    const now = await this.source.find(changes.map(({ key }) => key));
-    const lacks = ({ stamp, revision, scope }: Confirmed): boolean => {
-      const isNeeded = needsOf(scope);
-      if (!stamp) return scope.ids.length > 0;
-      return changes.some(
-        ({ key, before, ...change }) =>
-          change.revision > revision &&
-          (isNeeded(key, before) || isNeeded(key, now.get(key) ?? before)),
-      );
-    };
-    // A hub whose barriers were all moved to another may not have heard of that.
-    const inUse = [...connections.all()].filter(
-      ({ row }) =>
-        layout.channelsOf(row.id).size > 0 ||
-        this.hubs.get(row.id)?.confirmed?.scope.ids.length,
-    );
-    const missing = inUse.flatMap(({ row, connection }) => {
-      const confirmed = this.hubs.get(row.id)?.confirmed;
-      const status = connection.copyStatus();
-      return confirmed && status && lacks(confirmed)
-        ? { controllerId: row.id, name: row.name, ...status }
-        : [];
-    });
-    return {
-      hubs: inUse.length,
-      reached: inUse.length - missing.length,
-      missing,
-    };
-  }
-
-  /** What the barrier's hub would decide now, from what it last got. Null if it could not. */
-  async tryOut(
-    barrier: Barrier,
-    lookup: Lookup,
-  ): Promise<(Decision<CopiedMatch> & { asOf: string | null }) | null> {
-    const hub = this.hubs.get(barrier.controllerId);
-    const lapsesAt = hub?.controller.connection.copyLapsesAt;
-    if (!hub?.confirmed || !lapsesAt || barrier.offline.does === 'exit_only')
-      return null;
-    const { revision, scope } = hub.confirmed;
-    const records: CopyRecord[] = [...hub.confirmed.records];
-    const keys = [lookup.credential?.key ?? [], lookup.classKey ?? []].flat();
-    for (const [key, now] of await this.source.find(keys)) {
-      const changes = await this.deps.changeLog.ofKey(key);
-      const body = undo(
-        now,
-        changes.filter(each => each.revision > revision),
-      );
-      if (needsOf(scope)(key, body))
-        records.push({ kind: 'credential', id: key, body });
-    }
-    const decision = decideFromCopy(readerOf(records), {
-      channel: barrier.channel,
-      lookup,
-      idOf: key => key,
-      direction: 'in',
-      time: { at: this.context.clock.now(), trusted: true, lapsesAt },
-      lock: barrier.lockOnSite ?? 'none',
-      keypad: null,
-      entriesOf: ({ entries }) => entries,
-    });
-    return (
-      decision && {
-        ...decision,
-        asOf: toIso(hub.controller.connection.copyAsOf),
-      }
-    );
-  }
-
   private add(
     controller: KnownController,
     confirmed: Confirmed | null,
@@ -238,6 +122,7 @@ export class Copies {
     const { id } = controller.row;
     const deps = {
       source: this.source,
+      pages: this.pages,
       connections: this.deps.connections,
       onConfirmed: () => this.saveSoon(id),
     };

@@ -5,17 +5,23 @@ import { MINUTE } from '../../../domain/time';
 import type { Context } from '../../context';
 import { newId } from '../../newId';
 import type { Connections, KnownController } from '../barriers/connections';
-import { type CopySource, type CopyState, needsWholeCopy } from './copySource';
+import { type CopyPages, needsWholeCopy } from './copyPages';
+import type { CopySource, CopyState } from './copySource';
 
 interface Deps {
   source: CopySource;
+  pages: CopyPages;
   connections: Connections;
   /** What the hub has confirmed has changed, and should be saved. */
   onConfirmed(): void;
 }
 
-/** A null stamp: the hub may hold another copy, or the changes since then are no longer kept. */
-export type Confirmed = CopyState & { stamp: string | null };
+export interface Confirmed extends CopyState {
+  /** Null: the hub may hold another copy, or the changes since then are no longer kept. */
+  stamp: string | null;
+  /** It comes from a back-up. The hub may have been in contact long after that, so nobody knows when its copy lapses. */
+  restored?: boolean;
+}
 
 interface Line {
   send(part: ToHubOf<'copy'>): void;
@@ -118,7 +124,7 @@ export class HubCopy {
   }
 
   private async catchUp(line: Line | null): Promise<boolean> {
-    const { source } = this.deps;
+    const { source, pages } = this.deps;
     const { id } = this.controller.row;
     const from = this.confirmed;
     this.sending = 0;
@@ -139,8 +145,8 @@ export class HubCopy {
       first = false;
       return this.deliver(line, part);
     };
-    const pages = whole ? source.whole(id, to) : source.changes(id, from, to);
-    for await (const page of pages) {
+    const lacking = whole ? pages.whole(id, to) : pages.changes(id, from, to);
+    for await (const page of lacking) {
       if (line !== this.line || this.stopped) return false;
       waiting.push(...page);
       if (!line && waiting.length > 0) {
@@ -187,7 +193,8 @@ export class HubCopy {
 
   private publish(upToDate: boolean): void {
     if (this.stopped) return;
-    const records = this.confirmed?.records ?? [];
+    const { records = [], restored } = this.confirmed ?? {};
+    const site = restored ? null : readerOf(records).get('site', '');
     const decidesAt: Record<string, string> = {};
     for (const { kind, id: channel, body } of records) {
       if (kind !== 'barrier' || !body) continue;
@@ -196,7 +203,7 @@ export class HubCopy {
     }
     this.deps.connections.setCopy(this.controller, {
       upToDate,
-      offlineDays: readerOf(records).get('site', '')?.offlineDays ?? null,
+      offlineDays: site?.offlineDays ?? null,
       decidesAt,
     });
   }

@@ -18,6 +18,7 @@ export function CopyFacts({
   const lapsesAt = online ? null : copy?.lapsesAt;
   const hasLapsed = Boolean(lapsesAt && Date.parse(lapsesAt) <= now);
   let state = copy?.upToDate ? 'upToDate' : 'behind';
+  if (!copy?.lapsesAt) state = 'unknown';
   if (!copy?.asOf) state = copy ? 'coming' : 'none';
   if (hasLapsed) state = 'lapsed';
   const tone = state === 'upToDate' ? 'ok' : 'warn';

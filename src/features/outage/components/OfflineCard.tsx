@@ -36,8 +36,9 @@ function Card({
   const hasSchedule =
     intent.scheduleChangesAt !== null ||
     intent.scheduleMode === 'permanently_open';
+  const isUnknown = does === 'alone' && !offline.until;
   const sentences = [
-    t(`card.${does}.text`, {
+    t(isUnknown ? 'card.unknown' : `card.${does}.text`, {
       asOf: time.moment(copy?.asOf ?? lastSeen),
       until: offline.until ? time.dateTime(offline.until) : '',
     }),
@@ -61,7 +62,7 @@ function Card({
           {t('card.unaware')}
         </IconText>
       )}
-      {does === 'alone' && copy?.upToDate === false && (
+      {does === 'alone' && !isUnknown && copy?.upToDate === false && (
         <MissedChanges controllerId={controllerId} />
       )}
     </StatusCard>
