@@ -26,6 +26,11 @@ export interface Database {
   longRead: Kysely<Tables>;
   /** Commits all or nothing, durably and in call order, grouped with other commits of the same tick. */
   commit(changes: readonly Change[]): Promise<void>;
+  /**
+   * A long job awaits this between its commits. Once SQLite's write-ahead log is half full, it copies the log
+   * into the database while other commits go on. Left to a commit, the copying would hold up a lock.
+   */
+  checkpoint(): Promise<void>;
   /** Empties SQLite's write-ahead log, which still holds deleted rows. A back-up under way can prevent it. */
   scrub(): Promise<void>;
   /** Waits for the commits already asked for. Whoever may still ask for one must be stopped first. */
@@ -100,6 +105,7 @@ export async function openDatabase(
     read: kyselyOver(driver.kind, driver.read),
     longRead: kyselyOver(driver.kind, driver.longRead),
     commit: writer.commit,
+    checkpoint: driver.checkpoint,
     scrub: driver.scrub,
     async close() {
       await writer.close();

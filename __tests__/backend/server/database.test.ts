@@ -16,6 +16,7 @@ import {
   type Change,
 } from '../../../backend/database/change';
 import { tableNames } from '../../../backend/database/drivers/driver';
+import { sqliteFile } from '../../../backend/database/drivers/sqlite';
 import {
   appliedMigrations,
   migrate,
@@ -235,6 +236,21 @@ test('a database from a newer release is refused', async () => {
   await expect(openDatabase(config, log)).rejects.toThrow(
     /newer release.*9999-future/,
   );
+});
+
+test('a checkpoint copies a long log into the database, and leaves a short one', async () => {
+  const config = await emptyConfig('');
+  const db = await openDatabase(config, log);
+  onTestFinished(db.close);
+  const copied = async (tokenHash: string, bytes: number) => {
+    const userId = 'x'.repeat(bytes);
+    await db.commit([insert('sessions', { tokenHash, userId, usedAt: 0 })]);
+    await db.checkpoint();
+    return readFileSync(sqliteFile(config.dataDir)).includes(tokenHash);
+  };
+
+  expect(await copied('short-log', 10)).toBe(false);
+  expect(await copied('long-log', 9_000_000)).toBe(true);
 });
 
 test('after a scrub no file in the data folder holds a deleted row', async () => {

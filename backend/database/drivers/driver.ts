@@ -37,6 +37,7 @@ export interface Driver extends Connection {
   background?: Connection;
   read: Execute;
   longRead: Execute;
+  checkpoint(): Promise<void>;
   scrub(): Promise<void>;
 }
 

@@ -189,6 +189,7 @@ export async function openPostgres(
     execute: writer.execute,
     read: over(short),
     longRead: over(long),
+    checkpoint: async () => {},
     scrub: async () => {},
     async close() {
       standDown();

@@ -12,6 +12,8 @@ import {
 } from './driver';
 import { createThread } from './sqliteThread';
 
+/** When the log holds this many pages, the commit that filled it copies them into the database. */
+const LOG_PAGES = 4000;
 const WRITER_PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
@@ -21,13 +23,14 @@ const WRITER_PRAGMAS = [
 ];
 const WRITER_THREAD_PRAGMAS = [
   ...WRITER_PRAGMAS,
-  'wal_autocheckpoint = 4000',
+  `wal_autocheckpoint = ${LOG_PAGES}`,
   // A statement of many rows keeps an undo log, which would otherwise spill into a new file each time.
   'temp_store = MEMORY',
 ];
 /** The timeout is short because commits wait while this thread waits to empty the log. */
 const READER_THREAD_PRAGMAS = ['query_only = ON', 'busy_timeout = 20'];
-const SCRUB_TRIES = 10;
+/** A reader or a commit can keep a checkpoint from reaching the end of the log. */
+const CHECKPOINT_TRIES = 10;
 
 export function sqliteFile(dataDir: string): string {
   return path.join(dataDir, 'barrier-access.sqlite');
@@ -99,6 +102,14 @@ export function lockFolder(dataDir: string): Sqlite.Database {
   }
 }
 
+async function checkpointOn(
+  { execute }: Connection,
+  mode: 'noop' | 'passive' | 'truncate',
+): Promise<{ busy: number; log: number; checkpointed: number }> {
+  const { rows } = await execute(`pragma wal_checkpoint(${mode})`);
+  return rows[0] as { busy: number; log: number; checkpointed: number };
+}
+
 export async function openSqlite(
   dataDir: string,
   prepare: (connection: Connection) => Promise<void>,
@@ -131,14 +142,18 @@ export async function openSqlite(
     background: writerThread,
     read: reader.execute,
     longRead: readerThread.execute,
+    async checkpoint() {
+      for (let tries = 0; tries < CHECKPOINT_TRIES; tries += 1) {
+        const { log, checkpointed } = await checkpointOn(reader, 'noop');
+        if (log < LOG_PAGES / 2 || checkpointed === log) return;
+        await checkpointOn(readerThread, 'passive');
+      }
+    },
     async scrub() {
-      for (let tries = 0; tries < SCRUB_TRIES; tries += 1) {
+      for (let tries = 0; tries < CHECKPOINT_TRIES; tries += 1) {
         // Truncating holds up commits, so the copying is done first.
-        await readerThread.execute('pragma wal_checkpoint(passive)');
-        const { rows } = await readerThread.execute(
-          'pragma wal_checkpoint(truncate)',
-        );
-        if ((rows[0] as { busy: number }).busy === 0) return;
+        await checkpointOn(readerThread, 'passive');
+        if (!(await checkpointOn(readerThread, 'truncate')).busy) return;
       }
     },
     async close() {

@@ -41,8 +41,9 @@ export class EditJournal {
     const waiting: Change[] = [];
     let part = SEAL;
     await inSlices(edits, async slice => {
-      if (waiting.push(noted(++part, slice)) === PARTS_PER_COMMIT)
-        await db.commit(waiting.splice(0));
+      if (waiting.push(noted(++part, slice)) < PARTS_PER_COMMIT) return;
+      await db.commit(waiting.splice(0));
+      await db.checkpoint();
     });
     principal?.confirm();
     const author = principal && { id: principal.id, name: principal.name };
@@ -89,6 +90,7 @@ export class EditJournal {
         ),
         ...this.changesOf(principal, await this.read<Edit[]>(part)),
       ]);
+      await this.context.db.checkpoint();
     }
   }
 

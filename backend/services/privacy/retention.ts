@@ -20,7 +20,6 @@ import type { DateGuard } from './dateGuard';
 import type { PrivacyDeps } from './deps';
 import { PORTION } from './portions';
 
-const PORTIONS_PER_SCRUB = 20;
 const HOLDERS_PER_STEP = 500;
 
 /** The others are also held elsewhere, so their services delete them. */
@@ -132,11 +131,8 @@ export class Retention {
   }
 
   private async inPortions(deleteSome: () => Promise<number>): Promise<void> {
-    for (let portion = 1; !this.stopped; portion += 1) {
-      if ((await deleteSome()) < PORTION) return;
-      // Or SQLite's log fills up, and a barrier's commit has to copy it.
-      if (portion % PORTIONS_PER_SCRUB === 0) await this.context.db.scrub();
-    }
+    while (!this.stopped && (await deleteSome()) >= PORTION)
+      await this.context.db.checkpoint();
   }
 
   /** One barrier at a time, since the counts' only index begins with the barrier. */
