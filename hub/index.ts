@@ -10,4 +10,4 @@ export type { SimulatedSetup, SimulatedState } from './simulation/setup';
 export type { LinkFaults } from './simulation/faultyLink';
 export { SimulatedHub } from './simulation/simulatedHub';
 export { diskStore, memoryStore, type Store } from './store';
-export type { Camera, Presented } from './wiring';
+export type { Presented } from './wiring';

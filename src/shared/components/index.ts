@@ -21,7 +21,6 @@ export { Notice } from './Notice';
 export { PagedList, useListStates } from './PagedList';
 export type { ListQuery } from './PagedList';
 export { RecordTable } from './RecordTable';
-export type { RecordColumn } from './RecordTable';
 export { CountBadge, IconButton, RoundButton } from './RoundButton';
 export { Rows } from './Rows';
 export { Screen } from './Screen';
