@@ -162,7 +162,8 @@ export type Barrier = z.infer<typeof barrier>;
 
 /** Unless an admin chose otherwise, a door with no exit input raises nothing: its handle opens it. */
 export function isRecordOnly(
-  facts: Pick<Barrier, 'whenForced' | 'type' | 'exitInput'>,
+  facts: Pick<Barrier, 'whenForced' | 'type'> &
+    Partial<Pick<Barrier, 'exitInput'>>,
 ): boolean {
   return facts.whenForced
     ? facts.whenForced === 'record_only'

@@ -74,6 +74,8 @@ const event = {
   type: z.literal('event'),
   ...about,
   at: instant.nullable().catch(null),
+  /** Whether the channel was a barrier then, as far as the hub knew. */
+  hadPolicy: z.boolean().nullish().catch(null),
 };
 
 export const eventCounts = z.record(

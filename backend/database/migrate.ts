@@ -25,6 +25,7 @@ import * as copies from './migrations/0016-copies';
 import * as plans from './migrations/0017-plans';
 import * as integrations from './migrations/0018-integrations';
 import * as erasedHolders from './migrations/0019-erased-holders';
+import * as vacatedChannels from './migrations/0020-vacated-channels';
 
 export type Report = (progress: string) => void;
 
@@ -53,6 +54,7 @@ export const MIGRATIONS: Migrations = {
   '0017-plans': plans,
   '0018-integrations': integrations,
   '0019-erased-holders': erasedHolders,
+  '0020-vacated-channels': vacatedChannels,
 };
 
 export async function appliedMigrations(

@@ -1,4 +1,4 @@
-import type { Barrier } from '../../domain/barrier';
+import type { Barrier, BarrierSetup } from '../../domain/barrier';
 import { readFrame, type Skipped } from '../../domain/frames';
 import {
   fromHub,
@@ -9,6 +9,7 @@ import { MINUTE, toIso } from '../../domain/time';
 import type { Context } from '../context';
 import type { Services } from '../services';
 import type { KnownController } from '../services/barriers/connections';
+import type { IncidentEvent } from '../services/emergency/incidents';
 import type { HubLine, HubSocket } from './hubLines';
 import { Backpressure } from './backpressure';
 
@@ -138,7 +139,7 @@ export class HubSession {
     const { states, dispatch, access } = this.services;
     const { id, channel } = message;
     const barrier =
-      states.at(this.controllerId, channel) ?? this.formerBarrierIn(message);
+      states.at(this.controllerId, channel) ?? this.lockedBy(message);
     if (message.type === 'read') {
       return this.line.send({
         type: 'decision',
@@ -149,42 +150,61 @@ export class HubSession {
           : { granted: false, reasonCode: 'barrier_not_covered' }),
       });
     }
-    if (barrier && message.type === 'ack') {
-      if (!(await dispatch.acknowledge(barrier, message))) return;
-    } else if (barrier && message.type === 'event') {
+    if (!barrier) {
+      await this.recordAtFormerBarrier(message);
+    } else if (message.type === 'event') {
       await this.record(barrier, message);
-    }
+    } else if (!(await dispatch.acknowledge(barrier, message))) return;
     this.line.send({ type: 'stored', id, channel });
   }
 
-  /** A channel may have lost its barrier during an outage. Its passages and its panic lock still count. */
-  private formerBarrierIn(message: FromHub): Barrier | undefined {
-    if (message.type !== 'event') return undefined;
-    const { kind, channel: at } = message;
-    if (kind === 'outcome' || (kind === 'movement' && message.decision))
-      return this.services.copies.barrierDecidedAt(this.controllerId, at);
-    if (kind !== 'panic') return undefined;
+  /** A panic input whose own barrier is gone may still have locked others. */
+  private lockedBy(message: FromHub): Barrier | undefined {
+    if (message.type !== 'event' || message.kind !== 'panic') return undefined;
     return message.locked?.channels
       .map(channel => this.services.states.at(this.controllerId, channel))
       .find(Boolean);
+  }
+
+  /** The barrier may have been moved or deleted while its hub was away. Its passages still count. */
+  private async recordAtFormerBarrier(
+    report: FromHubOf<'ack' | 'event'>,
+  ): Promise<void> {
+    const { vacatedChannels, states } = this.services;
+    const former = vacatedChannels.barrierOf(this.controllerId, report);
+    if (!former || report.type === 'ack' || report.kind === 'panic') return;
+    const moved = states.get(former.id);
+    if (moved) await this.record(moved, report);
+    else await this.recordMovement(former, report);
   }
 
   private async record(
     barrier: Barrier,
     event: FromHubOf<'event'>,
   ): Promise<void> {
-    const { access, openings, incidents } = this.services;
+    const { incidents } = this.services;
     incidents.notice(barrier, event);
+    const incident = await this.recordMovement(barrier, event);
+    if (incident) await incidents.record(barrier, incident);
+  }
+
+  /** Stores what the event adds to the history, and hands it back if it is an incident. */
+  private async recordMovement(
+    barrier: BarrierSetup,
+    event: FromHubOf<'event'>,
+  ): Promise<IncidentEvent | null> {
+    const { access, openings } = this.services;
     switch (event.kind) {
       case 'movement':
-        return access.recordEvent(barrier, event);
+        await access.recordEvent(barrier, event);
+        return null;
       case 'outcome':
-        return openings.recordOutcome(barrier, event);
+        await openings.recordOutcome(barrier, event);
+        return null;
       case 'forced_open':
-        if (!(await openings.recordForced(barrier, event))) return;
-        return incidents.record(barrier, event);
+        return (await openings.recordForced(barrier, event)) ? event : null;
       default:
-        return incidents.record(barrier, event);
+        return event;
     }
   }
 

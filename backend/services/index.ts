@@ -60,6 +60,7 @@ import { ControllerSetup } from './setup/controllers';
 import { GroupSetup } from './setup/groups';
 import { Layout } from './setup/layout';
 import { ScheduleSetup } from './setup/schedules';
+import { VacatedChannels } from './setup/vacatedChannels';
 import { createStats } from './stats';
 import { WebhookQueue } from './webhooks/webhookQueue';
 import { Webhooks } from './webhooks/webhooks';
@@ -366,8 +367,10 @@ export async function createServices(context: Context) {
   recordExpiries(context, { states, manualStates });
 
   // What admins edit.
+  const vacatedChannels = await VacatedChannels.load(context);
   const controllers = new ControllerSetup(context, {
     layout,
+    vacatedChannels,
     connections,
     hubLines,
     edits,
@@ -375,6 +378,7 @@ export async function createServices(context: Context) {
   });
   const barriers = new BarrierSetups(context, {
     layout,
+    vacatedChannels,
     states,
     connections,
     manualStates,
@@ -475,6 +479,7 @@ export async function createServices(context: Context) {
     schedules,
     states,
     stats,
+    vacatedChannels,
     webhooks,
     async stop(): Promise<void> {
       for (const service of running) await service.stop();

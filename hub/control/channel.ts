@@ -95,7 +95,7 @@ export class Channel {
       loop: new Loop(wiring.inputs.loop, scheduler),
       drive: new Drive(wiring, travel, scheduler),
     };
-    this.reporter = new Reporter(name, time, outbox);
+    this.reporter = new Reporter(name, this.policy, time, outbox);
     this.closer = new Closer(this.parts, persistent, owedKey, owesClose);
     this.breakIns = new BreakInDetector(this.parts);
     this.outcomes = new Outcomes(this.parts, (id, outcome) => {

@@ -8,6 +8,7 @@ import type { Lock, MovementResult, ReasonCode } from '../../domain/vocabulary';
 import type { Outbox } from '../link/outbox';
 import type { TrustedTime } from '../time/trustedTime';
 import type { Presented } from '../wiring';
+import type { ActivePolicy } from './activePolicy';
 
 export type MovementEvent = Extract<FromHubOf<'event'>, { kind: 'movement' }>;
 /** Who tried to pass and when, before it is known how that ended. */
@@ -17,6 +18,7 @@ export type Attempt = Omit<MovementEvent, 'result' | 'reasonCode'>;
 export class Reporter {
   constructor(
     private readonly channel: string,
+    private readonly policy: ActivePolicy,
     private readonly time: TrustedTime,
     private readonly outbox: Outbox,
   ) {}
@@ -67,13 +69,14 @@ export class Reporter {
 
   private event(
     ageMs: number,
-  ): Pick<Attempt, 'type' | 'id' | 'channel' | 'at'> {
+  ): Pick<Attempt, 'type' | 'id' | 'channel' | 'at' | 'hadPolicy'> {
     const now = this.time.now();
     return {
       type: 'event',
       id: v7(),
       channel: this.channel,
       at: now === null ? null : toIso(now - ageMs),
+      hadPolicy: this.policy.current !== null,
     };
   }
 }

@@ -5,6 +5,7 @@ export type DocumentTable =
   | 'controllerReports'
   | 'hubCopies'
   | 'barriers'
+  | 'vacatedChannels'
   | 'standings'
   | 'groups'
   | 'schedules'

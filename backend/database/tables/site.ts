@@ -96,6 +96,8 @@ export interface SiteTables {
   hubCopies: Document;
   copyChanges: CopyChangeRow;
   barriers: Document;
+  /** For each controller, the barriers that were moved from its channels or deleted. */
+  vacatedChannels: Document;
   /** Each barrier's manual state: its ordinary lock, hold and overrides. */
   standings: Document;
   groups: Document;

@@ -1,4 +1,4 @@
-import type { Barrier } from '../../../domain/barrier';
+import type { Barrier, BarrierSetup } from '../../../domain/barrier';
 import { lockRefusal } from '../../../domain/lockRefusal';
 import type { FromHubOf } from '../../../domain/hubMessages';
 import { filedAt } from '../../../domain/movement';
@@ -158,7 +158,7 @@ export class Access {
 
   /** What the hub decided by itself. Under a read's id, it says what happened in place of the answer. */
   recordEvent(
-    barrier: Barrier,
+    barrier: BarrierSetup,
     event: MovementEvent,
     receivedAt = this.context.clock.now(),
   ): Promise<void> {

@@ -5,7 +5,7 @@ import {
   type Decision,
 } from '../../../domain/access/decide';
 import { keypadAt, type KeypadLimit } from '../../../domain/access/keypadLimit';
-import type { Barrier } from '../../../domain/barrier';
+import type { Barrier, BarrierSetup } from '../../../domain/barrier';
 import {
   type AccessAnswer,
   type AccessQuestion,
@@ -106,7 +106,7 @@ export class Decisions {
 
   /** Names the holder of a read that arrives late. Where several had the credential then, the decision picks one. */
   async holderAt(
-    barrier: Barrier,
+    barrier: BarrierSetup,
     seen: Recognised,
     at: number,
   ): Promise<Holder | null> {
@@ -126,7 +126,7 @@ export class Decisions {
   }
 
   /** Whether the backend would have denied it at that time as blocked or revoked. */
-  wasRevokedAt(barrier: Barrier, seen: Recognised, at: number): boolean {
+  wasRevokedAt(barrier: BarrierSetup, seen: Recognised, at: number): boolean {
     const block = seen.credential && this.deps.blocks.on(seen.credential, at);
     const matches = seen.matches.map(each => matchAsOf(each, at));
     const { checks } = this.decide(
@@ -193,7 +193,7 @@ export class Decisions {
   }
 
   private decide(
-    barrier: Barrier,
+    barrier: BarrierSetup,
     { credential, vehicleClass, matches }: Recognised,
     { at, direction, entriesOf }: Situation,
     keypad: Attempt['keypad'] = null,
@@ -207,7 +207,9 @@ export class Decisions {
       vehicleClass,
       timezone: settings.current().timezone,
       barrierId: barrier.id,
-      groups: barrier.groupIds.flatMap(id => layout.group(id) ?? []),
+      groups: layout
+        .groupIdsOf(barrier.id)
+        .flatMap(id => layout.group(id) ?? []),
       locks: states.locksAt(barrier.id),
       profiles: profiles.byId,
       holidays: holidays.dates(),

@@ -1,4 +1,4 @@
-import type { Barrier } from '../../../domain/barrier';
+import type { BarrierSetup } from '../../../domain/barrier';
 import type { HubDecision } from '../../../domain/hubMessages';
 import { fromIso } from '../../../domain/time';
 import type { Context } from '../../context';
@@ -21,7 +21,9 @@ interface Deps {
   alerts: Alerts;
 }
 
-type Reported = Omit<NewMovement, 'checks' | 'holder'> & { barrier: Barrier };
+type Reported = Omit<NewMovement, 'checks' | 'holder'> & {
+  barrier: BarrierSetup;
+};
 
 /** Records the reads that a hub decided from its copy. What the hub did replaces what the backend had decided. */
 export class HubDecisions {

@@ -1,4 +1,3 @@
-import type { Barrier } from '../../../domain/barrier';
 import type { Cancel } from '../../../domain/clock';
 import { MOST_OFFLINE_DAYS } from '../../../domain/copy/status';
 import type { FromHubOf, ToHubOf } from '../../../domain/hubMessages';
@@ -100,12 +99,6 @@ export class Copies {
 
   disconnected(controllerId: string): void {
     this.hubs.get(controllerId)?.disconnected();
-  }
-
-  /** The barrier at which the hub last decided on this channel. It may have moved since. */
-  barrierDecidedAt(controllerId: string, channel: string): Barrier | undefined {
-    const id = this.hubs.get(controllerId)?.decidedAt.get(channel);
-    return id ? this.deps.states.get(id) : undefined;
   }
 
   /** Undefined for a hub that keeps no copy. */

@@ -46,8 +46,6 @@ export class HubCopy {
   private due = false;
   private cancelRetry: Cancel | undefined;
   private stopped = false;
-  /** By channel, the last barrier at which a copy let the hub decide. */
-  readonly decidedAt = new Map<string, string>();
 
   constructor(
     private readonly context: Context,
@@ -196,11 +194,8 @@ export class HubCopy {
     const { records = [], restored } = this.confirmed ?? {};
     const site = restored ? null : readerOf(records).get('site', '');
     const decidesAt: Record<string, string> = {};
-    for (const { kind, id: channel, body } of records) {
-      if (kind !== 'barrier' || !body) continue;
-      decidesAt[channel] = body.id;
-      this.decidedAt.set(channel, body.id);
-    }
+    for (const { kind, id: channel, body } of records)
+      if (kind === 'barrier' && body) decidesAt[channel] = body.id;
     this.deps.connections.setCopy(this.controller, {
       upToDate,
       offlineDays: site?.offlineDays ?? null,

@@ -30,6 +30,7 @@ interface Deps {
 }
 
 type HubEvent = FromHubOf<'event'>;
+export type IncidentEvent = Exclude<HubEvent, { kind: 'movement' | 'outcome' }>;
 
 /** An older event waited in an outbox, and says nothing about the present. */
 const FRESH_FOR_MS = 10 * SECOND;
@@ -73,10 +74,7 @@ export class Incidents {
   }
 
   /** Resolves only once it is stored, since the hub then forgets it. */
-  async record(
-    barrier: Barrier,
-    event: Exclude<HubEvent, { kind: 'movement' | 'outcome' }>,
-  ): Promise<void> {
+  async record(barrier: Barrier, event: IncidentEvent): Promise<void> {
     const { db, clock } = this.context;
     const { activeLocks, timeline, panics, alerts, backlog } = this.deps;
     if (event.kind === 'panic')

@@ -1,4 +1,4 @@
-import { isRecordOnly, type Barrier } from '../../../domain/barrier';
+import { isRecordOnly, type BarrierSetup } from '../../../domain/barrier';
 import type {
   ForcedOpenEvent,
   OutcomeEvent,
@@ -30,7 +30,7 @@ export class Openings {
   ) {}
 
   recordOutcome(
-    barrier: Barrier,
+    barrier: BarrierSetup,
     { of, outcome }: OutcomeEvent,
   ): Promise<void> {
     return this.turns.take([`${of} ${barrier.id}`], async () => {
@@ -45,7 +45,7 @@ export class Openings {
 
   /** Resolves to whether a lock stood at the time. The alert is then critical, and left to the caller. */
   async recordForced(
-    barrier: Barrier,
+    barrier: BarrierSetup,
     event: ForcedOpenEvent,
   ): Promise<boolean> {
     const { db, clock } = this.context;

@@ -23,6 +23,7 @@ import {
 import { found, invalid, Refusal } from '../../refusal';
 import { refuseDuplicateName, refuseIfUsed, requireSchedule } from './editing';
 import type { Layout } from './layout';
+import type { VacatedChannels } from './vacatedChannels';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { Connections } from '../barriers/connections';
 import type { ActiveLocks } from '../emergency/activeLocks';
@@ -31,6 +32,7 @@ import type { Activity } from '../activity/activity';
 
 interface Deps {
   layout: Layout;
+  vacatedChannels: VacatedChannels;
   states: BarrierStates;
   connections: Connections;
   manualStates: ManualStates;
@@ -159,6 +161,7 @@ export class BarrierSetups {
         }));
       await db.commit([
         deleteById('barriers', id),
+        ...this.deps.vacatedChannels.vacate(before),
         ...manualStates.remove(id),
         ...groups.map(group => saveDocument('groups', group.id, group)),
         ...activity.edit(principal, {
@@ -199,6 +202,9 @@ export class BarrierSetups {
       refuseDuplicateName('barrier', after, layout.barriers());
     return [
       saveDocument('barriers', id, after),
+      ...(before && hasMoved(before, after)
+        ? this.deps.vacatedChannels.vacate(before)
+        : []),
       ...activity.edit(principal, {
         subject: 'barrier',
         id,

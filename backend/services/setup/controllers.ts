@@ -16,12 +16,14 @@ import {
 } from '../barriers/connections';
 import { refuseIfUsed } from './editing';
 import type { Layout } from './layout';
+import type { VacatedChannels } from './vacatedChannels';
 import type { HubLines } from '../../links/hubLines';
 import type { Edits } from '../oneAtATime';
 import type { Activity } from '../activity/activity';
 
 interface Deps {
   layout: Layout;
+  vacatedChannels: VacatedChannels;
   connections: Connections;
   hubLines: HubLines;
   edits: Edits;
@@ -118,6 +120,7 @@ export class ControllerSetup {
       await db.commit([
         deleteById('controllers', id),
         deleteById('controllerReports', id),
+        ...this.deps.vacatedChannels.forget(id),
         ...activity.edit(principal, {
           subject: 'controller',
           id,

@@ -1,0 +1,68 @@
+import { describe, expect, test } from 'vitest';
+import { offlineSite } from '../../support/offlineSite';
+
+type Site = Awaited<ReturnType<typeof offlineSite>>;
+
+async function press(
+  site: Site,
+  input: 'setExit' | 'setKeySwitch' | 'setFire',
+) {
+  site.gate[input](true);
+  await site.wait(200);
+  site.gate[input](false);
+  await site.wait(40_000);
+}
+
+async function force(site: Site) {
+  site.gate.forceOpen();
+  await site.wait(3000);
+  site.gate.forceOpen(false);
+  await site.wait(20_000);
+}
+
+const history = async (site: Site) =>
+  (await site.movements())
+    .map((row: any) => [row.barrierName, row.reasonCode, row.outcome])
+    .reverse();
+
+describe.each([
+  [
+    'deleted',
+    (site: Site) => site.admin.ok.delete(`/barriers/${site.barrierId}`),
+  ],
+  [
+    'moved to another hub',
+    async ({ admin, barrierId }: Site) => {
+      const spare = await admin.ok.post('/controllers', { name: 'Spare hub' });
+      await admin.ok.put(`/barriers/${barrierId}`, { controllerId: spare.id });
+    },
+  ],
+])('a barrier is %s while its hub is away', (_, vacate) => {
+  test('what happened there until the hub heard of it is kept, also across a restart, and nothing later', async () => {
+    const site = await offlineSite();
+    await site.permit('rfid', 'A1');
+    await site.cut();
+    expect(await site.pass('rfid', 'A1')).toBe(true);
+    await press(site, 'setExit');
+    await vacate(site);
+    await site.wait(1000);
+    await press(site, 'setKeySwitch');
+    await force(site);
+    await site.backend.restart();
+    await site.reconnect();
+    const kept = [
+      ['North gate', 'valid_permission', 'nobody_passed'],
+      ['North gate', 'free_exit', 'nobody_passed'],
+      ['North gate', 'key_switch', 'nobody_passed'],
+      ['North gate', 'forced_open', null],
+    ];
+    expect(await history(site)).toEqual(kept);
+    expect((await site.movements()).at(-1).holderName).toBe('Delivery van 4');
+
+    await site.cut();
+    expect(await site.present('rfid', 'A1')).toBe(false);
+    await press(site, 'setFire');
+    await site.reconnect();
+    expect(await history(site)).toEqual(kept);
+  });
+});
