@@ -1,15 +1,13 @@
 import type { Clock } from '../domain/clock';
-import type { CommandAction } from '../domain/command';
 import {
   HUB_PROTOCOL,
   type FromHubOf,
   type ToHub,
-  type ToHubOf,
 } from '../domain/hubMessages';
 import type { OnSiteReleaseInput, PanicLock } from '../domain/hubLocks';
 import { isWithin } from '../domain/hubRules';
-import { fromIso, toIso } from '../domain/time';
 import { Channel } from './control/channel';
+import { Commands } from './control/commands';
 import { Copy } from './copy/copy';
 import { OfflineAccess } from './copy/offlineAccess';
 import { PanicLocks } from './control/panicLocks';
@@ -24,13 +22,6 @@ import type { Store } from './store';
 import type { Machine } from './time/machine';
 import { TrustedTime } from './time/trustedTime';
 import type { Presented, Wiring } from './wiring';
-
-const MOVING: readonly CommandAction[] = [
-  'open',
-  'close',
-  'convoy_on',
-  'emergency_passage',
-];
 
 export type Identity = Pick<
   FromHubOf<'hello'>,
@@ -66,8 +57,7 @@ export class Hub {
   private readonly link: Link;
   private readonly outbox: Outbox;
   private readonly panics: PanicLocks;
-  /** When each command that was received expires. A repeat within that time is dropped. */
-  private readonly taken = new Map<string, number>();
+  private readonly commands: Commands;
   private flushing = false;
   private stopped = false;
 
@@ -122,6 +112,7 @@ export class Hub {
       onMessage: message => this.receive(message),
     });
     this.outbox = new Outbox(this.persistent, this.link, clock, log);
+    this.commands = new Commands(this.link, this.outbox);
     this.panics = new PanicLocks(
       this.outbox,
       clock,
@@ -214,7 +205,7 @@ export class Hub {
         channel?.modes.takeRules(message.rules);
         break;
       case 'command':
-        void this.obey(message, channel, now);
+        void this.commands.obey(message, channel, now);
         break;
       case 'decision':
         void channel?.reads.decided(message);
@@ -247,41 +238,6 @@ export class Hub {
       .filter(({ modes: { rules } }) => rules && isWithin(target, rules))
       .map(({ name }) => name);
     return { target, channels };
-  }
-
-  private async obey(
-    command: ToHubOf<'command'>,
-    channel: Channel | undefined,
-    now: number,
-  ): Promise<void> {
-    const expiresAt = fromIso(command.expiresAt);
-    const key = `${command.id}/${command.channel}`;
-    for (const [old, expiry] of this.taken) {
-      if (expiry > now) break;
-      this.taken.delete(old);
-    }
-    if (now >= expiresAt || this.taken.has(key)) return;
-    this.taken.set(key, expiresAt);
-
-    const { id, action } = command;
-    const moves = MOVING.includes(action);
-    const subject = { id, channel: command.channel };
-    if (moves) this.outbox.expect(subject);
-    const { reason, verified } = (await channel?.obey(
-      command,
-      expiresAt - now,
-    )) ?? { reason: 'unknown_channel' };
-    const ack = {
-      type: 'ack',
-      ...subject,
-      ok: !reason,
-      reason,
-      verified,
-      at: toIso(this.link.now()),
-    } as const;
-    if (ack.ok && moves) return this.outbox.add(ack, action === 'close');
-    this.outbox.abandon(subject);
-    this.link.send(ack);
   }
 
   /** Waits until all handlers of the current event have run, so that they share one commit and one frame. */

@@ -1,6 +1,6 @@
 import type { Cancel, Clock } from '../../domain/clock';
 import type { CommandReason } from '../../domain/command';
-import type { HubPolicy, HubStatus, ToHubOf } from '../../domain/hubMessages';
+import type { HubPolicy, ToHubOf } from '../../domain/hubMessages';
 import type { Copy } from '../copy/copy';
 import type { OfflineAccess } from '../copy/offlineAccess';
 import type { PanicLock } from '../../domain/hubLocks';
@@ -27,7 +27,7 @@ import type { PassageKind } from './passage';
 import { Reads } from './reads';
 import { Reporter } from './reporter';
 import { Requests } from './requests';
-import { Sensors } from './sensors';
+import { StatusSender } from './statusSender';
 import { Travel } from './travel';
 import { WearMeter } from './wearMeter';
 
@@ -58,11 +58,10 @@ export class Channel {
   private readonly motion: Motion;
   private readonly requests: Requests;
   private readonly outputs: Outputs;
-  private readonly sensors: Sensors;
   private readonly wear: WearMeter;
   private readonly reporter: Reporter;
+  private readonly statusSender: StatusSender;
   private readonly watches: Cancel[] = [];
-  private lastStatus = '';
   private lastLock: Lock;
 
   constructor(
@@ -112,8 +111,16 @@ export class Channel {
     this.reads = new Reads(this.parts, this.motion, this.reporter, deps);
     this.camera = wiring.camera;
     this.outputs = new Outputs(this.parts);
-    this.sensors = new Sensors(this.parts);
     this.wear = new WearMeter(name, wiring, persistent);
+    this.statusSender = new StatusSender(name, this.parts, {
+      link: deps.link,
+      persistent,
+      closer: this.closer,
+      motion: this.motion,
+      requests: this.requests,
+      outputs: this.outputs,
+      wear: this.wear,
+    });
     this.watchPoints();
     if (wiring.inputs.fire?.value) this.requests.fire(true);
     scheduler.changed();
@@ -121,8 +128,7 @@ export class Channel {
 
   /** Sends the status and the readings again, for a new connection. */
   reportAfresh(): void {
-    this.lastStatus = '';
-    this.sensors.forget();
+    this.statusSender.forget();
     this.parts.scheduler.changed();
   }
 
@@ -255,8 +261,7 @@ export class Channel {
   }
 
   private review(): void {
-    const { link } = this.deps;
-    this.policy.review(link.isUp);
+    this.policy.review(this.deps.link.isUp);
     this.parts.travel.review();
     this.wear.notice(this.parts.travel.position, this.parts.scheduler.now);
     if (this.breakIns.notice(this.motion.wantsOpen)) {
@@ -268,64 +273,6 @@ export class Channel {
     this.outcomes.review(this.motion.wantsOpen);
     this.outputs.review();
     this.reads.review();
-
-    const status = this.status();
-    const text = JSON.stringify(status);
-    if (text !== this.lastStatus) link.send(status);
-    this.lastStatus = text;
-    for (const reading of this.sensors.due())
-      link.send({ type: 'reading', channel: this.name, ...reading });
-  }
-
-  private status(): HubStatus {
-    const { wiring, travel, loop, drive } = this.parts;
-    const { lock } = this.policy;
-    // A locked barrier that is released, or about to leave its switch, must not pass for secured.
-    const released =
-      lock !== 'none' &&
-      (this.motion.wantsOpen || travel.heading === 'open' || drive.holding);
-    return {
-      type: 'status',
-      channel: this.name,
-      position:
-        released && travel.position === 'closed' ? 'opening' : travel.position,
-      lock,
-      ...this.policy.lockReport,
-      sensed: travel.sensed,
-      loopOccupied: loop.wired ? loop.occupied : undefined,
-      exitWaiting: this.requests.exitWaiting,
-      fire: this.motion.fire,
-      keptOpen: this.motion.wantsOpen,
-      camera: Boolean(wiring.camera),
-      exitInput: Boolean(wiring.inputs.exit ?? wiring.inputs.exitButton),
-      fault: this.fault(),
-      outputs: this.outputs.states,
-      readerProblems: wiring.readerProblems?.flatMap(
-        ({ value }) => value ?? [],
-      ),
-      wear: this.wear.report,
-    };
-  }
-
-  private fault(): string | null {
-    const { wiring, travel, loop, drive } = this.parts;
-    const { persistent } = this.deps;
-    return (
-      wiring.troubles.find(trouble => trouble.value)?.value ??
-      (wiring.inputs.fault?.value
-        ? 'The gate operator reports a fault'
-        : null) ??
-      travel.fault ??
-      loop.fault ??
-      (wiring.inputs.fire?.value === null
-        ? 'The fire input cannot be read'
-        : null) ??
-      drive.fault ??
-      this.closer.fault ??
-      (persistent.lost && !this.policy.known
-        ? 'The hub lost its stored data. Only the fire input and the exits open'
-        : null) ??
-      persistent.trouble.value
-    );
+    this.statusSender.review();
   }
 }
