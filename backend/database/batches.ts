@@ -21,16 +21,26 @@ export interface Batch {
 }
 
 interface OpenBatch extends Batch {
-  shape: string;
   byKey: Map<string, unknown[]>;
+}
+
+/** Whether the row has just the batch's columns. It builds nothing, as it runs for every row that is written. */
+function fits({ kind, columns }: Batch, change: RowChange): boolean {
+  const { row } = change;
+  let count = 0;
+  for (const name in row)
+    if (row[name] !== undefined && name !== columns[count++]) return false;
+  return count === columns.length && kind === change.kind;
 }
 
 /** Rows with one key are merged, since PostgreSQL refuses a statement that meets the same row twice. */
 function append(batch: OpenBatch, row: Row): void {
   const { kind, columns, key } = batch;
-  const values = columns.map(column => row[column]);
+  const values: unknown[] = [];
+  for (const name in row) if (row[name] !== undefined) values.push(row[name]);
   if (kind === 'insert') return void batch.rows.push(values);
-  const identity = key.map(column => row[column]).join('\0');
+  let identity = '';
+  for (const name of key) identity += `${row[name] as string}\0`;
   const earlier = batch.byKey.get(identity);
   if (!earlier) {
     batch.byKey.set(identity, values);
@@ -59,13 +69,12 @@ export function batchesOf(changes: Iterable<Change>): (Batch | QueryChange)[] {
       continue;
     }
     const { kind, table, row } = change;
-    const key = change.kind === 'insert' ? [] : change.key;
-    const columns = Object.keys(row).filter(name => row[name] !== undefined);
-    const shape = `${kind} ${key.join()} ${columns.join()}`;
     const others = open.get(table) ?? [];
-    let batch = others.find(each => each.shape === shape);
+    let batch = others.find(each => fits(each, change));
     if (!batch) {
-      batch = { kind, table, columns, key, shape, rows: [], byKey: new Map() };
+      const key = change.kind === 'insert' ? [] : change.key;
+      const columns = Object.keys(row).filter(name => row[name] !== undefined);
+      batch = { kind, table, columns, key, rows: [], byKey: new Map() };
       const commutes = kind === 'add' && others[0]?.kind === 'add';
       open.set(table, commutes ? [...others, batch] : [batch]);
       steps.push(batch);

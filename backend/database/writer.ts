@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { batchesOf, statementsOf } from './batches';
 import type { Change } from './change';
@@ -26,7 +25,12 @@ interface Commit {
 /** For a lone commit of up to this many, writing on the spot is quicker than the trip to a thread and back. */
 const LIGHT_CHANGES = 16;
 /** Only the thread keeps SQLite's log from growing, so it gets a commit at least this often. */
-const MOST_LIGHT_IN_A_ROW = 100;
+const MOST_LIGHT_IN_A_ROW = 400;
+
+/** This many commits do not wait for the end of the tick, so that the disk works while the event loop does. */
+const ENOUGH_COMMITS = 8;
+/** A longer queue is written half at a time, so that the first half is answered while the second is stored. */
+const LARGE_GROUP = 64;
 
 /** Commits that arrive together share a transaction, and so one wait for the disk. */
 export function createWriter(
@@ -36,12 +40,15 @@ export function createWriter(
   const background = driver.background ?? driver;
   const db = kyselyOver<Tables>(background.kind, background.execute);
   const queue: Commit[] = [];
-  let draining: Promise<void> | undefined;
+  let writing: Promise<void> | undefined;
+  let endOfTick: NodeJS.Immediate | undefined;
   let closed = false;
   let lightInARow = 0;
 
   async function write(commits: Commit[]): Promise<void> {
-    const changes = commits.flatMap(commit => commit.changes);
+    const changes = ([] as Change[]).concat(
+      ...commits.map(commit => commit.changes),
+    );
     const steps = batchesOf(changes);
     if (steps.length === 0) return;
     const isLight =
@@ -72,26 +79,39 @@ export function createWriter(
     commit.resolve();
   }
 
-  /** A failed group is halved until the commit at fault stands alone. */
-  async function store(commits: Commit[]): Promise<void> {
+  /** A failed group is halved until the commit at fault stands alone. Returns the stored commits that are still to finish. */
+  async function store(commits: Commit[]): Promise<Commit[]> {
     try {
       await write(commits);
+      return commits;
     } catch (error) {
-      if (commits.length === 1 || isOutage(error))
-        return commits.forEach(commit => commit.reject(error));
+      if (commits.length === 1 || isOutage(error)) {
+        commits.forEach(commit => commit.reject(error));
+        return [];
+      }
       const half = commits.length >> 1;
-      await store(commits.slice(0, half));
+      (await store(commits.slice(0, half))).forEach(finish);
       return store(commits.slice(half));
     }
-    commits.forEach(finish);
   }
 
-  async function drain(): Promise<void> {
-    do {
-      await setImmediate();
-      await store(queue.splice(0));
-    } while (queue.length > 0);
-    draining = undefined;
+  function writeGroup(): void {
+    if (writing || queue.length === 0) return;
+    const group = queue.splice(0, Math.max(LARGE_GROUP, queue.length >> 1));
+    writing = store(group).then(stored => {
+      writing = undefined;
+      writeSoon();
+      stored.forEach(finish);
+    });
+  }
+
+  function writeSoon(): void {
+    if (queue.length >= ENOUGH_COMMITS) return writeGroup();
+    if (queue.length === 0) return;
+    endOfTick ??= setImmediate(() => {
+      endOfTick = undefined;
+      writeGroup();
+    });
   }
 
   return {
@@ -99,10 +119,15 @@ export function createWriter(
       new Promise((resolve, reject) => {
         if (closed) throw new Error('The database is closed');
         queue.push({ changes, resolve, reject });
-        draining ??= drain();
+        writeSoon();
       }),
     async close() {
-      while (draining) await draining;
+      while (writing || queue.length > 0) {
+        writeGroup();
+        await writing;
+        // Whoever awaited those commits may follow them with another.
+        await new Promise(resolve => setImmediate(resolve));
+      }
       closed = true;
     },
   };

@@ -18,7 +18,7 @@ export class TurnsByKey {
     keys: readonly string[],
     work: () => Promise<Result>,
   ): Promise<Result> {
-    const earlier = keys.flatMap(key => this.last.get(key) ?? []);
+    const earlier = keys.map(key => this.last.get(key)).filter(Boolean);
     const turn =
       earlier.length > 0 ? Promise.allSettled(earlier).then(work) : work();
     for (const key of keys) this.last.set(key, turn);

@@ -1,5 +1,6 @@
 import { CompiledQuery, type Kysely } from 'kysely';
 import type { Database } from '..';
+import { quoted } from '../batches';
 import { type Change, insert, query } from '../change';
 import type { Tables } from '../tables';
 import type { HolderRow } from '../tables/history';
@@ -7,10 +8,32 @@ import type { CredentialPeriodRow, PermissionRow } from '../tables/permissions';
 
 type Db = Kysely<Tables>;
 
-export type KeyedPermissionRow = PermissionRow & { key: string };
+/** The other columns are derived from these, for lists and searches. */
+const OWN_COLUMNS = [
+  'id',
+  'holder',
+  'person',
+  'holderName',
+  'holderKind',
+  'company',
+  'externalId',
+  'host',
+  'maxEntries',
+  'validFrom',
+  'validTo',
+  'revokedAt',
+  'credentials',
+  'targets',
+  'weeklyWindows',
+  'profileIds',
+  'vehicleClass',
+  'anyOfClass',
+] as const;
 
-const BY_KEY =
-  'select "key", permissions.* from "credentialKeys" cross join permissions where permissions.id = "permissionId" and "key"';
+export type PermissionFacts = Pick<PermissionRow, (typeof OWN_COLUMNS)[number]>;
+export type KeyedPermissionRow = PermissionFacts & { key: string };
+
+const BY_KEY = `select "key", ${OWN_COLUMNS.map(quoted).join()} from "credentialKeys" cross join permissions where permissions.id = "permissionId" and "key"`;
 
 /** On the path of every read, so the statement is not built anew each time. */
 export async function permissionsByKey(
@@ -42,8 +65,8 @@ export async function permissionsClaiming(
   db: Database,
   keys: readonly string[],
   externalIds: readonly string[],
-): Promise<PermissionRow[]> {
-  const rows: PermissionRow[] = await permissionsByKey(db, keys);
+): Promise<PermissionFacts[]> {
+  const rows: PermissionFacts[] = await permissionsByKey(db, keys);
   if (externalIds.length === 0) return rows;
   return rows.concat(
     await db.read

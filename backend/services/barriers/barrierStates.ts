@@ -87,7 +87,10 @@ export class BarrierStates extends EventEmitter<BarrierEvents> {
   }
 
   membersOf(target: Target): Barrier[] {
-    return this.deps.layout.membersOf(target).flatMap(id => this.get(id) ?? []);
+    return this.deps.layout
+      .membersOf(target)
+      .map(id => this.get(id))
+      .filter(member => member !== undefined);
   }
 
   lockOf(id: string): Lock {

@@ -163,16 +163,18 @@ export class Dispatch extends EventEmitter<{
   } {
     const at = this.context.clock.now();
     const row = newCommandRow(input, sender, { members, lock, now: at });
-    const refused = members.flatMap(member => {
-      const reason = refusalAt(member);
-      return reason
-        ? { member, barrierId: member.id, status: 'failed' as const, reason }
-        : [];
-    });
+    const refused = members
+      .map(member => ({
+        member,
+        barrierId: member.id,
+        status: 'failed' as const,
+        reason: refusalAt(member),
+      }))
+      .filter(({ reason }) => reason);
     const command = describeCommand({ row, results: refused }, PENDING);
-    const changes = [
-      insert('commands', row),
-      ...refused.flatMap(({ member, status, reason }) => [
+    const changes = [insert('commands', row)];
+    for (const { member, status, reason } of refused)
+      changes.push(
         ...this.deps.effects.result(
           row,
           command,
@@ -181,8 +183,7 @@ export class Dispatch extends EventEmitter<{
           { acknowledged: false, at },
         ),
         ...this.deps.effects.refused(row, member, reason, at),
-      ]),
-    ];
+      );
     return { pendingCommand: this.pending.add(row, command), changes };
   }
 

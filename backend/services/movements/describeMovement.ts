@@ -4,8 +4,15 @@ import type { MovementWithHolder } from '../../database/queries/movements';
 import type { CategoryRow } from '../../database/tables/history';
 import type { PictureFolder } from '../pictures/pictureFolder';
 
+export type HolderNames = Pick<
+  MovementWithHolder,
+  'permissionId' | 'holderName' | 'company'
+>;
+export type MovementFacts = Omit<MovementWithHolder, keyof HolderNames>;
+
 export function describeMovement(
-  row: MovementWithHolder,
+  row: MovementFacts,
+  holder: HolderNames,
   category: CategoryRow,
   pictures: PictureFolder,
 ): Movement {
@@ -24,9 +31,9 @@ export function describeMovement(
     denialId: row.denialId,
     reason: reasonOf(category.reasonCode),
     reasonCode: category.reasonCode,
-    permissionId: row.permissionId,
-    holderName: row.holderName,
-    company: row.company,
+    permissionId: holder.permissionId,
+    holderName: holder.holderName,
+    company: holder.company,
     plate: row.plate,
     reading: row.reading,
     vehicleClass: row.vehicleClass,

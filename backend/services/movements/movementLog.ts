@@ -7,7 +7,6 @@ import { afterwards, type Change, insert } from '../../database/change';
 import {
   deleteMovement,
   movementById,
-  type MovementWithHolder,
   updateMovement,
   type WholeMovement,
 } from '../../database/queries/movements';
@@ -20,7 +19,11 @@ import {
 } from '../stats/counting';
 import type { PictureFolder } from '../pictures/pictureFolder';
 import type { MovementCategories } from './categories';
-import { describeMovement } from './describeMovement';
+import {
+  describeMovement,
+  type HolderNames,
+  type MovementFacts,
+} from './describeMovement';
 import {
   type CommandMovement,
   type Denial,
@@ -98,11 +101,11 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
         : []),
       ...this.announce(
         change,
+        row,
         {
           permissionId: holder?.permissionId ?? null,
           holderName: holder?.name ?? null,
           company: holder?.company ?? null,
-          ...row,
         },
         category,
       ),
@@ -182,6 +185,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
       ...this.announce(
         'turned_away',
         { ...row, ...fields },
+        row,
         this.categories.get(row.category),
       ),
     ];
@@ -217,6 +221,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
       ...this.announce(
         'outcome',
         { ...row, outcome },
+        row,
         this.categories.get(row.category),
       ),
     ];
@@ -254,17 +259,18 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
       ...changes,
       updateMovement(row.seq, { ...fields, checks: JSON.stringify(checks) }),
       ...countUndelivered({ barrierId: was.barrierId, at: row.at }),
-      ...this.announce('undelivered', { ...row, ...fields }, category),
+      ...this.announce('undelivered', { ...row, ...fields }, row, category),
     ];
   }
 
   private announce(
     change: MovementChange['change'],
-    row: MovementWithHolder,
+    row: MovementFacts,
+    holder: HolderNames,
     category: CategoryRow,
   ): Change[] {
     const describe = (): Movement =>
-      describeMovement(row, category, this.pictures);
+      describeMovement(row, holder, category, this.pictures);
     return [
       ...this.webhookQueue.add('movement', change, describe),
       afterwards(() => this.emit('movement', { change, movement: describe() })),

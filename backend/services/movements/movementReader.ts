@@ -160,6 +160,7 @@ export class MovementReader {
   private describe(row: MovementWithHolder): Movement {
     return describeMovement(
       row,
+      row,
       this.categories.get(row.category),
       this.deps.pictureFolder,
     );

@@ -8,6 +8,7 @@ import { foldWords } from '../../../domain/access/search';
 import type { HolderKind, Validity } from '../../../domain/permission';
 import type { WeeklyWindow } from '../../../domain/schedule';
 import { fromIso } from '../../../domain/time';
+import type { PermissionFacts } from '../../database/queries/permissions';
 import type { PermissionRow } from '../../database/tables/permissions';
 
 export interface StoredCredential {
@@ -76,7 +77,7 @@ export function wordsOf(name: string): string {
   return fitIndex(` ${foldWords(name)}`);
 }
 
-export function fromRow(row: PermissionRow): StoredPermission {
+export function fromRow(row: PermissionFacts): StoredPermission {
   return {
     id: row.id,
     holder: row.holder,
