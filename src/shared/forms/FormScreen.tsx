@@ -10,6 +10,7 @@ import { Confirmation } from '../components/Confirmation';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { IconText } from '../components/Text';
+import { absorbSecondPress } from '../platform/secondPress';
 import { FormContext } from './formContext';
 import type { FormHost, ShownField } from './formContext';
 import { LeaveQuestion } from './LeaveQuestion';
@@ -45,7 +46,6 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   onSave,
   onSaved,
   question,
-
   saveLabel,
   actions,
   children,
@@ -68,6 +68,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     try {
       const result = await onSave(values);
       guard.allow();
+      absorbSecondPress();
       if (onSaved) onSaved(result);
       else if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
