@@ -137,6 +137,10 @@ test('the HR example admits joiners, follows a new name and tag, revokes leavers
 
   await sync(...next);
   expect(await edits()).toHaveLength(5);
+
+  // The former tag stays revoked, and the one that was handed back must not go on working.
+  await sync(['1', 'Foreman 1', '1001'], next[1]!);
+  expect(await admitted('1001', '2001', '1003')).toEqual([false, false, true]);
 });
 
 test('the receiver example takes signed events and refuses those of another secret', async () => {
