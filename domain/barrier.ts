@@ -33,11 +33,11 @@ const barrierMode = z.enum(['convoy', 'night', 'manual_exit']);
 export type BarrierMode = z.infer<typeof barrierMode>;
 
 /** `silent`: the socket is gone or unheard, but not yet for long enough to be offline. */
-export const link = z.enum(['connected', 'silent', 'offline']);
+const link = z.enum(['connected', 'silent', 'offline']);
 export type Link = z.infer<typeof link>;
 
 /** What the barrier's panic input locks. With none, it locks that barrier. */
-export const panicTarget = z.union(
+const panicTarget = z.union(
   [
     z.strictObject({ barrierId: id }),
     z.strictObject({ groupId: id }),

@@ -108,7 +108,7 @@ export const commandInput = z
   });
 export type CommandInput = z.infer<typeof commandInput>;
 
-export const commandResult = z.object({
+const commandResult = z.object({
   barrierId: id,
   status: commandStatus,
   reason: z.string().nullable(),

@@ -63,7 +63,7 @@ export const emergency = z.object({
 });
 export type Emergency = z.infer<typeof emergency>;
 
-export const timelineEntry = z.object({
+const timelineEntry = z.object({
   at: instant,
   kind: z.enum([
     'locked',

@@ -86,7 +86,7 @@ export type PermissionInput = z.infer<typeof permissionInput>;
 export const permissionPatch = permissionFields.partial();
 export type PermissionPatch = z.infer<typeof permissionPatch>;
 
-export const credential = z.object({
+const credential = z.object({
   id,
   method: credentialMethod,
   /** Null for a PIN, and for all but plates unless an admin asks. */

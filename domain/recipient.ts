@@ -54,7 +54,7 @@ export const recipientChanges = recipientFields.partial();
 export type RecipientChanges = z.infer<typeof recipientChanges>;
 
 /** `sent` means that the mail server or gateway took the message. */
-export const delivery = z.object({
+const delivery = z.object({
   status: z.enum(['sent', 'retrying', 'failed']),
   at: instant,
   error: z.string().nullable(),

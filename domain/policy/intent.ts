@@ -11,7 +11,7 @@ const marked = z.object({
 const timed = marked.extend({ until: instant.nullable() });
 export type TimedIntent = z.infer<typeof timed>;
 
-export const switchCause = z.enum([
+const switchCause = z.enum([
   'none',
   'user',
   'resume',
@@ -26,7 +26,7 @@ export const switchCause = z.enum([
 export type SwitchCause = z.infer<typeof switchCause>;
 
 /** `until` is when `on` next changes by itself. */
-export const switchIntent = timed.extend({
+const switchIntent = timed.extend({
   on: z.boolean(),
   cause: switchCause,
   /** A user's choice stands in the way of an automatic rule, and `resume` would end it. */

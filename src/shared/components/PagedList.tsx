@@ -23,13 +23,9 @@ interface Props<Item> {
   query: ListQuery<Item>;
   /** No gap between the rows. */
   dense?: boolean;
-  /** In place of the query's own, such as with live rows put in front. */
-  items?: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement;
   empty: ReactElement;
   header?: ReactElement | null;
-  /** Shown after the last page. */
-  footer?: ReactElement | null;
 }
 
 interface ListStates {
@@ -73,17 +69,15 @@ export function useListStates(
 
 export function PagedList<Item extends { id: string }>({
   query,
-  items = query.items,
   dense,
   renderItem,
   empty,
   header,
-  footer,
 }: Props<Item>): ReactElement {
-  const states = useListStates(query, items.length, empty, footer);
+  const states = useListStates(query, query.items.length, empty);
   return (
     <FlatList
-      data={items}
+      data={query.items}
       tabIndex={0}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}

@@ -46,7 +46,6 @@ export function IconButton({
 interface RoundButtonProps extends IconOnlyProps {
   large?: boolean;
   danger?: boolean;
-  active?: boolean;
   badge?: number;
 }
 
@@ -58,7 +57,6 @@ export function RoundButton({
   disabled,
   large,
   danger,
-  active,
   badge = 0,
 }: RoundButtonProps): ReactElement {
   return (
@@ -72,15 +70,10 @@ export function RoundButton({
           styles.floating,
           large && styles.large,
           danger && styles.danger,
-          active && styles.active,
           disabled && styles.disabled,
         ]}
       >
-        <Icon
-          name={icon}
-          size={large ? 28 : 22}
-          color={active ? palette.onBright : palette.text}
-        />
+        <Icon name={icon} size={large ? 28 : 22} color={palette.text} />
       </Touchable>
       <CountBadge count={badge} />
     </View>
@@ -124,7 +117,6 @@ const styles = StyleSheet.create({
     borderColor: palette.danger,
     ...dangerShadow,
   },
-  active: { backgroundColor: palette.glow },
   disabled: { opacity: 0.4 },
   badge: {
     position: 'absolute',

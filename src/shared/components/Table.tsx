@@ -25,7 +25,6 @@ interface Props<Item> {
   onPress?: (item: Item) => void;
   /** False inside something else that scrolls: then every row is drawn. */
   scroll?: boolean;
-  empty?: ReactElement;
 }
 
 export function cellStyle({
@@ -43,7 +42,6 @@ export function Table<Item>({
   keyOf,
   onPress,
   scroll = true,
-  empty,
 }: Props<Item>): ReactElement {
   const wide = useIsWide();
   const shown = columns.filter(column => wide || !column.wideOnly);
@@ -80,7 +78,6 @@ export function Table<Item>({
     );
   }
 
-  if (items.length === 0 && empty) return empty;
   return (
     <View role="table" aria-label={label} style={scroll && styles.fill}>
       <View role="row" style={[styles.row, styles.head]}>
