@@ -192,3 +192,7 @@ export function alertFor(caller: Caller, whole: Alert): Alert {
         messages: whole.messages?.map(each => ({ ...each, address: null })),
       };
 }
+
+/** A barrier that was forced open, until its alert is acknowledged. Roles without alerts see this much. */
+export const breakIn = z.object({ barrierId: id, at: instant });
+export type BreakIn = z.infer<typeof breakIn>;

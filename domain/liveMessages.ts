@@ -27,6 +27,7 @@ export const CHANGED_BY_ERASURE = [
 
 /** A list whose change has no live message of its own: clients fetch it again. */
 const changedSubject = z.enum([
+  'break-ins',
   'commands',
   'groups',
   'schedules',

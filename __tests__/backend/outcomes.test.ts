@@ -141,6 +141,18 @@ describe('a break-in', () => {
     await soon(codes).toEqual(['forced_open']);
   });
 
+  test('is listed for a viewer, who has no alerts, until it is acknowledged', async () => {
+    const { backend, operator, barrierId, gate, wait, alerts, soon } =
+      await wiredSite();
+    const breakIns = async () =>
+      (await backend.viewer.ok.get('/break-ins')).items;
+    gate.forceOpen();
+    await wait(1000);
+    await soon(breakIns).toEqual([{ barrierId, at: expect.any(String) }]);
+    await operator.ok.post(`/alerts/${(await alerts())[0].id}/ack`);
+    expect(await breakIns()).toEqual([]);
+  });
+
   test('is only recorded where the admin chose that, but is critical under a lock', async () => {
     const { gate, command, wait, movements, alerts } = await wiredSite({
       whenForced: 'record_only',

@@ -1,5 +1,11 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { alert, alertFor, alertQuery, alertSummary } from '../../domain/alert';
+import {
+  alert,
+  alertFor,
+  alertQuery,
+  alertSummary,
+  breakIn,
+} from '../../domain/alert';
 import { idParams, pageOf } from '../../domain/fields';
 import type { Services } from '../services';
 
@@ -35,6 +41,18 @@ export const alertRoutes: FastifyPluginAsyncZod<{
       },
     },
     () => alerts.list.summary(),
+  );
+
+  app.get(
+    '/break-ins',
+    {
+      config: { access: 'readSite' },
+      schema: {
+        summary: 'List the forced openings that nobody has acknowledged',
+        response: { 200: pageOf(breakIn) },
+      },
+    },
+    () => ({ items: alerts.list.breakIns(), next: null }),
   );
 
   app.post(

@@ -15,7 +15,7 @@ const EXPECTED: [route: RegExp, callers: string][] = [
   ],
   [/\/picture$|^POST \/denials\b/, 'admin operator'],
   [/^GET \/denials$/, 'admin operator viewer'],
-  [/ \/auth\/|^GET \/(forgotten|metrics)$/, EVERYONE],
+  [/ \/auth\/|^GET \/(break-ins|forgotten|metrics)$/, EVERYONE],
   [/^GET \/controllers\/.*\/missed$/, 'admin operator'],
   [
     /^GET \/(barriers|groups|plans|schedules|holidays|controllers|settings)\b/,

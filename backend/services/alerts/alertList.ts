@@ -5,6 +5,7 @@ import {
   type AlertMessage,
   type AlertQuery,
   type AlertSummary,
+  type BreakIn,
 } from '../../../domain/alert';
 import type { Page } from '../../../domain/fields';
 import { toIso } from '../../../domain/time';
@@ -58,6 +59,16 @@ export class AlertList {
       worst:
         SEVERITIES_WORST_FIRST.find(each => severities.includes(each)) ?? null,
     };
+  }
+
+  breakIns(): BreakIn[] {
+    return this.deps.store
+      .standing()
+      .flatMap(({ code, state, barrierId, at }) =>
+        code === 'forced_open' && state === 'active' && barrierId
+          ? { barrierId, at: toIso(at) }
+          : [],
+      );
   }
 
   private standingPage(filter: AlertQuery): AlertRow[] {

@@ -214,6 +214,9 @@ export class AlertStore {
 
   private publish(row: AlertRow): void {
     this.remember(row);
-    this.context.feed.publish({ type: 'alert', alert: alertOf(row) });
+    const { feed } = this.context;
+    feed.publish({ type: 'alert', alert: alertOf(row) });
+    if (row.code === 'forced_open')
+      feed.publish({ type: 'changed', subject: 'break-ins' });
   }
 }
