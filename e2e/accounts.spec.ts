@@ -90,6 +90,7 @@ test('where codes are required, a user without them enrols while signing in, and
 
   await button(otherPage, /^Users and roles/).click();
   await button(otherPage, /^Desk 2.*One-time codes are on/).click();
+  await button(otherPage, 'Edit user').click();
   await button(otherPage, 'Reset one-time codes').click();
   await confirm(otherPage, 'Reset');
   await expect(button(otherPage, 'Reset one-time codes')).toBeHidden();
@@ -105,13 +106,17 @@ test('a user who is disabled at the desk is returned to Sign-in at once, and tol
 }) => {
   await signIn(otherPage, site, 'operator');
   await signIn(page, site, 'admin', { path: 'users' });
-  await screenshot(page, 'users');
   await button(page, /^Desk 2/).click();
+  const detail = page.getByRole('dialog', { name: 'Desk 2' });
+  await expect(detail).toContainText('Sends commands');
+  await screenshot(page, 'users');
+  await button(detail, 'Edit user').click();
   await page.getByRole('switch', { name: 'Can sign in' }).press('Space');
   await screenshot(page, 'user-form');
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(button(page, /^Desk 2/)).toContainText('Disabled');
+  await expect(detail).toContainText('Disabled');
 
   await expect(otherPage.getByRole('alert')).toHaveText(
     'Your sign-in has ended. Sign in again.',
@@ -147,6 +152,7 @@ test('an admin adds a user, is told of a taken address, and cannot give up the l
   ).toMatchObject({ role: 'operator' });
 
   await button(page, /^Site admin/).click();
+  await button(page, 'Edit user').click();
   await page.getByRole('radio', { name: 'Viewer' }).click();
   await button(page, 'Save').click();
   await button(page, 'Change my role').click();

@@ -133,10 +133,11 @@ test('beside the rail, each list and its open record are accessible and fit the 
     permissions: ids.permission,
     controllers: ids.controller,
     schedules: ids.schedule,
+    'api-keys': ids.apiKey,
     recipients: ids.recipient,
     emergencies: ids.emergency,
     alerts: null,
-    users: null,
+    users: ids.user,
   };
   for (const [list, openId] of Object.entries(lists)) {
     await test.step(list, async () => {

@@ -27,8 +27,9 @@ test('an admin adds a key, sees that it is used, and deletes it', async ({
   const row = button(page, /Monitoring/);
   await expect(row).toContainText(/\d\d:\d\d/, { timeout: 20_000 });
   await expect(page.getByText(/^bac_/)).toHaveCount(0);
-  await screenshot(page, 'keys');
   await row.click();
+  await screenshot(page, 'keys');
+  await button(page, 'Edit key').click();
   await button(page, 'Delete key').click();
   await confirm(page, 'Delete');
   await expect(page.getByText('No API keys')).toBeVisible();

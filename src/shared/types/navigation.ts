@@ -66,9 +66,9 @@ export type Routes = {
   Privacy: undefined;
   Settings: undefined;
   SiteSettings: undefined;
-  Users: undefined;
+  Users: ListParams;
   UserForm: Edit;
-  ApiKeys: undefined;
+  ApiKeys: ListParams;
   ApiKeyForm: Edit;
   Webhooks: undefined;
   WebhookForm: Edit;

@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import type { ApiKey } from '../../../../domain/apiKey';
 import {
   Badge,
+  Button,
   EmptyState,
+  IconRow,
   IconText,
   ListScreen,
   RecordTable,
+  Screen,
   StatusCard,
   Text,
   TitleRow,
 } from '../../../shared/components';
-import { useSiteTime } from '../../../shared/hooks';
+import { useIsWide, useOpenRecord, useSiteTime } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useApiKeyList } from '../api/apiKeys';
 
@@ -45,6 +48,34 @@ export function ApiKeysScreen({
   const roleOf = ({ role }: ApiKey): string => t(`common:role.${role}`);
   const lastUseOf = ({ lastUsedAt }: ApiKey): string =>
     lastUsedAt ? time.moment(lastUsedAt) : t('keys.neverUsed');
+  const open = useOpenRecord(keys.data && keys.items);
+  const opened = keys.items.find(({ id }) => id === open.id);
+  const show = useIsWide() ? ({ id }: ApiKey) => open.show(id) : edit;
+  const detail = (key: ApiKey): ReactElement => (
+    <Screen
+      title={key.name}
+      footer={
+        <Button
+          kind="bright"
+          icon="pencil-outline"
+          label={t('keys.edit')}
+          onPress={() => edit(key)}
+        />
+      }
+    >
+      <IconRow
+        icon="account-key-outline"
+        title={roleOf(key)}
+        detail={t([`keys.may.${key.role}`, `settings:users.may.${key.role}`])}
+      />
+      <IconRow
+        icon="clock-outline"
+        title={t('keys.lastUse')}
+        detail={lastUseOf(key)}
+      />
+      <Validity apiKey={key} />
+    </Screen>
+  );
   return (
     <ListScreen
       title={t('keys.title')}
@@ -52,10 +83,13 @@ export function ApiKeysScreen({
         label: t('keys.add'),
         onPress: () => navigation.navigate('ApiKeyForm'),
       }}
+      open={open}
+      renderDetail={() => opened && detail(opened)}
     >
       <RecordTable
         query={keys}
-        onPress={edit}
+        selectedId={open.id}
+        onPress={show}
         columns={[
           { key: 'name', title: t('name'), flex: 2, render: key => key.name },
           { key: 'role', title: t('settings:users.role'), render: roleOf },
@@ -77,7 +111,7 @@ export function ApiKeysScreen({
         renderCard={key => {
           const works = key.active && !key.expired;
           return (
-            <StatusCard tone={works ? 'ok' : 'faint'} onPress={() => edit(key)}>
+            <StatusCard tone={works ? 'ok' : 'faint'} onPress={() => show(key)}>
               <TitleRow title={key.name}>
                 <Badge tone={works ? 'glow' : 'faint'} label={roleOf(key)} />
               </TitleRow>

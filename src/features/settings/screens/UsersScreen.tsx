@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { displayName, type User } from '../../../../domain/user';
 import {
   Badge,
+  Button,
   EmptyState,
+  IconRow,
   IconText,
   ListScreen,
   RecordTable,
+  Screen,
   StatusCard,
   Text,
   TitleRow,
 } from '../../../shared/components';
+import { useIsWide, useOpenRecord } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useUserList } from '../api/users';
 
@@ -30,12 +34,50 @@ function SignInMarks({ user }: { user: User }): ReactElement {
   );
 }
 
+function UserDetail({
+  user,
+  onEdit,
+}: {
+  user: User;
+  onEdit: () => void;
+}): ReactElement {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen
+      title={displayName(user)}
+      footer={
+        <Button
+          kind="bright"
+          icon="pencil-outline"
+          label={t('users.edit')}
+          onPress={onEdit}
+        />
+      }
+    >
+      <IconRow
+        icon="email-outline"
+        title={t('auth:email')}
+        detail={user.email}
+      />
+      <IconRow
+        icon="account-key-outline"
+        title={t(`role.${user.role}`)}
+        detail={t(`users.may.${user.role}`)}
+      />
+      <SignInMarks user={user} />
+    </Screen>
+  );
+}
+
 export function UsersScreen({
   navigation,
 }: ScreenProps<'Users'>): ReactElement {
   const { t } = useTranslation('settings');
   const users = useUserList();
   const edit = ({ id }: User): void => navigation.navigate('UserForm', { id });
+  const open = useOpenRecord(users.data && users.items);
+  const opened = users.items.find(({ id }) => id === open.id);
+  const show = useIsWide() ? ({ id }: User) => open.show(id) : edit;
   return (
     <ListScreen
       title={t('users.title')}
@@ -43,10 +85,15 @@ export function UsersScreen({
         label: t('users.add'),
         onPress: () => navigation.navigate('UserForm'),
       }}
+      open={open}
+      renderDetail={() =>
+        opened && <UserDetail user={opened} onEdit={() => edit(opened)} />
+      }
     >
       <RecordTable
         query={users}
-        onPress={edit}
+        selectedId={open.id}
+        onPress={show}
         columns={[
           { key: 'name', title: t('name'), flex: 2, render: displayName },
           {
@@ -73,7 +120,7 @@ export function UsersScreen({
         renderCard={user => (
           <StatusCard
             tone={user.active ? 'ok' : 'faint'}
-            onPress={() => edit(user)}
+            onPress={() => show(user)}
           >
             <TitleRow title={displayName(user)}>
               <Badge
