@@ -12,6 +12,7 @@ import { SessionContext } from '../shared/api/session';
 import type { Session } from '../shared/api/session';
 import { toast } from '../shared/components';
 import { navigationTheme } from '../shared/constants/libraryThemes';
+import { rootNavigation } from '../shared/services/rootNavigation';
 import type { Routes } from '../shared/types/navigation';
 import { useCurrentSite } from '../store/instances';
 import { AppFrame } from './AppFrame';
@@ -71,6 +72,7 @@ export function Navigator({
     <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>
         <NavigationContainer
+          ref={rootNavigation}
           theme={navigationTheme}
           linking={linking}
           initialState={initialState}

@@ -21,7 +21,7 @@ export function Overlay(props: Props): ReactElement | null {
 }
 
 function Scrim({ label, onClose, children }: Props): ReactElement {
-  const overlaid = useLayer(onClose, true);
+  const overlaid = useLayer(onClose);
   const top = useContext(ScreenTopContext);
   const { left, right } = useSafeAreaInsets();
   return (

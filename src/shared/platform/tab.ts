@@ -5,7 +5,5 @@ export const tab: Tab = {
   origin: null,
   readSite: () => undefined,
   keepSite: () => undefined,
-  readOpenLock: () => null,
-  keepOpenLock: () => undefined,
   onStorageChange: () => undefined,
 };

@@ -1,7 +1,6 @@
 import type { Tab } from './types';
 
 const KEY = 'currentSite';
-const LOCK_KEY = 'openLock';
 
 export const tab: Tab = {
   origin: window.location.origin,
@@ -10,10 +9,5 @@ export const tab: Tab = {
     return id === '' ? null : (id ?? undefined);
   },
   keepSite: id => sessionStorage.setItem(KEY, id ?? ''),
-  readOpenLock: () => sessionStorage.getItem(LOCK_KEY),
-  keepOpenLock: key =>
-    key === null
-      ? sessionStorage.removeItem(LOCK_KEY)
-      : sessionStorage.setItem(LOCK_KEY, key),
   onStorageChange: listener => window.addEventListener('storage', listener),
 };

@@ -91,9 +91,6 @@ export interface Tab {
   /** Null on the list of sites, and undefined in a new tab. */
   readSite: () => string | null | undefined;
   keepSite: (id: string | null) => void;
-  /** The emergency lock whose sheet is open, which a reload brings back. */
-  readOpenLock: () => string | null;
-  keepOpenLock: (key: string | null) => void;
   /** Another tab has saved something. */
   onStorageChange: (listener: () => void) => void;
 }

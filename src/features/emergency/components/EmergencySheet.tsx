@@ -1,9 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { tab } from '../../../shared/platform/tab';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
+import { rootNavigation } from '../../../shared/services/rootNavigation';
+import { useIsLive } from '../../../store/site';
 import { useLocks, type StandingLock } from '../hooks/useLocks';
-import { hideLock, showLock, useEmergencySheet } from '../utils/sheetStore';
+import {
+  askedLockKey,
+  hideLock,
+  showLock,
+  useEmergencySheet,
+} from '../utils/sheetStore';
 import { LockSheet } from './LockSheet';
+
+const onNavigation = (notify: () => void): (() => void) =>
+  rootNavigation.addListener('state', notify);
 
 function overlap(one: StandingLock, other: StandingLock): boolean {
   const members = new Set(one.record?.members.map(each => each.barrierId));
@@ -15,20 +30,17 @@ function overlap(one: StandingLock, other: StandingLock): boolean {
 /** Shows the lock that any screen asks for. It stays open through a release, to say which members are still locked on site. */
 export function EmergencySheet(): ReactElement | null {
   const locks = useLocks();
-  const navigation = useNavigation();
-  const lockKey = useEmergencySheet(sheet => sheet.lockKey);
+  const live = useIsLive();
+  const lockKey = useSyncExternalStore(onNavigation, askedLockKey);
   const standing = locks.find(lock => lock.key === lockKey);
   const [last, setLast] = useState(standing);
-  if (standing && standing !== last) setLast(standing);
+  const shown = standing ?? (last?.key === lockKey ? last : undefined);
+  if (shown !== last) setLast(shown);
 
-  // Read at once: the navigator's first state hides the sheet, before the locks have arrived.
-  const [openBeforeReload, setOpenBeforeReload] = useState(tab.readOpenLock);
-  const restored = locks.find(lock => lock.key === openBeforeReload)?.key;
+  // A link or Forward can name a lock that has been released since.
   useEffect(() => {
-    if (!restored) return;
-    showLock(restored);
-    setOpenBeforeReload(null);
-  }, [restored]);
+    if (live && lockKey && !shown) hideLock();
+  }, [live, lockKey, shown]);
 
   // "Released" must not stand over barriers that have been locked anew.
   const known = useRef(locks);
@@ -37,20 +49,18 @@ export function EmergencySheet(): ReactElement | null {
       lock => !known.current.some(({ key }) => key === lock.key),
     );
     known.current = locks;
-    if (standing || last?.key !== lockKey) return;
-    const successor = arrived.find(lock => overlap(last, lock));
+    if (standing || !shown) return;
+    const successor = arrived.find(lock => overlap(shown, lock));
     if (successor) showLock(successor.key);
-  }, [locks, standing, last, lockKey]);
+  }, [locks, standing, shown]);
 
-  useEffect(() => {
-    const stopListening = navigation.addListener('state', hideLock);
-    return () => {
-      stopListening();
-      hideLock();
-    };
-  }, [navigation]);
+  const open = shown !== undefined;
+  useLayoutEffect(() => {
+    useEmergencySheet.setState({ open });
+    return () => useEmergencySheet.setState({ open: false });
+  }, [open]);
 
-  return last?.key === lockKey ? (
-    <LockSheet key={last.key} lock={last} locks={locks} />
+  return shown ? (
+    <LockSheet key={shown.key} lock={shown} locks={locks} />
   ) : null;
 }

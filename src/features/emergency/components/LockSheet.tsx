@@ -21,7 +21,6 @@ import {
   useSiteTime,
 } from '../../../shared/hooks';
 import { usePanelFocus } from '../../../shared/hooks/panelFocus';
-import { useLayer } from '../../../store/layers';
 import { useIsLive } from '../../../store/site';
 import { CommandFlow, useCommandFlow } from '../../commands';
 import { StartRollCall } from '../../rollCall';
@@ -55,7 +54,6 @@ export function LockSheet({
   const panel = useRef<View>(null);
   usePanelFocus(panel, lock.key);
   const flow = useCommandFlow();
-  useLayer(hideLock, false);
   const { cancel } = flow;
   // "End the drill?" must not release a lock that has turned real meanwhile.
   useEffect(() => cancel, [lock.drill, cancel]);
@@ -139,10 +137,7 @@ export function LockSheet({
           <IconRow
             icon="timeline-text"
             title={t('openRecord')}
-            onPress={() => {
-              hideLock();
-              navigation.navigate('Emergency', { id: record.id });
-            }}
+            onPress={() => navigation.navigate('Emergency', { id: record.id })}
           />
         </>
       )}

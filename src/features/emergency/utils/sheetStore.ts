@@ -1,22 +1,34 @@
+import { CommonActions } from '@react-navigation/native';
 import { create } from 'zustand';
-import { tab } from '../../../shared/platform/tab';
+import {
+  LOCK_PARAM,
+  rootNavigation,
+} from '../../../shared/services/rootNavigation';
 
-interface SheetState {
-  /** The lock that the emergency sheet shows. Any screen can open it. */
-  lockKey: string | null;
+/** The lock that the address asks for. */
+export function askedLockKey(): string | undefined {
+  if (!rootNavigation.isReady()) return undefined;
+  const params = rootNavigation.getCurrentRoute()?.params ?? {};
+  const key: unknown = Reflect.get(params, LOCK_PARAM);
+  return typeof key === 'string' ? key : undefined;
 }
 
-export const useEmergencySheet = create<SheetState>(() => ({ lockKey: null }));
-useEmergencySheet.subscribe(({ lockKey }) => tab.keepOpenLock(lockKey));
+function askFor(lockKey: string | undefined): void {
+  if (rootNavigation.isReady() && lockKey !== askedLockKey())
+    rootNavigation.dispatch(CommonActions.setParams({ [LOCK_PARAM]: lockKey }));
+}
 
+/** Opens the emergency sheet over whichever screen is in front. */
 export function showLock(lockKey: string): void {
-  useEmergencySheet.setState({ lockKey });
+  askFor(lockKey);
 }
 
 export function hideLock(): void {
-  useEmergencySheet.setState({ lockKey: null });
+  askFor(undefined);
 }
 
+export const useEmergencySheet = create(() => ({ open: false }));
+
 export function useIsLockSheetOpen(): boolean {
-  return useEmergencySheet(sheet => sheet.lockKey !== null);
+  return useEmergencySheet(sheet => sheet.open);
 }
