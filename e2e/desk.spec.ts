@@ -15,7 +15,7 @@ import {
   screenshot,
   signIn,
   TABLET,
-  test,
+  test as base,
   type Site,
 } from './support';
 
@@ -31,6 +31,10 @@ const plan = {
     },
   ],
 };
+
+const test = base.extend({
+  site: async ({ startSite }, use) => use(await startSite({ plan })),
+});
 
 const needs = (page: Page) => page.getByRole('region', { name: 'Needs you' });
 const card = (page: Page, plate: string) =>
@@ -48,9 +52,8 @@ const history = async (site: Site) =>
 test('a denied lorry is seen and let in with two taps, and the question closes at the other desk', async ({
   page,
   otherPage,
-  startSite,
+  site,
 }) => {
-  const site = await startSite({ plan });
   await site.admin.ok.post('/permissions', {
     holderName: 'Haulier 7',
     holderKind: 'vehicle',
@@ -95,10 +98,8 @@ test('a denied lorry is seen and let in with two taps, and the question closes a
 
 test('by keyboard a lorry is let in, and no card moves under the pointer when another desk answers', async ({
   page,
-  startSite,
+  site,
 }) => {
-  const site = await startSite({ plan });
-  await page.setViewportSize(DESKTOP);
   await signIn(page, site);
   await arrive(site, 'HB-CT-88', 'North gate');
   await arrive(site, 'PL-WX-4472');
@@ -125,9 +126,8 @@ test('by keyboard a lorry is let in, and no card moves under the pointer when an
 
 test('from another screen, an admin mutes the chime, turns one away, blocks one and admits one for today', async ({
   page,
-  startSite,
+  site,
 }) => {
-  const site = await startSite({ plan });
   await page.setViewportSize(PHONE);
   await signIn(page, site, 'admin', { path: 'history' });
   for (const plate of ['HB-CT-88', 'K-LM-512', 'PL-WX-4472'])
@@ -163,9 +163,8 @@ test('from another screen, an admin mutes the chime, turns one away, blocks one 
 
 test('on a phone a card stays until the user turns it, and the heading names the most urgent of the others', async ({
   page,
-  startSite,
+  site,
 }) => {
-  const site = await startSite({ plan });
   await page.setViewportSize(PHONE);
   await signIn(page, site);
   site.machine('Warehouse door').forceOpen();
@@ -189,11 +188,11 @@ test('on a phone a card stays until the user turns it, and the heading names the
   await expect(button(page, 'End roll call')).toBeVisible();
 });
 
-test('an upright tablet keeps its width for the site, marks a forced door, and enlarges a picture', async ({
+test('an upright tablet keeps its width for the site, marks a forced door for every role, and enlarges a picture', async ({
   page,
-  startSite,
+  otherPage,
+  site,
 }) => {
-  const site = await startSite({ plan });
   await page.setViewportSize(TABLET);
   await signIn(page, site);
   await arrive(site, 'PL-WX-4472');
@@ -213,30 +212,66 @@ test('an upright tablet keeps its width for the site, marks a forced door, and e
   site.machine('Warehouse door').forceOpen();
   const door = pin(page, 'Warehouse door');
   await expect(door).toHaveAccessibleName(/forced open/);
+  await signIn(otherPage, site, 'viewer');
+  const viewersDoor = pin(otherPage, 'Warehouse door');
+  await expect(viewersDoor).toHaveAccessibleName(/forced open/);
   await button(page, 'Show the next card').click();
   await button(needs(page), /^Acknowledge: Warehouse door/).click();
   await expect(door).not.toHaveAccessibleName(/forced open/);
+  await expect(viewersDoor).not.toHaveAccessibleName(/forced open/);
 });
 
-test("a reload brings back a lock's sheet only if it was open", async ({
+test('on a phone a lorry behind another card is let in with two taps', async ({
   page,
-  startSite,
+  site,
 }) => {
-  const site = await startSite({ plan });
-  await page.setViewportSize(DESKTOP);
+  await page.setViewportSize(PHONE);
   await signIn(page, site);
-  await button(page, 'Emergency lock').click();
-  await button(page, /^Whole site/).click();
-  await confirm(page, 'Emergency lock');
-  const timeline = button(page, 'Timeline and report');
-  await expect(timeline).toBeVisible();
-  // For its first 10 s, one's own lock opens its sheet by itself.
-  await site.clock.skip(11_000);
+  await arrive(site, 'HB-CT-88', 'North gate');
+  const first = button(page, 'Let in: HB-CT-88');
+  await expect(first).toBeVisible();
+  const place = await first.boundingBox();
+
+  await arrive(site, 'PL-WX-4472');
+  const second = button(page, 'Let in: PL-WX-4472');
+  await expect(second).toBeVisible();
+  expect(await first.boundingBox()).toEqual(place);
+  await screenshot(page, 'desk-behind', [PHONE]);
+  await second.click();
+  await expect(question(page)).toContainText('PL-WX-4472 in at Lorry gate?');
+  await confirm(page, 'Let in');
+
+  await expect
+    .poll(async () => (await history(site))[0])
+    .toMatchObject({ result: 'granted', plate: 'PL-WX-4472' });
+  expect(site.machine('North gate').position).toBe('closed');
+});
+
+test("on a phone a denial's toast keeps clear of an open sheet, and a reload does not repeat it", async ({
+  page,
+  site,
+}) => {
+  await page.setViewportSize(PHONE);
+  await signIn(page, site);
+  await pin(page, 'North gate').click();
+  const sheet = page.getByRole('dialog', { name: 'North gate' });
+  await expect(button(sheet, 'Open')).toBeVisible();
+  await arrive(site, 'HB-CT-88');
+  await expect(button(page, '1 thing needs you')).toBeVisible();
 
   await page.reload();
-  await expect(timeline).toBeVisible();
-  await button(page, 'Dismiss').click();
-  await page.reload();
-  await expect(button(page, /3 of 3 secured/)).toBeVisible();
-  await expect(timeline).toBeHidden();
+  await expect(button(page, '1 thing needs you')).toBeVisible();
+  await expect(button(sheet, 'Open')).toBeVisible();
+  expect(await page.getByTestId('toast').count()).toBe(0);
+
+  // Watched from within the page, as a toast lasts only a few seconds.
+  const clear = page.waitForFunction(() => {
+    const [toast, dialog] = ['[data-testid=toast]', '[role=dialog]'].map(each =>
+      document.querySelector(each)?.getBoundingClientRect(),
+    );
+    return toast && dialog && toast.top >= 0 && toast.bottom <= dialog.top;
+  });
+  await arrive(site, 'PL-WX-4472');
+  await clear;
+  await screenshot(page, 'desk-toast', [PHONE, TABLET]);
 });

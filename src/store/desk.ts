@@ -34,6 +34,8 @@ interface DeskState {
   onMap: boolean;
   /** The list lies over another screen. */
   sheetOpen: boolean;
+  /** The denial whose card is to ask about letting in as soon as it shows. */
+  toLetIn: string | null;
 }
 
 export const useDesk = create<DeskState>(() => ({
@@ -45,6 +47,7 @@ export const useDesk = create<DeskState>(() => ({
   touched: false,
   onMap: false,
   sheetOpen: false,
+  toLetIn: null,
 }));
 
 export function closeDeskSheet(): void {

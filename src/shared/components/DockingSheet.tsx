@@ -87,10 +87,8 @@ function Panel({
   const [height, setHeight] = useState(0);
   // A modal sheet on the left begins over the rail.
   const overRail = modal && side === 'left' ? RAIL_WIDTH : 0;
-  useCoverEdge(
-    wide ? side : 'bottom',
-    wide ? PANEL_WIDTH + space.md - overRail : height,
-  );
+  const depth = wide ? PANEL_WIDTH + space.md - overRail : height;
+  useCoverEdge(wide ? side : 'bottom', covered ? 0 : depth);
 
   const usual = low ? 'heading' : 'title';
   const share = raised || low ? FULL_SHARE : heightShare;

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WaitingDenial } from '../../../../domain/denial';
 import { Button, Row, Text, toast } from '../../../shared/components';
+import { useDesk } from '../../../store/desk';
 import { useSite } from '../../../store/site';
 import {
   CommandDialog,
@@ -12,6 +13,7 @@ import {
 } from '../../commands';
 import { BlockAction } from '../../permissions';
 import { MovementPicture } from '../../pictures';
+import { wayThrough } from '../utils/needs';
 import { AdmitToday } from './AdmitToday';
 import { TurnAwayDialog } from './TurnAwayDialog';
 
@@ -29,9 +31,9 @@ export function DenialActions({ denial, who }: Props): ReactElement | null {
   const gate = useCommandGate(barrierId, 'open');
   const hasCamera = useSite(site => site.barriers.get(barrierId)?.hasCamera);
   const [turningAway, setTurningAway] = useState(false);
-  if (!gate.visible) return null;
+  const wanted = useDesk(desk => desk.toLetIn === denial.id);
 
-  const way = direction === 'out' ? 'letOut' : 'letIn';
+  const way = wayThrough(denial);
   const label = t(`${way}.word`);
   const blocked = movement.reasonCode === 'blocked';
   const letIn: CommandRequest = {
@@ -51,6 +53,12 @@ export function DenialActions({ denial, who }: Props): ReactElement | null {
     },
   };
   const mayOpen = gate.allowed && !flow.pending;
+  useEffect(() => {
+    if (!wanted) return;
+    useDesk.setState({ toLetIn: null });
+    if (mayOpen) flow.ask(letIn);
+  });
+  if (!gate.visible) return null;
 
   return (
     <>

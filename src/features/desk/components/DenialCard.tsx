@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { WaitingDenial } from '../../../../domain/denial';
-import { capitalised } from '../../../../domain/text';
 import { MINUTE, SECOND } from '../../../../domain/time';
 import { phrases } from '../../../../domain/words/phrases';
 import {
@@ -18,6 +17,7 @@ import { useNow } from '../../../shared/hooks';
 import { useSite } from '../../../store/site';
 import { useMovementWords, WhySheet } from '../../history';
 import { MovementPicture } from '../../pictures';
+import { useDenialReason } from '../hooks/useDenialReason';
 import { DenialActions } from './DenialActions';
 
 /** In a lower window, the picture would push the buttons out of view. */
@@ -50,10 +50,7 @@ export function DenialCard({
     <MovementPicture movementId={pictureOf} barrierName={barrierName} />
   );
   const who = words.whoOf(movement);
-  const reason =
-    movement.reasonCode === 'unknown_credential' && movement.plate
-      ? t('unknownPlate')
-      : capitalised(words.reason[movement.reasonCode]);
+  const reason = useDenialReason(denial);
 
   return (
     <StatusCard

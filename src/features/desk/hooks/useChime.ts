@@ -20,21 +20,24 @@ export function useChimePreference(): [boolean, (on: boolean) => void] {
 }
 
 /** Calls the desk, on whatever screen, when someone starts to wait at a barrier and for as long as they do. */
-export function useChime(needs: readonly Need[]): void {
+export function useChime(needs: readonly Need[], loaded: boolean): void {
   const { t } = useTranslation('desk');
   const [chimes] = useChimePreference();
   const atDesk = useCan('command');
   const live = useIsLive();
   const known = useRef<string[]>([]);
+  const wasLoaded = useRef(false);
 
   useEffect(() => {
     const waiting = needs.filter(isSomeoneWaiting);
     const arrival = waiting.find(({ key }) => !known.current.includes(key));
     known.current = waiting.map(({ key }) => key);
+    const isNews = wasLoaded.current;
+    wasLoaded.current = loaded;
     if (!arrival || !atDesk) return;
     const { onMap, sheetOpen } = useDesk.getState();
     const inView = (onMap || sheetOpen) && needs.length <= CARDS_IN_VIEW;
-    const tell = inView ? announce : toast;
+    const tell = isNews && !inView ? toast : announce;
     if (arrival.kind === 'denial')
       tell(t('arrived.denial', { name: arrival.denial.movement.barrierName }));
     else if (arrival.kind === 'exit') {
@@ -45,7 +48,7 @@ export function useChime(needs: readonly Need[]): void {
       );
     }
     if (chimes) playChime();
-  }, [needs, atDesk, chimes, t]);
+  }, [needs, loaded, atDesk, chimes, t]);
 
   const reminds = needs.some(isSomeoneWaiting) && atDesk && chimes && live;
   useEffect(() => {

@@ -7,9 +7,17 @@ import { useWaitingBarrierIds } from '../../modes';
 import { useWaitingDenials } from '../api/denials';
 import { failedCommandNeeds } from '../utils/needs';
 
+interface Needs {
+  needs: Need[];
+  /** It has been learnt who waits. Whoever joins them from now on has just arrived. */
+  loaded: boolean;
+  outdated: boolean;
+}
+
 /** Whatever waits for a person and this role may see, the longest wait first. */
-export function useNeeds(): { needs: Need[]; outdated: boolean } {
-  const { data: denials, isError } = useWaitingDenials();
+export function useNeeds(): Needs {
+  const { data: denials, isError, isLoading } = useWaitingDenials();
+  const connecting = useSite(site => site.link === 'connecting');
   const exits = useWaitingBarrierIds();
   const alerts = usePressingAlerts();
   const commands = useOutstandingCommands();
@@ -35,5 +43,5 @@ export function useNeeds(): { needs: Need[]; outdated: boolean } {
       ...failedCommandNeeds(commands),
     ].sort((a, b) => Date.parse(a.since) - Date.parse(b.since));
   }, [denials, exits, alerts, commands]);
-  return { needs, outdated: isError };
+  return { needs, loaded: !isLoading && !connecting, outdated: isError };
 }

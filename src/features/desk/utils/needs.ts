@@ -1,4 +1,5 @@
 import type { OutstandingCommand } from '../../../../domain/command';
+import type { WaitingDenial } from '../../../../domain/denial';
 import type { Need, Slot } from '../../../store/desk';
 
 /** A command that failed at more barriers than this is one card. */
@@ -35,6 +36,10 @@ export function failedCommandNeeds(
 /** Somebody stands at a barrier, and cannot go on until the desk answers. */
 export function isSomeoneWaiting(need: Need): boolean {
   return need.kind === 'denial' || need.kind === 'exit';
+}
+
+export function wayThrough({ movement }: WaitingDenial): 'letIn' | 'letOut' {
+  return movement.direction === 'out' ? 'letOut' : 'letIn';
 }
 
 function urgency(need: Need | undefined): number {

@@ -30,6 +30,9 @@ import { useSiteView } from '../hooks/useSiteView';
 import { useSize } from '../hooks/useSize';
 import { bestMatch, NO_FILTERS } from '../utils/filters';
 
+/** The desk's sheet gives way before the emergency button does. */
+const CONTROLS_HEIGHT = 216;
+
 export function SiteMapScreen({
   navigation,
   route,
@@ -154,7 +157,13 @@ export function SiteMapScreen({
         )}
       </View>
       {layout.desk === 'panel' && <DeskPanel />}
-      {layout.desk === 'sheet' && <DeskSheet onHeight={setDeskSheetHeight} />}
+      {layout.desk === 'sheet' && size && (
+        <DeskSheet
+          screenHeight={size.height}
+          reserved={CONTROLS_HEIGHT}
+          onHeight={setDeskSheetHeight}
+        />
+      )}
       {showsCanvas && ground.ready && (
         <SiteCanvas
           key={ground.id}
@@ -196,11 +205,10 @@ export function SiteMapScreen({
 const through = { pointerEvents: 'box-none' } as const;
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.plan },
-  // The desk's sheet gives way before the emergency button does.
   controls: {
     ...through,
     flex: 1,
-    minHeight: 216,
+    minHeight: CONTROLS_HEIGHT,
     zIndex: 1,
     padding: space.md,
   },
