@@ -6,12 +6,7 @@ import {
   type CommandInput,
 } from '../../../domain/command';
 import type { FromHubOf } from '../../../domain/hubMessages';
-import {
-  COMMAND_EXPIRES_MS,
-  COMMAND_TIMEOUT_MS,
-  SECOND,
-  toIso,
-} from '../../../domain/time';
+import { COMMAND_EXPIRES_MS, SECOND, toIso } from '../../../domain/time';
 import { afterwards, insert, type Change } from '../../database/change';
 import {
   findCommand,
@@ -23,7 +18,6 @@ import type { HubLines } from '../../links/hubLines';
 import { found } from '../../refusal';
 import {
   describeCommand,
-  isLockOrRelease,
   newCommandRow,
   NO_ANSWER,
   obeyedAt,
@@ -39,6 +33,7 @@ import {
   type PendingAck,
   type PendingCommand,
 } from './pendingCommands';
+import { awaitAnswer, startDeadlines } from './commandTimers';
 import { LateAcks } from './lateAcks';
 import type { ManualStates, Step } from '../barriers/manualStates';
 import type { BarrierStates } from '../barriers/barrierStates';
@@ -51,10 +46,6 @@ interface Deps {
   effects: CommandEffects;
   backlog: Backlog;
 }
-
-/** Most commands end sooner, and consoles are then sent only the result. */
-const ANNOUNCE_PENDING_AFTER_MS = 50;
-const SLOW_AFTER_MS = SECOND;
 
 export interface Launch {
   input: CommandInput;
@@ -96,7 +87,11 @@ export class Dispatch extends EventEmitter<{
   /** Commands cut off by a stop wait out the rest of their time. They are not sent again. */
   async resume(): Promise<void> {
     for (const stored of await unfinishedCommands(this.context.db)) {
-      this.arm(this.pending.add(stored.row, describeCommand(stored, PENDING)));
+      const cutOff = this.pending.add(
+        stored.row,
+        describeCommand(stored, PENDING),
+      );
+      startDeadlines(this.context, cutOff, () => this.timeOut(cutOff));
     }
   }
 
@@ -266,33 +261,15 @@ export class Dispatch extends EventEmitter<{
         pulseMs: pulseMsOf(row, barrier),
       });
     }
-    const { clock, feed } = this.context;
     if (pendingCommand.acks.size === 0)
-      return feed.publish({ type: 'command', command });
-    pendingCommand.cancelTimeout = clock.after(
-      ANNOUNCE_PENDING_AFTER_MS,
-      () => {
-        feed.publish({ type: 'command', command });
-        this.arm(pendingCommand);
-      },
+      return this.context.feed.publish({ type: 'command', command });
+    awaitAnswer(this.context, pendingCommand, () =>
+      this.timeOut(pendingCommand),
     );
   }
 
-  private arm(pendingCommand: PendingCommand): void {
-    const { clock, feed } = this.context;
-    const { row, acks } = pendingCommand;
-    const age = Math.max(0, clock.now() - row.createdAt);
-    const cancels = [
-      clock.after(Math.max(0, SLOW_AFTER_MS - age), () => {
-        if (isLockOrRelease(row.action)) return;
-        pendingCommand.slow = true;
-        feed.publish({ type: 'changed', subject: 'commands' });
-      }),
-      clock.after(Math.max(0, COMMAND_TIMEOUT_MS - age), () => {
-        for (const awaited of acks.values()) this.giveUp(awaited, NO_ANSWER);
-      }),
-    ];
-    pendingCommand.cancelTimeout = () => cancels.forEach(cancel => cancel());
+  private timeOut({ acks }: PendingCommand): void {
+    for (const awaited of acks.values()) this.giveUp(awaited, NO_ANSWER);
   }
 
   private giveUp(awaited: PendingAck, outcome: Outcome): void {

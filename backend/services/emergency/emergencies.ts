@@ -6,7 +6,6 @@ import {
   type Target,
 } from '../../../domain/command';
 import { namesMatch } from '../../../domain/emergency';
-import { manualStateAtNewLock } from '../../../domain/policy';
 import { afterwards, put, type Change } from '../../database/change';
 import type { EmergencyRow } from '../../database/tables/site';
 import type { Context } from '../../context';
@@ -15,14 +14,11 @@ import { found, invalid, Refusal } from '../../refusal';
 import { describeEmergency, type ReleasedMember } from './describeEmergency';
 import { orderOf, type Sender } from '../commands/commandRecord';
 import type { CommandEffects } from '../commands/commandEffects';
-import {
-  editManualState,
-  type ManualEdit,
-  type ManualStates,
-} from '../barriers/manualStates';
+import type { ManualEdit, ManualStates } from '../barriers/manualStates';
 import type { Dispatch } from '../commands/dispatch';
 import { madeRealBy } from './madeRealBy';
 import { presentTarget, rowOfFoundLock, type FoundLock } from './foundLock';
+import { soundSirens, soundSirensAgain } from './sirens';
 import { timelineEntry, type Timeline } from './timeline';
 import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
@@ -121,13 +117,16 @@ export class Emergencies {
             }),
           ]),
       this.editSirens(
-        (madeReal ? members : added).flatMap(member => {
-          return existing
-            ? this.soundAgain(states.get(member.id) ?? member, sender, at)
-            : editManualState(member.id, manual =>
-                manualStateAtNewLock(manual, at),
-              );
-        }),
+        (madeReal ? members : added).flatMap(member =>
+          existing
+            ? soundSirensAgain(
+                this.deps.effects,
+                states.get(member.id) ?? member,
+                sender,
+                at,
+              )
+            : soundSirens(member, at),
+        ),
       ),
     ]);
     command.recorded = recorded;
@@ -284,27 +283,6 @@ export class Emergencies {
       .commit(edits)
       .catch((err: unknown) =>
         this.context.log.error({ err }, 'sirens not switched on again'),
-      );
-  }
-
-  /** When a drill becomes real or a lock widens, a siren that was silenced or has timed out must sound again. */
-  private soundAgain(
-    member: Barrier,
-    sender: Sender,
-    at: number,
-  ): ManualEdit[] {
-    if (member.lock !== 'emergency') return [];
-    return member.outputs
-      .filter(
-        ({ name, inEmergency }) =>
-          inEmergency === 'on' && !member.intent.outputs[name]?.on,
-      )
-      .map(({ name }) =>
-        this.deps.effects.applyOrder(
-          member.id,
-          orderOf({ action: 'output_on', outputName: name }, sender),
-          at,
-        ),
       );
   }
 
