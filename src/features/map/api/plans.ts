@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import type { Page } from '../../../../domain/fields';
 import type { Place, Plan, PlanInput } from '../../../../domain/plan';
 import { MINUTE } from '../../../../domain/time';
 import {
   changesTo,
+  hasCode,
   useApi,
   useApiQuery,
   useDeleteRecord,
@@ -43,21 +45,33 @@ export function useSavePlan(
   saved: Plan | undefined,
   onProgress: (share: number) => void,
 ): SavePlan {
+  /** A new plan whose picture did not arrive. It would keep its name from the next try. */
+  const emptyPlanId = useRef<string>(undefined);
   return useWrite(
     async (api, values: PlanInput, picture: Blob | undefined) => {
       const upload = ({ id }: Plan, file: Blob): Promise<Plan> =>
         api.upload(`/plans/${id}/image`, file, { method: 'PUT', onProgress });
+      const dropEmptyPlan = async (): Promise<void> => {
+        if (!emptyPlanId.current) return;
+        await api
+          .delete(`/plans/${emptyPlanId.current}`)
+          .catch((error: unknown) => {
+            if (!hasCode(error, 'not_found')) throw error;
+          });
+        emptyPlanId.current = undefined;
+      };
       if (saved) {
         // The picture goes first: if it is refused, nothing has changed.
         if (picture) await upload(saved, picture);
         return api.put<Plan>(`/plans/${saved.id}`, changesTo(saved, values));
       }
+      await dropEmptyPlan();
       const created = await api.post<Plan>('/plans', values);
       try {
         return picture ? await upload(created, picture) : created;
       } catch (error) {
-        // The empty plan would keep its name from the next try.
-        await api.delete(`/plans/${created.id}`).catch(() => undefined);
+        emptyPlanId.current = created.id;
+        await dropEmptyPlan().catch(() => undefined);
         throw error;
       }
     },
