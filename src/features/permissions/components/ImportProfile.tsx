@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components';
-import { SearchChoiceInput } from '../../../shared/forms';
+import { MissingChoices, SearchChoiceInput } from '../../../shared/forms';
 import { useProfileList } from '../api/profiles';
 import { useProfileOptions } from '../hooks/useProfileOptions';
 
@@ -29,12 +29,15 @@ export function ImportProfile({ value, onChange }: Props): ReactElement {
       </Notice>
     );
   return (
-    <SearchChoiceInput
-      label={t('profile')}
-      hint={t('profileHint')}
-      options={[{ value: '', label: t('noProfile') }, ...profiles]}
-      value={value ?? ''}
-      onChange={id => onChange(id || undefined)}
-    />
+    <>
+      <MissingChoices list="/profiles" />{' '}
+      <SearchChoiceInput
+        label={t('profile')}
+        hint={t('profileHint')}
+        options={[{ value: '', label: t('noProfile') }, ...profiles]}
+        value={value ?? ''}
+        onChange={id => onChange(id || undefined)}
+      />
+    </>
   );
 }

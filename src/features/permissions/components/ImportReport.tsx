@@ -13,6 +13,7 @@ import {
   StatusCard,
   Text,
 } from '../../../shared/components';
+import type { ImportSteps } from '../hooks/useImportSteps';
 import { FoldedList } from './FoldedList';
 
 const ROWS_NAMED = 10;
@@ -60,14 +61,15 @@ function ChangeRow({ change }: { change: ImportChange }): ReactElement {
 /** What a dry run would do, or what the import did. */
 export function ImportReport({
   result,
-  saved,
+  stage,
 }: {
   result: ImportResult;
-  saved: boolean;
+  stage: ImportSteps['stage'];
 }): ReactElement {
   const { t } = useTranslation('imports');
   const { created, updated, unchanged, problems, changes, stillRevoked } =
     result;
+  const saved = stage === 'saved';
   const ignored = result.columns.filter(
     ({ field, heading, example }) => !field && heading && example,
   );
@@ -79,7 +81,7 @@ export function ImportReport({
     <>
       <StatusCard outlined tone={saved ? 'ok' : 'glow'}>
         <Text variant="heading" role="status">
-          {t(saved ? 'saved' : 'dryRun')}
+          {t(saved || stage === 'unsure' ? stage : 'dryRun')}
         </Text>
         <Row wrap>
           <Badge tone="ok" label={t('created', { count: created })} />

@@ -4,7 +4,7 @@ import {
   IMPORT_LIMITS,
   type ImportResult,
 } from '../../../../domain/permissionImport';
-import { useErrorWords } from '../../../shared/api';
+import { ApiError, useErrorWords } from '../../../shared/api';
 import { pickFile } from '../../../shared/platform/pickFile';
 import { type ImportRequest, type Progress, useImport } from '../api/files';
 
@@ -12,8 +12,8 @@ export interface ImportSteps {
   request: ImportRequest | null;
   /** The last answer. It stays on screen while the next dry run is under way. */
   result: ImportResult | null;
-  /** `previewed`: the result is the dry run of exactly this request. */
-  stage: 'open' | 'previewed' | 'saving' | 'saved';
+  /** `previewed`: the result is the dry run of exactly this request. `unsure`: the save was not refused, and not confirmed. */
+  stage: 'open' | 'previewed' | 'saving' | 'saved' | 'unsure';
   progress: Progress | null;
   error: string | null;
   choose(profileId: string | undefined): void;
@@ -58,7 +58,12 @@ export function useImportSteps(): ImportSteps {
 
   const isDryRun = run.variables?.dryRun;
   const finished = isDryRun ? 'previewed' : 'saved';
-  const unfinished = run.isPending && !isDryRun ? 'saving' : 'open';
+  const isRefused =
+    run.error instanceof ApiError &&
+    run.error.status >= 400 &&
+    run.error.status < 500;
+  const unanswered = run.isPending ? 'saving' : 'unsure';
+  const unfinished = run.isIdle || isDryRun || isRefused ? 'open' : unanswered;
   return {
     request,
     result,

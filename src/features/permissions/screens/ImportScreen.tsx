@@ -71,7 +71,7 @@ function NextStep({
   if (progress) return <ImportProgressBar {...progress} />;
   if (!request) return null;
   if (stage === 'saved') return <Button label={t('done')} onPress={onDone} />;
-  if (stage === 'open' || !result)
+  if (stage === 'open' || stage === 'unsure' || !result)
     return (
       <Button
         kind="outline"
@@ -165,7 +165,7 @@ export function ImportScreen({
             />
           )}
           {mayChange && profile}
-          <ImportReport result={result} saved={saved} />
+          <ImportReport result={result} stage={stage} />
           {(saved ||
             (stage === 'previewed' &&
               result.created + result.updated === 0 &&
