@@ -2,20 +2,9 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { staffList } from '../__tests__/support/staffList';
 import { button, confirm } from './steps/app';
+import { chooseFile } from './steps/files';
 import { permit } from './steps/permissions';
 import { expect, expectAccessible, screenshot, signIn, test } from './support';
-
-async function chooseFile(page: Page, text: string) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (
-    await choosing
-  ).setFiles({
-    name: 'staff.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(text),
-  });
-}
 
 async function choose(page: Page, label: string, option: string) {
   await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
@@ -36,6 +25,8 @@ test('an admin corrects a column, skips a problem, revokes a leaver and exports 
   await screenshot(page, 'import-start');
   await chooseFile(
     page,
+    'Choose a file',
+    'staff.csv',
     'Name;Medium;Gültig bis\nPförtner;00A1;30.06.2035\nGardener;4,82177E+11;\nCook;00A3;',
   );
   await expect(page.getByText('3 with problems')).toBeVisible();
@@ -76,7 +67,7 @@ test('10,000 rows go in through the screen, with progress', async ({
   });
   await signIn(page, site, 'admin', { path: 'import' });
   await choose(page, 'Profile for new holders', 'Staff');
-  await chooseFile(page, staffList(10_000));
+  await chooseFile(page, 'Choose a file', 'staff.csv', staffList(10_000));
   await button(page, 'Import 10,000 rows').click({ timeout: 60_000 });
   await page.waitForFunction(
     () => document.querySelector('[role=progressbar][aria-label=Saving]'),

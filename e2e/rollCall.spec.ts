@@ -128,6 +128,8 @@ test('a desk and a phone run one roll call, which ends up in the lock’s report
     await expect(progress(phone)).toHaveText('1 of 4 accounted for');
     await screenshot(phone, 'roll-call');
     await expectAccessible(phone);
+    await button(phone, 'Back').click();
+    await confirm(phone, 'Keep editing');
     await button(phone, 'Try again').click();
     await expect(progress(desk)).toHaveText('2 of 4 accounted for');
   });

@@ -1,4 +1,5 @@
 import { button, confirm, field } from './steps/app';
+import { loseNextAnswer } from './steps/network';
 import {
   expect,
   expectAccessible,
@@ -74,14 +75,7 @@ test('Save pressed again after a lost reply adds one user, and an admin is asked
   await field(page, 'Email').fill('second@example.org');
   await field(page, 'Password').fill(PASSWORD);
   await page.getByRole('radio', { name: 'Admin' }).click();
-  await page.route(
-    url => url.pathname === '/users',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await loseNextAnswer(page, '/users');
   await button(page, 'Save').click();
   await expect(page.getByText(/cannot be reached/)).toBeVisible();
   await button(page, 'Save').click();

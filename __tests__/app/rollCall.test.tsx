@@ -55,6 +55,11 @@ test('a phone joins the desk’s roll call, and both see each other’s ticks', 
   const roofer = entries.find(entry => entry.holderName === 'Roofer')!;
   await desk.put(`${path}/entries/${roofer.id}`, { status: 'safe' });
   await accounted(2);
+  // So does one that another phone has ticked.
+  within(screen.getByLabelText('Roofer')).getByText(
+    /^Ticked off by Site admin/,
+  );
+  await press('Hide 2 ticked off');
   expect(screen.queryByLabelText('Roofer')).toBeNull();
 
   fireEvent.changeText(screen.getByLabelText('Find a name or plate'), 'roo');

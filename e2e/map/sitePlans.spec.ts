@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { officeFloor } from '../../demo/drawings/logisticsPark';
 import { logisticsPark } from '../../demo/sites/logisticsPark';
 import { button, confirm, pin } from '../steps/app';
+import { chooseFile } from '../steps/files';
 import {
   DESKTOP,
   expect,
@@ -30,19 +31,6 @@ const about = ({ x, y }: { x: number; y: number }) => ({
   x: expect.closeTo(x, 2),
   y: expect.closeTo(y, 2),
 });
-
-async function chooseFile(
-  page: Page,
-  label: string,
-  name: string,
-  text: string,
-) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'image/png', buffer: Buffer.from(text) });
-}
 
 test('an admin uploads a floor, places one barrier by dragging and one by keyboard, and the map shows them there', async ({
   page,

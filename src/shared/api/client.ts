@@ -12,13 +12,19 @@ export type Params = Record<
   string | number | boolean | null | undefined
 >;
 
+interface PostOptions {
+  timeoutMs?: number;
+  /** For a request that is safe to repeat, and must never be answered with an earlier one's result. */
+  anew?: boolean;
+}
+
 export interface ApiClient {
   baseUrl: string;
   get<Answer>(path: string, params?: Params): Promise<Answer>;
   post<Answer>(
     path: string,
     body?: unknown,
-    timeoutMs?: number,
+    options?: PostOptions,
   ): Promise<Answer>;
   put<Answer>(path: string, body: unknown): Promise<Answer>;
   delete(path: string): Promise<void>;
@@ -100,7 +106,7 @@ export function createClient({
   async function post<Answer>(
     url: string,
     data: unknown = {},
-    timeout = timeoutMs,
+    { timeoutMs: timeout = timeoutMs, anew }: PostOptions = {},
   ): Promise<Answer> {
     const key = failedKeys.get(url) ?? randomId();
     failedKeys.delete(url);
@@ -117,7 +123,7 @@ export function createClient({
       const settled =
         hasCode(error, 'idempotency_key_reused') ||
         hasCode(error, 'already_created');
-      if (!settled) failedKeys.set(url, key);
+      if (!settled && !anew) failedKeys.set(url, key);
       throw error;
     }
   }

@@ -1,5 +1,8 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { ApiError } from './errors';
+
+// By default a button turns busy only after a timer, which the second half of a double click can overtake.
+notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -33,7 +33,11 @@ export function Notice({
   const urgent = tone === 'danger' || tone === 'warn';
   useSpokenAlert(urgent && typeof children === 'string' ? children : undefined);
   return (
-    <StatusCard outlined tone={tone === 'soft' ? undefined : tone}>
+    <StatusCard
+      outlined
+      tone={tone === 'soft' ? undefined : tone}
+      style={styles.card}
+    >
       <Row wrap>
         <Icon
           name={icon ?? ICONS[tone] ?? 'information-outline'}
@@ -55,5 +59,6 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
+  card: { maxWidth: '100%' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

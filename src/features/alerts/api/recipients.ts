@@ -40,7 +40,12 @@ export function useDeleteRecipient(): Delete {
 
 export function useTestMessage(id: string): Mutation<Recipient> {
   return useApiMutation(
-    api => api.post<Recipient>(`/recipients/${id}/test`, {}, TEST_TIMEOUT_MS),
+    api =>
+      api.post<Recipient>(
+        `/recipients/${id}/test`,
+        {},
+        { timeoutMs: TEST_TIMEOUT_MS },
+      ),
     {
       invalidates: ['recipients'],
     },

@@ -45,11 +45,9 @@ export function useDeleteWebhook(): Delete {
 export function useTestWebhook(id: string): Mutation<WebhookResult> {
   return useApiMutation(
     api =>
-      api.post<WebhookResult>(
-        `/webhooks/${id}/test`,
-        undefined,
-        TEST_TIMEOUT_MS,
-      ),
+      api.post<WebhookResult>(`/webhooks/${id}/test`, undefined, {
+        timeoutMs: TEST_TIMEOUT_MS,
+      }),
     { invalidates: ['webhooks'] },
   );
 }

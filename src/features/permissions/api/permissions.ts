@@ -63,7 +63,8 @@ export function useDependants(targetId: string): Query<Dependants> {
 
 export function useBulkEdit(): Mutation<BulkResult, BulkEdit> {
   return useApiMutation(
-    (api, edit) => api.post('/permissions/bulk', edit, 2 * MINUTE),
+    (api, edit) =>
+      api.post('/permissions/bulk', edit, { timeoutMs: 2 * MINUTE }),
     { invalidates: ['permissions'] },
   );
 }

@@ -40,7 +40,8 @@ export function useStartRollCall(
   onSuccess: (rollCall: RollCall) => void,
 ): Mutation<RollCall, RollCallInput> {
   return useApiMutation(
-    (api, input: RollCallInput) => api.post<RollCall>('/roll-calls', input),
+    (api, input: RollCallInput) =>
+      api.post<RollCall>('/roll-calls', input, { anew: true }),
     { invalidates, onSuccess },
   );
 }

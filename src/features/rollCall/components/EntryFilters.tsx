@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { countsOf, entryStatus } from '../../../../domain/rollCall';
 import { ROLL_CALL_WORDS } from '../../../../domain/words/rollCalls';
-import { Chip, FilterChip, Row, SearchInput } from '../../../shared/components';
+import {
+  Chip,
+  ChipRow,
+  FilterChip,
+  SearchInput,
+} from '../../../shared/components';
 import { useLanguage } from '../../../shared/hooks';
 import type { Listed } from '../hooks/useLiveRollCall';
 import type { RollCallView } from '../hooks/useRollCallView';
@@ -32,7 +36,7 @@ export function EntryFilters({ listed, view }: Props): ReactElement {
         onChangeText={text => change({ text })}
       />
       {filter.text.trim() === '' && (
-        <Row wrap style={styles.chips}>
+        <ChipRow>
           {statuses.map(status => (
             <Chip
               key={status}
@@ -52,10 +56,8 @@ export function EntryFilters({ listed, view }: Props): ReactElement {
               onChange={company => change({ company })}
             />
           )}
-        </Row>
+        </ChipRow>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

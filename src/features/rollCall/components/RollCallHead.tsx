@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countsOf, type RollCall } from '../../../../domain/rollCall';
 import { ConfirmedButton, Notice, Text } from '../../../shared/components';
+import { LeaveQuestion, useLeaveGuard } from '../../../shared/forms';
 import { useSiteTime } from '../../../shared/hooks';
 import { useIsLive } from '../../../store/site';
 import { useOnSiteCount } from '../api/onSite';
@@ -68,18 +69,28 @@ export function UnsavedTicks({
 }: {
   listed: readonly Listed[];
   ticks: Ticks;
-}): ReactElement | null {
+}): ReactElement {
   const { t } = useTranslation('rollCall');
   const failed = listed.flatMap(({ entry }) => {
     const unsaved = ticks.unsavedOf(entry);
     return unsaved?.error ? { entry, status: unsaved.status } : [];
   });
-  if (failed.length === 0) return null;
+  const guard = useLeaveGuard(
+    listed.some(({ entry }) => ticks.unsavedOf(entry)),
+  );
   const retry = (): void =>
     failed.forEach(({ entry, status }) => ticks.tick(entry, status));
   return (
-    <Notice tone="danger" action={{ label: t('common:retry'), onPress: retry }}>
-      {t('unsaved', { count: failed.length })}
-    </Notice>
+    <>
+      {failed.length > 0 && (
+        <Notice
+          tone="danger"
+          action={{ label: t('common:retry'), onPress: retry }}
+        >
+          {t('unsaved', { count: failed.length })}
+        </Notice>
+      )}
+      <LeaveQuestion guard={guard} />
+    </>
   );
 }

@@ -17,8 +17,10 @@ export interface RollCallView {
   /** Everybody of the chosen company. */
   ofCompany: RollCallEntry[];
   shown: RollCallEntry[];
-  /** Keeps an entry in its place until the filter changes, so that no other name slides under the thumb. */
-  keep: (entryId: string) => void;
+  /** Keeps the shown entries in their places until the filter changes, so that no tick, from any phone, slides another name under the thumb. */
+  hold: () => void;
+  /** How many of the missing that are held so have been accounted for. */
+  settled: number;
 }
 
 export function useRollCallView(listed: readonly Listed[]): RollCallView {
@@ -46,6 +48,10 @@ export function useRollCallView(listed: readonly Listed[]): RollCallView {
     },
     ofCompany: listed.map(({ entry }) => entry).filter(isOfCompany),
     shown: shown.map(({ entry }) => entry),
-    keep: entryId => setKept(ids => new Set(ids).add(entryId)),
+    hold: () => setKept(new Set(shown.map(({ entry }) => entry.id))),
+    settled:
+      status === 'missing' && !text.trim()
+        ? shown.filter(({ entry }) => entry.status !== status).length
+        : 0,
   };
 }

@@ -6,6 +6,7 @@ import type { RollCallEntry, Tick } from '../../../../domain/rollCall';
 import { rollCallTitle } from '../../../../domain/words/rollCalls';
 import { useErrorWords } from '../../../shared/api';
 import {
+  Button,
   Column,
   EmptyState,
   IconButton,
@@ -58,7 +59,7 @@ function RollCallList({ id }: { id: string }): ReactElement {
 
   function card(entry: RollCallEntry, index: number): ReactElement {
     const tick = (status: Tick): void => {
-      view.keep(entry.id);
+      view.hold();
       ticks.tick(entry, status);
     };
     return (
@@ -136,8 +137,17 @@ function RollCallList({ id }: { id: string }): ReactElement {
         )}
       </Loaded>
       {isRunning && (
-        <Column style={styles.unsaved}>
+        <Column style={styles.foot}>
           <UnsavedTicks listed={listed} ticks={ticks} />
+          {view.settled > 0 && (
+            <Button
+              compact
+              kind="quiet"
+              icon="playlist-check"
+              label={t('hideTicked', { number: view.settled })}
+              onPress={() => view.change({})}
+            />
+          )}
         </Column>
       )}
       {adding && (
@@ -152,4 +162,4 @@ function RollCallList({ id }: { id: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ unsaved: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({ foot: { paddingBottom: space.sm } });
