@@ -231,6 +231,19 @@ describe('the list', () => {
     return Object.assign(site, { profile, names, bulk });
   }
 
+  test('a revoked permission leaves the count of active ones once, whatever its dates', async () => {
+    const site = await filled();
+    const revoke = async (status: string) => {
+      await site.bulk({ filter: { status }, revoked: true });
+      return (await site.admin.ok.get('/permissions/count?status=active'))
+        .count;
+    };
+    expect(await revoke('expired')).toBe(2);
+    expect(await revoke('upcoming')).toBe(2);
+    expect(await site.names('status=revoked')).toBe('Ambulance,Bus');
+    expect(await revoke('active')).toBe(0);
+  });
+
   test('filters, sorts and counts across pages', async () => {
     const site = await filled();
     const views = {

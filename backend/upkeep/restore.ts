@@ -116,7 +116,6 @@ async function fill(
   const rows = await loadRows(connection, values, report);
   await applyMigrations(connection, MIGRATIONS, report);
   await markRestored(connection, header);
-  if (connection.kind === 'postgres') await connection.execute('analyze');
 
   if (key === undefined)
     writePrivateFile(secretKeyFile(config), `${header.secretKey}\n`);
@@ -144,10 +143,17 @@ export async function restoreBackup(
         'DATABASE_URL: A backend is running on this database. Restore into a new one',
       );
     }
-    const driver = await takeDatabase(config, { onStandby }, connection =>
-      inTransaction(connection, async () => {
-        rows = await fill(connection, config, header, values, report);
-      }),
+    const driver = await takeDatabase(
+      config,
+      { onStandby },
+      async connection => {
+        await inTransaction(connection, async () => {
+          rows = await fill(connection, config, header, values, report);
+        });
+        // Until then PostgreSQL plans blindly, and visits the table for each index entry.
+        if (connection.kind === 'postgres')
+          await connection.execute('vacuum analyze');
+      },
     );
     await driver.close();
     return rows;

@@ -26,14 +26,19 @@ export interface MovementSearch {
   terms?: SearchTerms;
 }
 
-/** A filter by who was there: a test of one row, and the index entries that hold all such rows. */
-interface WhoFilter {
+/** One way of finding who was there: a test of one row, and the index entries that hold all such rows. */
+interface Way extends Streams {
   test: Fragment;
-  sources: Streams[];
 }
 
-/** Up to this many holders or plates are read from their own index straight away. */
-const FEW_STREAMS = 200;
+/** A row passes if any of the ways finds it. */
+interface WhoFilter {
+  ways: Way[];
+  few: boolean;
+}
+
+/** Fewer holders or plates than this are read from their own index straight away. A sample would seldom hold enough of them. */
+const FEW = sql`(select 200 + coalesce(max(id), 0) / 50 from holders)`;
 /** With more, this many of the newest rows are tried first for each row wanted. They mostly fill the page. */
 const SAMPLE_PER_ROW = 40;
 
@@ -43,41 +48,53 @@ function streams(index: string, column: string, values: Fragment): Streams {
   return { table: 'movements', index, column, values };
 }
 
-function ofHolders(column: string, value: string): WhoFilter {
-  const holders = sql`select id as value from holders where ${sql.ref(column)} = ${value}`;
-  return {
-    test: sql`(select ${sql.ref(column)} from holders where id = entry.holder) = ${value}`,
-    sources: [streams('movementsByHolder', 'holder', holders)],
-  };
+function byHolder(holders: Fragment, test: Fragment): Way {
+  return { ...streams('movementsByHolder', 'holder', holders), test };
+}
+
+function byCredential(keys: Fragment, test: Fragment): Way {
+  return { ...streams('movementsByCredential', 'credentialKey', keys), test };
+}
+
+function ofHolders(column: string, value: string): Way[] {
+  return [
+    byHolder(
+      sql`select id as value from holders where ${sql.ref(column)} = ${value}`,
+      sql`(select ${sql.ref(column)} from holders where id = entry.holder) = ${value}`,
+    ),
+  ];
 }
 
 /** A name finds its person's rows under every spelling, and none of whoever held the permission before. */
-function ofText(db: Database, { words, plate, keys }: SearchTerms): WhoFilter {
+function ofText(db: Database, { words, plate, keys }: SearchTerms): Way[] {
   const key = sql`entry."credentialKey"`;
   const position = sql.raw(db.kind === 'sqlite' ? 'instr' : 'strpos');
-  const tests: Fragment[] = [sql`false`];
-  const sources: Streams[] = [];
-  if (words) {
-    tests.push(sql`(select 1 from holders as own cross join holders as named
-      where own.id = entry.holder and named.person = own.person and named.words like ${`% ${words}%`} limit 1) = 1`);
-    const holders = sql`select own.id as value from "holderPhrases" cross join holders as named cross join holders as own
-      where ${startsWith(sql`phrase`, words)} and named.id = holder and own.person = named.person`;
-    sources.push(streams('movementsByHolder', 'holder', holders));
-  }
-  if (plate) {
-    tests.push(
-      sql`(${startsWith(key, 'plate:')} and ${position}(substr(${key}, 7), ${plate}) > 0)`,
-    );
-    const plates = sql`select key as value from "plateEndings" where ${startsWith(sql`ending`, plate)}`;
-    sources.push(streams('movementsByCredential', 'credentialKey', plates));
-  }
-  if (keys.length > 0) {
-    tests.push(sql`${key} in (${sql.join(keys)})`);
-    sources.push(
-      streams('movementsByCredential', 'credentialKey', listOf(db, keys)),
-    );
-  }
-  return { test: sql`(${sql.join(tests, sql` or `)})`, sources };
+  const ways = [
+    words &&
+      byHolder(
+        sql`select own.id as value from "holderPhrases" cross join holders as named cross join holders as own
+        where ${startsWith(sql`phrase`, words)} and named.id = holder and own.person = named.person`,
+        sql`(select 1 from holders as own cross join holders as named
+        where own.id = entry.holder and named.person = own.person and named.words like ${`% ${words}%`} limit 1) = 1`,
+      ),
+    plate &&
+      byCredential(
+        sql`select key as value from "plateEndings" where ${startsWith(sql`ending`, plate)}`,
+        sql`(${startsWith(key, 'plate:')} and ${position}(substr(${key}, 7), ${plate}) > 0)`,
+      ),
+    keys.length > 0 &&
+      byCredential(
+        sql`select value from (${listOf(db, keys)}) as given
+        where (select 1 from movements where "credentialKey" = value limit 1) = 1`,
+        sql`${key} in (${sql.join(keys)})`,
+      ),
+  ];
+  return ways.filter(Boolean) as Way[];
+}
+
+function anyOf({ ways }: WhoFilter): Fragment {
+  const tests = ways.map(({ test }) => test);
+  return sql`(${sql.join(tests, sql` or `)})`;
 }
 
 function allOf(tests: (Fragment | false | null | undefined)[]): Fragment {
@@ -91,6 +108,26 @@ async function hasAtMost(
 ): Promise<boolean> {
   const beyond = sql`select 1 from (${rows}) as counted limit 1 offset ${count}`;
   return (await rowsOf(db, beyond)).length === 0;
+}
+
+/** Leaves out the ways that find nobody, as a text is mostly a name or a plate and not both. */
+async function narrowed(
+  db: Database,
+  ways: readonly Way[],
+): Promise<WhoFilter> {
+  const counts = ways.map(
+    ({ values }, index) =>
+      sql`(select count(*) from (${values} limit ${FEW}) as stream) as ${sql.id(String(index))}`,
+  );
+  const [row = {}] = await rowsOf<Record<string, number>>(
+    db,
+    sql`select ${sql.join([sql`${FEW} as few`, ...counts])}`,
+  );
+  const { few = 0, ...sizes } = row;
+  return {
+    ways: ways.filter((_, index) => sizes[index]),
+    few: Object.values(sizes).every(size => size < few),
+  };
 }
 
 /** Selects the newest rows of the categories and the outcome, whoever was there. */
@@ -116,29 +153,25 @@ export async function prepareSearch(
   search: MovementSearch,
 ): Promise<(bounds: PageBounds) => Promise<LogPosition[]>> {
   const { categories, outcome, permissionId, companyKey, terms } = search;
-  const filters = [
-    ...(permissionId ? [ofHolders('permissionId', permissionId)] : []),
-    ...(terms ? [ofText(db, terms)] : []),
-    ...(companyKey ? [ofHolders('companyKey', companyKey)] : []),
-  ];
-  const [narrowest, ...others] = filters;
-  if (categories?.length === 0 || narrowest?.sources.length === 0)
-    return async () => [];
+  if (categories?.length === 0) return async () => [];
+  const filters = await Promise.all(
+    [
+      ...(permissionId ? [ofHolders('permissionId', permissionId)] : []),
+      ...(terms ? [ofText(db, terms)] : []),
+      ...(companyKey ? [ofHolders('companyKey', companyKey)] : []),
+    ].map(ways => narrowed(db, ways)),
+  );
+  if (filters.some(({ ways }) => ways.length === 0)) return async () => [];
+  // A company has fewer rows than a common text.
+  const narrowest = filters.find(({ few }) => few) ?? filters.at(-1);
   if (!narrowest) return bounds => rowsOf(db, newestOfKind(db, search, bounds));
 
+  const { ways, few } = narrowest;
   const where = allOf([
     categories && isAmong(db, sql`entry.category`, categories),
     outcome && sql`entry.outcome = ${outcome}`,
-    ...others.map(({ test }) => test),
+    ...filters.filter(each => each !== narrowest).map(anyOf),
   ]);
-  const values = narrowest.sources.map(
-    source => sql`select 1 from (${source.values}) as stream`,
-  );
-  const few = await hasAtMost(
-    db,
-    sql.join(values, sql` union all `),
-    FEW_STREAMS,
-  );
   return async bounds => {
     const { limit } = bounds;
     if (!few) {
@@ -147,15 +180,15 @@ export async function prepareSearch(
       const found = await rowsOf<LogPosition>(
         db,
         sql`select sample.at, sample.seq from (${sample}) as sample
-        where (select 1 from movements as entry where entry.seq = sample.seq and ${allOf(filters.map(({ test }) => test))}) = 1
+        where (select 1 from movements as entry where entry.seq = sample.seq and ${allOf(filters.map(anyOf))}) = 1
         order by sample.at desc, sample.seq desc limit ${limit}`,
       );
       if (found.length === limit || (await hasAtMost(db, sample, size - 1)))
         return found;
     }
-    const parts = narrowest.sources.map(
-      source =>
-        sql`select * from (${newestOfStreams(db, source, where, bounds)}) as part`,
+    const parts = ways.map(
+      way =>
+        sql`select * from (${newestOfStreams(db, way, where, bounds)}) as part`,
     );
     return rowsOf(
       db,

@@ -5,6 +5,7 @@ import type { Span } from '../../../domain/siteTime';
 import { profileTerm, termOf } from '../permissionTerms';
 import type { Tables } from '../tables';
 import type { PermissionRow } from '../tables/permissions';
+import { rowsOf } from './streams';
 
 export interface PermissionSearch {
   /** A row matches if one of these columns contains its text. Left out, every row does. */
@@ -101,9 +102,10 @@ async function matching(
     tests.push(sql`holder in (${sql.join([sql.lit(0), ...holders])})`);
     break;
   }
-  const all = sql<SqlBool>`${sql.join([sql`true`, ...tests], sql` and `)}`;
+  const rows = db.longRead.selectFrom('permissions');
+  const all = sql<SqlBool>`${sql.join(tests, sql` and `)}`;
   // Wrapped, because Kysely refuses to let a query be awaited.
-  return { rows: db.longRead.selectFrom('permissions').where(all) };
+  return { rows: tests.length > 0 ? rows.where(all) : rows };
 }
 
 export async function findPermissions(
@@ -126,10 +128,26 @@ export async function findPermissions(
   return rows.selectAll().limit(limit).execute();
 }
 
+/** All less the others, which are found by index: SQLite counts a whole table without reading its rows. `+ 0` steers it to those indexes. */
+async function countActive(db: Database, now: number): Promise<number> {
+  const others = [
+    sql`"expiresAt" <= ${now}`,
+    sql`"expiresAt" + 0 > ${now} and "revokedAt" >= 0`,
+    sql`"expiresAt" + 0 > ${now} and "revokedAt" is null and "validFrom" > ${now}`,
+  ].map(test => sql`(select count(*) from permissions where ${test})`);
+  const [row] = await rowsOf<{ count: number }>(
+    db,
+    sql`select (select count(*) from permissions) - ${sql.join(others, sql` - `)} as count`,
+  );
+  return row?.count ?? 0;
+}
+
 export async function countPermissions(
   db: Database,
   search: PermissionSearch,
 ): Promise<number> {
+  if (search.status === 'active' && testsOf(db, search).length === 1)
+    return countActive(db, search.now);
   const { rows } = await matching(db, search);
   const { count } = await rows
     .select(({ fn }) => fn.countAll<number>().as('count'))
