@@ -150,12 +150,11 @@ export class HubSession {
           : { granted: false, reasonCode: 'barrier_not_covered' }),
       });
     }
-    if (!barrier) {
-      await this.recordAtFormerBarrier(message);
-    } else if (message.type === 'event') {
-      await this.record(barrier, message);
-    } else if (!(await dispatch.acknowledge(barrier, message))) return;
-    this.line.send({ type: 'stored', id, channel });
+    let isStored = true;
+    if (!barrier) isStored = await this.recordAtFormerBarrier(message);
+    else if (message.type === 'event') await this.record(barrier, message);
+    else isStored = await dispatch.acknowledge(barrier, message);
+    if (isStored) this.line.send({ type: 'stored', id, channel });
   }
 
   /** A panic input whose own barrier is gone may still have locked others. */
@@ -166,16 +165,20 @@ export class HubSession {
       .find(Boolean);
   }
 
-  /** The barrier may have been moved or deleted while its hub was away. Its passages still count. */
+  /** The barrier may have been moved or deleted while its hub was away. Its passages still count. Resolves to whether the hub may forget the report. */
   private async recordAtFormerBarrier(
     report: FromHubOf<'ack' | 'event'>,
-  ): Promise<void> {
-    const { vacatedChannels, states } = this.services;
+  ): Promise<boolean> {
+    const { vacatedChannels, states, dispatch } = this.services;
     const former = vacatedChannels.barrierOf(this.controllerId, report);
-    if (!former || report.type === 'ack' || report.kind === 'panic') return;
+    if (!former) return true;
+    if (report.type === 'ack')
+      return dispatch.acknowledgeAtFormer(former, report);
+    if (report.kind === 'panic') return true;
     const moved = states.get(former.id);
     if (moved) await this.record(moved, report);
     else await this.recordMovement(former, report);
+    return true;
   }
 
   private async record(

@@ -65,4 +65,23 @@ describe.each([
     await site.reconnect();
     expect(await history(site)).toEqual(kept);
   });
+
+  test('an Open whose acknowledgement was cut off still gets its movement', async () => {
+    const site = await offlineSite();
+    site.hub.faults.ackDelayMs = 5000;
+    await site.operator.ok.post('/commands', {
+      action: 'open',
+      barrierId: site.barrierId,
+    });
+    await site.soon(() => site.gate.position).toBe('opening');
+    site.link.down = true;
+    site.link.cut();
+    site.hub.faults.ackDelayMs = 0;
+    await site.wait(40_000);
+    await vacate(site);
+    await site.reconnect();
+    expect(await history(site)).toEqual([
+      ['North gate', 'opened_by_operator', 'nobody_passed'],
+    ]);
+  });
 });

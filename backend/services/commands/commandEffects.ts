@@ -1,4 +1,4 @@
-import type { Barrier } from '../../../domain/barrier';
+import type { Barrier, BarrierSetup } from '../../../domain/barrier';
 import {
   ANSWERED_LATE,
   takesEffectLate,
@@ -77,7 +77,7 @@ export class CommandEffects {
   lateResult(
     row: CommandRow,
     command: Command,
-    barrier: Barrier,
+    barrier: BarrierSetup,
     ended: Outcome,
     at: number,
   ): Change[] {
@@ -176,7 +176,7 @@ export class CommandEffects {
 
   moved(
     row: CommandRow,
-    barrier: Barrier,
+    barrier: BarrierSetup,
     at: number,
     denial?: Denial,
   ): Change[] {
@@ -213,7 +213,7 @@ export class CommandEffects {
 
   private movement(
     row: CommandRow,
-    barrier: Barrier,
+    barrier: BarrierSetup,
     at: number,
     more: { refusedAs?: LockRefusal; denial?: Denial } = {},
   ): Change[] {

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { Barrier } from '../../../domain/barrier';
+import type { Barrier, BarrierSetup } from '../../../domain/barrier';
 import {
   UNVERIFIED,
   type Command,
@@ -226,6 +226,16 @@ export class Dispatch extends EventEmitter<{
         : this.deps.effects.refused(row, barrier, outcome.reason, at),
     );
     return isOpening(row.action) || row.action === 'close' || isPulse;
+  }
+
+  /** From a channel that the barrier has left, so it sets no hold or lock. The hub repeats it until the command has ended. */
+  async acknowledgeAtFormer(
+    barrier: BarrierSetup,
+    ack: FromHubOf<'ack'>,
+  ): Promise<boolean> {
+    if (this.pending.get(ack.id)?.acks.has(barrier.id)) return false;
+    await this.lateAcks.record(barrier, ack);
+    return true;
   }
 
   private updateTracker(

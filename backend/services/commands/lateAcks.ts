@@ -1,4 +1,4 @@
-import type { Barrier } from '../../../domain/barrier';
+import type { BarrierSetup } from '../../../domain/barrier';
 import type { Command, CommandResult } from '../../../domain/command';
 import type { FromHubOf } from '../../../domain/hubMessages';
 import { findCommand } from '../../database/queries/commands';
@@ -31,15 +31,18 @@ export class LateAcks {
   ) {}
 
   /** They take turns, so that a repeated one counts once. */
-  record(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<void> {
+  record(barrier: BarrierSetup, ack: FromHubOf<'ack'>): Promise<void> {
     return this.turns(() => this.commit(barrier, ack));
   }
 
-  private async commit(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<void> {
+  private async commit(
+    barrier: BarrierSetup,
+    ack: FromHubOf<'ack'>,
+  ): Promise<void> {
     const { db, clock, feed } = this.context;
     const { states, manualStates, effects } = this.deps;
     const stored = ack.ok ? await findCommand(db, ack.id) : undefined;
-    if (!stored || !states.get(barrier.id)) return;
+    if (!stored) return;
     const { row } = stored;
     const command = describeCommand(stored, NO_ANSWER);
     const ended = command.results.find(
@@ -50,7 +53,10 @@ export class LateAcks {
     if (!ended || !wasAsked || ended.late) return;
     const denial = await effects.denialOf(row);
     const at = obeyedAt(row, ack, clock.now());
-    const endsHold = row.action === 'close' && ended.status === 'timeout';
+    const isInPlace =
+      states.at(barrier.controllerId, barrier.channel)?.id === barrier.id;
+    const endsHold =
+      isInPlace && row.action === 'close' && ended.status === 'timeout';
     await manualStates.commit([
       ...effects.lateResult(row, command, barrier, ended, at),
       ...effects.moved(row, barrier, at, denial),

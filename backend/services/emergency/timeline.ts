@@ -24,7 +24,7 @@ type Entry = Pick<EmergencyEntryRow, 'at' | 'kind'> &
       'id' | 'by' | 'barrierName' | 'why' | 'note' | 'times'
     >
   > & {
-    barrier?: Barrier;
+    barrier?: Pick<Barrier, 'id' | 'name'>;
   };
 
 /** The reports of one kind from one barrier under one lock. `id` and `times` are those of the latest entry. */

@@ -55,7 +55,7 @@ export type Denial = Pick<
 
 export interface CommandMovement {
   commandId: string;
-  barrier: Barrier;
+  barrier: NewMovement['barrier'];
   action: 'open' | 'emergency_passage' | 'convoy_on';
   direction?: Direction | null;
   principal: { id: string; name: string } | null;
