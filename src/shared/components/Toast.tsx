@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useCoveredDepth } from '../../store/sheetCover';
 import {
@@ -17,7 +17,6 @@ import { Text } from './Text';
 
 /** Clear of the map's corner buttons and of a form's Save. */
 const LIFT = 92;
-const TOAST_HEIGHT = 64;
 
 const useToast = create<{ text: string | null; count: number }>(() => ({
   text: null,
@@ -33,28 +32,15 @@ export function clearToast(): void {
   useToast.setState({ text: null });
 }
 
-/** Beside the open sheets, or above one. Over a very high sheet it stays at the top of the window. */
-function useClearance(): { left: number; right: number; bottom: number } {
-  const { height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
-  const rail = useIsWide() ? RAIL_WIDTH : 0;
-  return {
-    left: rail + useCoveredDepth('left'),
-    right: useCoveredDepth('right'),
-    bottom: Math.min(
-      useCoveredDepth('bottom') + LIFT,
-      height - top - bottom - TOAST_HEIGHT,
-    ),
-  };
-}
-
-/** It lets taps through, so that it can never stand between a finger and a command. */
+/** It keeps clear of open sheets, and lets taps through, so that it can never stand between a finger and a command. */
 export function ToastHost(): ReactElement | null {
   const { text, count } = useToast();
-  const clearance = useClearance();
+  const left = useCoveredDepth('left') + (useIsWide() ? RAIL_WIDTH : 0);
+  const right = useCoveredDepth('right');
+  const below = useCoveredDepth('bottom');
   if (text === null) return null;
   return (
-    <View style={[styles.room, clearance]}>
+    <SafeAreaView edges={['top']} style={[styles.room, { left, right }]}>
       <Snackbar
         key={count}
         visible
@@ -65,19 +51,29 @@ export function ToastHost(): ReactElement | null {
         // `toast` has announced it, which works on iOS too.
         accessibilityLiveRegion="none"
         wrapperStyle={styles.stage}
-        style={styles.toast}
+        style={[styles.toast, below > 0 && styles.betweenCorners]}
       >
         <Text variant="small" center>
           {text}
         </Text>
       </Snackbar>
-    </View>
+      <View style={[styles.gap, { height: below || LIFT }]} />
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { position: 'absolute', top: 0, pointerEvents: 'none' },
-  stage: { maxWidth: 420, alignSelf: 'center' },
+  room: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
+  // Over a very high sheet, the toast stays in the window.
+  gap: { flexShrink: 1 },
+  betweenCorners: { marginHorizontal: 80 },
+  stage: { position: 'relative', maxWidth: 420, alignSelf: 'center' },
   toast: {
     marginHorizontal: space.md,
     borderRadius: radii.xl,
