@@ -12,7 +12,12 @@ export {
   useWrite,
 } from './queries';
 export type { Mutation, PagedQuery, Query } from './queries';
-export { useDeleteRecord, useFormRecord, useSaveRecord } from './records';
+export {
+  recordHooks,
+  useDeleteRecord,
+  useFormRecord,
+  useSaveRecord,
+} from './records';
 export type { Delete, FormRecord, Save } from './records';
 export { useApi } from './session';
 export type { Session } from './session';

@@ -48,3 +48,22 @@ export type Delete = (id: string) => Promise<void>;
 export function useDeleteRecord(root: string, changes = [root]): Delete {
   return useWrite((api, id: string) => api.delete(`/${root}/${id}`), changes);
 }
+
+interface RecordHooks<Entity, Input, Answer> {
+  useToEdit: (id: string | undefined) => FormRecord<Entity>;
+  useSave: (saved: Entity | undefined) => Save<Input, Answer>;
+  useDelete: () => Delete;
+}
+
+/** What a form needs for the records under `root`. Saving one also outdates `alsoChanges`. */
+export function recordHooks<
+  Entity extends { id: string },
+  Input extends object,
+  Answer = Entity,
+>(root: string, alsoChanges?: string[]): RecordHooks<Entity, Input, Answer> {
+  return {
+    useToEdit: id => useFormRecord(id && `/${root}/${id}`),
+    useSave: saved => useSaveRecord(root, saved, alsoChanges),
+    useDelete: () => useDeleteRecord(root),
+  };
+}

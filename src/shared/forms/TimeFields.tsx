@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -66,36 +66,30 @@ export function TimeInput({ hint, error, ...input }: InputProps): ReactElement {
   );
 }
 
-export function DateField<Values extends FieldValues, Output>({
+function CalendarField<Values extends FieldValues, Output>({
+  Input,
   control,
   name,
   ...words
-}: FieldProps<Values, Output>): ReactElement {
+}: FieldProps<Values, Output> & {
+  Input: ComponentType<InputProps>;
+}): ReactElement {
   const { value, onChange, error } = useField({ control, name });
   return (
-    <DateInput
-      {...words}
-      value={value ?? ''}
-      onChange={onChange}
-      error={error}
-    />
+    <Input {...words} value={value ?? ''} onChange={onChange} error={error} />
   );
 }
 
-export function TimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...words
-}: FieldProps<Values, Output>): ReactElement {
-  const { value, onChange, error } = useField({ control, name });
-  return (
-    <TimeInput
-      {...words}
-      value={value ?? ''}
-      onChange={onChange}
-      error={error}
-    />
-  );
+export function DateField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output>,
+): ReactElement {
+  return <CalendarField {...props} Input={DateInput} />;
+}
+
+export function TimeField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output>,
+): ReactElement {
+  return <CalendarField {...props} Input={TimeInput} />;
 }
 
 /** Stands for a half-entered moment. No schema accepts it, so it cannot be saved as "none". */

@@ -22,3 +22,4 @@ export { useZodForm } from './useZodForm';
 export { WeekGrid } from './weekly/WeekGrid';
 export { WeeklyWindowsField } from './weekly/WeeklyWindowsField';
 export { patternInWords, patternsOf } from './weekly/windows';
+export { SecretKept } from './SecretKept';

@@ -1,19 +1,11 @@
 import type { Recipient, RecipientInput } from '../../../../domain/recipient';
 import { MINUTE } from '../../../../domain/time';
 import {
+  recordHooks,
   useApiMutation,
-  useDeleteRecord,
-  useFormRecord,
   usePagedQuery,
-  useSaveRecord,
 } from '../../../shared/api';
-import type {
-  Delete,
-  FormRecord,
-  Mutation,
-  PagedQuery,
-  Save,
-} from '../../../shared/api';
+import type { Mutation, PagedQuery } from '../../../shared/api';
 
 /** The backend gives up on a hanging mail server first, and says so. */
 const TEST_TIMEOUT_MS = MINUTE;
@@ -22,21 +14,11 @@ export function useRecipientList(): PagedQuery<Recipient> {
   return usePagedQuery('/recipients');
 }
 
-export function useRecipientToEdit(
-  id: string | undefined,
-): FormRecord<Recipient> {
-  return useFormRecord(id && `/recipients/${id}`);
-}
-
-export function useSaveRecipient(
-  saved: Recipient | undefined,
-): Save<RecipientInput, Recipient> {
-  return useSaveRecord('recipients', saved);
-}
-
-export function useDeleteRecipient(): Delete {
-  return useDeleteRecord('recipients');
-}
+export const {
+  useToEdit: useRecipientToEdit,
+  useSave: useSaveRecipient,
+  useDelete: useDeleteRecipient,
+} = recordHooks<Recipient, RecipientInput>('recipients');
 
 export function useTestMessage(id: string): Mutation<Recipient> {
   return useApiMutation(

@@ -4,20 +4,8 @@ import type {
   ControllerWithKey,
 } from '../../../../domain/controller';
 import type { Page } from '../../../../domain/fields';
-import {
-  useApiMutation,
-  useApiQuery,
-  useDeleteRecord,
-  useFormRecord,
-  useSaveRecord,
-} from '../../../shared/api';
-import type {
-  Delete,
-  FormRecord,
-  Mutation,
-  Query,
-  Save,
-} from '../../../shared/api';
+import { recordHooks, useApiMutation, useApiQuery } from '../../../shared/api';
+import type { Mutation, Query } from '../../../shared/api';
 
 export function useController(id: string): Query<Controller> {
   return useApiQuery(`/controllers/${id}`);
@@ -27,21 +15,11 @@ export function useControllerList(): Query<Page<Controller>> {
   return useApiQuery('/controllers');
 }
 
-export function useControllerToEdit(
-  id: string | undefined,
-): FormRecord<Controller> {
-  return useFormRecord(id && `/controllers/${id}`);
-}
-
-export function useSaveController(
-  saved: Controller | undefined,
-): Save<ControllerInput, ControllerWithKey> {
-  return useSaveRecord('controllers', saved);
-}
-
-export function useDeleteController(): Delete {
-  return useDeleteRecord('controllers');
-}
+export const {
+  useToEdit: useControllerToEdit,
+  useSave: useSaveController,
+  useDelete: useDeleteController,
+} = recordHooks<Controller, ControllerInput, ControllerWithKey>('controllers');
 
 export function useReplaceKey(
   id: string,

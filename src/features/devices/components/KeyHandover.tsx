@@ -7,14 +7,13 @@ import {
   Button,
   codeStyles,
   Column,
-  Confirmation,
   Notice,
   SecretCard,
   SectionLabel,
   StatusCard,
   Text,
 } from '../../../shared/components';
-import { useLeaveGuard } from '../../../shared/forms';
+import { SecretKept } from '../../../shared/forms';
 import { useSession } from '../../../shared/hooks';
 import { saveText } from '../../../shared/platform/files';
 
@@ -36,7 +35,6 @@ export function KeyHandover({ hubKey, onKept }: Props): ReactElement {
     mutationFn: () =>
       saveText({ fileName: FILE_NAME, mimeType: 'application/yaml', text }),
   });
-  const guard = useLeaveGuard(!file.isSuccess);
   return (
     <Column>
       <Notice tone="warn" icon="key-variant">
@@ -61,21 +59,10 @@ export function KeyHandover({ hubKey, onKept }: Props): ReactElement {
         onPress={file.mutate}
       />
       {file.isError && <Notice tone="danger">{t('key.notSaved')}</Notice>}
-      <Button
-        label={t('key.kept')}
-        onPress={() => {
-          guard.allow();
-          onKept();
-        }}
-      />
-      <Confirmation
-        danger
-        visible={guard.asking}
-        title={t('key.leaveQuestion')}
-        message={t('key.leaveEffect')}
-        confirmLabel={t('key.leave')}
-        onConfirm={guard.leave}
-        onCancel={guard.stay}
+      <SecretKept
+        word={key => t(`key.${key}`)}
+        safe={file.isSuccess}
+        onKept={onKept}
       />
     </Column>
   );

@@ -1,12 +1,7 @@
 import type { ApiKey, ApiKeyInput, NewApiKey } from '../../../../domain/apiKey';
 import { SECOND } from '../../../../domain/time';
-import {
-  useDeleteRecord,
-  useFormRecord,
-  usePagedQuery,
-  useSaveRecord,
-} from '../../../shared/api';
-import type { Delete, FormRecord, PagedQuery, Save } from '../../../shared/api';
+import { recordHooks, usePagedQuery } from '../../../shared/api';
+import type { PagedQuery } from '../../../shared/api';
 
 export function useApiKeyList(): PagedQuery<ApiKey> {
   // A use is not announced.
@@ -15,16 +10,8 @@ export function useApiKeyList(): PagedQuery<ApiKey> {
   });
 }
 
-export function useApiKeyToEdit(id: string | undefined): FormRecord<ApiKey> {
-  return useFormRecord(id && `/api-keys/${id}`);
-}
-
-export function useSaveApiKey(
-  saved: ApiKey | undefined,
-): Save<ApiKeyInput, NewApiKey> {
-  return useSaveRecord('api-keys', saved);
-}
-
-export function useDeleteApiKey(): Delete {
-  return useDeleteRecord('api-keys');
-}
+export const {
+  useToEdit: useApiKeyToEdit,
+  useSave: useSaveApiKey,
+  useDelete: useDeleteApiKey,
+} = recordHooks<ApiKey, ApiKeyInput, NewApiKey>('api-keys');

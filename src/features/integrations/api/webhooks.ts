@@ -6,19 +6,11 @@ import type {
   WebhookResult,
 } from '../../../../domain/webhook';
 import {
+  recordHooks,
   useApiMutation,
-  useDeleteRecord,
-  useFormRecord,
   usePagedQuery,
-  useSaveRecord,
 } from '../../../shared/api';
-import type {
-  Delete,
-  FormRecord,
-  Mutation,
-  PagedQuery,
-  Save,
-} from '../../../shared/api';
+import type { Mutation, PagedQuery } from '../../../shared/api';
 
 /** Longer than the backend waits for a receiver. */
 const TEST_TIMEOUT_MS = 20 * SECOND;
@@ -28,19 +20,11 @@ export function useWebhookList(): PagedQuery<Webhook> {
   return usePagedQuery('/webhooks', undefined, { refetchInterval: 5 * SECOND });
 }
 
-export function useWebhookToEdit(id: string | undefined): FormRecord<Webhook> {
-  return useFormRecord(id && `/webhooks/${id}`);
-}
-
-export function useSaveWebhook(
-  saved: Webhook | undefined,
-): Save<WebhookInput, NewWebhook> {
-  return useSaveRecord('webhooks', saved);
-}
-
-export function useDeleteWebhook(): Delete {
-  return useDeleteRecord('webhooks');
-}
+export const {
+  useToEdit: useWebhookToEdit,
+  useSave: useSaveWebhook,
+  useDelete: useDeleteWebhook,
+} = recordHooks<Webhook, WebhookInput, NewWebhook>('webhooks');
 
 export function useTestWebhook(id: string): Mutation<WebhookResult> {
   return useApiMutation(

@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Confirmation,
-  Notice,
-  Screen,
-  SecretCard,
-  Text,
-} from '../../../shared/components';
-import { useLeaveGuard } from '../../../shared/forms';
+import { Notice, Screen, SecretCard, Text } from '../../../shared/components';
+import { SecretKept } from '../../../shared/forms';
+
+export type IntegrationKind = 'keys' | 'webhooks';
 
 interface Props {
-  kind: 'keys' | 'webhooks';
+  kind: IntegrationKind;
   name: string;
   secret: string;
 }
@@ -20,7 +15,6 @@ interface Props {
 export function SecretScreen({ kind, name, secret }: Props): ReactElement {
   const { t } = useTranslation('integrations');
   const navigation = useNavigation();
-  const guard = useLeaveGuard(true);
   return (
     <Screen title={name} subtitle={t(`${kind}.added`)} width="narrow">
       <Notice tone="warn" icon="key-variant">
@@ -30,22 +24,7 @@ export function SecretScreen({ kind, name, secret }: Props): ReactElement {
       <Text variant="small" tone="soft">
         {t(`${kind}.howTo`)}
       </Text>
-      <Button
-        label={t('secret.kept')}
-        onPress={() => {
-          guard.allow();
-          navigation.goBack();
-        }}
-      />
-      <Confirmation
-        danger
-        visible={guard.asking}
-        title={t('secret.leaveQuestion')}
-        message={t('secret.leaveEffect')}
-        confirmLabel={t('secret.leave')}
-        onConfirm={guard.leave}
-        onCancel={guard.stay}
-      />
+      <SecretKept word={key => t(`secret.${key}`)} onKept={navigation.goBack} />
     </Screen>
   );
 }

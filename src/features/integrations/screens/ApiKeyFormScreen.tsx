@@ -1,18 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  apiKeyInput,
-  keyRole,
-  type ApiKey,
-  type NewApiKey,
-} from '../../../../domain/apiKey';
-import { DeleteButton } from '../../../shared/components';
+import { apiKeyInput, keyRole, type ApiKey } from '../../../../domain/apiKey';
 import {
   ChoiceField,
   DateTimeField,
-  FormScreen,
   LoadedForm,
-  SwitchField,
   TextField,
   useZodForm,
 } from '../../../shared/forms';
@@ -22,31 +14,21 @@ import {
   useDeleteApiKey,
   useSaveApiKey,
 } from '../api/apiKeys';
-import { SecretScreen } from '../components/SecretScreen';
+import { IntegrationForm } from '../components/IntegrationForm';
 
 export function ApiKeyFormScreen({
   route,
 }: ScreenProps<'ApiKeyForm'>): ReactElement {
   const { t } = useTranslation('integrations');
   const record = useApiKeyToEdit(route.params?.id);
-  const [created, setCreated] = useState<NewApiKey | null>(null);
-  if (created)
-    return (
-      <SecretScreen kind="keys" name={created.name} secret={created.key} />
-    );
   return (
     <LoadedForm title={t('keys.edit')} record={record}>
-      {saved => <ApiKeyForm saved={saved} onCreated={setCreated} />}
+      {saved => <ApiKeyForm saved={saved} />}
     </LoadedForm>
   );
 }
 
-interface FormProps {
-  saved: ApiKey | undefined;
-  onCreated: (key: NewApiKey) => void;
-}
-
-function ApiKeyForm({ saved, onCreated }: FormProps): ReactElement {
+function ApiKeyForm({ saved }: { saved: ApiKey | undefined }): ReactElement {
   const { t } = useTranslation('integrations');
   const save = useSaveApiKey(saved);
   const remove = useDeleteApiKey();
@@ -57,12 +39,14 @@ function ApiKeyForm({ saved, onCreated }: FormProps): ReactElement {
   const { control } = form;
   const role = form.watch('role');
   return (
-    <FormScreen
-      title={t(saved ? 'keys.edit' : 'keys.add')}
-      subtitle={saved?.name}
+    <IntegrationForm
+      kind="keys"
+      saved={saved}
       form={form}
+      activeField="active"
       onSave={save}
-      onSaved={saved ? undefined : onCreated}
+      onDelete={remove}
+      secretOf={created => created.key}
     >
       <TextField
         control={control}
@@ -90,22 +74,6 @@ function ApiKeyForm({ saved, onCreated }: FormProps): ReactElement {
         label={t('keys.expiresAt')}
         hint={t('keys.expiresAtHint')}
       />
-      {saved && (
-        <>
-          <SwitchField
-            control={control}
-            name="active"
-            label={t('switchedOn')}
-            hint={t('keys.activeHint')}
-          />
-          <DeleteButton
-            label={t('keys.delete')}
-            question={t('deleteQuestion', { name: saved.name })}
-            message={t('keys.deleteMessage')}
-            write={() => remove(saved.id)}
-          />
-        </>
-      )}
-    </FormScreen>
+    </IntegrationForm>
   );
 }

@@ -1,14 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   webhookInput,
   webhookTopic,
-  type NewWebhook,
   type Webhook,
 } from '../../../../domain/webhook';
-import { DeleteButton } from '../../../shared/components';
 import {
-  FormScreen,
   LoadedForm,
   MultiChoiceField,
   SwitchField,
@@ -21,35 +18,21 @@ import {
   useSaveWebhook,
   useWebhookToEdit,
 } from '../api/webhooks';
-import { SecretScreen } from '../components/SecretScreen';
+import { IntegrationForm } from '../components/IntegrationForm';
 
 export function WebhookFormScreen({
   route,
 }: ScreenProps<'WebhookForm'>): ReactElement {
   const { t } = useTranslation('integrations');
   const record = useWebhookToEdit(route.params?.id);
-  const [created, setCreated] = useState<NewWebhook | null>(null);
-  if (created)
-    return (
-      <SecretScreen
-        kind="webhooks"
-        name={created.name}
-        secret={created.secret}
-      />
-    );
   return (
     <LoadedForm title={t('webhooks.edit')} record={record}>
-      {saved => <WebhookForm saved={saved} onCreated={setCreated} />}
+      {saved => <WebhookForm saved={saved} />}
     </LoadedForm>
   );
 }
 
-interface FormProps {
-  saved: Webhook | undefined;
-  onCreated: (webhook: NewWebhook) => void;
-}
-
-function WebhookForm({ saved, onCreated }: FormProps): ReactElement {
+function WebhookForm({ saved }: { saved: Webhook | undefined }): ReactElement {
   const { t } = useTranslation('integrations');
   const save = useSaveWebhook(saved);
   const remove = useDeleteWebhook();
@@ -59,12 +42,14 @@ function WebhookForm({ saved, onCreated }: FormProps): ReactElement {
   );
   const { control } = form;
   return (
-    <FormScreen
-      title={t(saved ? 'webhooks.edit' : 'webhooks.add')}
-      subtitle={saved?.name}
+    <IntegrationForm
+      kind="webhooks"
+      saved={saved}
       form={form}
+      activeField="active"
       onSave={save}
-      onSaved={saved ? undefined : onCreated}
+      onDelete={remove}
+      secretOf={created => created.secret}
     >
       <TextField
         control={control}
@@ -96,22 +81,6 @@ function WebhookForm({ saved, onCreated }: FormProps): ReactElement {
         label={t('webhooks.includePersonal')}
         hint={t('webhooks.includePersonalHint')}
       />
-      {saved && (
-        <>
-          <SwitchField
-            control={control}
-            name="active"
-            label={t('switchedOn')}
-            hint={t('webhooks.activeHint')}
-          />
-          <DeleteButton
-            label={t('webhooks.delete')}
-            question={t('deleteQuestion', { name: saved.name })}
-            message={t('webhooks.deleteMessage')}
-            write={() => remove(saved.id)}
-          />
-        </>
-      )}
-    </FormScreen>
+    </IntegrationForm>
   );
 }

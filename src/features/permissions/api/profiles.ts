@@ -1,12 +1,8 @@
 import { useMemo } from 'react';
 import type { Page } from '../../../../domain/fields';
 import type { Profile, ProfileInput } from '../../../../domain/profile';
-import {
-  useDeleteRecord,
-  useFormRecord,
-  useSaveRecord,
-} from '../../../shared/api';
-import type { Delete, FormRecord, Query, Save } from '../../../shared/api';
+import { recordHooks } from '../../../shared/api';
+import type { Query } from '../../../shared/api';
 import { useWholeListQuery } from '../../../shared/hooks/site';
 
 export function useProfileList(): Query<Page<Profile>> {
@@ -24,16 +20,8 @@ export function useProfiles(): Profile[] {
   );
 }
 
-export function useProfileToEdit(id: string | undefined): FormRecord<Profile> {
-  return useFormRecord(id && `/profiles/${id}`);
-}
-
-export function useSaveProfile(
-  saved: Profile | undefined,
-): Save<ProfileInput, Profile> {
-  return useSaveRecord('profiles', saved);
-}
-
-export function useDeleteProfile(): Delete {
-  return useDeleteRecord('profiles');
-}
+export const {
+  useToEdit: useProfileToEdit,
+  useSave: useSaveProfile,
+  useDelete: useDeleteProfile,
+} = recordHooks<Profile, ProfileInput>('profiles');

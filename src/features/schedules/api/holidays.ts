@@ -4,38 +4,18 @@ import type {
   HolidayInput,
   HolidayRegion,
 } from '../../../../domain/holiday';
-import {
-  useApiMutation,
-  useApiQuery,
-  useDeleteRecord,
-  useFormRecord,
-  useSaveRecord,
-} from '../../../shared/api';
-import type {
-  Delete,
-  FormRecord,
-  Mutation,
-  Query,
-  Save,
-} from '../../../shared/api';
+import { recordHooks, useApiMutation, useApiQuery } from '../../../shared/api';
+import type { Mutation, Query } from '../../../shared/api';
 
 export function useHolidayList(): Query<Page<Holiday>> {
   return useApiQuery('/holidays');
 }
 
-export function useHolidayToEdit(id: string | undefined): FormRecord<Holiday> {
-  return useFormRecord(id && `/holidays/${id}`);
-}
-
-export function useSaveHoliday(
-  saved: Holiday | undefined,
-): Save<HolidayInput, Holiday> {
-  return useSaveRecord('holidays', saved);
-}
-
-export function useDeleteHoliday(): Delete {
-  return useDeleteRecord('holidays');
-}
+export const {
+  useToEdit: useHolidayToEdit,
+  useSave: useSaveHoliday,
+  useDelete: useDeleteHoliday,
+} = recordHooks<Holiday, HolidayInput>('holidays');
 
 export function useHolidayRegion(): Query<HolidayRegion> {
   return useApiQuery('/holidays/region');
