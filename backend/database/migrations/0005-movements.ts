@@ -106,6 +106,8 @@ const INDEXES = [
   'index "movementsByHolder" on movements (holder, at, seq, category) where holder is not null',
   'index "movementsByCredential" on movements ("credentialKey", at, seq, category) where "credentialKey" is not null',
   'index "movementsByOutcome" on movements (outcome, category, at, seq, holder) where outcome is not null',
+  'index "movementsByNote" on movements (note) where note is not null',
+  `index "movementsWithLockNote" on movements (seq) where checks like '%"lockNote":"%'`,
   'index "holdersByPerson" on holders (person)',
   'index "holdersByCompany" on holders ("companyKey") where "companyKey" is not null',
 ];

@@ -17,8 +17,8 @@ export function barriersWithMovements(
 export async function companiesOfHolders(db: Database): Promise<string[]> {
   const rows = await rowsOf<{ company: string }>(
     db,
-    sql`select min(company) as company from holders
-    where "companyKey" is not null group by "companyKey" order by "companyKey"`,
+    sql`select company from holders where id in
+    (select min(id) from holders where "companyKey" is not null group by "companyKey") order by "companyKey"`,
   );
   return rows.map(row => row.company);
 }

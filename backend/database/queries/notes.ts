@@ -15,6 +15,7 @@ export interface NoteColumn {
 
 const HAS_NOTE = sql`note is not null`;
 
+/** A test on `movements` repeats that of a partial index word for word, or the whole history is read. */
 export const NOTE_COLUMNS: readonly NoteColumn[] = [
   { table: 'movements', key: 'seq', column: 'note', where: HAS_NOTE },
   { table: 'commands', key: 'id', column: 'note', where: HAS_NOTE },

@@ -158,12 +158,12 @@ export async function countPermissions(
 export function companies(
   db: Database,
 ): Promise<{ name: string; count: number }[]> {
+  // One row spells each name, so that the others are counted in the index alone.
+  const name = sql<string>`(select company from permissions as one
+    where one."companyKey" = permissions."companyKey" order by words, id limit 1)`;
   return db.longRead
     .selectFrom('permissions')
-    .select(({ fn }) => [
-      sql<string>`min(company)`.as('name'),
-      fn.countAll<number>().as('count'),
-    ])
+    .select(({ fn }) => [name.as('name'), fn.countAll<number>().as('count')])
     .where('companyKey', '>', '')
     .groupBy('companyKey')
     .orderBy('companyKey')
