@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, field, heading } from './steps/app';
+import { button, confirm, field, heading } from './steps/app';
 import { chooseFile } from './steps/files';
 import { loseNextAnswer } from './steps/network';
 import { expect, NETWORK_ERRORS, PHONE, signIn, test } from './support';
@@ -12,6 +12,7 @@ const unreachable = (page: Page) =>
 
 test.beforeEach(async ({ page, allowConsoleErrors }) => {
   allowConsoleErrors(NETWORK_ERRORS);
+  allowConsoleErrors(/status of 404/);
   await page.setViewportSize(PHONE);
 });
 
@@ -75,6 +76,43 @@ test('a start whose answer was lost does not bring its roll call back in the nex
 
   await button(page, 'Start roll call').click();
   await expect(button(page, 'End roll call')).toBeVisible();
+});
+
+test('Delete pressed again after a lost answer ends well', async ({
+  page,
+  site,
+}) => {
+  const { id } = await site.admin.ok.post('/holidays', {
+    name: 'Works outing',
+    date: '2099-06-01',
+  });
+  await signIn(page, site, 'admin', { path: `holiday-form/${id}` });
+  await loseNextAnswer(page, `/holidays/${id}`);
+  await button(page, 'Delete holiday').click();
+  await confirm(page, 'Delete');
+  await expect(unreachable(page)).toBeVisible();
+  await confirm(page, 'Delete');
+  await expect(button(page, 'Menu')).toBeVisible();
+});
+
+test("a plan's picture that does not load says so clear of the map's buttons, and is tried again", async ({
+  page,
+  site,
+}) => {
+  const { id } = await site.admin.ok.post('/plans', { name: 'Yard' });
+  await site.admin.ok.put(`/plans/${id}/image`, Buffer.from(DRAWING));
+  await site.admin.ok.put(`/barriers/${site.barrier('North gate').id}`, {
+    place: { planId: id, x: 0.5, y: 0.5 },
+  });
+  await page.route(/\/image/, route => route.abort());
+  await signIn(page, site);
+  const notice = page.getByRole('alert').filter({ hasText: 'picture' });
+  // The buttons stand in a column below the menu's.
+  const { x, width } = (await notice.boundingBox())!;
+  expect(x + width).toBeLessThan((await button(page, 'Menu').boundingBox())!.x);
+  await page.unroute(/\/image/);
+  await button(page, 'Try again').click();
+  await expect(notice).toBeHidden();
 });
 
 test('a double click blocks a plate once', async ({ page, site }) => {

@@ -1,6 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
-import { button, confirm, field, fromMenu, question } from './steps/app';
+import {
+  button,
+  confirm,
+  field,
+  fromMenu,
+  heading,
+  question,
+} from './steps/app';
 import {
   expect,
   expectAccessible,
@@ -167,4 +174,18 @@ test('a desk and a phone run one roll call, which ends up in the lock’s report
   const forViewer = await savedPdf(desk, 'PDF report');
   expect(forViewer).toContain('4 of 6 accounted for');
   expect(forViewer).not.toContain('Late comer');
+});
+
+test('the strip leads from a drill to the real roll call, and then goes', async ({
+  page,
+  site,
+}) => {
+  await signIn(page, site, 'operator', { path: 'roll-calls' });
+  await button(page, 'Start roll call as a drill').click();
+  await expect(button(page, 'End roll call')).toBeVisible();
+  await site.admin.ok.post('/roll-calls', {});
+  const strip = button(page, /Roll call is running/);
+  await strip.click();
+  await expect(heading(page, 'Roll call')).toBeVisible();
+  await expect(strip).toBeHidden();
 });

@@ -27,6 +27,7 @@ export interface ApiClient {
     options?: PostOptions,
   ): Promise<Answer>;
   put<Answer>(path: string, body: unknown): Promise<Answer>;
+  /** What is gone already counts as deleted, as after a try whose answer was lost. */
   delete(path: string): Promise<void>;
   /** Resolves to a data URL for an `Image`. Unlike an address, no device caches that on its disk. */
   picture(path: string, params?: Params): Promise<string>;
@@ -148,7 +149,10 @@ export function createClient({
     get: (url, params) => send({ url, params }),
     post,
     put: (url, data) => send({ method: 'PUT', url, data }),
-    delete: url => send({ method: 'DELETE', url }),
+    delete: url =>
+      send<void>({ method: 'DELETE', url }).catch((error: unknown) => {
+        if (!hasCode(error, 'not_found')) throw error;
+      }),
     pictureBytes,
     picture: async (url, params) =>
       readBlob(await pictureBytes(url, params), 'readAsDataURL'),

@@ -5,7 +5,6 @@ import type { Place, Plan, PlanInput } from '../../../../domain/plan';
 import { MINUTE } from '../../../../domain/time';
 import {
   changesTo,
-  hasCode,
   useApi,
   useApiQuery,
   useDeleteRecord,
@@ -52,12 +51,8 @@ export function useSavePlan(
       const upload = ({ id }: Plan, file: Blob): Promise<Plan> =>
         api.upload(`/plans/${id}/image`, file, { method: 'PUT', onProgress });
       const dropEmptyPlan = async (): Promise<void> => {
-        if (!emptyPlanId.current) return;
-        await api
-          .delete(`/plans/${emptyPlanId.current}`)
-          .catch((error: unknown) => {
-            if (!hasCode(error, 'not_found')) throw error;
-          });
+        if (emptyPlanId.current)
+          await api.delete(`/plans/${emptyPlanId.current}`);
         emptyPlanId.current = undefined;
       };
       if (saved) {

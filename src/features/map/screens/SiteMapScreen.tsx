@@ -2,7 +2,7 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Notice } from '../../../shared/components';
-import { palette, space } from '../../../shared/constants/theme';
+import { palette, radii, space } from '../../../shared/constants/theme';
 import { useIsWide } from '../../../shared/hooks';
 import { usePanelFocus } from '../../../shared/hooks/panelFocus';
 import type { ScreenProps } from '../../../shared/types/navigation';
@@ -103,32 +103,34 @@ export function SiteMapScreen({
             {showsTable && <SiteSummary barriers={shown} />}
             {!layout.roomy && tools}
           </View>
-          {askedId && (
-            <UnknownBarrier
-              key={askedId}
-              barrierId={askedId}
-              onGone={deselect}
-            />
-          )}
-          {showsCanvas && ground.frame && (
-            <PlanFailure plan={ground.frame.plan} />
-          )}
-          {view.failure && (
-            <Notice
-              tone="warn"
-              icon="map-marker-off"
-              action={{ label: t('retry'), onPress: view.retry }}
-            >
-              {t(`failure.${view.failure}`)}
-            </Notice>
-          )}
+          <View style={[styles.notices, showsCanvas && styles.clearOfTools]}>
+            {askedId && (
+              <UnknownBarrier
+                key={askedId}
+                barrierId={askedId}
+                onGone={deselect}
+              />
+            )}
+            {showsCanvas && ground.frame && (
+              <PlanFailure plan={ground.frame.plan} />
+            )}
+            {view.failure && (
+              <Notice
+                tone="warn"
+                icon="map-marker-off"
+                action={{ label: t('retry'), onPress: view.retry }}
+              >
+                {t(`failure.${view.failure}`)}
+              </Notice>
+            )}
+          </View>
           {layout.desk === 'badge' && (
             <View style={styles.badge}>
               <NeedsBadge floating />
             </View>
           )}
           {!selectedId && !lockSheetOpen && (
-            <OfflineOffer style={styles.offer} />
+            <OfflineOffer style={styles.clearOfTools} />
           )}
           {empty && (
             <ScrollView
@@ -230,8 +232,12 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   nothing: { flexGrow: 1 },
-  // Clear of the map's buttons.
-  offer: { marginRight: 52, maxWidth: 480 },
+  notices: {
+    gap: space.xs,
+    borderRadius: radii.md,
+    backgroundColor: palette.sheet,
+  },
+  clearOfTools: { marginRight: 52, maxWidth: 480 },
   badge: { alignSelf: 'flex-start' },
   corners: {
     ...through,

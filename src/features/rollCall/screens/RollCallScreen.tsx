@@ -36,7 +36,11 @@ export function RollCallScreen({
   useFocusEffect(
     useCallback(() => {
       useRollCallInView.setState({ id });
-      return () => useRollCallInView.setState({ id: null });
+      // Another roll call's screen may have got the focus first.
+      return () =>
+        useRollCallInView.setState(inView =>
+          inView.id === id ? { id: null } : inView,
+        );
     }, [id]),
   );
   // A drill's ticks must not carry over when the strip leads on to a real roll call.
