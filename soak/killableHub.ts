@@ -14,6 +14,8 @@ export interface HubSetup {
 export class KillableHub {
   private process: ReturnType<typeof run>;
   private earlierOutput = '';
+  /** To the present run. */
+  private presented: { channel: string; tag: string }[] = [];
 
   constructor(
     private readonly rig: Rig,
@@ -32,13 +34,28 @@ export class KillableHub {
     return /^started$/m.test(this.process.output());
   }
 
-  tell(line: string): void {
+  private tell(line: string): void {
     this.process.child.stdin.write(`${line}\n`);
+  }
+
+  present(channel: string, tag: string): void {
+    this.presented.push({ channel, tag });
+    this.tell(`${channel} ${tag}`);
+  }
+
+  /** How many reads have not ended there. */
+  waitingAt(channel: string): number {
+    const output = this.process.output();
+    this.presented = this.presented.filter(
+      ({ tag }) => !output.includes(`read ${tag} `),
+    );
+    return this.presented.filter(each => each.channel === channel).length;
   }
 
   async killAndRestart(): Promise<void> {
     await this.process.kill();
     this.earlierOutput += this.process.output();
+    this.presented = [];
     this.process = this.start();
     await this.process.says(/^started$/m);
   }

@@ -45,7 +45,7 @@ export async function killUnderTraffic(
   await linked();
   for (const channel of DESKS) traffic.opens(channel, idOf(channel));
   for (const channel of READERS)
-    traffic.presents(channel, idOf(channel), line => hub.tell(line));
+    traffic.presents(idOf(channel), tag => hub.present(channel, tag));
   traffic.locks(idOf('locked'), 'locked');
 
   const plan = fc.sample(

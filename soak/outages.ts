@@ -12,6 +12,8 @@ const CHANNELS = ['east', 'west', 'north', 'south'];
 const FAULTS = ['cut', 'stall', 'flap', 'backend', 'hub', 'both'] as const;
 /** Tags of each kind that are kept ready, since no more reach the hub during a fault. */
 const STOCK = 24;
+/** A turnstile admits one person in 0.6 s. On a slow machine a longer queue would outlast a read's 5 s. */
+const MOST_WAITING = 3;
 
 /** Holders whose latest change the backend says has reached the hub. Each is presented once. */
 class Holders {
@@ -85,12 +87,14 @@ export async function outages(
     const ended = fault.finally(() => (isOver = true));
     for (let turn = 0; !isOver; turn++) {
       const isValid = turn % 3 > 0;
+      const channel = CHANNELS[presented.size % CHANNELS.length] ?? '';
       // A hub that is down reads nothing.
+      const canRead = hub.hasStarted && hub.waitingAt(channel) < MOST_WAITING;
       const tag =
-        hub.hasStarted && holders.ready[isValid ? 'valid' : 'revoked'].shift();
+        canRead && holders.ready[isValid ? 'valid' : 'revoked'].shift();
       if (tag) {
         presented.set(tag, isValid);
-        hub.tell(`${CHANNELS[presented.size % CHANNELS.length]} ${tag}`);
+        hub.present(channel, tag);
       }
       await Promise.race([sleep(150), ended]);
     }

@@ -39,11 +39,7 @@ export class Traffic {
   }
 
   /** An admin who permits a new tag, which is then presented once. */
-  presents(
-    channel: string,
-    barrierId: string,
-    present: (line: string) => void,
-  ): void {
+  presents(barrierId: string, present: (tag: string) => void): void {
     this.repeat(async () => {
       const tag = (this.serial++).toString(16).toUpperCase();
       const permission = await this.rig
@@ -51,7 +47,7 @@ export class Traffic {
         .catch(() => null);
       if (permission) this.ledger.permissions.add(permission.id);
       // With the backend down, a tag that was never permitted fills the hub's outbox.
-      present(`${channel} ${permission ? tag : `${tag}FF`}`);
+      present(permission ? tag : `${tag}FF`);
     });
   }
 

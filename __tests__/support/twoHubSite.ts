@@ -113,6 +113,16 @@ export async function twoHubSite(setup: object = {}, start?: string) {
     },
     /** Returns a function that replaces the backend with a restore of this back-up. No hub reaches it before `reconnect`. */
     async backUp() {
+      // What the backend knows of its hubs is saved only from time to time.
+      const { context, services } = backend;
+      await wait(2000);
+      await soon(() =>
+        context.db.read.selectFrom('hubCopies').select('id').execute(),
+      ).toHaveLength(ends.length);
+      await services.connections.save();
+      await soon(() =>
+        context.db.read.selectFrom('controllerReports').select('id').execute(),
+      ).toHaveLength(ends.length);
       const file = path.join(backend.dataDir, 'backup');
       const passphrase = async () => 'a test passphrase';
       await writeBackup(backend.config, file, passphrase);

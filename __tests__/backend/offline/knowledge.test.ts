@@ -97,9 +97,6 @@ test(
   async () => {
     const site = await twoHubSite();
     await site.permit('A1');
-    await site.wait(2000);
-    // A backend that stops saves what it knows of its hubs.
-    await site.backend.restart();
     const restore = await site.backUp();
     site.clock.setDate(site.clock.now() + 8 * DAY);
     await site.inStep();
