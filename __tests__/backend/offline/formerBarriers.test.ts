@@ -66,6 +66,20 @@ describe.each([
     expect(await history(site)).toEqual(kept);
   });
 
+  test('a passage there on a credential that was revoked meanwhile still raises its alert', async () => {
+    const site = await offlineSite();
+    const { id } = await site.permit('rfid', 'A1');
+    await site.cut();
+    await site.admin.ok.put(`/permissions/${id}`, { revoked: true });
+    await vacate(site);
+    await site.wait(1000);
+    expect(await site.pass('rfid', 'A1')).toBe(true);
+    await site.reconnect();
+    expect(await site.alerts()).toContainEqual(
+      expect.objectContaining({ code: 'revoked_passage', name: 'North gate' }),
+    );
+  });
+
   test('an Open whose acknowledgement was cut off still gets its movement', async () => {
     const site = await offlineSite();
     site.hub.faults.ackDelayMs = 5000;

@@ -78,7 +78,9 @@ export class HubDecisions {
       !isErased &&
       (await this.wasWithdrawn(movement, decision, seen))
     )
-      changes.push(...alerts.raise({ code: 'revoked_passage', barrierId, at }));
+      changes.push(
+        ...alerts.raise({ code: 'revoked_passage', barrierId, at }, barrier),
+      );
     return changes;
   }
 

@@ -6,6 +6,7 @@ import {
   type AlertCode,
   type AlertFacts,
 } from '../../../domain/alert';
+import type { Barrier } from '../../../domain/barrier';
 import type { Emergency } from '../../../domain/emergency';
 import { can } from '../../../domain/roles';
 import type { Severity } from '../../../domain/vocabulary';
@@ -99,15 +100,20 @@ export class Alerts {
     this.onAcknowledged.set(code, changes);
   }
 
-  raise({ until, locked, facts, ...incident }: Incident): Change[] {
-    const barrier = this.states.get(incident.barrierId);
+  /** At a barrier that has been deleted it raises nothing, unless `asItWas` names that barrier. */
+  raise(
+    { until, locked, facts, ...incident }: Incident,
+    asItWas?: Pick<Barrier, 'name' | 'controllerId'>,
+  ): Change[] {
+    const present = this.states.get(incident.barrierId);
+    const barrier = present ?? asItWas;
     if (!barrier) return [];
     const alert: NewAlert = {
       ...incident,
       name: barrier.name,
       controllerId: barrier.controllerId,
       facts: { ...facts, locked },
-      drill: incident.code === 'forced_open' && barrier.emergency?.drill,
+      drill: incident.code === 'forced_open' && present?.emergency?.drill,
       endsAt: until,
     };
     const standing = until && this.standingFor(alert);
