@@ -27,10 +27,10 @@ export interface Database {
   /** Commits all or nothing, durably and in call order, grouped with other commits of the same tick. */
   commit(changes: readonly Change[]): Promise<void>;
   /**
-   * A long job awaits this between its commits. Once SQLite's write-ahead log is half full, it copies the log
-   * into the database while other commits go on. Left to a commit, the copying would hold up a lock.
+   * A long job awaits this between its commits, so that a lock waits for one of them at most. Waiting commits
+   * go first, and SQLite's write-ahead log is copied into the database before it is full and a commit has to.
    */
-  checkpoint(): Promise<void>;
+  giveWay(): Promise<void>;
   /** Empties SQLite's write-ahead log, which still holds deleted rows. A back-up under way can prevent it. */
   scrub(): Promise<void>;
   /** Waits for the commits already asked for. Whoever may still ask for one must be stopped first. */
@@ -105,7 +105,10 @@ export async function openDatabase(
     read: kyselyOver(driver.kind, driver.read),
     longRead: kyselyOver(driver.kind, driver.longRead),
     commit: writer.commit,
-    checkpoint: driver.checkpoint,
+    async giveWay() {
+      await driver.checkpoint();
+      await writer.commit([]);
+    },
     scrub: driver.scrub,
     async close() {
       await writer.close();

@@ -1,7 +1,7 @@
 import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 
 /** A few milliseconds of work, after which barriers are served. */
-export const SLICE = 50;
+const SLICE = 50;
 
 /** `share` is how much was done before this slice, from 0 to 1. */
 export async function inSlices<Item>(

@@ -238,14 +238,27 @@ test('a database from a newer release is refused', async () => {
   );
 });
 
-test('a checkpoint copies a long log into the database, and leaves a short one', async () => {
+test('after giving way, a waiting commit is stored without the next one', async () => {
+  const db = await openDatabase(await emptyConfig(), log);
+  onTestFinished(db.close);
+  const order: string[] = [];
+  void db.commit([
+    insert('sessions', { tokenHash: 'lock', userId: '', usedAt: 0 }),
+    afterwards(() => order.push('lock stored')),
+  ]);
+  await db.giveWay();
+  await db.commit([query(async () => order.push('portion begun'))]);
+  expect(order).toEqual(['lock stored', 'portion begun']);
+});
+
+test('giving way copies a long log into the database, and leaves a short one', async () => {
   const config = await emptyConfig('');
   const db = await openDatabase(config, log);
   onTestFinished(db.close);
   const copied = async (tokenHash: string, bytes: number) => {
     const userId = 'x'.repeat(bytes);
     await db.commit([insert('sessions', { tokenHash, userId, usedAt: 0 })]);
-    await db.checkpoint();
+    await db.giveWay();
     return readFileSync(sqliteFile(config.dataDir)).includes(tokenHash);
   };
 

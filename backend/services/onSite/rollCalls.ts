@@ -28,7 +28,7 @@ import type { Activity } from '../activity/activity';
 import type { Backlog } from '../backlog';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import { oneAtATime } from '../oneAtATime';
-import { portionsOf } from '../privacy/portions';
+import { portionsOf } from '../portions';
 import { describeEntry, newEntry, NO_TICK, NOBODY, tickOf } from './entries';
 import type { OnSite } from './onSite';
 import { RollCallStore } from './rollCallStore';

@@ -1,14 +1,14 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import type { Context } from '../../context';
 import { type Change, insert, query } from '../../database/change';
 import { isOutage } from '../../database/drivers/driver';
 import { type Principal, principalOf } from '../../principal';
 import { Refusal } from '../../refusal';
-import { inSlices } from '../inSlices';
+import { portionsOf } from '../portions';
 import type { Edit } from './permissionRows';
 
 /** The row that names the author is written last and deleted last. Without it the parts count for nothing. */
 const SEAL = 0;
-const PARTS_PER_COMMIT = 4;
 
 type Author = Pick<Principal, 'id' | 'name'> | null;
 export type OnProgress = (share: number) => void;
@@ -38,16 +38,12 @@ export class EditJournal {
     const noted = (part: number, body: readonly Edit[] | Author): Change =>
       insert('editJournal', { part, body: JSON.stringify(body) });
     this.mayHoldParts = true;
-    const waiting: Change[] = [];
-    let part = SEAL;
-    await inSlices(edits, async slice => {
-      if (waiting.push(noted(++part, slice)) < PARTS_PER_COMMIT) return;
-      await db.commit(waiting.splice(0));
-      await db.checkpoint();
-    });
+    await this.commitEach(portionsOf(edits), async (portion, index) => [
+      noted(SEAL + 1 + index, portion),
+    ]);
     principal?.confirm();
     const author = principal && { id: principal.id, name: principal.name };
-    await db.commit([...waiting, noted(SEAL, author)]);
+    await db.commit([noted(SEAL, author)]);
     await this.finish(onProgress).catch((error: unknown) => {
       if (!isOutage(error)) throw error;
       const message =
@@ -82,16 +78,32 @@ export class EditJournal {
   ): Promise<void> {
     const author = await this.read<Author>(SEAL);
     const principal = author && principalOf({ ...author, role: 'admin' });
-    for (const [index, part] of parts.entries()) {
+    await this.commitEach(parts, async (part, index) => {
       onProgress?.(index / parts.length);
-      await this.context.db.commit([
+      return [
+        ...this.changesOf(principal, await this.read<Edit[]>(part)),
         query(db =>
           db.deleteFrom('editJournal').where('part', '=', part).execute(),
         ),
-        ...this.changesOf(principal, await this.read<Edit[]>(part)),
+      ];
+    });
+  }
+
+  /** Each commit is put together while the database writes the one before. */
+  private async commitEach<Item>(
+    items: readonly Item[],
+    changesOf: (item: Item, index: number) => Promise<Change[]>,
+  ): Promise<void> {
+    const { db } = this.context;
+    let changes: Change[] = [];
+    for (const [index, item] of items.entries()) {
+      [, changes] = await Promise.all([
+        db.commit(changes),
+        nextLoopTurn().then(() => changesOf(item, index)),
       ]);
-      await this.context.db.checkpoint();
+      await db.giveWay();
     }
+    await db.commit(changes);
   }
 
   private clear(): Promise<void> {

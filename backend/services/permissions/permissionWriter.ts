@@ -12,8 +12,9 @@ import {
 import type { Principal } from '../../principal';
 import { invalid, Refusal } from '../../refusal';
 import type { Activity } from '../activity/activity';
-import { inSlices, SLICE } from '../inSlices';
+import { inSlices } from '../inSlices';
 import { type Edits, oneAtATime } from '../oneAtATime';
+import { PORTION } from '../portions';
 import type { Layout } from '../setup/layout';
 import type { ChangeLog } from '../copies/changeLog';
 import type { AccessChanges } from './accessChanges';
@@ -137,7 +138,7 @@ export class PermissionWriter {
     edits: readonly Edit[],
     onProgress?: OnProgress,
   ): Promise<void> {
-    if (edits.length > SLICE)
+    if (edits.length > PORTION)
       await this.journal.save(principal, edits, onProgress);
     else if (edits.length > 0)
       await this.context.db.commit(this.changesOf(principal, edits));

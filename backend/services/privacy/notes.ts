@@ -12,7 +12,7 @@ import {
 } from '../../database/queries/notes';
 import { rewriteNoteIn } from '../../delivery/compose';
 import { withoutMentions, type Rewrite, type Signs } from './mentions';
-import { portionsOf } from './portions';
+import { portionsOf } from '../portions';
 import { rewriteManualState } from './notesInMemory';
 
 const TYPED_FIELDS = ['host', 'reason'];

@@ -32,7 +32,7 @@ import { changesIn, type Holding, withoutPredecessor } from './holdings';
 import { eraseMentions } from './notes';
 import { rewriteNotesInMemory } from './notesInMemory';
 import type { PersonalRecords } from './personalRecords';
-import { portionsOf } from './portions';
+import { portionsOf } from '../portions';
 
 /** Answers a person's request to see or erase their data. The log says that it was done, never for whom. */
 export class People {

@@ -18,7 +18,7 @@ import { oneAtATime } from '../oneAtATime';
 import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from '../stats/counting';
 import type { DateGuard } from './dateGuard';
 import type { PrivacyDeps } from './deps';
-import { PORTION } from './portions';
+import { PORTION } from '../portions';
 
 const HOLDERS_PER_STEP = 500;
 
@@ -132,7 +132,7 @@ export class Retention {
 
   private async inPortions(deleteSome: () => Promise<number>): Promise<void> {
     while (!this.stopped && (await deleteSome()) >= PORTION)
-      await this.context.db.checkpoint();
+      await this.context.db.giveWay();
   }
 
   /** One barrier at a time, since the counts' only index begins with the barrier. */
