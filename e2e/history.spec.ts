@@ -272,6 +272,21 @@ test('scrolling reaches every row once, and arrivals wait while one reads', asyn
   });
   await page.setViewportSize(DESKTOP);
   await signIn(page, site, 'operator', { path: 'history' });
+  // The spinner below the last row stays for as long as the list is open, so no script may turn it.
+  await expect(rows(page, /^M-AB-0,/)).toBeVisible();
+  const redraws = await page
+    .getByRole('progressbar')
+    .evaluate(async spinner => {
+      let changes = 0;
+      new MutationObserver(() => changes++).observe(spinner, {
+        subtree: true,
+        attributes: true,
+      });
+      for (let frame = 0; frame < 10; frame++)
+        await new Promise(requestAnimationFrame);
+      return changes;
+    });
+  expect(redraws).toBe(0);
   await rows(page, /^M-AB-5,/).hover();
   await page.mouse.wheel(0, 400);
   const reading = rows(page, /^M-AB-15,/);

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { palette, radii, space, TOUCH } from '../constants/theme';
 import { Icon } from '../platform/Icon';
 import type { IconName } from '../platform/Icon';
@@ -70,7 +69,7 @@ export function Button({
       ]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={ink} />
+        <ActivityIndicator aria-hidden color={ink} />
       ) : (
         icon && <Icon name={icon} size={20} color={ink} />
       )}

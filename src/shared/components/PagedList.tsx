@@ -6,6 +6,7 @@ import { useErrorWords } from '../api/words';
 import { space } from '../constants/theme';
 import { Notice } from './Notice';
 import { ErrorState, LoadingState } from './States';
+import { steadyRows } from './steadyRows';
 
 type Loading = Pick<Query<unknown>, 'isPending' | 'isError' | 'error'> & {
   refetch: () => unknown;
@@ -80,7 +81,7 @@ export function PagedList<Item extends { id: string }>({
       data={query.items}
       tabIndex={0}
       keyExtractor={item => item.id}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={steadyRows(renderItem)}
       contentContainerStyle={[styles.list, !dense && styles.spaced]}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={15}

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { hasCode } from '../api/errors';
 import { useErrorWords } from '../api/words';
 import { palette, space } from '../constants/theme';
@@ -53,7 +52,7 @@ export function LoadingState(): ReactElement {
       <ActivityIndicator
         aria-label={t('loading')}
         color={palette.glow}
-        size={32}
+        size="large"
       />
     </View>
   );

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { palette, radii, TOUCH } from '../constants/theme';
 import { Touchable } from './Touchable';
 
@@ -32,7 +31,7 @@ export function Toggle({
     >
       <View style={[styles.track, value && styles.trackOn]}>
         {busy ? (
-          <ActivityIndicator aria-hidden size={20} color={palette.glow} />
+          <ActivityIndicator aria-hidden color={palette.glow} />
         ) : (
           <View style={[styles.thumb, value && styles.thumbOn]} />
         )}

@@ -37,3 +37,4 @@ export { IconText, Text } from './Text';
 export { toast } from './Toast';
 export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';
+export { steadyRows } from './steadyRows';

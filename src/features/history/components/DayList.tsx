@@ -6,6 +6,7 @@ import { addDays, siteDateOf } from '../../../../domain/siteTime';
 import {
   Button,
   SectionLabel,
+  steadyRows,
   useListStates,
 } from '../../../shared/components';
 import { space } from '../../../shared/constants/theme';
@@ -81,7 +82,7 @@ export function DayList<Item extends { id: string; at: string }>({
         data={items}
         extraData={today}
         keyExtractor={item => item.id}
-        renderItem={({ item, index }) => (
+        renderItem={steadyRows((item, index) => (
           <View style={!dense && styles.spaced}>
             {dayOf(item) !== dayOf(items[index - 1]) && (
               <View style={[styles.day, dense && styles.denseDay]}>
@@ -90,7 +91,7 @@ export function DayList<Item extends { id: string; at: string }>({
             )}
             {renderItem(item)}
           </View>
-        )}
+        ))}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={20}
