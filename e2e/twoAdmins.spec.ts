@@ -82,6 +82,7 @@ test('Save pressed again after a lost reply adds one user, and an admin is asked
   await expect(button(page, /second@example\.org/)).toBeVisible();
 
   await button(page, /admin@example\.org/).click();
+  await button(page, 'Edit user').click();
   await page.getByRole('radio', { name: 'Viewer' }).click();
   await button(page, 'Save').click();
   await expect(
