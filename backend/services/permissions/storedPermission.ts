@@ -73,7 +73,7 @@ function fitIndex(text: string): string {
 }
 
 /** A leading space lets a search find the start of any word. */
-export function wordsOf(name: string): string {
+function wordsOf(name: string): string {
   return fitIndex(` ${foldWords(name)}`);
 }
 

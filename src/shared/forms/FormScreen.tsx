@@ -35,7 +35,6 @@ interface Props<Values extends FieldValues, Output, Result> {
   /** For values that would do lasting harm: asked before they are saved. */
   question?: (values: Output) => Question | null;
   saveLabel?: string;
-  actions?: ReactNode;
   children: ReactNode;
 }
 
@@ -47,7 +46,6 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   onSaved,
   question,
   saveLabel,
-  actions,
   children,
 }: Props<Values, Output, Result>): ReactElement {
   const { t } = useTranslation();
@@ -110,7 +108,6 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       <Screen
         title={title}
         subtitle={subtitle}
-        actions={actions}
         width="narrow"
         footer={
           <>
