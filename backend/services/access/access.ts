@@ -131,12 +131,12 @@ export class Access {
         }
         const pin = method === 'pin' && (match || isBlocked) && seen.credential;
         return {
-          ...(granted
-            ? await this.withholdUnderLock(id, barrier)
-            : { granted, reasonCode }),
           pinRecord: pin
             ? this.deps.copies.recordId(barrier.controllerId, pin.key)
             : undefined,
+          ...(granted
+            ? await this.withholdUnderLock(id, barrier)
+            : { granted, reasonCode }),
         };
       });
     });

@@ -139,7 +139,10 @@ export class Timeline {
     this.saveSoon();
   }
 
-  note(emergencyId: string, entry: Entry & { barrier: Barrier }): void {
+  note(
+    emergencyId: string,
+    entry: Omit<Entry, 'id' | 'times'> & { barrier: Barrier },
+  ): void {
     const { clock } = this.context;
     const all = this.seriesByLock.get(emergencyId) ?? new Map<string, Series>();
     const subject = entry.kind === 'not_secured' ? entry.why : entry.kind;
@@ -157,7 +160,7 @@ export class Timeline {
     const times = isChatter ? last.times + 1 : 1;
     if (isChatter && !this.unsaved.delete(last.id))
       this.unsaved.set(last.id, deleteEntry(last.id));
-    this.unsaved.set(id, timelineEntry(emergencyId, { ...entry, id, times }));
+    this.unsaved.set(id, timelineEntry(emergencyId, { id, times, ...entry }));
     this.seriesByLock.set(
       emergencyId,
       all.set(key, { count, heardAt, id, times, why: entry.why }),

@@ -157,7 +157,8 @@ export class Layout extends EventEmitter<LayoutEvents> {
 
   setBarrier(setup: BarrierSetup): void {
     this.vacateChannel(setup.id);
-    this.barriersById.set(setup.id, setup);
+    // Copies share one shape. V8 gives each `{ ...setup, more }` its own, which slows a lock of many barriers.
+    this.barriersById.set(setup.id, structuredClone(setup));
     const channels =
       this.channels.get(setup.controllerId) ?? new Map<string, string>();
     this.channels.set(
