@@ -18,7 +18,9 @@ export class TurnsByKey {
     keys: readonly string[],
     work: () => Promise<Result>,
   ): Promise<Result> {
-    const earlier = keys.map(key => this.last.get(key)).filter(Boolean);
+    const earlier = keys
+      .map(key => this.last.get(key))
+      .filter(each => each !== undefined);
     const turn =
       earlier.length > 0 ? Promise.allSettled(earlier).then(work) : work();
     for (const key of keys) this.last.set(key, turn);
