@@ -3,6 +3,7 @@ import { can, type Ability } from '../../domain/roles';
 import { notSignedIn, type Principal } from '../principal';
 import { Refusal } from '../refusal';
 import type { Tokens } from '../services/accounts';
+import { noSuchRoute } from './errors';
 
 export type Access = Ability | 'signedIn' | 'public';
 
@@ -40,7 +41,9 @@ export function guardRoutes(app: FastifyInstance, tokens: Tokens): void {
 
   app.addHook('onRequest', (request, _reply, done) => {
     const { access = 'signedIn' } = request.routeOptions.config;
-    if (access === 'public' || request.is404) return done();
+    // Fastify would first read the body, from anyone.
+    if (request.is404) return done(noSuchRoute());
+    if (access === 'public') return done();
 
     const principal = tokens.authenticate(bearerToken(request));
     if (!principal) return done(notSignedIn());

@@ -1,4 +1,5 @@
 import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import fastify, {
   LogController,
@@ -44,15 +45,6 @@ function acceptEmptyJson(app: FastifyInstance): void {
     (request, body, done) =>
       body === '' ? done(null, undefined) : parse(request, body, done),
   );
-}
-
-function holdRequests(app: FastifyInstance, ready: Promise<unknown>): void {
-  let isReady = false;
-  void ready.then(() => (isReady = true));
-  app.addHook('onRequest', (_request, _reply, done) => {
-    if (isReady) done();
-    else void ready.then(() => done());
-  });
 }
 
 function neverUsed(): never {
@@ -114,20 +106,23 @@ export async function buildApp({
   await app.register(cors, {
     origin: '*',
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: ['Content-Disposition', 'Retry-After'],
+    exposedHeaders: 'Content-Disposition, Retry-After',
     maxAge: 7200,
   });
+  let isReady = false;
+  void ready.then(() => (isReady = true));
   app.addHook('onRequest', (_request, reply, done) => {
     reply
       .header('cache-control', 'no-store')
       .header('x-content-type-options', 'nosniff');
-    done();
+    if (isReady) done();
+    else void ready.then(() => done());
   });
-  holdRequests(app, ready);
   guardRoutes(app, services.tokens);
   limitBuffers(app);
   readInSlices(app);
-  await limitRates(app);
+  await app.register(rateLimit, { global: false });
+  limitRates(app, context.clock);
   limitHeavyRequests(app);
   createOnlyOnce(app, context);
   await describeRoutes(app);

@@ -76,7 +76,7 @@ export function sendError(
     .send(JSON.stringify({ code, message, ...details }));
 }
 
-function noSuchRoute(): Refusal {
+export function noSuchRoute(): Refusal {
   return new Refusal(404, 'not_found', 'No such route');
 }
 
@@ -85,8 +85,4 @@ export function answerErrors(app: FastifyInstance): void {
   app.setNotFoundHandler(() => {
     throw noSuchRoute();
   });
-  // Fastify would first read the body, from anyone.
-  app.addHook('preParsing', (request, _reply, payload, done) =>
-    done(request.is404 ? noSuchRoute() : null, payload),
-  );
 }

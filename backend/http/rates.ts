@@ -1,51 +1,58 @@
-import rateLimit from '@fastify/rate-limit';
+import type {} from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Clock } from '../../domain/clock';
+import { SECOND } from '../../domain/time';
 import { Refusal } from '../refusal';
 import { TurnsByKey } from '../services/oneAtATime';
 import { RATES, WAITING_GUESSES } from './limits';
 import { Quota, tooBusy } from './quota';
 
-type Limit = Awaited<
-  ReturnType<ReturnType<FastifyInstance['createRateLimit']>>
->;
+type Window = { endsAt: number; count: number };
 
-function refuseIfExceeded(
-  limit: Limit,
+function tooMany(
   reply: FastifyReply,
   code: string,
   what: string,
-): void {
-  if (limit.isAllowed || !limit.isExceeded) return;
-  reply.header('retry-after', limit.ttlInSeconds);
-  throw new Refusal(
+  waitSeconds: number,
+): Refusal {
+  reply.header('retry-after', waitSeconds);
+  return new Refusal(
     429,
     code,
-    `Too many ${what}. Try again in ${limit.ttlInSeconds} s`,
+    `Too many ${what}. Try again in ${waitSeconds} s`,
   );
 }
 
-function isEmergencyLock({ routeOptions, body }: FastifyRequest): boolean {
+function isEmergencyLock(request: FastifyRequest): boolean {
+  const body = request.body as { action?: unknown } | undefined;
   return (
-    routeOptions.url === '/commands' &&
-    (body as { action?: unknown } | undefined)?.action === 'emergency_lock'
+    body?.action === 'emergency_lock' &&
+    request.routeOptions.url === '/commands'
   );
 }
 
-/** Rates are counted for each user, so one runaway script stops nobody else. */
-export async function limitRates(
-  app: FastifyInstance,
-  rates = RATES,
-): Promise<void> {
-  await app.register(rateLimit, { global: false });
-  const keyGenerator = (request: FastifyRequest): string =>
-    request.principal.id;
-  const ordinary = app.createRateLimit({ ...rates.requests, keyGenerator });
-  const costly = app.createRateLimit({ ...rates.costly, keyGenerator });
+/**
+ * Rates are counted for each user, so one runaway script stops nobody else. The plugin that throttles guesses
+ * is not used here, since it awaits three promises for each request.
+ */
+export function limitRates(app: FastifyInstance, clock: Clock): void {
+  const windows: Record<'requests' | 'costly', Map<string, Window>> = {
+    requests: new Map(),
+    costly: new Map(),
+  };
 
-  app.addHook('preHandler', async (request, reply) => {
-    if (!request.principal || isEmergencyLock(request)) return;
-    const limiter = request.routeOptions.config.costly ? costly : ordinary;
-    refuseIfExceeded(await limiter(request), reply, 'rate_limited', 'requests');
+  app.addHook('preHandler', (request, reply, done) => {
+    if (!request.principal || isEmergencyLock(request)) return done();
+    const kind = request.routeOptions.config.costly ? 'costly' : 'requests';
+    const now = clock.monotonic();
+    let window = windows[kind].get(request.principal.id);
+    if (!window || now >= window.endsAt) {
+      window = { endsAt: now + RATES[kind].timeWindow, count: 0 };
+      windows[kind].set(request.principal.id, window);
+    }
+    if (++window.count <= RATES[kind].max) return done();
+    const seconds = Math.ceil((window.endsAt - now) / SECOND);
+    done(tooMany(reply, 'rate_limited', 'requests', seconds));
   });
 }
 
@@ -82,12 +89,14 @@ export function limitGuesses(
 
   const guess: Guess = async (reply, check) => {
     for (const limiter of limiters) {
-      refuseIfExceeded(
-        await limiter(reply.request, { increment: false }),
-        reply,
-        'too_many_attempts',
-        'wrong attempts',
-      );
+      const limit = await limiter(reply.request, { increment: false });
+      if (!limit.isAllowed && limit.isExceeded)
+        throw tooMany(
+          reply,
+          'too_many_attempts',
+          'wrong attempts',
+          limit.ttlInSeconds,
+        );
     }
     try {
       return await check();

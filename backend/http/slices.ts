@@ -1,5 +1,10 @@
 import { setImmediate as nextLoopTurn } from 'node:timers/promises';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyRequest,
+  onSendHookHandler,
+  preValidationHookHandler,
+} from 'fastify';
 import { READS } from './limits';
 import { Quota, tooBusy } from './quota';
 
@@ -32,20 +37,26 @@ export function readInSlices(app: FastifyInstance): void {
     draining = false;
   }
 
-  app.addHook('preValidation', (request, reply, done) => {
-    const { method, principal } = request;
-    if (!principal || (method !== 'GET' && method !== 'HEAD')) return done();
-    if (!quota.take(principal.id)) return done(tooBusy(reply));
+  const wait: preValidationHookHandler = (request, reply, done) => {
+    const { id } = request.principal;
+    if (!quota.take(id)) return done(tooBusy(reply));
     counted.add(request);
-    const queue = queues.get(principal.id) ?? [];
+    const queue = queues.get(id) ?? [];
     queue.push(done);
-    queues.set(principal.id, queue);
+    queues.set(id, queue);
     if (!draining) void drain();
-  });
+  };
 
-  // Not sooner, since a read may go on to wait for the database.
-  app.addHook('onSend', (request, _reply, payload, done) => {
+  // On sending and not sooner, since a read may go on to wait for the database.
+  const leave: onSendHookHandler = (request, _reply, payload, done) => {
     if (counted.delete(request)) quota.giveBack(request.principal.id);
     done(null, payload);
+  };
+
+  app.addHook('onRoute', route => {
+    const isRead = route.method === 'GET' || route.method === 'HEAD';
+    if (!isRead || route.config?.access === 'public') return;
+    route.preValidation = [route.preValidation ?? [], wait].flat();
+    route.onSend = [route.onSend ?? [], leave].flat();
   });
 }

@@ -178,8 +178,8 @@ test('a runaway script is slowed, yet can still lock the site, and slows nobody 
   expect((await admin.ok.get(`/barriers/${ids.north}`)).lock).toBe('emergency');
 });
 
-test('exports have their own, lower rate', async () => {
-  const { viewer } = await backendForTest();
+test('exports have their own, lower rate, which says when to try again', async () => {
+  const { viewer, clock } = await backendForTest();
   const exportDay = () =>
     viewer.get('/stats/export?format=csv&from=2027-01-06&to=2027-01-06');
   for (let n = 0; n < RATES.costly.max; n += 1)
@@ -187,6 +187,12 @@ test('exports have their own, lower rate', async () => {
   expect(await exportDay()).toMatchObject({
     status: 429,
     body: { code: 'rate_limited' },
+    headers: { 'retry-after': '60' },
   });
   expect((await viewer.get('/barriers')).status).toBe(200);
+
+  await clock.advance(59_000);
+  expect((await exportDay()).headers['retry-after']).toBe('1');
+  await clock.advance(1000);
+  expect((await exportDay()).status).toBe(200);
 });
