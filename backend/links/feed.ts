@@ -18,7 +18,7 @@ export interface Listener {
  */
 export class Feed {
   readonly listeners = new Set<Listener>();
-  private readonly waiting = new Map<string, () => LiveMessage>();
+  private waiting = new Map<string, () => LiveMessage>();
   private flushing = false;
 
   publish(message: LiveMessage): void {
@@ -40,14 +40,17 @@ export class Feed {
   }
 
   private flush(): void {
+    const due = this.waiting;
+    // A new map, as V8 holds on to what is deleted from an old one until its next full collection.
+    this.waiting = new Map();
     const messages: LiveMessage[] = [];
     let barriers = 0;
-    for (const [subject, build] of this.waiting) {
-      const message = build();
-      if (message.type === 'barrier' && ++barriers > BARRIERS_PER_FRAME) break;
-      messages.push(message);
-      this.waiting.delete(subject);
-    }
+    due.forEach((build, subject) => {
+      const message = barriers > BARRIERS_PER_FRAME ? null : build();
+      if (message?.type === 'barrier') barriers += 1;
+      if (message && barriers <= BARRIERS_PER_FRAME) messages.push(message);
+      else this.waiting.set(subject, build);
+    });
     this.flushing = false;
     if (this.waiting.size > 0) this.flushSoon();
 

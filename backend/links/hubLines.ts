@@ -77,7 +77,7 @@ export class HubLine {
         : [{ type: 'policy', channel, policy }];
     });
     const frame = [...policies, ...this.messages];
-    this.policiesOwed.clear();
+    if (this.policiesOwed.size > 0) this.policiesOwed.clear();
     this.messages = [];
     this.flushing = false;
     if (frame.length === 0) return;

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Barrier, BarrierSetup } from '../../domain/barrier';
 import { readFrame, type Skipped } from '../../domain/frames';
 import {
@@ -13,6 +14,7 @@ import type { IncidentEvent } from '../services/emergency/incidents';
 import type { HubLine, HubSocket } from './hubLines';
 import { Backpressure } from './backpressure';
 
+const hubMessage = z.compile(fromHub);
 const MAX_COMPLAINTS_PER_MINUTE = 20;
 
 /** The incoming side of one hub's connection. A hub speaks only for its own controller's channels. */
@@ -37,7 +39,7 @@ export class HubSession {
     if (!this.isCurrent()) return;
     this.controller.connection.heard();
     let skipped = 0;
-    const messages = readFrame(text, fromHub, fault => {
+    const messages = readFrame(text, hubMessage, fault => {
       skipped += 1;
       this.complain(fault);
     });

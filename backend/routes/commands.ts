@@ -24,10 +24,16 @@ export const commandRoutes: FastifyPluginAsyncZod<{
       bodyLimit: SMALL_BYTES,
       // The live link sends this same object unchecked, so a second pass through its schema only costs time.
       serializerCompiler: () => JSON.stringify,
-      schema: { tags, body: commandInput, response: { 202: command } },
+      schema: {
+        tags,
+        body: z.compile(commandInput),
+        response: { 202: command },
+      },
     },
-    async ({ body, principal }, reply) =>
-      reply.code(202).send(await services.commands.send(body, principal)),
+    ({ body, principal }, reply) => {
+      reply.code(202);
+      return services.commands.send(body, principal);
+    },
   );
 
   app.get(

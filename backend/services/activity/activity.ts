@@ -73,26 +73,17 @@ export async function createActivity({
 }: Context): Promise<Activity> {
   let seq = await highest(db, 'activity', 'seq');
 
-  function record({
-    kind,
-    action,
-    at,
-    by,
-    barrier,
-    subject,
-    subjectId,
-    name,
-    ...detail
-  }: ActivityRecord): Change[] {
+  function record(entry: ActivityRecord): Change[] {
+    const { kind, action, at, by, barrier, subject, subjectId, name } = entry;
     const filled = JSON.stringify({
-      status: detail.status ?? undefined,
-      reason: detail.reason ?? undefined,
-      outputName: detail.outputName ?? undefined,
-      outputLabel: detail.outputLabel ?? undefined,
-      durationSeconds: detail.durationSeconds ?? undefined,
-      note: detail.note ?? undefined,
-      drill: detail.drill || undefined,
-      changes: detail.changes,
+      status: entry.status ?? undefined,
+      reason: entry.reason ?? undefined,
+      outputName: entry.outputName ?? undefined,
+      outputLabel: entry.outputLabel ?? undefined,
+      durationSeconds: entry.durationSeconds ?? undefined,
+      note: entry.note ?? undefined,
+      drill: entry.drill || undefined,
+      changes: entry.changes,
     });
     return [
       insert('activity', {

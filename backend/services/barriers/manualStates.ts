@@ -82,7 +82,7 @@ export class ManualStates extends EventEmitter<{
       const after = edit(before);
       if (after !== before) edited.set(id, after);
     }
-    if (edited.size === 0) return this.db.commit(changes);
+    if (edited.size === 0) return await this.db.commit(changes);
 
     edited.forEach((state, id) => this.queued.set(id, state));
     try {

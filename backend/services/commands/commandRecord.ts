@@ -113,6 +113,10 @@ export function describeCommand(
       ...lateMark(own),
     };
   });
+  return commandOf(row, results);
+}
+
+export function commandOf(row: CommandRow, results: CommandResult[]): Command {
   const { status, reason } = outcomeOf(results);
   return {
     id: row.id,

@@ -68,7 +68,7 @@ export class Commands {
     const slow = dispatch
       .slowCommands()
       .flatMap(({ row, acks }) =>
-        Array.from(acks.values(), ({ result }) => ({ ...row, ...result })),
+        Array.from(acks, ({ result }) => ({ ...row, ...result })),
       );
     return [...slow, ...failed]
       .filter(({ barrierId }) => states.get(barrierId))
@@ -166,12 +166,12 @@ export class Commands {
     }
     if (input.action === 'emergency_lock')
       return this.deps.emergencies.lock(input, sender);
-    return this.deps.dispatch.launch({
+    return await this.deps.dispatch.launch({
       input,
       sender,
       members,
       lock,
-      refusalAt: member => this.conflictAt(member, order),
+      refusalAt: member => (only ? null : this.conflictAt(member, order)),
     });
   }
 

@@ -4,6 +4,7 @@ import {
   UNVERIFIED,
   type Command,
   type CommandInput,
+  type CommandResult,
 } from '../../../domain/command';
 import type { FromHubOf } from '../../../domain/hubMessages';
 import { COMMAND_EXPIRES_MS, SECOND, toIso } from '../../../domain/time';
@@ -17,6 +18,7 @@ import type { Context } from '../../context';
 import type { HubLines } from '../../links/hubLines';
 import { found } from '../../refusal';
 import {
+  commandOf,
   describeCommand,
   newCommandRow,
   NO_ANSWER,
@@ -105,7 +107,7 @@ export class Dispatch extends EventEmitter<{
   }
 
   slowCommands(): PendingCommand[] {
-    return [...this.pending.all()].filter(({ slow }) => slow);
+    return this.pending.all().filter(({ slow }) => slow);
   }
 
   async get(id: string): Promise<Command> {
@@ -132,7 +134,7 @@ export class Dispatch extends EventEmitter<{
         afterwards(() => this.send(pendingCommand)),
       ]);
     } catch (error) {
-      for (const awaited of pendingCommand.acks.values())
+      for (const awaited of pendingCommand.acks)
         this.pending.end(awaited, NO_ANSWER);
       throw error;
     }
@@ -158,27 +160,24 @@ export class Dispatch extends EventEmitter<{
   } {
     const at = this.context.clock.now();
     const row = newCommandRow(input, sender, { members, lock, now: at });
-    const refused = members
-      .map(member => ({
-        member,
-        barrierId: member.id,
-        status: 'failed' as const,
-        reason: refusalAt(member),
-      }))
-      .filter(({ reason }) => reason);
-    const command = describeCommand({ row, results: refused }, PENDING);
+    const results = members.map((member): CommandResult => {
+      const reason = refusalAt(member);
+      const status = reason ? 'failed' : 'pending';
+      return { barrierId: member.id, status, reason };
+    });
+    const command = commandOf(row, results);
     const changes = [insert('commands', row)];
-    for (const { member, status, reason } of refused)
+    members.forEach((member, index) => {
+      const result = results[index];
+      if (result?.status !== 'failed') return;
       changes.push(
-        ...this.deps.effects.result(
-          row,
-          command,
-          member.id,
-          { status, reason },
-          { acknowledged: false, at },
-        ),
-        ...this.deps.effects.refused(row, member, reason, at),
+        ...this.deps.effects.result(row, command, member.id, result, {
+          acknowledged: false,
+          at,
+        }),
+        ...this.deps.effects.refused(row, member, result.reason, at),
       );
+    });
     return { pendingCommand: this.pending.add(row, command), changes };
   }
 
@@ -194,12 +193,12 @@ export class Dispatch extends EventEmitter<{
 
   /** Resolves once committed, with whether the hub is waiting to hear that. */
   async acknowledge(barrier: Barrier, ack: FromHubOf<'ack'>): Promise<boolean> {
-    const sent = this.pending.get(ack.id)?.row;
+    const sent = this.pending.ackOf(ack.id, barrier.id)?.pendingCommand.row;
     const denial = sent?.movementId
       ? await this.deps.effects.denialOf(sent)
       : undefined;
     const at = this.context.clock.now();
-    const awaited = this.pending.get(ack.id)?.acks.get(barrier.id);
+    const awaited = this.pending.ackOf(ack.id, barrier.id);
     if (!awaited || awaited.ending) {
       await awaited?.ending;
       await this.lateAcks.record(barrier, ack);
@@ -233,7 +232,7 @@ export class Dispatch extends EventEmitter<{
     barrier: BarrierSetup,
     ack: FromHubOf<'ack'>,
   ): Promise<boolean> {
-    if (this.pending.get(ack.id)?.acks.has(barrier.id)) return false;
+    if (this.pending.ackOf(ack.id, barrier.id)) return false;
     await this.lateAcks.record(barrier, ack);
     return true;
   }
@@ -257,8 +256,8 @@ export class Dispatch extends EventEmitter<{
     const { row, command } = pendingCommand;
     const { id, action, direction, outputName } = row;
     const expiresAt = toIso(row.createdAt + COMMAND_EXPIRES_MS);
-    for (const [barrierId, awaited] of pendingCommand.acks) {
-      const barrier = this.deps.states.get(barrierId);
+    for (const awaited of pendingCommand.acks) {
+      const barrier = this.deps.states.get(awaited.result.barrierId);
       if (!barrier || awaited.ending) continue;
       this.deps.hubLines.send(barrier.controllerId, {
         type: 'command',
@@ -279,7 +278,7 @@ export class Dispatch extends EventEmitter<{
   }
 
   private timeOut({ acks }: PendingCommand): void {
-    for (const awaited of acks.values()) this.giveUp(awaited, NO_ANSWER);
+    for (const awaited of acks) this.giveUp(awaited, NO_ANSWER);
   }
 
   private giveUp(awaited: PendingAck, outcome: Outcome): void {

@@ -11,7 +11,7 @@ import { isLockOrRelease, type Outcome } from './commandRecord';
 export interface PendingCommand {
   row: CommandRow;
   command: Command;
-  acks: Map<string, PendingAck>;
+  acks: Set<PendingAck>;
   cancelTimeout?: Cancel;
   /** It has waited long enough to be listed as outstanding. */
   slow?: boolean;
@@ -26,21 +26,28 @@ export interface PendingAck {
   ending: Promise<unknown> | null;
 }
 
-/** The pending commands, by id and by barrier. */
+/** The pending commands, by the barriers that owe them an answer. */
 export class PendingCommands {
-  private readonly byId = new Map<string, PendingCommand>();
-  private readonly byBarrier = new Map<string, Set<PendingAck>>();
+  /** Keys are never deleted: V8 would keep each ended command in memory until its next full collection. */
+  private readonly byBarrier = new Map<string, readonly PendingAck[]>();
+
+  all(): PendingCommand[] {
+    const acks = [...this.byBarrier.values()].flat();
+    return [...new Set(acks.map(awaited => awaited.pendingCommand))];
+  }
 
   get(id: string): PendingCommand | undefined {
-    return this.byId.get(id);
+    return this.all().find(({ row }) => row.id === id);
   }
 
-  all(): Iterable<PendingCommand> {
-    return this.byId.values();
+  acksAt(barrierId: string): readonly PendingAck[] {
+    return this.byBarrier.get(barrierId) ?? [];
   }
 
-  acksAt(barrierId: string): PendingAck[] {
-    return [...(this.byBarrier.get(barrierId) ?? [])];
+  ackOf(id: string, barrierId: string): PendingAck | undefined {
+    return this.acksAt(barrierId).find(
+      awaited => awaited.pendingCommand.row.id === id,
+    );
   }
 
   /** A lock or release has already taken effect, so waiting for its acknowledgement holds nobody up. */
@@ -51,35 +58,32 @@ export class PendingCommands {
   }
 
   add(row: CommandRow, command: Command): PendingCommand {
-    const pendingCommand: PendingCommand = { row, command, acks: new Map() };
+    const pendingCommand: PendingCommand = { row, command, acks: new Set() };
     for (const result of command.results) {
       if (result.status !== 'pending') continue;
       const awaited = { pendingCommand, result, ending: null };
-      pendingCommand.acks.set(result.barrierId, awaited);
-      this.byBarrier.set(
-        result.barrierId,
-        (this.byBarrier.get(result.barrierId) ?? new Set<PendingAck>()).add(
-          awaited,
-        ),
-      );
+      pendingCommand.acks.add(awaited);
+      this.byBarrier.set(result.barrierId, [
+        ...this.acksAt(result.barrierId),
+        awaited,
+      ]);
     }
-    if (pendingCommand.acks.size > 0) this.byId.set(row.id, pendingCommand);
     return pendingCommand;
   }
 
   end(awaited: PendingAck, outcome: Outcome): void {
     const { pendingCommand, result } = awaited;
     Object.assign(result, outcome);
-    pendingCommand.acks.delete(result.barrierId);
-    const others = this.byBarrier.get(result.barrierId);
-    others?.delete(awaited);
-    if (others?.size === 0) this.byBarrier.delete(result.barrierId);
+    pendingCommand.acks.delete(awaited);
+    this.byBarrier.set(
+      result.barrierId,
+      this.acksAt(result.barrierId).filter(other => other !== awaited),
+    );
     if (pendingCommand.acks.size > 0) return;
     Object.assign(
       pendingCommand.command,
       outcomeOf(pendingCommand.command.results),
     );
     pendingCommand.cancelTimeout?.();
-    this.byId.delete(pendingCommand.row.id);
   }
 }
