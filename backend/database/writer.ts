@@ -30,7 +30,7 @@ const MOST_LIGHT_IN_A_ROW = 400;
 /** This many commits do not wait for the end of the tick, so that the disk works while the event loop does. */
 const ENOUGH_COMMITS = 8;
 /** A longer queue is written half at a time, so that the first half is answered while the second is stored. */
-const LARGE_GROUP = 64;
+const LARGE_GROUP = 16;
 
 /** Commits that arrive together share a transaction, and so one wait for the disk. */
 export function createWriter(
@@ -43,7 +43,7 @@ export function createWriter(
   let writing: Promise<void> | undefined;
   let endOfTick: NodeJS.Immediate | undefined;
   let closed = false;
-  let lightInARow = 0;
+  let lightLeft = MOST_LIGHT_IN_A_ROW;
 
   async function write(commits: Commit[]): Promise<void> {
     const changes = ([] as Change[]).concat(
@@ -53,10 +53,12 @@ export function createWriter(
     if (steps.length === 0) return;
     const isLight =
       commits.length === 1 &&
-      lightInARow < MOST_LIGHT_IN_A_ROW &&
+      lightLeft > 0 &&
       changes.length <= LIGHT_CHANGES &&
       steps.every(step => step.kind !== 'query');
-    lightInARow = isLight ? lightInARow + 1 : 0;
+    // A group means load, under which even the next lone commit must not block the event loop.
+    if (commits.length > 1) lightLeft = 0;
+    else lightLeft = isLight ? lightLeft - 1 : MOST_LIGHT_IN_A_ROW;
     await inTransaction(
       isLight ? driver : background,
       ...steps.map(step =>
@@ -100,14 +102,13 @@ export function createWriter(
     const group = queue.splice(0, Math.max(LARGE_GROUP, queue.length >> 1));
     writing = store(group).then(stored => {
       writing = undefined;
-      writeSoon();
+      writeGroup();
       stored.forEach(finish);
     });
   }
 
   function writeSoon(): void {
     if (queue.length >= ENOUGH_COMMITS) return writeGroup();
-    if (queue.length === 0) return;
     endOfTick ??= setImmediate(() => {
       endOfTick = undefined;
       writeGroup();
