@@ -1,8 +1,12 @@
-import type { Insertable, Kysely } from 'kysely';
+import { sql, type Insertable, type Kysely, type RawBuilder } from 'kysely';
 import type { Tables } from './tables';
 
 type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
 type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
+/** Each column must have that value, or one of a list of values. */
+type Match<Table extends keyof Tables> = {
+  [Name in keyof Row<Table>]?: Row<Table>[Name] | readonly Row<Table>[Name][];
+};
 type AnyRow = Readonly<Record<string, unknown>>;
 
 /**
@@ -43,6 +47,39 @@ export function add<Table extends keyof Tables>(
   row: Row<Table>,
 ): Change {
   return { kind: 'add', table, key, row };
+}
+
+function matching(match: AnyRow): RawBuilder<boolean> {
+  const tests = Object.entries(match).map(([name, value]) => {
+    const column = sql.ref(name);
+    if (Array.isArray(value)) return sql`${column} in (${sql.join(value)})`;
+    return value === null ? sql`${column} is null` : sql`${column} = ${value}`;
+  });
+  return sql`${sql.join([sql`true`, ...tests], sql` and `)}`;
+}
+
+/** Unlike `put`, it cannot bring back a row that has just been deleted. */
+export function updateRows<Table extends keyof Tables>(
+  table: Table,
+  match: Match<Table>,
+  values: Partial<Row<Table>>,
+): Change {
+  return query(db =>
+    db
+      .updateTable<keyof Tables>(table)
+      .set(values)
+      .where(matching(match))
+      .execute(),
+  );
+}
+
+export function deleteRows<Table extends keyof Tables>(
+  table: Table,
+  match: Match<Table>,
+): Change {
+  return query(db =>
+    db.deleteFrom<keyof Tables>(table).where(matching(match)).execute(),
+  );
 }
 
 /** Any other statement. It sees every earlier change, and may run again if a neighbour fails. */

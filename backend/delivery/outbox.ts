@@ -4,6 +4,7 @@ import { SECOND, toIso } from '../../domain/time';
 import {
   afterwards,
   afterwardsOrWhileWaiting,
+  deleteRows,
   insert,
   query,
   type Change,
@@ -84,12 +85,7 @@ export class Outbox {
 
   discard(recipientId: string): Change[] {
     return [
-      query(db =>
-        db
-          .deleteFrom('outbox')
-          .where('recipientId', '=', recipientId)
-          .execute(),
-      ),
+      deleteRows('outbox', { recipientId }),
       afterwards(() => this.queues.get(recipientId)?.waiting.splice(0)),
     ];
   }
@@ -237,9 +233,7 @@ export class Outbox {
     if (result.status !== 'retrying') {
       queue.waiting = queue.waiting.filter(each => each !== message);
       changes.push(
-        query(db =>
-          db.deleteFrom('outbox').where('id', '=', message.id).execute(),
-        ),
+        deleteRows('outbox', { id: message.id }),
         insert('sentMessages', {
           id: message.id,
           addressDigest,

@@ -1,12 +1,9 @@
 import { email as emailField } from '../../domain/user';
 import type { Config } from '../config';
 import { connectBeside } from '../database';
+import { updateRows } from '../database/change';
 import { kyselyOver } from '../database/drivers/driver';
-import {
-  deleteSessionsOf,
-  readUser,
-  updateUser,
-} from '../database/queries/accounts';
+import { deleteSessionsOf, readUser } from '../database/queries/accounts';
 import type { Tables } from '../database/tables';
 import { createWriter } from '../database/writer';
 import { createLog } from '../log';
@@ -33,12 +30,10 @@ export async function resetUser(
     );
     if (!user) throw new StartupError(`No user has the email address ${email}`);
     const password = newRandomPassword();
+    const passwordHash = await hashPassword(password);
+    const reset = { passwordHash, resetAt: now, ...NO_CODES };
     await createWriter(connection, createLog('error')).commit([
-      updateUser(user.id, {
-        passwordHash: await hashPassword(password),
-        resetAt: now,
-        ...NO_CODES,
-      }),
+      updateRows('users', { id: user.id }, reset),
       deleteSessionsOf(user.id),
     ]);
     return { password, active: user.active === 1 };

@@ -14,10 +14,6 @@ export function readInstance(
   return db.selectFrom('instance').selectAll().executeTakeFirst();
 }
 
-export function updateInstance(columns: Partial<InstanceRow>): Change {
-  return query(db => db.updateTable('instance').set(columns).execute());
-}
-
 export function readSettings(
   db: Kysely<Tables>,
 ): Promise<SettingsRow | undefined> {
@@ -40,35 +36,8 @@ export function readUser(
     .executeTakeFirst();
 }
 
-export function updateUser(id: string, columns: Partial<UserRow>): Change {
-  return query(db =>
-    db.updateTable('users').set(columns).where('id', '=', id).execute(),
-  );
-}
-
-export function deleteUser(id: string): Change {
-  return query(db => db.deleteFrom('users').where('id', '=', id).execute());
-}
-
 export function readSessions(db: Kysely<Tables>): Promise<SessionRow[]> {
   return db.selectFrom('sessions').selectAll().execute();
-}
-
-/** An update and not a `put`, so that it cannot bring back a session that has just ended. */
-export function touchSession({ tokenHash, usedAt }: SessionRow): Change {
-  return query(db =>
-    db
-      .updateTable('sessions')
-      .set({ usedAt })
-      .where('tokenHash', '=', tokenHash)
-      .execute(),
-  );
-}
-
-export function deleteSession(tokenHash: string): Change {
-  return query(db =>
-    db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute(),
-  );
 }
 
 export function deleteSessionsOf(userId: string, keptHash = ''): Change {

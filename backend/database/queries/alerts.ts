@@ -1,6 +1,5 @@
 import type { Kysely } from 'kysely';
 import type { AlertQuery } from '../../../domain/alert';
-import { query, type Change } from '../change';
 import type { Tables } from '../tables';
 import type { AlertRow, SentMessageRow } from '../tables/alerts';
 
@@ -60,33 +59,4 @@ export function sentMessagesById(
     .selectAll()
     .where('id', 'in', ids)
     .execute();
-}
-
-export function updateStandingAlerts(
-  ids: readonly string[],
-  values: Partial<AlertRow>,
-): Change {
-  return query(db =>
-    db
-      .updateTable('alerts')
-      .set(values)
-      .where('id', 'in', ids)
-      .where('clearedAt', 'is', null)
-      .execute(),
-  );
-}
-
-export function clearAlerts(
-  column: 'id' | 'emergencyId' | 'code',
-  values: readonly string[],
-  clearedAt: number,
-): Change {
-  return query(db =>
-    db
-      .updateTable('alerts')
-      .set({ state: 'cleared', clearedAt })
-      .where('clearedAt', 'is', null)
-      .where(column, 'in', values)
-      .execute(),
-  );
 }

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import type { Database } from '..';
 import { MINUTE } from '../../../domain/time';
 import { idPrefixAt } from '../../newId';
-import { query, type Change } from '../change';
 import type { CommandResultRow, CommandRow } from '../tables/site';
 
 export interface StoredCommand {
@@ -74,16 +73,5 @@ export function outstandingFailures(db: Database): Promise<StoredFailure[]> {
       // A literal, since a partial index does not serve a parameter.
       .where('outstanding', '=', sql.lit(1))
       .execute()
-  );
-}
-
-export function settleFailure(commandId: string, barrierId: string): Change {
-  return query(db =>
-    db
-      .updateTable('commandResults')
-      .set({ outstanding: 0 })
-      .where('commandId', '=', commandId)
-      .where('barrierId', '=', barrierId)
-      .execute(),
   );
 }

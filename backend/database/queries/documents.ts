@@ -1,5 +1,5 @@
 import type { Database } from '..';
-import { put, query, type Change } from '../change';
+import { put, type Change } from '../change';
 
 export type DocumentTable =
   | 'controllerReports'
@@ -31,11 +31,4 @@ export function saveDocument(
   body: object,
 ): Change {
   return put(table, ['id'], { id, body: JSON.stringify(body) });
-}
-
-export function deleteById(
-  table: DocumentTable | 'controllers' | 'apiKeys' | 'webhooks',
-  id: string,
-): Change {
-  return query(db => db.deleteFrom(table).where('id', '=', id).execute());
 }

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Database } from '..';
-import { query, type Change } from '../change';
 import type { EmergencyEntryRow, EmergencyRow } from '../tables/site';
 
 export function activeEmergencies(db: Database): Promise<EmergencyRow[]> {
@@ -94,25 +93,6 @@ export async function timelineOf(
     .select(({ fn }) => fn.countAll<number>().as('total'))
     .executeTakeFirstOrThrow();
   return { entries, total };
-}
-
-export function deleteEntry(id: string): Change {
-  return query(db =>
-    db.deleteFrom('emergencyEntries').where('id', '=', id).execute(),
-  );
-}
-
-export function correctCause(
-  id: string,
-  why: EmergencyEntryRow['why'],
-): Change {
-  return query(db =>
-    db
-      .updateTable('emergencyEntries')
-      .set({ why })
-      .where('id', '=', id)
-      .execute(),
-  );
 }
 
 /** The barriers that were forced open under these locks, and have not been secured since. */

@@ -1,5 +1,4 @@
 import type { Database } from '..';
-import { type Change, query } from '../change';
 
 export interface EntryTally {
   entries: number;
@@ -35,10 +34,4 @@ export function entryOf(
     .select('permissionId')
     .where('movementId', '=', movementId)
     .executeTakeFirst();
-}
-
-export function deleteEntry(movementId: string): Change {
-  return query(db =>
-    db.deleteFrom('entries').where('movementId', '=', movementId).execute(),
-  );
 }

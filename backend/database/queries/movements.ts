@@ -75,32 +75,6 @@ export function pinEntriesBetween(
   );
 }
 
-export function updateMovement(
-  seq: number,
-  fields: Partial<
-    Pick<
-      MovementRow,
-      | 'category'
-      | 'checks'
-      | 'undelivered'
-      | 'outcome'
-      | 'userId'
-      | 'userName'
-      | 'note'
-    >
-  >,
-): Change {
-  return query(db =>
-    db.updateTable('movements').set(fields).where('seq', '=', seq).execute(),
-  );
-}
-
-export function deleteMovement(seq: number): Change {
-  return query(db =>
-    db.deleteFrom('movements').where('seq', '=', seq).execute(),
-  );
-}
-
 /** Names that neither a permission nor a movement uses any more, among the holders numbered `from` to `to`. */
 export function forgetUnusedHolders(from = 0, to = 2 ** 31 - 1): Change {
   return query(async db => {

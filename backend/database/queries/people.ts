@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { FieldChange } from '../../../domain/activity';
 import type { MovementMethod } from '../../../domain/vocabulary';
-import { query, type Change } from '../change';
+import { updateRows, type Change } from '../change';
 import type { Tables } from '../tables';
 import type { ActivityRow, HolderRow, MovementRow } from '../tables/history';
 import type { CredentialPeriodRow } from '../tables/permissions';
@@ -154,29 +154,7 @@ export function anonymiseMovements(
   column: 'seq' | 'holder',
   values: readonly number[],
 ): Change {
-  return query(db =>
-    db
-      .updateTable('movements')
-      .set(ANONYMOUS)
-      .where(column, 'in', values)
-      .execute(),
-  );
-}
-
-export function deleteActivity(seqs: readonly number[]): Change {
-  return query(db =>
-    db.deleteFrom('activity').where('seq', 'in', seqs).execute(),
-  );
-}
-
-export function deleteEditsOf(subjectId: string): Change {
-  return query(db =>
-    db
-      .deleteFrom('activity')
-      .where('kind', '=', 'edit')
-      .where('subjectId', '=', subjectId)
-      .execute(),
-  );
+  return updateRows('movements', { [column]: values }, ANONYMOUS);
 }
 
 export function replaceChanges(
@@ -184,20 +162,5 @@ export function replaceChanges(
   changes: readonly FieldChange[],
 ): Change {
   const detail = JSON.stringify({ changes });
-  return query(db =>
-    db.updateTable('activity').set({ detail }).where('seq', '=', seq).execute(),
-  );
-}
-
-export function deletePeriod({
-  holder,
-  credentialId,
-}: CredentialPeriodRow): Change {
-  return query(db =>
-    db
-      .deleteFrom('credentialPeriods')
-      .where('holder', '=', holder)
-      .where('credentialId', '=', credentialId)
-      .execute(),
-  );
+  return updateRows('activity', { seq }, { detail });
 }

@@ -1,7 +1,7 @@
 import { CompiledQuery, type Kysely } from 'kysely';
 import type { Database } from '..';
 import { quoted } from '../batches';
-import { type Change, insert, query } from '../change';
+import { type Change, insert, query, updateRows } from '../change';
 import type { Tables } from '../tables';
 import type { HolderRow } from '../tables/history';
 import type { CredentialPeriodRow, PermissionRow } from '../tables/permissions';
@@ -205,13 +205,7 @@ export function setCompany(
   company: string,
   companyKey: string,
 ): Change {
-  return query(db =>
-    db
-      .updateTable('holders')
-      .set({ company, companyKey })
-      .where('id', 'in', holders)
-      .execute(),
-  );
+  return updateRows('holders', { id: holders }, { company, companyKey });
 }
 
 export function deletePermissions(ids: readonly string[]): Change[] {

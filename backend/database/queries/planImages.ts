@@ -1,6 +1,6 @@
 import type { Database } from '..';
 import type { PlanLook } from '../../../domain/plan';
-import { insert, query } from '../change';
+import { deleteRows, insert } from '../change';
 
 /** An image is written, read and deleted a part at a time, so that a lock's commit never waits behind megabytes. */
 const PART_BYTES = 192 * 1024;
@@ -47,16 +47,7 @@ export async function deleteImage(
     .where('imageId', '=', imageId)
     .execute();
   for (const { look, start } of parts) {
-    await db.commit([
-      query(writer =>
-        writer
-          .deleteFrom('planImageParts')
-          .where('imageId', '=', imageId)
-          .where('look', '=', look)
-          .where('start', '=', start)
-          .execute(),
-      ),
-    ]);
+    await db.commit([deleteRows('planImageParts', { imageId, look, start })]);
   }
 }
 

@@ -8,8 +8,13 @@ import type { Block, BlockInput } from '../../../domain/block';
 import { type Caller, can } from '../../../domain/roles';
 import { toIso } from '../../../domain/time';
 import type { Context } from '../../context';
-import { afterwards, type Change, insert } from '../../database/change';
-import { allBlocks, deleteBlocks } from '../../database/queries/blocks';
+import {
+  afterwards,
+  type Change,
+  deleteRows,
+  insert,
+} from '../../database/change';
+import { allBlocks } from '../../database/queries/blocks';
 import { permissionsByKey } from '../../database/queries/permissions';
 import type { BlockRow } from '../../database/tables/permissions';
 import { newId } from '../../newId';
@@ -126,7 +131,7 @@ export class Blocks {
   forget(ids: readonly string[]): Change[] {
     if (ids.length === 0) return [];
     return [
-      deleteBlocks(ids),
+      deleteRows('blocks', { id: ids }),
       ...this.deps.changeLog.ofBlocks(
         ids.flatMap(id => this.byId.get(id) ?? []),
         'removed',

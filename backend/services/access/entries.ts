@@ -2,12 +2,8 @@ import { isEntryUnused } from '../../../domain/access/entries';
 import type { Movement } from '../../../domain/movement';
 import type { Direction } from '../../../domain/vocabulary';
 import type { Context } from '../../context';
-import { type Change, insert } from '../../database/change';
-import {
-  deleteEntry,
-  entriesOf,
-  entryOf,
-} from '../../database/queries/entries';
+import { type Change, deleteRows, insert } from '../../database/change';
+import { entriesOf, entryOf } from '../../database/queries/entries';
 import { permissionsById } from '../../database/queries/permissions';
 import type { ChangeLog } from '../copies/changeLog';
 import type { MovementLog } from '../movements/movementLog';
@@ -112,7 +108,7 @@ export class Entries {
     const ids = [entry.permissionId];
     return [
       ...this.deps.changeLog.ofStored(ids),
-      deleteEntry(movementId),
+      deleteRows('entries', { movementId }),
       this.deps.accessChanges.announce('permissions', ids),
     ];
   }

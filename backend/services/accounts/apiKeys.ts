@@ -7,9 +7,14 @@ import {
 } from '../../../domain/apiKey';
 import { fromIso, MINUTE, toIso } from '../../../domain/time';
 import type { Context } from '../../context';
-import { afterwards, insert, type Change } from '../../database/change';
-import { deleteById } from '../../database/queries/documents';
-import { readApiKeys, updateApiKey } from '../../database/queries/integrations';
+import {
+  afterwards,
+  deleteRows,
+  insert,
+  updateRows,
+  type Change,
+} from '../../database/change';
+import { readApiKeys } from '../../database/queries/integrations';
 import type { ApiKeyRow } from '../../database/tables/integrations';
 import { newId } from '../../newId';
 import { notSignedIn, type Principal } from '../../principal';
@@ -116,7 +121,7 @@ export class ApiKeys extends EventEmitter<{ changed: [] }> {
         principal,
         next,
         { before: logged(row), after: logged(next) },
-        updateApiKey(id, columns),
+        updateRows('apiKeys', { id }, columns),
         () => Object.assign(row, columns),
       );
       return this.describe(row);
@@ -130,7 +135,7 @@ export class ApiKeys extends EventEmitter<{ changed: [] }> {
         principal,
         row,
         { before: logged(row) },
-        deleteById('apiKeys', id),
+        deleteRows('apiKeys', { id }),
         () => this.byDigest.delete(row.keyDigest),
       );
     });
@@ -182,8 +187,10 @@ export class ApiKeys extends EventEmitter<{ changed: [] }> {
     const storedAt = this.storedUse.get(row) ?? -Infinity;
     if (clock.monotonic() - storedAt < STORE_USE_EVERY_MS) return;
     this.storedUse.set(row, clock.monotonic());
-    db.commit([updateApiKey(row.id, { usedAt: row.usedAt })]).catch(
-      (err: unknown) => log.warn({ err }, "A key's last use was not stored"),
+    db.commit([
+      updateRows('apiKeys', { id: row.id }, { usedAt: row.usedAt }),
+    ]).catch((err: unknown) =>
+      log.warn({ err }, "A key's last use was not stored"),
     );
   }
 

@@ -1,6 +1,6 @@
 import { SECOND } from '../../../domain/time';
-import { updateInstance } from '../../database/queries/accounts';
 import type { Context } from '../../context';
+import { updateRows } from '../../database/change';
 
 export interface Health {
   databaseWorks(): Promise<boolean>;
@@ -17,7 +17,7 @@ export function createHealth({ db, clock }: Context): Health {
       if (!latest || at - latest.at >= FRESH_MS) {
         // A write, because a full disk still answers reads.
         const works = db
-          .commit([updateInstance({ checkedAt: clock.now() })])
+          .commit([updateRows('instance', {}, { checkedAt: clock.now() })])
           .then(
             () => true,
             () => false,

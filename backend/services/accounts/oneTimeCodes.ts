@@ -1,8 +1,8 @@
 import { Secret, TOTP } from 'otpauth';
 import type { CodeEnrolment } from '../../../domain/user';
-import { updateUser } from '../../database/queries/accounts';
 import type { UserRow } from '../../database/tables/accounts';
 import type { AccountsContext } from './context';
+import { updateRows } from '../../database/change';
 
 export const WRONG_CODE = 'That code is wrong or was already used';
 
@@ -17,7 +17,11 @@ export async function offerCodes(
     : new Secret().base32;
   if (!user.offeredCodeSecret)
     await db.commit([
-      updateUser(user.id, { offeredCodeSecret: secrets.seal(secret) }),
+      updateRows(
+        'users',
+        { id: user.id },
+        { offeredCodeSecret: secrets.seal(secret) },
+      ),
     ]);
   // A colon would end the issuer's part of the label.
   const issuer = siteName.replaceAll(':', ' ');

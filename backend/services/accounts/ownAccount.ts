@@ -1,7 +1,7 @@
 import type { CodeEnrolment, PasswordChange, User } from '../../../domain/user';
 import type { Principal } from '../../principal';
-import type { Change } from '../../database/change';
-import { readUser, updateUser } from '../../database/queries/accounts';
+import { updateRows, type Change } from '../../database/change';
+import { readUser } from '../../database/queries/accounts';
 import type { UserRow } from '../../database/tables/accounts';
 import { found, invalid, Refusal } from '../../refusal';
 import type { AccountsContext } from './context';
@@ -55,7 +55,7 @@ export function createOwnAccount(
   ): Promise<User> {
     const after = { ...before, ...columns };
     await db.commit([
-      updateUser(before.id, columns),
+      updateRows('users', { id: before.id }, columns),
       ...more,
       ...recordUserEdit(context, principal, { before, after }),
     ]);

@@ -2,15 +2,19 @@ import { memo } from '../../../domain/memo';
 import { DAY, HOUR, SECOND } from '../../../domain/time';
 import { displayName } from '../../../domain/user';
 import { notSignedIn, principalOf, type Principal } from '../../principal';
-import { afterwards, insert, type Change } from '../../database/change';
+import {
+  afterwards,
+  deleteRows,
+  insert,
+  updateRows,
+  type Change,
+} from '../../database/change';
 import {
   countSessions,
-  deleteSession,
   deleteSessionsOf,
   readSessions,
   readUser,
   readUsers,
-  touchSession,
 } from '../../database/queries/accounts';
 import type { SessionRow, UserRow } from '../../database/tables/accounts';
 import type { Context } from '../../context';
@@ -84,7 +88,10 @@ export async function createSessions({
   }
 
   function ending(hashes: readonly string[]): Change[] {
-    return [...hashes.map(deleteSession), afterwards(() => forget(hashes))];
+    return [
+      ...hashes.map(tokenHash => deleteRows('sessions', { tokenHash })),
+      afterwards(() => forget(hashes)),
+    ];
   }
 
   function sessionsOf(userId: string): Session[] {
@@ -136,7 +143,10 @@ export async function createSessions({
       session.usedAt = clock.now();
       if (session.usedAt - session.storedAt >= STORE_USE_EVERY_MS) {
         session.storedAt = session.usedAt;
-        db.commit([touchSession(session)]).catch(report);
+        const { tokenHash, usedAt } = session;
+        db.commit([updateRows('sessions', { tokenHash }, { usedAt })]).catch(
+          report,
+        );
       }
       return session.principal;
     },

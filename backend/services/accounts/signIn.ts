@@ -3,8 +3,8 @@ import {
   type SignedIn,
   type SignInInput,
 } from '../../../domain/user';
-import type { Change } from '../../database/change';
-import { readUser, updateUser } from '../../database/queries/accounts';
+import { updateRows, type Change } from '../../database/change';
+import { readUser } from '../../database/queries/accounts';
 import type { UserRow } from '../../database/tables/accounts';
 import { Refusal } from '../../refusal';
 import type { AccountsContext } from './context';
@@ -58,7 +58,7 @@ export function createSignIn(
   function recordReset(user: UserRow, at: number): Change[] {
     const changes = [{ field: 'password', from: null, to: null }];
     return [
-      updateUser(user.id, { resetAt: null }),
+      updateRows('users', { id: user.id }, { resetAt: null }),
       ...activity.record({
         kind: 'edit',
         action: 'changed',
@@ -112,7 +112,8 @@ export function createSignIn(
         );
 
       const { token, changes } = sessions.begin(after);
-      if (after !== before) changes.push(updateUser(after.id, after));
+      if (after !== before)
+        changes.push(updateRows('users', { id: after.id }, after));
       if (after.codeSecret !== before.codeSecret)
         changes.push(
           ...recordUserEdit(context, principalOfUser(after), { before, after }),

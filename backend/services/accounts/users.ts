@@ -1,12 +1,7 @@
 import type { User, UserChanges, UserInput } from '../../../domain/user';
 import type { Principal } from '../../principal';
-import { insert } from '../../database/change';
-import {
-  deleteUser,
-  readUser,
-  readUsers,
-  updateUser,
-} from '../../database/queries/accounts';
+import { deleteRows, insert, updateRows } from '../../database/change';
+import { readUser, readUsers } from '../../database/queries/accounts';
 import type { UserRow } from '../../database/tables/accounts';
 import { newId } from '../../newId';
 import { found, Refusal } from '../../refusal';
@@ -101,7 +96,7 @@ export function createUsers(context: AccountsContext): Users {
           after.role !== before.role ||
           passwordHash !== undefined;
         await db.commit([
-          updateUser(id, after),
+          updateRows('users', { id }, after),
           ...(endsSessions ? sessions.endAllOf(id) : [sessions.rename(after)]),
           ...recordUserEdit(context, principal, { before, after }),
         ]);
@@ -114,7 +109,7 @@ export function createUsers(context: AccountsContext): Users {
         const before = await load(id);
         await requireAnotherAdmin(before);
         await db.commit([
-          deleteUser(id),
+          deleteRows('users', { id }),
           ...sessions.endAllOf(id),
           ...recordUserEdit(context, principal, { before }),
         ]);
@@ -124,7 +119,7 @@ export function createUsers(context: AccountsContext): Users {
       inTurn(async () => {
         const before = await load(id);
         await db.commit([
-          updateUser(id, NO_CODES),
+          updateRows('users', { id }, NO_CODES),
           // The lost phone may be signed in too.
           ...(id === principal.id ? [] : sessions.endAllOf(id)),
           ...recordUserEdit(context, principal, {

@@ -1,6 +1,12 @@
 import type { Delivery, Recipient } from '../../../domain/recipient';
 import type { Severity } from '../../../domain/vocabulary';
-import { afterwards, put, query, type Change } from '../../database/change';
+import {
+  afterwards,
+  deleteRows,
+  put,
+  updateRows,
+  type Change,
+} from '../../database/change';
 import type { RecipientRow } from '../../database/tables/alerts';
 import type { Carriers } from '../../delivery';
 import type { Wording } from '../../delivery/carrier';
@@ -46,7 +52,7 @@ export class AddressBook implements Addressees {
 
   remove(id: string): Change[] {
     return [
-      query(db => db.deleteFrom('recipients').where('id', '=', id).execute()),
+      deleteRows('recipients', { id }),
       this.whenCommitted(() => this.entries.delete(id)),
     ];
   }
@@ -73,9 +79,7 @@ export class AddressBook implements Addressees {
   delivered(id: string, lastDelivery: Delivery): Change[] {
     const values = { lastDelivery: JSON.stringify(lastDelivery) };
     return [
-      query(db =>
-        db.updateTable('recipients').set(values).where('id', '=', id).execute(),
-      ),
+      updateRows('recipients', { id }, values),
       this.whenCommitted(() => {
         const entry = this.entries.get(id);
         if (entry) this.keep({ ...entry, lastDelivery });

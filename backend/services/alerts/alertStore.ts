@@ -5,13 +5,12 @@ import type { Context } from '../../context';
 import {
   afterwardsOrWhileWaiting,
   put,
+  updateRows,
   type Change,
 } from '../../database/change';
 import {
   alertsAnnouncedSince,
-  clearAlerts,
   standingAlerts,
-  updateStandingAlerts,
 } from '../../database/queries/alerts';
 import type { AlertRow } from '../../database/tables/alerts';
 import { newId } from '../../newId';
@@ -141,7 +140,7 @@ export class AlertStore {
       await this.commit([
         ...changes,
         ...rows.map(({ id, told, messageIds }) =>
-          updateStandingAlerts([id], { told, messageIds }),
+          updateRows('alerts', { id, clearedAt: null }, { told, messageIds }),
         ),
       ]);
     } catch (error) {
@@ -152,7 +151,7 @@ export class AlertStore {
 
   update(ids: readonly string[], values: Partial<AlertRow>): Change[] {
     return [
-      updateStandingAlerts(ids, values),
+      updateRows('alerts', { id: ids, clearedAt: null }, values),
       ...(values.state ? ids : []).flatMap(id => {
         const row = this.byId.get(id);
         return row ? this.eventOf({ ...row, ...values }) : [];
@@ -186,7 +185,11 @@ export class AlertStore {
     for (const id of known.keys())
       this.clearingSince.set(id, clock.monotonic());
     return [
-      clearAlerts(column, values, clearedAt),
+      updateRows(
+        'alerts',
+        { [column]: values, clearedAt: null },
+        { state: 'cleared', clearedAt },
+      ),
       ...[...known.values()].flatMap(row => this.eventOf(cleared(row))),
       afterwardsOrWhileWaiting(() => {
         for (const row of matching().map(cleared)) {

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
-import { readInstance, updateInstance } from '../../database/queries/accounts';
+import { updateRows } from '../../database/change';
+import { readInstance } from '../../database/queries/accounts';
 import { wallTime } from '../../export/wallTime';
 import type { SiteSettings } from '../accounts/settings';
 import type { Alerts } from './alerts';
@@ -19,6 +20,6 @@ export async function raiseIfRestored(
       name: siteName,
       facts: { dataFrom: wallTime(restoredFrom, timezone) },
     }),
-    updateInstance({ restoredFrom: null }),
+    updateRows('instance', {}, { restoredFrom: null }),
   ]);
 }

@@ -5,12 +5,8 @@ import {
 } from '../../../domain/policy/manualState';
 import type { Context } from '../../context';
 import type { Database } from '../../database';
-import { afterwards, type Change } from '../../database/change';
-import {
-  deleteById,
-  loadDocuments,
-  saveDocument,
-} from '../../database/queries/documents';
+import { afterwards, deleteRows, type Change } from '../../database/change';
+import { loadDocuments, saveDocument } from '../../database/queries/documents';
 
 /** A change of one barrier's manual state. It is no `Change`, so only `ManualStates.commit` takes it. */
 export interface ManualEdit {
@@ -60,7 +56,7 @@ export class ManualStates extends EventEmitter<{
 
   remove(barrierId: string): Change[] {
     return [
-      deleteById('standings', barrierId),
+      deleteRows('standings', { id: barrierId }),
       afterwards(() => this.committed.delete(barrierId)),
     ];
   }

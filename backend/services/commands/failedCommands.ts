@@ -1,10 +1,9 @@
 import type { CommandAction } from '../../../domain/command';
 import { isLockRefusal } from '../../../domain/lockRefusal';
 import type { Context } from '../../context';
-import { afterwards, type Change } from '../../database/change';
+import { afterwards, updateRows, type Change } from '../../database/change';
 import {
   outstandingFailures,
-  settleFailure,
   type StoredFailure,
 } from '../../database/queries/commands';
 import type { CommandRow } from '../../database/tables/site';
@@ -86,7 +85,11 @@ export class FailedCommands {
 
   settle(commandId: string, barrierId: string): Change[] {
     return [
-      settleFailure(commandId, barrierId),
+      updateRows(
+        'commandResults',
+        { commandId, barrierId },
+        { outstanding: 0 },
+      ),
       afterwards(() =>
         this.set(
           barrierId,

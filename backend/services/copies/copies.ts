@@ -3,11 +3,8 @@ import { MOST_OFFLINE_DAYS } from '../../../domain/copy/status';
 import type { FromHubOf, ToHubOf } from '../../../domain/hubMessages';
 import { DAY, HOUR, SECOND } from '../../../domain/time';
 import type { Context } from '../../context';
-import {
-  deleteById,
-  loadDocuments,
-  saveDocument,
-} from '../../database/queries/documents';
+import { deleteRows } from '../../database/change';
+import { loadDocuments, saveDocument } from '../../database/queries/documents';
 import type { Connections, KnownController } from '../barriers/connections';
 import type { ActiveLocks } from '../emergency/activeLocks';
 import { oneAtATime } from '../oneAtATime';
@@ -176,7 +173,7 @@ export class Copies {
             const confirmed = this.hubs.get(id)?.confirmed;
             return confirmed
               ? saveDocument('hubCopies', id, confirmed)
-              : deleteById('hubCopies', id);
+              : deleteRows('hubCopies', { id });
           }),
         );
       await this.deps.changeLog.prune(through);

@@ -3,8 +3,12 @@ import type { Cancel } from '../../../domain/clock';
 import type { UnsecuredCause } from '../../../domain/emergency';
 import { MINUTE, SECOND } from '../../../domain/time';
 import type { Context } from '../../context';
-import { insert, type Change } from '../../database/change';
-import { correctCause, deleteEntry } from '../../database/queries/emergencies';
+import {
+  deleteRows,
+  insert,
+  updateRows,
+  type Change,
+} from '../../database/change';
 import type { EmergencyEntryRow } from '../../database/tables/site';
 import { newId } from '../../newId';
 import type { Backlog } from '../backlog';
@@ -135,7 +139,10 @@ export class Timeline {
     if (this.context.clock.monotonic() - last.heardAt > CAUSE_FOLLOWS_WITHIN_MS)
       return;
     last.why = why;
-    this.unsaved.set(`cause ${last.id}`, correctCause(last.id, why));
+    this.unsaved.set(
+      `cause ${last.id}`,
+      updateRows('emergencyEntries', { id: last.id }, { why }),
+    );
     this.saveSoon();
   }
 
@@ -159,7 +166,10 @@ export class Timeline {
       heardAt - last.heardAt < CHATTER_WITHIN_MS;
     const times = isChatter ? last.times + 1 : 1;
     if (isChatter && !this.unsaved.delete(last.id))
-      this.unsaved.set(last.id, deleteEntry(last.id));
+      this.unsaved.set(
+        last.id,
+        deleteRows('emergencyEntries', { id: last.id }),
+      );
     this.unsaved.set(id, timelineEntry(emergencyId, { id, times, ...entry }));
     this.seriesByLock.set(
       emergencyId,

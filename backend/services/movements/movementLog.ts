@@ -3,11 +3,15 @@ import type { Check } from '../../../domain/access/checks';
 import { commandMovementId } from '../../../domain/command';
 import { type Movement, type MovementOutcome } from '../../../domain/movement';
 import type { MovementResult, ReasonCode } from '../../../domain/vocabulary';
-import { afterwards, type Change, insert } from '../../database/change';
 import {
-  deleteMovement,
+  afterwards,
+  type Change,
+  deleteRows,
+  insert,
+  updateRows,
+} from '../../database/change';
+import {
   movementById,
-  updateMovement,
   type WholeMovement,
 } from '../../database/queries/movements';
 import type { CategoryRow } from '../../database/tables/history';
@@ -136,7 +140,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
         : {};
     return {
       changes: [
-        deleteMovement(row.seq),
+        deleteRows('movements', { seq: row.seq }),
         ...uncountMovement({ barrierId, at: row.at, method, result }),
         ...this.record({ ...entry, ...turnedAway }, 'overruled'),
       ],
@@ -181,7 +185,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     if (!row) return [];
     const fields = { userId: user.id, userName: user.name, note: note || null };
     return [
-      updateMovement(row.seq, fields),
+      updateRows('movements', { seq: row.seq }, fields),
       ...this.announce(
         'turned_away',
         { ...row, ...fields },
@@ -217,7 +221,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     if (outcome === 'did_not_open')
       return this.takeBack({ ...row, outcome }, 'device_fault');
     return [
-      updateMovement(row.seq, { outcome }),
+      updateRows('movements', { seq: row.seq }, { outcome }),
       ...this.announce(
         'outcome',
         { ...row, outcome },
@@ -257,7 +261,11 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     };
     return [
       ...changes,
-      updateMovement(row.seq, { ...fields, checks: JSON.stringify(checks) }),
+      updateRows(
+        'movements',
+        { seq: row.seq },
+        { ...fields, checks: JSON.stringify(checks) },
+      ),
       ...countUndelivered({ barrierId: was.barrierId, at: row.at }),
       ...this.announce('undelivered', { ...row, ...fields }, row, category),
     ];

@@ -1,6 +1,6 @@
 import { setImmediate as nextLoopTurn } from 'node:timers/promises';
 import type { Context } from '../../context';
-import { type Change, insert, query } from '../../database/change';
+import { type Change, deleteRows, insert } from '../../database/change';
 import { isOutage } from '../../database/drivers/driver';
 import { type Principal, principalOf } from '../../principal';
 import { Refusal } from '../../refusal';
@@ -82,9 +82,7 @@ export class EditJournal {
       onProgress?.(index / parts.length);
       return [
         ...this.changesOf(principal, await this.read<Edit[]>(part)),
-        query(db =>
-          db.deleteFrom('editJournal').where('part', '=', part).execute(),
-        ),
+        deleteRows('editJournal', { part }),
       ];
     });
   }
@@ -107,9 +105,7 @@ export class EditJournal {
   }
 
   private clear(): Promise<void> {
-    return this.context.db.commit([
-      query(db => db.deleteFrom('editJournal').execute()),
-    ]);
+    return this.context.db.commit([deleteRows('editJournal', {})]);
   }
 
   private async read<Body>(part: number): Promise<Body> {

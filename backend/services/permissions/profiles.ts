@@ -1,11 +1,7 @@
 import type { Profile, ProfileInput } from '../../../domain/profile';
 import type { Context } from '../../context';
-import { afterwards, type Change } from '../../database/change';
-import {
-  deleteById,
-  loadDocuments,
-  saveDocument,
-} from '../../database/queries/documents';
+import { afterwards, deleteRows, type Change } from '../../database/change';
+import { loadDocuments, saveDocument } from '../../database/queries/documents';
 import { countPermissions } from '../../database/queries/permissionList';
 import { newId } from '../../newId';
 import type { Principal } from '../../principal';
@@ -86,7 +82,7 @@ export class Profiles {
         );
       }
       await db.commit([
-        deleteById('profiles', id),
+        deleteRows('profiles', { id }),
         afterwards(() => this.profiles.delete(id)),
         ...this.aftermath(principal, before, before, undefined),
       ]);

@@ -1,7 +1,7 @@
 import type { Plan, PlanInput, PlanLook } from '../../../domain/plan';
 import type { Context } from '../../context';
-import { afterwards, type Change } from '../../database/change';
-import { deleteById, saveDocument } from '../../database/queries/documents';
+import { afterwards, deleteRows, type Change } from '../../database/change';
+import { saveDocument } from '../../database/queries/documents';
 import {
   deleteImage,
   readImage,
@@ -76,7 +76,7 @@ export class Plans {
         .filter(({ place }) => place?.planId === id)
         .map(barrier => ({ ...barrier, place: null }));
       await this.context.db.commit([
-        deleteById('plans', id),
+        deleteRows('plans', { id }),
         ...barriers.map(each => saveDocument('barriers', each.id, each)),
         afterwards(() => {
           barriers.forEach(each => layout.setBarrier(each));

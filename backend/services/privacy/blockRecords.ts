@@ -1,7 +1,8 @@
 import { matchKey } from '../../../domain/access/credentials';
 import { fromIso, toIso } from '../../../domain/time';
 import type { Database } from '../../database';
-import { blocksInLog, deleteEditsOf } from '../../database/queries/people';
+import { deleteRows } from '../../database/change';
+import { blocksInLog } from '../../database/queries/people';
 import type { ActivityRow } from '../../database/tables/history';
 import type { BlockRow } from '../../database/tables/permissions';
 import type { Blocks } from '../access/blocks';
@@ -64,7 +65,12 @@ export function blockRecords(db: Database, blocks: Blocks): PersonalRecords {
           const ids = theirs
             .filter(each => !kept.some(({ id }) => id === each.id))
             .map(({ id }) => id);
-          return [...blocks.forget(ids), ...ids.map(deleteEditsOf)];
+          return [
+            ...blocks.forget(ids),
+            ...ids.map(subjectId =>
+              deleteRows('activity', { kind: 'edit', subjectId }),
+            ),
+          ];
         },
       };
     },

@@ -1,7 +1,7 @@
 import { DAY, HOUR } from '../../../domain/time';
 import type { Context } from '../../context';
-import { afterwards, type Change } from '../../database/change';
-import { readInstance, updateInstance } from '../../database/queries/accounts';
+import { afterwards, updateRows, type Change } from '../../database/change';
+import { readInstance } from '../../database/queries/accounts';
 import { lastUse } from '../../database/queries/lastUse';
 import { wallTime } from '../../export/wallTime';
 import { oneAtATime } from '../oneAtATime';
@@ -122,7 +122,7 @@ export class DateGuard {
   private save(check: DateCheck): Change[] {
     const at = this.context.clock.monotonic();
     return [
-      updateInstance({ dateCheck: JSON.stringify(check) }),
+      updateRows('instance', {}, { dateCheck: JSON.stringify(check) }),
       afterwards(() => {
         this.saved = check;
         this.savedAt = at;

@@ -11,11 +11,9 @@ import type {
 import { toIso } from '../../../domain/time';
 import { SEES_EVERYTHING } from '../../../domain/roles';
 import type { Context } from '../../context';
-import { type Change, put } from '../../database/change';
+import { type Change, deleteRows, put } from '../../database/change';
 import {
   anonymiseMovements,
-  deleteActivity,
-  deletePeriod,
   replaceChanges,
 } from '../../database/queries/people';
 import type { Principal } from '../../principal';
@@ -168,7 +166,7 @@ export class People {
         anonymiseMovements('holder', portion),
       ),
       ...portionsOf(included.flatMap(each => each.edits)).map(edits =>
-        deleteActivity(edits.map(edit => edit.seq)),
+        deleteRows('activity', { seq: edits.map(edit => edit.seq) }),
       ),
       ...included.flatMap(({ successor }) =>
         successor?.takenOverBy
@@ -257,7 +255,9 @@ function periodsDeleted({
     ...similar.flatMap(({ periods }) =>
       periods.filter(each => credential && isSameCredential(each, credential)),
     ),
-  ].map(deletePeriod);
+  ].map(({ holder, credentialId }) =>
+    deleteRows('credentialPeriods', { holder, credentialId }),
+  );
 }
 
 function previewOf(

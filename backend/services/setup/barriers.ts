@@ -11,8 +11,8 @@ import { NIGHT_BY_HAND, type NightSetup } from '../../../domain/night';
 import { manualStateAfterEdit } from '../../../domain/policy';
 import { NO_MANUAL_STATE } from '../../../domain/policy/manualState';
 import type { Principal } from '../../principal';
-import { afterwards } from '../../database/change';
-import { deleteById, saveDocument } from '../../database/queries/documents';
+import { afterwards, deleteRows } from '../../database/change';
+import { saveDocument } from '../../database/queries/documents';
 import type { Context } from '../../context';
 import { newId } from '../../newId';
 import {
@@ -160,7 +160,7 @@ export class BarrierSetups {
           barrierIds: group.barrierIds.filter(member => member !== id),
         }));
       await db.commit([
-        deleteById('barriers', id),
+        deleteRows('barriers', { id }),
         ...this.deps.vacatedChannels.vacate(before),
         ...manualStates.remove(id),
         ...groups.map(group => saveDocument('groups', group.id, group)),

@@ -4,8 +4,12 @@ import type {
   ControllerWithKey,
 } from '../../../domain/controller';
 import type { Principal } from '../../principal';
-import { afterwards, put, type Change } from '../../database/change';
-import { deleteById } from '../../database/queries/documents';
+import {
+  afterwards,
+  deleteRows,
+  put,
+  type Change,
+} from '../../database/change';
 import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found } from '../../refusal';
@@ -118,8 +122,8 @@ export class ControllerSetup {
           .filter(barrier => barrier.controllerId === id),
       });
       await db.commit([
-        deleteById('controllers', id),
-        deleteById('controllerReports', id),
+        deleteRows('controllers', { id }),
+        deleteRows('controllerReports', { id }),
         ...this.deps.vacatedChannels.forget(id),
         ...activity.edit(principal, {
           subject: 'controller',

@@ -1,8 +1,8 @@
 import { targetOf } from '../../../domain/command';
 import type { Group, GroupInput } from '../../../domain/group';
 import type { Principal } from '../../principal';
-import { afterwards, type Change } from '../../database/change';
-import { deleteById, saveDocument } from '../../database/queries/documents';
+import { afterwards, deleteRows, type Change } from '../../database/change';
+import { saveDocument } from '../../database/queries/documents';
 import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found, invalid } from '../../refusal';
@@ -79,7 +79,7 @@ export class GroupSetup {
             dependants.counts,
           );
           return db.commit([
-            deleteById('groups', id),
+            deleteRows('groups', { id }),
             afterwards(() => layout.removeGroup(id)),
             ...this.logAndAnnounce(before, before, undefined, principal),
           ]);

@@ -1,7 +1,7 @@
 import type { Schedule, ScheduleInput } from '../../../domain/schedule';
 import type { Principal } from '../../principal';
-import { afterwards } from '../../database/change';
-import { deleteById, saveDocument } from '../../database/queries/documents';
+import { afterwards, deleteRows } from '../../database/change';
+import { saveDocument } from '../../database/queries/documents';
 import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found } from '../../refusal';
@@ -58,7 +58,7 @@ export class ScheduleSetup {
         barrier: layout.barriers().filter(barrier => barrier.scheduleId === id),
       });
       await db.commit([
-        deleteById('schedules', id),
+        deleteRows('schedules', { id }),
         ...activity.edit(principal, {
           subject: 'schedule',
           id,

@@ -2,12 +2,8 @@ import type { BarrierSetup } from '../../../domain/barrier';
 import type { FromHubOf } from '../../../domain/hubMessages';
 import { fromIso } from '../../../domain/time';
 import type { Context } from '../../context';
-import { afterwards, type Change } from '../../database/change';
-import {
-  deleteById,
-  loadDocuments,
-  saveDocument,
-} from '../../database/queries/documents';
+import { afterwards, deleteRows, type Change } from '../../database/change';
+import { loadDocuments, saveDocument } from '../../database/queries/documents';
 
 interface Vacancy {
   /** As it was set up on that channel. */
@@ -44,7 +40,7 @@ export class VacatedChannels {
 
   forget(controllerId: string): Change[] {
     return [
-      deleteById('vacatedChannels', controllerId),
+      deleteRows('vacatedChannels', { id: controllerId }),
       afterwards(() => this.byController.delete(controllerId)),
     ];
   }

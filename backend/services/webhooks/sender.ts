@@ -1,13 +1,8 @@
 import { MINUTE, SECOND, toIso } from '../../../domain/time';
 import type { WebhookResult } from '../../../domain/webhook';
 import type { Context } from '../../context';
-import { afterwards } from '../../database/change';
-import {
-  countEvents,
-  deleteEvents,
-  oldestEvents,
-  updateWebhook,
-} from '../../database/queries/integrations';
+import { afterwards, updateRows, deleteRows } from '../../database/change';
+import { countEvents, oldestEvents } from '../../database/queries/integrations';
 import type {
   WebhookEventRow,
   WebhookRow,
@@ -188,8 +183,14 @@ export class Sender {
 
   private store(done: readonly WebhookEventRow[]): Promise<void> {
     return this.context.db.commit([
-      ...(done.length > 0 ? [deleteEvents(done.map(({ seq }) => seq))] : []),
-      updateWebhook(this.row.id, { status: JSON.stringify(this.status) }),
+      ...(done.length > 0
+        ? [deleteRows('webhookEvents', { seq: done.map(({ seq }) => seq) })]
+        : []),
+      updateRows(
+        'webhooks',
+        { id: this.row.id },
+        { status: JSON.stringify(this.status) },
+      ),
       afterwards(() => {
         this.waiting = Math.max(0, this.waiting - done.length);
       }),

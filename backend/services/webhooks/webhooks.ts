@@ -7,13 +7,14 @@ import {
   type WebhookResult,
 } from '../../../domain/webhook';
 import type { Context } from '../../context';
-import { afterwards, insert, type Change } from '../../database/change';
-import { deleteById } from '../../database/queries/documents';
 import {
-  deleteEventsOf,
-  readWebhooks,
-  updateWebhook,
-} from '../../database/queries/integrations';
+  afterwards,
+  deleteRows,
+  insert,
+  updateRows,
+  type Change,
+} from '../../database/change';
+import { readWebhooks } from '../../database/queries/integrations';
 import type { WebhookRow } from '../../database/tables/integrations';
 import { newId } from '../../newId';
 import type { Principal } from '../../principal';
@@ -143,7 +144,10 @@ export class Webhooks {
         principal,
         next,
         { before: logged(row), after: logged(next) },
-        [updateWebhook(id, columns), afterwards(() => sender.change(next))],
+        [
+          updateRows('webhooks', { id }, columns),
+          afterwards(() => sender.change(next)),
+        ],
       );
       return describe(sender);
     });
@@ -153,8 +157,8 @@ export class Webhooks {
     return this.edits(async () => {
       const sender = this.sender(id);
       await this.commit(principal, sender.row, { before: logged(sender.row) }, [
-        deleteById('webhooks', id),
-        deleteEventsOf(id),
+        deleteRows('webhooks', { id }),
+        deleteRows('webhookEvents', { webhookId: id }),
         afterwards(() => this.senders.delete(id)),
       ]);
       await sender.stop();
