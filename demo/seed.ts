@@ -31,15 +31,18 @@ export async function seed(
     name: DEMO_USERS.admin,
     role: 'admin',
   });
-  await services.users.update(admin, admin.id, { name: admin.name });
+  await services.users.update(admin.id, { name: admin.name }, admin);
   const addUser = async (role: Role): Promise<Principal> => {
     const name = DEMO_USERS[role];
-    const { id } = await services.users.create(admin, {
-      email: emailOf(role),
-      password: DEMO_PASSWORD,
-      role,
-      name,
-    });
+    const { id } = await services.users.create(
+      {
+        email: emailOf(role),
+        password: DEMO_PASSWORD,
+        role,
+        name,
+      },
+      admin,
+    );
     return principalOf({ id, name, role });
   };
   const [desk] = await Promise.all([
@@ -59,7 +62,7 @@ export async function seed(
     await services.holidays.setRegion(admin, site.holidayRegion);
   await addHolders(backend, admin, site);
   for (const recipient of site.recipients) {
-    await services.recipients.create(admin, recipient);
+    await services.recipients.create(recipient, admin);
   }
   await fillPast(backend, site, desk);
   await fillShift(backend, site, desk);

@@ -364,9 +364,10 @@ test("a barrier's name stays text in a mail header and an SMS URL", async () => 
 describe('recipients', () => {
   test('a test goes to that recipient alone, and leaves no alert to acknowledge', async () => {
     const site = await alertingSite({ north: {} });
-    const { id } = await site.addRecipient(OWNER);
+    const { id, version } = await site.addRecipient(OWNER);
     await site.addRecipient('all@example.org', { severities: ['info'] });
     expect(await site.admin.ok.post(`/recipients/${id}/test`)).toMatchObject({
+      version,
       lastDelivery: { status: 'sent' },
     });
     expect(await site.delivered()).toMatchObject([

@@ -1,11 +1,11 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { activityEntry, activityQuery } from '../../domain/activity';
 import { pageOf } from '../../domain/fields';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const activityRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { activityLog } }) => {
+export const activityRoutes: Routes = async (
+  app,
+  { services: { activityLog } },
+) => {
   app.get(
     '/activity',
     {

@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import {
   alert,
   alertFor,
@@ -7,13 +6,11 @@ import {
   breakIn,
 } from '../../domain/alert';
 import { idParams, pageOf } from '../../domain/fields';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
 const config = { access: 'handleAlerts' } as const;
 
-export const alertRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { alerts } }) => {
+export const alertRoutes: Routes = async (app, { services: { alerts } }) => {
   app.get(
     '/alerts',
     {

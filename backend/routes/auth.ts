@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import {
   codeCheck,
@@ -13,12 +12,9 @@ import {
 } from '../../domain/user';
 import { bearerToken } from '../http/access';
 import { limitGuesses } from '../http/rates';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const authRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
-  app,
-  { services },
-) => {
+export const authRoutes: Routes = async (app, { services }) => {
   const { signIn, sessions, users, ownAccount } = services;
   const guessSignIn = limitGuesses(
     app,

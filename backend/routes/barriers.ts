@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import {
   barrier,
   barrierFor,
@@ -7,8 +6,8 @@ import {
   type Barrier,
 } from '../../domain/barrier';
 import { idParams, pageOf } from '../../domain/fields';
-import type { Services } from '../services';
-import { editableRoutes } from './editable';
+import { addEditableRoutes } from './editable';
+import type { Routes } from './routes';
 
 /** An output's present state is no part of a barrier's version. */
 export function withoutLiveFacts(full: Barrier): object {
@@ -22,20 +21,16 @@ export function withoutLiveFacts(full: Barrier): object {
   };
 }
 
-export const barrierRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services }) => {
-  await app.register(
-    editableRoutes({
-      path: '/barriers',
-      input: barrierInput,
-      whole: true,
-      entity: barrier,
-      service: services.barriers,
-      seenBy: barrierFor,
-      withoutLiveFacts,
-    }),
-  );
+export const barrierRoutes: Routes = async (app, { services }) => {
+  await addEditableRoutes(app, {
+    path: '/barriers',
+    input: barrierInput,
+    whole: true,
+    entity: barrier,
+    service: services.barriers,
+    seenBy: barrierFor,
+    withoutLiveFacts,
+  });
 
   app.get(
     '/barriers/:id/readings',

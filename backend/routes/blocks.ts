@@ -1,11 +1,8 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { block, blockInput } from '../../domain/block';
 import { id, idParams, pageOf, pageQuery } from '../../domain/fields';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const blockRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { blocks } }) => {
+export const blockRoutes: Routes = async (app, { services: { blocks } }) => {
   const reading = { access: 'readPermissions' } as const;
   const blocking = { access: 'block' } as const;
 

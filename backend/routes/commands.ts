@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import {
   command,
@@ -10,11 +9,9 @@ import {
 import { idParams } from '../../domain/fields';
 import { intent } from '../../domain/policy/intent';
 import { SMALL_BYTES } from '../http/limits';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const commandRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services }) => {
+export const commandRoutes: Routes = async (app, { services }) => {
   const tags = ['commands'];
 
   app.post(

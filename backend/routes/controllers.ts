@@ -1,25 +1,20 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import {
   controller,
   controllerInput,
   controllerWithKey,
 } from '../../domain/controller';
 import { idParams } from '../../domain/fields';
-import type { Services } from '../services';
-import { editableRoutes } from './editable';
+import { addEditableRoutes } from './editable';
+import type { Routes } from './routes';
 
-export const controllerRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services }) => {
-  await app.register(
-    editableRoutes({
-      path: '/controllers',
-      input: controllerInput,
-      entity: controller,
-      created: { answer: controllerWithKey, shownOnce: 'key' },
-      service: services.controllers,
-    }),
-  );
+export const controllerRoutes: Routes = async (app, { services }) => {
+  await addEditableRoutes(app, {
+    path: '/controllers',
+    input: controllerInput,
+    entity: controller,
+    created: { answer: controllerWithKey, shownOnce: 'key' },
+    service: services.controllers,
+  });
 
   app.post(
     '/controllers/:id/key',

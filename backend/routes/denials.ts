@@ -1,11 +1,8 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { turnAwayInput, waitingDenial } from '../../domain/denial';
 import { idParams, pageOf } from '../../domain/fields';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const denialRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { denials } }) => {
+export const denialRoutes: Routes = async (app, { services: { denials } }) => {
   app.get(
     '/denials',
     {

@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields';
@@ -7,8 +8,8 @@ import type { Principal } from '../principal';
 import { pageFrom, shortListQuery } from './paging';
 
 export interface Editable<Input, Entity> {
-  list(): Entity[];
-  get(id: string): Entity;
+  list(): Entity[] | Promise<Entity[]>;
+  get(id: string): Entity | Promise<Entity>;
   create(input: Input, principal: Principal): Promise<Entity>;
   update(
     id: string,
@@ -37,11 +38,11 @@ interface Resource<Input extends z.ZodObject, Entity> {
   withoutLiveFacts?: (entity: Entity) => object;
 }
 
-/** The five routes of a part of the site that everyone reads and admins edit. */
-export function editableRoutes<
+/** The five routes that list, read, create, change and delete a kind of record. */
+export async function addEditableRoutes<
   Input extends z.ZodObject,
   Entity extends { id: string },
->(resource: Resource<Input, Entity>): FastifyPluginAsyncZod {
+>(parent: FastifyInstance, resource: Resource<Input, Entity>): Promise<void> {
   const { path, service, seenBy = (_caller, same) => same } = resource;
   const entity: z.ZodType = resource.entity;
   const body: z.ZodObject = resource.input;
@@ -51,12 +52,15 @@ export function editableRoutes<
   ] as const;
   const tags = [path.slice(1)];
   const params = idParams;
+  const current = async (id: string, caller: Caller): Promise<Entity> =>
+    seenBy(caller, await service.get(id));
 
-  return async app => {
+  // A plugin of their own, so that only these answers get a version.
+  const routes: FastifyPluginAsyncZod = async app => {
     keepVersions(app, {
       entity: resource.entity,
       fields: body,
-      current: (id, principal) => seenBy(principal, service.get(id)),
+      current,
       withoutLiveFacts: resource.withoutLiveFacts,
     });
     app.get(
@@ -71,15 +75,14 @@ export function editableRoutes<
       },
       async ({ principal, query }) =>
         pageFrom(
-          service.list().map(item => seenBy(principal, item)),
+          (await service.list()).map(item => seenBy(principal, item)),
           query,
         ),
     );
     app.get(
       `${path}/:id`,
       { config: reads, schema: { tags, params, response: { 200: entity } } },
-      async request =>
-        seenBy(request.principal, service.get(request.params.id)),
+      request => current(request.params.id, request.principal),
     );
     app.post(
       path,
@@ -128,4 +131,5 @@ export function editableRoutes<
       },
     );
   };
+  await parent.register(routes);
 }

@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import {
   emergency,
@@ -9,11 +8,9 @@ import {
 import { id, idParams, pageOf, pageQuery } from '../../domain/fields';
 import { language } from '../../domain/vocabulary';
 import { sendFile } from '../export/download';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const emergencyRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services }) => {
+export const emergencyRoutes: Routes = async (app, { services }) => {
   const { emergencyRecords } = services;
   const tags = ['emergencies'];
   const params = idParams;

@@ -1,7 +1,6 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
 const HEALTHY = { product: 'barrier-access', status: 'ok', database: 'ok' };
 const health = z.object({
@@ -10,9 +9,7 @@ const health = z.object({
   database: z.string(),
 });
 
-export const healthRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services }) => {
+export const healthRoutes: Routes = async (app, { services }) => {
   app.get(
     '/health',
     { config: { access: 'public' }, schema: { response: { 200: health } } },

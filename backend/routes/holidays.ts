@@ -7,19 +7,19 @@ import {
 } from '../../domain/holiday';
 import { keepVersions } from '../http/versions';
 import type { Services } from '../services';
-import { editableRoutes } from './editable';
+import { addEditableRoutes } from './editable';
+import type { Routes } from './routes';
 
-export const holidayRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { holidays } }) => {
-  await app.register(
-    editableRoutes({
-      path: '/holidays',
-      input: holidayInput,
-      entity: holiday,
-      service: holidays,
-    }),
-  );
+export const holidayRoutes: Routes = async (
+  app,
+  { services: { holidays } },
+) => {
+  await addEditableRoutes(app, {
+    path: '/holidays',
+    input: holidayInput,
+    entity: holiday,
+    service: holidays,
+  });
 
   await app.register(regionRoutes, { holidays });
 };

@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { apiKey, apiKeyInput, newApiKey } from '../../domain/apiKey';
 import { idParams } from '../../domain/fields';
@@ -8,37 +7,34 @@ import {
   webhookInput,
   webhookResult,
 } from '../../domain/webhook';
-import type { Services } from '../services';
-import { editableRoutes } from './editable';
+import { addEditableRoutes } from './editable';
+import type { Routes } from './routes';
 
-export const integrationRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { apiKeys, webhooks, metrics } }) => {
+export const integrationRoutes: Routes = async (
+  app,
+  { services: { apiKeys, webhooks, metrics } },
+) => {
   const access = 'manageAccounts';
 
-  await app.register(
-    editableRoutes({
-      path: '/api-keys',
-      input: apiKeyInput,
-      entity: apiKey,
-      created: { answer: newApiKey, shownOnce: 'key' },
-      readWith: access,
-      editWith: access,
-      service: apiKeys,
-    }),
-  );
+  await addEditableRoutes(app, {
+    path: '/api-keys',
+    input: apiKeyInput,
+    entity: apiKey,
+    created: { answer: newApiKey, shownOnce: 'key' },
+    readWith: access,
+    editWith: access,
+    service: apiKeys,
+  });
 
-  await app.register(
-    editableRoutes({
-      path: '/webhooks',
-      input: webhookInput,
-      entity: webhook,
-      created: { answer: newWebhook, shownOnce: 'secret' },
-      readWith: access,
-      editWith: access,
-      service: webhooks,
-    }),
-  );
+  await addEditableRoutes(app, {
+    path: '/webhooks',
+    input: webhookInput,
+    entity: webhook,
+    created: { answer: newWebhook, shownOnce: 'secret' },
+    readWith: access,
+    editWith: access,
+    service: webhooks,
+  });
 
   app.post(
     '/webhooks/:id/test',

@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParams } from '../../domain/fields';
 import {
   movementChoices,
@@ -8,11 +7,12 @@ import {
   movementQuery,
 } from '../../domain/movement';
 import { sendFile } from '../export/download';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const movementRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { movements } }) => {
+export const movementRoutes: Routes = async (
+  app,
+  { services: { movements } },
+) => {
   const config = { access: 'readHistory' } as const;
 
   app.get(

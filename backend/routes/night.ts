@@ -1,14 +1,14 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { barrier, barrierInput, type Barrier } from '../../domain/barrier';
 import { groupNightInput, nightPart, partsOfNight } from '../../domain/night';
 import { refuseIfStale, type EditableRecord } from '../http/versions';
 import { found } from '../refusal';
-import type { Services } from '../services';
 import { withoutLiveFacts } from './barriers';
+import type { Routes } from './routes';
 
-export const nightRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { layout, barriers } }) => {
+export const nightRoutes: Routes = async (
+  app,
+  { services: { layout, barriers } },
+) => {
   const members: EditableRecord<Barrier> = {
     entity: barrier,
     fields: barrierInput,

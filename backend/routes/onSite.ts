@@ -1,11 +1,8 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParams } from '../../domain/fields';
 import { onSiteCount, onSitePage, onSiteQuery } from '../../domain/onSite';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const onSiteRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { onSite } }) => {
+export const onSiteRoutes: Routes = async (app, { services: { onSite } }) => {
   const config = { access: 'accountForPeople' } as const;
 
   app.get(

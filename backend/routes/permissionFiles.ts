@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { errorBody } from '../../domain/fields';
 import {
   IMPORT_LIMITS,
@@ -9,11 +8,12 @@ import {
 } from '../../domain/permissionImport';
 import { sendFile } from '../export/download';
 import { takeFilesAsBodies } from '../http/fileBodies';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const permissionFileRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { permissionImports, permissionExports } }) => {
+export const permissionFileRoutes: Routes = async (
+  app,
+  { services: { permissionImports, permissionExports } },
+) => {
   takeFilesAsBodies(app);
 
   app.post(

@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { dependants, id, idParams, pageOf } from '../../domain/fields';
 import { accessAnswer, accessQuestion } from '../../domain/movement';
@@ -13,11 +12,12 @@ import {
   permissionQuery,
 } from '../../domain/permission';
 import { keepVersions } from '../http/versions';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const permissionRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { permissions, decisions } }) => {
+export const permissionRoutes: Routes = async (
+  app,
+  { services: { permissions, decisions } },
+) => {
   const reading = { access: 'readPermissions' } as const;
   const editing = { access: 'managePermissions' } as const;
 

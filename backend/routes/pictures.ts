@@ -1,14 +1,14 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { idParams } from '../../domain/fields';
 import { LARGEST_PICTURE } from '../../domain/hubMessages';
 import { takeFilesAsBodies } from '../http/fileBodies';
 import { controllerOf } from '../links/controllerOf';
 import { found } from '../refusal';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const pictureRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { pictures, movements, connections } }) => {
+export const pictureRoutes: Routes = async (
+  app,
+  { services: { pictures, movements, connections } },
+) => {
   const config = { access: 'seePictures' } as const;
   takeFilesAsBodies(app);
 

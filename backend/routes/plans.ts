@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idParams } from '../../domain/fields';
 import {
@@ -9,10 +8,8 @@ import {
   planLook,
 } from '../../domain/plan';
 import { takeFilesAsBodies } from '../http/fileBodies';
-import type { Services } from '../services';
-import { editableRoutes } from './editable';
-
-type Routes = FastifyPluginAsyncZod<{ services: Services }>;
+import { addEditableRoutes } from './editable';
+import type { Routes } from './routes';
 
 const imageRoutes: Routes = async (app, { services: { plans } }) => {
   takeFilesAsBodies(app);
@@ -57,14 +54,12 @@ const imageRoutes: Routes = async (app, { services: { plans } }) => {
 };
 
 export const planRoutes: Routes = async (app, { services }) => {
-  await app.register(
-    editableRoutes({
-      path: '/plans',
-      input: planInput,
-      whole: true,
-      entity: plan,
-      service: services.plans,
-    }),
-  );
+  await addEditableRoutes(app, {
+    path: '/plans',
+    input: planInput,
+    whole: true,
+    entity: plan,
+    service: services.plans,
+  });
   await app.register(imageRoutes, { services });
 };

@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import {
   personExport,
   personPreview,
@@ -6,13 +5,14 @@ import {
   retentionImpact,
   retentionQuery,
 } from '../../domain/privacy';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
 const config = { access: 'administer', costly: true } as const;
 
-export const privacyRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { people, retention } }) => {
+export const privacyRoutes: Routes = async (
+  app,
+  { services: { people, retention } },
+) => {
   app.get(
     '/privacy/retention',
     {

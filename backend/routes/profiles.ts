@@ -1,19 +1,14 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { profile, profileInput } from '../../domain/profile';
-import type { Services } from '../services';
-import { editableRoutes } from './editable';
+import { addEditableRoutes } from './editable';
+import type { Routes } from './routes';
 
-export const profileRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services }) => {
-  await app.register(
-    editableRoutes({
-      path: '/profiles',
-      input: profileInput,
-      entity: profile,
-      service: services.profiles,
-      readWith: 'readPermissions',
-      editWith: 'managePermissions',
-    }),
-  );
+export const profileRoutes: Routes = async (app, { services }) => {
+  await addEditableRoutes(app, {
+    path: '/profiles',
+    input: profileInput,
+    entity: profile,
+    service: services.profiles,
+    readWith: 'readPermissions',
+    editWith: 'managePermissions',
+  });
 };

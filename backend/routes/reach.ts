@@ -1,12 +1,9 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { missedChanges } from '../../domain/copy/missed';
 import { reach } from '../../domain/copy/status';
 import { idParams } from '../../domain/fields';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const reachRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { copies } }) => {
+export const reachRoutes: Routes = async (app, { services: { copies } }) => {
   for (const subject of ['permission', 'block'])
     app.get(
       `/${subject}s/:id/reach`,

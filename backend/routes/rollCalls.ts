@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { id, idParams, pageOf, pageQuery } from '../../domain/fields';
 import {
@@ -11,11 +10,12 @@ import {
 } from '../../domain/rollCall';
 import { language } from '../../domain/vocabulary';
 import { sendFile } from '../export/download';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const rollCallRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services: { rollCalls, rollCallRecords: records } }) => {
+export const rollCallRoutes: Routes = async (
+  app,
+  { services: { rollCalls, rollCallRecords: records } },
+) => {
   const config = { access: 'accountForPeople' } as const;
 
   app.get(

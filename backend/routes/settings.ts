@@ -1,11 +1,8 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { settings, settingsInput } from '../../domain/settings';
 import { keepVersions } from '../http/versions';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
-export const settingsRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services }) => {
+export const settingsRoutes: Routes = async (app, { services }) => {
   const response = { 200: settings };
 
   keepVersions(app, {

@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import {
   stats,
   statsExportQuery,
@@ -6,13 +5,11 @@ import {
   statsQuery,
 } from '../../domain/stats';
 import { sendFile } from '../export/download';
-import type { Services } from '../services';
+import type { Routes } from './routes';
 
 const config = { access: 'readHistory' } as const;
 
-export const statsRoutes: FastifyPluginAsyncZod<{
-  services: Services;
-}> = async (app, { services }) => {
+export const statsRoutes: Routes = async (app, { services }) => {
   app.get(
     '/stats',
     {

@@ -1,70 +1,29 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { idParams, pageOf } from '../../domain/fields';
-import { user, userChanges, userInput } from '../../domain/user';
-import { keepVersions } from '../http/versions';
-import type { Services } from '../services';
-import { pageFrom, shortListQuery } from './paging';
+import { idParams } from '../../domain/fields';
+import { user, userInput } from '../../domain/user';
+import { addEditableRoutes } from './editable';
+import type { Routes } from './routes';
 
-export const userRoutes: FastifyPluginAsyncZod<{ services: Services }> = async (
-  app,
-  { services: { users } },
-) => {
-  const config = { access: 'manageAccounts' } as const;
-  const removal = {
-    config,
-    schema: { params: idParams, response: { 204: z.undefined() } },
-  };
+export const userRoutes: Routes = async (app, { services: { users } }) => {
+  const access = 'manageAccounts';
 
-  keepVersions(app, {
+  await addEditableRoutes(app, {
+    path: '/users',
+    input: userInput,
     entity: user,
-    fields: userChanges,
-    current: id => users.get(id),
-  });
-
-  app.get(
-    '/users',
-    {
-      config,
-      schema: { querystring: shortListQuery, response: { 200: pageOf(user) } },
-    },
-    async ({ query }) => pageFrom(await users.list(), query),
-  );
-
-  app.get(
-    '/users/:id',
-    { config, schema: { params: idParams, response: { 200: user } } },
-    ({ params }) => users.get(params.id),
-  );
-
-  app.post(
-    '/users',
-    { config, schema: { body: userInput, response: { 201: user } } },
-    ({ principal, body }, reply) => {
-      reply.code(201);
-      return users.create(principal, body);
-    },
-  );
-
-  app.put(
-    '/users/:id',
-    {
-      config,
-      schema: { params: idParams, body: userChanges, response: { 200: user } },
-    },
-    ({ principal, params, body }) => users.update(principal, params.id, body),
-  );
-
-  app.delete('/users/:id', removal, async ({ principal, params }, reply) => {
-    await users.remove(principal, params.id);
-    reply.code(204);
+    readWith: access,
+    editWith: access,
+    service: users,
   });
 
   app.delete(
     '/users/:id/codes',
-    removal,
+    {
+      config: { access },
+      schema: { params: idParams, response: { 204: z.undefined() } },
+    },
     async ({ principal, params }, reply) => {
-      await users.resetCodes(principal, params.id);
+      await users.resetCodes(params.id, principal);
       reply.code(204);
     },
   );

@@ -100,13 +100,16 @@ test('edits that waited behind the removal of their author change nothing', asyn
   const author = sessions.authenticate(await sessions.issue(leaver.id))!;
 
   const outcomes = await Promise.allSettled([
-    users.remove(sessions.authenticate(admin.token)!, leaver.id),
+    users.remove(leaver.id, sessions.authenticate(admin.token)!),
     settings.update(author, { retentionDays: 1 }),
-    users.create(author, {
-      email: 'back@example.org',
-      password: PASSWORD,
-      role: 'admin',
-    }),
+    users.create(
+      {
+        email: 'back@example.org',
+        password: PASSWORD,
+        role: 'admin',
+      },
+      author,
+    ),
   ]);
   const refused = { status: 'rejected', reason: { status: 401 } };
   expect(outcomes).toMatchObject([{ status: 'fulfilled' }, refused, refused]);

@@ -101,8 +101,8 @@ test('of two admins who remove each other at once, one remains', async () => {
     role: 'admin',
   });
   await Promise.allSettled([
-    services.users.remove(principalOf(admin), second.id),
-    services.users.remove(principalOf(second), admin.id),
+    services.users.remove(second.id, principalOf(admin)),
+    services.users.remove(admin.id, principalOf(second)),
   ]);
   expect(
     (await services.users.list()).filter(user => user.role === 'admin'),

@@ -12,7 +12,7 @@ export async function ensureFirstAdmin(
   if ((await users.list()).length > 0) return;
   const email = config.adminEmail ?? DEFAULT_EMAIL;
   const password = config.adminPassword ?? newRandomPassword();
-  await users.create(null, { email, password, role: 'admin' });
+  await users.create({ email, password, role: 'admin' }, null);
   if (!config.adminPassword)
     tell(`First admin (shown only this once): ${email}, password: ${password}`);
 }

@@ -12,11 +12,11 @@ import { describeUser, NO_CODES, recordUserEdit } from './userRecords';
 export interface Users {
   list(): Promise<User[]>;
   get(id: string): Promise<User>;
-  create(principal: Principal | null, input: UserInput): Promise<User>;
-  update(principal: Principal, id: string, changes: UserChanges): Promise<User>;
-  remove(principal: Principal, id: string): Promise<void>;
+  create(input: UserInput, principal: Principal | null): Promise<User>;
+  update(id: string, changes: UserChanges, principal: Principal): Promise<User>;
+  remove(id: string, principal: Principal): Promise<void>;
   /** For a lost phone. If the instance requires codes, the user enrols again at the next sign-in. */
-  resetCodes(principal: Principal, id: string): Promise<void>;
+  resetCodes(id: string, principal: Principal): Promise<void>;
 }
 
 function administers(user: UserRow): boolean {
@@ -55,7 +55,7 @@ export function createUsers(context: AccountsContext): Users {
       (await readUsers(db.read)).map(row => describeUser(row, instanceId)),
     get: async id => describeUser(await load(id), instanceId),
 
-    async create(principal, { email, name, role, password, active = true }) {
+    async create({ email, name, role, password, active = true }, principal) {
       const passwordHash = await hashPassword(password);
       const after: UserRow = {
         id: newId(),
@@ -76,7 +76,7 @@ export function createUsers(context: AccountsContext): Users {
       });
     },
 
-    async update(principal, id, changes) {
+    async update(id, changes, principal) {
       const passwordHash =
         changes.password && (await hashPassword(changes.password));
       return inTurn(async () => {
@@ -104,7 +104,7 @@ export function createUsers(context: AccountsContext): Users {
       });
     },
 
-    remove: (principal, id) =>
+    remove: (id, principal) =>
       inTurn(async () => {
         const before = await load(id);
         await requireAnotherAdmin(before);
@@ -115,7 +115,7 @@ export function createUsers(context: AccountsContext): Users {
         ]);
       }),
 
-    resetCodes: (principal, id) =>
+    resetCodes: (id, principal) =>
       inTurn(async () => {
         const before = await load(id);
         await db.commit([

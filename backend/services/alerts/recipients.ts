@@ -46,14 +46,14 @@ export class Recipients {
     };
   }
 
-  create(principal: Principal, input: RecipientInput): Promise<Recipient> {
+  create(input: RecipientInput, principal: Principal): Promise<Recipient> {
     return this.inTurn(() => this.save(principal, undefined, input));
   }
 
   update(
-    principal: Principal,
     id: string,
     changes: RecipientChanges,
+    principal: Principal,
   ): Promise<Recipient> {
     return this.inTurn(() => {
       const before = this.get(id);
@@ -67,7 +67,7 @@ export class Recipients {
     });
   }
 
-  remove(principal: Principal, id: string): Promise<void> {
+  remove(id: string, principal: Principal): Promise<void> {
     const { book, outbox } = this.deps;
     return this.inTurn(() => {
       const before = this.get(id);
