@@ -79,7 +79,7 @@ async function decide(
       );
     case 'visitor':
       return context.db.commit(
-        services.movements.ofCommand(
+        services.movementLog.ofCommand(
           {
             commandId: id,
             barrier,

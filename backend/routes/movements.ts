@@ -11,7 +11,7 @@ import type { Routes } from './routes';
 
 export const movementRoutes: Routes = async (
   app,
-  { services: { movements } },
+  { services: { movements, movementExport } },
 ) => {
   const config = { access: 'readHistory' } as const;
 
@@ -51,7 +51,7 @@ export const movementRoutes: Routes = async (
       },
     },
     async ({ principal, query }, reply) => {
-      const { name, body } = await movements.export(principal, query);
+      const { name, body } = await movementExport.create(principal, query);
       return sendFile(reply, name, query.format, body);
     },
   );

@@ -12,7 +12,7 @@ import { Entries } from './access/entries';
 import { HubDecisions } from './access/hubDecisions';
 import { restoreKeypadLimit } from './access/keypads';
 import { createAccounts } from './accounts';
-import { createActivity } from './activity/activity';
+import { Activity } from './activity/activity';
 import { listActivity } from './activity/activityReader';
 import { logAutomaticChanges } from './activity/automaticLog';
 import { createAlerts } from './alerts';
@@ -39,7 +39,10 @@ import { Panics } from './emergency/panics';
 import { PendingUnlocks } from './emergency/pendingUnlocks';
 import { Timeline } from './emergency/timeline';
 import { createMetrics } from './metrics';
-import { createMovements } from './movements';
+import { MovementCategories } from './movements/categories';
+import { MovementExport } from './movements/movementExport';
+import { MovementLog } from './movements/movementLog';
+import { MovementReader } from './movements/movementReader';
 import { Openings } from './movements/openings';
 import { Edits } from './oneAtATime';
 import { createOnSite } from './onSite';
@@ -61,7 +64,7 @@ import { GroupSetup } from './setup/groups';
 import { Layout } from './setup/layout';
 import { ScheduleSetup } from './setup/schedules';
 import { VacatedChannels } from './setup/vacatedChannels';
-import { createStats } from './stats';
+import { Statistics } from './stats';
 import { WebhookQueue } from './webhooks/webhookQueue';
 import { Webhooks } from './webhooks/webhooks';
 
@@ -77,7 +80,7 @@ export async function createServices(context: Context) {
     return service;
   }
 
-  const activity = await createActivity(context);
+  const activity = await Activity.load(context);
   const accounts = run(await createAccounts(context, { activity }));
   const { settings } = accounts;
   const activityLog = {
@@ -124,15 +127,24 @@ export async function createServices(context: Context) {
   // Reads and their history.
   const finder = new CredentialFinder(context, settings);
   const pictureFolder = await PictureFolder.load(context);
-  const { movements, movementLog } = await createMovements(context, {
-    webhookQueue,
-    pictureFolder,
+  const categories = await MovementCategories.load(db);
+  const movementLog = new MovementLog(
+    context,
+    { states, categories, pictureFolder, webhookQueue },
+    await highest(db, 'movements', 'seq'),
+  );
+  const movements = new MovementReader(context, {
     layout,
-    states,
-    finder,
     settings,
-    activity,
+    categories,
+    finder,
+    pictureFolder,
   });
+  const movementExport = new MovementExport(
+    context,
+    { layout, settings, activity },
+    movements,
+  );
   const profiles = await Profiles.load(context, {
     layout,
     holidays,
@@ -401,7 +413,7 @@ export async function createServices(context: Context) {
     activity,
   });
 
-  const { stats } = await createStats(context, { states, settings, activity });
+  const stats = new Statistics(context, { states, settings, activity });
   const { retention, people } = run(
     await createPrivacy(context, {
       pictures,
@@ -458,6 +470,7 @@ export async function createServices(context: Context) {
     incidents,
     layout,
     metrics,
+    movementExport,
     movementLog,
     movements,
     onSite,

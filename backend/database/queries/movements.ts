@@ -76,7 +76,7 @@ export function pinEntriesBetween(
 }
 
 /** Names that neither a permission nor a movement uses any more, among the holders numbered `from` to `to`. */
-export function forgetUnusedHolders(from = 0, to = 2 ** 31 - 1): Change {
+export function forgetUnusedHolders(from: number, to: number): Change {
   return query(async db => {
     const unused = sql<number>`(select id from holders
       where id between ${from} and ${to}

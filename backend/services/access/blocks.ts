@@ -176,14 +176,12 @@ export class Blocks {
       reason,
       until: toIso(until),
     };
-    return this.deps.activity.edit(principal, {
-      subject: 'block',
-      id,
-      name: '',
-      ...(action === 'created'
-        ? { after: view, granted: view }
-        : { before: view }),
-    });
+    return this.deps.activity.edit(
+      principal,
+      'block',
+      { id, name: '' },
+      action === 'created' ? { after: view, granted: view } : { before: view },
+    );
   }
 
   private hold(row: BlockRow): void {

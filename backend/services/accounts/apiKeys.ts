@@ -19,7 +19,7 @@ import type { ApiKeyRow } from '../../database/tables/integrations';
 import { newId } from '../../newId';
 import { notSignedIn, type Principal } from '../../principal';
 import { found, invalid } from '../../refusal';
-import type { Activity } from '../activity/activity';
+import type { Activity, Edit } from '../activity/activity';
 import { oneAtATime } from '../oneAtATime';
 
 /** Lets people and secret scanners tell what a leaked key is for. */
@@ -143,20 +143,15 @@ export class ApiKeys extends EventEmitter<{ changed: [] }> {
 
   private commit(
     principal: Principal,
-    { id, name }: ApiKeyRow,
-    edit: { before?: object; after?: object; granted?: object },
+    row: ApiKeyRow,
+    edit: Edit,
     change: Change,
     remember: () => void,
   ): Promise<void> {
     const { db, feed } = this.context;
     return db.commit([
       change,
-      ...this.activity.edit(principal, {
-        subject: 'apiKey',
-        id,
-        name,
-        ...edit,
-      }),
+      ...this.activity.edit(principal, 'apiKey', row, edit),
       afterwards(() => {
         remember();
         this.emit('changed');

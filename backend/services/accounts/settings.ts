@@ -96,13 +96,12 @@ export async function createSettings({
             requireOneTimeCodes: Number(after.requireOneTimeCodes),
             listsWhoIsOnSite: Number(after.listsWhoIsOnSite),
           }),
-          ...activity.edit(principal, {
-            subject: 'settings',
-            id: instanceId,
-            name: after.siteName,
-            before: saved,
-            after,
-          }),
+          ...activity.edit(
+            principal,
+            'settings',
+            { id: instanceId, name: after.siteName },
+            { before: saved, after },
+          ),
           afterwards(() => {
             saved = after;
             current = { ...after, setUp: true, mapsKey };

@@ -86,11 +86,11 @@ export function createSignIn(
       if (!before) throw wrong;
 
       const attempt = (ok: boolean): Change[] =>
-        activity.signIn({
-          userId: before.id,
-          name: displayName(before),
-          ok,
-          address,
+        activity.record({
+          kind: 'sign_in',
+          action: ok ? 'signed_in' : 'sign_in_refused',
+          by: { id: before.id, name: displayName(before) },
+          note: address,
         });
       const refuse = async (refusal: Refusal): Promise<never> => {
         await db.commit(attempt(false));

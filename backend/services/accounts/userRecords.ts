@@ -42,14 +42,16 @@ export function recordUserEdit(
     password: row.passwordHash === before?.passwordHash ? 'old' : 'new',
   });
   return [
-    ...activity.edit(principal, {
-      subject: 'user',
-      id: user.id,
-      name: displayName(user),
-      before: before && logged(before),
-      after: after && logged(after),
-      granted: after && !before ? { role: after.role } : undefined,
-    }),
+    ...activity.edit(
+      principal,
+      'user',
+      { id: user.id, name: displayName(user) },
+      {
+        before: before && logged(before),
+        after: after && logged(after),
+        granted: after && !before ? { role: after.role } : undefined,
+      },
+    ),
     afterwards(() => feed.publish({ type: 'changed', subject: 'users' })),
   ];
 }

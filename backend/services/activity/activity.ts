@@ -1,11 +1,10 @@
 import type { ActivityEntry, ActivityKind } from '../../../domain/activity';
-import type { Command, CommandResult } from '../../../domain/command';
-import { labelAmong, type OutputSetup } from '../../../domain/outputs';
 import type { Principal } from '../../principal';
 import { type Change, insert } from '../../database/change';
 import { highest } from '../../database/queries/streams';
 import type { Context } from '../../context';
 import { changedFields, filledFields } from './changedFields';
+import type { Clock } from '../../../domain/clock';
 
 interface Named {
   id: string;
@@ -37,8 +36,8 @@ export interface ActivityRecord extends Detail {
   name?: string;
 }
 
-export interface Edit extends Named {
-  subject: string;
+/** A record was created if there is no `before`, and deleted if there is no `after`. */
+export interface Edit {
   before?: object;
   after?: object;
   /** Of a new record that gives or takes access: the fields that its entry lists. */
@@ -46,36 +45,19 @@ export interface Edit extends Named {
 }
 
 /** Each method returns the changes to commit together with what they describe. */
-export interface Activity {
-  record(entry: ActivityRecord): Change[];
-  /**
-   * Created without `before`, deleted without `after`. An edit that changes nothing leaves no entry.
-   * Every edit passes here just before its commit, so this refuses one whose author was signed out while it waited.
-   */
-  edit(principal: Principal | null, edit: Edit): Change[];
-  signIn(attempt: {
-    userId: string;
-    name: string;
-    ok: boolean;
-    address: string;
-  }): Change[];
-  commandResult(outcome: {
-    command: Command;
-    by: string | null;
-    barrier: Named & { outputs?: readonly OutputSetup[] };
-    result: CommandResult;
-  }): Change[];
-}
+export class Activity {
+  private constructor(
+    private readonly clock: Clock,
+    private lastSeq: number,
+  ) {}
 
-export async function createActivity({
-  db,
-  clock,
-}: Context): Promise<Activity> {
-  let seq = await highest(db, 'activity', 'seq');
+  static async load({ db, clock }: Context): Promise<Activity> {
+    return new Activity(clock, await highest(db, 'activity', 'seq'));
+  }
 
-  function record(entry: ActivityRecord): Change[] {
-    const { kind, action, at, by, barrier, subject, subjectId, name } = entry;
-    const filled = JSON.stringify({
+  record(entry: ActivityRecord): Change[] {
+    const { by, barrier } = entry;
+    const detail = JSON.stringify({
       status: entry.status ?? undefined,
       reason: entry.reason ?? undefined,
       outputName: entry.outputName ?? undefined,
@@ -87,70 +69,62 @@ export async function createActivity({
     });
     return [
       insert('activity', {
-        seq: ++seq,
-        at: at ?? clock.now(),
-        kind,
-        action,
+        seq: ++this.lastSeq,
+        at: entry.at ?? this.clock.now(),
+        kind: entry.kind,
+        action: entry.action,
         userId: by?.id ?? null,
         userName: by?.name ?? null,
         barrierId: barrier?.id ?? null,
-        subject: subject ?? null,
-        subjectId: subjectId ?? null,
-        name: name ?? barrier?.name ?? null,
-        detail: filled === '{}' ? null : filled,
+        subject: entry.subject ?? null,
+        subjectId: entry.subjectId ?? null,
+        name: entry.name ?? barrier?.name ?? null,
+        detail: detail === '{}' ? null : detail,
       }),
     ];
   }
 
-  return {
-    record,
+  /**
+   * An edit that changes nothing leaves no entry. Every edit passes here just before its commit, so this
+   * refuses one whose author was signed out while it waited.
+   */
+  edit(
+    principal: Principal | null,
+    subject: string,
+    { id, name }: Named,
+    { before, after, granted }: Edit,
+  ): Change[] {
+    principal?.confirm();
+    const entry = {
+      kind: 'edit',
+      by: principal,
+      subject,
+      subjectId: id,
+      name,
+      barrier: subject === 'barrier' ? { id, name } : undefined,
+    } as const;
+    if (!before || !after)
+      return [
+        ...this.record({
+          ...entry,
+          action: after ? 'created' : 'deleted',
+          changes: granted && filledFields(granted),
+        }),
+        ...((after && principal?.withCreationOf?.(id)) ?? []),
+      ];
+    const changes = changedFields(before, after);
+    return changes.length > 0
+      ? this.record({ ...entry, action: 'changed', changes })
+      : [];
+  }
 
-    edit(principal, { subject, id, name, before, after, granted }) {
-      principal?.confirm();
-      const entry = {
-        kind: 'edit',
-        by: principal,
-        subject,
-        subjectId: id,
-        name,
-        barrier: subject === 'barrier' ? { id, name } : undefined,
-      } as const;
-      if (!before || !after)
-        return [
-          ...record({
-            ...entry,
-            action: after ? 'created' : 'deleted',
-            changes: granted && filledFields(granted),
-          }),
-          ...((after && principal?.withCreationOf?.(id)) ?? []),
-        ];
-      const changes = changedFields(before, after);
-      return changes.length > 0
-        ? record({ ...entry, action: 'changed', changes })
-        : [];
-    },
-
-    signIn: ({ userId, name, ok, address }) =>
-      record({
-        kind: 'sign_in',
-        action: ok ? 'signed_in' : 'sign_in_refused',
-        by: { id: userId, name },
-        note: address,
-      }),
-
-    commandResult: ({ command, by, barrier, result }) =>
-      record({
-        kind: 'command',
-        action: command.action,
-        by: { id: command.userId, name: by },
-        barrier,
-        status: result.status,
-        reason: result.reason,
-        outputName: command.outputName,
-        outputLabel: labelAmong(barrier.outputs ?? [], command.outputName),
-        durationSeconds: command.durationSeconds,
-        note: command.note,
-        drill: command.drill,
-      }),
-  };
+  /** `action` is the file's format, or `viewed` for a look at a list of people. */
+  exported(
+    by: Principal,
+    subject: string,
+    action: string,
+    more?: Pick<ActivityRecord, 'subjectId' | 'note'>,
+  ): Change[] {
+    return this.record({ kind: 'export', action, by, subject, ...more });
+  }
 }

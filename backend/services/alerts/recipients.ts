@@ -162,16 +162,12 @@ export class Recipients {
     before?: Setup,
     after?: Setup,
   ): Change[] {
-    const edit = {
-      id,
-      name: address,
-      before: before && editable(before),
-      after: after && editable(after),
-    };
-    return this.deps.activity.edit(principal, {
-      subject: 'recipient',
-      ...edit,
-    });
+    return this.deps.activity.edit(
+      principal,
+      'recipient',
+      { id, name: address },
+      { before: before && editable(before), after: after && editable(after) },
+    );
   }
 }
 

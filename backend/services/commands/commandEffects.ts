@@ -2,7 +2,6 @@ import type { Barrier, BarrierSetup } from '../../../domain/barrier';
 import {
   ANSWERED_LATE,
   takesEffectLate,
-  type Command,
   type CommandAction,
   type CommandInput,
 } from '../../../domain/command';
@@ -24,6 +23,7 @@ import type { MovementLog } from '../movements/movementLog';
 import type { Denial } from '../movements/newMovement';
 import type { Activity } from '../activity/activity';
 import type { PendingUnlocks } from '../emergency/pendingUnlocks';
+import { labelAmong } from '../../../domain/outputs';
 
 interface Deps {
   states: BarrierStates;
@@ -50,7 +50,6 @@ export class CommandEffects {
 
   result(
     row: CommandRow,
-    command: Command,
     barrierId: string,
     outcome: Outcome,
     { acknowledged, at }: { acknowledged: boolean; at: number },
@@ -63,25 +62,17 @@ export class CommandEffects {
         at,
       }),
       ...this.deps.failedCommands.ended(row, barrierId, outcome),
-      ...(barrier
-        ? this.deps.activity.commandResult({
-            command,
-            by: row.userName,
-            barrier,
-            result: { barrierId, ...outcome },
-          })
-        : []),
+      ...(barrier ? this.logged(row, barrier, outcome) : []),
     ];
   }
 
   lateResult(
     row: CommandRow,
-    command: Command,
     barrier: BarrierSetup,
     ended: Outcome,
     at: number,
   ): Change[] {
-    const { failedCommands, activity } = this.deps;
+    const { failedCommands } = this.deps;
     const happened = takesEffectLate(row, barrier);
     const outstanding = !happened && failedCommands.has(row.id, barrier.id);
     const stored = this.resultRow(row, barrier.id, ended, {
@@ -93,17 +84,28 @@ export class CommandEffects {
     return [
       stored,
       ...failedCommands.settle(row.id, barrier.id),
-      ...activity.commandResult({
-        command,
-        by: row.userName,
-        barrier,
-        result: {
-          barrierId: barrier.id,
-          status: 'done',
-          reason: ANSWERED_LATE,
-        },
-      }),
+      ...this.logged(row, barrier, { status: 'done', reason: ANSWERED_LATE }),
     ];
+  }
+
+  private logged(
+    row: CommandRow,
+    barrier: Pick<BarrierSetup, 'id' | 'name' | 'outputs'>,
+    { status, reason }: Outcome,
+  ): Change[] {
+    return this.deps.activity.record({
+      kind: 'command',
+      action: row.action,
+      by: { id: row.userId, name: row.userName },
+      barrier,
+      status,
+      reason,
+      outputName: row.outputName,
+      outputLabel: labelAmong(barrier.outputs, row.outputName),
+      durationSeconds: row.durationSeconds,
+      note: row.note,
+      drill: row.drill === 1,
+    });
   }
 
   private resultRow(

@@ -171,7 +171,7 @@ export class Dispatch extends EventEmitter<{
       const result = results[index];
       if (result?.status !== 'failed') return;
       changes.push(
-        ...this.deps.effects.result(row, command, member.id, result, {
+        ...this.deps.effects.result(row, member.id, result, {
           acknowledged: false,
           at,
         }),
@@ -309,7 +309,6 @@ export class Dispatch extends EventEmitter<{
     };
     const result = this.deps.effects.result(
       row,
-      command,
       awaited.result.barrierId,
       outcome,
       {

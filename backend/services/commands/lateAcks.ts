@@ -58,7 +58,7 @@ export class LateAcks {
     const endsHold =
       isInPlace && row.action === 'close' && ended.status === 'timeout';
     await manualStates.commit([
-      ...effects.lateResult(row, command, barrier, ended, at),
+      ...effects.lateResult(row, barrier, ended, at),
       ...effects.moved(row, barrier, at, denial),
       ...(endsHold ? [effects.closedLate(row, barrier.id, at)] : []),
     ]);

@@ -11,7 +11,7 @@ import type { Principal } from '../../principal';
 import { Refusal } from '../../refusal';
 import type { Blocks } from '../access/blocks';
 import type { BarrierStates } from '../barriers/barrierStates';
-import type { Movements } from '../movements';
+import type { MovementReader } from '../movements/movementReader';
 import type { MovementLog } from '../movements/movementLog';
 import { oneAtATime } from '../oneAtATime';
 import type { AccessChanges } from '../permissions/accessChanges';
@@ -20,7 +20,7 @@ import { endedBy, entryOf, isSame, standsOnLoop, type Entry } from './entry';
 
 interface Deps {
   states: BarrierStates;
-  movements: Movements;
+  movements: MovementReader;
   movementLog: MovementLog;
   pictures: Pictures;
   blocks: Blocks;

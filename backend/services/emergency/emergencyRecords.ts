@@ -32,7 +32,7 @@ import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ActiveLocks } from './activeLocks';
 import type { LockAnnouncer } from './lockAnnouncer';
-import type { Movements } from '../movements';
+import type { MovementReader } from '../movements/movementReader';
 import type { SiteSettings } from '../accounts/settings';
 import type { Activity } from '../activity/activity';
 
@@ -42,7 +42,7 @@ interface Deps {
   activeLocks: ActiveLocks;
   timeline: Timeline;
   announcer: LockAnnouncer;
-  movements: Movements;
+  movements: MovementReader;
   rollCallRecords: RollCallRecords;
   settings: SiteSettings;
   activity: Activity;
@@ -160,14 +160,7 @@ export class EmergencyRecords {
     const pdf = await renderPdf(
       await rollCallRecords.addToReport(report, record.rollCalls, principal),
     );
-    await db.commit(
-      activity.record({
-        kind: 'export',
-        action: 'pdf',
-        by: principal,
-        subject: 'emergency',
-      }),
-    );
+    await db.commit(activity.exported(principal, 'emergency', 'pdf'));
     return pdf;
   }
 

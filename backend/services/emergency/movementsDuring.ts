@@ -1,7 +1,7 @@
 import type { Emergency, EmergencyRecord } from '../../../domain/emergency';
 import type { Movement, MovementFilter } from '../../../domain/movement';
 import type { Caller } from '../../../domain/roles';
-import type { Movements } from '../movements';
+import type { MovementReader } from '../movements/movementReader';
 import type { Layout } from '../setup/layout';
 
 const MOST = 500;
@@ -10,7 +10,7 @@ const MOST = 500;
 export async function movementsDuring(
   emergency: Emergency,
   caller: Caller,
-  { layout, movements }: { layout: Layout; movements: Movements },
+  { layout, movements }: { layout: Layout; movements: MovementReader },
 ): Promise<
   Pick<
     EmergencyRecord,

@@ -72,11 +72,7 @@ export class MovementExport {
         ? csvStream(this.csvRows(principal, query, range), query.lang)
         : await this.pdf(principal, query, range, filter);
     await this.context.db.commit(
-      this.deps.activity.record({
-        kind: 'export',
-        action: query.format,
-        by: principal,
-        subject: 'movements',
+      this.deps.activity.exported(principal, 'movements', query.format, {
         note:
           filterPhrases(query, { ...wording, anonymous: true }).join(' · ') ||
           null,

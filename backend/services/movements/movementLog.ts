@@ -37,6 +37,13 @@ import {
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { WebhookQueue } from '../webhooks/webhookQueue';
 
+interface Deps {
+  states: BarrierStates;
+  categories: MovementCategories;
+  pictureFolder: PictureFolder;
+  webhookQueue: WebhookQueue;
+}
+
 export interface MovementChange {
   /** `undelivered`: a grant has turned into a denial, also by the outcome `did_not_open`. `overruled`: its hub had stopped waiting, and what the hub decided replaces what was recorded. */
   change: 'recorded' | 'overruled' | 'turned_away' | 'outcome' | 'undelivered';
@@ -47,10 +54,7 @@ export interface MovementChange {
 export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
   constructor(
     private readonly context: Context,
-    private readonly states: BarrierStates,
-    private readonly categories: MovementCategories,
-    private readonly pictures: PictureFolder,
-    private readonly webhookQueue: WebhookQueue,
+    private readonly deps: Deps,
     private lastSeq: number,
   ) {
     super();
@@ -64,7 +68,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     change: 'recorded' | 'overruled' = 'recorded',
   ): Change[] {
     const { barrier, at, method, result, reasonCode, holder } = entry;
-    const { category, changes } = this.categories.findOrAdd({
+    const { category, changes } = this.deps.categories.findOrAdd({
       barrierId: barrier.id,
       barrierName: barrier.name,
       method,
@@ -122,7 +126,9 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
   ): Promise<{ changes: Change[]; replacedChecks: Check[] } | null> {
     const row = await movementById(this.context.db, entry.id);
     if (!row) return { changes: this.record(entry), replacedChecks: [] };
-    const { barrierId, method, result } = this.categories.get(row.category);
+    const { barrierId, method, result } = this.deps.categories.get(
+      row.category,
+    );
     const isSameRead =
       barrierId === entry.barrier.id && method === entry.method;
     if (
@@ -152,7 +158,9 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     command: CommandMovement,
     receivedAt = this.context.clock.now(),
   ): Change[] {
-    return this.record(movementOfCommand(command, this.states, receivedAt));
+    return this.record(
+      movementOfCommand(command, this.deps.states, receivedAt),
+    );
   }
 
   /** Undefined unless this is a denial at that barrier. */
@@ -190,7 +198,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
         'turned_away',
         { ...row, ...fields },
         row,
-        this.categories.get(row.category),
+        this.deps.categories.get(row.category),
       ),
     ];
   }
@@ -203,7 +211,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
   ): Promise<Change[]> {
     const row = await this.find(id, barrierId, 'granted');
     return row &&
-      this.categories.get(row.category).reasonCode === 'valid_permission'
+      this.deps.categories.get(row.category).reasonCode === 'valid_permission'
       ? this.takeBack(row, reasonCode)
       : [];
   }
@@ -226,7 +234,7 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
         'outcome',
         { ...row, outcome },
         row,
-        this.categories.get(row.category),
+        this.deps.categories.get(row.category),
       ),
     ];
   }
@@ -237,15 +245,15 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     result: MovementResult,
   ): Promise<WholeMovement | undefined> {
     const row = await movementById(this.context.db, id);
-    const category = row && this.categories.get(row.category);
+    const category = row && this.deps.categories.get(row.category);
     return category?.barrierId === barrierId && category.result === result
       ? row
       : undefined;
   }
 
   private takeBack(row: WholeMovement, reasonCode: ReasonCode): Change[] {
-    const was = this.categories.get(row.category);
-    const { category, changes } = this.categories.findOrAdd({
+    const was = this.deps.categories.get(row.category);
+    const { category, changes } = this.deps.categories.findOrAdd({
       ...was,
       result: 'denied',
       reasonCode,
@@ -278,9 +286,9 @@ export class MovementLog extends EventEmitter<{ movement: [MovementChange] }> {
     category: CategoryRow,
   ): Change[] {
     const describe = (): Movement =>
-      describeMovement(row, holder, category, this.pictures);
+      describeMovement(row, holder, category, this.deps.pictureFolder);
     return [
-      ...this.webhookQueue.add('movement', change, describe),
+      ...this.deps.webhookQueue.add('movement', change, describe),
       afterwards(() => this.emit('movement', { change, movement: describe() })),
     ];
   }

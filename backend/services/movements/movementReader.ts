@@ -44,6 +44,8 @@ import type { SiteSettings } from '../accounts/settings';
 interface Deps {
   layout: Layout;
   settings: SiteSettings;
+  categories: MovementCategories;
+  finder: CredentialFinder;
   pictureFolder: PictureFolder;
 }
 
@@ -51,8 +53,6 @@ export class MovementReader {
   constructor(
     private readonly context: Context,
     private readonly deps: Deps,
-    private readonly categories: MovementCategories,
-    private readonly finder: CredentialFinder,
   ) {}
 
   keptSince(): number {
@@ -86,7 +86,7 @@ export class MovementReader {
     const row = found(await movementById(this.context.db, id), 'movement');
     const stored = JSON.parse(row.checks) as Check[];
     const checks = can(caller, 'readPermissions')
-      ? await this.finder.withNearMatch(stored, row.plate)
+      ? await this.deps.finder.withNearMatch(stored, row.plate)
       : stored;
     return movementFor(caller, {
       ...this.describe(row),
@@ -109,10 +109,12 @@ export class MovementReader {
 
   /** Its present name, or the last that its movements bear. */
   barrierName(id: string): string | undefined {
-    const last = this.categories.matching({ barrierIds: new Set([id]) }).at(-1);
+    const last = this.deps.categories
+      .matching({ barrierIds: new Set([id]) })
+      .at(-1);
     return (
       this.deps.layout.barrier(id)?.name ??
-      (last ? this.categories.get(last).barrierName : undefined)
+      (last ? this.deps.categories.get(last).barrierName : undefined)
     );
   }
 
@@ -161,7 +163,7 @@ export class MovementReader {
     return describeMovement(
       row,
       row,
-      this.categories.get(row.category),
+      this.deps.categories.get(row.category),
       this.deps.pictureFolder,
     );
   }
@@ -172,7 +174,12 @@ export class MovementReader {
     return {
       categories:
         barrierIds || method || result || reasonCode
-          ? this.categories.matching({ barrierIds, method, result, reasonCode })
+          ? this.deps.categories.matching({
+              barrierIds,
+              method,
+              result,
+              reasonCode,
+            })
           : null,
       outcome,
       permissionId,

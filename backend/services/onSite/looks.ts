@@ -28,13 +28,7 @@ export class Looks {
     if (this.loggedAt.has(look)) return;
     this.loggedAt.set(look, now);
     await this.deps.backlog.storeIfRoom(
-      this.deps.activity.record({
-        kind: 'export',
-        action: 'viewed',
-        by: principal,
-        subject,
-        subjectId,
-      }),
+      this.deps.activity.exported(principal, subject, 'viewed', { subjectId }),
     );
   }
 }

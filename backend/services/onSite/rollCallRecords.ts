@@ -98,11 +98,7 @@ export class RollCallRecords {
       }),
     );
     await this.deps.backlog.storeIfRoom(
-      this.deps.activity.record({
-        kind: 'export',
-        action: 'pdf',
-        by: principal,
-        subject: 'roll_call',
+      this.deps.activity.exported(principal, 'roll_call', 'pdf', {
         subjectId: id,
       }),
     );

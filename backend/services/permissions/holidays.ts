@@ -113,12 +113,7 @@ export class Holidays {
           ...this.calendar,
           holidays: this.list().filter(each => each !== before),
         },
-        this.deps.activity.edit(principal, {
-          subject: 'holiday',
-          id,
-          name,
-          before,
-        }),
+        this.deps.activity.edit(principal, 'holiday', { id, name }, { before }),
       );
     });
   }
@@ -146,13 +141,12 @@ export class Holidays {
       const { siteName } = this.deps.settings.current();
       await this.store(
         await this.refilled(region),
-        this.deps.activity.edit(principal, {
-          subject: 'holidays',
-          id: DOCUMENT,
-          name: siteName,
-          before: { region: before.region },
-          after: { region },
-        }),
+        this.deps.activity.edit(
+          principal,
+          'holidays',
+          { id: DOCUMENT, name: siteName },
+          { before: { region: before.region }, after: { region } },
+        ),
       );
       return this.region();
     });
@@ -225,13 +219,15 @@ export class Holidays {
     const others = this.list().filter(each => each !== before);
     await this.store(
       { ...this.calendar, holidays: [...others, after] },
-      this.deps.activity.edit(principal, {
-        subject: 'holiday',
-        id,
-        name,
-        before: before && { name: before.name, date: before.date },
-        after: { name, date },
-      }),
+      this.deps.activity.edit(
+        principal,
+        'holiday',
+        { id, name },
+        {
+          before: before && { name: before.name, date: before.date },
+          after: { name, date },
+        },
+      ),
     );
     return after;
   }

@@ -229,14 +229,16 @@ export class PermissionWriter {
         permission,
         of => this.nameOf(of) ?? profiles.byId.get(of)?.name,
       );
-    return activity.edit(principal, {
-      subject: 'permission',
-      id,
-      name: holderName,
-      before: before && view(before),
-      after: after && view(after),
-      granted: after && !before ? view(after) : undefined,
-    });
+    return activity.edit(
+      principal,
+      'permission',
+      { id, name: holderName },
+      {
+        before: before && view(before),
+        after: after && view(after),
+        granted: after && !before ? view(after) : undefined,
+      },
+    );
   }
 
   private nameOf(target: string): string | undefined {

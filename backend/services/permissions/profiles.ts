@@ -1,6 +1,6 @@
 import type { Profile, ProfileInput } from '../../../domain/profile';
 import type { Context } from '../../context';
-import { afterwards, deleteRows, type Change } from '../../database/change';
+import { afterwards, deleteRows } from '../../database/change';
 import { loadDocuments, saveDocument } from '../../database/queries/documents';
 import { countPermissions } from '../../database/queries/permissionList';
 import { newId } from '../../newId';
@@ -64,7 +64,8 @@ export class Profiles {
 
   remove(id: string, principal: Principal): Promise<void> {
     const { db, clock } = this.context;
-    return this.deps.edits.alone(async () => {
+    const { edits, activity, accessChanges } = this.deps;
+    return edits.alone(async () => {
       const before = this.get(id);
       const count = await countPermissions(db, {
         profileId: id,
@@ -84,7 +85,8 @@ export class Profiles {
       await db.commit([
         deleteRows('profiles', { id }),
         afterwards(() => this.profiles.delete(id)),
-        ...this.aftermath(principal, before, before, undefined),
+        ...activity.edit(principal, 'profile', before, { before }),
+        accessChanges.announce('profiles', [id]),
       ]);
     });
   }
@@ -94,7 +96,7 @@ export class Profiles {
     before: Profile | undefined,
     principal: Principal | null,
   ): Promise<Profile> {
-    const { layout, holidays } = this.deps;
+    const { layout, holidays, activity, accessChanges } = this.deps;
     const after: Profile = {
       id: before?.id ?? newId(),
       name: input.name,
@@ -111,27 +113,9 @@ export class Profiles {
     await this.context.db.commit([
       saveDocument('profiles', after.id, after),
       afterwards(() => this.profiles.set(after.id, after)),
-      ...this.aftermath(principal, after, before, after),
+      ...activity.edit(principal, 'profile', after, { before, after }),
+      accessChanges.announce('profiles', [after.id]),
     ]);
     return after;
-  }
-
-  private aftermath(
-    principal: Principal | null,
-    { id, name }: Profile,
-    before: Profile | undefined,
-    after: Profile | undefined,
-  ): Change[] {
-    const { activity, accessChanges } = this.deps;
-    return [
-      ...activity.edit(principal, {
-        subject: 'profile',
-        id,
-        name,
-        before,
-        after,
-      }),
-      accessChanges.announce('profiles', [id]),
-    ];
   }
 }

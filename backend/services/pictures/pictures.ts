@@ -9,7 +9,7 @@ import type { HubLines } from '../../links/hubLines';
 import { newId } from '../../newId';
 import { found, Refusal } from '../../refusal';
 import type { BarrierStates } from '../barriers/barrierStates';
-import type { Movements } from '../movements';
+import type { MovementReader } from '../movements/movementReader';
 import type { MovementChange, MovementLog } from '../movements/movementLog';
 import { oneAtATime } from '../oneAtATime';
 import type { PictureFolder } from './pictureFolder';
@@ -18,7 +18,7 @@ import { shrink } from './shrink';
 interface Deps {
   folder: PictureFolder;
   states: BarrierStates;
-  movements: Movements;
+  movements: MovementReader;
   movementLog: MovementLog;
   hubLines: HubLines;
 }

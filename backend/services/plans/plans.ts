@@ -158,13 +158,15 @@ export class Plans {
   ): Change[] {
     const imageReplaced = before?.image?.id !== after?.image?.id;
     return [
-      ...this.deps.activity.edit(principal, {
-        subject: 'plan',
-        id,
-        name,
-        before: before && { name: before.name, imageReplaced: false },
-        after: after && { name: after.name, imageReplaced },
-      }),
+      ...this.deps.activity.edit(
+        principal,
+        'plan',
+        { id, name },
+        {
+          before: before && { name: before.name, imageReplaced: false },
+          after: after && { name: after.name, imageReplaced },
+        },
+      ),
       afterwards(() =>
         this.context.feed.publish({ type: 'changed', subject: 'plans' }),
       ),

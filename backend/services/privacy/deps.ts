@@ -4,7 +4,7 @@ import type { Alerts, Recipients } from '../alerts';
 import type { Activity } from '../activity/activity';
 import type { ManualStates } from '../barriers/manualStates';
 import type { ActiveLocks } from '../emergency/activeLocks';
-import type { Movements } from '../movements';
+import type { MovementReader } from '../movements/movementReader';
 import type { Permissions } from '../permissions/permissions';
 import type { PermissionWriter } from '../permissions/permissionWriter';
 import type { Pictures } from '../pictures/pictures';
@@ -15,7 +15,7 @@ export interface PrivacyDeps {
   permissions: Permissions;
   permissionWriter: PermissionWriter;
   blocks: Blocks;
-  movements: Movements;
+  movements: MovementReader;
   pictures: Pictures;
   recipients: Recipients;
   alerts: Alerts;

@@ -31,6 +31,7 @@ import { eraseMentions } from './notes';
 import { rewriteNotesInMemory } from './notesInMemory';
 import type { PersonalRecords } from './personalRecords';
 import { portionsOf } from '../portions';
+import { forgetUnusedHolders } from '../../database/queries/movements';
 
 /** Answers a person's request to see or erase their data. The log says that it was done, never for whom. */
 export class People {
@@ -68,14 +69,7 @@ export class People {
         ...(await this.deps.movements.bySeq(portion.map(trace => trace.seq))),
       );
     }
-    await db.commit(
-      activity.record({
-        kind: 'export',
-        action: 'json',
-        by: principal,
-        subject: 'person',
-      }),
-    );
+    await db.commit(activity.exported(principal, 'person', 'json'));
 
     return {
       siteName: settings.current().siteName,
@@ -145,7 +139,7 @@ export class People {
     dossier: Dossier,
   ): Promise<void> {
     const { db, clock } = this.context;
-    const { permissionWriter, movements, activity } = this.deps;
+    const { permissionWriter, activity } = this.deps;
     const { included, mentions } = dossier;
     const holders = holderIdsOf(included);
 
@@ -182,9 +176,7 @@ export class People {
       ),
       ...periodsDeleted(dossier),
       ...included.flatMap(each => notedAsErased(each, clock.now())),
-      ...holders.flatMap(holder =>
-        movements.forgetUnusedHolders(holder, holder),
-      ),
+      ...holders.map(holder => forgetUnusedHolders(holder, holder)),
       ...activity.record({
         kind: 'edit',
         action: 'erased',

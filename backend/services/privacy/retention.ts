@@ -19,6 +19,7 @@ import { BARRIER_COUNTS_KEPT_MS, WHOLE_SITE } from '../stats/counting';
 import type { DateGuard } from './dateGuard';
 import type { PrivacyDeps } from './deps';
 import { PORTION } from '../portions';
+import { forgetUnusedHolders } from '../../database/queries/movements';
 
 const HOLDERS_PER_STEP = 500;
 
@@ -93,7 +94,7 @@ export class Retention {
 
   purge(): Promise<void> {
     const { db } = this.context;
-    const { recipients, movements } = this.deps;
+    const { recipients } = this.deps;
     return this.inTurn(async () => {
       await this.checkDate();
       await this.deletePictures();
@@ -109,9 +110,9 @@ export class Retention {
         from <= lastHolder && !this.stopped;
         from += HOLDERS_PER_STEP
       ) {
-        await db.commit(
-          movements.forgetUnusedHolders(from, from + HOLDERS_PER_STEP - 1),
-        );
+        await db.commit([
+          forgetUnusedHolders(from, from + HOLDERS_PER_STEP - 1),
+        ]);
       }
       await this.deleteBarrierCounts();
     });

@@ -164,12 +164,7 @@ export class BarrierSetups {
         ...this.deps.vacatedChannels.vacate(before),
         ...manualStates.remove(id),
         ...groups.map(group => saveDocument('groups', group.id, group)),
-        ...activity.edit(principal, {
-          subject: 'barrier',
-          id,
-          name: before.name,
-          before,
-        }),
+        ...activity.edit(principal, 'barrier', before, { before }),
         afterwards(() => {
           layout.removeBarrier(id);
           groups.forEach(group => layout.setGroup(group));
@@ -205,13 +200,7 @@ export class BarrierSetups {
       ...(before && hasMoved(before, after)
         ? this.deps.vacatedChannels.vacate(before)
         : []),
-      ...activity.edit(principal, {
-        subject: 'barrier',
-        id,
-        name,
-        before,
-        after,
-      }),
+      ...activity.edit(principal, 'barrier', after, { before, after }),
       afterwards(() => layout.setBarrier(after)),
       ...(before ? [this.carryOver(after, hasMoved(before, after))] : []),
     ];

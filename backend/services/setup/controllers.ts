@@ -58,12 +58,7 @@ export class ControllerSetup {
     const [id, key] = [newId(), secrets.newToken()];
     await this.save(
       { id, name, keyDigest: secrets.digest(key) },
-      activity.edit(principal, {
-        subject: 'controller',
-        id,
-        name,
-        after: { name },
-      }),
+      activity.edit(principal, 'controller', { id, name }, { after: { name } }),
     );
     return { ...this.get(id), key };
   }
@@ -79,13 +74,12 @@ export class ControllerSetup {
       const name = input.name ?? row.name;
       await this.save(
         { ...row, name },
-        activity.edit(principal, {
-          subject: 'controller',
-          id,
-          name,
-          before: { name: row.name },
-          after: { name },
-        }),
+        activity.edit(
+          principal,
+          'controller',
+          { id, name },
+          { before: { name: row.name }, after: { name } },
+        ),
       );
       return this.get(id);
     });
@@ -98,10 +92,7 @@ export class ControllerSetup {
       const row = this.row(id);
       const key = secrets.newToken();
       await this.save({ ...row, keyDigest: secrets.digest(key) }, [
-        ...activity.edit(principal, {
-          subject: 'controller',
-          id,
-          name: row.name,
+        ...activity.edit(principal, 'controller', row, {
           before: { keyReplaced: false },
           after: { keyReplaced: true },
         }),
@@ -125,10 +116,7 @@ export class ControllerSetup {
         deleteRows('controllers', { id }),
         deleteRows('controllerReports', { id }),
         ...this.deps.vacatedChannels.forget(id),
-        ...activity.edit(principal, {
-          subject: 'controller',
-          id,
-          name: row.name,
+        ...activity.edit(principal, 'controller', row, {
           before: { name: row.name },
         }),
         afterwards(() => {

@@ -57,7 +57,7 @@ export class GroupSetup {
 
   remove(id: string, principal: Principal): Promise<void> {
     const { db } = this.context;
-    const { layout, activeLocks, permissions, edits } = this.deps;
+    const { layout, activeLocks, permissions, edits, activity } = this.deps;
     return edits.alone(async () => {
       const before = this.get(id);
       const dependants = await permissions.targeting(id);
@@ -81,7 +81,8 @@ export class GroupSetup {
           return db.commit([
             deleteRows('groups', { id }),
             afterwards(() => layout.removeGroup(id)),
-            ...this.logAndAnnounce(before, before, undefined, principal),
+            ...activity.edit(principal, 'group', before, { before }),
+            this.announcement(),
           ]);
         },
       );
@@ -94,7 +95,7 @@ export class GroupSetup {
     principal: Principal,
   ): Promise<Group> {
     const { db } = this.context;
-    const { layout, activeLocks } = this.deps;
+    const { layout, activeLocks, activity } = this.deps;
     const members = new Set(input.barrierIds);
     const after = { ...input, barrierIds: [...members] };
     if (after.barrierIds.some(id => !layout.barrier(id)))
@@ -105,7 +106,8 @@ export class GroupSetup {
       db.commit([
         saveDocument('groups', after.id, after),
         afterwards(() => layout.setGroup(after)),
-        ...this.logAndAnnounce(after, before, after, principal),
+        ...activity.edit(principal, 'group', after, { before, after }),
+        this.announcement(),
       ]);
     await (before?.barrierIds.some(id => !members.has(id))
       ? activeLocks.unlessLocked(
@@ -117,25 +119,10 @@ export class GroupSetup {
     return after;
   }
 
-  private logAndAnnounce(
-    { id, name }: Group,
-    before: Group | undefined,
-    after: Group | undefined,
-    principal: Principal,
-  ): Change[] {
+  private announcement(): Change {
     const { feed } = this.context;
-    const { activity } = this.deps;
-    return [
-      ...activity.edit(principal, {
-        subject: 'group',
-        id,
-        name,
-        before,
-        after,
-      }),
-      afterwards(() => {
-        feed.publish({ type: 'changed', subject: 'groups' });
-      }),
-    ];
+    return afterwards(() =>
+      feed.publish({ type: 'changed', subject: 'groups' }),
+    );
   }
 }

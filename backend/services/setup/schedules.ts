@@ -59,12 +59,7 @@ export class ScheduleSetup {
       });
       await db.commit([
         deleteRows('schedules', { id }),
-        ...activity.edit(principal, {
-          subject: 'schedule',
-          id,
-          name: before.name,
-          before,
-        }),
+        ...activity.edit(principal, 'schedule', before, { before }),
         afterwards(() => {
           layout.removeSchedule(id);
           feed.publish({ type: 'changed', subject: 'schedules' });
@@ -80,18 +75,11 @@ export class ScheduleSetup {
   ): Promise<Schedule> {
     const { db, feed } = this.context;
     const { layout, holidays, activity } = this.deps;
-    const { id, name } = after;
     refuseDuplicateName('schedule', after, layout.schedules());
     if (after.holidayMode) await holidays.fillOnce();
     await db.commit([
-      saveDocument('schedules', id, after),
-      ...activity.edit(principal, {
-        subject: 'schedule',
-        id,
-        name,
-        before,
-        after,
-      }),
+      saveDocument('schedules', after.id, after),
+      ...activity.edit(principal, 'schedule', after, { before, after }),
       afterwards(() => {
         layout.setSchedule(after);
         feed.publish({ type: 'changed', subject: 'schedules' });

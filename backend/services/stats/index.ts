@@ -18,26 +18,21 @@ import { statsCsv, statsPdf } from './report';
 import { siteIso, spansOf } from './spans';
 import type { BarrierStates } from '../barriers/barrierStates';
 
-export interface Statistics {
-  read(query: StatsQuery): Promise<Stats>;
-  export(
-    principal: Principal,
-    query: StatsExportQuery,
-  ): Promise<string | Buffer>;
+interface Deps {
+  settings: SiteSettings;
+  states: BarrierStates;
+  activity: Activity;
 }
 
-export async function createStats(
-  { db, clock }: Context,
-  {
-    settings,
-    states,
-    activity,
-  }: { settings: SiteSettings; states: BarrierStates; activity: Activity },
-): Promise<{ stats: Statistics }> {
-  const barrierName = (id: string | undefined): string | undefined =>
-    id && found(states.get(id), 'barrier').name;
+export class Statistics {
+  constructor(
+    private readonly context: Context,
+    private readonly deps: Deps,
+  ) {}
 
-  async function read(query: StatsQuery): Promise<Stats> {
+  async read(query: StatsQuery): Promise<Stats> {
+    const { db, clock } = this.context;
+    const { settings, states } = this.deps;
     const problem = problemWithRange(query);
     if (problem) throw invalid('to', problem.message, problem.code);
     const scope = query.barrierId
@@ -80,29 +75,19 @@ export async function createStats(
     };
   }
 
-  async function exportFile(
+  async export(
     principal: Principal,
     { format, lang, ...range }: StatsExportQuery,
   ): Promise<string | Buffer> {
-    const stats = await read({ ...range, by: 'day' });
-    await db.commit(
-      activity.record({
-        kind: 'export',
-        action: format,
-        by: principal,
-        subject: 'statistics',
-      }),
+    const { settings, states, activity } = this.deps;
+    const stats = await this.read({ ...range, by: 'day' });
+    await this.context.db.commit(
+      activity.exported(principal, 'statistics', format),
     );
     if (format === 'csv') return statsCsv(stats, lang);
-    return statsPdf(
-      stats,
-      {
-        siteName: settings.current().siteName,
-        barrierName: barrierName(range.barrierId),
-      },
-      lang,
-    );
+    const barrierName =
+      range.barrierId && found(states.get(range.barrierId), 'barrier').name;
+    const { siteName } = settings.current();
+    return statsPdf(stats, { siteName, barrierName }, lang);
   }
-
-  return { stats: { read, export: exportFile } };
 }

@@ -20,7 +20,7 @@ import { newId } from '../../newId';
 import type { Principal } from '../../principal';
 import { found } from '../../refusal';
 import type { SiteSettings } from '../accounts/settings';
-import type { Activity } from '../activity/activity';
+import type { Activity, Edit } from '../activity/activity';
 import type { Alerts } from '../alerts';
 import { oneAtATime } from '../oneAtATime';
 import { refuseUnusable } from './receiver';
@@ -178,15 +178,15 @@ export class Webhooks {
 
   private commit(
     principal: Principal,
-    { id, name }: WebhookRow,
-    edit: { before?: object; after?: object; granted?: object },
+    row: WebhookRow,
+    edit: Edit,
     changes: Change[],
   ): Promise<void> {
     const { db, feed } = this.context;
     const { activity, webhookQueue } = this.deps;
     return db.commit([
       ...changes,
-      ...activity.edit(principal, { subject: 'webhook', id, name, ...edit }),
+      ...activity.edit(principal, 'webhook', row, edit),
       afterwards(() => {
         webhookQueue.subscribe(
           Array.from(this.senders.values(), ({ row }) => row),

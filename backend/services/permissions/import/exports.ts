@@ -44,14 +44,7 @@ export class Exports {
           EXPORTED.map(field => cellOf(each, field, site)),
         );
     }
-    await db.commit(
-      activity.record({
-        kind: 'export',
-        action: 'csv',
-        by: principal,
-        subject: 'permissions',
-      }),
-    );
+    await db.commit(activity.exported(principal, 'permissions', 'csv'));
     return {
       name: `permissions-${siteDateOf(clock.now(), site.timezone)}`,
       body: csvStream(batches(), lang),
