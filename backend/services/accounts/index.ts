@@ -1,6 +1,5 @@
 import { readInstance } from '../../database/queries/accounts';
 import type { Context } from '../../context';
-
 import { found } from '../../refusal';
 import type { Activity } from '../activity/activity';
 import { oneAtATime } from '../oneAtATime';
@@ -33,14 +32,13 @@ export async function createAccounts(
 ): Promise<Accounts> {
   const instance = found(await readInstance(context.db.read), 'instance');
   const sessions = await createSessions(context);
-  const shared = {
-    ...context,
+  const deps = {
     activity,
     sessions,
     instanceId: instance.id,
     inTurn: oneAtATime(),
   };
-  const settings = await createSettings(shared);
+  const settings = await createSettings(context, deps);
   const apiKeys = await ApiKeys.load(context, activity);
   return {
     sessions,
@@ -54,10 +52,10 @@ export async function createAccounts(
       },
     },
     settings,
-    users: createUsers(shared),
-    signIn: createSignIn(shared, settings),
-    ownAccount: createOwnAccount(shared, settings),
-    health: createHealth(shared),
+    users: createUsers(context, deps),
+    signIn: createSignIn(context, deps, settings),
+    ownAccount: createOwnAccount(context, deps, settings),
+    health: createHealth(context),
     stop: sessions.stop,
   };
 }

@@ -1,14 +1,14 @@
 import { Secret, TOTP } from 'otpauth';
 import type { CodeEnrolment } from '../../../domain/user';
 import type { UserRow } from '../../database/tables/accounts';
-import type { AccountsContext } from './context';
+import type { Context } from '../../context';
 import { updateRows } from '../../database/change';
 
 export const WRONG_CODE = 'That code is wrong or was already used';
 
 /** The same secret is offered until it is confirmed, so a code that was scanned earlier stays good. */
 export async function offerCodes(
-  { db, secrets }: AccountsContext,
+  { db, secrets }: Context,
   user: UserRow,
   siteName: string,
 ): Promise<CodeEnrolment> {
@@ -38,7 +38,7 @@ type CodeColumns = Pick<
 
 /** The user's columns after spending a code made with the given one of their secrets, or null if it is no good. */
 export function spendCode(
-  { secrets, clock }: AccountsContext,
+  { secrets, clock }: Context,
   user: UserRow,
   which: 'codeSecret' | 'offeredCodeSecret',
   code: string,

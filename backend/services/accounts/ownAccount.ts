@@ -4,7 +4,8 @@ import { updateRows, type Change } from '../../database/change';
 import { readUser } from '../../database/queries/accounts';
 import type { UserRow } from '../../database/tables/accounts';
 import { found, invalid, Refusal } from '../../refusal';
-import type { AccountsContext } from './context';
+import type { Context } from '../../context';
+import type { AccountDeps } from './deps';
 import { offerCodes, spendCode, WRONG_CODE } from './oneTimeCodes';
 import { hashPassword, passwordFits } from './passwords';
 import type { SiteSettings } from './settings';
@@ -33,10 +34,12 @@ async function requirePassword(
 }
 
 export function createOwnAccount(
-  context: AccountsContext,
+  context: Context,
+  deps: AccountDeps,
   settings: SiteSettings,
 ): OwnAccount {
-  const { db, sessions, instanceId, inTurn } = context;
+  const { db } = context;
+  const { sessions, instanceId, inTurn } = deps;
 
   function withUser<Result>(
     principal: Principal,
@@ -57,7 +60,7 @@ export function createOwnAccount(
     await db.commit([
       updateRows('users', { id: before.id }, columns),
       ...more,
-      ...recordUserEdit(context, principal, { before, after }),
+      ...recordUserEdit(context, deps, principal, { before, after }),
     ]);
     return describeUser(after, instanceId);
   }

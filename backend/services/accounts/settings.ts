@@ -11,7 +11,8 @@ import type { Principal } from '../../principal';
 import { afterwards, put, type Change } from '../../database/change';
 import { readSettings, readUsers } from '../../database/queries/accounts';
 import { invalid, Refusal } from '../../refusal';
-import type { AccountsContext } from './context';
+import type { Context } from '../../context';
+import type { AccountDeps } from './deps';
 
 /** In force until an admin has saved the settings once. */
 const DEFAULTS: Required<SettingsInput> = {
@@ -34,15 +35,10 @@ export interface SiteSettings {
   ): Promise<Settings>;
 }
 
-export async function createSettings({
-  db,
-  config,
-  feed,
-  activity,
-  instanceId,
-  inTurn,
-  sessions,
-}: AccountsContext): Promise<SiteSettings> {
+export async function createSettings(
+  { db, config, feed }: Context,
+  { activity, instanceId, inTurn, sessions }: AccountDeps,
+): Promise<SiteSettings> {
   const listeners: ((settings: Settings) => void)[] = [];
   const mapsKey = config.mapsKey ?? null;
   const row = await readSettings(db.read);

@@ -7,7 +7,8 @@ import { updateRows, type Change } from '../../database/change';
 import { readUser } from '../../database/queries/accounts';
 import type { UserRow } from '../../database/tables/accounts';
 import { Refusal } from '../../refusal';
-import type { AccountsContext } from './context';
+import type { Context } from '../../context';
+import type { AccountDeps } from './deps';
 import { offerCodes, spendCode, WRONG_CODE } from './oneTimeCodes';
 import { passwordFits } from './passwords';
 import { principalOfUser } from './sessions';
@@ -17,10 +18,12 @@ import { describeUser, recordUserEdit } from './userRecords';
 export type SignIn = (input: SignInInput, address: string) => Promise<SignedIn>;
 
 export function createSignIn(
-  context: AccountsContext,
+  context: Context,
+  deps: AccountDeps,
   settings: SiteSettings,
 ): SignIn {
-  const { db, sessions, activity, instanceId, inTurn } = context;
+  const { db } = context;
+  const { sessions, activity, instanceId, inTurn } = deps;
 
   /** The user after spending their code, if they need one. Null if it is wrong. */
   async function checkCode(
@@ -116,7 +119,10 @@ export function createSignIn(
         changes.push(updateRows('users', { id: after.id }, after));
       if (after.codeSecret !== before.codeSecret)
         changes.push(
-          ...recordUserEdit(context, principalOfUser(after), { before, after }),
+          ...recordUserEdit(context, deps, principalOfUser(after), {
+            before,
+            after,
+          }),
         );
       if (before.resetAt) changes.push(...recordReset(before, before.resetAt));
       await db.commit([...changes, ...attempt(true)]);

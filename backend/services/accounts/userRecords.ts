@@ -2,7 +2,8 @@ import { displayName, type User } from '../../../domain/user';
 import type { Principal } from '../../principal';
 import { afterwards, type Change } from '../../database/change';
 import type { UserRow } from '../../database/tables/accounts';
-import type { AccountsContext } from './context';
+import type { Context } from '../../context';
+import type { AccountDeps } from './deps';
 
 export const NO_CODES = {
   codeSecret: null,
@@ -25,7 +26,8 @@ export function describeUser(row: UserRow, instanceId: string): User {
 
 /** The activity entry and the live message for an edit. They tell that a password changed, and no more. */
 export function recordUserEdit(
-  { activity, feed }: Pick<AccountsContext, 'activity' | 'feed'>,
+  { feed }: Context,
+  { activity }: AccountDeps,
   principal: Principal | null,
   edit:
     | { before: UserRow; after?: UserRow }

@@ -5,7 +5,8 @@ import { readUser, readUsers } from '../../database/queries/accounts';
 import type { UserRow } from '../../database/tables/accounts';
 import { newId } from '../../newId';
 import { found, Refusal } from '../../refusal';
-import type { AccountsContext } from './context';
+import type { Context } from '../../context';
+import type { AccountDeps } from './deps';
 import { hashPassword } from './passwords';
 import { describeUser, NO_CODES, recordUserEdit } from './userRecords';
 
@@ -23,8 +24,9 @@ function administers(user: UserRow): boolean {
   return user.role === 'admin' && user.active === 1;
 }
 
-export function createUsers(context: AccountsContext): Users {
-  const { db, sessions, instanceId, inTurn } = context;
+export function createUsers(context: Context, deps: AccountDeps): Users {
+  const { db } = context;
+  const { sessions, instanceId, inTurn } = deps;
 
   async function load(id: string): Promise<UserRow> {
     return found(await readUser(db.read, 'id', id), 'user');
@@ -70,7 +72,7 @@ export function createUsers(context: AccountsContext): Users {
         await requireOwnEmail(after);
         await db.commit([
           insert('users', after),
-          ...recordUserEdit(context, principal, { after }),
+          ...recordUserEdit(context, deps, principal, { after }),
         ]);
         return describeUser(after, instanceId);
       });
@@ -98,7 +100,7 @@ export function createUsers(context: AccountsContext): Users {
         await db.commit([
           updateRows('users', { id }, after),
           ...(endsSessions ? sessions.endAllOf(id) : [sessions.rename(after)]),
-          ...recordUserEdit(context, principal, { before, after }),
+          ...recordUserEdit(context, deps, principal, { before, after }),
         ]);
         return describeUser(after, instanceId);
       });
@@ -111,7 +113,7 @@ export function createUsers(context: AccountsContext): Users {
         await db.commit([
           deleteRows('users', { id }),
           ...sessions.endAllOf(id),
-          ...recordUserEdit(context, principal, { before }),
+          ...recordUserEdit(context, deps, principal, { before }),
         ]);
       }),
 
@@ -122,7 +124,7 @@ export function createUsers(context: AccountsContext): Users {
           updateRows('users', { id }, NO_CODES),
           // The lost phone may be signed in too.
           ...(id === principal.id ? [] : sessions.endAllOf(id)),
-          ...recordUserEdit(context, principal, {
+          ...recordUserEdit(context, deps, principal, {
             before,
             after: { ...before, ...NO_CODES },
           }),

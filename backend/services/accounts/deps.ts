@@ -1,10 +1,8 @@
-import type { Context } from '../../context';
-
 import type { Activity } from '../activity/activity';
 import type { Turns } from '../oneAtATime';
 import type { Sessions } from './sessions';
 
-export interface AccountsContext extends Context {
+export interface AccountDeps {
   activity: Activity;
   sessions: Sessions;
   instanceId: string;
