@@ -222,10 +222,12 @@ export async function fillHistory(
 
   const log = new MovementLog(
     context,
-    services.states,
-    await MovementCategories.load(db),
-    await PictureFolder.load(context),
-    await WebhookQueue.load(context),
+    {
+      states: services.states,
+      categories: await MovementCategories.load(db),
+      pictureFolder: await PictureFolder.load(context),
+      webhookQueue: await WebhookQueue.load(context),
+    },
     await highest(db, 'movements', 'seq'),
   );
   for (let first = 0; first < sizes.movements; first += BATCH) {
