@@ -102,7 +102,9 @@ export function createWriter(
     const group = queue.splice(0, Math.max(LARGE_GROUP, queue.length >> 1));
     writing = store(group).then(stored => {
       writing = undefined;
-      writeGroup();
+      // A lone commit may block the event loop, so it waits until the sockets have been read.
+      if (queue.length > 1) writeGroup();
+      else if (queue.length === 1) writeSoon();
       stored.forEach(finish);
     });
   }

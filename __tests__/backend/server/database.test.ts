@@ -152,6 +152,30 @@ test('commits that arrive while others are being written end in the order of the
   expect(await all()).toEqual([{ id: 'a', n: 298 }]);
 });
 
+test('two callers that commit in turns let the event loop run between their commits', async () => {
+  const { db } = await withTallies();
+  let [commits, mostInOneTurn, running] = [0, 0, true];
+  const keepCommitting = async (id: string) => {
+    for (let n = 0; n < 20; n += 1)
+      await db.commit([tally('put', id, n), afterwards(() => (commits += 1))]);
+  };
+  const watching = (async () => {
+    while (running) {
+      commits = 0;
+      await setImmediate();
+      mostInOneTurn = Math.max(mostInOneTurn, commits);
+    }
+  })();
+
+  // The second starts while a commit of the first is being written, so they are out of step.
+  let second;
+  await db.commit([query(async () => void (second = keepCommitting('b')))]);
+  await Promise.all([keepCommitting('a'), second]);
+  running = false;
+  await watching;
+  expect(mostInOneTurn).toBeLessThan(20);
+});
+
 test('one bad commit among a thousand fails alone', async () => {
   const { db, all } = await withTallies();
   const commits = Array.from({ length: 1000 }, (_, n) =>
