@@ -3,7 +3,7 @@ import type { Tables } from './tables';
 
 type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
 type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
-/** Each column must have that value, or one of a list of values. */
+/** Each column must have that value, or one of a list of values. With no column it matches every row. */
 type Match<Table extends keyof Tables> = {
   [Name in keyof Row<Table>]?: Row<Table>[Name] | readonly Row<Table>[Name][];
 };

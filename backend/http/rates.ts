@@ -1,4 +1,3 @@
-import type {} from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Clock } from '../../domain/clock';
 import { SECOND } from '../../domain/time';

@@ -54,7 +54,9 @@ export function readInSlices(app: FastifyInstance): void {
   };
 
   app.addHook('onRoute', route => {
-    const isRead = route.method === 'GET' || route.method === 'HEAD';
+    const isRead = [route.method]
+      .flat()
+      .some(method => method === 'GET' || method === 'HEAD');
     if (!isRead || route.config?.access === 'public') return;
     route.preValidation = [route.preValidation ?? [], wait].flat();
     route.onSend = [route.onSend ?? [], leave].flat();

@@ -32,7 +32,7 @@ export class HubLine {
   /** Its hello asked for the copy. */
   worksAlone = false;
   private messages: ToHub[] = [];
-  private readonly policiesOwed = new Set<string>();
+  private policiesOwed = new Set<string>();
   /** The channels whose hub is known to enforce no lock beyond those on record. */
   readonly mayUnlock = new Set<string>();
   private flushing = false;
@@ -77,7 +77,7 @@ export class HubLine {
         : [{ type: 'policy', channel, policy }];
     });
     const frame = [...policies, ...this.messages];
-    if (this.policiesOwed.size > 0) this.policiesOwed.clear();
+    this.policiesOwed = new Set();
     this.messages = [];
     this.flushing = false;
     if (frame.length === 0) return;

@@ -21,6 +21,7 @@ export const recipientRoutes: Routes = async (
     service: recipients,
   });
 
+  // Only for the route below. The five above keep their own, and a PUT with both would wait for itself.
   keepVersions(app, {
     entity: recipient,
     fields: recipientChanges,
@@ -31,6 +32,7 @@ export const recipientRoutes: Routes = async (
     {
       config: { access: 'administer', costly: true },
       schema: {
+        tags: ['recipients'],
         summary: 'Send a test message; the result is in lastDelivery',
         params: idParams,
         response: { 200: recipient },

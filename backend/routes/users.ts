@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idParams } from '../../domain/fields';
-import { user, userInput } from '../../domain/user';
+import { user, userChanges, userInput } from '../../domain/user';
 import { addEditableRoutes } from './editable';
 import type { Routes } from './routes';
 
@@ -9,7 +9,8 @@ export const userRoutes: Routes = async (app, { services: { users } }) => {
 
   await addEditableRoutes(app, {
     path: '/users',
-    input: userInput,
+    input: userChanges,
+    newInput: userInput,
     entity: user,
     readWith: access,
     editWith: access,
@@ -20,7 +21,11 @@ export const userRoutes: Routes = async (app, { services: { users } }) => {
     '/users/:id/codes',
     {
       config: { access },
-      schema: { params: idParams, response: { 204: z.undefined() } },
+      schema: {
+        tags: ['users'],
+        params: idParams,
+        response: { 204: z.undefined() },
+      },
     },
     async ({ principal, params }, reply) => {
       await users.resetCodes(params.id, principal);

@@ -14,7 +14,7 @@ import {
   type ManualEdit,
   type Step,
 } from '../barriers/manualStates';
-import { isLockOrRelease, storedOrder, type Outcome } from './commandRecord';
+import { isLockOrRelease, storedOrder, type Outcome } from './commandRow';
 import { needsAttention, type FailedCommands } from './failedCommands';
 import { timelineEntry } from '../emergency/timeline';
 import type { BarrierStates } from '../barriers/barrierStates';

@@ -1,6 +1,6 @@
 import { COMMAND_TIMEOUT_MS, SECOND } from '../../../domain/time';
 import type { Context } from '../../context';
-import { isLockOrRelease } from './commandRecord';
+import { isLockOrRelease } from './commandRow';
 import type { PendingCommand } from './pendingCommands';
 
 /** Most commands end sooner, and consoles are then sent only the result. */

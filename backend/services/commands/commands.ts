@@ -19,7 +19,7 @@ import { fromIso, toIso } from '../../../domain/time';
 import type { EmergencyRow } from '../../database/tables/site';
 import type { Context } from '../../context';
 import { found, invalid, Refusal } from '../../refusal';
-import { lateMark, newCommandRow, orderOf, type Sender } from './commandRecord';
+import { lateMark, newCommandRow, orderOf, type Sender } from './commandRow';
 import type { CommandEffects } from './commandEffects';
 import type { Dispatch } from './dispatch';
 import type { FailedCommands } from './failedCommands';
@@ -171,6 +171,7 @@ export class Commands {
       sender,
       members,
       lock,
+      // A single barrier was checked above.
       refusalAt: member => (only ? null : this.conflictAt(member, order)),
     });
   }

@@ -28,7 +28,7 @@ import {
   SUPERSEDED,
   type Outcome,
   type Sender,
-} from './commandRecord';
+} from './commandRow';
 import { isOpening, type CommandEffects } from './commandEffects';
 import {
   PendingCommands,

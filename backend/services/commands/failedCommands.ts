@@ -7,7 +7,7 @@ import {
   type StoredFailure,
 } from '../../database/queries/commands';
 import type { CommandRow } from '../../database/tables/site';
-import { isLockOrRelease, SUPERSEDED, type Outcome } from './commandRecord';
+import { isLockOrRelease, SUPERSEDED, type Outcome } from './commandRow';
 
 type Sent = Pick<CommandRow, 'id' | 'action' | 'outputName' | 'createdAt'>;
 

@@ -4,12 +4,7 @@ import type { FromHubOf } from '../../../domain/hubMessages';
 import { findCommand } from '../../database/queries/commands';
 import type { Context } from '../../context';
 import { oneAtATime } from '../oneAtATime';
-import {
-  describeCommand,
-  NO_ANSWER,
-  obeyedAt,
-  SUPERSEDED,
-} from './commandRecord';
+import { describeCommand, NO_ANSWER, obeyedAt, SUPERSEDED } from './commandRow';
 import type { CommandEffects } from './commandEffects';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { ManualStates } from '../barriers/manualStates';

@@ -5,7 +5,7 @@ import {
   type CommandResult,
 } from '../../../domain/command';
 import type { CommandRow } from '../../database/tables/site';
-import { isLockOrRelease, type Outcome } from './commandRecord';
+import { isLockOrRelease, type Outcome } from './commandRow';
 
 /** A command with members that have yet to answer. */
 export interface PendingCommand {
@@ -37,7 +37,11 @@ export class PendingCommands {
   }
 
   get(id: string): PendingCommand | undefined {
-    return this.all().find(({ row }) => row.id === id);
+    for (const barrierId of this.byBarrier.keys()) {
+      const awaited = this.ackOf(id, barrierId);
+      if (awaited) return awaited.pendingCommand;
+    }
+    return undefined;
   }
 
   acksAt(barrierId: string): readonly PendingAck[] {

@@ -12,7 +12,7 @@ import type { Context } from '../../context';
 import { newId } from '../../newId';
 import { found, invalid, Refusal } from '../../refusal';
 import { describeEmergency, type ReleasedMember } from './describeEmergency';
-import { orderOf, type Sender } from '../commands/commandRecord';
+import { orderOf, type Sender } from '../commands/commandRow';
 import type { CommandEffects } from '../commands/commandEffects';
 import type { ManualEdit, ManualStates } from '../barriers/manualStates';
 import type { Dispatch } from '../commands/dispatch';

@@ -25,7 +25,7 @@ import type { Context } from '../../context';
 import { found, Refusal } from '../../refusal';
 import { describeEmergency } from './describeEmergency';
 import { movementsDuring } from './movementsDuring';
-import { orderOf } from '../commands/commandRecord';
+import { orderOf } from '../commands/commandRow';
 import { timelineEntry, type Timeline } from './timeline';
 import type { RollCallRecords } from '../onSite/rollCallRecords';
 import type { Layout } from '../setup/layout';

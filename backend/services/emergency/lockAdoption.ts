@@ -5,7 +5,7 @@ import { filedAt } from '../../../domain/movement';
 import { SECOND } from '../../../domain/time';
 import type { Lock } from '../../../domain/vocabulary';
 import type { Context } from '../../context';
-import { orderOf } from '../commands/commandRecord';
+import { orderOf } from '../commands/commandRow';
 import type { Layout } from '../setup/layout';
 import type { BarrierStates } from '../barriers/barrierStates';
 import type { Connections } from '../barriers/connections';

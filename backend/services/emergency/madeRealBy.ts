@@ -1,5 +1,5 @@
 import type { EmergencyRow } from '../../database/tables/site';
-import type { Sender } from '../commands/commandRecord';
+import type { Sender } from '../commands/commandRow';
 
 /** A drill made real is the lock of whoever made it so. */
 export function madeRealBy(

@@ -2,7 +2,7 @@ import type { Barrier } from '../../../domain/barrier';
 import { manualStateAtNewLock } from '../../../domain/policy';
 import { editManualState, type ManualEdit } from '../barriers/manualStates';
 import type { CommandEffects } from '../commands/commandEffects';
-import { orderOf, type Sender } from '../commands/commandRecord';
+import { orderOf, type Sender } from '../commands/commandRow';
 
 export function soundSirens(member: Barrier, at: number): ManualEdit {
   return editManualState(member.id, manual => manualStateAtNewLock(manual, at));
