@@ -29,7 +29,7 @@ const MOST_LIGHT_IN_A_ROW = 400;
 
 /** This many commits do not wait for the end of the tick, so that the disk works while the event loop does. */
 const ENOUGH_COMMITS = 8;
-/** A longer queue is written half at a time, so that the first half is answered while the second is stored. */
+/** Beyond this size a group takes half of the commits under way, so that one half is answered while the other is stored. */
 const LARGE_GROUP = 16;
 
 /** Commits that arrive together share a transaction, and so one wait for the disk. */
@@ -43,6 +43,7 @@ export function createWriter(
   let writing: Promise<void> | undefined;
   let endOfTick: NodeJS.Immediate | undefined;
   let closed = false;
+  let lastSize = 0;
   let lightLeft = MOST_LIGHT_IN_A_ROW;
 
   async function write(commits: Commit[]): Promise<void> {
@@ -99,7 +100,9 @@ export function createWriter(
 
   function writeGroup(): void {
     if (writing || queue.length === 0) return;
-    const group = queue.splice(0, Math.max(LARGE_GROUP, queue.length >> 1));
+    const half = (queue.length + lastSize) >> 1;
+    const group = queue.splice(0, Math.max(LARGE_GROUP, half));
+    lastSize = group.length;
     writing = store(group).then(stored => {
       writing = undefined;
       // A lone commit may block the event loop, so it waits until the sockets have been read.
