@@ -29,8 +29,11 @@ const MOST_LIGHT_IN_A_ROW = 400;
 
 /** This many commits do not wait for the end of the tick, so that the disk works while the event loop does. */
 const ENOUGH_COMMITS = 8;
-/** Beyond this size a group takes half of the commits under way, so that one half is answered while the other is stored. */
-const LARGE_GROUP = 16;
+/**
+ * Beyond this size a group takes half of the commits under way, so that one half is answered while the other
+ * is stored. A group costs PostgreSQL a round trip for each statement, so there it pays only later.
+ */
+const LARGE_GROUP = { sqlite: 16, postgres: 64 };
 
 /** Commits that arrive together share a transaction, and so one wait for the disk. */
 export function createWriter(
@@ -101,7 +104,7 @@ export function createWriter(
   function writeGroup(): void {
     if (writing || queue.length === 0) return;
     const half = (queue.length + lastSize) >> 1;
-    const group = queue.splice(0, Math.max(LARGE_GROUP, half));
+    const group = queue.splice(0, Math.max(LARGE_GROUP[driver.kind], half));
     lastSize = group.length;
     writing = store(group).then(stored => {
       writing = undefined;
