@@ -189,7 +189,7 @@ export class Webhooks {
       ...activity.edit(principal, 'webhook', row, edit),
       afterwards(() => {
         webhookQueue.subscribe(
-          Array.from(this.senders.values(), ({ row }) => row),
+          Array.from(this.senders.values(), sender => sender.row),
         );
         feed.publish({ type: 'changed', subject: 'webhooks' });
       }),
